@@ -1,0 +1,71 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'app.shiftbell';
+const PRIMARY_COLOR = '#4f46e5';
+const BRAND_COLOR = '#1e1b4b';
+const CAMERA_PERMISSION = 'Shiftbell uses the camera to add photos to checklists and waste entries.';
+const PHOTOS_PERMISSION = 'Shiftbell lets you attach a photo to procedures and waste entries.';
+
+const config: ExpoConfig = {
+  name: 'Shiftbell',
+  slug: 'shiftbell',
+  scheme: 'shiftbell',
+  version: '0.1.0',
+  platforms: ['ios', 'android'],
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    // A restored backup would replay another device's write queue.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: PRIMARY_COLOR,
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    'expo-router',
+    'expo-font',
+    'expo-localization',
+    '@react-native-community/datetimepicker',
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: PRIMARY_COLOR }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BRAND_COLOR },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: CAMERA_PERMISSION,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: PHOTOS_PERMISSION,
+        cameraPermission: CAMERA_PERMISSION,
+        microphonePermission: false,
+      },
+    ],
+  ],
+  extra: { eas: { projectId: process.env.EXPO_PROJECT_ID } },
+};
+
+export default config;

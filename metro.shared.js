@@ -1,0 +1,24 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+// server/ holds no JavaScript, and its virtual environment is slow to crawl.
+const SERVER_DIRECTORY_PATTERN = new RegExp(
+  `^${path.join(__dirname, 'server', path.sep).replace(/\W/g, '\\$&')}`,
+);
+
+/** Returns the Metro configuration of the Expo project in `projectRoot`: the root or dev/. */
+function createMetroConfig(projectRoot) {
+  const config = getDefaultConfig(projectRoot);
+  config.watchFolders = [__dirname];
+  config.resolver.blockList = [config.resolver.blockList, SERVER_DIRECTORY_PATTERN].flat();
+  return withNativeWind(config, {
+    input: path.join(__dirname, 'global.css'),
+    configPath: path.join(__dirname, 'tailwind.config'),
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+  });
+}
+
+module.exports = { createMetroConfig };
