@@ -1,0 +1,427 @@
+"""Create the schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("email_verified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "venues",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "hotel",
+                "restaurant",
+                "bar",
+                "cafe",
+                "other",
+                name="venuetype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("week_start_day", sa.Integer(), nullable=False),
+        sa.Column("overtime_threshold_hours", sa.Numeric(precision=5, scale=2), nullable=True),
+        sa.Column("staff_can_manage_stock", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("week_start_day BETWEEN 0 AND 6", name=op.f("ck_venues_week_start_day")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_venues")),
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "departments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("color", sa.Text(), nullable=False),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["venue_id"], ["venues.id"], name=op.f("fk_departments_venue_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_departments")),
+    )
+    op.create_index(op.f("ix_departments_venue_id"), "departments", ["venue_id"], unique=False)
+    op.create_table(
+        "kiosks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["venue_id"], ["venues.id"], name=op.f("fk_kiosks_venue_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_kiosks")),
+    )
+    op.create_table(
+        "members",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "staff", "supervisor", "manager", "owner", name="role", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("department_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("payroll_id", sa.Text(), nullable=True),
+        sa.Column("pin_hash", sa.Text(), nullable=True),
+        sa.Column("pin_failure_count", sa.Integer(), nullable=False),
+        sa.Column("pin_locked_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("deactivated_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("removed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_members_user_id")),
+        sa.ForeignKeyConstraint(
+            ["venue_id"], ["venues.id"], name=op.f("fk_members_venue_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_members")),
+        sa.UniqueConstraint("venue_id", "user_id", name=op.f("uq_members_venue_id_user_id")),
+    )
+    op.create_index(op.f("ix_members_user_id"), "members", ["user_id"], unique=False)
+    op.create_index(
+        "uq_members_owner",
+        "members",
+        ["venue_id"],
+        unique=True,
+        postgresql_where=sa.text("role = 'owner'"),
+    )
+    op.create_table(
+        "outbox_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("mail", "push", name="outboxkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_outbox_messages_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_messages")),
+    )
+    op.create_index(
+        op.f("ix_outbox_messages_kind_next_attempt_at"),
+        "outbox_messages",
+        ["kind", "next_attempt_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_outbox_messages_user_id"), "outbox_messages", ["user_id"], unique=False
+    )
+    op.create_table(
+        "photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=False),
+        sa.Column("is_uploaded", sa.Boolean(), nullable=False),
+        sa.Column("is_attached", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["venue_id"], ["venues.id"], name=op.f("fk_photos_venue_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
+    )
+    op.create_index(
+        "ix_photos_unattached",
+        "photos",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_attached"),
+    )
+    op.create_index(op.f("ix_photos_venue_id"), "photos", ["venue_id"], unique=False)
+    op.create_table(
+        "approval_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "early_clock_in",
+                "punch_correction",
+                "late_punch",
+                "waste_above_stock",
+                "time_off",
+                "shift_claim",
+                "shift_swap",
+                name="approvalkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "declined",
+                "withdrawn",
+                name="reviewstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("department_id", sa.Uuid(), nullable=True),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("summary", sa.Text(), nullable=False),
+        sa.Column("other_member_id", sa.Uuid(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("decided_by", sa.Uuid(), nullable=True),
+        sa.Column("decision_note", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["decided_by"],
+            ["members.id"],
+            name=op.f("fk_approval_requests_decided_by"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["department_id"],
+            ["departments.id"],
+            name=op.f("fk_approval_requests_department_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_approval_requests_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["other_member_id"],
+            ["members.id"],
+            name=op.f("fk_approval_requests_other_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["venue_id"],
+            ["venues.id"],
+            name=op.f("fk_approval_requests_venue_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_approval_requests")),
+    )
+    op.create_index(
+        op.f("ix_approval_requests_member_id_created_at"),
+        "approval_requests",
+        ["member_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_approval_requests_pending",
+        "approval_requests",
+        ["venue_id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(
+        op.f("ix_approval_requests_subject_id"), "approval_requests", ["subject_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_approval_requests_venue_id_created_at"),
+        "approval_requests",
+        ["venue_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "member_rates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("effective_date", sa.Date(), nullable=False),
+        sa.Column("hourly_rate", sa.Numeric(precision=12, scale=4), nullable=False),
+        sa.CheckConstraint("hourly_rate >= 0", name=op.f("ck_member_rates_hourly_rate")),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_member_rates_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["venue_id"], ["venues.id"], name=op.f("fk_member_rates_venue_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_member_rates")),
+        sa.UniqueConstraint(
+            "member_id", "effective_date", name=op.f("uq_member_rates_member_id_effective_date")
+        ),
+    )
+    op.create_index(op.f("ix_member_rates_venue_id"), "member_rates", ["venue_id"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "roster_change",
+                "shift_reminder",
+                "shift_cover",
+                "request",
+                "checklist_overdue",
+                "reading_out_of_range",
+                "low_stock",
+                "sop_update",
+                "post",
+                name="notificationkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("subject_member_id", sa.Uuid(), nullable=True),
+        sa.Column("path", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_notifications_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["subject_member_id"],
+            ["members.id"],
+            name=op.f("fk_notifications_subject_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["venue_id"], ["venues.id"], name=op.f("fk_notifications_venue_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_member_id_created_at"),
+        "notifications",
+        ["member_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "shifts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column("department_id", sa.Uuid(), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("role_label", sa.Text(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft", "published", "cancelled", name="shiftstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        postgresql.ExcludeConstraint(
+            (sa.column("member_id"), "="),
+            (sa.text('tstzrange(start, "end")'), "&&"),
+            where=sa.text("status != 'cancelled'"),
+            using="gist",
+            name="ex_shifts_overlap",
+        ),
+        sa.CheckConstraint(
+            '"end" > start AND "end" - start <= interval \'16 hours\'',
+            name=op.f("ck_shifts_duration"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["department_id"],
+            ["departments.id"],
+            name=op.f("fk_shifts_department_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_shifts_member_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["venue_id"], ["venues.id"], name=op.f("fk_shifts_venue_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shifts")),
+    )
+    op.create_index(
+        op.f("ix_shifts_member_id_start"), "shifts", ["member_id", "start"], unique=False
+    )
+    op.create_index(op.f("ix_shifts_venue_id_start"), "shifts", ["venue_id", "start"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_shifts_venue_id_start"), table_name="shifts")
+    op.drop_index(op.f("ix_shifts_member_id_start"), table_name="shifts")
+    op.drop_table("shifts")
+    op.drop_index(op.f("ix_notifications_member_id_created_at"), table_name="notifications")
+    op.drop_table("notifications")
+    op.drop_index(op.f("ix_member_rates_venue_id"), table_name="member_rates")
+    op.drop_table("member_rates")
+    op.drop_index(op.f("ix_approval_requests_venue_id_created_at"), table_name="approval_requests")
+    op.drop_index(op.f("ix_approval_requests_subject_id"), table_name="approval_requests")
+    op.drop_index(
+        "ix_approval_requests_pending",
+        table_name="approval_requests",
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.drop_index(op.f("ix_approval_requests_member_id_created_at"), table_name="approval_requests")
+    op.drop_table("approval_requests")
+    op.drop_index(op.f("ix_photos_venue_id"), table_name="photos")
+    op.drop_index(
+        "ix_photos_unattached", table_name="photos", postgresql_where=sa.text("NOT is_attached")
+    )
+    op.drop_table("photos")
+    op.drop_index(op.f("ix_outbox_messages_user_id"), table_name="outbox_messages")
+    op.drop_index(op.f("ix_outbox_messages_kind_next_attempt_at"), table_name="outbox_messages")
+    op.drop_table("outbox_messages")
+    op.drop_index(
+        "uq_members_owner", table_name="members", postgresql_where=sa.text("role = 'owner'")
+    )
+    op.drop_index(op.f("ix_members_user_id"), table_name="members")
+    op.drop_table("members")
+    op.drop_table("kiosks")
+    op.drop_index(op.f("ix_departments_venue_id"), table_name="departments")
+    op.drop_table("departments")
+    op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
+    op.drop_table("auth_sessions")
+    op.drop_table("venues")
+    op.drop_table("users")

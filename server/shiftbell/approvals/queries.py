@@ -1,0 +1,79 @@
+"""Reading approval requests, as the caller may see them."""
+
+from collections.abc import Sequence
+
+from sqlalchemy import Select, or_, select
+
+from shiftbell.approvals.models import ApprovalRequest, ReviewStatus
+from shiftbell.approvals.schemas import ApprovalRequestRead
+from shiftbell.approvals.service import can_decide
+from shiftbell.core.pagination import Page, fetch_page
+from shiftbell.venues.context import VenueContext
+from shiftbell.venues.members import get_member_names
+
+
+def select_visible_requests(context: VenueContext) -> Select[ApprovalRequest]:
+    statement = select(ApprovalRequest).where(ApprovalRequest.venue_id == context.venue.id)
+    if context.is_manager:
+        return statement
+    is_own_request = ApprovalRequest.member_id == context.member.id
+    if not context.is_supervisor_or_above:
+        return statement.where(is_own_request)
+    is_supervised = ApprovalRequest.department_id.in_(context.member.department_ids)
+    return statement.where(or_(is_own_request, is_supervised))
+
+
+async def list_pending_requests(context: VenueContext) -> list[ApprovalRequestRead]:
+    requests = await context.session.scalars(
+        select_visible_requests(context)
+        .where(ApprovalRequest.status == ReviewStatus.PENDING)
+        .order_by(ApprovalRequest.created_at)
+    )
+    return await describe_requests(context, requests.all())
+
+
+async def list_closed_requests(
+    context: VenueContext, cursor: str | None
+) -> Page[ApprovalRequestRead]:
+    requests, next_cursor = await fetch_page(
+        context.session,
+        select_visible_requests(context).where(ApprovalRequest.status != ReviewStatus.PENDING),
+        time_column=ApprovalRequest.created_at,
+        cursor=cursor,
+    )
+    return Page(items=await describe_requests(context, requests), next_cursor=next_cursor)
+
+
+async def describe_request(context: VenueContext, request: ApprovalRequest) -> ApprovalRequestRead:
+    (description,) = await describe_requests(context, [request])
+    return description
+
+
+async def describe_requests(
+    context: VenueContext, requests: Sequence[ApprovalRequest]
+) -> list[ApprovalRequestRead]:
+    if not requests:
+        return []
+    names = await get_member_names(context, context.venue.id)
+    return [
+        ApprovalRequestRead(
+            id=request.id,
+            kind=request.kind,
+            status=request.status,
+            member_id=request.member_id,
+            member_name=names[request.member_id],
+            subject_id=request.subject_id,
+            summary=(
+                request.summary.replace("{name}", names[request.other_member_id])
+                if request.other_member_id
+                else request.summary
+            ),
+            note=request.note,
+            created_at=request.created_at,
+            decided_at=request.decided_at,
+            decided_by_name=names[request.decided_by] if request.decided_by else None,
+            decision_note=request.decision_note,
+            can_decide=request.status is ReviewStatus.PENDING and can_decide(context, request),
+        )
+        for request in requests
+    ]

@@ -1,0 +1,20 @@
+"""Rounding of money, hours and quantities: always Decimal, always half up."""
+
+from datetime import timedelta
+from decimal import ROUND_HALF_UP, Decimal
+
+from babel.numbers import get_currency_precision
+
+
+def round_half_up(value: Decimal, decimal_places: int) -> Decimal:
+    return value.quantize(Decimal(1).scaleb(-decimal_places), ROUND_HALF_UP)
+
+
+def round_money(amount: Decimal, currency: str) -> Decimal:
+    """Round `amount` to the minor unit of the ISO 4217 code `currency`."""
+    return round_half_up(amount, get_currency_precision(currency))
+
+
+def round_hours(duration: timedelta) -> Decimal:
+    """Return `duration` in hours, to 2 decimal places."""
+    return round_half_up(Decimal(duration // timedelta(milliseconds=1)) / 3_600_000, 2)

@@ -1,0 +1,103 @@
+"""The base class and field types of request and response bodies."""
+
+from datetime import UTC, date, datetime
+from decimal import Decimal
+from typing import Annotated, Self
+
+from fastapi import Query
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    ConfigDict,
+    Field,
+    PlainSerializer,
+    StringConstraints,
+    WithJsonSchema,
+    model_validator,
+)
+from pydantic.alias_generators import to_camel
+
+MIN_YEAR = 2000
+MAX_YEAR = 2099
+MAX_RANGE_DAYS = 366
+
+
+class ApiModel(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        from_attributes=True,
+        allow_inf_nan=False,
+        json_schema_serialization_defaults_required=True,
+    )
+
+
+def reject_nul(value: str) -> str:
+    """PostgreSQL cannot store the NUL character."""
+    if "\x00" in value:
+        raise ValueError("This contains a character that can't be saved.")
+    return value
+
+
+def validate_year(value: date) -> date:
+    if not MIN_YEAR <= value.year <= MAX_YEAR:
+        raise ValueError(f"Choose a date between {MIN_YEAR} and {MAX_YEAR}.")
+    return value
+
+
+def convert_to_utc(value: datetime) -> datetime:
+    return value.astimezone(UTC)
+
+
+Name = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, min_length=1, max_length=120),
+    AfterValidator(reject_nul),
+]
+ShortText = Annotated[
+    str, StringConstraints(strip_whitespace=True, max_length=120), AfterValidator(reject_nul)
+]
+Note = Annotated[
+    str, StringConstraints(strip_whitespace=True, max_length=2000), AfterValidator(reject_nul)
+]
+RequiredNote = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, min_length=1, max_length=2000),
+    AfterValidator(reject_nul),
+]
+LongText = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, min_length=1, max_length=5000),
+    AfterValidator(reject_nul),
+]
+
+# Request types. Responses use plain `date` and `datetime`.
+LocalDate = Annotated[date, AfterValidator(validate_year)]
+Instant = Annotated[AwareDatetime, AfterValidator(validate_year), AfterValidator(convert_to_utc)]
+
+# A Decimal in the server and a JSON number on the wire. Bound it with `Field` in a request.
+Number = Annotated[
+    Decimal, PlainSerializer(float, when_used="json"), WithJsonSchema({"type": "number"})
+]
+Quantity = Annotated[Number, Field(gt=-(10**9), lt=10**9, decimal_places=3)]
+
+
+class DateRange(ApiModel):
+    """An inclusive range of venue dates. Subclass it to add query parameters."""
+
+    start_date: LocalDate
+    end_date: LocalDate
+
+    @model_validator(mode="after")
+    def validate_length(self) -> Self:
+        day_count = (self.end_date - self.start_date).days + 1
+        if day_count < 1:
+            raise ValueError("The end date can't be before the start date.")
+        if day_count > MAX_RANGE_DAYS:
+            raise ValueError(f"Choose at most {MAX_RANGE_DAYS} days.")
+        return self
+
+
+DateRangeQuery = Annotated[DateRange, Query()]

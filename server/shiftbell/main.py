@@ -1,0 +1,107 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from fastapi.middleware.gzip import GZipMiddleware
+
+from shiftbell.administration.router import router as administration_router
+from shiftbell.approvals.router import router as approvals_router
+from shiftbell.auth.router import router as auth_router
+from shiftbell.checklists.router import router as checklists_router
+from shiftbell.core.body_limit import BodyLimitMiddleware
+from shiftbell.core.database import create_engine
+from shiftbell.core.error_handlers import ErrorBody, install_error_handlers
+from shiftbell.core.request_logging import RequestLoggingMiddleware, configure_logging
+from shiftbell.core.router import router as health_router
+from shiftbell.core.settings import Settings
+from shiftbell.core.time_provider import TimeProvider, get_system_time
+from shiftbell.dashboard.router import router as dashboard_router
+from shiftbell.inventory.router import router as inventory_router
+from shiftbell.kiosk.router import router as kiosk_router
+from shiftbell.notifications.router import router as notifications_router
+from shiftbell.photos.router import router as photos_router
+from shiftbell.posts.router import router as posts_router
+from shiftbell.realtime.router import router as realtime_router
+from shiftbell.reports.router import router as reports_router
+from shiftbell.roster.router import router as roster_router
+from shiftbell.sops.router import router as sops_router
+from shiftbell.team.router import router as team_router
+from shiftbell.time_clock.router import router as time_clock_router
+from shiftbell.timesheets.router import router as timesheets_router
+from shiftbell.venues.router import router as venues_router
+from shiftbell.waste.router import router as waste_router
+
+ROUTERS = (
+    health_router,
+    time_clock_router,
+    inventory_router,
+    dashboard_router,
+    timesheets_router,
+    checklists_router,
+    roster_router,
+    waste_router,
+    auth_router,
+    venues_router,
+    team_router,
+    approvals_router,
+    notifications_router,
+    realtime_router,
+    photos_router,
+    sops_router,
+    posts_router,
+    kiosk_router,
+    reports_router,
+    administration_router,
+)
+
+
+@asynccontextmanager
+async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    await app.state.engine.dispose()
+
+
+def create_api() -> FastAPI:
+    """Return the routes and error handlers alone, which is all that the OpenAPI export needs."""
+    app = FastAPI(
+        title="Shiftbell",
+        version="0.1.0",
+        lifespan=lifespan,
+        generate_unique_id_function=lambda route: route.name,
+        responses={
+            "4XX": {"model": ErrorBody, "description": "Refused"},
+            "5XX": {"model": ErrorBody, "description": "Failed; retry later"},
+        },
+        # The interactive pages load scripts from a third party.
+        docs=None,
+    )
+    for router in ROUTERS:
+        app.include_router(router)
+    install_error_handlers(app)
+    return app
+
+
+def create_app(
+    settings: Settings | None = None, time_provider: TimeProvider = get_system_time
+) -> FastAPI:
+    settings = settings or Settings()
+    configure_logging(settings.log_level)
+
+    app = create_api()
+    app.state.settings = settings
+    app.state.time_provider = time_provider
+    app.state.engine = create_engine(settings)
+
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(GZipMiddleware, minimum_size=4096, compresslevel=1)
+    if settings.cors_origins:
+        app.add_middleware(
+            CORSMiddleware,
+            allow_origins=settings.cors_origins,
+            allow_methods=["*"],
+            allow_headers=["*"],
+            expose_headers=["Content-Disposition", "Retry-After"],
+        )
+    app.add_middleware(RequestLoggingMiddleware)
+    return app

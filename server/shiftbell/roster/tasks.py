@@ -1,0 +1,3 @@
+from shiftbell.core.periodic_tasks import PeriodicTask
+
+TASKS: list[PeriodicTask] = []

@@ -1,0 +1,33 @@
+"""Member look-ups that several features share."""
+
+from uuid import UUID
+
+from sqlalchemy import and_, or_, select
+
+from shiftbell.core.context import Context
+from shiftbell.venues.models import Member, Role
+
+
+async def get_member_names(context: Context, venue_id: UUID) -> dict[UUID, str]:
+    rows = await context.session.execute(
+        select(Member.id, Member.display_name).where(Member.venue_id == venue_id)
+    )
+    return {row.id: row.display_name for row in rows}
+
+
+async def list_manager_ids(
+    context: Context, venue_id: UUID, *, department_id: UUID | None = None
+) -> list[UUID]:
+    """Return the active owner and managers, plus the supervisors of `department_id` if given."""
+    has_role = Member.role.in_([Role.OWNER, Role.MANAGER])
+    is_department_supervisor = and_(
+        Member.role == Role.SUPERVISOR, Member.department_ids.contains([department_id])
+    )
+    member_ids = await context.session.scalars(
+        select(Member.id).where(
+            Member.venue_id == venue_id,
+            Member.active,
+            or_(has_role, is_department_supervisor) if department_id else has_role,
+        )
+    )
+    return list(member_ids)

@@ -1,0 +1,58 @@
+"""Kiosk PINs. Four digits resist no offline search, so the hash is keyed with the server secret."""
+
+import hmac
+from datetime import timedelta
+
+from shiftbell.core.context import Context
+from shiftbell.core.errors import ForbiddenError
+from shiftbell.core.settings import Settings
+from shiftbell.venues.models import Member
+
+MAX_PIN_FAILURES = 5
+PIN_LOCK_DURATION = timedelta(minutes=15)
+
+
+class WrongPinError(ForbiddenError):
+    code = "WRONG_PIN"
+    message = "That PIN isn't right. Try again."
+    commits_transaction = True
+
+
+class PinLockedError(ForbiddenError):
+    code = "PIN_LOCKED"
+    message = "Too many wrong PINs. Wait 15 minutes, or ask a manager to reset it."
+    commits_transaction = True
+
+
+class PinNotSetError(ForbiddenError):
+    code = "PIN_NOT_SET"
+    message = "You don't have a PIN yet. Ask a manager to set one."
+
+
+def hash_pin(settings: Settings, member: Member, pin: str) -> str:
+    message = f"pin:{member.id}:{pin}".encode()
+    return hmac.new(settings.secret_key.encode(), message, "sha256").hexdigest()
+
+
+def set_pin(settings: Settings, member: Member, pin: str | None) -> None:
+    member.pin_hash = None if pin is None else hash_pin(settings, member, pin)
+    member.pin_failure_count = 0
+    member.pin_locked_until = None
+
+
+def check_pin(context: Context, member: Member, pin: str) -> ForbiddenError | None:
+    """Count the attempt on the locked row `member`, and return the refusal if there is one."""
+    if member.pin_hash is None:
+        return PinNotSetError()
+    if member.pin_locked_until and member.pin_locked_until > context.now:
+        return PinLockedError()
+    if hmac.compare_digest(member.pin_hash, hash_pin(context.settings, member, pin)):
+        member.pin_failure_count = 0
+        return None
+
+    member.pin_failure_count += 1
+    if member.pin_failure_count < MAX_PIN_FAILURES:
+        return WrongPinError()
+    member.pin_failure_count = 0
+    member.pin_locked_until = context.now + PIN_LOCK_DURATION
+    return PinLockedError()

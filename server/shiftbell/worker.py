@@ -1,0 +1,71 @@
+"""The Celery app. Every task is periodic and idempotent, so a lost message loses no work."""
+
+import asyncio
+
+from celery import Celery
+from sqlalchemy import make_url
+
+from shiftbell.auth.tasks import TASKS as AUTH_TASKS
+from shiftbell.checklists.tasks import TASKS as CHECKLISTS_TASKS
+from shiftbell.core.context import Context
+from shiftbell.core.database import create_engine, open_transaction
+from shiftbell.core.models import load_metadata
+from shiftbell.core.periodic_tasks import TASKS as CORE_TASKS
+from shiftbell.core.periodic_tasks import PeriodicTask
+from shiftbell.core.settings import Settings
+from shiftbell.core.time_provider import get_system_time
+from shiftbell.notifications.tasks import TASKS as NOTIFICATIONS_TASKS
+from shiftbell.photos.tasks import TASKS as PHOTOS_TASKS
+from shiftbell.roster.tasks import TASKS as ROSTER_TASKS
+
+TASKS_BY_NAME = {
+    task.function.__name__: task
+    for task in (
+        *CORE_TASKS,
+        *AUTH_TASKS,
+        *CHECKLISTS_TASKS,
+        *NOTIFICATIONS_TASKS,
+        *PHOTOS_TASKS,
+        *ROSTER_TASKS,
+    )
+}
+
+
+def get_broker_url(settings: Settings) -> str:
+    if settings.celery_broker_url:
+        return settings.celery_broker_url
+    url = make_url(settings.database_url).set(drivername="sqla+postgresql+psycopg")
+    return url.render_as_string(hide_password=False)
+
+
+async def run_in_transaction(task: PeriodicTask) -> None:
+    # A connection belongs to the event loop that opened it, so each run has its own engine.
+    engine = create_engine(settings)
+    try:
+        async with open_transaction(engine) as session:
+            await task.function(Context(session=session, now=get_system_time(), settings=settings))
+    finally:
+        await engine.dispose()
+
+
+load_metadata()
+settings = Settings()
+app = Celery("shiftbell", broker=get_broker_url(settings))
+app.conf.update(task_ignore_result=True, broker_connection_max_retries=None)
+
+
+@app.task
+def run_periodic_task(task_name: str) -> None:
+    asyncio.run(run_in_transaction(TASKS_BY_NAME[task_name]))
+
+
+app.conf.beat_schedule = {
+    task_name: {
+        "task": run_periodic_task.name,
+        "args": (task_name,),
+        "schedule": task.interval,
+        # Runs that pile up while the worker is down are discarded; the next one does their work.
+        "options": {"expires": max(task.interval.total_seconds(), 30)},
+    }
+    for task_name, task in TASKS_BY_NAME.items()
+}
