@@ -1,0 +1,20 @@
+import { addDays, type DateRange, getWeekRange, type LocalDate } from './dates';
+
+export const MAX_RANGE_DAY_COUNT = 366;
+
+export type DateRangePreset = 'today' | 'thisWeek' | 'lastWeek' | 'last7Days' | 'last30Days';
+
+export function getPresetRange(preset: DateRangePreset, today: LocalDate, weekStartDay: number): DateRange {
+  switch (preset) {
+    case 'today':
+      return { startDate: today, endDate: today };
+    case 'thisWeek':
+      return getWeekRange(today, weekStartDay);
+    case 'lastWeek':
+      return getWeekRange(addDays(today, -7), weekStartDay);
+    case 'last7Days':
+      return { startDate: addDays(today, -6), endDate: today };
+    case 'last30Days':
+      return { startDate: addDays(today, -29), endDate: today };
+  }
+}

@@ -1,0 +1,66 @@
+import { i18n } from '@/i18n';
+
+import { getLocale } from './locale';
+import { memoize } from './memoize';
+
+const getFormatter = memoize(
+  (locale: string, options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, options),
+);
+
+/** Parses typed text with a decimal point or comma and any minus sign; null if blank or invalid. */
+export function parseDecimal(text: string): number | null {
+  const normalizedText = text.trim().replace(/^[−–]/, '-').replace(',', '.');
+  if (!/^[-+]?(\d+\.?\d*|\.\d+)$/.test(normalizedText)) return null;
+  const value = Number(normalizedText);
+  return Number.isFinite(value) ? value : null;
+}
+
+/** The inverse of `parseDecimal`: the text of a number field that holds `value`. */
+export function formatDecimalInput(value: number | null | undefined): string {
+  if (value === null || value === undefined) return '';
+  return getFormatter('en', { maximumFractionDigits: 6, useGrouping: false }).format(value);
+}
+
+/** Rounds half away from zero, as the server does. `toPrecision` removes binary rounding error. */
+export function roundDecimal(value: number, fractionDigits: number): number {
+  const scale = 10 ** fractionDigits;
+  return (Math.sign(value) * Math.round(Number((Math.abs(value) * scale).toPrecision(15)))) / scale;
+}
+
+export function formatNumber(value: number, maximumFractionDigits = 3, locale = getLocale()): string {
+  const roundedValue = roundDecimal(value, maximumFractionDigits) || 0;
+  return getFormatter(locale, { maximumFractionDigits }).format(roundedValue).replace('-', '−');
+}
+
+/** Returns "6.25 kg", or the number alone when `unitLabel` is absent. */
+export function formatQuantity(value: number, unitLabel?: string | null, locale = getLocale()): string {
+  const quantity = formatNumber(value, 3, locale);
+  return unitLabel ? `${quantity} ${unitLabel}` : quantity;
+}
+
+/** Returns "8.00 h". */
+export function formatHours(hours: number, locale = getLocale()): string {
+  const formatter = getFormatter(locale, { minimumFractionDigits: 2, maximumFractionDigits: 2 });
+  return i18n.t('dates.hours', { hours: formatter.format(hours) });
+}
+
+/** Formats `ratio` 0.6 as "60%". */
+export function formatPercent(ratio: number, locale = getLocale()): string {
+  return getFormatter(locale, { style: 'percent' }).format(ratio);
+}
+
+const MONEY_PRECISIONS = {
+  /** The currency's minor unit: £4.00 */
+  standard: {},
+  /** For totals and chart labels: £3,784 */
+  whole: { minimumFractionDigits: 0, maximumFractionDigits: 0 },
+  /** For unit costs: £0.0045 */
+  unitCost: { maximumFractionDigits: 6 },
+} satisfies Record<string, Intl.NumberFormatOptions>;
+
+export type MoneyPrecision = keyof typeof MONEY_PRECISIONS;
+
+export function formatMoney(amount: number, currency: string, precision: MoneyPrecision = 'standard', locale = getLocale()): string {
+  const formatter = getFormatter(locale, { style: 'currency', currency, ...MONEY_PRECISIONS[precision] });
+  return formatter.format(roundDecimal(amount, 9) || 0).replace('-', '−');
+}
