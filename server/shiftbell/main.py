@@ -22,6 +22,7 @@ from shiftbell.kiosk.router import router as kiosk_router
 from shiftbell.notifications.router import router as notifications_router
 from shiftbell.photos.router import router as photos_router
 from shiftbell.posts.router import router as posts_router
+from shiftbell.realtime.hub import EventHub
 from shiftbell.realtime.router import router as realtime_router
 from shiftbell.reports.router import router as reports_router
 from shiftbell.roster.router import router as roster_router
@@ -58,7 +59,8 @@ ROUTERS = (
 
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
-    yield
+    async with app.state.event_hub.run_listener():
+        yield
     await app.state.engine.dispose()
 
 
@@ -92,6 +94,7 @@ def create_app(
     app.state.settings = settings
     app.state.time_provider = time_provider
     app.state.engine = create_engine(settings)
+    app.state.event_hub = EventHub(settings.database_url)
 
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=4096, compresslevel=1)

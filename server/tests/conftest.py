@@ -1,5 +1,6 @@
 import secrets
 from contextlib import asynccontextmanager, contextmanager
+from uuid import UUID
 
 import hypothesis
 import pytest
@@ -11,6 +12,8 @@ from shiftbell.core.database import open_transaction
 from shiftbell.core.models import load_metadata
 from shiftbell.core.settings import Settings
 from shiftbell.main import create_app
+from shiftbell.venues.context import VenueContext
+from shiftbell.venues.models import Member, Venue
 from tests.database import build_alembic_config, create_temporary_database
 from tests.factories import ApiClient, SettableClock, VenueFixture
 
@@ -87,6 +90,20 @@ def open_context(app, clock):
             yield Context(session=session, now=clock.now, settings=settings)
 
     return open_task_context
+
+
+@pytest.fixture
+def open_member_context(open_context):
+    """`async with open_member_context(venue.staff) as context` calls services as that member."""
+
+    @asynccontextmanager
+    async def open_venue_context(client):
+        async with open_context() as context:
+            member = await context.session.get_one(Member, UUID(client.member_id))
+            venue = await context.session.get_one(Venue, member.venue_id)
+            yield VenueContext(**vars(context), venue=venue, member=member)
+
+    return open_venue_context
 
 
 @pytest.fixture

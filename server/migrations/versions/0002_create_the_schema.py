@@ -152,19 +152,19 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("venue_id", sa.Uuid(), nullable=False),
         sa.Column("is_uploaded", sa.Boolean(), nullable=False),
-        sa.Column("is_attached", sa.Boolean(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reference_count", sa.Integer(), nullable=False),
+        sa.Column("keep_until", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["venue_id"], ["venues.id"], name=op.f("fk_photos_venue_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
     )
     op.create_index(
-        "ix_photos_unattached",
+        "ix_photos_unreferenced",
         "photos",
-        ["created_at"],
+        ["keep_until"],
         unique=False,
-        postgresql_where=sa.text("NOT is_attached"),
+        postgresql_where=sa.text("reference_count = 0"),
     )
     op.create_index(op.f("ix_photos_venue_id"), "photos", ["venue_id"], unique=False)
     op.create_table(
@@ -407,7 +407,9 @@ def downgrade() -> None:
     op.drop_table("approval_requests")
     op.drop_index(op.f("ix_photos_venue_id"), table_name="photos")
     op.drop_index(
-        "ix_photos_unattached", table_name="photos", postgresql_where=sa.text("NOT is_attached")
+        "ix_photos_unreferenced",
+        table_name="photos",
+        postgresql_where=sa.text("reference_count = 0"),
     )
     op.drop_table("photos")
     op.drop_index(op.f("ix_outbox_messages_user_id"), table_name="outbox_messages")

@@ -12,9 +12,10 @@ class Photo(VenueRecord):
     __tablename__ = "photos"
     __table_args__ = (
         Index(None, "venue_id"),
-        Index("ix_photos_unattached", "created_at", postgresql_where=text("NOT is_attached")),
+        Index("ix_photos_unreferenced", "keep_until", postgresql_where=text("reference_count = 0")),
     )
 
     is_uploaded: Mapped[bool] = mapped_column(default=False)
-    is_attached: Mapped[bool] = mapped_column(default=False)
-    created_at: Mapped[datetime]
+    reference_count: Mapped[int] = mapped_column(default=0)
+    # Applies only while `reference_count` is 0.
+    keep_until: Mapped[datetime]

@@ -1,3 +1,21 @@
-from shiftbell.core.periodic_tasks import PeriodicTask
+from datetime import timedelta
 
-TASKS: list[PeriodicTask] = []
+from sqlalchemy import delete
+
+from shiftbell.core.context import Context
+from shiftbell.core.periodic_tasks import PeriodicTask
+from shiftbell.photos.models import Photo
+from shiftbell.photos.storage import delete_photo_files
+
+
+async def delete_unreferenced_photos(context: Context) -> None:
+    photos = await context.session.scalars(
+        delete(Photo)
+        .where(Photo.reference_count == 0, Photo.keep_until <= context.now)
+        .returning(Photo)
+    )
+    for photo in photos:
+        delete_photo_files(context.settings, photo)
+
+
+TASKS = [PeriodicTask(delete_unreferenced_photos, timedelta(minutes=10))]

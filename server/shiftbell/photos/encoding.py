@@ -1,0 +1,60 @@
+"""Re-encodes an upload as JPEG, which drops its metadata, including the location."""
+
+import io
+from enum import StrEnum
+
+from PIL import Image, ImageOps
+
+from shiftbell.core.errors import InvalidInputError, TooLargeError
+
+MAX_MEGAPIXELS = 50
+ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
+JPEG_QUALITY = 82
+
+
+class PhotoSize(StrEnum):
+    FULL = "full"
+    THUMBNAIL = "thumbnail"
+
+
+MAX_EDGE_PIXELS = {PhotoSize.FULL: 2048, PhotoSize.THUMBNAIL: 480}
+
+
+class NotAnImageError(InvalidInputError):
+    code = "NOT_AN_IMAGE"
+    message = "That file isn't a photo we can read. Use a JPEG, PNG or WebP picture."
+
+
+class TooManyPixelsError(TooLargeError):
+    message = f"That photo is too large. The limit is {MAX_MEGAPIXELS} megapixels."
+
+
+def encode_photo(content: bytes) -> dict[PhotoSize, bytes]:
+    try:
+        image = decode_image(content)
+    except Image.DecompressionBombError as error:
+        raise TooManyPixelsError from error
+    except (OSError, ValueError, SyntaxError) as error:
+        raise NotAnImageError from error
+    return {size: encode_jpeg(image, MAX_EDGE_PIXELS[size]) for size in PhotoSize}
+
+
+def decode_image(content: bytes) -> Image.Image:
+    """Return an upright RGB image no larger than the full size, with transparency on white."""
+    with Image.open(io.BytesIO(content), formats=ACCEPTED_FORMATS) as source:
+        if source.width * source.height > MAX_MEGAPIXELS * 1_000_000:
+            raise TooManyPixelsError
+        max_edge = MAX_EDGE_PIXELS[PhotoSize.FULL]
+        source.thumbnail((max_edge, max_edge), reducing_gap=1)
+        upright = ImageOps.exif_transpose(source).convert("RGBA")
+    image = Image.new("RGB", upright.size, "white")
+    image.paste(upright, mask=upright)
+    return image
+
+
+def encode_jpeg(image: Image.Image, max_edge: int) -> bytes:
+    resized = image.copy()
+    resized.thumbnail((max_edge, max_edge))
+    buffer = io.BytesIO()
+    resized.save(buffer, "JPEG", quality=JPEG_QUALITY)
+    return buffer.getvalue()

@@ -1,0 +1,143 @@
+import io
+from uuid import UUID, uuid4
+
+from PIL import ExifTags, Image
+
+from shiftbell.photos.service import attach_photos, release_photos
+from shiftbell.photos.tasks import delete_unreferenced_photos
+
+
+def build_image(size=(40, 20), image_format="JPEG", mode="RGB", **save_options):
+    buffer = io.BytesIO()
+    Image.new(mode, size).save(buffer, image_format, **save_options)
+    return buffer.getvalue()
+
+
+def build_exif(tag, value):
+    exif = Image.Exif()
+    exif[tag] = value
+    return exif
+
+
+async def put_photo(client, content, photo_id=None):
+    return await client.put(f"/photos/{photo_id or uuid4()}", files={"file": ("a.jpg", content)})
+
+
+async def upload_photo(client, content=None):
+    photo_id = str(uuid4())
+    (await put_photo(client, content or build_image(), photo_id)).raise_for_status()
+    return photo_id
+
+
+async def download_image(client, photo_id, size="full"):
+    response = await client.get(f"/photos/{photo_id}", params={"size": size})
+    return Image.open(io.BytesIO(response.raise_for_status().content))
+
+
+async def test_png_is_served_as_jpeg(venue):
+    photo_id = await upload_photo(venue.staff, build_image(image_format="PNG", mode="RGBA"))
+
+    assert (await download_image(venue.manager, photo_id)).format == "JPEG"
+
+
+async def test_thumbnail_is_480_pixels_on_its_long_edge(venue):
+    photo_id = await upload_photo(venue.staff, build_image((3000, 1500)))
+
+    assert (await download_image(venue.staff, photo_id, "thumbnail")).size == (480, 240)
+
+
+async def test_exif_is_removed(venue):
+    exif = build_exif(ExifTags.Base.Artist, "Sam Staff")
+    photo_id = await upload_photo(venue.staff, build_image(exif=exif))
+
+    assert dict((await download_image(venue.staff, photo_id)).getexif()) == {}
+
+
+async def test_exif_orientation_is_applied(venue):
+    exif = build_exif(ExifTags.Base.Orientation, 6)
+    photo_id = await upload_photo(venue.staff, build_image((40, 20), exif=exif))
+
+    assert (await download_image(venue.staff, photo_id)).size == (20, 40)
+
+
+async def test_second_upload_keeps_the_first_photo(venue):
+    photo_id = await upload_photo(venue.staff, build_image((40, 20)))
+
+    await put_photo(venue.staff, build_image((10, 10)), photo_id)
+
+    assert (await download_image(venue.staff, photo_id)).size == (40, 20)
+
+
+async def test_file_that_is_not_an_image_is_refused(venue):
+    response = await put_photo(venue.staff, b"%PDF-1.7")
+
+    assert (response.status_code, response.json()["code"]) == (422, "NOT_AN_IMAGE")
+
+
+async def test_truncated_image_is_refused(venue):
+    response = await put_photo(venue.staff, build_image((400, 400))[:900])
+
+    assert (response.status_code, response.json()["code"]) == (422, "NOT_AN_IMAGE")
+
+
+async def test_image_above_50_megapixels_is_refused(venue):
+    response = await put_photo(venue.staff, build_image((10_000, 5_001), "PNG", mode="1"))
+
+    assert response.status_code == 413
+    assert response.json()["message"] == "That photo is too large. The limit is 50 megapixels."
+
+
+async def test_file_above_15_megabytes_is_refused(venue):
+    response = await put_photo(venue.staff, bytes(16 * 1024 * 1024))
+
+    assert response.status_code == 413
+    assert response.json()["message"] == "That is too large to send. The limit is 15 MB."
+
+
+async def test_photo_of_another_venue_is_not_found(venue, other_venue):
+    photo_id = await upload_photo(venue.staff)
+
+    assert (await other_venue.owner.get(f"/photos/{photo_id}")).status_code == 404
+
+
+async def get_status_after_clean_up(venue, open_context, photo_id):
+    async with open_context() as context:
+        await delete_unreferenced_photos(context)
+    return (await venue.staff.get(f"/photos/{photo_id}")).status_code
+
+
+async def test_unreferenced_photo_is_kept_for_29_days(venue, clock, open_context):
+    photo_id = await upload_photo(venue.staff)
+    clock.advance_time(days=29)
+
+    assert await get_status_after_clean_up(venue, open_context, photo_id) == 200
+
+
+async def test_unreferenced_photo_is_deleted_after_30_days(venue, clock, open_context, settings):
+    photo_id = await upload_photo(venue.staff)
+    clock.advance_time(days=30)
+
+    assert await get_status_after_clean_up(venue, open_context, photo_id) == 404
+    assert list(settings.photo_directory.glob(f"*/{photo_id}*")) == []
+
+
+async def test_photo_attached_before_its_upload_is_kept(
+    venue, clock, open_context, open_member_context
+):
+    photo_id = uuid4()
+    async with open_member_context(venue.staff) as context:
+        await attach_photos(context, [photo_id])
+    await put_photo(venue.staff, build_image(), photo_id)
+    clock.advance_time(days=31)
+
+    assert await get_status_after_clean_up(venue, open_context, photo_id) == 200
+
+
+async def test_photo_is_kept_while_one_reference_remains(venue, open_context, open_member_context):
+    photo_id = UUID(await upload_photo(venue.staff))
+    async with open_member_context(venue.staff) as context:
+        await attach_photos(context, [photo_id])
+        await attach_photos(context, [photo_id])
+        await release_photos(context, [photo_id])
+
+    assert await get_status_after_clean_up(venue, open_context, photo_id) == 200
