@@ -72,6 +72,34 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_departments_venue_id"), "departments", ["venue_id"], unique=False)
     op.create_table(
+        "items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("name_key", sa.Text(), nullable=False),
+        sa.Column(
+            "unit",
+            sa.Enum(
+                "kg", "g", "l", "ml", "each", "case", name="unit", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("cost_per_unit", sa.Numeric(precision=15, scale=6), nullable=False),
+        sa.Column("par", sa.Numeric(precision=20, scale=3), nullable=False),
+        sa.Column("on_hand", sa.Numeric(precision=20, scale=3), nullable=False),
+        sa.Column("area", sa.Text(), nullable=False),
+        sa.Column("supplier", sa.Text(), nullable=False),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("cost_changed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_counted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("cost_per_unit >= 0 AND par >= 0", name=op.f("ck_items_non_negative")),
+        sa.ForeignKeyConstraint(
+            ["venue_id"], ["venues.id"], name=op.f("fk_items_venue_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_items")),
+        sa.UniqueConstraint("venue_id", "name_key", name=op.f("uq_items_venue_id_name_key")),
+    )
+    op.create_table(
         "kiosks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("venue_id", sa.Uuid(), nullable=False),
@@ -341,6 +369,16 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "past_item_costs",
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("replaced_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("cost_per_unit", sa.Numeric(precision=15, scale=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["item_id"], ["items.id"], name=op.f("fk_past_item_costs_item_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("item_id", "replaced_at", name=op.f("pk_past_item_costs")),
+    )
+    op.create_table(
         "shifts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("venue_id", sa.Uuid(), nullable=False),
@@ -386,12 +424,188 @@ def upgrade() -> None:
         op.f("ix_shifts_member_id_start"), "shifts", ["member_id", "start"], unique=False
     )
     op.create_index(op.f("ix_shifts_venue_id_start"), "shifts", ["venue_id", "start"], unique=False)
+    op.create_table(
+        "stock_counts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=False),
+        sa.Column("area", sa.Text(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_stock_counts_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["venue_id"], ["venues.id"], name=op.f("fk_stock_counts_venue_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stock_counts")),
+    )
+    op.create_index(op.f("ix_stock_counts_member_id"), "stock_counts", ["member_id"], unique=False)
+    op.create_index(
+        op.f("ix_stock_counts_venue_id_completed_at"),
+        "stock_counts",
+        ["venue_id", "completed_at"],
+        unique=False,
+    )
+    op.create_table(
+        "stock_count_lines",
+        sa.Column("count_id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("expected", sa.Numeric(precision=20, scale=3), nullable=False),
+        sa.Column("counted", sa.Numeric(precision=20, scale=3), nullable=False),
+        sa.Column("cost_at_time", sa.Numeric(precision=15, scale=6), nullable=False),
+        sa.Column("counted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["count_id"],
+            ["stock_counts.id"],
+            name=op.f("fk_stock_count_lines_count_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["item_id"], ["items.id"], name=op.f("fk_stock_count_lines_item_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("count_id", "item_id", name=op.f("pk_stock_count_lines")),
+    )
+    op.create_index(
+        op.f("ix_stock_count_lines_item_id_counted_at"),
+        "stock_count_lines",
+        ["item_id", "counted_at"],
+        unique=False,
+    )
+    op.create_table(
+        "stock_movements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "receive",
+                "waste",
+                "count_adjust",
+                name="movementkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("qty", sa.Numeric(precision=20, scale=3), nullable=False),
+        sa.Column("cost_at_time", sa.Numeric(precision=15, scale=6), nullable=False),
+        sa.Column("cost", sa.Numeric(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "spoiled",
+                "overproduced",
+                "dropped",
+                "expired",
+                "returned",
+                "other",
+                name="wastereason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("answer_id", sa.Uuid(), nullable=True),
+        sa.Column("count_id", sa.Uuid(), nullable=True),
+        sa.Column("is_opening_stock", sa.Boolean(), nullable=False),
+        sa.Column("reverses_id", sa.Uuid(), nullable=True),
+        sa.Column("is_reversed", sa.Boolean(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("device_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("effective_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint(
+            "(kind = 'waste') = (reason IS NOT NULL)", name=op.f("ck_stock_movements_waste_reason")
+        ),
+        sa.CheckConstraint("qty <> 0", name=op.f("ck_stock_movements_non_zero_qty")),
+        sa.ForeignKeyConstraint(
+            ["count_id"],
+            ["stock_counts.id"],
+            name=op.f("fk_stock_movements_count_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["item_id"], ["items.id"], name=op.f("fk_stock_movements_item_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_stock_movements_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["venue_id"],
+            ["venues.id"],
+            name=op.f("fk_stock_movements_venue_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stock_movements")),
+    )
+    op.create_index(
+        op.f("ix_stock_movements_answer_id"),
+        "stock_movements",
+        ["answer_id"],
+        unique=False,
+        postgresql_where=sa.text("answer_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_stock_movements_count_id"),
+        "stock_movements",
+        ["count_id"],
+        unique=False,
+        postgresql_where=sa.text("count_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_stock_movements_item_id_effective_at"),
+        "stock_movements",
+        ["item_id", "effective_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_stock_movements_member_id"), "stock_movements", ["member_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_stock_movements_venue_id_kind_effective_at"),
+        "stock_movements",
+        ["venue_id", "kind", "effective_at"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_stock_movements_venue_id_kind_effective_at"), table_name="stock_movements"
+    )
+    op.drop_index(op.f("ix_stock_movements_member_id"), table_name="stock_movements")
+    op.drop_index(op.f("ix_stock_movements_item_id_effective_at"), table_name="stock_movements")
+    op.drop_index(
+        op.f("ix_stock_movements_count_id"),
+        table_name="stock_movements",
+        postgresql_where=sa.text("count_id IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_stock_movements_answer_id"),
+        table_name="stock_movements",
+        postgresql_where=sa.text("answer_id IS NOT NULL"),
+    )
+    op.drop_table("stock_movements")
+    op.drop_index(op.f("ix_stock_count_lines_item_id_counted_at"), table_name="stock_count_lines")
+    op.drop_table("stock_count_lines")
+    op.drop_index(op.f("ix_stock_counts_venue_id_completed_at"), table_name="stock_counts")
+    op.drop_index(op.f("ix_stock_counts_member_id"), table_name="stock_counts")
+    op.drop_table("stock_counts")
     op.drop_index(op.f("ix_shifts_venue_id_start"), table_name="shifts")
     op.drop_index(op.f("ix_shifts_member_id_start"), table_name="shifts")
     op.drop_table("shifts")
+    op.drop_table("past_item_costs")
     op.drop_index(op.f("ix_notifications_member_id_created_at"), table_name="notifications")
     op.drop_table("notifications")
     op.drop_index(op.f("ix_member_rates_venue_id"), table_name="member_rates")
@@ -421,6 +635,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_members_user_id"), table_name="members")
     op.drop_table("members")
     op.drop_table("kiosks")
+    op.drop_table("items")
     op.drop_index(op.f("ix_departments_venue_id"), table_name="departments")
     op.drop_table("departments")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
