@@ -10,6 +10,13 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "throttle_counters",
+        sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_throttle_counters")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -51,6 +58,7 @@ def upgrade() -> None:
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("password_reset_expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id"), ondelete="CASCADE"
@@ -110,6 +118,21 @@ def upgrade() -> None:
             ["venue_id"], ["venues.id"], name=op.f("fk_kiosks_venue_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_kiosks")),
+    )
+    op.create_table(
+        "magic_links",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_magic_links_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_magic_links")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_magic_links_code_hash")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_magic_links_token_hash")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_magic_links_user_id")),
     )
     op.create_table(
         "members",
@@ -293,6 +316,39 @@ def upgrade() -> None:
         ["venue_id", "created_at"],
         unique=False,
     )
+    op.create_table(
+        "invites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "staff", "supervisor", "manager", "owner", name="role", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("department_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("used_by", sa.Uuid(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["members.id"], name=op.f("fk_invites_created_by"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_invites_member_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["used_by"], ["members.id"], name=op.f("fk_invites_used_by"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["venue_id"], ["venues.id"], name=op.f("fk_invites_venue_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
+        sa.UniqueConstraint("code", name=op.f("uq_invites_code")),
+    )
+    op.create_index(op.f("ix_invites_venue_id"), "invites", ["venue_id"], unique=False)
     op.create_table(
         "member_rates",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -610,6 +666,8 @@ def downgrade() -> None:
     op.drop_table("notifications")
     op.drop_index(op.f("ix_member_rates_venue_id"), table_name="member_rates")
     op.drop_table("member_rates")
+    op.drop_index(op.f("ix_invites_venue_id"), table_name="invites")
+    op.drop_table("invites")
     op.drop_index(op.f("ix_approval_requests_venue_id_created_at"), table_name="approval_requests")
     op.drop_index(op.f("ix_approval_requests_subject_id"), table_name="approval_requests")
     op.drop_index(
@@ -634,6 +692,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_members_user_id"), table_name="members")
     op.drop_table("members")
+    op.drop_table("magic_links")
     op.drop_table("kiosks")
     op.drop_table("items")
     op.drop_index(op.f("ix_departments_venue_id"), table_name="departments")
@@ -642,3 +701,4 @@ def downgrade() -> None:
     op.drop_table("auth_sessions")
     op.drop_table("venues")
     op.drop_table("users")
+    op.drop_table("throttle_counters")

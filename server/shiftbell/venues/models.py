@@ -84,3 +84,7 @@ class Member(VenueRecord):
     deactivated_at: Mapped[datetime | None]
     removed_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
+
+    @property
+    def has_pin(self) -> bool:
+        return self.pin_hash is not None

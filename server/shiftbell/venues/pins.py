@@ -3,6 +3,7 @@
 import hmac
 from datetime import timedelta
 
+from shiftbell.auth.hashing import compute_keyed_hash
 from shiftbell.core.context import Context
 from shiftbell.core.errors import ForbiddenError
 from shiftbell.core.settings import Settings
@@ -30,8 +31,7 @@ class PinNotSetError(ForbiddenError):
 
 
 def hash_pin(settings: Settings, member: Member, pin: str) -> str:
-    message = f"pin:{member.id}:{pin}".encode()
-    return hmac.new(settings.secret_key.encode(), message, "sha256").hexdigest()
+    return compute_keyed_hash(settings, f"pin:{member.id}:{pin}")
 
 
 def set_pin(settings: Settings, member: Member, pin: str | None) -> None:

@@ -1,0 +1,84 @@
+from typing import Annotated, Self
+from uuid import UUID
+
+from email_validator import EmailNotValidError, validate_email
+from pydantic import AfterValidator, StringConstraints, model_validator
+
+from shiftbell.core.schemas import ApiModel, Name
+
+
+def normalize_email(value: str) -> str:
+    try:
+        # `test_environment` only admits the reserved .test domain, which staging servers use.
+        address = validate_email(value, allow_smtputf8=False, test_environment=True)
+    except EmailNotValidError as error:
+        raise ValueError("Enter an email address, like name@example.com.") from error
+    return f"{address.local_part}@{address.ascii_domain}".lower()
+
+
+Email = Annotated[
+    str, StringConstraints(strip_whitespace=True, max_length=254), AfterValidator(normalize_email)
+]
+NewPassword = Annotated[str, StringConstraints(min_length=8, max_length=128)]
+EnteredPassword = Annotated[str, StringConstraints(min_length=1, max_length=128)]
+MailedSecret = Annotated[
+    str, StringConstraints(strip_whitespace=True, min_length=1, max_length=128)
+]
+
+
+class UserRead(ApiModel):
+    id: UUID
+    email: str
+    display_name: str
+    must_set_password: bool
+
+
+class SessionRead(ApiModel):
+    token: str
+    user: UserRead
+
+
+class SignupRequest(ApiModel):
+    email: Email
+    password: NewPassword
+    display_name: Name
+
+
+class LoginRequest(ApiModel):
+    email: Email
+    password: EnteredPassword
+
+
+class MagicLinkRequest(ApiModel):
+    """With `displayName`, an unknown address gets an account. Without it, nothing is sent."""
+
+    email: Email
+    display_name: Name | None = None
+
+
+class MagicLinkRedemption(ApiModel):
+    """Either `token`, or `email` and `code`."""
+
+    token: MailedSecret | None = None
+    email: Email | None = None
+    code: MailedSecret | None = None
+
+    @model_validator(mode="after")
+    def require_token_or_code(self) -> Self:
+        if not (self.token or (self.email and self.code)):
+            raise ValueError("Open the link in your email, or enter your address and the code.")
+        return self
+
+
+class PasswordUpdate(ApiModel):
+    """`currentPassword` may be omitted for 10 minutes after a sign-in by link or code."""
+
+    current_password: EnteredPassword | None = None
+    new_password: NewPassword
+
+
+class IdentityProof(ApiModel):
+    """Either the account's `password`, or the `code` mailed by `POST /auth/magic`."""
+
+    password: EnteredPassword | None = None
+    code: MailedSecret | None = None

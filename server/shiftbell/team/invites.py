@@ -1,0 +1,105 @@
+"""Creating, listing and revoking invites."""
+
+import secrets
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+from sqlalchemy import delete, or_, select
+
+from shiftbell.core.context import Context
+from shiftbell.core.errors import RuleError
+from shiftbell.core.events import Topic
+from shiftbell.team.models import Invite
+from shiftbell.team.permissions import (
+    can_manage_role,
+    lock_current_member,
+    require_authority,
+    require_grantable_role,
+)
+from shiftbell.team.schemas import InviteCreate
+from shiftbell.venues.context import VenueContext
+from shiftbell.venues.departments import validate_department_ids
+from shiftbell.venues.models import Role
+
+# Omits the look-alikes 0, O, 1, I and L.
+CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
+CODE_LENGTH = 8
+INVITE_LIFETIME = timedelta(days=7)
+
+
+class MemberNotInvitableError(RuleError):
+    code = "MEMBER_NOT_INVITABLE"
+    message = "Only an active member who has no account yet can be invited."
+
+
+class InviteUsedError(RuleError):
+    code = "INVITE_USED"
+    message = "That code has already been used."
+
+
+async def create_invites(
+    context: VenueContext, request: InviteCreate, *, count: int
+) -> list[Invite]:
+    require_grantable_role(context, request.role)
+    department_ids = await validate_department_ids(context, request.department_ids)
+    return [add_invite(context, request.role, department_ids) for _ in range(count)]
+
+
+async def create_member_invite(context: VenueContext, member_id: UUID) -> Invite:
+    """Return an invite that links an account to `member_id`, replacing any earlier one."""
+    member = await lock_current_member(context, member_id)
+    require_authority(context, member.role)
+    if member.user_id or not member.active:
+        raise MemberNotInvitableError
+    await revoke_member_invites(context, member.id)
+    invite = add_invite(context, member.role, member.department_ids)
+    invite.member_id = member.id
+    return invite
+
+
+def add_invite(context: VenueContext, role: Role, department_ids: list[UUID]) -> Invite:
+    invite = Invite(
+        id=uuid4(),
+        venue_id=context.venue.id,
+        code="".join(secrets.choice(CODE_ALPHABET) for _ in range(CODE_LENGTH)),
+        role=role,
+        department_ids=department_ids,
+        created_by=context.member.id,
+        expires_at=context.now + INVITE_LIFETIME,
+    )
+    context.session.add(invite)
+    context.publish_event(Topic.TEAM)
+    return invite
+
+
+async def list_open_invites(context: VenueContext) -> list[Invite]:
+    """Return the unused, unexpired invites. A code grants its role, so managers' are hidden."""
+    invites = await context.session.scalars(
+        select(Invite)
+        .where(
+            Invite.venue_id == context.venue.id,
+            Invite.used_by.is_(None),
+            Invite.expires_at > context.now,
+        )
+        .order_by(Invite.expires_at.desc(), Invite.code)
+    )
+    return [invite for invite in invites if can_manage_role(context, invite.role)]
+
+
+async def revoke_invite(context: VenueContext, invite_id: UUID) -> None:
+    invite = await context.get_record(Invite, invite_id, lock=True)
+    require_authority(context, invite.role)
+    if invite.used_by:
+        raise InviteUsedError
+    await context.session.delete(invite)
+    context.publish_event(Topic.TEAM)
+
+
+async def revoke_member_invites(context: Context, member_id: UUID) -> None:
+    """Delete the unused invites made by or for `member_id`, whose rights are changing."""
+    await context.session.execute(
+        delete(Invite).where(
+            Invite.used_by.is_(None),
+            or_(Invite.member_id == member_id, Invite.created_by == member_id),
+        )
+    )

@@ -1,0 +1,69 @@
+"""Joining a venue with an invite code."""
+
+from sqlalchemy import select
+
+from shiftbell.auth.access import UserContext
+from shiftbell.auth.throttle import INVITE_THROTTLE
+from shiftbell.core.errors import NotFoundError, RuleError
+from shiftbell.team.events import publish_member_change
+from shiftbell.team.invites import InviteUsedError
+from shiftbell.team.models import Invite
+from shiftbell.venues.access import MemberDeactivatedError
+from shiftbell.venues.models import Member, Venue
+from shiftbell.venues.schemas import MembershipRead
+from shiftbell.venues.service import add_user_to_venue, build_membership
+
+
+class UnknownInviteError(NotFoundError):
+    code = "UNKNOWN_INVITE"
+    message = "We don't recognise that code. Check it, or ask your manager for a new one."
+    commits_transaction = True
+
+
+class InviteExpiredError(RuleError):
+    code = "INVITE_EXPIRED"
+    message = "That code has expired. Ask your manager for a new one."
+
+
+class AlreadyAMemberError(RuleError):
+    code = "ALREADY_A_MEMBER"
+    message = "You're already a member of this venue."
+
+
+async def redeem_invite(context: UserContext, code: str) -> MembershipRead:
+    await INVITE_THROTTLE.count_attempt(context, str(context.user.id))
+    invite = await lock_open_invite(context, code)
+    venue = await context.session.get_one(Venue, invite.venue_id)
+    await reject_existing_member(context, venue)
+
+    if invite.member_id:
+        member = await context.session.get_one(Member, invite.member_id)
+        member.user_id = context.user.id
+        member.display_name = context.user.display_name
+    else:
+        member = await add_user_to_venue(context, venue, role=invite.role)
+        member.department_ids = invite.department_ids
+    invite.used_by = member.id
+    publish_member_change(context, venue.id)
+    return build_membership(venue, member)
+
+
+async def lock_open_invite(context: UserContext, code: str) -> Invite:
+    invite = await context.session.scalar(
+        select(Invite).where(Invite.code == code).with_for_update()
+    )
+    if invite is None:
+        raise UnknownInviteError
+    if invite.used_by:
+        raise InviteUsedError("That code has already been used. Ask your manager for a new one.")
+    if invite.expires_at <= context.now:
+        raise InviteExpiredError
+    return invite
+
+
+async def reject_existing_member(context: UserContext, venue: Venue) -> None:
+    member = await context.session.scalar(
+        select(Member).where(Member.venue_id == venue.id, Member.user_id == context.user.id)
+    )
+    if member:
+        raise AlreadyAMemberError(None if member.active else MemberDeactivatedError.message)

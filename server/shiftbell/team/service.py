@@ -1,0 +1,90 @@
+"""Adding and editing members."""
+
+from uuid import UUID
+
+from shiftbell.core.errors import InvalidFieldError
+from shiftbell.team.events import publish_member_change
+from shiftbell.team.invites import revoke_member_invites
+from shiftbell.team.permissions import (
+    OwnerRoleError,
+    lock_current_member,
+    require_authority,
+    require_grantable_role,
+)
+from shiftbell.team.rate_changes import set_rate
+from shiftbell.team.schemas import MemberCreate, MemberUpdate
+from shiftbell.venues.context import VenueContext
+from shiftbell.venues.departments import validate_department_ids
+from shiftbell.venues.models import Member, Role
+from shiftbell.venues.pins import set_pin
+
+# A manager may change these on their own membership, since they grant no rights or pay.
+SELF_SERVICE_FIELDS = {"pin", "department_ids"}
+
+
+async def create_member(context: VenueContext, request: MemberCreate) -> Member:
+    require_grantable_role(context, request.role)
+    member = Member(
+        venue_id=context.venue.id,
+        display_name=request.display_name,
+        role=request.role,
+        department_ids=await validate_department_ids(context, request.department_ids),
+        payroll_id=request.payroll_id or None,
+        created_at=context.now,
+    )
+    context.session.add(member)
+    await context.session.flush()
+    set_pin(context.settings, member, request.pin)
+    if request.hourly_rate is not None:
+        await set_rate(
+            context, member, hourly_rate=request.hourly_rate, effective_date=context.today
+        )
+    publish_member_change(context, context.venue.id)
+    return member
+
+
+async def update_member(context: VenueContext, member_id: UUID, update: MemberUpdate) -> None:
+    member = await lock_current_member(context, member_id)
+    if member.id != context.member.id or not update.model_fields_set <= SELF_SERVICE_FIELDS:
+        require_authority(context, member.role)
+
+    if update.display_name and update.display_name != member.display_name:
+        rename_member(member, update.display_name)
+    if update.role and update.role is not member.role:
+        await change_role(context, member, update.role)
+    if update.active is not None and update.active != member.active:
+        await set_active(context, member, is_active=update.active)
+    if update.department_ids is not None:
+        member.department_ids = await validate_department_ids(context, update.department_ids)
+    if update.hourly_rate is not None:
+        effective_date = update.rate_effective_date or context.today
+        await set_rate(
+            context, member, hourly_rate=update.hourly_rate, effective_date=effective_date
+        )
+    if "payroll_id" in update.model_fields_set:
+        member.payroll_id = update.payroll_id or None
+    if "pin" in update.model_fields_set:
+        set_pin(context.settings, member, update.pin)
+    publish_member_change(context, context.venue.id)
+
+
+def rename_member(member: Member, display_name: str) -> None:
+    if member.user_id:
+        raise InvalidFieldError("displayName", "People with an account change their own name.")
+    member.display_name = display_name
+
+
+async def change_role(context: VenueContext, member: Member, role: Role) -> None:
+    if member.role is Role.OWNER:
+        raise OwnerRoleError
+    require_grantable_role(context, role)
+    member.role = role
+    await revoke_member_invites(context, member.id)
+
+
+async def set_active(context: VenueContext, member: Member, *, is_active: bool) -> None:
+    if member.role is Role.OWNER:
+        raise OwnerRoleError("The owner can't be deactivated. Transfer ownership first.")
+    member.active = is_active
+    member.deactivated_at = None if is_active else context.now
+    await revoke_member_invites(context, member.id)

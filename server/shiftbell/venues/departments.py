@@ -1,0 +1,69 @@
+"""Departments are archived, never deleted, because past shifts and runs refer to them."""
+
+from uuid import UUID, uuid4
+
+from sqlalchemy import exists, func, select
+
+from shiftbell.core.errors import RuleError
+from shiftbell.core.events import Topic
+from shiftbell.venues.context import VenueContext
+from shiftbell.venues.models import Department
+from shiftbell.venues.schemas import DepartmentCreate, DepartmentUpdate
+
+
+class DuplicateDepartmentError(RuleError):
+    code = "DUPLICATE_DEPARTMENT"
+    message = "You already have a department with that name."
+
+
+async def list_departments(context: VenueContext) -> list[Department]:
+    departments = await context.session.scalars(
+        select(Department)
+        .where(Department.venue_id == context.venue.id)
+        .order_by(func.lower(Department.name), Department.id)
+    )
+    return list(departments)
+
+
+async def create_department(context: VenueContext, request: DepartmentCreate) -> Department:
+    department = Department(
+        id=uuid4(), venue_id=context.venue.id, name=request.name, color=request.color
+    )
+    await save_department(context, department)
+    return department
+
+
+async def update_department(
+    context: VenueContext, department_id: UUID, update: DepartmentUpdate
+) -> Department:
+    department = await context.get_record(Department, department_id)
+    for field_name, value in update.model_dump(by_alias=False, exclude_none=True).items():
+        setattr(department, field_name, value)
+    await save_department(context, department)
+    return department
+
+
+async def save_department(context: VenueContext, department: Department) -> None:
+    # The venue lock serialises the name check between concurrent saves.
+    await context.session.refresh(context.venue, with_for_update={"key_share": True})
+    if not department.archived and await is_name_taken(context, department):
+        raise DuplicateDepartmentError
+    context.session.add(department)
+    await context.session.flush()
+    context.publish_event(Topic.VENUES)
+
+
+async def is_name_taken(context: VenueContext, department: Department) -> bool:
+    has_same_name = exists().where(
+        Department.venue_id == context.venue.id,
+        Department.id != department.id,
+        func.lower(Department.name) == func.lower(department.name),
+        ~Department.archived,
+    )
+    return bool(await context.session.scalar(select(has_same_name)))
+
+
+async def validate_department_ids(context: VenueContext, department_ids: list[UUID]) -> list[UUID]:
+    """Return `department_ids` without repeats, or raise NotFoundError for another venue's id."""
+    await context.get_records(Department, set(department_ids))
+    return list(dict.fromkeys(department_ids))
