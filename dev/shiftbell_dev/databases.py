@@ -45,6 +45,9 @@ def drop_database(database_url: str) -> None:
         connection.execute(statement.format(sql.Identifier(get_database_name(database_url))))
 
 
+def build_alembic_config(settings: DatabaseSettings) -> Config:
+    return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"settings": settings})
+
+
 def migrate_database(settings: DatabaseSettings) -> None:
-    config = Config(SERVER_DIRECTORY / "alembic.ini", attributes={"settings": settings})
-    command.upgrade(config, "head")
+    command.upgrade(build_alembic_config(settings), "head")

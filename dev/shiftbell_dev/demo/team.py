@@ -3,8 +3,8 @@ from decimal import Decimal
 from random import Random
 from uuid import uuid4
 
+from shiftbell.auth.hashing import hash_password
 from shiftbell.auth.models import User
-from shiftbell.auth.passwords import hash_password
 from shiftbell.core.context import Context
 from shiftbell.team.models import MemberRate
 from shiftbell.venues.context import VenueContext

@@ -30,7 +30,7 @@ TEMPLATE_NAME = f"shiftbell_demo_{hashlib.sha256(bytes(SERVER_DIRECTORY)).hexdig
 def compute_source_digest(settings: Settings, now: datetime) -> str:
     digest = hashlib.sha256(f"{now.isoformat()} {settings.secret_key}".encode())
     for directory in SOURCE_DIRECTORIES:
-        for path in sorted(directory.rglob("*.py")):
+        for path in sorted([*directory.rglob("*.py"), *directory.rglob("*.csv")]):
             digest.update(path.read_bytes())
     return digest.hexdigest()
 

@@ -1,0 +1,14 @@
+export { expect } from '@playwright/test';
+
+export { START_TIME, test } from './fixtures';
+export { countTaps, expectAccessible, goOffline, goOnline } from './page';
+export { defineScenes } from './scenes';
+export {
+  createEmptyVenue,
+  createTestUser,
+  createTestVenue,
+  generateEmail,
+  PASSWORD,
+  type TestMember,
+  type TestVenue,
+} from './venue';
