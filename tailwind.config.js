@@ -9,11 +9,16 @@ module.exports = {
     colors: {
       transparent: 'transparent',
       ...Object.fromEntries(
-        Object.keys(lightColors).map((name) => [toKebabCase(name), `var(${getColorVariableName(name)})`]),
+        Object.keys(lightColors).map((name) => [
+          toKebabCase(name),
+          `var(${getColorVariableName(name)})`,
+        ]),
       ),
     },
     extend: {
-      borderRadius: Object.fromEntries(Object.entries(radii).map(([name, radius]) => [name, `${radius}px`])),
+      borderRadius: Object.fromEntries(
+        Object.entries(radii).map(([name, radius]) => [name, `${radius}px`]),
+      ),
     },
   },
 };

@@ -1,4 +1,8 @@
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
 import { type ColorName, typography } from '@/theme/tokens';
 import { useThemeColors } from '@/theme/useThemeColors';
@@ -22,7 +26,12 @@ export function Text({ variant = 'body', color, isTabular, style, ...textProps }
     <NativeText
       maxFontSizeMultiplier={2}
       {...textProps}
-      style={[typography[variant], { color: colors[color ?? defaultColor] }, isTabular && TABULAR_STYLE, style]}
+      style={[
+        typography[variant],
+        { color: colors[color ?? defaultColor] },
+        isTabular && TABULAR_STYLE,
+        style,
+      ]}
     />
   );
 }

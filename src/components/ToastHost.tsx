@@ -8,7 +8,13 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import type { ToastOptions } from './toast';
 
-function ToastCard({ icon, toast }: { icon: IconName; toast: ToastConfigParams<ToastOptions | undefined> }) {
+function ToastCard({
+  icon,
+  toast,
+}: {
+  icon: IconName;
+  toast: ToastConfigParams<ToastOptions | undefined>;
+}) {
   const { t } = useTranslation();
   const { text1: message, isVisible, hide } = toast;
   const onUndo = toast.props?.onUndo;
@@ -19,7 +25,10 @@ function ToastCard({ icon, toast }: { icon: IconName; toast: ToastConfigParams<T
 
   if (!isVisible) return null;
   return (
-    <View role="alert" className="mx-4 min-h-12 max-w-[480px] flex-row items-center gap-2.5 rounded-card bg-text px-4">
+    <View
+      role="alert"
+      className="mx-4 min-h-12 max-w-[480px] flex-row items-center gap-2.5 rounded-card bg-text px-4"
+    >
       <Icon name={icon} color="background" />
       <Text variant="label" color="background" className="shrink py-3">
         {message}

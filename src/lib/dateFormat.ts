@@ -36,15 +36,24 @@ export type DateStyle = keyof typeof DATE_STYLES;
 
 // Values are converted to wall-clock time first, so Intl only receives the UTC zone.
 const getFormatter = memoize(
-  (locale: string, options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' }),
+  (locale: string, options: Intl.DateTimeFormatOptions) =>
+    new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' }),
 );
 
-export function formatDate(date: LocalDate, style: DateStyle = 'medium', locale = getLocale()): string {
+export function formatDate(
+  date: LocalDate,
+  style: DateStyle = 'medium',
+  locale = getLocale(),
+): string {
   return getFormatter(locale, DATE_STYLES[style]).format(parseWallClock(date));
 }
 
 /** `weekday` is 0 for Monday to 6 for Sunday. */
-export function formatWeekday(weekday: number, style: 'weekday' | 'weekdayShort' = 'weekdayShort', locale = getLocale()): string {
+export function formatWeekday(
+  weekday: number,
+  style: 'weekday' | 'weekdayShort' = 'weekdayShort',
+  locale = getLocale(),
+): string {
   return formatDate(addDays(REFERENCE_MONDAY, weekday), style, locale);
 }
 
@@ -57,7 +66,9 @@ export function formatDateRange({ startDate, endDate }: DateRange, locale = getL
   if (startDate.slice(0, 7) !== endDate.slice(0, 7)) return `${start} – ${end}`;
 
   const startDay = formatDate(startDate, 'day', locale);
-  return start.startsWith(startDay) ? `${startDay} – ${end}` : `${start} – ${formatDate(endDate, 'day', locale)}`;
+  return start.startsWith(startDay)
+    ? `${startDay} – ${end}`
+    : `${start} – ${formatDate(endDate, 'day', locale)}`;
 }
 
 /** Returns "Today", "Tomorrow", "Yesterday" or the date. */
@@ -70,7 +81,9 @@ export function formatRelativeDay(date: LocalDate, today: LocalDate, locale = ge
 }
 
 export function formatLocalTime(time: LocalTime, locale = getLocale()): string {
-  return getFormatter(locale, { timeStyle: 'short' }).format(parseWallClock(REFERENCE_MONDAY, time));
+  return getFormatter(locale, { timeStyle: 'short' }).format(
+    parseWallClock(REFERENCE_MONDAY, time),
+  );
 }
 
 export function formatTime(instant: Instant, timezone: string, locale = getLocale()): string {

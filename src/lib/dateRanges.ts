@@ -4,7 +4,11 @@ export const MAX_RANGE_DAY_COUNT = 366;
 
 export type DateRangePreset = 'today' | 'thisWeek' | 'lastWeek' | 'last7Days' | 'last30Days';
 
-export function getPresetRange(preset: DateRangePreset, today: LocalDate, weekStartDay: number): DateRange {
+export function getPresetRange(
+  preset: DateRangePreset,
+  today: LocalDate,
+  weekStartDay: number,
+): DateRange {
   switch (preset) {
     case 'today':
       return { startDate: today, endDate: today };

@@ -69,11 +69,15 @@ export function isLocalTime(text: string): boolean {
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  return new Date(parseWallClock(date).getTime() + dayCount * millisecondsInDay).toISOString().slice(0, 10);
+  return new Date(parseWallClock(date).getTime() + dayCount * millisecondsInDay)
+    .toISOString()
+    .slice(0, 10);
 }
 
 export function getDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
-  return (parseWallClock(endDate).getTime() - parseWallClock(startDate).getTime()) / millisecondsInDay;
+  return (
+    (parseWallClock(endDate).getTime() - parseWallClock(startDate).getTime()) / millisecondsInDay
+  );
 }
 
 export function getMinutesBetween(start: Instant, end: Instant): number {
@@ -95,5 +99,7 @@ export function getWeekRange(date: LocalDate, weekStartDay: number): DateRange {
 }
 
 export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
-  return Array.from({ length: getDaysBetween(startDate, endDate) + 1 }, (_, index) => addDays(startDate, index));
+  return Array.from({ length: getDaysBetween(startDate, endDate) + 1 }, (_, index) =>
+    addDays(startDate, index),
+  );
 }

@@ -27,13 +27,21 @@ export function roundDecimal(value: number, fractionDigits: number): number {
   return (Math.sign(value) * Math.round(Number((Math.abs(value) * scale).toPrecision(15)))) / scale;
 }
 
-export function formatNumber(value: number, maximumFractionDigits = 3, locale = getLocale()): string {
+export function formatNumber(
+  value: number,
+  maximumFractionDigits = 3,
+  locale = getLocale(),
+): string {
   const roundedValue = roundDecimal(value, maximumFractionDigits) || 0;
   return getFormatter(locale, { maximumFractionDigits }).format(roundedValue).replace('-', '−');
 }
 
 /** Returns "6.25 kg", or the number alone when `unitLabel` is absent. */
-export function formatQuantity(value: number, unitLabel?: string | null, locale = getLocale()): string {
+export function formatQuantity(
+  value: number,
+  unitLabel?: string | null,
+  locale = getLocale(),
+): string {
   const quantity = formatNumber(value, 3, locale);
   return unitLabel ? `${quantity} ${unitLabel}` : quantity;
 }
@@ -60,7 +68,16 @@ const MONEY_PRECISIONS = {
 
 export type MoneyPrecision = keyof typeof MONEY_PRECISIONS;
 
-export function formatMoney(amount: number, currency: string, precision: MoneyPrecision = 'standard', locale = getLocale()): string {
-  const formatter = getFormatter(locale, { style: 'currency', currency, ...MONEY_PRECISIONS[precision] });
+export function formatMoney(
+  amount: number,
+  currency: string,
+  precision: MoneyPrecision = 'standard',
+  locale = getLocale(),
+): string {
+  const formatter = getFormatter(locale, {
+    style: 'currency',
+    currency,
+    ...MONEY_PRECISIONS[precision],
+  });
   return formatter.format(roundDecimal(amount, 9) || 0).replace('-', '−');
 }

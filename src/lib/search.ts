@@ -1,5 +1,14 @@
 // Letters that Unicode normalisation does not decompose.
-const LETTER_REPLACEMENTS: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i', ς: 'σ' };
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ς: 'σ',
+};
 
 function normalizeText(text: string): string {
   return text
@@ -10,7 +19,10 @@ function normalizeText(text: string): string {
 }
 
 /** True if every word of `searchText` occurs in `fields`, ignoring case and accents. */
-export function matchesSearch(searchText: string, ...fields: (string | null | undefined)[]): boolean {
+export function matchesSearch(
+  searchText: string,
+  ...fields: (string | null | undefined)[]
+): boolean {
   const words = normalizeText(searchText).split(/\s+/).filter(Boolean);
   if (words.length === 0) return true;
   const content = normalizeText(fields.join(' '));

@@ -6,7 +6,11 @@ import { darkColors, getColorVariableName, lightColors, type ThemeColors } from 
 import { useThemeName } from './useThemeColors';
 
 function createColorVariables(colors: ThemeColors) {
-  return vars(Object.fromEntries(Object.entries(colors).map(([name, color]) => [getColorVariableName(name), color])));
+  return vars(
+    Object.fromEntries(
+      Object.entries(colors).map(([name, color]) => [getColorVariableName(name), color]),
+    ),
+  );
 }
 
 const colorVariables = {

@@ -7,14 +7,54 @@ export interface Shades {
 
 /** `color` is the value stored on a department; the shades are what is drawn. */
 export const departmentPalette = [
-  { name: 'orange', color: '#f97316', light: { soft: '#ffedd5', strong: '#9a3412' }, dark: { soft: '#4a2410', strong: '#fdba74' } },
-  { name: 'blue', color: '#0ea5e9', light: { soft: '#e0f2fe', strong: '#075985' }, dark: { soft: '#0c3a56', strong: '#7dd3fc' } },
-  { name: 'purple', color: '#a855f7', light: { soft: '#f3e8ff', strong: '#6b21a8' }, dark: { soft: '#3f2166', strong: '#d8b4fe' } },
-  { name: 'green', color: '#22c55e', light: { soft: '#dcfce7', strong: '#166534' }, dark: { soft: '#14422a', strong: '#86efac' } },
-  { name: 'pink', color: '#ec4899', light: { soft: '#fce7f3', strong: '#9d174d' }, dark: { soft: '#561a38', strong: '#f9a8d4' } },
-  { name: 'teal', color: '#14b8a6', light: { soft: '#ccfbf1', strong: '#115e59' }, dark: { soft: '#11423f', strong: '#5eead4' } },
-  { name: 'yellow', color: '#eab308', light: { soft: '#fef9c3', strong: '#854d0e' }, dark: { soft: '#453a0c', strong: '#fde047' } },
-  { name: 'slate', color: '#64748b', light: { soft: '#e2e8f0', strong: '#334155' }, dark: { soft: '#364359', strong: '#cbd5e1' } },
+  {
+    name: 'orange',
+    color: '#f97316',
+    light: { soft: '#ffedd5', strong: '#9a3412' },
+    dark: { soft: '#4a2410', strong: '#fdba74' },
+  },
+  {
+    name: 'blue',
+    color: '#0ea5e9',
+    light: { soft: '#e0f2fe', strong: '#075985' },
+    dark: { soft: '#0c3a56', strong: '#7dd3fc' },
+  },
+  {
+    name: 'purple',
+    color: '#a855f7',
+    light: { soft: '#f3e8ff', strong: '#6b21a8' },
+    dark: { soft: '#3f2166', strong: '#d8b4fe' },
+  },
+  {
+    name: 'green',
+    color: '#22c55e',
+    light: { soft: '#dcfce7', strong: '#166534' },
+    dark: { soft: '#14422a', strong: '#86efac' },
+  },
+  {
+    name: 'pink',
+    color: '#ec4899',
+    light: { soft: '#fce7f3', strong: '#9d174d' },
+    dark: { soft: '#561a38', strong: '#f9a8d4' },
+  },
+  {
+    name: 'teal',
+    color: '#14b8a6',
+    light: { soft: '#ccfbf1', strong: '#115e59' },
+    dark: { soft: '#11423f', strong: '#5eead4' },
+  },
+  {
+    name: 'yellow',
+    color: '#eab308',
+    light: { soft: '#fef9c3', strong: '#854d0e' },
+    dark: { soft: '#453a0c', strong: '#fde047' },
+  },
+  {
+    name: 'slate',
+    color: '#64748b',
+    light: { soft: '#e2e8f0', strong: '#334155' },
+    dark: { soft: '#364359', strong: '#cbd5e1' },
+  },
 ] as const;
 
 export type DepartmentColor = (typeof departmentPalette)[number];
@@ -25,12 +65,17 @@ export function parseColorChannels(color: string): number[] {
 
 function getColorDistance(first: string, second: string): number {
   const secondChannels = parseColorChannels(second);
-  return Math.hypot(...parseColorChannels(first).map((channel, index) => channel - (secondChannels[index] ?? 0)));
+  return Math.hypot(
+    ...parseColorChannels(first).map((channel, index) => channel - (secondChannels[index] ?? 0)),
+  );
 }
 
 export function findNearestDepartmentColor(color: string): DepartmentColor {
   return departmentPalette.reduce<DepartmentColor>(
-    (nearest, entry) => (getColorDistance(color, entry.color) < getColorDistance(color, nearest.color) ? entry : nearest),
+    (nearest, entry) =>
+      getColorDistance(color, entry.color) < getColorDistance(color, nearest.color)
+        ? entry
+        : nearest,
     departmentPalette[0],
   );
 }

@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import { type ReactNode, use } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ContentColumn } from './ContentColumn';
+import { IconButton } from './IconButton';
+import { TabBarHeightContext } from './screenContexts';
+import { Text } from './Text';
+
+export interface AppBarProps {
+  title: string;
+  /** Text, or nested Text elements. */
+  subtitle?: ReactNode;
+  /** IconButtons at the end of the bar. */
+  actions?: ReactNode;
+  /** A second line, such as a SegmentedControl or a ProgressBar. */
+  accessory?: ReactNode;
+  /** Defaults to true outside the tabs. */
+  hasBackButton?: boolean;
+  onBack?: () => void;
+}
+
+/** Goes back, or to Home when the screen was opened by a link and has no history. */
+export function navigateBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function AppBar({
+  title,
+  subtitle,
+  actions,
+  accessory,
+  hasBackButton,
+  onBack = navigateBack,
+}: AppBarProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isInTabs = use(TabBarHeightContext) > 0;
+  const isBackButtonShown = hasBackButton ?? !isInTabs;
+  return (
+    <View className="border-b border-border bg-surface" style={{ paddingTop: insets.top }}>
+      <ContentColumn className="gap-2.5 px-4 py-3">
+        <View className="min-h-11 flex-row items-center gap-3">
+          {isBackButtonShown && (
+            <IconButton icon="chevron-back" label={t('actions.back')} onPress={onBack} />
+          )}
+          <View className="flex-1">
+            <Text
+              role="heading"
+              variant={isBackButtonShown ? 'heading' : 'title'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.4}
+            >
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {actions ? <View className="flex-row gap-2">{actions}</View> : null}
+        </View>
+        {accessory}
+      </ContentColumn>
+    </View>
+  );
+}

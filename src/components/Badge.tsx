@@ -1,0 +1,32 @@
+import { View } from 'react-native';
+
+import { type Tone, toneColorNames } from '@/theme/tones';
+import { useThemeColors } from '@/theme/useThemeColors';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface BadgeProps {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
+  const { soft, strong } = toneColorNames[tone];
+  const backgroundColor = useThemeColors()[soft];
+  return (
+    // The outer row stops a column parent from stretching the badge.
+    <View className="max-w-full flex-row">
+      <View
+        className="shrink flex-row items-center gap-1 rounded-badge px-2 py-[3px]"
+        style={{ backgroundColor }}
+      >
+        {icon && <Icon name={icon} size={13} color={strong} />}
+        <Text variant="small" color={strong} numberOfLines={1} className="shrink">
+          {label}
+        </Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import { clsx } from 'clsx';
+import { Pressable, View } from 'react-native';
+
+import { type Tone, toneColorNames } from '@/theme/tones';
+import { useThemeColors } from '@/theme/useThemeColors';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface BannerProps {
+  message: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+  /** Rounded, for use within content instead of across the screen. */
+  isInline?: boolean;
+}
+
+export function Banner({
+  message,
+  tone = 'warning',
+  icon = 'information-circle-outline',
+  action,
+  isInline = false,
+}: BannerProps) {
+  const { soft, strong } = toneColorNames[tone];
+  const backgroundColor = useThemeColors()[soft];
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
+      className={clsx(
+        'flex-row items-center gap-2',
+        isInline ? 'rounded-control p-3' : 'px-4 py-2',
+      )}
+      style={{ backgroundColor }}
+    >
+      <Icon name={icon} size={18} color={strong} />
+      <Text variant="captionStrong" color={strong} className="flex-1">
+        {message}
+      </Text>
+      {action && (
+        <Pressable
+          role="button"
+          hitSlop={14}
+          onPress={() => action.onPress()}
+          className="active:opacity-60"
+        >
+          <Text variant="captionStrong" color={strong} className="underline">
+            {action.label}
+          </Text>
+        </Pressable>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,97 @@
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { GUTTER } from '@/theme/tokens';
+
+import { DiscardDialog } from './DiscardDialog';
+import { IconButton } from './IconButton';
+import { ModalLayer } from './ModalLayer';
+import { Scrim } from './Scrim';
+import { SheetPanel } from './SheetPanel';
+import { Text } from './Text';
+
+interface BottomSheetProps {
+  /** Defaults to true, for a sheet that is mounted only while open. */
+  isVisible?: boolean;
+  title: string;
+  subtitle?: string;
+  /** Asks before closing. */
+  isDirty?: boolean;
+  /** The main action, kept in view while the content scrolls. */
+  footer?: ReactNode;
+  onClose: () => void;
+}
+
+export function BottomSheet({
+  isVisible = true,
+  title,
+  subtitle,
+  isDirty = false,
+  footer,
+  onClose,
+  children,
+}: PropsWithChildren<BottomSheetProps>) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function requestClose() {
+    if (isDirty) setIsConfirmingDiscard(true);
+    else onClose();
+  }
+
+  function discardChanges() {
+    setIsConfirmingDiscard(false);
+    onClose();
+  }
+
+  if (!isVisible) return null;
+
+  const header = (
+    <View className="flex-row items-center gap-3 px-4 py-2">
+      <View className="flex-1">
+        <Text role="heading" variant="heading" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      </View>
+      <IconButton icon="close" label={t('actions.close')} onPress={requestClose} />
+    </View>
+  );
+
+  return (
+    <ModalLayer label={title} onRequestClose={requestClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={{ flex: 1 }}
+      >
+        <View
+          className="flex-1 items-center justify-end"
+          style={{ paddingTop: insets.top + GUTTER }}
+        >
+          <Scrim onPress={requestClose} />
+          <SheetPanel header={header} onDragDown={requestClose}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="gap-3 px-4 pb-4 pt-1"
+            >
+              {children}
+            </ScrollView>
+            {footer ? (
+              <View className="gap-2 border-t border-border px-4 py-3">{footer}</View>
+            ) : null}
+          </SheetPanel>
+        </View>
+      </KeyboardAvoidingView>
+      <DiscardDialog
+        isVisible={isConfirmingDiscard}
+        onConfirm={discardChanges}
+        onCancel={() => setIsConfirmingDiscard(false)}
+      />
+    </ModalLayer>
+  );
+}

@@ -1,0 +1,105 @@
+import { FlashList } from '@shopify/flash-list';
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { GUTTER } from '@/theme/tokens';
+
+import { SectionHeader } from './SectionHeader';
+import { useRefreshState } from './useRefreshState';
+
+export interface CardListSection<Item> {
+  title?: string;
+  items: readonly Item[];
+}
+
+interface CardListProps<Item> {
+  /** Each non-empty section is one card. */
+  sections: readonly CardListSection<Item>[];
+  getKey: (item: Item) => string;
+  renderItem: (item: Item) => ReactNode;
+  sectionTitleVariant?: 'heading' | 'overline';
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Drawn when no section has items. */
+  empty?: ReactNode;
+  onRefresh?: () => unknown;
+  onEndReached?: () => void;
+}
+
+type ListEntry<Item> =
+  | { kind: 'title'; key: string; title: string }
+  | { kind: 'row'; key: string; item: Item; isFirst: boolean; isLast: boolean };
+
+function flattenSections<Item>(
+  sections: readonly CardListSection<Item>[],
+  getKey: (item: Item) => string,
+): ListEntry<Item>[] {
+  return sections.flatMap(({ title, items }, sectionIndex): ListEntry<Item>[] => {
+    const rows = items.map((item, index) => ({
+      kind: 'row' as const,
+      key: `${sectionIndex}:${getKey(item)}`,
+      item,
+      isFirst: index === 0,
+      isLast: index === items.length - 1,
+    }));
+    return title && rows.length > 0
+      ? [{ kind: 'title', key: String(sectionIndex), title }, ...rows]
+      : rows;
+  });
+}
+
+/** A virtualised list of grouped rows, for a Screen with `isScrollable={false}`. */
+export function CardList<Item>({
+  sections,
+  getKey,
+  renderItem,
+  sectionTitleVariant = 'overline',
+  header,
+  footer,
+  empty,
+  onRefresh,
+  onEndReached,
+}: CardListProps<Item>) {
+  const refreshState = useRefreshState(onRefresh);
+
+  function renderEntry({ item: entry }: { item: ListEntry<Item> }) {
+    if (entry.kind === 'title') {
+      return (
+        <View className="pb-2">
+          <SectionHeader title={entry.title} variant={sectionTitleVariant} />
+        </View>
+      );
+    }
+    return (
+      <View className={clsx(entry.isLast && 'pb-3')}>
+        <View
+          className={clsx(
+            'overflow-hidden border-x border-b border-border bg-surface',
+            entry.isFirst && 'rounded-t-card border-t',
+            entry.isLast && 'rounded-b-card',
+          )}
+        >
+          {renderItem(entry.item)}
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      {...refreshState}
+      data={flattenSections(sections, getKey)}
+      keyExtractor={(entry) => entry.key}
+      getItemType={(entry) => entry.kind}
+      renderItem={renderEntry}
+      ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
+      ListFooterComponent={footer ? <View className="gap-3">{footer}</View> : null}
+      ListEmptyComponent={<View className="gap-3 pb-3">{empty}</View>}
+      onEndReached={onEndReached}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ padding: GUTTER }}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+
+import { Button } from './Button';
+import { ModalLayer } from './ModalLayer';
+import { Scrim } from './Scrim';
+import { Text } from './Text';
+
+interface ConfirmDialogProps {
+  isVisible: boolean;
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  isLoading?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+/** To open it over a BottomSheet, render it among the sheet's children: iOS stacks only nested modals. */
+export function ConfirmDialog(props: PropsWithChildren<ConfirmDialogProps>) {
+  const { t } = useTranslation();
+  const { title, message, onCancel } = props;
+  if (!props.isVisible) return null;
+  return (
+    <ModalLayer label={title} onRequestClose={onCancel}>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <View className="flex-1 items-center justify-center p-6">
+          <Scrim onPress={onCancel} />
+          <View className="max-h-full w-full max-w-[400px] rounded-sheet bg-surface">
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 p-5">
+              <View className="gap-1.5">
+                <Text role="heading" variant="heading">
+                  {title}
+                </Text>
+                {message ? <Text color="textMuted">{message}</Text> : null}
+              </View>
+              {props.children}
+              <View className="gap-2">
+                <Button
+                  label={props.confirmLabel}
+                  variant={props.isDestructive ? 'danger' : 'primary'}
+                  isLoading={props.isLoading}
+                  onPress={props.onConfirm}
+                />
+                <Button
+                  label={props.cancelLabel ?? t('actions.cancel')}
+                  variant="secondary"
+                  onPress={onCancel}
+                />
+              </View>
+            </ScrollView>
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </ModalLayer>
+  );
+}

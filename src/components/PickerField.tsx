@@ -1,0 +1,66 @@
+import { clsx } from 'clsx';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { Field, type FieldProps, getInputBoxClassName } from './Field';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface PickerFieldProps extends FieldProps {
+  placeholder?: string;
+  isDisabled?: boolean;
+}
+
+interface PickerDisplayProps {
+  valueText: string | undefined;
+  detail?: string;
+  icon: IconName;
+  onPress: () => void;
+}
+
+/** The closed state of a field whose value is picked instead of typed. */
+export function PickerField({
+  valueText,
+  detail,
+  icon,
+  onPress,
+  placeholder,
+  isDisabled,
+  ...fieldProps
+}: PickerFieldProps & PickerDisplayProps) {
+  const { t } = useTranslation();
+  return (
+    <Field {...fieldProps}>
+      <Touchable
+        aria-label={fieldProps.label}
+        accessibilityValue={{ text: valueText }}
+        isDisabled={isDisabled}
+        onPress={() => {
+          Keyboard.dismiss();
+          onPress();
+        }}
+        className={clsx(
+          getInputBoxClassName(Boolean(fieldProps.error)),
+          isDisabled && 'opacity-60',
+        )}
+        contentClassName="flex-row items-center gap-2 px-3.5 py-2"
+      >
+        <Text
+          variant={valueText ? 'label' : 'body'}
+          color={valueText ? 'text' : 'textMuted'}
+          numberOfLines={1}
+          className="flex-1"
+        >
+          {valueText ?? placeholder ?? t('fields.choose')}
+        </Text>
+        {detail ? (
+          <Text variant="caption" numberOfLines={1} className="max-w-[45%]">
+            {detail}
+          </Text>
+        ) : null}
+        <Icon name={icon} size={18} color="textMuted" />
+      </Touchable>
+    </Field>
+  );
+}

@@ -1,0 +1,48 @@
+import { clsx } from 'clsx';
+import { Pressable, View } from 'react-native';
+
+import { Text } from './Text';
+
+interface SegmentedControlProps<Value extends string> {
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
+  const isCrowded = options.length > 3;
+  return (
+    <View role="tablist" className="flex-row rounded-control bg-surface-muted p-[3px]">
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            hitSlop={{ top: 4, bottom: 4 }}
+            onPress={() => onChange(option.value)}
+            className={clsx(
+              'min-h-9 items-center justify-center rounded-chip px-1 active:opacity-70',
+              isCrowded ? 'flex-auto' : 'flex-1',
+              isSelected && 'bg-primary',
+            )}
+          >
+            <Text
+              variant="captionStrong"
+              color={isSelected ? 'onPrimary' : 'textMuted'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+            >
+              {option.label}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

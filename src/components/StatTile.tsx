@@ -1,0 +1,46 @@
+import type { PropsWithChildren } from 'react';
+
+import type { ColorName } from '@/theme/tokens';
+
+import { Card } from './Card';
+import { Text } from './Text';
+
+interface StatTileProps {
+  label: string;
+  value: string;
+  caption?: string;
+  captionColor?: ColorName;
+  onPress?: () => void;
+  testID?: string;
+}
+
+/** Fills its share of a `flex-row gap-3` view. `children` follow the value, such as a ProgressBar. */
+export function StatTile({
+  label,
+  value,
+  caption,
+  captionColor,
+  children,
+  ...cardProps
+}: PropsWithChildren<StatTileProps>) {
+  return (
+    <Card {...cardProps} className="flex-1" contentClassName="gap-0.5 px-3.5 py-3">
+      <Text variant="overline" numberOfLines={1}>
+        {label}
+      </Text>
+      <Text
+        variant={value.length > 9 ? 'heading' : 'figure'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
+        {value}
+      </Text>
+      {caption ? (
+        <Text variant="caption" color={captionColor} numberOfLines={2}>
+          {caption}
+        </Text>
+      ) : null}
+      {children}
+    </Card>
+  );
+}

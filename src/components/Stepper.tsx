@@ -1,0 +1,88 @@
+import { clsx } from 'clsx';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+
+import { formatDecimalInput, parseDecimal } from '@/lib/numbers';
+import { fontFamilies } from '@/theme/tokens';
+
+import { Field, type FieldProps } from './Field';
+import { IconButton } from './IconButton';
+import { NUMBER_KEYBOARD_TYPE } from './NumberField';
+import { Text } from './Text';
+import { useInputStyle } from './useInputStyle';
+
+const FIGURE_FONT_SIZE = 36;
+const DIGIT_WIDTH = 25;
+
+interface StepperProps extends FieldProps {
+  /** The typed text; read it with `parseDecimal`. */
+  value: string;
+  onChangeText: (text: string) => void;
+  unit?: string;
+  step?: number;
+  min?: number;
+}
+
+/** A large number that can be typed, or changed with − and +. */
+export function Stepper({
+  value,
+  onChangeText,
+  unit,
+  step = 1,
+  min = 0,
+  ...fieldProps
+}: StepperProps) {
+  const { t } = useTranslation();
+  const inputStyle = useInputStyle();
+  const currentValue = parseDecimal(value) ?? 0;
+  const changeValue = (delta: number) =>
+    onChangeText(formatDecimalInput(Math.max(min, currentValue + delta)));
+
+  return (
+    <Field {...fieldProps}>
+      <View
+        className={clsx(
+          'flex-row items-center gap-2 rounded-card border bg-surface px-4 py-3',
+          fieldProps.error ? 'border-danger' : 'border-border',
+        )}
+      >
+        <IconButton
+          icon="remove"
+          label={t('fields.decrease')}
+          isDisabled={currentValue <= min}
+          onPress={() => changeValue(-step)}
+        />
+        <View className="flex-1 flex-row items-baseline justify-center gap-1">
+          <TextInput
+            {...inputStyle}
+            aria-label={fieldProps.label}
+            value={value}
+            onChangeText={onChangeText}
+            placeholder="0"
+            keyboardType={NUMBER_KEYBOARD_TYPE}
+            returnKeyType="done"
+            maxLength={12}
+            selectTextOnFocus
+            allowFontScaling={false}
+            style={{
+              color: inputStyle.style.color,
+              flexShrink: 1,
+              minWidth: 44,
+              width: value.length * DIGIT_WIDTH,
+              paddingVertical: 4,
+              fontFamily: fontFamilies.bold,
+              fontSize: FIGURE_FONT_SIZE,
+              textAlign: 'center',
+            }}
+          />
+          {unit ? (
+            <Text variant="reading" color="textMuted">
+              {unit}
+            </Text>
+          ) : null}
+        </View>
+        <IconButton icon="add" label={t('fields.increase')} onPress={() => changeValue(step)} />
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,33 @@
+import { View } from 'react-native';
+import { Switch } from 'react-native-paper';
+
+import { useThemeColors } from '@/theme/useThemeColors';
+
+import { ListRow, type ListRowProps } from './ListRow';
+
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
+  value: boolean;
+  onChange: (value: boolean) => void;
+  isDisabled?: boolean;
+}
+
+export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRowProps) {
+  const colors = useThemeColors();
+  return (
+    <ListRow
+      {...rowProps}
+      actions={
+        <View className="min-h-11 justify-center">
+          <Switch
+            aria-label={rowProps.title}
+            value={value}
+            disabled={isDisabled}
+            onValueChange={onChange}
+            trackColor={{ false: colors.inputBorder, true: colors.primaryMuted }}
+            thumbColor={value ? colors.primary : colors.onBrand}
+          />
+        </View>
+      }
+    />
+  );
+}

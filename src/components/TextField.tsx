@@ -1,0 +1,86 @@
+import { clsx } from 'clsx';
+import { type ReactNode, type Ref, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { Field, type FieldProps, getInputBoxClassName } from './Field';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { useInputStyle } from './useInputStyle';
+
+export interface TextFieldProps extends FieldProps, TextInputProps {
+  ref?: Ref<TextInput>;
+  /** A unit, drawn at the end of the box. */
+  suffix?: string | null;
+  /** A control drawn before the box. */
+  leading?: ReactNode;
+}
+
+const MULTILINE_STYLE = { minHeight: 96, textAlignVertical: 'top' } as const;
+
+export function TextField({
+  label,
+  isLabelHidden,
+  isRequired,
+  hint,
+  error,
+  className,
+  suffix,
+  leading,
+  secureTextEntry,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const { t } = useTranslation();
+  const inputStyle = useInputStyle();
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+
+  return (
+    <Field {...{ label, isLabelHidden, isRequired, hint, error, className }}>
+      <View className="flex-row gap-2">
+        {leading}
+        <View
+          className={clsx(
+            'flex-1 flex-row items-center',
+            getInputBoxClassName(Boolean(error), isFocused),
+            inputProps.editable === false && 'opacity-60',
+          )}
+        >
+          <TextInput
+            aria-label={label}
+            {...inputStyle}
+            {...inputProps}
+            style={[inputStyle.style, inputProps.multiline && MULTILINE_STYLE, style]}
+            secureTextEntry={secureTextEntry && !isRevealed}
+            onFocus={(event) => {
+              setIsFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={(event) => {
+              setIsFocused(false);
+              onBlur?.(event);
+            }}
+          />
+          {suffix ? (
+            <Text color="textMuted" className="pr-3.5">
+              {suffix}
+            </Text>
+          ) : null}
+          {secureTextEntry && (
+            <View className="pr-1">
+              <IconButton
+                variant="plain"
+                icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+                label={t(isRevealed ? 'fields.hidePassword' : 'fields.showPassword')}
+                onPress={() => setIsRevealed(!isRevealed)}
+              />
+            </View>
+          )}
+        </View>
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,14 @@
+import { createContext, type ReactNode, use } from 'react';
+
+/** Drawn by every Screen under its AppBar. */
+export const ScreenBannerContext = createContext<ReactNode>(null);
+
+/** The tab bar's height including the bottom inset, or 0 outside the tabs. */
+export const TabBarHeightContext = createContext(0);
+
+/** False in a Screen that leaves the gutter to its content. */
+export const ScreenPaddingContext = createContext(true);
+
+export function useIsScreenPadded(): boolean {
+  return use(ScreenPaddingContext);
+}

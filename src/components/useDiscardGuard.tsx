@@ -1,0 +1,38 @@
+import { useNavigation } from 'expo-router';
+import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
+import { useRef, useState } from 'react';
+
+import { DiscardDialog } from './DiscardDialog';
+
+/**
+ * Asks before the screen is left while `isDirty`. Render `discardDialog`, and call `allowLeave`
+ * before navigating away after a save.
+ */
+export function useDiscardGuard(isDirty: boolean) {
+  const navigation = useNavigation();
+  const isLeaveAllowed = useRef(false);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(isDirty, ({ data }) => {
+    if (isLeaveAllowed.current) navigation.dispatch(data.action);
+    else setBlockedAction(data.action);
+  });
+
+  function allowLeave() {
+    isLeaveAllowed.current = true;
+  }
+
+  function discardChanges() {
+    setBlockedAction(null);
+    if (blockedAction) navigation.dispatch(blockedAction);
+  }
+
+  const discardDialog = (
+    <DiscardDialog
+      isVisible={blockedAction !== null}
+      onConfirm={discardChanges}
+      onCancel={() => setBlockedAction(null)}
+    />
+  );
+  return { discardDialog, allowLeave };
+}

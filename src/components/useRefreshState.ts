@@ -1,0 +1,20 @@
+import { onlineManager } from '@tanstack/react-query';
+import { useState } from 'react';
+
+/** Returns pull-to-refresh props whose spinner follows the user's pull, not background refetches. */
+export function useRefreshState(refresh: (() => unknown) | undefined) {
+  const [refreshing, setRefreshing] = useState(false);
+
+  async function handleRefresh() {
+    // A refetch while offline stays pending until the connection returns.
+    if (!onlineManager.isOnline()) return;
+    setRefreshing(true);
+    try {
+      await refresh?.();
+    } finally {
+      setRefreshing(false);
+    }
+  }
+
+  return { refreshing, onRefresh: refresh && (() => void handleRefresh()) };
+}
