@@ -3,7 +3,7 @@
 import asyncio
 import hmac
 
-from passlib.hash import bcrypt_sha256
+from passlib.context import CryptContext
 
 from shiftbell.core.settings import Settings
 
@@ -13,10 +13,13 @@ def compute_keyed_hash(settings: Settings, value: str) -> str:
     return hmac.new(settings.secret_key.encode(), value.encode(), "sha256").hexdigest()
 
 
-async def hash_password(settings: Settings, password: str) -> str:
+def create_crypt_context(settings: Settings) -> CryptContext:
     # Plain bcrypt ignores everything after 72 bytes.
-    hasher = bcrypt_sha256.using(rounds=settings.password_hash_rounds)
-    return await asyncio.to_thread(hasher.hash, password)
+    return CryptContext(["bcrypt_sha256"], bcrypt_sha256__rounds=settings.password_hash_rounds)
+
+
+async def hash_password(settings: Settings, password: str) -> str:
+    return await asyncio.to_thread(create_crypt_context(settings).hash, password)
 
 
 async def verify_password(settings: Settings, password: str, password_hash: str | None) -> bool:
@@ -24,4 +27,4 @@ async def verify_password(settings: Settings, password: str, password_hash: str 
         # The same work as a real check, so the response time does not reveal an unknown address.
         await hash_password(settings, password)
         return False
-    return await asyncio.to_thread(bcrypt_sha256.verify, password, password_hash)
+    return await asyncio.to_thread(create_crypt_context(settings).verify, password, password_hash)
