@@ -451,6 +451,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("reminded_at", sa.DateTime(timezone=True), nullable=True),
         postgresql.ExcludeConstraint(
             (sa.column("member_id"), "="),
             (sa.text('tstzrange(start, "end")'), "&&"),
@@ -479,6 +480,13 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_shifts_member_id_start"), "shifts", ["member_id", "start"], unique=False
     )
+    op.create_index(
+        "ix_shifts_unreminded",
+        "shifts",
+        ["start"],
+        unique=False,
+        postgresql_where=sa.text("reminded_at IS NULL"),
+    )
     op.create_index(op.f("ix_shifts_venue_id_start"), "shifts", ["venue_id", "start"], unique=False)
     op.create_table(
         "stock_counts",
@@ -506,6 +514,54 @@ def upgrade() -> None:
         ["venue_id", "completed_at"],
         unique=False,
     )
+    op.create_table(
+        "unavailability",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("weekday", sa.Integer(), nullable=False),
+        sa.Column("start_time", sa.Time(), nullable=False),
+        sa.Column("end_time", sa.Time(), nullable=False),
+        sa.CheckConstraint("weekday BETWEEN 0 AND 6", name=op.f("ck_unavailability_weekday")),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_unavailability_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["venue_id"], ["venues.id"], name=op.f("fk_unavailability_venue_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_unavailability")),
+    )
+    op.create_index(
+        op.f("ix_unavailability_venue_id"), "unavailability", ["venue_id"], unique=False
+    )
+    op.create_table(
+        "shift_offers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=False),
+        sa.Column("swap_shift_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["shift_id"], ["shifts.id"], name=op.f("fk_shift_offers_shift_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["swap_shift_id"],
+            ["shifts.id"],
+            name=op.f("fk_shift_offers_swap_shift_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["venue_id"], ["venues.id"], name=op.f("fk_shift_offers_venue_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shift_offers")),
+        sa.UniqueConstraint("shift_id", name=op.f("uq_shift_offers_shift_id")),
+    )
+    op.create_index(
+        op.f("ix_shift_offers_swap_shift_id"), "shift_offers", ["swap_shift_id"], unique=False
+    )
+    op.create_index(op.f("ix_shift_offers_venue_id"), "shift_offers", ["venue_id"], unique=False)
     op.create_table(
         "stock_count_lines",
         sa.Column("count_id", sa.Uuid(), nullable=False),
@@ -634,9 +690,38 @@ def upgrade() -> None:
         ["venue_id", "kind", "effective_at"],
         unique=False,
     )
+    op.create_table(
+        "time_off",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("request_id", sa.Uuid(), nullable=False),
+        sa.CheckConstraint("end_date >= start_date", name=op.f("ck_time_off_dates")),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_time_off_member_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["request_id"],
+            ["approval_requests.id"],
+            name=op.f("fk_time_off_request_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["venue_id"], ["venues.id"], name=op.f("fk_time_off_venue_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_time_off")),
+        sa.UniqueConstraint("request_id", name=op.f("uq_time_off_request_id")),
+    )
+    op.create_index(
+        op.f("ix_time_off_venue_id_end_date"), "time_off", ["venue_id", "end_date"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_time_off_venue_id_end_date"), table_name="time_off")
+    op.drop_table("time_off")
     op.drop_index(
         op.f("ix_stock_movements_venue_id_kind_effective_at"), table_name="stock_movements"
     )
@@ -655,10 +740,18 @@ def downgrade() -> None:
     op.drop_table("stock_movements")
     op.drop_index(op.f("ix_stock_count_lines_item_id_counted_at"), table_name="stock_count_lines")
     op.drop_table("stock_count_lines")
+    op.drop_index(op.f("ix_shift_offers_venue_id"), table_name="shift_offers")
+    op.drop_index(op.f("ix_shift_offers_swap_shift_id"), table_name="shift_offers")
+    op.drop_table("shift_offers")
+    op.drop_index(op.f("ix_unavailability_venue_id"), table_name="unavailability")
+    op.drop_table("unavailability")
     op.drop_index(op.f("ix_stock_counts_venue_id_completed_at"), table_name="stock_counts")
     op.drop_index(op.f("ix_stock_counts_member_id"), table_name="stock_counts")
     op.drop_table("stock_counts")
     op.drop_index(op.f("ix_shifts_venue_id_start"), table_name="shifts")
+    op.drop_index(
+        "ix_shifts_unreminded", table_name="shifts", postgresql_where=sa.text("reminded_at IS NULL")
+    )
     op.drop_index(op.f("ix_shifts_member_id_start"), table_name="shifts")
     op.drop_table("shifts")
     op.drop_table("past_item_costs")

@@ -1,0 +1,48 @@
+"""Ending the offers and claims of shifts that changed."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import Select, delete, or_, select
+
+from shiftbell.approvals.models import ApprovalKind, ApprovalRequest, ReviewStatus
+from shiftbell.approvals.service import close_request
+from shiftbell.notifications.models import NotificationKind
+from shiftbell.notifications.service import notify_members
+from shiftbell.roster.models import ShiftOffer
+from shiftbell.venues.context import VenueContext
+
+COVER_KINDS = (ApprovalKind.SHIFT_CLAIM, ApprovalKind.SHIFT_SWAP)
+
+
+def select_pending_claims(context: VenueContext) -> Select[ApprovalRequest]:
+    """A claim's `subject_id` is the shift, and its `member_id` is the member who would take it."""
+    return select(ApprovalRequest).where(
+        ApprovalRequest.venue_id == context.venue.id,
+        ApprovalRequest.status == ReviewStatus.PENDING,
+        ApprovalRequest.kind.in_(COVER_KINDS),
+    )
+
+
+async def withdraw_cover(context: VenueContext, shift_ids: Collection[UUID]) -> None:
+    """Delete the offers that involve `shift_ids` and withdraw the claims on them."""
+    offered_shift_ids = await context.session.scalars(
+        delete(ShiftOffer)
+        .where(or_(ShiftOffer.shift_id.in_(shift_ids), ShiftOffer.swap_shift_id.in_(shift_ids)))
+        .returning(ShiftOffer.shift_id)
+    )
+    claims = await context.session.scalars(
+        select_pending_claims(context).where(
+            ApprovalRequest.subject_id.in_({*shift_ids, *offered_shift_ids})
+        )
+    )
+    for claim in claims.all():
+        close_request(context, claim, ReviewStatus.WITHDRAWN)
+        await notify_members(
+            context,
+            member_ids={claim.member_id} - {context.member.id},
+            kind=NotificationKind.SHIFT_COVER,
+            title="Shift request closed",
+            body="The shift you asked for has changed or is no longer on offer.",
+            path="/requests",
+        )

@@ -1,0 +1,72 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query, status
+
+from shiftbell.roster import queries, service
+from shiftbell.roster.schemas import (
+    RosterRange,
+    ShiftBatchCreate,
+    ShiftCreate,
+    ShiftPreset,
+    ShiftRead,
+    ShiftUpdate,
+)
+from shiftbell.venues.access import StaffContext, SupervisorContext
+
+router = APIRouter()
+
+RosterRangeQuery = Annotated[RosterRange, Query()]
+
+
+@router.get("/shifts")
+async def list_shifts(context: StaffContext, roster_range: RosterRangeQuery) -> list[ShiftRead]:
+    shifts = await queries.list_shifts(context, roster_range)
+    return queries.describe_shifts(shifts, context.venue.zone)
+
+
+@router.post("/shifts", status_code=status.HTTP_201_CREATED)
+async def create_shift(context: SupervisorContext, draft: ShiftCreate) -> ShiftRead:
+    (shift,) = await service.create_shifts(context, [draft])
+    return queries.describe_shift(shift, context.venue.zone)
+
+
+@router.post("/shifts/batch", status_code=status.HTTP_201_CREATED)
+async def create_shifts(context: SupervisorContext, batch: ShiftBatchCreate) -> list[ShiftRead]:
+    shifts = await service.create_shifts(context, batch.shifts)
+    return queries.describe_shifts(shifts, context.venue.zone)
+
+
+@router.post("/shifts/publish")
+async def publish_shifts(context: SupervisorContext, roster_range: RosterRange) -> list[ShiftRead]:
+    shifts = await service.publish_shifts(context, roster_range)
+    return queries.describe_shifts(shifts, context.venue.zone)
+
+
+@router.delete("/roster/drafts", status_code=status.HTTP_204_NO_CONTENT)
+async def delete_draft_shifts(context: SupervisorContext, roster_range: RosterRangeQuery) -> None:
+    await service.delete_drafts(context, roster_range)
+
+
+@router.get("/roster/presets")
+async def list_shift_presets(context: SupervisorContext) -> list[ShiftPreset]:
+    return await queries.list_shift_presets(context)
+
+
+@router.get("/shifts/{shift_id}")
+async def get_shift(context: StaffContext, shift_id: UUID) -> ShiftRead:
+    shift = await queries.get_visible_shift(context, shift_id)
+    return queries.describe_shift(shift, context.venue.zone)
+
+
+@router.patch("/shifts/{shift_id}")
+async def update_shift(
+    context: SupervisorContext, shift_id: UUID, update: ShiftUpdate
+) -> ShiftRead:
+    shift = await service.update_shift(context, shift_id, update)
+    return queries.describe_shift(shift, context.venue.zone)
+
+
+@router.delete("/shifts/{shift_id}", status_code=status.HTTP_204_NO_CONTENT)
+async def cancel_shift(context: SupervisorContext, shift_id: UUID) -> None:
+    await service.cancel_shift(context, shift_id)
