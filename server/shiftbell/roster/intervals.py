@@ -4,7 +4,8 @@ from datetime import date, datetime, time, timedelta
 from typing import NamedTuple, Protocol
 from zoneinfo import ZoneInfo
 
-from shiftbell.core.local_time import get_instant
+from shiftbell.core.local_time import get_instant, get_local_date, get_range_bounds, list_dates
+from shiftbell.roster.models import TimeOff, Unavailability
 
 
 class HasInterval(Protocol):
@@ -40,4 +41,21 @@ def move_interval(interval: HasInterval, day_count: int, zone: ZoneInfo) -> Inte
     return Interval(
         get_instant(local_start.date() + offset, local_start.time(), zone),
         get_instant(local_end.date() + offset, local_end.time(), zone),
+    )
+
+
+def has_time_off_overlap(interval: HasInterval, time_off: TimeOff, zone: ZoneInfo) -> bool:
+    bounds = get_range_bounds(time_off.start_date, time_off.end_date, zone)
+    return has_overlap(interval, Interval(*bounds))
+
+
+def has_unavailability_overlap(
+    interval: HasInterval, period: Unavailability, zone: ZoneInfo
+) -> bool:
+    # An overnight period may have begun the day before.
+    first_date = get_local_date(interval.start, zone) - timedelta(days=1)
+    return any(
+        has_overlap(interval, build_interval(day, period.start_time, period.end_time, zone))
+        for day in list_dates(first_date, get_local_date(interval.end, zone))
+        if day.weekday() == period.weekday
     )

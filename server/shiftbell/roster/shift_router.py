@@ -3,16 +3,19 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, status
 
-from shiftbell.roster import queries, service
+from shiftbell.roster import planned_cost, queries, service, week_copy
 from shiftbell.roster.schemas import (
+    PlannedCost,
     RosterRange,
     ShiftBatchCreate,
     ShiftCreate,
     ShiftPreset,
     ShiftRead,
     ShiftUpdate,
+    WeekCopy,
+    WeekCopyReport,
 )
-from shiftbell.venues.access import StaffContext, SupervisorContext
+from shiftbell.venues.access import ManagerContext, StaffContext, SupervisorContext
 
 router = APIRouter()
 
@@ -46,6 +49,16 @@ async def publish_shifts(context: SupervisorContext, roster_range: RosterRange) 
 @router.delete("/roster/drafts", status_code=status.HTTP_204_NO_CONTENT)
 async def delete_draft_shifts(context: SupervisorContext, roster_range: RosterRangeQuery) -> None:
     await service.delete_drafts(context, roster_range)
+
+
+@router.post("/roster/copy")
+async def copy_week(context: SupervisorContext, body: WeekCopy) -> WeekCopyReport:
+    return await week_copy.copy_week(context, body)
+
+
+@router.get("/roster/cost")
+async def get_planned_cost(context: ManagerContext, roster_range: RosterRangeQuery) -> PlannedCost:
+    return await planned_cost.get_planned_cost(context, roster_range)
 
 
 @router.get("/roster/presets")

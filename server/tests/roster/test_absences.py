@@ -1,0 +1,120 @@
+import asyncio
+
+from tests.roster.helpers import WEEK, add_time_off, decide_request
+
+DAYS_OFF = {"startDate": "2027-01-14", "endDate": "2027-01-15", "note": "Hospital visit"}
+MONDAY_MORNING = {"weekday": 0, "startTime": "06:00", "endTime": "12:00"}
+
+
+async def request_time_off(venue):
+    await venue.staff.post("/time-off", json=DAYS_OFF)
+    (request,) = (await venue.manager.get("/approval-requests")).json()
+    return request
+
+
+async def list_time_off(client):
+    return (await client.get("/time-off", params=WEEK)).json()
+
+
+async def test_time_off_request_waits_for_a_manager(venue):
+    response = await venue.staff.post("/time-off", json=DAYS_OFF)
+
+    assert (response.status_code, response.json()["reviewStatus"]) == (202, "pending")
+
+
+async def test_approved_time_off_shows_on_the_roster(venue):
+    request = await request_time_off(venue)
+
+    await decide_request(venue.manager, request["id"])
+
+    assert request["summary"] == "Thu 14 Jan – Fri 15 Jan"
+    assert [period["reviewStatus"] for period in await list_time_off(venue.manager)] == ["approved"]
+
+
+async def test_declined_time_off_leaves_the_roster_and_stays_in_the_members_list(venue):
+    request = await request_time_off(venue)
+
+    await decide_request(venue.manager, request["id"], is_approved=False)
+
+    assert await list_time_off(venue.manager) == []
+    assert (await venue.staff.get("/time-off/upcoming")).json()[0]["reviewStatus"] == "declined"
+
+
+async def test_first_of_two_simultaneous_decisions_wins(venue):
+    request = await request_time_off(venue)
+
+    responses = await asyncio.gather(
+        decide_request(venue.manager, request["id"]),
+        decide_request(venue.owner, request["id"], is_approved=False),
+    )
+
+    assert sorted(response.status_code for response in responses) == [200, 409]
+
+
+async def test_supervisor_cannot_decide_time_off(venue):
+    request = await request_time_off(venue)
+
+    assert (await decide_request(venue.supervisor, request["id"])).status_code == 403
+
+
+async def test_time_off_that_a_manager_adds_is_approved(venue, list_notification_titles):
+    time_off = await add_time_off(venue, "2027-01-11", "2027-01-12")
+
+    assert time_off["reviewStatus"] == "approved"
+    assert await list_notification_titles(venue.staff) == ["Time off added"]
+
+
+async def test_staff_cannot_request_time_off_for_a_colleague(venue, colleague):
+    body = DAYS_OFF | {"memberId": colleague.member_id}
+
+    assert (await venue.staff.post("/time-off", json=body)).status_code == 403
+
+
+async def test_staff_cannot_request_a_past_day(venue):
+    response = await venue.staff.post("/time-off", json=DAYS_OFF | {"startDate": "2027-01-11"})
+
+    assert response.json()["fieldErrors"] == {"startDate": "Choose today or a later day."}
+
+
+async def test_overlapping_time_off_is_refused(venue):
+    await add_time_off(venue, "2027-01-15", "2027-01-20")
+
+    assert (await venue.staff.post("/time-off", json=DAYS_OFF)).json()["code"] == "TIME_OFF_OVERLAP"
+
+
+async def test_cancelling_time_off_withdraws_its_request(venue):
+    request = await request_time_off(venue)
+
+    await venue.staff.delete(f"/time-off/{request['subjectId']}")
+
+    assert (await venue.manager.get("/approval-requests")).json() == []
+    assert await list_time_off(venue.staff) == []
+
+
+async def test_colleague_can_neither_see_nor_cancel_time_off(venue, colleague):
+    request = await request_time_off(venue)
+
+    assert await list_time_off(colleague) == []
+    assert (await colleague.delete(f"/time-off/{request['subjectId']}")).status_code == 404
+
+
+async def test_supervisor_sees_time_off_without_its_note(venue):
+    await request_time_off(venue)
+
+    assert [period["note"] for period in await list_time_off(venue.supervisor)] == [""]
+
+
+async def test_saving_unavailability_replaces_the_previous_periods(venue):
+    await venue.staff.put("/unavailability", json={"periods": [MONDAY_MORNING | {"weekday": 3}]})
+
+    await venue.staff.put("/unavailability", json={"periods": [MONDAY_MORNING]})
+
+    assert (await venue.supervisor.get("/unavailability")).json() == [
+        MONDAY_MORNING | {"memberId": venue.staff.member_id}
+    ]
+
+
+async def test_colleague_cannot_see_unavailability(venue, colleague):
+    await venue.staff.put("/unavailability", json={"periods": [MONDAY_MORNING]})
+
+    assert (await colleague.get("/unavailability")).json() == []

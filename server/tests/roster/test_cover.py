@@ -1,0 +1,215 @@
+import asyncio
+
+import pytest
+
+from tests.roster.helpers import add_draft, add_published_shift, decide_request, get_assignee_id
+
+
+@pytest.fixture
+async def open_shift(venue):
+    return await add_published_shift(venue, memberId=None)
+
+
+@pytest.fixture
+async def swap(venue, colleague):
+    """Two overlapping shifts: the staff member's, proposed for the colleague's."""
+    shift = await add_published_shift(venue, "13T09:00", "13T17:00")
+    swap_shift = await add_published_shift(
+        venue, "13T12:00", "13T20:00", memberId=colleague.member_id
+    )
+    await offer_shift(venue.staff, shift, swapShiftId=swap_shift["id"])
+    return shift, swap_shift
+
+
+async def claim_shift(client, shift):
+    return await client.post(f"/shifts/{shift['id']}/claim")
+
+
+async def submit_claim(client, shift):
+    return (await claim_shift(client, shift)).json()["requestId"]
+
+
+async def offer_shift(client, shift, **body):
+    return await client.post(f"/shifts/{shift['id']}/offer", json=body)
+
+
+async def list_cover(client):
+    return (await client.get("/roster/cover")).json()
+
+
+async def test_claim_assigns_nothing_until_it_is_approved(venue, open_shift):
+    response = await claim_shift(venue.staff, open_shift)
+
+    assert (response.status_code, response.json()["reviewStatus"]) == (202, "pending")
+    assert await get_assignee_id(venue, open_shift) is None
+
+
+async def test_supervisor_approval_assigns_an_open_shift(venue, open_shift):
+    await decide_request(venue.supervisor, await submit_claim(venue.staff, open_shift))
+
+    assert await get_assignee_id(venue, open_shift) == venue.staff.member_id
+    assert await list_cover(venue.staff) == []
+
+
+async def test_simultaneous_claims_have_one_winner(venue, colleague, open_shift):
+    responses = await asyncio.gather(
+        claim_shift(venue.staff, open_shift), claim_shift(colleague, open_shift)
+    )
+
+    assert sorted(response.status_code for response in responses) == [202, 409]
+    assert len((await venue.manager.get("/approval-requests")).json()) == 1
+
+
+async def test_repeated_claim_returns_the_first_request(venue, open_shift):
+    assert await submit_claim(venue.staff, open_shift) == await submit_claim(
+        venue.staff, open_shift
+    )
+
+
+async def test_declined_claim_reopens_the_shift(venue, colleague, open_shift):
+    request_id = await submit_claim(venue.staff, open_shift)
+
+    await decide_request(venue.manager, request_id, is_approved=False)
+
+    assert [cover["canClaim"] for cover in await list_cover(colleague)] == [True]
+
+
+async def test_withdrawn_claim_reopens_the_shift(venue, colleague, open_shift):
+    await claim_shift(venue.staff, open_shift)
+
+    await venue.staff.delete(f"/shifts/{open_shift['id']}/claim")
+
+    assert (await claim_shift(colleague, open_shift)).status_code == 202
+
+
+async def test_member_of_another_department_cannot_claim(venue, open_shift):
+    outsider = await venue.add_member(department_ids=[])
+
+    assert await list_cover(outsider) == []
+    assert (await claim_shift(outsider, open_shift)).status_code == 403
+
+
+async def test_claim_that_overlaps_an_own_shift_is_refused(venue, open_shift):
+    await add_published_shift(venue, "13T16:00", "13T20:00")
+
+    assert [cover["canClaim"] for cover in await list_cover(venue.staff)] == [False]
+    assert (await claim_shift(venue.staff, open_shift)).json()["code"] == "SHIFT_OVERLAP"
+
+
+async def test_approval_checks_overlap_again_and_leaves_the_request_pending(venue, open_shift):
+    request_id = await submit_claim(venue.staff, open_shift)
+    await add_draft(venue, "13T16:00", "13T20:00")
+
+    response = await decide_request(venue.manager, request_id)
+
+    assert response.json()["code"] == "SHIFT_OVERLAP"
+    assert len((await venue.manager.get("/approval-requests")).json()) == 1
+
+
+async def test_started_shift_cannot_be_claimed(venue, clock, open_shift):
+    clock.set_time("2027-01-13T09:00Z")
+
+    assert (await claim_shift(venue.staff, open_shift)).json()["code"] == "SHIFT_UNAVAILABLE"
+
+
+async def test_assigned_shift_cannot_be_claimed_unless_it_is_offered(venue, colleague):
+    shift = await add_published_shift(venue)
+
+    assert (await claim_shift(colleague, shift)).json()["code"] == "SHIFT_UNAVAILABLE"
+
+
+async def test_changing_the_time_withdraws_a_claim(venue, open_shift, list_notification_titles):
+    await claim_shift(venue.staff, open_shift)
+
+    await venue.manager.patch(f"/shifts/{open_shift['id']}", json={"end": "2027-01-13T23:00:00Z"})
+
+    assert (await venue.manager.get("/approval-requests")).json() == []
+    assert "Shift request closed" in await list_notification_titles(venue.staff)
+
+
+async def test_offered_shift_moves_to_the_claimant(venue, colleague, list_notification_titles):
+    shift = await add_published_shift(venue)
+    await offer_shift(venue.staff, shift)
+
+    await decide_request(venue.manager, await submit_claim(colleague, shift))
+
+    assert await get_assignee_id(venue, shift) == colleague.member_id
+    assert "Your shift is covered" in await list_notification_titles(venue.staff)
+
+
+async def test_only_its_member_can_offer_a_shift(venue, colleague):
+    shift = await add_published_shift(venue)
+
+    assert (await offer_shift(colleague, shift)).status_code == 403
+
+
+async def test_taking_an_offer_back_withdraws_its_claim(venue, colleague):
+    shift = await add_published_shift(venue)
+    await offer_shift(venue.staff, shift)
+    await claim_shift(colleague, shift)
+
+    await venue.staff.delete(f"/shifts/{shift['id']}/offer")
+
+    assert (await venue.manager.get("/approval-requests")).json() == []
+
+
+async def test_swap_reaches_managers_only_after_the_colleague_accepts(venue, colleague, swap):
+    assert (await venue.manager.get("/approval-requests")).json() == []
+
+    await claim_shift(colleague, swap[0])
+
+    (request,) = (await venue.manager.get("/approval-requests")).json()
+    assert request["summary"] == (
+        "Take Wed 13 Jan, 09:00–17:00 from Sam Staff, who takes Wed 13 Jan, 12:00–20:00"
+    )
+
+
+async def test_approved_swap_exchanges_two_overlapping_shifts(venue, colleague, swap):
+    shift, swap_shift = swap
+
+    await decide_request(venue.supervisor, await submit_claim(colleague, shift))
+
+    assert await get_assignee_id(venue, shift) == colleague.member_id
+    assert await get_assignee_id(venue, swap_shift) == venue.staff.member_id
+
+
+async def test_declined_swap_ends_the_proposal(venue, colleague, swap):
+    await decide_request(venue.manager, await submit_claim(colleague, swap[0]), is_approved=False)
+
+    assert await list_cover(venue.staff) == []
+
+
+async def test_colleague_can_turn_a_swap_down(venue, colleague, swap, list_notification_titles):
+    await colleague.delete(f"/shifts/{swap[0]['id']}/offer")
+
+    assert await list_cover(venue.staff) == []
+    assert "{name} can't swap with you" in await list_notification_titles(venue.staff)
+
+
+async def test_only_the_named_colleague_can_accept_a_swap(venue, swap):
+    assert (await claim_shift(venue.supervisor, swap[0])).status_code == 403
+
+
+async def test_shift_in_a_swap_cannot_be_offered_again(colleague, swap):
+    assert (await offer_shift(colleague, swap[1])).json()["code"] == "ALREADY_OFFERED"
+
+
+async def test_cancelling_either_shift_ends_a_swap(venue, colleague, swap):
+    await claim_shift(colleague, swap[0])
+
+    await venue.manager.delete(f"/shifts/{swap[1]['id']}")
+
+    assert await list_cover(venue.staff) == []
+    assert (await venue.manager.get("/approval-requests")).json() == []
+
+
+async def test_swap_that_would_overlap_another_shift_is_refused(venue, colleague):
+    shift = await add_published_shift(venue, "13T09:00", "13T17:00")
+    await add_published_shift(venue, "14T16:00", "14T20:00")
+    swap_shift = await add_published_shift(
+        venue, "14T09:00", "14T17:00", memberId=colleague.member_id
+    )
+
+    response = await offer_shift(venue.staff, shift, swapShiftId=swap_shift["id"])
+
+    assert response.json()["message"] == "You already have a shift on Thu 14 Jan, 16:00–20:00."
