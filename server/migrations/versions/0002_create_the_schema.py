@@ -489,6 +489,25 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_shifts_venue_id_start"), "shifts", ["venue_id", "start"], unique=False)
     op.create_table(
+        "sops",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=False),
+        sa.Column("department_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["department_id"],
+            ["departments.id"],
+            name=op.f("fk_sops_department_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["venue_id"], ["venues.id"], name=op.f("fk_sops_venue_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sops")),
+    )
+    op.create_index(op.f("ix_sops_venue_id"), "sops", ["venue_id"], unique=False)
+    op.create_table(
         "stock_counts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("venue_id", sa.Uuid(), nullable=False),
@@ -562,6 +581,28 @@ def upgrade() -> None:
         op.f("ix_shift_offers_swap_shift_id"), "shift_offers", ["swap_shift_id"], unique=False
     )
     op.create_index(op.f("ix_shift_offers_venue_id"), "shift_offers", ["venue_id"], unique=False)
+    op.create_table(
+        "sop_versions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sop_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("steps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("change_note", sa.Text(), nullable=False),
+        sa.Column("published_by", sa.Uuid(), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["published_by"],
+            ["members.id"],
+            name=op.f("fk_sop_versions_published_by"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["sop_id"], ["sops.id"], name=op.f("fk_sop_versions_sop_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sop_versions")),
+        sa.UniqueConstraint("sop_id", "version", name=op.f("uq_sop_versions_sop_id_version")),
+    )
     op.create_table(
         "stock_count_lines",
         sa.Column("count_id", sa.Uuid(), nullable=False),
@@ -717,9 +758,31 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_time_off_venue_id_end_date"), "time_off", ["venue_id", "end_date"], unique=False
     )
+    op.create_table(
+        "sop_acknowledgements",
+        sa.Column("sop_version_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("acknowledged_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_sop_acknowledgements_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["sop_version_id"],
+            ["sop_versions.id"],
+            name=op.f("fk_sop_acknowledgements_sop_version_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "sop_version_id", "member_id", name=op.f("pk_sop_acknowledgements")
+        ),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("sop_acknowledgements")
     op.drop_index(op.f("ix_time_off_venue_id_end_date"), table_name="time_off")
     op.drop_table("time_off")
     op.drop_index(
@@ -740,6 +803,7 @@ def downgrade() -> None:
     op.drop_table("stock_movements")
     op.drop_index(op.f("ix_stock_count_lines_item_id_counted_at"), table_name="stock_count_lines")
     op.drop_table("stock_count_lines")
+    op.drop_table("sop_versions")
     op.drop_index(op.f("ix_shift_offers_venue_id"), table_name="shift_offers")
     op.drop_index(op.f("ix_shift_offers_swap_shift_id"), table_name="shift_offers")
     op.drop_table("shift_offers")
@@ -748,6 +812,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_stock_counts_venue_id_completed_at"), table_name="stock_counts")
     op.drop_index(op.f("ix_stock_counts_member_id"), table_name="stock_counts")
     op.drop_table("stock_counts")
+    op.drop_index(op.f("ix_sops_venue_id"), table_name="sops")
+    op.drop_table("sops")
     op.drop_index(op.f("ix_shifts_venue_id_start"), table_name="shifts")
     op.drop_index(
         "ix_shifts_unreminded", table_name="shifts", postgresql_where=sa.text("reminded_at IS NULL")
