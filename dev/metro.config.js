@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('../metro.shared');
+
+module.exports = createMetroConfig(__dirname);

@@ -1,0 +1,23 @@
+import { Camera, CameraView } from 'expo-camera';
+import { useImperativeHandle, useRef } from 'react';
+
+import type { CameraPreviewProps, CameraService } from '../DeviceServices';
+import { toPermissionStatus } from './permissions';
+
+function CameraPreview({ ref, style, onReady }: CameraPreviewProps) {
+  const cameraRef = useRef<CameraView>(null);
+  useImperativeHandle(ref, () => ({
+    async takePhoto() {
+      if (!cameraRef.current) throw new Error('takePhoto requires a mounted camera preview.');
+      const picture = await cameraRef.current.takePictureAsync();
+      return picture.uri;
+    },
+  }));
+  return <CameraView ref={cameraRef} style={style} facing="back" onCameraReady={onReady} />;
+}
+
+export const camera: CameraService = {
+  getPermission: async () => toPermissionStatus(await Camera.getCameraPermissionsAsync()),
+  requestPermission: async () => toPermissionStatus(await Camera.requestCameraPermissionsAsync()),
+  Preview: CameraPreview,
+};

@@ -1,0 +1,30 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+
+import type { FileService } from '../DeviceServices';
+
+export const files: FileService = {
+  async pickFile(mimeTypes) {
+    const { result: file } = await File.pickFileAsync({ mimeTypes });
+    return file && { uri: file.uri, name: file.name, mimeType: file.type };
+  },
+
+  async createFormData({ uri, name, mimeType }) {
+    const formData = new FormData();
+    // React Native streams a part from its URI; the DOM typings know only Blob parts.
+    formData.append('file', { uri, name, type: mimeType } as unknown as Blob);
+    return formData;
+  },
+
+  async shareFile({ name, mimeType, content }) {
+    const file = new File(Paths.cache, name);
+    file.create({ overwrite: true });
+    file.write(content);
+    await shareAsync(file.uri, { mimeType });
+  },
+
+  async shareText(message) {
+    await Share.share({ message });
+  },
+};
