@@ -2,7 +2,10 @@ import { defineConfig } from '@hey-api/openapi-ts';
 
 export default defineConfig({
   input: './server/openapi.json',
-  output: 'src/api/generated',
+  output: {
+    path: 'src/api/generated',
+    postProcess: [{ command: 'node', args: ['dev/generateOperations.js'] }],
+  },
   plugins: [
     { name: '@hey-api/client-axios', throwOnError: true },
     '@hey-api/typescript',

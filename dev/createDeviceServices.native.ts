@@ -1,0 +1,1 @@
+export { createExpoDeviceServices as createDeviceServices } from '@/device/expo/createExpoDeviceServices';

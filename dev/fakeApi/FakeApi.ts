@@ -1,0 +1,133 @@
+import { type AxiosAdapter, AxiosError, type InternalAxiosRequestConfig } from 'axios';
+
+import type { OperationName } from '@/api/generated/operations.gen';
+import type { SocketFactory, SocketListeners } from '@/api/realtime/connectRealtime';
+import type { Topic } from '@/api/topics';
+import type { NetworkService } from '@/device/DeviceServices';
+
+import { createHandlers } from './createHandlers';
+import {
+  createRefusalError,
+  createResponse,
+  createSuccessResponse,
+  type ParsedRequest,
+  parseRequest,
+} from './http';
+import { createFakeState, getCaller } from './state';
+import { type FakeRequest, type Fault, type Handler, Refusal } from './types';
+
+export const FAKE_API_URL = 'https://api.shiftbell.test';
+
+/** The API in memory, behind an axios adapter, with a network and a socket to match. */
+export class FakeApi {
+  readonly state = createFakeState();
+  private readonly handlers = createHandlers(this.state);
+  private readonly requests: ParsedRequest[] = [];
+  private readonly faultsByOperation = new Map<OperationName, { fault: Fault; count: number }[]>();
+  private readonly sockets = new Set<SocketListeners>();
+  private readonly networkListeners = new Set<(isOnline: boolean) => void>();
+  private isOnline = true;
+
+  /** Replaces the handler of `operation`. */
+  setHandler<TName extends OperationName>(operation: TName, handler: Handler<TName>): void {
+    Object.assign(this.handlers, { [operation]: handler });
+  }
+
+  /** Applies `fault` to the next `count` requests for `operation`, after any earlier faults. */
+  injectFault(operation: OperationName, fault: Fault, count = 1): void {
+    const faults = this.faultsByOperation.get(operation) ?? [];
+    this.faultsByOperation.set(operation, [...faults, { fault, count }]);
+  }
+
+  clearFaults(): void {
+    this.faultsByOperation.clear();
+  }
+
+  /** Returns every request made for `operation`, including those that met a fault. */
+  getRequests<TName extends OperationName>(operation: TName) {
+    const requests: unknown = this.requests.filter((request) => request.operation === operation);
+    return requests as Omit<FakeRequest<TName>, 'member'>[];
+  }
+
+  setOnline(isOnline: boolean): void {
+    this.isOnline = isOnline;
+    this.networkListeners.forEach((listener) => listener(isOnline));
+  }
+
+  publishEvent(topic: Topic): void {
+    this.sockets.forEach(({ onMessage }) => onMessage(JSON.stringify({ topic })));
+  }
+
+  closeSockets(code: number): void {
+    [...this.sockets].forEach(({ onClose }) => onClose(code));
+  }
+
+  readonly network: NetworkService = {
+    subscribe: (listener) => {
+      this.networkListeners.add(listener);
+      listener(this.isOnline);
+      return () => this.networkListeners.delete(listener);
+    },
+  };
+
+  readonly createSocket: SocketFactory = (_url, listeners) => {
+    this.sockets.add(listeners);
+    void Promise.resolve().then(listeners.onOpen);
+    return {
+      send: (data) =>
+        listeners.onMessage(JSON.stringify({ topic: String(data).includes('token') ? 'ready' : 'pong' })),
+      close: () => this.sockets.delete(listeners),
+    };
+  };
+
+  readonly httpAdapter: AxiosAdapter = async (config) => {
+    const request = parseRequest(config);
+    this.requests.push(request);
+    try {
+      return await this.answerRequest(config, request);
+    } catch (error) {
+      if (error instanceof Refusal) throw createRefusalError(config, error);
+      if (!(error instanceof AxiosError)) console.error(`Handler ${request.operation} failed.`, error);
+      throw error;
+    }
+  };
+
+  private takeFault(operation: OperationName): Fault | undefined {
+    const injection = this.faultsByOperation.get(operation)?.find(({ count }) => count > 0);
+    if (injection) injection.count -= 1;
+    return injection?.fault;
+  }
+
+  private async answerRequest(config: InternalAxiosRequestConfig, request: ParsedRequest) {
+    const fault = this.takeFault(request.operation);
+    switch (fault?.kind) {
+      case 'fail':
+        throw new Refusal('INTERNAL_ERROR', 'Something went wrong on our side.', fault.status ?? 500);
+      case 'refuse':
+        throw new Refusal(fault.code, fault.message, fault.status, fault.fieldErrors);
+      case 'timeout':
+        throw new AxiosError('Timeout exceeded', AxiosError.ETIMEDOUT, config);
+      case 'wifiLoginPage':
+        return createResponse(config, 200, '<h1>Guest Wi-Fi</h1>', { 'content-type': 'text/html' });
+      case 'loseReply':
+        this.runHandler(request);
+        throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+      case 'delay':
+        await new Promise((resolve) => setTimeout(resolve, fault.durationMs));
+    }
+    return createSuccessResponse(config, this.runHandler(request));
+  }
+
+  private runHandler(request: ParsedRequest): unknown {
+    const { state } = this;
+    const handlers = this.handlers as Partial<Record<OperationName, (request: object) => unknown>>;
+    const handler = handlers[request.operation];
+    if (!handler) throw new Refusal('NOT_FOUND', `No fake handler for ${request.operation}.`, 404);
+    return handler({
+      ...request,
+      get member() {
+        return getCaller(state, request.headers);
+      },
+    });
+  }
+}

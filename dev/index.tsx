@@ -1,0 +1,37 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import { createWebSocket } from '@/api/realtime/connectRealtime';
+import { App } from '@/App';
+import type { AppServices } from '@/shell/AppServices';
+
+import { createDeviceServices } from './createDeviceServices';
+import { FAKE_API_URL, FakeApi } from './fakeApi/FakeApi';
+
+/** The API runs on the host that serves the bundle, so a phone needs no configuration. */
+function getApiUrl(): string {
+  if (process.env.EXPO_PUBLIC_API_URL) return process.env.EXPO_PUBLIC_API_URL;
+  const url = new URL(
+    Platform.OS === 'web' ? window.location.origin : `http://${Constants.expoConfig?.hostUri}`,
+  );
+  url.port = process.env.EXPO_PUBLIC_API_PORT ?? url.port;
+  return url.origin;
+}
+
+function createServices(): AppServices {
+  const apiUrl = getApiUrl();
+  return { apiUrl, device: createDeviceServices(apiUrl), createSocket: createWebSocket };
+}
+
+function createFakeServices(): AppServices {
+  const { httpAdapter, createSocket, network } = new FakeApi();
+  const device = { ...createDeviceServices(FAKE_API_URL), network };
+  return { apiUrl: FAKE_API_URL, device, httpAdapter, createSocket };
+}
+
+const services = process.env.EXPO_PUBLIC_USE_FAKE_API ? createFakeServices() : createServices();
+
+registerRootComponent(() => <App services={services} />);

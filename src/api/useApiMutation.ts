@@ -1,0 +1,60 @@
+import { useMutation, type UseMutationOptions } from '@tanstack/react-query';
+import type { AxiosError } from 'axios';
+import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+
+import { showErrorToast, showSuccessToast } from '@/components/toast';
+
+import { toApiError } from './ApiError';
+import type { ErrorBody } from './generated';
+import { invalidateTopics, type Topic } from './topics';
+
+type Form<TFields extends FieldValues> = Pick<UseFormReturn<TFields>, 'getValues' | 'setError'>;
+
+interface ApiMutationOptions<TData, TVariables, TFields extends FieldValues>
+  extends UseMutationOptions<TData, AxiosError<ErrorBody>, TVariables> {
+  /** The topics to refetch after a success. */
+  topics?: Topic[];
+  /** Receives the server's field errors, matched by field name. */
+  form?: Form<TFields>;
+  successMessage?: string | ((data: TData) => string);
+  /** The error codes that the screen presents itself, or `all`; these get no toast. */
+  handledErrorCodes?: string[] | 'all';
+}
+
+/** Returns true when `form` has a field for at least one of `fieldErrors`. */
+function showFieldErrors<TFields extends FieldValues>(
+  form: Form<TFields>,
+  fieldErrors: Record<string, string>,
+): boolean {
+  const matchedErrors = Object.entries(fieldErrors).filter(
+    ([name]) => form.getValues(name as Path<TFields>) !== undefined,
+  );
+  for (const [name, message] of matchedErrors) form.setError(name as Path<TFields>, { message });
+  return matchedErrors.length > 0;
+}
+
+/** `useMutation` for a write that needs the server: it reports the result and refetches `topics`. */
+export function useApiMutation<TData, TVariables = void, TFields extends FieldValues = FieldValues>({
+  topics = [],
+  form,
+  successMessage,
+  handledErrorCodes = [],
+  ...options
+}: ApiMutationOptions<TData, TVariables, TFields>) {
+  return useMutation({
+    ...options,
+    onSuccess(data, ...rest) {
+      void invalidateTopics(topics);
+      const message = typeof successMessage === 'function' ? successMessage(data) : successMessage;
+      if (message) showSuccessToast(message);
+      return options.onSuccess?.(data, ...rest);
+    },
+    onError(error, ...rest) {
+      const { code = '', message, fieldErrors } = toApiError(error);
+      const isShownInForm = form && showFieldErrors(form, fieldErrors);
+      const isHandled = handledErrorCodes === 'all' || handledErrorCodes.includes(code);
+      if (!isShownInForm && !isHandled) showErrorToast(message);
+      return options.onError?.(error, ...rest);
+    },
+  });
+}

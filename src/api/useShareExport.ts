@@ -1,0 +1,32 @@
+import type { AxiosResponse } from 'axios';
+
+import { useDeviceServices } from '@/device/useDeviceServices';
+
+import { useApiMutation } from './useApiMutation';
+
+const DOWNLOAD_OPTIONS = { responseType: 'arraybuffer', timeout: 120_000 } as const;
+
+type Download = (options: typeof DOWNLOAD_OPTIONS) => Promise<AxiosResponse<unknown>>;
+
+function getFileName(contentDisposition: string): string {
+  return /filename="?([^";/]+)/.exec(contentDisposition)?.[1] ?? 'shiftbell-export';
+}
+
+/**
+ * Downloads a file and opens the share sheet with it, under the name that the server gives it.
+ *
+ * @example shareExport.mutate((options) => exportTimesheets({ ...options, query }));
+ */
+export function useShareExport() {
+  const { files } = useDeviceServices();
+  return useApiMutation({
+    async mutationFn(download: Download) {
+      const { data, headers } = await download(DOWNLOAD_OPTIONS);
+      await files.shareFile({
+        name: getFileName(String(headers['content-disposition'])),
+        mimeType: String(headers['content-type']).replace(/;.*/, ''),
+        content: new Uint8Array(data as ArrayBuffer),
+      });
+    },
+  });
+}

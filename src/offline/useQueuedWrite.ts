@@ -1,0 +1,98 @@
+import { useCallback, useEffect, useRef } from 'react';
+
+import { toApiError } from '@/api/ApiError';
+import type { OperationTypes } from '@/api/generated/operations.gen';
+import { showErrorToast } from '@/components/toast';
+import { getActiveVenue } from '@/store/activeVenue';
+import { useSessionStore } from '@/store/session';
+
+import type { Author, QueuedOperation, WriteRequest } from './queueEntry';
+import { useWriteQueue } from './useWriteQueue';
+import type { ServerOutcome } from './WriteQueue';
+
+/** How long a caller waits for the server before the write is reported as `queued`. */
+const OUTCOME_TIMEOUT_MS = 2000;
+
+export type WriteOutcome<TOperation extends QueuedOperation> =
+  | ServerOutcome<OperationTypes[TOperation]['response']>
+  | { status: 'queued' };
+
+interface SubmitOptions {
+  /** The refusal codes that the screen presents itself; these get no toast. */
+  handledErrorCodes?: string[];
+  /** Called once the write is stored on the device, before the server answers. */
+  onStored?: () => void;
+  /** On a locked kiosk: the member who acts, and the PIN that the server verifies at sync. */
+  kioskMember?: { id: string; pin: string };
+}
+
+function getAuthor(kioskMember: SubmitOptions['kioskMember']): { author: Author; pin?: string } {
+  const session = useSessionStore.getState();
+  const { user, kiosk, kioskUnlock } = session;
+  const activeVenue = getActiveVenue(session);
+  const ownerId = kiosk?.id ?? user?.id;
+  const venueId = kiosk?.venue.id ?? activeVenue?.venue.id;
+  const memberId = kioskMember?.id ?? activeVenue?.member.id;
+  if (!ownerId || !venueId || !memberId) throw new Error('A queued write requires a member.');
+  return {
+    author: { ownerId, isKiosk: kiosk !== null, venueId, memberId },
+    pin: kioskMember?.pin ?? kioskUnlock?.pin,
+  };
+}
+
+/**
+ * Returns `submitWrite`, which stores a write in the queue and resolves to its outcome.
+ *
+ * A refusal that arrives while the caller is mounted and waiting is shown as a toast and returned.
+ * A later one goes to the "Not saved" list. A write that cannot be stored resolves as `refused`.
+ */
+export function useQueuedWrite() {
+  const queue = useWriteQueue();
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  return useCallback(
+    <TOperation extends QueuedOperation>(
+      request: WriteRequest<TOperation>,
+      { handledErrorCodes = [], onStored, kioskMember }: SubmitOptions = {},
+    ) =>
+      new Promise<WriteOutcome<TOperation>>((resolve) => {
+        let isWaiting = true;
+        let timeout: ReturnType<typeof setTimeout> | undefined;
+
+        function stopWaiting() {
+          isWaiting = false;
+          clearTimeout(timeout);
+          resolve({ status: 'queued' });
+        }
+
+        function handleOutcome(outcome: ServerOutcome): boolean {
+          const isCallerPresent = isWaiting && isMountedRef.current;
+          if (outcome.status === 'refused') {
+            const { code = '', message } = outcome.error;
+            if (!isCallerPresent || !handledErrorCodes.includes(code)) showErrorToast(message);
+          }
+          resolve(outcome as WriteOutcome<TOperation>);
+          return isCallerPresent;
+        }
+
+        queue
+          .append({ ...request, ...getAuthor(kioskMember) }, handleOutcome)
+          .then(
+            () => {
+              timeout = setTimeout(stopWaiting, OUTCOME_TIMEOUT_MS);
+              onStored?.();
+              return queue.flush();
+            },
+            (error: unknown) => handleOutcome({ status: 'refused', error: toApiError(error) }),
+          )
+          .finally(stopWaiting);
+      }),
+    [queue],
+  );
+}

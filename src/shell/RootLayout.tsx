@@ -1,0 +1,29 @@
+import { Stack } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect } from 'react';
+
+import { ToastHost } from '@/components/ToastHost';
+import { getSessionStage, useSessionStore } from '@/store/session';
+
+import { useStackOptions } from './useStackOptions';
+
+/** When a guard closes the current group, the router opens the first group that is still open. */
+export function RootLayout() {
+  const stage = useSessionStore(getSessionStage);
+  const isKioskUnlocked = useSessionStore(({ kioskUnlock }) => kioskUnlock !== null);
+  useEffect(hideSplashScreen, []);
+
+  return (
+    <>
+      <Stack screenOptions={useStackOptions()}>
+        <Stack.Protected guard={stage === 'ready' || isKioskUnlocked}>
+          <Stack.Screen name="(main)" />
+        </Stack.Protected>
+        <Stack.Protected guard={stage !== 'kiosk'}>
+          <Stack.Screen name="(auth)" />
+        </Stack.Protected>
+      </Stack>
+      <ToastHost />
+    </>
+  );
+}

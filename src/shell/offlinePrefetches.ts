@@ -1,0 +1,4 @@
+import type { ActiveVenue } from '@/store/activeVenue';
+
+/** Each function calls `queryClient.prefetchQuery` for the data that its feature needs offline. */
+export const OFFLINE_PREFETCHES: ((activeVenue: ActiveVenue) => Promise<unknown>)[] = [];
