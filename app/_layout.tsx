@@ -1,1 +1,2 @@
 export { RootLayout as default } from '@/shell/RootLayout';
+export { CrashScreen as ErrorBoundary } from '@/shell/CrashScreen';

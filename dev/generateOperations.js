@@ -16,7 +16,8 @@ const operations = Object.entries(paths).flatMap(([url, operationsByMethod]) =>
 );
 
 const routeLines = operations.map(
-  ({ name, method, url, tag }) => `  ${name}: { method: '${method}', url: '${url}', tag: '${tag}' },`,
+  ({ name, method, url, tag }) =>
+    `  ${name}: { method: '${method}', url: '${url}', tag: '${tag}' },`,
 );
 const typeLines = operations.map(
   ({ name, typeName }) =>

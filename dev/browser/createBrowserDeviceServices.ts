@@ -30,7 +30,8 @@ const notifications: NotificationService = {
   requestPermission: getNotificationPermission,
   async getPushToken() {
     const pushToken =
-      localStorage.getItem('pushToken') ?? `ExponentPushToken[${Math.random().toString(36).slice(2)}]`;
+      localStorage.getItem('pushToken') ??
+      `ExponentPushToken[${Math.random().toString(36).slice(2)}]`;
     localStorage.setItem('pushToken', pushToken);
     return pushToken;
   },

@@ -16,7 +16,9 @@ function pickFile(mimeTypes: string[]): Promise<LocalFile | null> {
     input.oncancel = () => resolve(null);
     input.onchange = () => {
       const file = input.files?.[0];
-      resolve(file ? { uri: URL.createObjectURL(file), name: file.name, mimeType: file.type } : null);
+      resolve(
+        file ? { uri: URL.createObjectURL(file), name: file.name, mimeType: file.type } : null,
+      );
     };
     input.click();
   });

@@ -75,7 +75,9 @@ export class FakeApi {
     void Promise.resolve().then(listeners.onOpen);
     return {
       send: (data) =>
-        listeners.onMessage(JSON.stringify({ topic: String(data).includes('token') ? 'ready' : 'pong' })),
+        listeners.onMessage(
+          JSON.stringify({ topic: String(data).includes('token') ? 'ready' : 'pong' }),
+        ),
       close: () => this.sockets.delete(listeners),
     };
   };
@@ -87,7 +89,8 @@ export class FakeApi {
       return await this.answerRequest(config, request);
     } catch (error) {
       if (error instanceof Refusal) throw createRefusalError(config, error);
-      if (!(error instanceof AxiosError)) console.error(`Handler ${request.operation} failed.`, error);
+      if (!(error instanceof AxiosError))
+        console.error(`Handler ${request.operation} failed.`, error);
       throw error;
     }
   };
@@ -102,7 +105,11 @@ export class FakeApi {
     const fault = this.takeFault(request.operation);
     switch (fault?.kind) {
       case 'fail':
-        throw new Refusal('INTERNAL_ERROR', 'Something went wrong on our side.', fault.status ?? 500);
+        throw new Refusal(
+          'INTERNAL_ERROR',
+          'Something went wrong on our side.',
+          fault.status ?? 500,
+        );
       case 'refuse':
         throw new Refusal(fault.code, fault.message, fault.status, fault.fieldErrors);
       case 'timeout':

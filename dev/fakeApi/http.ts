@@ -26,7 +26,9 @@ const ROUTES = Object.entries(operationRoutes)
 
 export function parseRequest(config: InternalAxiosRequestConfig): ParsedRequest {
   const { pathname, searchParams } = new URL(config.url ?? '');
-  const route = ROUTES.find(({ method, pattern }) => method === config.method && pattern.test(pathname));
+  const route = ROUTES.find(
+    ({ method, pattern }) => method === config.method && pattern.test(pathname),
+  );
   if (!route) throw new Error(`No operation matches ${config.method} ${pathname}.`);
 
   const [, ...pathValues] = route.pattern.exec(pathname) ?? [];
@@ -34,7 +36,9 @@ export function parseRequest(config: InternalAxiosRequestConfig): ParsedRequest 
     operation: route.operation,
     body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
     path: Object.fromEntries(route.parameterNames.map((name, index) => [name, pathValues[index]])),
-    query: Object.fromEntries([...searchParams].map(([name, text]) => [name, BOOLEANS[text] ?? text])),
+    query: Object.fromEntries(
+      [...searchParams].map(([name, text]) => [name, BOOLEANS[text] ?? text]),
+    ),
     headers: config.headers.toJSON(true) as ParsedRequest['headers'],
   };
 }

@@ -17,7 +17,12 @@ export const FRONT_OF_HOUSE_ID = 'department-front-of-house';
 
 const TOKEN_PREFIX = 'token-';
 
-function buildMember(key: string, displayName: string, role: Role, departmentId: string): MemberRead {
+function buildMember(
+  key: string,
+  displayName: string,
+  role: Role,
+  departmentId: string,
+): MemberRead {
   return {
     id: `member-${key}`,
     venueId: VENUE_ID,
@@ -79,13 +84,18 @@ export function createSession(member: MemberRead): SessionRead {
 }
 
 /** Returns the member behind a session token, or behind a kiosk's member and PIN headers. */
-export function getCaller(state: FakeState, headers: Record<string, string | undefined>): MemberRead {
+export function getCaller(
+  state: FakeState,
+  headers: Record<string, string | undefined>,
+): MemberRead {
   const kioskMemberId = headers['X-Member-Id'];
   if (kioskMemberId) {
     if (headers['X-Member-Pin'] === FAKE_PIN) return getRecord(state.members, kioskMemberId);
     throw new Refusal('WRONG_PIN', "That PIN isn't right. Try again.", 403);
   }
-  const member = state.members.find(({ id }) => headers.Authorization === `Bearer ${TOKEN_PREFIX}${id}`);
+  const member = state.members.find(
+    ({ id }) => headers.Authorization === `Bearer ${TOKEN_PREFIX}${id}`,
+  );
   if (!member) throw new Refusal('UNAUTHENTICATED', 'Please sign in again.', 401);
   return member;
 }

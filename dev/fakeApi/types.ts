@@ -1,5 +1,9 @@
 import type { MemberRead } from '@/api/generated';
-import type { OperationName, operationRoutes, OperationTypes } from '@/api/generated/operations.gen';
+import type {
+  OperationName,
+  operationRoutes,
+  OperationTypes,
+} from '@/api/generated/operations.gen';
 
 export type FakeRequest<TName extends OperationName> = {
   body: OperationTypes[TName]['data']['body'];
@@ -17,9 +21,9 @@ export type Handler<TName extends OperationName> = (
 
 /** One handler for every operation with the OpenAPI tag `TTag`. */
 export type Handlers<TTag extends string> = {
-  [TName in OperationName as (typeof operationRoutes)[TName]['tag'] extends TTag
-    ? TName
-    : never]: Handler<TName>;
+  [
+    TName in OperationName as (typeof operationRoutes)[TName]['tag'] extends TTag ? TName : never
+  ]: Handler<TName>;
 };
 
 export type Fault =
@@ -48,6 +52,7 @@ export class Refusal extends Error {
 /** Returns the record with `id`, or refuses with 404. */
 export function getRecord<TRecord extends { id: string }>(records: TRecord[], id: string): TRecord {
   const record = records.find((candidate) => candidate.id === id);
-  if (!record) throw new Refusal('NOT_FOUND', "We couldn't find that. It may have been removed.", 404);
+  if (!record)
+    throw new Refusal('NOT_FOUND', "We couldn't find that. It may have been removed.", 404);
   return record;
 }

@@ -54,7 +54,9 @@ export async function renderApp(options: RenderAppOptions = {}) {
 
   async function launchApp(initialUrl: string) {
     const services = { apiUrl: FAKE_API_URL, device, httpAdapter, createSocket };
-    const overrides: Record<string, ComponentType> = component ? { '(main)/test-screen': component } : {};
+    const overrides: Record<string, ComponentType> = component
+      ? { '(main)/test-screen': component }
+      : {};
     const view = renderRouter({ appDir: 'app', overrides } as Parameters<typeof renderRouter>[0], {
       initialUrl,
       wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,

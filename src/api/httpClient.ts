@@ -68,8 +68,9 @@ function handleRequestError(error: unknown): never {
   const apiError = toApiError(error);
   const sentAuthorization = isAxiosError(error) && error.config?.headers.Authorization;
   // A late 401 for an earlier token must not end the current session.
-  const isCurrentToken = sentAuthorization && sentAuthorization === getSessionHeaders().Authorization;
-  if (apiError.status === 401 && isCurrentToken) {
+  const isCurrentToken =
+    sentAuthorization && sentAuthorization === getSessionHeaders().Authorization;
+  if (apiError.code === 'UNAUTHENTICATED' && isCurrentToken) {
     const isKiosk = useSessionStore.getState().kiosk !== null;
     showErrorToast(isKiosk ? i18n.t('sync:kioskRevoked') : apiError.message);
     signOut();

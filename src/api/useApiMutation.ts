@@ -10,8 +10,11 @@ import { invalidateTopics, type Topic } from './topics';
 
 type Form<TFields extends FieldValues> = Pick<UseFormReturn<TFields>, 'getValues' | 'setError'>;
 
-interface ApiMutationOptions<TData, TVariables, TFields extends FieldValues>
-  extends UseMutationOptions<TData, AxiosError<ErrorBody>, TVariables> {
+interface ApiMutationOptions<
+  TData,
+  TVariables,
+  TFields extends FieldValues,
+> extends UseMutationOptions<TData, AxiosError<ErrorBody>, TVariables> {
   /** The topics to refetch after a success. */
   topics?: Topic[];
   /** Receives the server's field errors, matched by field name. */
@@ -34,7 +37,11 @@ function showFieldErrors<TFields extends FieldValues>(
 }
 
 /** `useMutation` for a write that needs the server: it reports the result and refetches `topics`. */
-export function useApiMutation<TData, TVariables = void, TFields extends FieldValues = FieldValues>({
+export function useApiMutation<
+  TData,
+  TVariables = void,
+  TFields extends FieldValues = FieldValues,
+>({
   topics = [],
   form,
   successMessage,

@@ -23,7 +23,7 @@ interface QueryViewProps<Data> {
 
 function QueryFallback({ query, skeleton }: Omit<QueryViewProps<unknown>, 'children'>) {
   const { t } = useTranslation();
-  if (query.fetchStatus === 'paused') {
+  if (query.error && 'code' in query.error && query.error.code === 'OFFLINE') {
     return (
       <EmptyView
         icon="cloud-offline-outline"

@@ -16,7 +16,9 @@ export class QueueStorage {
 
   /** Skips entries in an unknown format and leaves them stored. */
   async loadEntries(): Promise<QueueEntry[]> {
-    const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(ENTRY_KEY_PREFIX));
+    const keys = (await AsyncStorage.getAllKeys()).filter((key) =>
+      key.startsWith(ENTRY_KEY_PREFIX),
+    );
     const pairs = keys.length > 0 ? await AsyncStorage.multiGet(keys) : [];
     return pairs
       .flatMap(([, text]) => parseJson(text, queueEntrySchema) ?? [])

@@ -13,8 +13,7 @@ const ACCEPTED_STATUS = 202;
 const SAVED_ENTRY_RETENTION_MS = 24 * 60 * 60 * 1000;
 
 export type ServerOutcome<TData = unknown> =
-  | { status: 'saved' | 'pendingReview'; data: TData }
-  | { status: 'refused'; error: ApiError };
+  { status: 'saved' | 'pendingReview'; data: TData } | { status: 'refused'; error: ApiError };
 
 /** Returns true when it has shown a refusal to the user, which keeps it out of "Not saved". */
 type OutcomeListener = (outcome: ServerOutcome) => boolean;
@@ -71,7 +70,11 @@ export class WriteQueue {
     await this.storage.deleteEntries(entries).catch(logStorageError);
   }
 
-  private async storeEntry({ pin, ...fields }: NewEntry, deviceAt: string, onOutcome: OutcomeListener) {
+  private async storeEntry(
+    { pin, ...fields }: NewEntry,
+    deviceAt: string,
+    onOutcome: OutcomeListener,
+  ) {
     const id = fields.body.id ?? randomUUID();
     const entry: QueueEntry = {
       ...fields,
@@ -126,7 +129,12 @@ export class WriteQueue {
 
   private async settleEntry(entry: QueueEntry, outcome: ServerOutcome): Promise<void> {
     const refusalMessage = outcome.status === 'refused' ? outcome.error.message : undefined;
-    const settledEntry = { ...entry, status: outcome.status, settledAt: Date.now(), refusalMessage };
+    const settledEntry = {
+      ...entry,
+      status: outcome.status,
+      settledAt: Date.now(),
+      refusalMessage,
+    };
     // If this write fails, the entry is sent again after a restart and gets the same answer.
     await this.storage.settleEntry(settledEntry).catch(logStorageError);
 

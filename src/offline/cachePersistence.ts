@@ -51,7 +51,9 @@ export function serializeCache({ clientState, ...metadata }: PersistedClient): s
 async function deleteStoredCaches(retainedScopes: (string | null)[]): Promise<void> {
   const retainedKeys = retainedScopes.map((scope) => `${KEY_PREFIX}${scope}`);
   const keys = await AsyncStorage.getAllKeys();
-  const obsoleteKeys = keys.filter((key) => key.startsWith(KEY_PREFIX) && !retainedKeys.includes(key));
+  const obsoleteKeys = keys.filter(
+    (key) => key.startsWith(KEY_PREFIX) && !retainedKeys.includes(key),
+  );
   if (obsoleteKeys.length > 0) await AsyncStorage.multiRemove(obsoleteKeys);
 }
 

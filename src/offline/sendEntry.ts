@@ -39,6 +39,10 @@ export async function sendEntry(entry: QueueEntry, pin: string | null) {
   return sendRequest({
     path,
     body: { ...body, sentAt: new Date().toISOString() },
-    headers: createAuthHeaders({ token: session.token, venueId: author.venueId, ...kioskCredentials }),
+    headers: createAuthHeaders({
+      token: session.token,
+      venueId: author.venueId,
+      ...kioskCredentials,
+    }),
   });
 }

@@ -14,8 +14,7 @@ import type { ServerOutcome } from './WriteQueue';
 const OUTCOME_TIMEOUT_MS = 2000;
 
 export type WriteOutcome<TOperation extends QueuedOperation> =
-  | ServerOutcome<OperationTypes[TOperation]['response']>
-  | { status: 'queued' };
+  ServerOutcome<OperationTypes[TOperation]['response']> | { status: 'queued' };
 
 interface SubmitOptions {
   /** The refusal codes that the screen presents itself; these get no toast. */

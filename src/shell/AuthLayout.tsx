@@ -1,26 +1,32 @@
 import { router, Stack } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import { getSessionStage, type SessionState, useSessionStore } from '@/store/session';
+import {
+  getSessionStage,
+  type SessionStage,
+  type SessionState,
+  useSessionStore,
+} from '@/store/session';
 
+import { START_PATH_BY_STAGE } from './startPaths';
 import { useStackOptions } from './useStackOptions';
 
-function getReadySessionKey(state: SessionState): string | null {
-  return getSessionStage(state) === 'ready' ? `${state.token}.${state.activeVenueId}` : null;
+function getSessionKey(state: SessionState): string {
+  return `${getSessionStage(state)}.${state.token}.${state.activeVenueId}`;
 }
 
-/** Opens Home once sign-in is complete or another venue has been chosen. */
-function useHomeRedirect(): void {
-  const sessionKey = useSessionStore(getReadySessionKey);
+/** Opens the next step after a sign-in, a new password or a choice of venue. */
+function useNextStepRedirect(stage: SessionStage): void {
+  const sessionKey = useSessionStore(getSessionKey);
   const [initialSessionKey] = useState(sessionKey);
   useEffect(() => {
-    if (sessionKey && sessionKey !== initialSessionKey) router.dismissTo('/');
-  }, [sessionKey, initialSessionKey]);
+    if (sessionKey !== initialSessionKey) router.dismissTo(START_PATH_BY_STAGE[stage]);
+  }, [stage, sessionKey, initialSessionKey]);
 }
 
 export function AuthLayout() {
   const stage = useSessionStore(getSessionStage);
-  useHomeRedirect();
+  useNextStepRedirect(stage);
 
   return (
     <Stack screenOptions={useStackOptions()}>
@@ -36,9 +42,7 @@ export function AuthLayout() {
         <Stack.Screen name="venues/new" />
         <Stack.Screen name="venues/join" />
       </Stack.Protected>
-      <Stack.Protected guard={stage === 'signedOut' || stage === 'ready'}>
-        <Stack.Screen name="magic" />
-      </Stack.Protected>
+      <Stack.Screen name="magic" />
     </Stack>
   );
 }

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
-import { Portal } from 'react-native-paper';
 
+import { ScreenBannerContext } from '@/components/screenContexts';
+import { SyncBanner } from '@/features/sync/SyncBanner';
 import { useRestoredCacheScope } from '@/offline/cachePersistence';
 import { getActiveVenue } from '@/store/activeVenue';
 import { useSessionStore } from '@/store/session';
@@ -9,14 +10,15 @@ import { useMembershipSync } from './useMembershipSync';
 import { useOfflinePrefetch } from './useOfflinePrefetch';
 import { useStackOptions } from './useStackOptions';
 
+const SYNC_BANNER = <SyncBanner />;
+
 function VenueStack() {
   useMembershipSync();
   useOfflinePrefetch();
   return (
-    // Dialogs and sheets read the active venue too, so they must unmount with their screens.
-    <Portal.Host>
+    <ScreenBannerContext value={SYNC_BANNER}>
       <Stack screenOptions={useStackOptions()} />
-    </Portal.Host>
+    </ScreenBannerContext>
   );
 }
 

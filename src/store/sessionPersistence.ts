@@ -4,7 +4,12 @@ import { z } from 'zod';
 import type { MembershipRead, UserRead } from '@/api/generated';
 import type { SecureStorage, Unsubscribe } from '@/device/DeviceServices';
 
-import { type KioskIdentity, type SessionState, SIGNED_OUT_STATE, useSessionStore } from './session';
+import {
+  type KioskIdentity,
+  type SessionState,
+  SIGNED_OUT_STATE,
+  useSessionStore,
+} from './session';
 import { parseJson } from '@/lib/parseJson';
 
 const TOKEN_KEY = 'token';
@@ -26,7 +31,10 @@ const profileSchema = z.object({
   kiosk: matchShape<KioskIdentity>(recordSchema.extend({ venue: recordSchema })).nullable(),
 });
 
-export async function saveSession(secureStorage: SecureStorage, state: SessionState): Promise<void> {
+export async function saveSession(
+  secureStorage: SecureStorage,
+  state: SessionState,
+): Promise<void> {
   const { token, user, memberships, activeVenueId, kiosk } = state;
   if (token === null) {
     await Promise.all([secureStorage.deleteItem(TOKEN_KEY), AsyncStorage.removeItem(PROFILE_KEY)]);

@@ -7,7 +7,7 @@ export function createAuthHandlers(state: FakeState): Handlers<'auth'> {
     logIn({ body }) {
       const member = state.members.find((candidate) => getEmail(candidate) === body.email);
       if (member && body.password === FAKE_PASSWORD) return createSession(member);
-      throw new Refusal('WRONG_CREDENTIALS', "That email and password don't match.", 401);
+      throw new Refusal('INVALID_CREDENTIALS', "That email and password don't match.", 401);
     },
     logOut: () => undefined,
     requestMagicLink: () => null,

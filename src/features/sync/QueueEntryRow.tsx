@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/Badge';
+import { IconButton } from '@/components/IconButton';
+import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
+import type { QueueEntry } from '@/offline/queueEntry';
+import { useVenueFormat } from '@/store/useVenueFormat';
+
+interface QueueEntryRowProps {
+  entry: QueueEntry;
+  onDismiss: () => void;
+}
+
+export function QueueEntryRow({ entry, onDismiss }: QueueEntryRowProps) {
+  const { t } = useTranslation('sync');
+  const { formatDateTime } = useVenueFormat();
+  const { title, detail, body, refusalMessage } = entry;
+  const subtitle = [detail, formatDateTime(body.deviceAt)].filter(Boolean).join('\n');
+
+  if (entry.status === 'pending') {
+    return (
+      <ListRow title={title} subtitle={subtitle} icon="cloud-upload-outline" iconTone="warning">
+        <Badge label={t('pendingBadge')} tone="warning" />
+      </ListRow>
+    );
+  }
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      icon="alert-circle-outline"
+      iconTone="danger"
+      actions={<IconButton icon="close" label={t('dismiss', { title })} onPress={onDismiss} />}
+    >
+      <Text variant="captionStrong" color="danger" className="shrink">
+        {refusalMessage}
+      </Text>
+    </ListRow>
+  );
+}
