@@ -1,0 +1,120 @@
+"""Creating runs from templates, and keeping future runs in step with an edited template."""
+
+from collections.abc import Sequence
+from datetime import date, timedelta
+from itertools import zip_longest
+from typing import Any
+
+from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy.dialects.postgresql import insert
+
+from shiftbell.checklists.models import ChecklistRun, ChecklistTemplate
+from shiftbell.checklists.schedule import Occurrence, list_occurrences
+from shiftbell.core.context import Context
+from shiftbell.core.events import Topic, publish_event
+from shiftbell.core.local_time import get_local_date, list_dates
+from shiftbell.venues.context import VenueContext
+from shiftbell.venues.models import Venue
+
+ONE_DAY = timedelta(days=1)
+
+
+def build_generation_condition(tomorrow: date) -> ColumnElement[bool]:
+    return and_(ChecklistTemplate.active, ChecklistTemplate.generated_through < tomorrow)
+
+
+async def generate_runs(context: Context, venue: Venue) -> None:
+    """Create the runs that `venue` lacks, through its local tomorrow. Idempotent."""
+    tomorrow = get_local_date(context.now, venue.zone) + ONE_DAY
+    templates = await context.session.scalars(
+        select(ChecklistTemplate)
+        .where(ChecklistTemplate.venue_id == venue.id, build_generation_condition(tomorrow))
+        .order_by(ChecklistTemplate.id)
+        .with_for_update(key_share=True)
+    )
+    occurrences: list[Occurrence] = []
+    for template in templates:
+        start_date = template.generated_through + ONE_DAY
+        occurrences += list_occurrences(template, start_date, tomorrow, venue.zone)
+        template.generated_through = tomorrow
+    if occurrences:
+        await insert_runs(context, occurrences)
+        publish_event(context.session, venue.id, Topic.CHECKLISTS)
+
+
+def build_run_columns(occurrence: Occurrence) -> dict[str, Any]:
+    template = occurrence.template
+    return {
+        "venue_id": template.venue_id,
+        "template_id": template.id,
+        "department_id": template.department_id,
+        "name": template.name,
+        "sop_id": template.sop_id,
+        "sop_version": None,
+        "items": template.items,
+        "item_count": len(template.items),
+        "date": occurrence.date,
+        "due_time": occurrence.due_time,
+        "due_at": occurrence.due_at,
+    }
+
+
+async def insert_runs(context: Context, occurrences: list[Occurrence]) -> None:
+    if occurrences:
+        rows = [build_run_columns(occurrence) for occurrence in occurrences]
+        await context.session.execute(insert(ChecklistRun).on_conflict_do_nothing(), rows)
+
+
+async def refresh_runs(context: VenueContext, template: ChecklistTemplate) -> None:
+    """Apply `template` to its runs of today and tomorrow."""
+    tomorrow = context.today + ONE_DAY
+    template.generated_through = tomorrow
+    for local_date in list_dates(context.today, tomorrow):
+        runs = await context.session.scalars(
+            select(ChecklistRun)
+            .where(
+                ChecklistRun.template_id == template.id,
+                ChecklistRun.date == local_date,
+                ChecklistRun.due_time.is_not(None),
+            )
+            .order_by(ChecklistRun.due_time)
+            .with_for_update()
+        )
+        occurrences = list_occurrences(template, local_date, local_date, context.venue.zone)
+        for run, occurrence in pair_runs(runs.all(), occurrences):
+            is_upcoming = occurrence is not None and occurrence.due_at > context.now
+            await refresh_run(context, run, occurrence if is_upcoming else None)
+
+
+def pair_runs(
+    runs: Sequence[ChecklistRun], occurrences: list[Occurrence]
+) -> list[tuple[ChecklistRun | None, Occurrence | None]]:
+    """Pair one day's runs with its occurrences: by equal due time, and the rest in order.
+
+    A changed due time thus moves a run and never adds one. The run keeps its id, which answers
+    queued on an offline phone refer to.
+    """
+    occurrences_by_time = {occurrence.due_time: occurrence for occurrence in occurrences}
+    moved_runs = [run for run in runs if run.due_time not in occurrences_by_time]
+    unmoved_pairs = [
+        (run, occurrences_by_time.pop(run.due_time)) for run in runs if run not in moved_runs
+    ]
+    return [*unmoved_pairs, *zip_longest(moved_runs, occurrences_by_time.values())]
+
+
+async def refresh_run(
+    context: Context, run: ChecklistRun | None, occurrence: Occurrence | None
+) -> None:
+    """Create, update or delete `run` to match `occurrence`, unless it is already a record."""
+    if run is None:
+        await insert_runs(context, [occurrence] if occurrence else [])
+    elif run.has_answers or run.completed_at or run.due_at <= context.now:
+        return
+    elif occurrence is None:
+        await context.session.delete(run)
+    else:
+        columns = build_run_columns(occurrence)
+        if run.sop_id == occurrence.template.sop_id:
+            columns["sop_version"] = run.sop_version
+        for name, value in columns.items():
+            setattr(run, name, value)

@@ -1,0 +1,33 @@
+"""Notifications about runs. They name the checklist and the item, never a reading or a note."""
+
+from shiftbell.checklists.items import ChecklistItem
+from shiftbell.checklists.models import ChecklistRun
+from shiftbell.core.context import Context
+from shiftbell.notifications.models import NotificationKind
+from shiftbell.notifications.service import notify_members
+from shiftbell.venues.context import VenueContext
+from shiftbell.venues.members import list_manager_ids
+
+
+async def notify_out_of_range(context: VenueContext, run: ChecklistRun, item: ChecklistItem) -> None:
+    manager_ids = await list_manager_ids(context, run.venue_id)
+    await notify_members(
+        context,
+        member_ids=set(manager_ids) - {context.member.id},
+        kind=NotificationKind.READING_OUT_OF_RANGE,
+        title=f"{item.label} is out of range",
+        body=f"Open {run.name} to see the reading and what was done.",
+        path=f"/runs/{run.id}",
+    )
+
+
+async def notify_overdue(context: Context, run: ChecklistRun) -> None:
+    manager_ids = await list_manager_ids(context, run.venue_id)
+    await notify_members(
+        context,
+        member_ids=manager_ids,
+        kind=NotificationKind.CHECKLIST_OVERDUE,
+        title=f"{run.name} is overdue",
+        body=f"{run.completed_item_count} of {run.item_count} done. It can still be finished.",
+        path=f"/runs/{run.id}",
+    )

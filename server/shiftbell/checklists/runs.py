@@ -1,0 +1,108 @@
+"""Listing, opening and starting runs."""
+
+from datetime import date, datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import Select, and_, func, or_, select
+from sqlalchemy.orm import defer
+
+from shiftbell.checklists.errors import NotAssignedError, NotOnDemandError
+from shiftbell.checklists.generation import ONE_DAY, build_run_columns, generate_runs
+from shiftbell.checklists.models import ChecklistRun, ChecklistTemplate, ScheduleKind
+from shiftbell.checklists.run_schemas import (
+    ChecklistRunRead,
+    ChecklistRunStart,
+    ChecklistRunSummary,
+)
+from shiftbell.checklists.run_views import describe_runs, summarize_run
+from shiftbell.checklists.schedule import Occurrence
+from shiftbell.core.events import Topic
+from shiftbell.core.local_time import get_local_date
+from shiftbell.core.queued_writes import compute_effective_at
+from shiftbell.sops.models import SopVersion
+from shiftbell.venues.context import VenueContext
+from shiftbell.venues.models import Member
+
+ON_DEMAND_DURATION = timedelta(hours=2)
+
+
+def require_assignment(context: VenueContext, department_id: UUID) -> None:
+    if not context.is_supervisor_or_above and department_id not in context.member.department_ids:
+        raise NotAssignedError
+
+
+def select_runs_of_date(context: VenueContext, local_date: date) -> Select[ChecklistRun]:
+    """Select the caller's runs of `local_date`. Today also has yesterday's unfinished runs."""
+    is_listed = ChecklistRun.date == local_date
+    if local_date == context.today:
+        is_yesterday = ChecklistRun.date == local_date - ONE_DAY
+        is_listed = or_(is_listed, and_(is_yesterday, ChecklistRun.completed_at.is_(None)))
+    statement = select(ChecklistRun).where(ChecklistRun.venue_id == context.venue.id, is_listed)
+    if not context.is_supervisor_or_above:
+        statement = statement.where(ChecklistRun.department_id.in_(context.member.department_ids))
+    return statement.order_by(ChecklistRun.due_at, ChecklistRun.name, ChecklistRun.id)
+
+
+async def list_runs(context: VenueContext, local_date: date) -> list[ChecklistRunRead]:
+    await generate_runs(context, context.venue)
+    runs = await context.session.scalars(select_runs_of_date(context, local_date))
+    return await describe_runs(context, runs.all())
+
+
+async def list_run_summaries(context: VenueContext, local_date: date) -> list[ChecklistRunSummary]:
+    """Return the same runs as `list_runs` in two queries, reading neither items nor answers."""
+    await generate_runs(context, context.venue)
+    rows = await context.session.execute(
+        select_runs_of_date(context, local_date)
+        .options(defer(ChecklistRun.items))
+        .add_columns(Member.display_name)
+        .outerjoin(Member, Member.id == ChecklistRun.completed_by)
+    )
+    return [summarize_run(context, run, completed_by_name) for run, completed_by_name in rows]
+
+
+async def get_assigned_run(
+    context: VenueContext, run_id: UUID, *, lock: bool = False
+) -> ChecklistRun:
+    run = await context.get_record(ChecklistRun, run_id, lock=lock)
+    require_assignment(context, run.department_id)
+    return run
+
+
+async def open_run(context: VenueContext, run_id: UUID) -> ChecklistRun:
+    run = await get_assigned_run(context, run_id, lock=True)
+    await pin_sop_version(context, run, opened_at=context.now)
+    return run
+
+
+async def pin_sop_version(context: VenueContext, run: ChecklistRun, *, opened_at: datetime) -> None:
+    """Keep the SOP version that was current at `opened_at`, unless `run` already has one."""
+    if run.sop_id and run.sop_version is None:
+        run.sop_version = await context.session.scalar(
+            select(func.coalesce(func.max(SopVersion.version), 1)).where(
+                SopVersion.sop_id == run.sop_id, SopVersion.published_at <= opened_at
+            )
+        )
+
+
+async def start_run(context: VenueContext, body: ChecklistRunStart) -> ChecklistRun:
+    """Create an on-demand run, due `ON_DEMAND_DURATION` after it was started."""
+    # The lock makes a concurrent retry wait, and then find the run.
+    template = await context.get_record(ChecklistTemplate, body.template_id, lock=True)
+    if await context.session.get(ChecklistRun, body.id):
+        return await get_assigned_run(context, body.id)
+    require_assignment(context, template.department_id)
+    if not template.active or template.schedule_kind is not ScheduleKind.ON_DEMAND:
+        raise NotOnDemandError
+
+    started_at = compute_effective_at(
+        device_at=body.device_at, sent_at=body.sent_at, at=context.now
+    )
+    local_date = get_local_date(started_at, context.venue.zone)
+    occurrence = Occurrence(template, local_date, None, started_at + ON_DEMAND_DURATION)
+    run = ChecklistRun(id=body.id, **build_run_columns(occurrence))
+    context.session.add(run)
+    await pin_sop_version(context, run, opened_at=started_at)
+    await context.session.flush()
+    context.publish_event(Topic.CHECKLISTS)
+    return run
