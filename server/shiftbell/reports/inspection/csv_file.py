@@ -1,0 +1,70 @@
+from datetime import datetime
+from decimal import Decimal
+from zoneinfo import ZoneInfo
+
+from shiftbell.checklists.run_schemas import ChecklistRunRead
+from shiftbell.core.csv_export import CsvFormat, CsvValue, encode_csv
+from shiftbell.reports.inspection.record import InspectionLine, InspectionRecord, list_lines
+from shiftbell.reports.inspection.wording import describe_outcome, describe_value
+
+RUN_HEADER = ("Date", "Checklist", "Due", "Status", "Submitted by", "Submitted at")
+ITEM_HEADER = ("Item", "Lowest allowed", "Highest allowed", "Unit", "Answer")
+ANSWER_HEADER = (
+    "Out of range",
+    "Action or note",
+    "Waste logged",
+    "Answered by",
+    "Answered at",
+    "Replaced later",
+    "Synced late",
+)
+
+
+def render_csv(record: InspectionRecord, csv_format: CsvFormat) -> bytes:
+    rows = (
+        [*build_run_cells(record, run), *build_item_cells(line), *build_answer_cells(record, line)]
+        for run in record.runs
+        for line in list_lines(run)
+    )
+    return encode_csv((*RUN_HEADER, *ITEM_HEADER, *ANSWER_HEADER), rows, csv_format)
+
+
+def build_run_cells(record: InspectionRecord, run: ChecklistRunRead) -> list[CsvValue]:
+    return [
+        run.date,
+        run.name,
+        format_instant(run.due_at, record.zone),
+        describe_outcome(run),
+        run.completed_by_name,
+        format_instant(run.completed_at, record.zone) if run.completed_at else None,
+    ]
+
+
+def build_item_cells(line: InspectionLine) -> list[CsvValue]:
+    item, answer = line.item, line.answer
+    lowest, highest = (None if bound is None else bound.normalize() for bound in (item.min, item.max))
+    if answer and isinstance(answer.value, Decimal):
+        return [item.label, lowest, highest, item.unit, answer.value.normalize()]
+    return [item.label, lowest, highest, item.unit, describe_value(item, answer)]
+
+
+def build_answer_cells(record: InspectionRecord, line: InspectionLine) -> list[CsvValue]:
+    if line.answer is None:
+        return [None] * len(ANSWER_HEADER)
+    return [
+        format_flag(line.answer.out_of_range),
+        line.answer.note,
+        record.describe_waste(line.answer),
+        line.answer.member_name,
+        format_instant(line.answer.effective_at, record.zone),
+        format_flag(line.is_replaced),
+        format_flag(line.answer.is_synced_late),
+    ]
+
+
+def format_instant(instant: datetime, zone: ZoneInfo) -> str:
+    return instant.astimezone(zone).strftime("%Y-%m-%d %H:%M")
+
+
+def format_flag(is_set: bool) -> str:
+    return "Yes" if is_set else "No"

@@ -1,0 +1,94 @@
+"""The content of an inspection record, which the PDF and the CSV both present."""
+
+from collections import defaultdict
+from dataclasses import dataclass
+from datetime import date, datetime
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import ColumnElement, select
+
+from shiftbell.checklists.history import prepare_history
+from shiftbell.checklists.items import ChecklistItem
+from shiftbell.checklists.models import ChecklistAnswer, ChecklistRun
+from shiftbell.checklists.run_schemas import (
+    ChecklistAnswerRead,
+    ChecklistHistoryRange,
+    ChecklistRunRead,
+)
+from shiftbell.checklists.run_views import describe_runs
+from shiftbell.inventory.models import Item, StockMovement
+from shiftbell.reports.inspection.wording import format_number
+from shiftbell.venues.context import VenueContext
+
+
+@dataclass(frozen=True, kw_only=True)
+class InspectionLine:
+    """One answer to `item`. An item that was never answered has one line without an answer."""
+
+    item: ChecklistItem
+    answer: ChecklistAnswerRead | None
+    is_replaced: bool = False
+
+
+@dataclass(frozen=True, kw_only=True)
+class InspectionRecord:
+    venue_name: str
+    zone: ZoneInfo
+    start_date: date
+    end_date: date
+    created_at: datetime
+    runs: list[ChecklistRunRead]
+    waste_by_answer_id: dict[UUID, list[str]]
+
+    def describe_waste(self, answer: ChecklistAnswerRead) -> str:
+        return "; ".join(self.waste_by_answer_id.get(answer.id, []))
+
+
+async def load_inspection_record(
+    context: VenueContext, query: ChecklistHistoryRange
+) -> InspectionRecord:
+    conditions = await prepare_history(context, query)
+    runs = await context.session.scalars(
+        select(ChecklistRun).where(*conditions).order_by(ChecklistRun.due_at, ChecklistRun.name)
+    )
+    return InspectionRecord(
+        venue_name=context.venue.name,
+        zone=context.venue.zone,
+        start_date=query.start_date,
+        end_date=query.end_date,
+        created_at=context.now,
+        runs=await describe_runs(context, runs.all()),
+        waste_by_answer_id=await load_linked_waste(context, conditions),
+    )
+
+
+async def load_linked_waste(
+    context: VenueContext, run_conditions: list[ColumnElement[bool]]
+) -> dict[UUID, list[str]]:
+    rows = await context.session.execute(
+        select(ChecklistAnswer.id, StockMovement.qty, Item.unit, Item.name)
+        .join(ChecklistRun, ChecklistRun.id == ChecklistAnswer.run_id)
+        .join(StockMovement, StockMovement.answer_id == ChecklistAnswer.id)
+        .join(Item, Item.id == StockMovement.item_id)
+        .where(*run_conditions, Item.venue_id == context.venue.id, ~StockMovement.is_reversed)
+        .order_by(StockMovement.effective_at, Item.name)
+    )
+    waste_by_answer_id = defaultdict(list)
+    for answer_id, qty, unit, item_name in rows:
+        waste_by_answer_id[answer_id].append(f"{item_name}, {format_number(-qty)} {unit}")
+    return waste_by_answer_id
+
+
+def list_lines(run: ChecklistRunRead) -> list[InspectionLine]:
+    """Return the lines in item order, with each item's replaced answers before its current one."""
+    current_answers = {answer.item_id: answer for answer in run.answers}
+    lines: list[InspectionLine] = []
+    for item in run.items:
+        lines += [
+            InspectionLine(item=item, answer=answer, is_replaced=True)
+            for answer in run.earlier_answers
+            if answer.item_id == item.id
+        ]
+        lines.append(InspectionLine(item=item, answer=current_answers.get(item.id)))
+    return lines
