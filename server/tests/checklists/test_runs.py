@@ -1,0 +1,115 @@
+from datetime import date
+
+import pytest
+
+from shiftbell.checklists.runs import list_run_summaries
+from tests.checklists.helpers import (
+    add_run,
+    add_template,
+    build_write,
+    complete_run,
+    get_run,
+    list_runs,
+    post_answer,
+)
+
+ONCE = {"kind": "once", "date": "2027-01-12"}
+ON_DEMAND = {"kind": "on_demand"}
+
+
+async def test_first_answer_puts_a_run_in_progress(venue):
+    run = await add_run(venue)
+
+    answered_run = (await post_answer(venue.staff, run, 3)).json()
+
+    assert (run["status"], answered_run["status"]) == ("open", "in_progress")
+
+
+@pytest.mark.parametrize(("time", "expected"), [("09:59:59", "open"), ("10:00:00", "overdue")])
+async def test_run_is_overdue_from_its_due_time(venue, clock, time, expected):
+    run = await add_run(venue)
+    clock.set_time(f"2027-01-12T{time}Z")
+
+    assert (await get_run(venue.manager, run))["status"] == expected
+
+
+async def test_overdue_run_can_be_completed_late(venue, clock):
+    run = await add_run(venue)
+    clock.set_time("2027-01-12T11:00Z")
+
+    run = await complete_run(venue.staff, run, time="11:00")
+
+    assert (run["status"], run["isCompletedLate"]) == ("done", True)
+
+
+async def test_overdue_run_stays_listed_until_the_end_of_the_next_day(venue, clock):
+    await add_run(venue, schedule=ONCE)
+    clock.set_time("2027-01-13T23:59Z")
+    assert [run["isMissed"] for run in await list_runs(venue.staff, "2027-01-13")] == [False]
+
+    clock.advance_time(minutes=1)
+
+    assert await list_runs(venue.staff, "2027-01-14") == []
+
+
+async def test_staff_of_another_department_neither_list_nor_answer_a_run(venue):
+    run = await add_run(venue, departmentId=await venue.add_department("Bar"))
+
+    assert await list_runs(venue.staff) == []
+    assert (await post_answer(venue.staff, run, 3)).status_code == 403
+
+
+async def test_supervisor_answers_a_run_of_any_department(venue):
+    run = await add_run(venue, departmentId=await venue.add_department("Bar"))
+
+    assert (await post_answer(venue.supervisor, run, 3)).status_code == 200
+
+
+async def test_run_of_another_venue_is_not_found(venue, other_venue):
+    assert (await post_answer(other_venue.owner, await add_run(venue), 3)).status_code == 404
+
+
+async def test_kiosk_completes_a_run_as_the_member_under_the_pin(venue):
+    cook = await venue.add_member(pin="1234")
+    kiosk = await venue.add_kiosk(member_id=cook.member_id, pin="1234")
+
+    run = await complete_run(kiosk, await add_run(venue))
+
+    assert run["completedByName"] == "Casey Cook"
+
+
+async def test_on_demand_run_takes_its_id_from_the_app_and_starts_once(venue):
+    template = await add_template(venue, schedule=ON_DEMAND)
+    body = build_write("09:00", templateId=template["id"])
+
+    await venue.staff.post("/checklist-runs", json=body)
+    retry = await venue.staff.post("/checklist-runs", json=body)
+
+    (run,) = await list_runs(venue.staff)
+    assert (retry.status_code, run["id"], run["dueAt"]) == (201, body["id"], "2027-01-12T11:00:00Z")
+
+
+async def test_scheduled_template_cannot_be_started_on_demand(venue):
+    body = build_write("09:00", templateId=(await add_template(venue))["id"])
+
+    assert (await venue.staff.post("/checklist-runs", json=body)).json()["code"] == "NOT_ON_DEMAND"
+
+
+async def test_run_list_takes_five_queries_however_many_runs(venue, record_queries):
+    await complete_run(venue.staff, await add_run(venue, extraDueTimes=["12:00", "15:00"]))
+
+    with record_queries() as queries:
+        await list_runs(venue.staff)
+
+    assert len(queries) == 5
+
+
+async def test_summaries_take_two_queries(venue, open_member_context, record_queries):
+    await complete_run(venue.staff, await add_run(venue, extraDueTimes=["12:00"]))
+
+    async with open_member_context(venue.manager) as context:
+        with record_queries() as queries:
+            summaries = await list_run_summaries(context, date(2027, 1, 12))
+
+    assert [summary.completed_by_name for summary in summaries] == ["Sam Staff", None]
+    assert len(queries) == 2
