@@ -557,6 +557,55 @@ def upgrade() -> None:
         op.f("ix_unavailability_venue_id"), "unavailability", ["venue_id"], unique=False
     )
     op.create_table(
+        "checklist_templates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=False),
+        sa.Column("department_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("sop_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "schedule_kind",
+            sa.Enum(
+                "daily",
+                "weekly",
+                "once",
+                "on_demand",
+                name="schedulekind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("schedule_days", postgresql.ARRAY(sa.SmallInteger()), nullable=False),
+        sa.Column("schedule_date", sa.Date(), nullable=True),
+        sa.Column("due_times", postgresql.ARRAY(sa.Time()), nullable=False),
+        sa.Column("items", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("generated_through", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["department_id"],
+            ["departments.id"],
+            name=op.f("fk_checklist_templates_department_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["sop_id"], ["sops.id"], name=op.f("fk_checklist_templates_sop_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["venue_id"],
+            ["venues.id"],
+            name=op.f("fk_checklist_templates_venue_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_checklist_templates")),
+    )
+    op.create_index(
+        op.f("ix_checklist_templates_venue_id_generated_through"),
+        "checklist_templates",
+        ["venue_id", "generated_through"],
+        unique=False,
+    )
+    op.create_table(
         "shift_offers",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("venue_id", sa.Uuid(), nullable=False),
@@ -759,6 +808,77 @@ def upgrade() -> None:
         op.f("ix_time_off_venue_id_end_date"), "time_off", ["venue_id", "end_date"], unique=False
     )
     op.create_table(
+        "checklist_runs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=False),
+        sa.Column("template_id", sa.Uuid(), nullable=False),
+        sa.Column("department_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("sop_id", sa.Uuid(), nullable=True),
+        sa.Column("sop_version", sa.Integer(), nullable=True),
+        sa.Column("items", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("due_time", sa.Time(), nullable=True),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("item_count", sa.Integer(), nullable=False),
+        sa.Column("completed_item_count", sa.Integer(), nullable=False),
+        sa.Column("has_answers", sa.Boolean(), nullable=False),
+        sa.Column("has_out_of_range_answer", sa.Boolean(), nullable=False),
+        sa.Column("completed_by", sa.Uuid(), nullable=True),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_overdue_notified", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["completed_by"],
+            ["members.id"],
+            name=op.f("fk_checklist_runs_completed_by"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["department_id"],
+            ["departments.id"],
+            name=op.f("fk_checklist_runs_department_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["sop_id"], ["sops.id"], name=op.f("fk_checklist_runs_sop_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["template_id"],
+            ["checklist_templates.id"],
+            name=op.f("fk_checklist_runs_template_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["venue_id"], ["venues.id"], name=op.f("fk_checklist_runs_venue_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_checklist_runs")),
+        sa.UniqueConstraint(
+            "template_id",
+            "date",
+            "due_time",
+            name=op.f("uq_checklist_runs_template_id_date_due_time"),
+        ),
+    )
+    op.create_index(
+        "ix_checklist_runs_awaiting_notice",
+        "checklist_runs",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("completed_at IS NULL AND NOT is_overdue_notified"),
+    )
+    op.create_index(
+        op.f("ix_checklist_runs_venue_id_date"),
+        "checklist_runs",
+        ["venue_id", "date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_checklist_runs_venue_id_due_at"),
+        "checklist_runs",
+        ["venue_id", "due_at"],
+        unique=False,
+    )
+    op.create_table(
         "sop_acknowledgements",
         sa.Column("sop_version_id", sa.Uuid(), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=False),
@@ -779,10 +899,119 @@ def upgrade() -> None:
             "sop_version_id", "member_id", name=op.f("pk_sop_acknowledgements")
         ),
     )
+    op.create_table(
+        "checklist_answers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=False),
+        sa.Column("item_id", sa.Uuid(), nullable=False),
+        sa.Column("arrival_index", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("is_ticked", sa.Boolean(), nullable=True),
+        sa.Column("number", sa.Numeric(precision=12, scale=3), nullable=True),
+        sa.Column("text", sa.Text(), nullable=True),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("out_of_range", sa.Boolean(), nullable=False),
+        sa.Column("run_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("device_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("effective_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_checklist_answers_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["run_id"],
+            ["checklist_runs.id"],
+            name=op.f("fk_checklist_answers_run_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["venue_id"],
+            ["venues.id"],
+            name=op.f("fk_checklist_answers_venue_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_checklist_answers")),
+    )
+    op.create_index(
+        "ix_checklist_answers_out_of_range",
+        "checklist_answers",
+        ["venue_id", "effective_at"],
+        unique=False,
+        postgresql_where=sa.text("out_of_range"),
+    )
+    op.create_index(
+        op.f("ix_checklist_answers_run_id"), "checklist_answers", ["run_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_checklist_answers_venue_id"), "checklist_answers", ["venue_id"], unique=False
+    )
+    op.create_table(
+        "checklist_submissions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=False),
+        sa.Column("run_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("device_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("effective_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_checklist_submissions_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["run_id"],
+            ["checklist_runs.id"],
+            name=op.f("fk_checklist_submissions_run_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["venue_id"],
+            ["venues.id"],
+            name=op.f("fk_checklist_submissions_venue_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_checklist_submissions")),
+    )
+    op.create_index(
+        op.f("ix_checklist_submissions_run_id"), "checklist_submissions", ["run_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_checklist_submissions_venue_id"),
+        "checklist_submissions",
+        ["venue_id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_checklist_submissions_venue_id"), table_name="checklist_submissions")
+    op.drop_index(op.f("ix_checklist_submissions_run_id"), table_name="checklist_submissions")
+    op.drop_table("checklist_submissions")
+    op.drop_index(op.f("ix_checklist_answers_venue_id"), table_name="checklist_answers")
+    op.drop_index(op.f("ix_checklist_answers_run_id"), table_name="checklist_answers")
+    op.drop_index(
+        "ix_checklist_answers_out_of_range",
+        table_name="checklist_answers",
+        postgresql_where=sa.text("out_of_range"),
+    )
+    op.drop_table("checklist_answers")
     op.drop_table("sop_acknowledgements")
+    op.drop_index(op.f("ix_checklist_runs_venue_id_due_at"), table_name="checklist_runs")
+    op.drop_index(op.f("ix_checklist_runs_venue_id_date"), table_name="checklist_runs")
+    op.drop_index(
+        "ix_checklist_runs_awaiting_notice",
+        table_name="checklist_runs",
+        postgresql_where=sa.text("completed_at IS NULL AND NOT is_overdue_notified"),
+    )
+    op.drop_table("checklist_runs")
     op.drop_index(op.f("ix_time_off_venue_id_end_date"), table_name="time_off")
     op.drop_table("time_off")
     op.drop_index(
@@ -807,6 +1036,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_shift_offers_venue_id"), table_name="shift_offers")
     op.drop_index(op.f("ix_shift_offers_swap_shift_id"), table_name="shift_offers")
     op.drop_table("shift_offers")
+    op.drop_index(
+        op.f("ix_checklist_templates_venue_id_generated_through"), table_name="checklist_templates"
+    )
+    op.drop_table("checklist_templates")
     op.drop_index(op.f("ix_unavailability_venue_id"), table_name="unavailability")
     op.drop_table("unavailability")
     op.drop_index(op.f("ix_stock_counts_venue_id_completed_at"), table_name="stock_counts")

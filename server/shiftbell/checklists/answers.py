@@ -94,7 +94,8 @@ def build_entry_columns(
     device_times = [
         answer.effective_at
         for answer in answers
-        if body.device_id and (answer.device_id, answer.member_id) == (body.device_id, context.member.id)
+        if body.device_id
+        and (answer.device_id, answer.member_id) == (body.device_id, context.member.id)
     ]
     return {
         "id": body.id,

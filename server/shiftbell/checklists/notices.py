@@ -9,7 +9,9 @@ from shiftbell.venues.context import VenueContext
 from shiftbell.venues.members import list_manager_ids
 
 
-async def notify_out_of_range(context: VenueContext, run: ChecklistRun, item: ChecklistItem) -> None:
+async def notify_out_of_range(
+    context: VenueContext, run: ChecklistRun, item: ChecklistItem
+) -> None:
     manager_ids = await list_manager_ids(context, run.venue_id)
     await notify_members(
         context,

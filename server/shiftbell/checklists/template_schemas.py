@@ -50,7 +50,9 @@ class ChecklistDefinition(ApiModel):
     def list_due_times(self) -> list[dt.time]:
         if self.schedule.kind is ScheduleKind.ON_DEMAND or self.due_time is None:
             return []
-        return sorted({dt.time.fromisoformat(text) for text in (self.due_time, *self.extra_due_times)})
+        return sorted(
+            {dt.time.fromisoformat(text) for text in (self.due_time, *self.extra_due_times)}
+        )
 
 
 class ChecklistTemplateWrite(ChecklistDefinition):

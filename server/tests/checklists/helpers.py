@@ -60,7 +60,9 @@ async def post_answer(client, run, value, *, time="09:00", item_index=0, **field
 
 
 async def post_submission(client, run, *, time="09:00", **fields):
-    return await client.post(f"/checklist-runs/{run['id']}/submit", json=build_write(time, **fields))
+    return await client.post(
+        f"/checklist-runs/{run['id']}/submit", json=build_write(time, **fields)
+    )
 
 
 async def complete_run(client, run, *, value=3, note=None, time="09:00"):

@@ -131,9 +131,13 @@ async def test_new_time_zone_moves_future_runs(venue, open_member_context):
     due_time=st.builds(time, st.integers(0, 23), st.integers(0, 59)),
 )
 def test_daily_template_is_due_on_every_day_of_a_year_in_order(zone_name, due_time):
-    template = ChecklistTemplate(active=True, schedule_kind=ScheduleKind.DAILY, due_times=[due_time])
+    template = ChecklistTemplate(
+        active=True, schedule_kind=ScheduleKind.DAILY, due_times=[due_time]
+    )
 
-    occurrences = list_occurrences(template, date(2027, 1, 1), date(2027, 12, 31), ZoneInfo(zone_name))
+    occurrences = list_occurrences(
+        template, date(2027, 1, 1), date(2027, 12, 31), ZoneInfo(zone_name)
+    )
 
     instants = [occurrence.due_at for occurrence in occurrences]
     assert len(set(instants)) == 365

@@ -57,7 +57,9 @@ async def test_pdf_shows_a_reading_with_its_action_and_waste(venue):
 
 
 async def test_csv_has_missed_runs_and_replaced_answers(venue, clock):
-    run = await add_run(venue, schedule={"kind": "once", "date": "2027-01-12"}, items=[FRIDGE, TEXT])
+    run = await add_run(
+        venue, schedule={"kind": "once", "date": "2027-01-12"}, items=[FRIDGE, TEXT]
+    )
     await post_answer(venue.staff, run, -1, note="Turned it down")
     await post_answer(venue.staff, run, 2)
     clock.advance_time(days=2)

@@ -42,7 +42,9 @@ def build_run_cells(record: InspectionRecord, run: ChecklistRunRead) -> list[Csv
 
 def build_item_cells(line: InspectionLine) -> list[CsvValue]:
     item, answer = line.item, line.answer
-    lowest, highest = (None if bound is None else bound.normalize() for bound in (item.min, item.max))
+    lowest, highest = (
+        None if bound is None else bound.normalize() for bound in (item.min, item.max)
+    )
     if answer and isinstance(answer.value, Decimal):
         return [item.label, lowest, highest, item.unit, answer.value.normalize()]
     return [item.label, lowest, highest, item.unit, describe_value(item, answer)]

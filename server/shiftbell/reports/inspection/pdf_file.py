@@ -145,4 +145,6 @@ def format_instant(record: InspectionRecord, instant: datetime) -> str:
 def format_time(record: InspectionRecord, run: ChecklistRunRead, instant: datetime) -> str:
     """Return the time alone if `instant` is on the date of `run`, and with its date otherwise."""
     local_time = instant.astimezone(record.zone)
-    return f"{local_time:%H:%M}" if local_time.date() == run.date else format_instant(record, instant)
+    return (
+        f"{local_time:%H:%M}" if local_time.date() == run.date else format_instant(record, instant)
+    )
