@@ -317,6 +317,44 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "approved_weeks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.Column(
+            "hourly_rates", postgresql.ARRAY(sa.Numeric(precision=12, scale=4)), nullable=False
+        ),
+        sa.Column("overtime_threshold_hours", sa.Numeric(precision=5, scale=2), nullable=True),
+        sa.Column("approved_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("approved_by", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["approved_by"],
+            ["members.id"],
+            name=op.f("fk_approved_weeks_approved_by"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_approved_weeks_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["venue_id"], ["venues.id"], name=op.f("fk_approved_weeks_venue_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_approved_weeks")),
+        sa.UniqueConstraint(
+            "member_id", "week_start", name=op.f("uq_approved_weeks_member_id_week_start")
+        ),
+    )
+    op.create_index(
+        op.f("ix_approved_weeks_venue_id_week_start"),
+        "approved_weeks",
+        ["venue_id", "week_start"],
+        unique=False,
+    )
+    op.create_table(
         "invites",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("venue_id", sa.Uuid(), nullable=False),
@@ -606,6 +644,125 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "punches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "in",
+                "break_start",
+                "break_end",
+                "out",
+                name="punchtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "source",
+            sa.Enum("self", "kiosk", "edit", name="punchsource", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("arrival_order", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("work_date", sa.Date(), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=True),
+        sa.Column("is_early", sa.Boolean(), nullable=False),
+        sa.Column(
+            "review_status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "declined",
+                "withdrawn",
+                name="reviewstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("request_id", sa.Uuid(), nullable=True),
+        sa.Column("replaced_punch_id", sa.Uuid(), nullable=True),
+        sa.Column("is_void", sa.Boolean(), nullable=False),
+        sa.Column("edited_by", sa.Uuid(), nullable=True),
+        sa.Column("edit_reason", sa.Text(), nullable=True),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("device_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("effective_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint(
+            "(source = 'edit') = (edit_reason IS NOT NULL)", name=op.f("ck_punches_edit_reason")
+        ),
+        sa.CheckConstraint(
+            "NOT is_void OR replaced_punch_id IS NOT NULL", name=op.f("ck_punches_is_void")
+        ),
+        sa.ForeignKeyConstraint(
+            ["edited_by"], ["members.id"], name=op.f("fk_punches_edited_by"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_punches_member_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["replaced_punch_id"],
+            ["punches.id"],
+            name=op.f("fk_punches_replaced_punch_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["request_id"],
+            ["approval_requests.id"],
+            name=op.f("fk_punches_request_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["shift_id"], ["shifts.id"], name=op.f("fk_punches_shift_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["venue_id"], ["venues.id"], name=op.f("fk_punches_venue_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_punches")),
+    )
+    op.create_index(
+        op.f("ix_punches_edited_by"),
+        "punches",
+        ["edited_by"],
+        unique=False,
+        postgresql_where=sa.text("edited_by IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_punches_member_id_work_date"), "punches", ["member_id", "work_date"], unique=False
+    )
+    op.create_index(
+        op.f("ix_punches_replaced_punch_id"),
+        "punches",
+        ["replaced_punch_id"],
+        unique=False,
+        postgresql_where=sa.text("replaced_punch_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_punches_request_id"),
+        "punches",
+        ["request_id"],
+        unique=False,
+        postgresql_where=sa.text("request_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_punches_shift_id"),
+        "punches",
+        ["shift_id"],
+        unique=False,
+        postgresql_where=sa.text("shift_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_punches_venue_id_member_id"),
+        "punches",
+        ["venue_id", "member_id"],
+        unique=False,
+        postgresql_where=sa.text("review_status = 'pending'"),
+    )
+    op.create_table(
         "shift_offers",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("venue_id", sa.Uuid(), nullable=False),
@@ -806,6 +963,63 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_time_off_venue_id_end_date"), "time_off", ["venue_id", "end_date"], unique=False
+    )
+    op.create_table(
+        "work_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=True),
+        sa.Column("work_date", sa.Date(), nullable=False),
+        sa.Column("punch_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("clock_in_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("clock_out_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("break_started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("break_minutes", sa.Integer(), nullable=False),
+        sa.Column("hours", sa.Numeric(precision=4, scale=2), nullable=True),
+        sa.Column("is_awaiting_override", sa.Boolean(), nullable=False),
+        sa.Column("is_synced_late", sa.Boolean(), nullable=False),
+        sa.Column("edit_reason", sa.Text(), nullable=True),
+        sa.CheckConstraint("clock_out_at >= clock_in_at", name=op.f("ck_work_sessions_duration")),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_work_sessions_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["shift_id"], ["shifts.id"], name=op.f("fk_work_sessions_shift_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["venue_id"], ["venues.id"], name=op.f("fk_work_sessions_venue_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_work_sessions")),
+    )
+    op.create_index(
+        op.f("ix_work_sessions_member_id_clock_in_at"),
+        "work_sessions",
+        ["member_id", "clock_in_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_work_sessions_shift_id"),
+        "work_sessions",
+        ["shift_id"],
+        unique=False,
+        postgresql_where=sa.text("shift_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_work_sessions_venue_id"),
+        "work_sessions",
+        ["venue_id"],
+        unique=False,
+        postgresql_where=sa.text("clock_out_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_work_sessions_venue_id_work_date"),
+        "work_sessions",
+        ["venue_id", "work_date"],
+        unique=False,
     )
     op.create_table(
         "checklist_runs",
@@ -1012,6 +1226,19 @@ def downgrade() -> None:
         postgresql_where=sa.text("completed_at IS NULL AND NOT is_overdue_notified"),
     )
     op.drop_table("checklist_runs")
+    op.drop_index(op.f("ix_work_sessions_venue_id_work_date"), table_name="work_sessions")
+    op.drop_index(
+        op.f("ix_work_sessions_venue_id"),
+        table_name="work_sessions",
+        postgresql_where=sa.text("clock_out_at IS NULL"),
+    )
+    op.drop_index(
+        op.f("ix_work_sessions_shift_id"),
+        table_name="work_sessions",
+        postgresql_where=sa.text("shift_id IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_work_sessions_member_id_clock_in_at"), table_name="work_sessions")
+    op.drop_table("work_sessions")
     op.drop_index(op.f("ix_time_off_venue_id_end_date"), table_name="time_off")
     op.drop_table("time_off")
     op.drop_index(
@@ -1037,6 +1264,33 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_shift_offers_swap_shift_id"), table_name="shift_offers")
     op.drop_table("shift_offers")
     op.drop_index(
+        op.f("ix_punches_venue_id_member_id"),
+        table_name="punches",
+        postgresql_where=sa.text("review_status = 'pending'"),
+    )
+    op.drop_index(
+        op.f("ix_punches_shift_id"),
+        table_name="punches",
+        postgresql_where=sa.text("shift_id IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_punches_request_id"),
+        table_name="punches",
+        postgresql_where=sa.text("request_id IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_punches_replaced_punch_id"),
+        table_name="punches",
+        postgresql_where=sa.text("replaced_punch_id IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_punches_member_id_work_date"), table_name="punches")
+    op.drop_index(
+        op.f("ix_punches_edited_by"),
+        table_name="punches",
+        postgresql_where=sa.text("edited_by IS NOT NULL"),
+    )
+    op.drop_table("punches")
+    op.drop_index(
         op.f("ix_checklist_templates_venue_id_generated_through"), table_name="checklist_templates"
     )
     op.drop_table("checklist_templates")
@@ -1060,6 +1314,8 @@ def downgrade() -> None:
     op.drop_table("member_rates")
     op.drop_index(op.f("ix_invites_venue_id"), table_name="invites")
     op.drop_table("invites")
+    op.drop_index(op.f("ix_approved_weeks_venue_id_week_start"), table_name="approved_weeks")
+    op.drop_table("approved_weeks")
     op.drop_index(op.f("ix_approval_requests_venue_id_created_at"), table_name="approval_requests")
     op.drop_index(op.f("ix_approval_requests_subject_id"), table_name="approval_requests")
     op.drop_index(

@@ -1,0 +1,143 @@
+"""Reads of the clock. Their cost does not depend on the length of the history."""
+
+from datetime import date
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import bindparam, exists, func, select
+from sqlalchemy.orm import aliased
+
+from shiftbell.core.context import Context
+from shiftbell.core.local_time import get_week_start
+from shiftbell.roster.models import Shift, ShiftStatus
+from shiftbell.time_clock.models import IS_PENDING, Punch, PunchSource, PunchType, WorkSession
+from shiftbell.time_clock.schemas import ClockStatus, OpenSession, PunchRead, UpcomingShift
+from shiftbell.time_clock.sequence import (
+    MAX_SESSION_DURATION,
+    ClockState,
+    get_clock_state,
+    has_timed_out,
+)
+from shiftbell.time_clock.shift_matching import SHIFT_LOOKBACK
+from shiftbell.time_clock.timeline import load_timeline
+from shiftbell.venues.context import VenueContext
+from shiftbell.venues.models import Department, Member
+
+# Enough for a phone to show the next shift through a week offline.
+UPCOMING_SHIFT_COUNT = 7
+
+HAS_HELD_CLOCK_OUT = exists().where(
+    Punch.venue_id == WorkSession.venue_id,
+    Punch.member_id == WorkSession.member_id,
+    IS_PENDING,
+    Punch.type == PunchType.OUT,
+    Punch.source != PunchSource.EDIT,
+    Punch.effective_at >= WorkSession.clock_in_at,
+)
+OPEN_SESSIONS_STATEMENT = (
+    select(
+        WorkSession.id,
+        WorkSession.member_id,
+        WorkSession.work_date,
+        WorkSession.clock_in_at,
+        WorkSession.break_started_at,
+        WorkSession.break_minutes,
+        WorkSession.is_awaiting_override,
+        Member.display_name,
+        Shift.role_label,
+        Shift.department_id,
+        HAS_HELD_CLOCK_OUT.label("has_held_clock_out"),
+    )
+    .join(Member, Member.id == WorkSession.member_id)
+    .outerjoin(Shift, Shift.id == WorkSession.shift_id)
+    .where(WorkSession.venue_id == bindparam("venue_id"), WorkSession.clock_out_at.is_(None))
+    .order_by(WorkSession.clock_in_at)
+)
+
+
+async def list_open_sessions(context: Context, venue_id: UUID) -> list[OpenSession]:
+    """Return who is on shift or on a break now, and each missing clock-out, whose state is OFF."""
+    open_sessions = []
+    for row in await context.session.execute(OPEN_SESSIONS_STATEMENT, {"venue_id": venue_id}):
+        is_missing_clock_out = has_timed_out(row.clock_in_at, context.now)
+        if is_missing_clock_out:
+            state = ClockState.OFF
+        elif row.has_held_clock_out or row.clock_in_at > context.now:
+            continue
+        else:
+            state = ClockState.ON_BREAK if row.break_started_at else ClockState.ON_SHIFT
+        open_sessions.append(
+            OpenSession(**row._asdict(), state=state, is_missing_clock_out=is_missing_clock_out)
+        )
+    return open_sessions
+
+
+async def list_work_sessions(context: VenueContext, work_date: date) -> list[WorkSession]:
+    sessions = await context.session.scalars(
+        select(WorkSession)
+        .where(WorkSession.venue_id == context.venue.id, WorkSession.work_date == work_date)
+        .order_by(WorkSession.clock_in_at)
+    )
+    return list(sessions)
+
+
+async def get_clock_status(context: VenueContext) -> ClockStatus:
+    instants = [context.now - MAX_SESSION_DURATION, context.now]
+    punches = (await load_timeline(context, context.member.id, instants)).list_punches()
+    return ClockStatus(
+        state=get_clock_state(punches, context.now),
+        punches=[PunchRead.model_validate(punch) for punch in punches],
+        shifts=await list_upcoming_shifts(context),
+        week_hours=await sum_week_hours(context),
+    )
+
+
+async def list_upcoming_shifts(context: VenueContext) -> list[UpcomingShift]:
+    other_shift = aliased(Shift)
+    coworker_names = (
+        select(Member.display_name)
+        .join(other_shift, other_shift.member_id == Member.id)
+        .where(
+            other_shift.venue_id == Shift.venue_id,
+            other_shift.department_id == Shift.department_id,
+            other_shift.member_id != Shift.member_id,
+            other_shift.status == ShiftStatus.PUBLISHED,
+            other_shift.start > Shift.start - SHIFT_LOOKBACK,
+            other_shift.start < Shift.end,
+            other_shift.end > Shift.start,
+        )
+        .distinct()
+        .order_by(Member.display_name)
+    )
+    rows = await context.session.execute(
+        select(
+            Shift.id,
+            Shift.start,
+            Shift.end,
+            Shift.role_label,
+            Department.name.label("department_name"),
+            func.array(coworker_names.scalar_subquery()).label("coworker_names"),
+        )
+        .join(Department, Department.id == Shift.department_id)
+        .where(
+            Shift.member_id == context.member.id,
+            Shift.status == ShiftStatus.PUBLISHED,
+            # A member who stays on past the end of a shift still sees it.
+            Shift.start > context.now - SHIFT_LOOKBACK,
+        )
+        .order_by(Shift.start)
+        .limit(UPCOMING_SHIFT_COUNT)
+    )
+    return [UpcomingShift.model_validate(row) for row in rows]
+
+
+async def sum_week_hours(context: VenueContext) -> Decimal:
+    week_start = get_week_start(context.today, context.venue.week_start_day)
+    hours = await context.session.scalar(
+        select(func.sum(WorkSession.hours)).where(
+            WorkSession.venue_id == context.venue.id,
+            WorkSession.member_id == context.member.id,
+            WorkSession.work_date >= week_start,
+        )
+    )
+    return hours or Decimal(0)

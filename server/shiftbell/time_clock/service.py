@@ -1,0 +1,133 @@
+"""Records the punches that members make."""
+
+from dataclasses import replace
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+
+from shiftbell.core.errors import DuplicateRecordError
+from shiftbell.core.queued_writes import compute_effective_at
+from shiftbell.time_clock.admission import (
+    HoldReason,
+    build_refusal,
+    find_hold_reason,
+    repeats_state,
+)
+from shiftbell.time_clock.models import Punch, PunchSource, PunchType
+from shiftbell.time_clock.review_requests import hold_punch, request_override
+from shiftbell.time_clock.schemas import KioskPunchRecovery, PunchCreate
+from shiftbell.time_clock.shift_matching import get_work_date, match_shift
+from shiftbell.time_clock.timeline import (
+    Timeline,
+    compute_changes,
+    load_timeline,
+    lock_member,
+    save_changes,
+)
+from shiftbell.time_clock.week_locks import is_any_date_locked
+from shiftbell.venues.context import VenueContext
+from shiftbell.venues.models import Member
+
+PUNCH_STATEMENT = select(Punch).where(Punch.id == bindparam("punch_id"))
+
+
+async def record_punch(
+    context: VenueContext, body: PunchCreate, *, is_recovered: bool = False
+) -> Punch:
+    """Apply the punch, hold it for review, or raise its refusal. A repeated id changes nothing."""
+    await lock_member(context, context.member.id)
+    if existing_punch := await find_existing_punch(context, body.id):
+        return existing_punch
+
+    timeline = await load_timeline(context, context.member.id, [get_effective_at(context, body)])
+    source = PunchSource.KIOSK if context.kiosk_id or is_recovered else PunchSource.SELF
+    punch = build_punch(context, body, timeline, source)
+
+    hold_reason = HoldReason.KIOSK_REMOVED if is_recovered else check_access(context, punch)
+    if hold_reason is None:
+        hold_reason = find_hold_reason(
+            timeline, punch, clocked_in_elsewhere=body.clocked_in_elsewhere
+        )
+    elif repeats_state(timeline, punch):
+        raise context.access_error or build_refusal(timeline, punch)
+
+    shift = None
+    if punch.type is PunchType.IN:
+        shift = await match_shift(context, punch)
+        punch.shift_id = shift.shift_id if shift else None
+        # Any other punch joins an open work session, and an approved week has none.
+        if not hold_reason and await is_any_date_locked(
+            context, punch.member_id, [punch.work_date]
+        ):
+            hold_reason = HoldReason.WEEK_APPROVED
+
+    if hold_reason:
+        await hold_punch(context, timeline, punch, hold_reason)
+        return punch
+    if shift and shift.is_early and not context.is_manager:
+        punch.is_early = True
+        await request_override(context, punch, shift)
+    context.session.add(punch)
+    await save_changes(context, compute_changes(timeline, [punch]))
+    return punch
+
+
+async def recover_kiosk_punch(context: VenueContext, body: KioskPunchRecovery) -> Punch:
+    """Hold a punch that a manager's device queued while it was a kiosk."""
+    member = await context.get_record(Member, body.member_id)
+    return await record_punch(replace(context, member=member), body, is_recovered=True)
+
+
+async def find_existing_punch(context: VenueContext, punch_id: UUID) -> Punch | None:
+    punch = await context.session.scalar(PUNCH_STATEMENT, {"punch_id": punch_id})
+    if punch and punch.member_id != context.member.id:
+        raise context.access_error or DuplicateRecordError()
+    return punch
+
+
+def get_effective_at(
+    context: VenueContext, body: PunchCreate, not_before: datetime | None = None
+) -> datetime:
+    return compute_effective_at(
+        device_at=body.device_at, sent_at=body.sent_at, at=context.now, not_before=not_before
+    )
+
+
+def build_punch(
+    context: VenueContext, body: PunchCreate, timeline: Timeline, source: PunchSource
+) -> Punch:
+    earlier_times_on_device = [
+        punch.effective_at
+        for punch in [*timeline.counted_punches, *timeline.held_punches]
+        if (punch.source, punch.device_id) == (source, body.device_id)
+        and punch.device_at <= body.device_at
+    ]
+    punch = Punch(
+        id=body.id,
+        venue_id=context.venue.id,
+        member_id=context.member.id,
+        type=body.type,
+        source=source,
+        at=context.now,
+        device_at=body.device_at,
+        device_id=body.device_id,
+        effective_at=get_effective_at(context, body, max(earlier_times_on_device, default=None)),
+        is_early=False,
+        is_void=False,
+    )
+    earlier_punches = timeline.list_punches(until=punch.effective_at)
+    punch.work_date = get_work_date(punch, earlier_punches, context.venue.zone)
+    return punch
+
+
+def check_access(context: VenueContext, punch: Punch) -> HoldReason | None:
+    """Return why an unverified `punch` is held, None for a verified one, or raise the refusal."""
+    if context.access_error is None:
+        return None
+    member = context.member
+    if member.active and punch.is_synced_late:
+        return HoldReason.UNVERIFIED_PIN
+    if not member.active and member.deactivated_at and punch.effective_at < member.deactivated_at:
+        return HoldReason.DEACTIVATED
+    raise context.access_error

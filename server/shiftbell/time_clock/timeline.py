@@ -1,0 +1,145 @@
+"""Loads the punches around an instant and stores the work sessions that a change gives."""
+
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
+from datetime import date, datetime
+from uuid import UUID
+
+from sqlalchemy import bindparam, delete, func, select, union_all
+from sqlalchemy.dialects.postgresql import insert
+
+from shiftbell.core.context import Context
+from shiftbell.core.events import Topic
+from shiftbell.time_clock.models import IS_PENDING, Punch, PunchSource, WorkSession
+from shiftbell.time_clock.sequence import MAX_SESSION_DURATION, sort_punches
+from shiftbell.time_clock.work_sessions import DerivedSession, derive_work_sessions
+from shiftbell.venues.context import VenueContext
+from shiftbell.venues.models import Member
+
+# Every punch runs these statements, so they are built once.
+LOCK_STATEMENT = (
+    select(Member.id).where(Member.id == bindparam("member_id")).with_for_update(key_share=True)
+)
+PREVIOUS_CLOCK_IN_AT = (
+    select(func.coalesce(func.max(WorkSession.clock_in_at), bindparam("start")))
+    .where(
+        WorkSession.member_id == bindparam("member_id"),
+        WorkSession.clock_in_at < bindparam("start"),
+    )
+    .correlate(None)
+    .scalar_subquery()
+)
+COUNTED_PUNCH_IDS = select(func.unnest(WorkSession.punch_ids)).where(
+    WorkSession.member_id == bindparam("member_id"),
+    WorkSession.clock_in_at.between(PREVIOUS_CLOCK_IN_AT, bindparam("end")),
+)
+HELD_PUNCH_IDS = (
+    select(Punch.id)
+    .where(
+        Punch.venue_id == bindparam("venue_id"),
+        Punch.member_id == bindparam("member_id"),
+        IS_PENDING,
+        ~Punch.is_early,
+        Punch.source != PunchSource.EDIT,
+    )
+    .correlate(None)
+)
+# With an array, the planner uses the primary key whatever it estimates for `unnest`.
+TIMELINE_STATEMENT = (
+    select(Punch)
+    .where(
+        Punch.id
+        == func.any(func.array(union_all(COUNTED_PUNCH_IDS, HELD_PUNCH_IDS).scalar_subquery()))
+    )
+    .order_by(Punch.arrival_order)
+)
+SESSION_INSERT = insert(WorkSession)
+UPSERT_STATEMENT = SESSION_INSERT.on_conflict_do_update(
+    index_elements=[WorkSession.id],
+    set_={name: SESSION_INSERT.excluded[name] for name in DerivedSession.__annotations__}
+    | {"edit_reason": func.coalesce(SESSION_INSERT.excluded.edit_reason, WorkSession.edit_reason)},
+)
+
+
+@dataclass(frozen=True)
+class Timeline:
+    """Consecutive whole work sessions of one member, and the punches held for review."""
+
+    counted_punches: list[Punch]
+    held_punches: list[Punch]
+    sessions: list[DerivedSession]
+
+    def list_punches(self, *, until: datetime | None = None) -> list[Punch]:
+        """Return the counted and held punches in sequence, up to and including `until`."""
+        punches = sort_punches([*self.counted_punches, *self.held_punches])
+        return [punch for punch in punches if until is None or punch.effective_at <= until]
+
+    def merge_punches(self, new_punches: Sequence[Punch]) -> list[Punch]:
+        """Return the punches that would count once `new_punches` are applied."""
+        replaced_ids = {punch.replaced_punch_id for punch in new_punches}
+        return [
+            punch
+            for punch in [*self.counted_punches, *new_punches]
+            if punch.id not in replaced_ids and not punch.is_void
+        ]
+
+
+@dataclass(frozen=True)
+class SessionChanges:
+    """The old and the new version of each work session that differs."""
+
+    old_sessions: list[DerivedSession]
+    new_sessions: list[DerivedSession]
+
+    @property
+    def work_dates(self) -> set[date]:
+        return {session.work_date for session in [*self.old_sessions, *self.new_sessions]}
+
+
+async def lock_member(context: Context, member_id: UUID) -> None:
+    """Serialize all changes to the punches and week locks of `member_id`."""
+    await context.session.execute(LOCK_STATEMENT, {"member_id": member_id})
+
+
+async def load_timeline(
+    context: VenueContext, member_id: UUID, instants: Iterable[datetime]
+) -> Timeline:
+    """Load every work session that a punch at any of `instants` could affect."""
+    sorted_instants = sorted(instants)
+    parameters = {
+        "venue_id": context.venue.id,
+        "member_id": member_id,
+        "start": sorted_instants[0],
+        "end": sorted_instants[-1] + MAX_SESSION_DURATION,
+    }
+    punches = (await context.session.scalars(TIMELINE_STATEMENT, parameters)).all()
+    counted_punches = [punch for punch in punches if not punch.is_held]
+    held_punches = [punch for punch in punches if punch.is_held]
+    return Timeline(counted_punches, held_punches, derive_work_sessions(counted_punches))
+
+
+def compute_changes(timeline: Timeline, new_punches: Sequence[Punch]) -> SessionChanges:
+    """Return what adding `new_punches` changes in `timeline`, or raise SequenceError."""
+    sessions = derive_work_sessions(timeline.merge_punches(new_punches))
+    return SessionChanges(
+        old_sessions=[session for session in timeline.sessions if session not in sessions],
+        new_sessions=[session for session in sessions if session not in timeline.sessions],
+    )
+
+
+async def save_changes(
+    context: VenueContext, changes: SessionChanges, *, edit_reason: str | None = None
+) -> None:
+    removed_ids = {session.id for session in changes.old_sessions} - {
+        session.id for session in changes.new_sessions
+    }
+    if removed_ids:
+        await context.session.execute(delete(WorkSession).where(WorkSession.id.in_(removed_ids)))
+    connection = await context.session.connection()
+    for session in changes.new_sessions:
+        await connection.execute(UPSERT_STATEMENT, vars(session) | {"edit_reason": edit_reason})
+    publish_punch_event(context)
+
+
+def publish_punch_event(context: VenueContext) -> None:
+    context.publish_event(Topic.TIME_CLOCK, Topic.TIMESHEETS)

@@ -1,0 +1,151 @@
+"""The payroll CSV, by work session or by member."""
+
+import asyncio
+from collections.abc import Iterator, Mapping, Sequence
+from datetime import datetime
+from decimal import Decimal
+from typing import NamedTuple
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import select
+
+from shiftbell.core.csv_export import CsvValue, encode_csv
+from shiftbell.core.local_time import get_week_start, list_dates
+from shiftbell.core.money import round_money
+from shiftbell.timesheets.calculation import ZERO, build_timesheet
+from shiftbell.timesheets.records import MemberRow, TimesheetRecords, load_records
+from shiftbell.timesheets.schemas import (
+    ExportGrouping,
+    ExportQuery,
+    TimesheetFlag,
+    TimesheetStatus,
+    WorkSessionRead,
+)
+from shiftbell.venues.context import VenueContext
+from shiftbell.venues.models import Department
+
+TIME_COLUMNS = {
+    ExportGrouping.WORK_SESSION: ["Date", "Clock in", "Clock out"],
+    ExportGrouping.MEMBER: ["From", "To"],
+}
+HOURS_COLUMNS = ["Break minutes", "Hours", "Regular hours", "Overtime hours"]
+PAY_COLUMNS = ["Rate", "Cost"]
+INCOMPLETE_LABELS = {
+    TimesheetFlag.MISSING_CLOCK_OUT: "Missing clock-out",
+    TimesheetFlag.PENDING_REQUEST: "Waiting for approval",
+    TimesheetFlag.ON_SHIFT: "On shift",
+}
+
+CsvRow = dict[str, CsvValue]
+
+
+class ExportedSession(NamedTuple):
+    session: WorkSessionRead
+    week_status: TimesheetStatus
+
+
+async def export_payroll(context: VenueContext, query: ExportQuery) -> bytes:
+    records = await load_records(context, query.start_date, query.end_date)
+    departments = await context.session.execute(
+        select(Department.id, Department.name).where(Department.venue_id == context.venue.id)
+    )
+    department_names = {department.id: department.name for department in departments}
+    header = [
+        *["Payroll ID", "Name", "Department"],
+        *TIME_COLUMNS[query.group_by],
+        *HOURS_COLUMNS,
+        *(PAY_COLUMNS if context.is_manager else []),
+        *["Status", "Edit reason"],
+    ]
+    rows = generate_rows(context, query, records, department_names)
+    cells = ([row[column] for column in header] for row in rows)
+    # A year of rows takes seconds, so a thread keeps the event loop answering other requests.
+    return await asyncio.to_thread(encode_csv, header, cells, query.csv_format)
+
+
+def generate_rows(
+    context: VenueContext,
+    query: ExportQuery,
+    records: TimesheetRecords,
+    department_names: Mapping[UUID, str],
+) -> Iterator[CsvRow]:
+    for member in records.members:
+        entries = list_member_sessions(context, query, records, member)
+        is_by_member = query.group_by is ExportGrouping.MEMBER
+        for group in [entries] if is_by_member and entries else [[entry] for entry in entries]:
+            session = group[0].session
+            shift_department_ids = [entry.session.department_id for entry in group]
+            department_ids = list(filter(None, shift_department_ids)) or member.department_ids
+            yield {
+                "Payroll ID": member.payroll_id,
+                "Name": member.display_name,
+                "Department": join_distinct([department_names.get(key) for key in department_ids]),
+                "Date": session.work_date,
+                "Clock in": format_local_time(session.clock_in_at, context.venue.zone),
+                "Clock out": format_local_time(session.clock_out_at, context.venue.zone),
+                "From": query.start_date,
+                "To": query.end_date,
+                **sum_sessions(context, group),
+            }
+
+
+def list_member_sessions(
+    context: VenueContext, query: ExportQuery, records: TimesheetRecords, member: MemberRow
+) -> list[ExportedSession]:
+    """Whole weeks are calculated, so that overtime is right when the range splits a week."""
+    first_week_start = get_week_start(query.start_date, context.venue.week_start_day)
+    timesheets = (
+        build_timesheet(context, records, member, week_start)
+        for week_start in list_dates(first_week_start, query.end_date)[::7]
+        if (member.id, week_start) in records.sessions_by_week
+    )
+    return [
+        ExportedSession(session, timesheet.status)
+        for timesheet in timesheets
+        for session in timesheet.work_sessions
+        if query.start_date <= session.work_date <= query.end_date
+    ]
+
+
+def sum_sessions(context: VenueContext, entries: Sequence[ExportedSession]) -> CsvRow:
+    """A total that is unknown stays blank: it is never exported as zero."""
+    sessions = [entry.session for entry in entries]
+    known_hours = [session.hours for session in sessions if session.hours is not None]
+    hours = sum(known_hours, ZERO)
+    overtime_hours = sum((session.overtime_hours for session in sessions), ZERO)
+    rates = {session.hourly_rate for session in sessions}
+    cost = sum((session.cost or 0 for session in sessions), Decimal(0))
+    is_rate_missing = context.is_manager and None in rates
+    statuses = [describe_status(entry) for entry in entries]
+    return {
+        "Break minutes": sum(session.break_minutes for session in sessions),
+        "Hours": hours if known_hours else None,
+        "Regular hours": hours - overtime_hours if known_hours else None,
+        "Overtime hours": overtime_hours if known_hours else None,
+        "Rate": trim_rate(sessions[0].hourly_rate, context) if len(rates) == 1 else None,
+        "Cost": cost if known_hours and not is_rate_missing else None,
+        "Status": join_distinct([*statuses, "Rate missing" if is_rate_missing else None]),
+        "Edit reason": join_distinct([session.edit_reason for session in sessions]),
+    }
+
+
+def describe_status(entry: ExportedSession) -> str:
+    labels = [INCOMPLETE_LABELS[flag] for flag in entry.session.flags if flag in INCOMPLETE_LABELS]
+    return labels[0] if labels else entry.week_status.capitalize()
+
+
+def trim_rate(rate: Decimal | None, context: VenueContext) -> Decimal | None:
+    """Drop the zeros past the currency's minor unit: 12.5000 becomes 12.50, and 12.125 stays."""
+    if rate is None:
+        return None
+    rounded_rate = round_money(rate, context.venue.currency)
+    return rounded_rate if rounded_rate == rate else rate.normalize()
+
+
+def format_local_time(instant: datetime | None, zone: ZoneInfo) -> str | None:
+    return f"{instant.astimezone(zone):%H:%M}" if instant else None
+
+
+def join_distinct(texts: Sequence[str | None]) -> str:
+    return " / ".join(dict.fromkeys(filter(None, texts)))

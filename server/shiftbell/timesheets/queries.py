@@ -1,0 +1,104 @@
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import exists, or_, select
+
+from shiftbell.core.errors import ForbiddenError
+from shiftbell.core.local_time import get_range_bounds, get_week_start
+from shiftbell.roster.models import Shift, ShiftStatus
+from shiftbell.time_clock.corrections import can_correct_punches
+from shiftbell.time_clock.models import Punch, WorkSession
+from shiftbell.timesheets.calculation import BLOCKING_FLAGS, LAST_DAY_OFFSET, build_timesheet
+from shiftbell.timesheets.records import can_read_timesheet, load_records
+from shiftbell.timesheets.schemas import (
+    MemberTimesheet,
+    PunchHistoryEntry,
+    RosteredShift,
+    TimesheetWeek,
+)
+from shiftbell.venues.context import VenueContext
+from shiftbell.venues.members import get_member_names
+from shiftbell.venues.models import Member
+
+
+async def list_timesheets(context: VenueContext, day: date) -> list[TimesheetWeek]:
+    """Return the week of `day` for each member with work, shifts or a request, problems first."""
+    week_start = get_week_start(day, context.venue.week_start_day)
+    records = await load_records(context, week_start, week_start)
+    timesheets = [
+        timesheet
+        for member in records.members
+        if (timesheet := build_timesheet(context, records, member, week_start)).work_sessions
+        or timesheet.rostered_hours
+        or timesheet.flags
+    ]
+    return sorted(timesheets, key=lambda timesheet: BLOCKING_FLAGS.isdisjoint(timesheet.flags))
+
+
+async def get_member_timesheet(
+    context: VenueContext, member_id: UUID, day: date
+) -> MemberTimesheet:
+    member = await context.get_record(Member, member_id)
+    if not can_read_timesheet(context, member.id, member.department_ids):
+        raise ForbiddenError
+    week_start = get_week_start(day, context.venue.week_start_day)
+    records = await load_records(context, week_start, week_start)
+    member_row = next(row for row in records.members if row.id == member_id)
+    timesheet = build_timesheet(context, records, member_row, week_start)
+    return MemberTimesheet(
+        **vars(timesheet),
+        punches=await list_punch_history(context, timesheet),
+        missed_shifts=await list_missed_shifts(context, timesheet),
+        can_correct=can_correct_punches(context, member),
+    )
+
+
+async def list_punch_history(
+    context: VenueContext, timesheet: TimesheetWeek
+) -> list[PunchHistoryEntry]:
+    """Return the punches of the week's work sessions in sequence, then those that do not count."""
+    sessions = await context.session.execute(
+        select(WorkSession.id, WorkSession.punch_ids).where(
+            WorkSession.id.in_([session.id for session in timesheet.work_sessions])
+        )
+    )
+    session_ids_by_punch_id = {
+        punch_id: session_id for session_id, punch_ids in sessions for punch_id in punch_ids
+    }
+    week_end = timesheet.week_start + LAST_DAY_OFFSET
+    is_in_week = (Punch.member_id == timesheet.member_id) & Punch.work_date.between(
+        timesheet.week_start, week_end
+    )
+    punches = await context.session.scalars(
+        select(Punch)
+        .where(or_(is_in_week, Punch.id.in_(session_ids_by_punch_id)))
+        .order_by(Punch.arrival_order)
+    )
+    names = await get_member_names(context, context.venue.id)
+    entries_by_id = {}
+    for punch in punches:
+        entry = entries_by_id[punch.id] = PunchHistoryEntry.model_validate(punch)
+        entry.work_session_id = session_ids_by_punch_id.get(punch.id)
+        entry.edited_by_name = names[punch.edited_by] if punch.edited_by else None
+    counted_entries = [entries_by_id.pop(punch_id) for punch_id in session_ids_by_punch_id]
+    return [*counted_entries, *entries_by_id.values()]
+
+
+async def list_missed_shifts(
+    context: VenueContext, timesheet: TimesheetWeek
+) -> list[RosteredShift]:
+    week_end = timesheet.week_start + LAST_DAY_OFFSET
+    start, end = get_range_bounds(timesheet.week_start, week_end, context.venue.zone)
+    shifts = await context.session.scalars(
+        select(Shift)
+        .where(
+            Shift.member_id == timesheet.member_id,
+            Shift.status == ShiftStatus.PUBLISHED,
+            Shift.start >= start,
+            Shift.start < end,
+            Shift.end <= context.now,
+            ~exists().where(WorkSession.shift_id == Shift.id),
+        )
+        .order_by(Shift.start)
+    )
+    return [RosteredShift.model_validate(shift) for shift in shifts]

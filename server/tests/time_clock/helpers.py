@@ -1,0 +1,101 @@
+"""Drives the clock through the API. A time is "HH:MM[:SS]" on Tuesday 12 January, or ISO 8601."""
+
+from datetime import UTC, datetime
+from uuid import UUID, uuid4
+
+from shiftbell.roster.models import Shift, ShiftStatus
+
+WEEK_START = "2027-01-11"
+
+
+def parse_time(time):
+    instant = datetime.fromisoformat(time if "T" in time else f"2027-01-12T{time}")
+    return instant if instant.tzinfo else instant.replace(tzinfo=UTC)
+
+
+def build_punch_body(punch_type, device_time, **fields):
+    device_at = parse_time(device_time).isoformat()
+    return {"id": str(uuid4()), "type": punch_type, "deviceAt": device_at, **fields}
+
+
+class TimeClockDriver:
+    """Acts as the venue's staff member or manager unless `client` names another."""
+
+    def __init__(self, venue, clock):
+        self.venue = venue
+        self.clock = clock
+
+    def set_time(self, time):
+        self.clock.now = parse_time(time)
+
+    async def send_punch(self, punch_type, time, *, synced=None, client=None, **fields):
+        self.set_time(synced or time)
+        fields.setdefault("sentAt", self.clock.now.isoformat())
+        body = build_punch_body(punch_type, time, **fields)
+        return await (client or self.venue.staff).post("/punches", json=body)
+
+    async def record_session(self, start, end, *, client=None):
+        clock_in = await self.send_punch("in", start, client=client)
+        clock_out = await self.send_punch("out", end, client=client)
+        return clock_in.json(), clock_out.json()
+
+    async def add_shift(self, start, end, *, client=None, status=ShiftStatus.PUBLISHED):
+        shift = Shift(
+            venue_id=UUID(self.venue.id),
+            member_id=UUID((client or self.venue.staff).member_id),
+            department_id=UUID(self.venue.department_id),
+            start=parse_time(start),
+            end=parse_time(end),
+            role_label="Chef",
+            status=status,
+        )
+        await self.venue.insert_records(shift)
+        return str(shift.id)
+
+    async def correct_punches(self, *changes, client=None, member=None, reason="Forgot"):
+        member_id = (member or self.venue.staff).member_id
+        body = {"memberId": member_id, "reason": reason, "changes": changes}
+        return await (client or self.venue.manager).post("/punch-corrections", json=body)
+
+    async def list_requests(self):
+        return (await self.venue.manager.get("/approval-requests")).json()
+
+    async def decide_request(self, *, is_approved=True, client=None):
+        """Decide the only pending request."""
+        (request,) = await self.list_requests()
+        return await (client or self.venue.manager).post(
+            f"/punch-requests/{request['id']}/decision", json={"isApproved": is_approved}
+        )
+
+    async def get_timesheet(self, week_start=WEEK_START, *, client=None, member=None):
+        response = await (client or self.venue.manager).get(
+            f"/members/{(member or self.venue.staff).member_id}/timesheet",
+            params={"weekStart": week_start},
+        )
+        return response.json()
+
+    async def approve_week(self, hours, *, client=None, **totals):
+        timesheets = [{"memberId": self.venue.staff.member_id, "hours": hours, **totals}]
+        return await (client or self.venue.manager).post(
+            "/timesheets/approve", json={"weekStart": WEEK_START, "timesheets": timesheets}
+        )
+
+    async def reopen_week(self, *, client=None):
+        body = {"weekStart": WEEK_START, "memberId": self.venue.staff.member_id}
+        return await (client or self.venue.manager).post("/timesheets/reopen", json=body)
+
+
+def build_insertion(punch_type, time):
+    return {"type": punch_type, "effectiveAt": parse_time(time).isoformat()}
+
+
+def build_replacement(punch, time):
+    return build_insertion(punch["type"], time) | {"punchId": punch["id"]}
+
+
+def build_void(punch):
+    return {"type": punch["type"], "punchId": punch["id"]}
+
+
+def get_refusal(response):
+    return response.status_code, response.json()["code"]

@@ -1,0 +1,149 @@
+import pytest
+
+from tests.time_clock.helpers import build_insertion, build_replacement, build_void, get_refusal
+
+
+@pytest.fixture
+async def punches(driver):
+    return await driver.record_session("09:00", "17:00")
+
+
+@pytest.fixture
+def earlier_clock_out(punches):
+    return build_replacement(punches[1], "16:00")
+
+
+async def test_correction_appends_a_row_and_keeps_the_original(driver, earlier_clock_out):
+    await driver.correct_punches(earlier_clock_out, reason="Left early")
+
+    timesheet = await driver.get_timesheet()
+
+    assert timesheet["hours"] == 7.0
+    assert [
+        (punch["source"], punch["editedByName"], punch["editReason"], bool(punch["workSessionId"]))
+        for punch in timesheet["punches"]
+    ] == [
+        ("self", None, None, True),
+        ("edit", "Marco Manager", "Left early", True),
+        ("self", None, None, False),
+    ]
+
+
+async def test_clock_out_before_the_clock_in_is_refused(driver, punches):
+    response = await driver.correct_punches(build_replacement(punches[1], "08:00"))
+
+    assert get_refusal(response) == (409, "INVALID_SEQUENCE")
+    assert len((await driver.get_timesheet())["punches"]) == 2
+
+
+async def test_blank_reason_is_refused(driver, earlier_clock_out):
+    response = await driver.correct_punches(earlier_clock_out, reason="  ")
+
+    assert response.json()["fieldErrors"] == {"reason": "This is required."}
+
+
+async def test_future_time_is_refused(driver, punches):
+    response = await driver.correct_punches(build_replacement(punches[1], "17:01"))
+
+    assert response.json()["message"] == "A punch can't be in the future."
+
+
+@pytest.mark.usefixtures("punches")
+async def test_break_is_inserted_as_a_pair(driver):
+    await driver.correct_punches(
+        build_insertion("break_start", "12:00"), build_insertion("break_end", "12:45")
+    )
+
+    timesheet = await driver.get_timesheet()
+
+    assert (timesheet["hours"], timesheet["breakMinutes"]) == (7.25, 45)
+    assert "edited" in timesheet["flags"]
+
+
+async def test_added_session_is_matched_to_its_missed_shift(driver):
+    await driver.add_shift("2027-01-11T09:00", "2027-01-11T17:00")
+    missed_before = (await driver.get_timesheet())["missedShifts"]
+
+    await driver.correct_punches(
+        build_insertion("in", "2027-01-11T09:00"), build_insertion("out", "2027-01-11T17:00")
+    )
+
+    timesheet = await driver.get_timesheet()
+    assert (len(missed_before), timesheet["missedShifts"], timesheet["hours"]) == (1, [], 8.0)
+
+
+async def test_voiding_every_punch_removes_the_session(driver, punches):
+    await driver.correct_punches(*map(build_void, punches))
+
+    timesheet = await driver.get_timesheet()
+
+    assert (timesheet["workSessions"], len(timesheet["punches"])) == ([], 4)
+
+
+async def test_moving_the_clock_in_moves_the_session_to_another_week(driver):
+    clock_in, _ = await driver.record_session("2027-01-11T00:30", "2027-01-11T07:00")
+
+    await driver.correct_punches(build_replacement(clock_in, "2027-01-10T23:00"))
+
+    previous_week = await driver.get_timesheet("2027-01-04")
+    assert (previous_week["hours"], len(previous_week["punches"])) == (8.0, 2)
+    assert (await driver.get_timesheet())["hours"] == 0
+
+
+async def test_replaced_punch_cannot_be_corrected_again(driver, earlier_clock_out):
+    await driver.correct_punches(earlier_clock_out)
+
+    assert get_refusal(await driver.correct_punches(earlier_clock_out)) == (409, "PUNCH_CHANGED")
+
+
+async def test_punch_of_another_member_is_not_found(driver, venue, earlier_clock_out):
+    response = await driver.correct_punches(earlier_clock_out, member=venue.supervisor)
+
+    assert response.status_code == 404
+
+
+@pytest.mark.parametrize(
+    ("role", "is_same_department", "expected_status_code"),
+    [("supervisor", True, 201), ("supervisor", False, 403), ("staff", True, 403)],
+)
+async def test_correcting_another_member_needs_supervision(
+    driver, venue, earlier_clock_out, role, is_same_department, expected_status_code
+):
+    editor = await venue.add_member(role, department_ids=None if is_same_department else [])
+
+    response = await driver.correct_punches(earlier_clock_out, client=editor)
+
+    assert response.status_code == expected_status_code
+
+
+async def test_supervisor_cannot_correct_or_approve_their_own_punch(driver, venue):
+    supervisor = venue.supervisor
+    _, clock_out = await driver.record_session("09:00", "17:00", client=supervisor)
+
+    response = await driver.correct_punches(
+        build_replacement(clock_out, "16:00"), client=supervisor, member=supervisor
+    )
+
+    assert response.status_code == 202
+    assert (await driver.decide_request(client=supervisor)).status_code == 403
+
+
+async def test_own_correction_waits_as_a_request(driver, venue, earlier_clock_out):
+    await driver.correct_punches(earlier_clock_out, client=venue.staff, reason="Left early")
+
+    (request,) = await driver.list_requests()
+
+    assert request["summary"] == "Tue 12 Jan: clock-out 17:00 → 16:00"
+    assert request["note"] == "Left early"
+    assert (await driver.get_timesheet())["hours"] == 8.0
+
+
+@pytest.mark.parametrize(("is_approved", "expected_hours"), [(True, 7.0), (False, 8.0)])
+async def test_supervisor_decides_a_correction(
+    driver, venue, earlier_clock_out, is_approved, expected_hours
+):
+    await driver.correct_punches(earlier_clock_out, client=venue.staff)
+
+    await driver.decide_request(is_approved=is_approved, client=venue.supervisor)
+
+    assert (await driver.get_timesheet())["hours"] == expected_hours

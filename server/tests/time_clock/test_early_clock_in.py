@@ -1,0 +1,140 @@
+import asyncio
+from uuid import UUID
+
+import pytest
+
+from shiftbell.roster.models import ShiftStatus
+from shiftbell.time_clock.decisions import approve_early_clock_in
+from shiftbell.venues.models import Member
+from tests.time_clock.helpers import build_replacement, get_refusal
+
+
+@pytest.fixture
+async def shift_id(driver):
+    return await driver.add_shift("09:00", "17:00")
+
+
+@pytest.mark.parametrize(
+    ("time", "expected_status_code", "is_scheduled"),
+    [
+        ("08:00", 201, True),
+        ("12:00", 201, True),
+        ("07:59", 202, True),
+        ("00:00", 202, True),
+        ("2027-01-11T14:00", 201, False),
+        ("17:00", 201, False),
+    ],
+)
+async def test_clock_in_is_matched_to_the_shift(
+    driver, shift_id, time, expected_status_code, is_scheduled
+):
+    response = await driver.send_punch("in", time)
+
+    assert response.status_code == expected_status_code
+    assert response.json()["shiftId"] == (shift_id if is_scheduled else None)
+    assert response.json()["isUnscheduled"] is not is_scheduled
+
+
+async def test_shift_just_after_midnight_needs_an_override(driver):
+    await driver.add_shift("01:00", "09:00")
+
+    response = await driver.send_punch("in", "2027-01-11T22:00")
+
+    assert response.json()["reviewStatus"] == "pending"
+
+
+async def test_draft_shift_is_ignored(driver):
+    await driver.add_shift("09:00", "17:00", status=ShiftStatus.DRAFT)
+
+    assert (await driver.send_punch("in", "07:00")).json()["isUnscheduled"]
+
+
+async def test_manager_needs_no_override(driver, venue):
+    await driver.add_shift("09:00", "17:00", client=venue.manager)
+
+    assert (await driver.send_punch("in", "07:00", client=venue.manager)).status_code == 201
+
+
+@pytest.mark.usefixtures("shift_id")
+class TestOverride:
+    async def test_request_names_both_times(self, driver):
+        await driver.send_punch("in", "07:00")
+
+        (request,) = await driver.list_requests()
+
+        assert request["summary"] == "Tue 12 Jan: clock-in 07:00 for a shift at 09:00"
+
+    async def test_session_has_no_hours_while_it_waits(self, driver):
+        await driver.record_session("07:00", "17:00")
+
+        (session,) = (await driver.get_timesheet())["workSessions"]
+
+        assert (session["hours"], session["flags"]) == (None, ["pending_request"])
+
+    @pytest.mark.parametrize(("is_approved", "expected_hours"), [(True, 10.0), (False, 8.0)])
+    async def test_decision_sets_the_start(self, driver, is_approved, expected_hours):
+        await driver.record_session("07:00", "17:00")
+
+        await driver.decide_request(is_approved=is_approved)
+
+        assert (await driver.get_timesheet())["hours"] == expected_hours
+
+    async def test_declining_clips_a_break_to_the_shift(self, driver):
+        punches = [("in", "07:00"), ("break_start", "08:45"), ("break_end", "09:15")]
+        for punch_type, time in [*punches, ("out", "17:00")]:
+            await driver.send_punch(punch_type, time)
+
+        await driver.decide_request(is_approved=False)
+
+        assert (await driver.get_timesheet())["hours"] == 7.75
+
+    async def test_declining_voids_a_session_that_ended_before_the_shift(self, driver):
+        await driver.record_session("06:00", "07:00")
+
+        await driver.decide_request(is_approved=False)
+
+        assert (await driver.get_timesheet())["workSessions"] == []
+
+    async def test_declining_before_the_shift_starts_keeps_the_member_clocked_in(self, driver):
+        await driver.send_punch("in", "07:00")
+        await driver.decide_request(is_approved=False)
+
+        await driver.send_punch("out", "17:00")
+
+        assert (await driver.get_timesheet())["hours"] == 8.0
+
+    async def test_supervisor_cannot_override(self, driver, venue):
+        await driver.send_punch("in", "07:00")
+
+        assert (await driver.decide_request(client=venue.supervisor)).status_code == 403
+
+    async def test_first_of_two_concurrent_decisions_wins(self, driver, venue):
+        request_id = (await driver.send_punch("in", "07:00")).json()["requestId"]
+        path = f"/punch-requests/{request_id}/decision"
+
+        responses = await asyncio.gather(
+            venue.manager.post(path, json={"isApproved": True}),
+            venue.owner.post(path, json={"isApproved": False}),
+        )
+
+        (refusal,) = [response for response in responses if response.is_error]
+        assert get_refusal(refusal) == (409, "ALREADY_DECIDED")
+
+    async def test_correcting_the_clock_in_withdraws_the_request(self, driver):
+        clock_in, _ = await driver.record_session("07:00", "17:00")
+
+        await driver.correct_punches(build_replacement(clock_in, "08:30"))
+
+        assert await driver.list_requests() == []
+        assert (await driver.get_timesheet())["isReadyToApprove"]
+
+    async def test_manager_approves_from_the_members_context(
+        self, driver, venue, open_member_context
+    ):
+        clock_in, _ = await driver.record_session("07:00", "17:00")
+
+        async with open_member_context(venue.staff) as context:
+            manager = await context.get_record(Member, UUID(venue.manager.member_id))
+            await approve_early_clock_in(context, punch_id=UUID(clock_in["id"]), manager=manager)
+
+        assert (await driver.get_timesheet())["hours"] == 10.0
