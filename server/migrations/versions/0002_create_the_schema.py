@@ -172,6 +172,36 @@ def upgrade() -> None:
         postgresql_where=sa.text("role = 'owner'"),
     )
     op.create_table(
+        "muted_notification_kinds",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "roster_change",
+                "shift_reminder",
+                "shift_cover",
+                "request",
+                "checklist_overdue",
+                "reading_out_of_range",
+                "low_stock",
+                "sop_update",
+                "post",
+                "fault",
+                name="notificationkind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_muted_notification_kinds_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "kind", name=op.f("pk_muted_notification_kinds")),
+    )
+    op.create_table(
         "outbox_messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -218,6 +248,24 @@ def upgrade() -> None:
         postgresql_where=sa.text("reference_count = 0"),
     )
     op.create_index(op.f("ix_photos_venue_id"), "photos", ["venue_id"], unique=False)
+    op.create_table(
+        "push_tickets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("expo_ticket_id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("push_token_id", sa.Uuid(), nullable=False),
+        sa.Column("notification_id", sa.Uuid(), nullable=False),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_push_tickets_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_push_tickets")),
+    )
+    op.create_index(
+        op.f("ix_push_tickets_next_check_at"), "push_tickets", ["next_check_at"], unique=False
+    )
+    op.create_index(op.f("ix_push_tickets_user_id"), "push_tickets", ["user_id"], unique=False)
     op.create_table(
         "approval_requests",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -427,6 +475,7 @@ def upgrade() -> None:
                 "low_stock",
                 "sop_update",
                 "post",
+                "fault",
                 name="notificationkind",
                 native_enum=False,
                 length=40,
@@ -457,10 +506,29 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
     )
     op.create_index(
+        op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False
+    )
+    op.create_index(
         op.f("ix_notifications_member_id_created_at"),
         "notifications",
         ["member_id", "created_at"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_notifications_subject_member_id"),
+        "notifications",
+        ["subject_member_id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["member_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_venue_id_path"), "notifications", ["venue_id", "path"], unique=False
     )
     op.create_table(
         "past_item_costs",
@@ -471,6 +539,82 @@ def upgrade() -> None:
             ["item_id"], ["items.id"], name=op.f("fk_past_item_costs_item_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("item_id", "replaced_at", name=op.f("pk_past_item_costs")),
+    )
+    op.create_table(
+        "posts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "announcement", "handover", "fault", name="postkind", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("department_id", sa.Uuid(), nullable=True),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=True),
+        sa.Column("is_pinned", sa.Boolean(), nullable=False),
+        sa.Column("fixed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("fixed_by", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "kind <> 'handover' OR department_id IS NOT NULL", name=op.f("ck_posts_handover")
+        ),
+        sa.CheckConstraint(
+            "kind = 'announcement' OR NOT is_pinned", name=op.f("ck_posts_pinned_kind")
+        ),
+        sa.CheckConstraint("kind = 'fault' OR fixed_at IS NULL", name=op.f("ck_posts_fixed_kind")),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["members.id"], name=op.f("fk_posts_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["department_id"],
+            ["departments.id"],
+            name=op.f("fk_posts_department_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["fixed_by"], ["members.id"], name=op.f("fk_posts_fixed_by"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["venue_id"], ["venues.id"], name=op.f("fk_posts_venue_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
+    )
+    op.create_index(op.f("ix_posts_author_id"), "posts", ["author_id"], unique=False)
+    op.create_index(
+        "ix_posts_pinned",
+        "posts",
+        ["venue_id"],
+        unique=False,
+        postgresql_where=sa.text("is_pinned"),
+    )
+    op.create_index(
+        op.f("ix_posts_venue_id_created_at"), "posts", ["venue_id", "created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_posts_venue_id_kind_fixed_at_created_at"),
+        "posts",
+        ["venue_id", "kind", "fixed_at", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "push_tokens",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_push_tokens_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_push_tokens")),
+        sa.UniqueConstraint("auth_session_id", name=op.f("uq_push_tokens_auth_session_id")),
+        sa.UniqueConstraint("token", name=op.f("uq_push_tokens_token")),
     )
     op.create_table(
         "shifts",
@@ -642,6 +786,54 @@ def upgrade() -> None:
         "checklist_templates",
         ["venue_id", "generated_through"],
         unique=False,
+    )
+    op.create_table(
+        "post_comments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("venue_id", sa.Uuid(), nullable=False),
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"],
+            ["members.id"],
+            name=op.f("fk_post_comments_author_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_post_comments_post_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["venue_id"], ["venues.id"], name=op.f("fk_post_comments_venue_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_post_comments")),
+    )
+    op.create_index(
+        op.f("ix_post_comments_author_id"), "post_comments", ["author_id"], unique=False
+    )
+    op.create_index(op.f("ix_post_comments_post_id"), "post_comments", ["post_id"], unique=False)
+    op.create_table(
+        "post_read_receipts",
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_post_read_receipts_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["post_id"],
+            ["posts.id"],
+            name=op.f("fk_post_read_receipts_post_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("post_id", "member_id", name=op.f("pk_post_read_receipts")),
+    )
+    op.create_index(
+        op.f("ix_post_read_receipts_member_id"), "post_read_receipts", ["member_id"], unique=False
     )
     op.create_table(
         "punches",
@@ -1290,6 +1482,11 @@ def downgrade() -> None:
         postgresql_where=sa.text("edited_by IS NOT NULL"),
     )
     op.drop_table("punches")
+    op.drop_index(op.f("ix_post_read_receipts_member_id"), table_name="post_read_receipts")
+    op.drop_table("post_read_receipts")
+    op.drop_index(op.f("ix_post_comments_post_id"), table_name="post_comments")
+    op.drop_index(op.f("ix_post_comments_author_id"), table_name="post_comments")
+    op.drop_table("post_comments")
     op.drop_index(
         op.f("ix_checklist_templates_venue_id_generated_through"), table_name="checklist_templates"
     )
@@ -1307,8 +1504,22 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_shifts_member_id_start"), table_name="shifts")
     op.drop_table("shifts")
+    op.drop_table("push_tokens")
+    op.drop_index(op.f("ix_posts_venue_id_kind_fixed_at_created_at"), table_name="posts")
+    op.drop_index(op.f("ix_posts_venue_id_created_at"), table_name="posts")
+    op.drop_index("ix_posts_pinned", table_name="posts", postgresql_where=sa.text("is_pinned"))
+    op.drop_index(op.f("ix_posts_author_id"), table_name="posts")
+    op.drop_table("posts")
     op.drop_table("past_item_costs")
+    op.drop_index(op.f("ix_notifications_venue_id_path"), table_name="notifications")
+    op.drop_index(
+        "ix_notifications_unread",
+        table_name="notifications",
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_notifications_subject_member_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_member_id_created_at"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_created_at"), table_name="notifications")
     op.drop_table("notifications")
     op.drop_index(op.f("ix_member_rates_venue_id"), table_name="member_rates")
     op.drop_table("member_rates")
@@ -1325,6 +1536,9 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_approval_requests_member_id_created_at"), table_name="approval_requests")
     op.drop_table("approval_requests")
+    op.drop_index(op.f("ix_push_tickets_user_id"), table_name="push_tickets")
+    op.drop_index(op.f("ix_push_tickets_next_check_at"), table_name="push_tickets")
+    op.drop_table("push_tickets")
     op.drop_index(op.f("ix_photos_venue_id"), table_name="photos")
     op.drop_index(
         "ix_photos_unreferenced",
@@ -1335,6 +1549,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_outbox_messages_user_id"), table_name="outbox_messages")
     op.drop_index(op.f("ix_outbox_messages_kind_next_attempt_at"), table_name="outbox_messages")
     op.drop_table("outbox_messages")
+    op.drop_table("muted_notification_kinds")
     op.drop_index(
         "uq_members_owner", table_name="members", postgresql_where=sa.text("role = 'owner'")
     )

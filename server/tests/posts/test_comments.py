@@ -1,0 +1,48 @@
+import pytest
+
+from tests.posts.factories import create_comment, create_post, list_notification_titles
+
+
+async def test_comments_are_listed_oldest_first(venue, clock):
+    post = await create_post(venue.manager)
+    await create_comment(venue.staff, post, "What time?")
+    clock.advance_time(minutes=1)
+    await create_comment(venue.manager, post, "At two")
+
+    comments = (await venue.staff.get(f"/posts/{post['id']}/comments")).json()
+
+    assert [(comment["authorName"], comment["body"]) for comment in comments] == [
+        ("Sam Staff", "What time?"),
+        ("Marco Manager", "At two"),
+    ]
+
+
+async def test_comment_notifies_the_author_and_earlier_commenters(venue):
+    colleague = await venue.add_member()
+    post = await create_post(venue.staff, kind="fault")
+    await create_comment(colleague, post)
+
+    await create_comment(venue.supervisor, post)
+
+    assert await list_notification_titles(venue.staff) == ["New comment", "New comment"]
+    assert await list_notification_titles(colleague) == ["New comment"]
+    assert await list_notification_titles(venue.supervisor) == []
+
+
+async def test_comment_on_a_hidden_post_is_not_found(venue):
+    post = await create_post(venue.manager, departmentId=await venue.add_department("Bar"))
+
+    response = await venue.staff.post(f"/posts/{post['id']}/comments", json={"body": "Hello"})
+
+    assert response.status_code == 404
+
+
+@pytest.mark.parametrize(
+    ("role", "status_code"), [("staff", 204), ("supervisor", 403), ("manager", 204)]
+)
+async def test_only_the_author_or_a_manager_deletes_a_comment(venue, role, status_code):
+    comment = await create_comment(venue.staff, await create_post(venue.supervisor))
+
+    response = await getattr(venue, role).delete(f"/post-comments/{comment['id']}")
+
+    assert response.status_code == status_code
