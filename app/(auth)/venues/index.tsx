@@ -1,0 +1,1 @@
+export { VenuePickerScreen as default } from '@/features/venues/VenuePickerScreen';

@@ -1,0 +1,1 @@
+export { JoinVenueScreen as default } from '@/features/venues/JoinVenueScreen';

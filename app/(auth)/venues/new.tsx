@@ -1,0 +1,1 @@
+export { CreateVenueScreen as default } from '@/features/venues/CreateVenueScreen';

@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { toApiError } from '@/api/ApiError';
+import { Button } from '@/components/Button';
+import { FormError } from '@/components/FormFields';
+import { useSessionStore } from '@/store/session';
+
+import { BrandScreen } from './BrandScreen';
+import { useMagicLinkSignIn } from './magicLink';
+
+/** Redeems `token` at once, unless that would replace a signed-in user without their consent. */
+export function LinkRedemption({ token }: { token: string }) {
+  const { t } = useTranslation('auth');
+  const [initialUser] = useState(() => useSessionStore.getState().user);
+  const { mutate: signIn, error, isPending } = useMagicLinkSignIn();
+  const isRefused = error !== null && toApiError(error).isRefusal;
+
+  useEffect(() => {
+    if (!initialUser) signIn({ token });
+  }, [initialUser, signIn, token]);
+
+  return (
+    <BrandScreen
+      title={t('link.title')}
+      subtitle={initialUser ? t('link.signedInAs', { email: initialUser.email }) : undefined}
+      link={{
+        label: t(initialUser ? 'link.cancel' : 'link.back'),
+        onPress: () => router.dismissTo(initialUser ? '/' : '/sign-in'),
+      }}
+    >
+      <FormError message={error?.message} />
+      {!isRefused && (
+        <Button label={t('link.submit')} isLoading={isPending} onPress={() => signIn({ token })} />
+      )}
+    </BrandScreen>
+  );
+}

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import { create } from 'zustand';
+
+import {
+  type MagicLinkRedemption,
+  type MagicLinkRequest,
+  redeemMagicLink,
+  requestMagicLink,
+} from '@/api/generated';
+import { useApiMutation } from '@/api/useApiMutation';
+
+import { useSignIn } from './useSignIn';
+
+export interface MailRequest extends MagicLinkRequest {
+  isPasswordReset?: boolean;
+}
+
+/** The last mail requested here. It is not a route parameter, since the mailed link has its own. */
+export const useMailRequestStore = create<{ request: MailRequest | null }>(() => ({
+  request: null,
+}));
+
+/** Requests the mail, then opens the screen that takes its code. */
+export function useMailRequest() {
+  return useApiMutation({
+    mutationFn: ({ email, displayName }: MailRequest) =>
+      requestMagicLink({ body: { email, displayName } }),
+    onSuccess(_, request) {
+      useMailRequestStore.setState({ request });
+      router.push('/magic');
+    },
+  });
+}
+
+export function useMagicLinkSignIn() {
+  return useSignIn(async (body: MagicLinkRedemption) => {
+    const { token, user } = (await redeemMagicLink({ body })).data;
+    const isPasswordReset = useMailRequestStore.getState().request?.isPasswordReset ?? false;
+    return { token, user: { ...user, mustSetPassword: user.mustSetPassword || isPasswordReset } };
+  });
+}

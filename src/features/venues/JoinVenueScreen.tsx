@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { redeemInviteMutation } from '@/api/generated/@tanstack/react-query.gen';
+import { useApiMutation } from '@/api/useApiMutation';
+import { Button } from '@/components/Button';
+import { Screen } from '@/components/Screen';
+import { TextField } from '@/components/TextField';
+import { CODE_TEXT_STYLE } from '@/features/auth/inputProps';
+import { selectVenue } from '@/store/session';
+
+import { extractInviteCode, INVITE_CODE_LENGTH } from './inviteCode';
+
+export function JoinVenueScreen() {
+  const { t } = useTranslation('venues');
+  const [code, setCode] = useState('');
+  const [error, setError] = useState<string>();
+  const redemption = useApiMutation({
+    ...redeemInviteMutation(),
+    successMessage: ({ venue }) => t('join.joined', { name: venue.name }),
+    handledErrorCodes: 'all',
+    onSuccess: selectVenue,
+    onError: ({ message }) => setError(message),
+  });
+
+  function changeCode(text: string) {
+    setCode(extractInviteCode(text));
+    setError(undefined);
+  }
+
+  function submitCode() {
+    if (code.length === INVITE_CODE_LENGTH) redemption.mutate({ body: { code } });
+    else setError(t('join.codeInvalid'));
+  }
+
+  return (
+    <Screen
+      title={t('join.title')}
+      footer={
+        <Button label={t('join.submit')} isLoading={redemption.isPending} onPress={submitCode} />
+      }
+    >
+      <TextField
+        autoFocus
+        label={t('join.code')}
+        hint={t('join.codeHint')}
+        value={code}
+        error={error}
+        style={CODE_TEXT_STYLE}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="join"
+        onChangeText={changeCode}
+        onSubmitEditing={submitCode}
+      />
+    </Screen>
+  );
+}
