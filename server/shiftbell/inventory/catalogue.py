@@ -1,0 +1,115 @@
+"""Creating and editing items."""
+
+import unicodedata
+from collections.abc import Collection
+from decimal import Decimal
+from uuid import UUID, uuid4
+
+from sqlalchemy import exists, select
+
+from shiftbell.core.errors import RuleError
+from shiftbell.core.events import Topic
+from shiftbell.inventory.ledger import append_movement, build_movement, change_unit_cost, lock_item
+from shiftbell.inventory.models import Item, MovementKind, StockMovement
+from shiftbell.inventory.schemas import ItemCreate, ItemUpdate
+from shiftbell.venues.context import VenueContext
+from shiftbell.venues.models import Venue
+
+
+class DuplicateItemError(RuleError):
+    code = "DUPLICATE_ITEM"
+
+    def __init__(self, item: Item) -> None:
+        message = (
+            f"{item.name} is archived. Restore it, or use another name."
+            if item.archived
+            else f"There's already an item called {item.name}."
+        )
+        super().__init__(message, field_errors={"name": message})
+
+
+class UnitFixedError(RuleError):
+    code = "UNIT_FIXED"
+    message = "The unit can't change, because this item's stock history is recorded in it."
+
+
+def get_name_key(name: str) -> str:
+    return " ".join(unicodedata.normalize("NFKC", name).casefold().split())
+
+
+async def lock_catalogue(context: VenueContext) -> None:
+    """Serialise the venue's catalogue edits, so that a name check holds until the commit."""
+    await context.session.execute(
+        select(Venue.id).where(Venue.id == context.venue.id).with_for_update(key_share=True)
+    )
+
+
+async def require_unused_name(context: VenueContext, name: str) -> None:
+    item = await context.session.scalar(
+        select(Item).where(Item.venue_id == context.venue.id, Item.name_key == get_name_key(name))
+    )
+    if item:
+        raise DuplicateItemError(item)
+
+
+async def filter_ids_with_movements(context: VenueContext, item_ids: Collection[UUID]) -> set[UUID]:
+    has_movements = exists().where(StockMovement.item_id == Item.id)
+    return set(
+        await context.session.scalars(select(Item.id).where(Item.id.in_(item_ids), has_movements))
+    )
+
+
+def build_item(context: VenueContext, values: ItemCreate) -> Item:
+    return Item(
+        id=uuid4(),
+        venue_id=context.venue.id,
+        name_key=get_name_key(values.name),
+        on_hand=Decimal(0),
+        **values.model_dump(by_alias=False, exclude={"on_hand"}),
+    )
+
+
+def record_opening_stock(context: VenueContext, item: Item, qty: Decimal) -> None:
+    movement = build_movement(
+        context,
+        item,
+        kind=MovementKind.RECEIVE,
+        qty=qty,
+        cost_at_time=item.cost_per_unit,
+        is_opening_stock=True,
+    )
+    append_movement(context, item, movement)
+
+
+def apply_changes(context: VenueContext, item: Item, changes: ItemUpdate) -> None:
+    values = changes.model_dump(by_alias=False, exclude_none=True, exclude={"cost_per_unit"})
+    for column_name, value in values.items():
+        setattr(item, column_name, value)
+    item.name_key = get_name_key(item.name)
+    if changes.cost_per_unit is not None:
+        change_unit_cost(context, item, changes.cost_per_unit)
+
+
+async def create_item(context: VenueContext, values: ItemCreate) -> Item:
+    await lock_catalogue(context)
+    await require_unused_name(context, values.name)
+    item = build_item(context, values)
+    context.session.add(item)
+    await context.session.flush()
+    if values.on_hand:
+        record_opening_stock(context, item, values.on_hand)
+    context.publish_event(Topic.INVENTORY)
+    return item
+
+
+async def update_item(context: VenueContext, item_id: UUID, changes: ItemUpdate) -> Item:
+    await lock_catalogue(context)
+    item = await lock_item(context, item_id)
+    if changes.name and get_name_key(changes.name) != item.name_key:
+        await require_unused_name(context, changes.name)
+    is_unit_changed = changes.unit not in (None, item.unit)
+    if is_unit_changed and await filter_ids_with_movements(context, [item.id]):
+        raise UnitFixedError
+    apply_changes(context, item, changes)
+    context.publish_event(Topic.INVENTORY, Topic.WASTE)
+    return item

@@ -1,0 +1,38 @@
+from sqlalchemy import select
+
+from shiftbell.core.errors import DuplicateRecordError, ForbiddenError
+from shiftbell.inventory import ledger
+from shiftbell.inventory.models import MovementKind, StockMovement
+from shiftbell.inventory.schemas import DeliveryCreate
+from shiftbell.venues.context import VenueContext
+
+
+async def receive_delivery(context: VenueContext, delivery: DeliveryCreate) -> list[StockMovement]:
+    """Return one movement for each line. A line that was received before is not added again."""
+    items = await ledger.lock_items(context, {line.item_id for line in delivery.lines})
+    received_movements = await context.session.scalars(
+        select(StockMovement).where(StockMovement.id.in_([line.id for line in delivery.lines]))
+    )
+    movements = {movement.id: movement for movement in received_movements}
+    if any(movement.item_id not in items for movement in movements.values()):
+        raise DuplicateRecordError
+
+    for line in delivery.lines:
+        if line.id in movements:
+            continue
+        item = items[line.item_id]
+        if line.cost_per_unit is not None and line.cost_per_unit != item.cost_per_unit:
+            if not context.is_manager:
+                raise ForbiddenError("Only managers can change an item's cost.")
+            ledger.change_unit_cost(context, item, line.cost_per_unit)
+        movements[line.id] = ledger.build_movement(
+            context,
+            item,
+            id=line.id,
+            kind=MovementKind.RECEIVE,
+            qty=line.qty,
+            cost_at_time=item.cost_per_unit,
+            note=delivery.note,
+        )
+        await ledger.record_movement(context, item, movements[line.id])
+    return [movements[line.id] for line in delivery.lines]

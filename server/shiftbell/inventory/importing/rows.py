@@ -1,0 +1,153 @@
+"""Converting a table's rows to item values. Nothing here depends on the venue's catalogue."""
+
+from dataclasses import dataclass, field
+from decimal import Decimal
+
+from shiftbell.core.csv_export import FORMULA_PREFIXES
+from shiftbell.core.money import round_half_up
+from shiftbell.inventory.catalogue import get_name_key
+from shiftbell.inventory.importing.columns import Column
+from shiftbell.inventory.importing.schemas import RowError
+from shiftbell.inventory.importing.tables import Cell, Table
+from shiftbell.inventory.importing.values import (
+    CellError,
+    find_decimal_separators,
+    parse_number,
+    parse_unit,
+)
+from shiftbell.inventory.models import Unit
+from shiftbell.inventory.schemas import ItemUpdate
+
+MAX_TEXT_LENGTH = 120
+MAX_QUOTED_LENGTH = 40
+NUMBER_LIMIT = 10**9
+DECIMAL_PLACES = {Column.COST_PER_UNIT: 6, Column.PAR: 3, Column.ON_HAND: 3}
+BLANK_MARKERS = {"", "-", "–", "—", "n/a"}
+TOTAL_ROW_NAMES = {"total", "totals", "subtotal", "grand total"}
+
+
+class InvalidRowError(ValueError):
+    """A row cannot be imported. The message is shown to the user."""
+
+
+@dataclass(frozen=True)
+class ParsedRow:
+    number: int
+    name: str
+    # A blank cell is None, which leaves an existing item's value as it is.
+    values: ItemUpdate
+    on_hand: Decimal | None
+
+
+@dataclass
+class ParsedTable:
+    ignored_columns: list[str]
+    rows_by_name_key: dict[str, ParsedRow] = field(default_factory=dict)
+    errors: list[RowError] = field(default_factory=list)
+
+
+def parse_table(table: Table) -> ParsedTable:
+    parsed = ParsedTable(table.header.ignored_headings)
+    decimal_separator = infer_decimal_separator(table)
+    for row_number in table.rows:
+        cells = get_filled_cells(table, row_number)
+        if is_total_row(cells):
+            continue
+        try:
+            require_row_width(table, row_number)
+            row = parse_row(row_number, cells, decimal_separator)
+            first_row = parsed.rows_by_name_key.setdefault(get_name_key(row.name), row)
+            if first_row is not row:
+                raise InvalidRowError(f"{row.name} is also on row {first_row.number}.")
+        except InvalidRowError as error:
+            parsed.errors.append(RowError(row=row_number, message=str(error)))
+    return parsed
+
+
+def get_filled_cells(table: Table, row_number: int) -> dict[Column, Cell]:
+    cells = table.rows[row_number]
+    return {
+        column: cells[index]
+        for column, index in table.header.indexes.items()
+        if index < len(cells) and str(cells[index]).casefold() not in BLANK_MARKERS
+    }
+
+
+def infer_decimal_separator(table: Table) -> str | None:
+    """Return the separator that the table's unambiguous numbers agree on, if any."""
+    separators = find_decimal_separators(
+        cell
+        for row_number in table.rows
+        for column, cell in get_filled_cells(table, row_number).items()
+        if column in DECIMAL_PLACES and isinstance(cell, str)
+    )
+    return separators.pop() if len(separators) == 1 else None
+
+
+def is_total_row(cells: dict[Column, Cell]) -> bool:
+    name = str(cells.get(Column.NAME, "")).casefold().rstrip(":")
+    return name in TOTAL_ROW_NAMES and Column.UNIT not in cells
+
+
+def require_row_width(table: Table, row_number: int) -> None:
+    if table.delimiter and any(table.rows[row_number][table.header.cell_count :]):
+        raise InvalidRowError(
+            "This row has more values than there are headings. "
+            f"Put quotation marks around a value that contains “{table.delimiter}”."
+        )
+
+
+def parse_row(
+    row_number: int, cells: dict[Column, Cell], decimal_separator: str | None
+) -> ParsedRow:
+    unit: Unit | None = None
+    texts: dict[Column, str] = {}
+    numbers: dict[Column, Decimal] = {}
+    # The unit precedes the numbers in `cells`, whatever the file's column order.
+    for column, cell in cells.items():
+        try:
+            if column is Column.UNIT:
+                unit = parse_unit(str(cell))
+            elif column in DECIMAL_PLACES:
+                numbers[column] = parse_amount(column, cell, decimal_separator, unit)
+            else:
+                texts[column] = parse_text(str(cell))
+        except CellError as error:
+            quoted_value = " ".join(str(cell)[:MAX_QUOTED_LENGTH].split())
+            raise InvalidRowError(f"{column} “{quoted_value}” {error}") from error
+    if Column.NAME not in texts:
+        raise InvalidRowError("The item's name is missing.")
+    values = ItemUpdate(
+        unit=unit,
+        cost_per_unit=numbers.get(Column.COST_PER_UNIT),
+        par=numbers.get(Column.PAR),
+        area=texts.get(Column.AREA),
+        supplier=texts.get(Column.SUPPLIER),
+    )
+    return ParsedRow(row_number, texts[Column.NAME], values, numbers.get(Column.ON_HAND))
+
+
+def parse_text(cell: str) -> str:
+    text = " ".join(cell.split())
+    if len(text) > MAX_TEXT_LENGTH:
+        raise CellError(f"is longer than {MAX_TEXT_LENGTH} characters.")
+    if "\x00" in text:
+        raise CellError("contains a character that can't be saved.")
+    # An export puts an apostrophe before text that a spreadsheet would run as a formula.
+    return text[1:] if text.startswith("'") and text[1:].startswith(FORMULA_PREFIXES) else text
+
+
+def parse_amount(
+    column: Column, cell: Cell, decimal_separator: str | None, unit: Unit | None
+) -> Decimal:
+    value = (
+        parse_number(cell, decimal_separator=decimal_separator, unit=unit)
+        if isinstance(cell, str)
+        else cell
+    )
+    if abs(value) > NUMBER_LIMIT - 1:
+        raise CellError("is too large.")
+    # An export can show negative stock, which is ignored for an item that has movements.
+    if value < 0 and column is not Column.ON_HAND:
+        raise CellError("can't be negative.")
+    return round_half_up(value, DECIMAL_PLACES[column])

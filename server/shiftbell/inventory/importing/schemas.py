@@ -1,0 +1,44 @@
+from enum import StrEnum
+
+from shiftbell.core.schemas import ApiModel, Number
+from shiftbell.inventory.models import Unit
+
+
+class PastedRows(ApiModel):
+    text: str
+
+
+class ImportAction(StrEnum):
+    CREATE = "create"
+    UPDATE = "update"
+    UNCHANGED = "unchanged"
+
+
+class ImportedRow(ApiModel):
+    """An item as it is after the import."""
+
+    row: int
+    action: ImportAction
+    name: str
+    unit: Unit
+    cost_per_unit: Number
+    par: Number
+    area: str
+    supplier: str
+    opening_stock: Number | None
+
+
+class RowError(ApiModel):
+    row: int
+    message: str
+
+
+class ImportResult(ApiModel):
+    """A dry run counts what the valid rows would do. Any row error makes a real run do nothing."""
+
+    is_applied: bool
+    created_count: int
+    updated_count: int
+    rows: list[ImportedRow]
+    row_errors: list[RowError]
+    ignored_columns: list[str]

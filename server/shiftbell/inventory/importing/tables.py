@@ -1,0 +1,141 @@
+"""Reading CSV text and xlsx workbooks into one table form."""
+
+import csv
+import io
+from collections.abc import Iterable, Iterator, Sequence
+from dataclasses import dataclass
+from decimal import Decimal
+from itertools import islice
+from zipfile import ZipFile
+
+from charset_normalizer import from_bytes
+from openpyxl import load_workbook
+
+from shiftbell.core.body_limit import MEGABYTE
+from shiftbell.core.errors import ApiError, InvalidInputError, TooLargeError
+from shiftbell.inventory.importing.columns import Header, parse_header
+
+MAX_FILE_MEGABYTES = 5
+MAX_UNZIPPED_MEGABYTES = 20
+MAX_ROW_COUNT = 10_000
+MAX_ROW_COUNT_WITH_BLANKS = 100_000
+MAX_COLUMN_COUNT = 100
+MAX_ROWS_ABOVE_HEADER = 50
+
+DELIMITERS = ",;\t|"
+SPREADSHEET_ENCODINGS = ["utf_8", "utf_16", "cp1252"]
+ZIP_SIGNATURE = b"PK\x03\x04"
+
+# A workbook's numeric cell is a Decimal, which has no separators to interpret.
+Cell = str | Decimal
+
+
+class UnreadableFileError(InvalidInputError):
+    message = "We couldn't read that file. Save it as CSV or Excel (.xlsx) and try again."
+
+
+class MissingHeaderError(InvalidInputError):
+    message = (
+        "We couldn't find the column headings. Start with a row such as: "
+        "Item, Unit, Cost per unit, Par level, Storage area."
+    )
+
+
+class TooManyRowsError(InvalidInputError):
+    message = f"Import at most {MAX_ROW_COUNT:,} rows at a time."
+
+
+@dataclass(frozen=True)
+class Table:
+    header: Header
+    # The non-empty rows below the header, by their row number in a spreadsheet.
+    rows: dict[int, list[Cell]]
+    # None for a workbook.
+    delimiter: str | None
+
+
+def read_file(content: bytes) -> Table:
+    if len(content) > MAX_FILE_MEGABYTES * MEGABYTE:
+        raise TooLargeError(f"That file is too large. The limit is {MAX_FILE_MEGABYTES} MB.")
+    if content.startswith(ZIP_SIGNATURE):
+        return read_workbook(content)
+    text = from_bytes(content, cp_isolation=SPREADSHEET_ENCODINGS, threshold=1).best()
+    if text is None:
+        raise UnreadableFileError
+    return read_text(str(text))
+
+
+def read_text(text: str) -> Table:
+    """The delimiter is the one under which a header row is found."""
+    for delimiter in DELIMITERS:
+        if table := find_table(split_rows(text, delimiter), delimiter):
+            return table
+    raise MissingHeaderError
+
+
+def split_rows(text: str, delimiter: str) -> Iterator[list[str]]:
+    reader = csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True)
+    try:
+        yield from reader
+    except csv.Error as error:
+        message = f"We couldn't read line {reader.line_num}. Check for an unclosed quotation mark."
+        raise InvalidInputError(message) from error
+
+
+def read_workbook(content: bytes) -> Table:
+    """Read the first visible sheet that has a header row."""
+    try:
+        require_unzipped_size(content)
+        workbook = load_workbook(io.BytesIO(content), read_only=True, data_only=True)
+        for sheet in workbook.worksheets:
+            # Some programs record a sheet's size wrongly, which would truncate it.
+            sheet.reset_dimensions()
+            rows = sheet.iter_rows(max_col=MAX_COLUMN_COUNT, values_only=True)
+            if sheet.sheet_state == "visible" and (table := find_table(rows, None)):
+                return table
+    except ApiError:
+        raise
+    except Exception as error:
+        # openpyxl has no error class of its own for a damaged workbook.
+        raise UnreadableFileError from error
+    raise MissingHeaderError
+
+
+def require_unzipped_size(content: bytes) -> None:
+    with ZipFile(io.BytesIO(content)) as archive:
+        unzipped_bytes = sum(entry.file_size for entry in archive.infolist())
+    if unzipped_bytes > MAX_UNZIPPED_MEGABYTES * MEGABYTE:
+        raise TooLargeError(
+            f"That workbook holds more than {MAX_UNZIPPED_MEGABYTES} MB. Save the items as CSV."
+        )
+
+
+def find_table(raw_rows: Iterable[Sequence[object]], delimiter: str | None) -> Table | None:
+    filled_rows = iterate_filled_rows(raw_rows)
+    for _, header_cells in islice(filled_rows, MAX_ROWS_ABOVE_HEADER + 1):
+        if header := parse_header([str(cell) for cell in header_cells]):
+            data_rows = ((number, cells) for number, cells in filled_rows if cells != header_cells)
+            rows = dict(islice(data_rows, MAX_ROW_COUNT + 1))
+            if len(rows) > MAX_ROW_COUNT:
+                raise TooManyRowsError
+            return Table(header, rows, delimiter)
+    return None
+
+
+def iterate_filled_rows(raw_rows: Iterable[Sequence[object]]) -> Iterator[tuple[int, list[Cell]]]:
+    for row_number, values in enumerate(raw_rows, start=1):
+        if row_number > MAX_ROW_COUNT_WITH_BLANKS:
+            raise TooManyRowsError
+        if not any(values):
+            continue
+        cells = [convert_cell(value) for value in values[:MAX_COLUMN_COUNT]]
+        if any(cells):
+            yield row_number, cells
+
+
+def convert_cell(value: object) -> Cell:
+    if value is None:
+        return ""
+    if type(value) in (int, float):
+        return Decimal(str(value))
+    return str(value).strip()

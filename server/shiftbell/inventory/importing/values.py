@@ -1,0 +1,92 @@
+"""Reading numbers and units as people type them in spreadsheets."""
+
+import re
+from collections.abc import Iterable
+from decimal import Decimal
+
+from shiftbell.inventory.importing.columns import normalize_heading
+from shiftbell.inventory.models import Unit
+
+UNIT_SPELLINGS = {
+    Unit.KG: "kg kilo kilogram kilogramme",
+    Unit.G: "g gr gm gram gramme",
+    Unit.L: "l lt ltr litre liter",
+    Unit.ML: "ml millilitre milliliter",
+    Unit.EACH: "each ea unit pc piece item",
+    Unit.CASE: "case cs",
+}
+UNITS_BY_SPELLING = {
+    spelling + plural_suffix: unit
+    for unit, spellings in UNIT_SPELLINGS.items()
+    for spelling in spellings.split()
+    for plural_suffix in ("", "s")
+}
+
+CURRENCY_PATTERN = re.compile(
+    r"\b[A-Z]{1,3}\$|[$£¥\u20a0-\u20c0]|^(?:[A-Z]{3}|R|kr|Fr)(?![A-Za-z])\.?"
+    r"|(?<=[\d\s])(?:(?!KGS|LTR|PCS|MLS|GMS)[A-Z]{3}|kr\.?|zł|Kč)$"
+)
+UNIT_SUFFIX_PATTERN = re.compile(r"(?:/|\bper\b)?\s*([A-Za-z]+)\.?$")
+GROUPING_PATTERN = re.compile(r"(?<=\d)[\s'’](?=\d{3}(?!\d))")
+NUMBER_PATTERNS = {
+    ".": re.compile(r"(\d*|[1-9]\d{0,2}(,\d{2,3})*,\d{3})(\.\d*)?([eE][+-]?\d{1,2})?"),
+    ",": re.compile(r"(\d*|[1-9]\d{0,2}(\.\d{3})+)(,\d*)?([eE][+-]?\d{1,2})?"),
+}
+MAX_NUMBER_LENGTH = 40
+
+
+class CellError(ValueError):
+    """A cell cannot be read. The message completes a sentence that starts with its value."""
+
+
+def parse_unit(text: str) -> Unit:
+    unit = UNITS_BY_SPELLING.get(normalize_heading(text))
+    if unit is None:
+        raise CellError("isn't a unit we know. Use kg, g, l, ml, each or case.")
+    return unit
+
+
+def split_number(text: str) -> tuple[str, str | None]:
+    """Return the number in `text` without currency or spaces, and the unit written after it."""
+    number_text = CURRENCY_PATTERN.sub("", text[:MAX_NUMBER_LENGTH].replace("−", "-")).strip()
+    unit_match = UNIT_SUFFIX_PATTERN.search(number_text)
+    if unit_match:
+        number_text = number_text[: unit_match.start()].strip()
+    return GROUPING_PATTERN.sub("", number_text), unit_match[1] if unit_match else None
+
+
+def list_readings(number_text: str) -> dict[str, Decimal]:
+    """Return the value of `number_text` under each decimal separator that makes it valid."""
+    sign = -1 if number_text.startswith("-") else 1
+    unsigned_text = number_text[1:].strip() if number_text.startswith(("-", "+")) else number_text
+    if not re.match(r"[.,]?\d", unsigned_text):
+        return {}
+    readings = {}
+    for decimal_separator, group_separator in ((".", ","), (",", ".")):
+        if NUMBER_PATTERNS[decimal_separator].fullmatch(unsigned_text):
+            plain_text = unsigned_text.replace(group_separator, "").replace(decimal_separator, ".")
+            readings[decimal_separator] = sign * Decimal(plain_text)
+    return readings
+
+
+def find_decimal_separators(texts: Iterable[str]) -> set[str]:
+    """Return the decimal separators of those `texts` that can be read in only one way."""
+    all_readings = (list_readings(split_number(text)[0]) for text in set(texts))
+    return {next(iter(readings)) for readings in all_readings if len(readings) == 1}
+
+
+def parse_number(text: str, *, decimal_separator: str | None, unit: Unit | None) -> Decimal:
+    """Read `text`. Only a value such as "1,250" depends on the file's `decimal_separator`."""
+    number_text, unit_text = split_number(text)
+    readings = list_readings(number_text)
+    if not readings or len(text) > MAX_NUMBER_LENGTH:
+        raise CellError("isn't a number.")
+    if unit_text and (unit is None or UNITS_BY_SPELLING.get(unit_text.casefold()) is not unit):
+        raise CellError("isn't in the item's unit. Enter just the number.")
+    values = sorted(set(readings.values()))
+    if len(values) == 1:
+        return values[0]
+    if decimal_separator is None:
+        fraction, whole = sorted(values, key=abs)
+        raise CellError(f"could mean {fraction} or {whole}. Write {fraction}0 or {whole}.")
+    return readings[decimal_separator]

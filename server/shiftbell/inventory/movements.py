@@ -1,0 +1,104 @@
+"""Single movements, as devices queue them."""
+
+from datetime import datetime
+from decimal import Decimal
+
+from sqlalchemy import bindparam, exists, or_, select
+
+from shiftbell.approvals.models import ApprovalRequest
+from shiftbell.checklists.models import ChecklistAnswer
+from shiftbell.core.errors import RuleError
+from shiftbell.core.queued_writes import compute_effective_at
+from shiftbell.inventory import ledger
+from shiftbell.inventory.access import require_stock_access
+from shiftbell.inventory.low_stock import watch_stock_levels
+from shiftbell.inventory.models import Item, MovementKind, StockMovement
+from shiftbell.inventory.quantities import format_quantity
+from shiftbell.inventory.schemas import MovementCreate, MovementRead
+from shiftbell.inventory.waste_requests import find_movement, request_waste_approval
+from shiftbell.photos.service import attach_photos
+from shiftbell.venues.context import VenueContext
+
+STOCK_TOLERANCE = Decimal("0.001")
+
+IS_ID_USED_STATEMENT = select(
+    or_(
+        exists().where(StockMovement.id == bindparam("id")),
+        exists().where(ApprovalRequest.id == bindparam("id")),
+    )
+)
+
+
+class WasteExceedsStockError(RuleError):
+    code = "WASTE_EXCEEDS_STOCK"
+
+    def __init__(self, item: Item) -> None:
+        on_hand = format_quantity(item.on_hand, item.unit)
+        super().__init__(f"That's more than the {on_hand} in stock. Confirm to log it anyway.")
+
+
+async def create_movement(context: VenueContext, write: MovementCreate) -> MovementRead:
+    # The lock comes first, so that a concurrent retry waits and then sees the first result.
+    item = await ledger.lock_item(context, write.item_id)
+    if await context.session.scalar(IS_ID_USED_STATEMENT, {"id": write.id}):
+        return await find_movement(context, write.id)
+
+    if write.kind is not MovementKind.WASTE:
+        require_stock_access(context)
+    if write.answer_id:
+        await context.get_record(ChecklistAnswer, write.answer_id)
+    await attach_photos(context, [write.photo_id])
+
+    movement = await price_movement(context, item, write)
+    if exceeds_stock(item, movement) and not (context.is_manager and write.is_confirmed):
+        # A late entry's author is no longer at the screen to confirm it.
+        if context.is_manager and not movement.is_synced_late:
+            raise WasteExceedsStockError(item)
+        return await request_waste_approval(context, item, movement)
+
+    async with watch_stock_levels(context, [item]):
+        await ledger.record_movement(context, item, movement)
+    return MovementRead.model_validate(movement)
+
+
+async def price_movement(context: VenueContext, item: Item, write: MovementCreate) -> StockMovement:
+    effective_at = await resolve_effective_at(context, write)
+    return ledger.build_movement(
+        context,
+        item,
+        id=write.id,
+        kind=write.kind,
+        qty=-write.qty if write.kind is MovementKind.WASTE else write.qty,
+        cost_at_time=await ledger.get_unit_cost(context, item, effective_at),
+        reason=write.reason,
+        note=write.note,
+        photo_id=write.photo_id,
+        answer_id=write.answer_id,
+        device_id=write.device_id,
+        device_at=write.device_at,
+        effective_at=effective_at,
+    )
+
+
+async def resolve_effective_at(context: VenueContext, write: MovementCreate) -> datetime:
+    effective_at = compute_effective_at(
+        device_at=write.device_at, sent_at=write.sent_at, at=context.now
+    )
+    if write.device_id is None or effective_at == write.device_at:
+        return effective_at
+    later_movements = await ledger.list_movements_after(context, [write.item_id], effective_at)
+    return ledger.keep_device_order(
+        effective_at,
+        later_movements[write.item_id],
+        device_id=write.device_id,
+        device_at=write.device_at,
+    )
+
+
+def exceeds_stock(item: Item, movement: StockMovement) -> bool:
+    """Waste dated before a count is exempt: the count has already found it missing."""
+    return (
+        movement.kind is MovementKind.WASTE
+        and -movement.qty > item.on_hand + STOCK_TOLERANCE
+        and not ledger.is_counted_after(item, movement.effective_at)
+    )
