@@ -1,0 +1,121 @@
+import asyncio
+
+import pytest
+
+from tests.inventory.helpers import add_item, get_item
+
+CATALOGUE = """Item,Unit,Cost per unit,Par level,On hand,Storage area,Supplier
+Tomatoes,Kg,4.50,6,12,Walk-in,Rossi
+Milk,litres,1.10,20,30,Dairy,
+"""
+
+
+async def post_import(client, text, *, dry_run=False):
+    files = {"file": ("items.csv", text)}
+    return await client.post("/items/import", files=files, params={"dryRun": dry_run})
+
+
+async def list_stock(venue):
+    return [(item["name"], item["onHand"]) for item in (await venue.staff.get("/items")).json()]
+
+
+def get_counts(response):
+    return response.json()["createdCount"], response.json()["updatedCount"]
+
+
+async def test_import_creates_items_with_opening_stock(venue):
+    response = await post_import(venue.manager, CATALOGUE)
+
+    assert get_counts(response) == (2, 0)
+    assert await list_stock(venue) == [("Milk", 30), ("Tomatoes", 12)]
+
+
+async def test_dry_run_previews_and_changes_nothing(venue):
+    await add_item(venue)
+
+    response = await post_import(venue.manager, CATALOGUE, dry_run=True)
+
+    assert [row["action"] for row in response.json()["rows"]] == ["update", "create"]
+    assert await list_stock(venue) == [("Tomatoes", 10)]
+
+
+async def test_importing_twice_at_once_doubles_nothing(venue):
+    responses = await asyncio.gather(
+        post_import(venue.manager, CATALOGUE), post_import(venue.owner, CATALOGUE)
+    )
+
+    assert sorted(map(get_counts, responses)) == [(0, 0), (2, 0)]
+    assert await list_stock(venue) == [("Milk", 30), ("Tomatoes", 12)]
+
+
+async def test_update_keeps_tracked_stock_and_blank_values(venue):
+    item_id = await add_item(venue, par=3)
+
+    await post_import(venue.manager, "Item,Cost,Par,On hand\ntomatoes,5,,99")
+
+    item = await get_item(venue, item_id)
+    assert (item["costPerUnit"], item["par"], item["onHand"]) == (5, 3, 10)
+
+
+async def test_import_restores_an_archived_item(venue):
+    await venue.manager.patch(f"/items/{await add_item(venue)}", json={"archived": True})
+
+    await post_import(venue.manager, "Item,Unit\nTomatoes,kg")
+
+    assert await list_stock(venue) == [("Tomatoes", 10)]
+
+
+async def test_one_row_error_applies_nothing(venue):
+    response = await post_import(venue.manager, f"{CATALOGUE}Salt,,1")
+
+    assert response.json()["rowErrors"] == [
+        {"row": 4, "message": "Salt needs a unit: kg, g, l, ml, each or case."}
+    ]
+    assert await list_stock(venue) == []
+
+
+async def test_import_cannot_change_a_fixed_unit(venue):
+    await add_item(venue)
+
+    (error,) = (await post_import(venue.manager, "Item,Unit\nTomatoes,g")).json()["rowErrors"]
+
+    assert error["message"].startswith("Tomatoes is kept in kg.")
+
+
+async def test_pasted_rows_report_the_ignored_columns(venue):
+    body = {"text": "Item\tUnit\tShelf life\nSalt\tkg\t2 years"}
+
+    response = await venue.manager.post("/items/import/pasted", json=body)
+
+    assert response.json()["ignoredColumns"] == ["Shelf life"]
+    assert await list_stock(venue) == [("Salt", 0)]
+
+
+async def test_supervisor_cannot_import(venue):
+    assert (await post_import(venue.supervisor, CATALOGUE)).status_code == 403
+
+
+async def test_import_writes_in_bulk_statements(venue, record_queries):
+    text = "Item,Unit,On hand\n" + "".join(f"Item {index},kg,1\n" for index in range(200))
+
+    with record_queries() as queries:
+        response = await post_import(venue.manager, text)
+
+    assert get_counts(response) == (200, 0)
+    assert len(queries) <= 8
+
+
+@pytest.mark.parametrize("csv_format", ["comma", "semicolon"])
+async def test_export_imports_into_another_venue_unchanged(venue, other_venue, csv_format):
+    await add_item(venue, name="=Crème; fraîche", costPerUnit=1.234, par=1200, onHand=2.125)
+    export = await venue.manager.get("/items/export", params={"format": csv_format})
+
+    await post_import(other_venue.manager, export.content)
+
+    (item,) = (await other_venue.manager.get("/items")).json()
+    assert (item["name"], item["costPerUnit"], item["par"], item["onHand"]) == (
+        "=Crème; fraîche",
+        1.234,
+        1200,
+        2.125,
+    )

@@ -1,0 +1,131 @@
+import io
+from datetime import date
+from decimal import Decimal
+from zipfile import ZIP_DEFLATED, ZipFile
+
+import pytest
+from openpyxl import Workbook
+
+from shiftbell.core.errors import ApiError
+from shiftbell.inventory.importing.rows import parse_table
+from shiftbell.inventory.importing.tables import read_file
+
+CLEAN_TEXT = "Item,Unit,Cost per unit,Par level\nCrème fraîche,l,4.50,1200\n"
+CLEAN_ITEMS = [("Crème fraîche", "l", Decimal("4.5"), Decimal(1200))]
+
+
+def build_workbook(*sheets):
+    workbook = Workbook(write_only=True)
+    for rows in sheets:
+        sheet = workbook.create_sheet()
+        for row in rows:
+            sheet.append(row)
+    buffer = io.BytesIO()
+    workbook.save(buffer)
+    return buffer.getvalue()
+
+
+def build_archive(content):
+    buffer = io.BytesIO()
+    with ZipFile(buffer, "w", ZIP_DEFLATED) as archive:
+        archive.writestr("xl/workbook.xml", content)
+    return buffer.getvalue()
+
+
+def parse_items(content):
+    parsed = parse_table(read_file(content))
+    assert parsed.errors == []
+    return [
+        (row.name, row.values.unit, row.values.cost_per_unit, row.values.par)
+        for row in parsed.rows_by_name_key.values()
+    ]
+
+
+def parse_errors(text):
+    return [(error.row, error.message) for error in parse_table(read_file(text.encode())).errors]
+
+
+@pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "utf-16", "cp1252"])
+def test_spreadsheet_encodings_read_the_same(encoding):
+    assert parse_items(CLEAN_TEXT.encode(encoding)) == CLEAN_ITEMS
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        CLEAN_TEXT.replace("\n", "\r\n"),
+        CLEAN_TEXT.replace("\n", "\r"),
+        CLEAN_TEXT.replace(",", "\t"),
+        CLEAN_TEXT.replace(",", " , "),
+        f"Stock list, January\n\n{CLEAN_TEXT}",
+        CLEAN_TEXT.replace("\n", "\n,,,\n\n"),
+        f"{CLEAN_TEXT}Total,,4.50,\n",
+        "sep=;\nItem;Unit;Cost per unit;Par level\nCrème fraîche;l;4,50 €;1.200",
+        "Item;Unit;Cost per unit;Par level\nCrème fraîche;Litres;EUR 4,5;1\u202f200",
+        'PAR,unit_cost (£),Notes,Name,UOM\n"1,200 l",£4.50/litre,Keep cold,Crème fraîche,L',
+    ],
+)
+def test_ordinary_text_forms_read_the_same(text):
+    assert parse_items(text.encode()) == CLEAN_ITEMS
+
+
+def test_workbook_reads_the_first_sheet_with_headings():
+    rows = [["Stock list"], [], ["Item", "Unit", "Cost", "Par"], ["Crème fraîche", "l", 4.5, 1200]]
+
+    assert parse_items(build_workbook([["Instructions"]], rows)) == CLEAN_ITEMS
+
+
+def test_workbook_number_with_three_decimals_is_not_ambiguous():
+    content = build_workbook([["Item", "Cost", "Par"], ["Salt", 1.234, 0.1 + 0.2]])
+
+    assert parse_items(content) == [("Salt", None, Decimal("1.234"), Decimal("0.3"))]
+
+
+def test_workbook_date_is_not_read_as_a_number():
+    content = build_workbook([["Item", "Par"], ["Salt", date(2027, 5, 1)]])
+
+    (error,) = parse_table(read_file(content)).errors
+
+    assert error.message == "Par level “2027-05-01 00:00:00” isn't a number."
+
+
+@pytest.mark.parametrize(
+    ("row", "expected_message"),
+    [
+        ("Salt;kg;1,250", "Cost per unit “1,250” could mean 1.250 or 1250. Write 1.2500 or 1250."),
+        ("Salt;kg;cheap", "Cost per unit “cheap” isn't a number."),
+        ("Salt;kg;NaN", "Cost per unit “NaN” isn't a number."),
+        ("Salt;kg;-£2", "Cost per unit “-£2” can't be negative."),
+        ("Salt;kg;1e30", "Cost per unit “1e30” is too large."),
+        ("Salt;kg;2/g", "Cost per unit “2/g” isn't in the item's unit. Enter just the number."),
+        ("Salt;sack;2", "Unit “sack” isn't a unit we know. Use kg, g, l, ml, each or case."),
+        (";kg;2", "The item's name is missing."),
+        ("Salt\x00;kg;2", "Item “Salt\x00” contains a character that can't be saved."),
+        ("PEPPER;kg;2", "PEPPER is also on row 2."),
+    ],
+)
+def test_row_error_names_the_row_and_the_cause(row, expected_message):
+    assert parse_errors(f"Item;Unit;Cost\nPepper;kg;9\n\n{row}") == [(4, expected_message)]
+
+
+def test_unquoted_decimal_comma_is_not_read_as_two_values():
+    ((_, message),) = parse_errors("Item,Unit,Cost\nSalt,kg,4,50")
+
+    assert message.startswith("This row has more values than there are headings.")
+
+
+@pytest.mark.parametrize(
+    ("content", "expected_message"),
+    [
+        pytest.param(b"", "column headings", id="empty"),
+        pytest.param(b"Salt,kg,2", "column headings", id="no header"),
+        pytest.param(b"Item,Cost,cost\nSalt,1,2", "More than one column", id="repeated heading"),
+        pytest.param(b"x" * (5 * 1024 * 1024 + 1), "5 MB", id="file size"),
+        pytest.param(b"Item,Unit\n" + b"Salt,kg\n" * 10_001, "10,000 rows", id="row count"),
+        pytest.param(build_archive(bytes(21 * 1024 * 1024)), "20 MB", id="unzipped size"),
+        pytest.param(build_archive(b"not XML"), "couldn't read", id="damaged workbook"),
+    ],
+)
+def test_unusable_file_is_refused_with_its_cause(content, expected_message):
+    with pytest.raises(ApiError, match=expected_message):
+        read_file(content)

@@ -1,0 +1,160 @@
+import asyncio
+
+import pytest
+from sqlalchemy import select
+
+from shiftbell.notifications.models import Notification
+from tests.inventory.helpers import (
+    add_item,
+    get_instant,
+    get_item,
+    get_refusal,
+    list_movements,
+    post_count,
+    post_item,
+    post_movement,
+    post_waste,
+)
+
+
+@pytest.fixture
+def list_alerts(open_context, venue):
+    async def list_manager_notification_bodies():
+        async with open_context() as context:
+            statement = select(Notification.body).filter_by(member_id=venue.manager.member_id)
+            return list(await context.session.scalars(statement))
+
+    return list_manager_notification_bodies
+
+
+async def test_staff_list_items_in_name_order(venue):
+    await add_item(venue, name="tomatoes")
+    item_id = await add_item(venue, name="Basil", costPerUnit=0.004125, par=12.5, supplier="Rossi")
+
+    first_item, second_item = (await venue.staff.get("/items")).json()
+
+    assert second_item["name"] == "tomatoes"
+    assert first_item == {
+        "id": item_id,
+        "name": "Basil",
+        "unit": "kg",
+        "costPerUnit": 0.004125,
+        "par": 12.5,
+        "onHand": 10,
+        "area": "Walk-in",
+        "supplier": "Rossi",
+        "archived": False,
+        "isLowStock": True,
+    }
+
+
+async def test_stock_at_par_is_not_low(venue):
+    assert (await get_item(venue, await add_item(venue, par=10)))["isLowStock"] is False
+
+
+async def test_opening_stock_is_a_movement(venue):
+    (movement,) = await list_movements(venue, await add_item(venue))
+
+    assert (movement["kind"], movement["qty"], movement["isOpeningStock"]) == ("receive", 10, True)
+
+
+async def test_supervisor_cannot_edit_the_catalogue(venue):
+    assert (await post_item(venue.supervisor)).status_code == 403
+
+
+@pytest.mark.parametrize(
+    "fields",
+    [{"name": " "}, {"unit": "box"}, {"costPerUnit": -1}, {"par": 1.0005}, {"onHand": 1e12}],
+)
+async def test_invalid_value_is_reported_on_its_field(venue, fields):
+    response = await post_item(venue.manager, **fields)
+
+    assert response.json()["fieldErrors"].keys() == fields.keys()
+
+
+async def test_concurrent_creations_of_one_name_store_one_item(venue):
+    responses = await asyncio.gather(
+        post_item(venue.manager, name="Crème"), post_item(venue.owner, name="CRÈME")
+    )
+
+    assert sorted(response.status_code for response in responses) == [201, 409]
+
+
+async def test_rename_to_a_used_name_is_refused(venue):
+    await add_item(venue, name="Basil")
+
+    response = await venue.manager.patch(f"/items/{await add_item(venue)}", json={"name": "basil"})
+
+    assert response.json()["fieldErrors"] == {"name": "There's already an item called Basil."}
+
+
+async def test_archived_item_moves_to_the_archived_list(venue):
+    await venue.manager.patch(f"/items/{await add_item(venue)}", json={"archived": True})
+
+    assert (await venue.staff.get("/items")).json() == []
+    assert len((await venue.staff.get("/items?archived=true")).json()) == 1
+
+
+async def test_unit_is_fixed_once_the_item_has_movements(venue):
+    response = await venue.manager.patch(f"/items/{await add_item(venue)}", json={"unit": "g"})
+
+    assert get_refusal(response) == (409, "UNIT_FIXED")
+
+
+async def test_unit_can_change_before_the_first_movement(venue):
+    item_id = await add_item(venue, onHand=0)
+
+    response = await venue.manager.patch(f"/items/{item_id}", json={"unit": "g"})
+
+    assert response.json()["unit"] == "g"
+
+
+@pytest.mark.parametrize("path_suffix", ["", "/movements"])
+async def test_item_of_another_venue_is_not_found(venue, other_venue, path_suffix):
+    item_id = await add_item(other_venue)
+
+    assert (await venue.manager.get(f"/items/{item_id}{path_suffix}")).status_code == 404
+
+
+async def test_detail_has_the_closing_stock_of_each_day(venue, clock):
+    item_id = await add_item(venue)
+    clock.set_time(get_instant("2027-01-14T09:00"))
+    await post_waste(venue.staff, item_id, 3, time="2027-01-14T09:00")
+
+    levels = (await get_item(venue, item_id))["stockLevels"]
+
+    assert [level["onHand"] for level in levels[-4:]] == [0, 10, 10, 7]
+
+
+async def test_managers_are_notified_once_per_fall_below_par(venue, list_alerts):
+    item_id = await add_item(venue, par=9)
+
+    await post_waste(venue.staff, item_id, 2)
+    await post_waste(venue.staff, item_id, 2)
+    await post_movement(venue.manager, item_id, "receive", 4)
+    await post_waste(venue.staff, item_id, 2)
+
+    assert await list_alerts() == ["Tomatoes is below par."] * 2
+
+
+async def test_count_sends_one_notification_for_all_low_items(venue, list_alerts):
+    item_ids = [await add_item(venue, name=name, par=9) for name in ("Basil", "Mint")]
+
+    await post_count(venue.supervisor, dict.fromkeys(item_ids, 1))
+
+    assert await list_alerts() == ["2 items are below par."]
+
+
+@pytest.mark.parametrize(
+    ("path", "max_query_count"),
+    [("/items", 2), ("/items/{}", 4), ("/items/{}/movements", 5), ("/stock-counts", 4)],
+)
+async def test_reads_use_a_fixed_number_of_queries(venue, record_queries, path, max_query_count):
+    item_ids = [await add_item(venue, name=name) for name in ("Basil", "Mint", "Sage")]
+    for counted in (9, 8, 7):
+        await post_count(venue.supervisor, dict.fromkeys(item_ids, counted))
+
+    with record_queries() as queries:
+        await venue.manager.get(path.format(item_ids[0]))
+
+    assert len(queries) <= max_query_count
