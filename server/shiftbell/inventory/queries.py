@@ -48,7 +48,7 @@ async def fetch_items(context: VenueContext, *conditions: ColumnElement[bool]) -
     )
     column_names = list(result.keys())
     rows = [dict(zip(column_names, row, strict=True)) for row in result.all()]
-    return ITEM_LIST_ADAPTER.validate_python(rows, by_alias=False)
+    return ITEM_LIST_ADAPTER.validate_python(rows, by_alias=False, by_name=True)
 
 
 async def list_items(context: VenueContext, *, archived: bool = False) -> list[ItemRead]:

@@ -75,6 +75,10 @@ def test_workbook_reads_the_first_sheet_with_headings():
     assert parse_items(build_workbook([["Instructions"]], rows)) == CLEAN_ITEMS
 
 
+def test_point_is_decimal_in_a_comma_separated_file():
+    assert parse_items(b"Item,Cost\nSalt,1.250") == [("Salt", None, Decimal("1.25"), None)]
+
+
 def test_workbook_number_with_three_decimals_is_not_ambiguous():
     content = build_workbook([["Item", "Cost", "Par"], ["Salt", 1.234, 0.1 + 0.2]])
 

@@ -75,12 +75,16 @@ def get_filled_cells(table: Table, row_number: int) -> dict[Column, Cell]:
 
 def infer_decimal_separator(table: Table) -> str | None:
     """Return the separator that the table's unambiguous numbers agree on, if any."""
-    separators = find_decimal_separators(
+    texts = {
         cell
         for row_number in table.rows
         for column, cell in get_filled_cells(table, row_number).items()
         if column in DECIMAL_PLACES and isinstance(cell, str)
-    )
+    }
+    # A comma-separated file with no comma in any number can only have decimal points.
+    if table.delimiter == "," and not any("," in text for text in texts):
+        return "."
+    separators = find_decimal_separators(texts)
     return separators.pop() if len(separators) == 1 else None
 
 

@@ -71,7 +71,7 @@ def list_readings(number_text: str) -> dict[str, Decimal]:
 
 def find_decimal_separators(texts: Iterable[str]) -> set[str]:
     """Return the decimal separators of those `texts` that can be read in only one way."""
-    all_readings = (list_readings(split_number(text)[0]) for text in set(texts))
+    all_readings = (list_readings(split_number(text)[0]) for text in texts)
     return {next(iter(readings)) for readings in all_readings if len(readings) == 1}
 
 
