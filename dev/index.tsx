@@ -14,10 +14,13 @@ import { FAKE_API_URL, FakeApi } from './fakeApi/FakeApi';
 /** The API runs on the host that serves the bundle, so a phone needs no configuration. */
 function getApiUrl(): string {
   if (process.env.EXPO_PUBLIC_API_URL) return process.env.EXPO_PUBLIC_API_URL;
+  const isBrowser = Platform.OS === 'web';
+  // An exported build is served by the end-to-end server, which mounts the API under /api.
+  if (isBrowser && !__DEV__) return `${window.location.origin}/api`;
   const url = new URL(
-    Platform.OS === 'web' ? window.location.origin : `http://${Constants.expoConfig?.hostUri}`,
+    isBrowser ? window.location.origin : `http://${Constants.expoConfig?.hostUri}`,
   );
-  url.port = process.env.EXPO_PUBLIC_API_PORT ?? url.port;
+  url.port = process.env.EXPO_PUBLIC_API_PORT ?? '8000';
   return url.origin;
 }
 

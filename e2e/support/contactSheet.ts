@@ -1,7 +1,7 @@
+import type { Browser } from '@playwright/test';
 import fs from 'node:fs';
 import path from 'node:path';
 
-import type { Browser } from '@playwright/test';
 
 import { getScreenshotPath, OUTPUT_DIRECTORY, SCREEN, THEMES } from './screens';
 

@@ -34,8 +34,7 @@ export default function exportApp(): void {
   const options = ['--platform', 'web', '--no-minify', '--output-dir', WEB_DIRECTORY];
   execFileSync(process.execPath, [EXPO_CLI_PATH, 'export', ...options, 'dev'], {
     cwd: ROOT_DIRECTORY,
-    // A relative address lets one export run against every worker's server.
-    env: { ...process.env, ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: '/api' },
+    env: { ...process.env, ...EXPO_ENVIRONMENT },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   fs.writeFileSync(DIGEST_PATH, sourceDigest);

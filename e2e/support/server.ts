@@ -1,10 +1,10 @@
+import { create as createHttpClient } from 'axios';
 import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import path from 'node:path';
 import readline from 'node:readline';
 
-import { create as createHttpClient } from 'axios';
 
 import {
   DATABASE_URL,
