@@ -27,7 +27,7 @@ class HoldReason(StrEnum):
     WEEK_APPROVED = "That week was already approved."
     UNVERIFIED_PIN = "Made on an offline kiosk, and the PIN wasn't accepted."
     DEACTIVATED = "Made before their access was turned off."
-    KIOSK_REMOVED = "Left on a kiosk that was turned off, so the PIN wasn't checked."
+    KIOSK_REMOVED = "Left on a kiosk that was turned off."
 
 
 REFUSALS_ON_THE_CLOCK: dict[PunchType, type[RuleError]] = {

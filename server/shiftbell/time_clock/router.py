@@ -9,13 +9,11 @@ from shiftbell.time_clock import corrections, decisions, queries, service
 from shiftbell.time_clock.models import Punch
 from shiftbell.time_clock.schemas import (
     ClockStatus,
-    KioskPunchRecovery,
     PunchCorrection,
     PunchCreate,
     PunchRead,
 )
 from shiftbell.venues.access import (
-    ManagerContext,
     StaffContext,
     SupervisorContext,
     UnverifiedContext,
@@ -37,11 +35,6 @@ async def create_punch(
     punch = await service.record_punch(context, body)
     set_review_status_code(response, punch)
     return PunchRead.model_validate(punch)
-
-
-@router.post("/punches/recovered", status_code=HTTPStatus.ACCEPTED)
-async def recover_kiosk_punch(context: ManagerContext, body: KioskPunchRecovery) -> PunchRead:
-    return PunchRead.model_validate(await service.recover_kiosk_punch(context, body))
 
 
 @router.post(

@@ -19,10 +19,6 @@ class PunchCreate(QueuedWrite):
     clocked_in_elsewhere: bool = False
 
 
-class KioskPunchRecovery(PunchCreate):
-    member_id: UUID
-
-
 class PunchChange(ApiModel):
     """Inserts a punch, replaces `punch_id`, or voids it if `effective_at` is absent."""
 

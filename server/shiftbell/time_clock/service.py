@@ -1,6 +1,5 @@
 """Records the punches that members make."""
 
-from dataclasses import replace
 from datetime import datetime
 from uuid import UUID
 
@@ -16,7 +15,7 @@ from shiftbell.time_clock.admission import (
 )
 from shiftbell.time_clock.models import Punch, PunchSource, PunchType
 from shiftbell.time_clock.review_requests import hold_punch, request_override
-from shiftbell.time_clock.schemas import KioskPunchRecovery, PunchCreate
+from shiftbell.time_clock.schemas import PunchCreate
 from shiftbell.time_clock.shift_matching import get_work_date, match_shift
 from shiftbell.time_clock.timeline import (
     Timeline,
@@ -27,24 +26,21 @@ from shiftbell.time_clock.timeline import (
 )
 from shiftbell.time_clock.week_locks import is_any_date_locked
 from shiftbell.venues.context import VenueContext
-from shiftbell.venues.models import Member
 
 PUNCH_STATEMENT = select(Punch).where(Punch.id == bindparam("punch_id"))
 
 
-async def record_punch(
-    context: VenueContext, body: PunchCreate, *, is_recovered: bool = False
-) -> Punch:
+async def record_punch(context: VenueContext, body: PunchCreate) -> Punch:
     """Apply the punch, hold it for review, or raise its refusal. A repeated id changes nothing."""
     await lock_member(context, context.member.id)
     if existing_punch := await find_existing_punch(context, body.id):
         return existing_punch
 
     timeline = await load_timeline(context, context.member.id, [get_effective_at(context, body)])
-    source = PunchSource.KIOSK if context.kiosk_id or is_recovered else PunchSource.SELF
+    source = PunchSource.KIOSK if context.kiosk_id else PunchSource.SELF
     punch = build_punch(context, body, timeline, source)
 
-    hold_reason = HoldReason.KIOSK_REMOVED if is_recovered else check_access(context, punch)
+    hold_reason = check_access(context, punch)
     if hold_reason is None:
         hold_reason = find_hold_reason(
             timeline, punch, clocked_in_elsewhere=body.clocked_in_elsewhere
@@ -71,12 +67,6 @@ async def record_punch(
     context.session.add(punch)
     await save_changes(context, compute_changes(timeline, [punch]))
     return punch
-
-
-async def recover_kiosk_punch(context: VenueContext, body: KioskPunchRecovery) -> Punch:
-    """Hold a punch that a manager's device queued while it was a kiosk."""
-    member = await context.get_record(Member, body.member_id)
-    return await record_punch(replace(context, member=member), body, is_recovered=True)
 
 
 async def find_existing_punch(context: VenueContext, punch_id: UUID) -> Punch | None:
@@ -123,6 +113,8 @@ def build_punch(
 
 def check_access(context: VenueContext, punch: Punch) -> HoldReason | None:
     """Return why an unverified `punch` is held, None for a verified one, or raise the refusal."""
+    if context.is_kiosk_retired:
+        return HoldReason.UNVERIFIED_PIN if context.access_error else HoldReason.KIOSK_REMOVED
     if context.access_error is None:
         return None
     member = context.member

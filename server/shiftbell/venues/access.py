@@ -4,6 +4,7 @@ A route declares its minimum role through the type of its `context` parameter.
 """
 
 from collections.abc import Awaitable, Callable
+from dataclasses import replace
 from typing import Annotated
 from uuid import UUID
 
@@ -65,8 +66,9 @@ async def get_kiosk_venue(context: Context, kiosk_id: UUID) -> Venue:
     return venue
 
 
-async def resolve_kiosk_member(context: Context, request: Request, kiosk_id: UUID) -> VenueContext:
-    venue = await get_kiosk_venue(context, kiosk_id)
+async def resolve_kiosk_member(
+    context: Context, request: Request, venue: Venue, kiosk_id: UUID
+) -> VenueContext:
     pin = request.headers.get("X-Member-Pin")
     if pin is None:
         raise ForbiddenError("Choose your name and enter your PIN first.")
@@ -86,6 +88,17 @@ async def resolve_kiosk_member(context: Context, request: Request, kiosk_id: UUI
     )
 
 
+async def resolve_retired_kiosk_member(
+    context: Context, request: Request, sender: VenueContext
+) -> VenueContext:
+    """Resolve a write left on a kiosk. A manager's session replaces the kiosk's revoked token."""
+    if sender.access_error or not sender.is_manager:
+        raise ForbiddenError
+    kiosk = await sender.get_record(Kiosk, parse_id_header(request, "X-Kiosk-Id"))
+    member_context = await resolve_kiosk_member(context, request, sender.venue, kiosk.id)
+    return replace(member_context, is_kiosk_retired=True)
+
+
 def parse_id_header(request: Request, header_name: str) -> UUID:
     try:
         return UUID(request.headers.get(header_name, ""))
@@ -98,11 +111,15 @@ async def resolve_venue_context(
 ) -> VenueContext:
     claims = get_token_claims(context, credentials)
     if claims.kind is TokenKind.KIOSK:
-        return await resolve_kiosk_member(context, request, claims.record_id)
+        venue = await get_kiosk_venue(context, claims.record_id)
+        return await resolve_kiosk_member(context, request, venue, claims.record_id)
     venue_id = parse_id_header(request, "X-Venue-Id")
-    return await resolve_session_member(
+    venue_context = await resolve_session_member(
         context, auth_session_id=claims.record_id, venue_id=venue_id
     )
+    if "X-Kiosk-Id" in request.headers:
+        return await resolve_retired_kiosk_member(context, request, venue_context)
+    return venue_context
 
 
 # For punches only: one made before a deactivation, or under a wrong PIN, may still go to review.

@@ -23,6 +23,8 @@ class VenueContext(Context):
     member: Member
     # Set when the member acts on a kiosk, under their PIN.
     kiosk_id: UUID | None = None
+    # True when a manager sends a write that was left on that kiosk.
+    is_kiosk_retired: bool = False
     # Why the caller may not act as `member`. Only `UnverifiedContext` lets this reach a route.
     access_error: ApiError | None = None
 

@@ -1,0 +1,48 @@
+"""The dependencies of routes that only a kiosk may call."""
+
+from dataclasses import dataclass
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends
+
+from shiftbell.auth.access import BearerCredentials, get_token_claims
+from shiftbell.auth.tokens import TokenKind
+from shiftbell.core.context import Context, PublicContext
+from shiftbell.core.errors import ForbiddenError
+from shiftbell.venues.access import StaffContext, get_kiosk_venue
+from shiftbell.venues.context import VenueContext
+from shiftbell.venues.models import Venue
+
+
+class NotAKioskError(ForbiddenError):
+    code = "NOT_A_KIOSK"
+    message = "This can only be done on a kiosk."
+
+
+@dataclass(frozen=True, kw_only=True)
+class KioskContext(Context):
+    """A unit of work done by a kiosk itself, before any member has entered a PIN."""
+
+    venue: Venue
+    kiosk_id: UUID
+
+
+async def resolve_kiosk_context(
+    context: PublicContext, credentials: BearerCredentials
+) -> KioskContext:
+    claims = get_token_claims(context, credentials)
+    if claims.kind is not TokenKind.KIOSK:
+        raise NotAKioskError
+    venue = await get_kiosk_venue(context, claims.record_id)
+    return KioskContext(**vars(context), venue=venue, kiosk_id=claims.record_id)
+
+
+async def require_pin(context: StaffContext) -> VenueContext:
+    if context.kiosk_id is None:
+        raise NotAKioskError
+    return context
+
+
+LockedKioskContext = Annotated[KioskContext, Depends(resolve_kiosk_context)]
+PinContext = Annotated[VenueContext, Depends(require_pin)]

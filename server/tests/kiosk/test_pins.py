@@ -1,0 +1,108 @@
+from shiftbell.venues.models import Member
+from tests.time_clock.helpers import build_punch_body, get_refusal
+
+
+def build_pin_headers(member, pin="1234"):
+    return {"X-Member-Id": member.member_id, "X-Member-Pin": pin}
+
+
+async def verify_pin(kiosk, member, pin="1234"):
+    return await kiosk.post("/kiosk/pin-check", headers=build_pin_headers(member, pin))
+
+
+async def send_clock_in(kiosk, member, time="09:00"):
+    body = build_punch_body("in", time)
+    return await kiosk.post("/punches", json=body, headers=build_pin_headers(member))
+
+
+async def test_name_list_shows_active_members_and_their_clock_state(venue, kiosk, cook):
+    await venue.update_record(Member, venue.supervisor.member_id, active=False)
+    await send_clock_in(kiosk, cook)
+
+    members = (await kiosk.get("/kiosk")).json()["members"]
+
+    assert [(member["displayName"], member["state"]) for member in members] == [
+        ("Casey Cook", "on_shift"),
+        ("Marco Manager", "off"),
+        ("Olivia Owner", "off"),
+        ("Sam Staff", "off"),
+    ]
+    assert members[0] == {
+        "id": cook.member_id,
+        "displayName": "Casey Cook",
+        "hasPin": True,
+        "isManager": False,
+        "state": "on_shift",
+        "clockInAt": "2027-01-12T09:00:00Z",
+    }
+
+
+async def test_name_list_takes_three_queries(kiosk, cook, record_queries):
+    with record_queries() as queries:
+        await kiosk.get("/kiosk")
+
+    assert len(queries) == 3
+
+
+async def test_two_members_may_share_a_pin(venue, kiosk, cook):
+    porter = await venue.add_member("staff", "Pat Porter", pin="1234")
+
+    responses = [await verify_pin(kiosk, member) for member in (cook, porter)]
+
+    assert [reply.json()["displayName"] for reply in responses] == ["Casey Cook", "Pat Porter"]
+
+
+async def test_wrong_pin_is_not_a_401(kiosk, cook):
+    assert get_refusal(await verify_pin(kiosk, cook, "0000")) == (403, "WRONG_PIN")
+
+
+async def test_five_wrong_pins_lock_the_pin_for_15_minutes(kiosk, cook, clock):
+    for _ in range(5):
+        await verify_pin(kiosk, cook, "0000")
+
+    clock.advance_time(minutes=14, seconds=59)
+    assert get_refusal(await verify_pin(kiosk, cook)) == (403, "PIN_LOCKED")
+    clock.advance_time(seconds=1)
+    assert (await verify_pin(kiosk, cook)).status_code == 200
+
+
+async def test_manager_resets_a_locked_pin(venue, kiosk, cook):
+    for _ in range(5):
+        await verify_pin(kiosk, cook, "0000")
+
+    await venue.manager.patch(f"/members/{cook.member_id}", json={"pin": "4321"})
+
+    assert (await verify_pin(kiosk, cook, "4321")).status_code == 200
+
+
+async def test_managers_pin_grants_staff_rights_only(venue, kiosk):
+    manager = await venue.add_member("manager", "Morgan Manager", pin="1234")
+
+    response = await kiosk.get("/kiosks", headers=build_pin_headers(manager))
+
+    assert get_refusal(response) == (403, "FORBIDDEN")
+
+
+async def test_managers_pin_approves_an_early_clock_in(venue, kiosk, cook, driver):
+    manager = await venue.add_member("manager", "Morgan Manager", pin="1234")
+    await driver.add_shift("11:00", "17:00", client=cook)
+    punch = (await send_clock_in(kiosk, cook)).json()
+
+    await kiosk.post(
+        "/kiosk/overrides", json={"punchId": punch["id"]}, headers=build_pin_headers(manager)
+    )
+
+    (approved_punch,) = (await cook.get("/clock")).json()["punches"]
+    assert (punch["reviewStatus"], approved_punch["reviewStatus"]) == ("pending", "approved")
+    assert approved_punch["effectiveAt"] == "2027-01-12T09:00:00Z"
+
+
+async def test_staff_pin_cannot_approve_an_early_clock_in(kiosk, cook, driver):
+    await driver.add_shift("11:00", "17:00", client=cook)
+    punch = (await send_clock_in(kiosk, cook)).json()
+
+    response = await kiosk.post(
+        "/kiosk/overrides", json={"punchId": punch["id"]}, headers=build_pin_headers(cook)
+    )
+
+    assert get_refusal(response) == (403, "MANAGER_REQUIRED")
