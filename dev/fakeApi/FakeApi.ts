@@ -21,6 +21,8 @@ export const FAKE_API_URL = 'https://api.shiftbell.test';
 /** The API in memory, behind an axios adapter, with a network and a socket to match. */
 export class FakeApi {
   readonly state = createFakeState();
+  /** When true, sockets stay open and answer nothing, like a dropped connection. */
+  isSocketSilent = false;
   private readonly handlers = createHandlers(this.state);
   private readonly requests: ParsedRequest[] = [];
   private readonly faultsByOperation = new Map<OperationName, { fault: Fault; count: number }[]>();
@@ -74,10 +76,10 @@ export class FakeApi {
     this.sockets.add(listeners);
     void Promise.resolve().then(listeners.onOpen);
     return {
-      send: (data) =>
-        listeners.onMessage(
-          JSON.stringify({ topic: String(data).includes('token') ? 'ready' : 'pong' }),
-        ),
+      send: (data) => {
+        const topic = String(data).includes('token') ? 'ready' : 'pong';
+        if (!this.isSocketSilent) listeners.onMessage(JSON.stringify({ topic }));
+      },
       close: () => this.sockets.delete(listeners),
     };
   };

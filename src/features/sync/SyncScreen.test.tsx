@@ -1,8 +1,179 @@
-import { renderApp } from '@dev/testing/renderApp';
-import { screen } from '@testing-library/react-native';
+import type { FakeApi } from '@dev/fakeApi/FakeApi';
+import { recordPunches } from '@dev/testing/recordPunches';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useQuery } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
 
-it('says that everything is synced when the queue is empty', async () => {
-  await renderApp({ role: 'staff', path: '/sync' });
+import { getClockStatusOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { Button } from '@/components/Button';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { usePendingWrites } from '@/offline/usePendingWrites';
+import { useQueuedWrite } from '@/offline/useQueuedWrite';
 
-  expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
+const REFUSAL = {
+  kind: 'refuse',
+  code: 'ALREADY_CLOCKED_IN',
+  message: 'Already clocked in',
+} as const;
+
+let renderedCounts: number[];
+
+/** Adds pending entries without matching ids, as a screen that shows a total has to. */
+function PunchCounter() {
+  const submitWrite = useQueuedWrite();
+  const [status, setStatus] = useState('none');
+  const { data, dataUpdatedAt } = useQuery(getClockStatusOptions());
+  const pendingCount = usePendingWrites('createPunch', dataUpdatedAt).length;
+  const punchCount = (data?.punches.length ?? 0) + pendingCount;
+  if (renderedCounts.at(-1) !== punchCount) renderedCounts.push(punchCount);
+
+  async function submitPunch() {
+    const outcome = await submitWrite({
+      operation: 'createPunch',
+      body: { type: 'in' },
+      topics: ['time_clock'],
+      title: 'Clock in',
+      detail: 'Early shift',
+    });
+    setStatus(outcome.status);
+  }
+
+  return (
+    <Screen title="Counter">
+      <Button label="Punch" onPress={submitPunch} />
+      <Text>Outcome: {status}</Text>
+    </Screen>
+  );
+}
+
+function arrangeClock({ api }: { api: FakeApi }) {
+  const punches = recordPunches(api);
+  api.setHandler('getClockStatus', () => ({ state: 'off', punches, shifts: [], weekHours: 0 }));
+}
+
+async function renderCounter() {
+  renderedCounts = [];
+  return renderApp({ role: 'staff', component: PunchCounter, arrange: arrangeClock });
+}
+
+async function pressButton(name: string) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await advanceTime(10);
+}
+
+describe('a queued write', () => {
+  it('is shown at once and reported as queued while the server is slow', async () => {
+    const { api } = await renderCounter();
+    api.injectFault('createPunch', { kind: 'delay', durationMs: 10_000 });
+
+    await pressButton('Punch');
+    expect(renderedCounts).toEqual([0, 1]);
+    await advanceTime(2000);
+
+    expect(screen.getByText('Outcome: queued')).toBeOnTheScreen();
+  });
+
+  it('stays shown between its acknowledgement and a slow refetch', async () => {
+    const { api } = await renderCounter();
+    api.injectFault('getClockStatus', { kind: 'delay', durationMs: 3000 });
+
+    await pressButton('Punch');
+    expect(screen.getByText('Outcome: saved')).toBeOnTheScreen();
+    await advanceTime(5000);
+
+    expect(renderedCounts).toEqual([0, 1]);
+  });
+
+  it('is not counted twice when its live event arrives and its reply is lost', async () => {
+    const { api } = await renderCounter();
+    api.injectFault('createPunch', { kind: 'loseReply' });
+
+    await pressButton('Punch');
+    act(() => api.publishEvent('time_clock'));
+    await advanceTime(100);
+    await advanceTime(5000);
+
+    expect(renderedCounts).toEqual([0, 1]);
+  });
+
+  it('is still shown after a restart that precedes the refetch', async () => {
+    const { api, restartApp, setOnline } = await renderCounter();
+    await advanceTime(2000);
+    api.injectFault('getClockStatus', { kind: 'timeout' }, Infinity);
+    await pressButton('Punch');
+
+    await setOnline(false);
+    await restartApp();
+
+    expect(renderedCounts).toEqual([0, 1]);
+  });
+
+  it('shows an immediate refusal and keeps nothing', async () => {
+    const { api, restartApp } = await renderCounter();
+    api.injectFault('createPunch', REFUSAL);
+
+    await pressButton('Punch');
+    expect(screen.getByText('Already clocked in')).toBeOnTheScreen();
+
+    await restartApp('/sync');
+    expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
+  });
+
+  it('is reported as not saved when the disk is full', async () => {
+    const { api } = await renderCounter();
+    await advanceTime(2000);
+    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('SQLITE_FULL'));
+
+    await pressButton('Punch');
+
+    expect(screen.getByText(/^Not saved: this device is out of space/)).toBeOnTheScreen();
+    expect(screen.getByText('Outcome: refused')).toBeOnTheScreen();
+    expect([renderedCounts, api.getRequests('createPunch')]).toEqual([[0], []]);
+  });
+});
+
+describe('the sync screen', () => {
+  it('lists a write made offline until the connection returns', async () => {
+    const { setOnline } = await renderCounter();
+    await setOnline(false);
+    await pressButton('Punch');
+    expect(screen.getByText("You're offline. 1 change will sync later.")).toBeOnTheScreen();
+
+    await pressButton('View');
+    expect(await screen.findByText('Pending sync')).toBeOnTheScreen();
+    await setOnline(true);
+
+    expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
+  });
+
+  it('sends a failed write on request', async () => {
+    const { api } = await renderCounter();
+    api.injectFault('createPunch', { kind: 'fail' });
+    await pressButton('Punch');
+
+    await pressButton('View');
+    await pressButton('Sync now');
+
+    expect(screen.getByText('Everything is synced')).toBeOnTheScreen();
+  });
+
+  it('keeps a late refusal, with what was entered, until it is dismissed', async () => {
+    const { api, setOnline, restartApp } = await renderCounter();
+    api.injectFault('createPunch', REFUSAL);
+    await setOnline(false);
+    await pressButton('Punch');
+    await setOnline(true);
+    expect(await screen.findByText("1 change wasn't saved.")).toBeOnTheScreen();
+
+    await restartApp('/sync');
+    expect(await screen.findByText('Early shift Today, 09:00')).toBeOnTheScreen();
+    expect(screen.getByText('Already clocked in')).toBeOnTheScreen();
+
+    await pressButton('Dismiss Clock in');
+    await pressButton('Dismiss');
+    expect(screen.getByText('Everything is synced')).toBeOnTheScreen();
+  });
 });
