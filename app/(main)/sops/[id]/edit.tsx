@@ -1,0 +1,1 @@
+export { EditSopScreen as default } from '@/features/sops/SopEditorScreens';

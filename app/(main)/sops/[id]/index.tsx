@@ -1,0 +1,1 @@
+export { SopReaderScreen as default } from '@/features/sops/SopReaderScreen';

@@ -1,0 +1,1 @@
+export { SopReadersScreen as default } from '@/features/sops/SopReadersScreen';

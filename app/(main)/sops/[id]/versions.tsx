@@ -1,0 +1,1 @@
+export { SopVersionsScreen as default } from '@/features/sops/SopVersionsScreen';

@@ -1,0 +1,1 @@
+export { SopLibraryScreen as default } from '@/features/sops/SopLibraryScreen';

@@ -1,0 +1,1 @@
+export { NewSopScreen as default } from '@/features/sops/SopEditorScreens';

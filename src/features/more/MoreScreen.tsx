@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar } from '@/components/Avatar';
+import { Card } from '@/components/Card';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { RowGroup } from '@/components/RowGroup';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { useActiveVenue } from '@/store/activeVenue';
+
+import { listModules, type Module } from './modules';
+
+function ModuleCard({ name, icon, path }: Module) {
+  const { t } = useTranslation('more');
+  const title = t(`modules.${name}.title`);
+  return (
+    <Card accessibilityLabel={title} onPress={() => router.push(path)} className="grow basis-[40%]" contentClassName="gap-2.5 p-3.5">
+      <IconTile icon={icon} />
+      <View>
+        <Text variant="label">{title}</Text>
+        <Text variant="caption">{t(`modules.${name}.hint`)}</Text>
+      </View>
+    </Card>
+  );
+}
+
+export function MoreScreen() {
+  const { t } = useTranslation(['more', 'common']);
+  const { venue, member, role } = useActiveVenue();
+  return (
+    <Screen title={t('title')} subtitle={venue.name}>
+      <RowGroup>
+        <ListRow
+          leading={<Avatar name={member.displayName} />}
+          title={member.displayName}
+          subtitle={t(`common:roles.${role}`)}
+          onPress={() => router.push(`/team/${member.id}`)}
+        />
+        <ListRow icon="business-outline" title={t('switchVenue')} subtitle={t('switchVenueHint')} onPress={() => router.push('/venues')} />
+      </RowGroup>
+      <View className="flex-row flex-wrap gap-3">
+        {listModules(role).map((module) => (
+          <ModuleCard key={module.name} {...module} />
+        ))}
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { clsx } from 'clsx';
+import { useCallback, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { FormError } from '@/components/FormFields';
+import type { CameraHandle } from '@/device/DeviceServices';
+import { useDeviceServices } from '@/device/useDeviceServices';
+
+import { MediaModal } from './MediaModal';
+
+interface CameraModalProps {
+  /** Receives the photo's temporary URI. */
+  onCapture: (uri: string) => void;
+  onClose: () => void;
+}
+
+export function CameraModal({ onCapture, onClose }: CameraModalProps) {
+  const { t } = useTranslation('photos');
+  const { Preview } = useDeviceServices().camera;
+  const cameraRef = useRef<CameraHandle>(null);
+  const [status, setStatus] = useState<'starting' | 'ready' | 'capturing' | 'failed'>('starting');
+  const handleReady = useCallback(() => setStatus('ready'), []);
+  const isBusy = status === 'starting' || status === 'capturing';
+
+  function capturePhoto() {
+    setStatus('capturing');
+    cameraRef.current?.takePhoto().then(onCapture, () => setStatus('failed'));
+  }
+
+  const footer = (
+    <View className="gap-3 p-5">
+      {status === 'failed' && <FormError message={t('captureFailed')} />}
+      <Pressable
+        role="button"
+        aria-label={t('shutter')}
+        disabled={isBusy}
+        onPress={capturePhoto}
+        className={clsx('h-[76px] w-[76px] self-center rounded-full border-4 border-on-brand p-1 active:opacity-60', isBusy && 'opacity-40')}
+      >
+        <View className="flex-1 rounded-full bg-on-brand" />
+      </Pressable>
+    </View>
+  );
+
+  return (
+    <MediaModal title={t('camera')} footer={footer} onClose={onClose}>
+      <Preview ref={cameraRef} style={StyleSheet.absoluteFill} onReady={handleReady} />
+    </MediaModal>
+  );
+}

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { Field, type FieldProps } from '@/components/Field';
+import { IconButton } from '@/components/IconButton';
+
+import { CameraOffBanner } from './CameraOffBanner';
+import { PhotoThumbnail } from './PhotoThumbnail';
+import { useUpload } from './uploadStore';
+import { usePhotoCapture } from './usePhotoCapture';
+
+interface PhotoFieldProps extends FieldProps {
+  value: string | null | undefined;
+  onChange: (photoId: string | null) => void;
+  /** For evidence: the photo must be taken now, and can be retaken but not removed. */
+  isCameraOnly?: boolean;
+}
+
+function UploadBadge({ photoId }: { photoId: string }) {
+  const { t } = useTranslation('photos');
+  const upload = useUpload(photoId);
+  const isPending = upload !== undefined && upload.uploadedAt === undefined;
+  return isPending ? <Badge tone="warning" icon="cloud-upload-outline" label={t('waitingToUpload')} /> : <Badge icon="checkmark" label={t('added')} />;
+}
+
+export function PhotoField({ value, onChange, isCameraOnly = false, ...fieldProps }: PhotoFieldProps) {
+  const { t } = useTranslation('photos');
+  const { takePhoto, choosePhoto, isCameraDenied, isSaving, cameraModal } = usePhotoCapture({ onPhoto: onChange });
+  const buttonProps = { variant: 'secondary', size: 'small', className: 'grow', isLoading: isSaving } as const;
+
+  return (
+    <Field {...fieldProps}>
+      {value ? (
+        <View className="flex-row items-center gap-3">
+          <PhotoThumbnail photoId={value} label={fieldProps.label} size={72} />
+          <View className="flex-1">
+            <UploadBadge photoId={value} />
+          </View>
+          {isCameraOnly ? (
+            <IconButton icon="camera-outline" label={t('retakePhoto')} onPress={takePhoto} />
+          ) : (
+            <IconButton icon="trash-outline" label={t('removePhoto')} onPress={() => onChange(null)} />
+          )}
+        </View>
+      ) : (
+        <View className="flex-row flex-wrap gap-2">
+          <Button {...buttonProps} icon="camera-outline" label={t('takePhoto')} onPress={takePhoto} />
+          {!isCameraOnly && <Button {...buttonProps} icon="images-outline" label={t('choosePhoto')} onPress={choosePhoto} />}
+        </View>
+      )}
+      {isCameraDenied && (!value || isCameraOnly) && <CameraOffBanner />}
+      {cameraModal}
+    </Field>
+  );
+}

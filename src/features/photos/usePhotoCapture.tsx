@@ -1,0 +1,50 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showErrorToast } from '@/components/toast';
+import { useDeviceServices } from '@/device/useDeviceServices';
+import { getAuthor } from '@/offline/useQueuedWrite';
+
+import { CameraModal } from './CameraModal';
+import { saveUpload } from './uploadStore';
+import { useCameraPermission } from './useCameraPermission';
+
+/** `onPhoto` receives a new photo's id once it is stored and queued. Render `cameraModal`. */
+export function usePhotoCapture({ onPhoto }: { onPhoto: (photoId: string) => void }) {
+  const { t } = useTranslation('photos');
+  const device = useDeviceServices();
+  const { isDenied, requestPermission } = useCameraPermission();
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const [isSaving, setIsSaving] = useState(false);
+
+  async function addPhoto(source: string | Promise<string | null>) {
+    try {
+      const { author, pin } = getAuthor();
+      const sourceUri = await source;
+      if (sourceUri === null) return;
+      setIsSaving(true);
+      const photoId = randomUUID();
+      await device.photos.savePhoto(photoId, sourceUri);
+      await saveUpload(device, { photoId, author }, pin);
+      onPhoto(photoId);
+    } catch {
+      showErrorToast(t('saveFailed'));
+    } finally {
+      setIsSaving(false);
+    }
+  }
+
+  function handleCapture(uri: string) {
+    setIsCameraOpen(false);
+    void addPhoto(uri);
+  }
+
+  return {
+    takePhoto: () => void requestPermission().then(setIsCameraOpen),
+    choosePhoto: () => void addPhoto(device.photos.pickPhoto()),
+    isCameraDenied: isDenied,
+    isSaving,
+    cameraModal: isCameraOpen && <CameraModal onCapture={handleCapture} onClose={() => setIsCameraOpen(false)} />,
+  };
+}
