@@ -1,5 +1,12 @@
 import { formatRelativeDay, formatTime } from './dateFormat';
-import { type Instant, type LocalDate, type LocalTime, toInstant, toLocalDate, toLocalTime } from './dates';
+import {
+  type Instant,
+  type LocalDate,
+  type LocalTime,
+  toInstant,
+  toLocalDate,
+  toLocalTime,
+} from './dates';
 import { formatMoney, type MoneyPrecision } from './numbers';
 
 interface VenueSettings {
@@ -10,7 +17,10 @@ interface VenueSettings {
 
 export type VenueFormat = ReturnType<typeof createVenueFormat>;
 
-export function createVenueFormat({ timezone, currency, weekStartDay }: VenueSettings, today: LocalDate) {
+export function createVenueFormat(
+  { timezone, currency, weekStartDay }: VenueSettings,
+  today: LocalDate,
+) {
   return {
     today,
     timezone,
@@ -22,9 +32,12 @@ export function createVenueFormat({ timezone, currency, weekStartDay }: VenueSet
     /** "Today", "Tomorrow", "Yesterday" or "Tue 12 Jan". */
     formatDay: (date: LocalDate) => formatRelativeDay(date, today),
     formatTime: (instant: Instant) => formatTime(instant, timezone),
-    formatTimeRange: (start: Instant, end: Instant) => `${formatTime(start, timezone)} – ${formatTime(end, timezone)}`,
+    formatTimeRange: (start: Instant, end: Instant) =>
+      `${formatTime(start, timezone)} – ${formatTime(end, timezone)}`,
     /** "Today, 09:12". */
-    formatDateTime: (instant: Instant) => `${formatRelativeDay(toLocalDate(instant, timezone), today)}, ${formatTime(instant, timezone)}`,
-    formatMoney: (amount: number, precision?: MoneyPrecision) => formatMoney(amount, currency, precision),
+    formatDateTime: (instant: Instant) =>
+      `${formatRelativeDay(toLocalDate(instant, timezone), today)}, ${formatTime(instant, timezone)}`,
+    formatMoney: (amount: number, precision?: MoneyPrecision) =>
+      formatMoney(amount, currency, precision),
   };
 }

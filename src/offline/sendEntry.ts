@@ -13,7 +13,10 @@ type SendRequest = (options: object) => Promise<AxiosResponse<unknown>>;
 const senders = sdk as unknown as Record<string, SendRequest | undefined>;
 
 /** A session sends its own entries, and a manager also sends those left on the venue's kiosk. */
-export function canSendEntry({ author }: QueueEntry, session: SessionState): boolean {
+export function canSendEntry(
+  { author }: Pick<QueueEntry, 'author'>,
+  session: SessionState,
+): boolean {
   if (!author.isKiosk) return author.ownerId === session.user?.id;
   if (session.kiosk) return author.ownerId === session.kiosk.id;
   return session.memberships.some(

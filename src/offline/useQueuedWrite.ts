@@ -25,7 +25,10 @@ interface SubmitOptions {
   kioskMember?: { id: string; pin: string };
 }
 
-function getAuthor(kioskMember: SubmitOptions['kioskMember']): { author: Author; pin?: string } {
+export function getAuthor(kioskMember?: SubmitOptions['kioskMember']): {
+  author: Author;
+  pin?: string;
+} {
   const session = useSessionStore.getState();
   const { user, kiosk, kioskUnlock } = session;
   const activeVenue = getActiveVenue(session);

@@ -1,4 +1,7 @@
+import { prefetchSops } from '@/features/sops/sopQueries';
 import type { ActiveVenue } from '@/store/activeVenue';
 
 /** Each function calls `queryClient.prefetchQuery` for the data that its feature needs offline. */
-export const OFFLINE_PREFETCHES: ((activeVenue: ActiveVenue) => Promise<unknown>)[] = [];
+export const OFFLINE_PREFETCHES: ((activeVenue: ActiveVenue) => Promise<unknown>)[] = [
+  prefetchSops,
+];

@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 import { configureHttpClient } from '@/api/httpClient';
 import { startLiveUpdates } from '@/api/realtime/startLiveUpdates';
 import type { Unsubscribe } from '@/device/DeviceServices';
+import { startPhotoUploads } from '@/features/photos/startPhotoUploads';
 import { startCachePersistence } from '@/offline/cachePersistence';
 import { QueueStorage } from '@/offline/QueueStorage';
 import { startWriteQueue } from '@/offline/startWriteQueue';
@@ -27,6 +28,7 @@ function startBackgroundWork({ apiUrl, device, createSocket }: AppServices, queu
     startSessionPersistence(device.secureStorage),
     startCachePersistence(),
     startWriteQueue(queue),
+    startPhotoUploads(device),
     startLiveUpdates(apiUrl, createSocket),
   ];
 }

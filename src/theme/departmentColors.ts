@@ -63,11 +63,19 @@ export function parseColorChannels(color: string): number[] {
   return [1, 3, 5].map((offset) => parseInt(color.slice(offset, offset + 2), 16));
 }
 
+/** Returns the colour's point on the hue and saturation disc, so that its brightness is ignored. */
+function getChromaticity(color: string): { x: number; y: number } {
+  const [red = 0, green = 0, blue = 0] = parseColorChannels(color);
+  const brightness = Math.max(red, green, blue, 1);
+  return {
+    x: (red - (green + blue) / 2) / brightness,
+    y: ((green - blue) * Math.sqrt(3)) / 2 / brightness,
+  };
+}
+
 function getColorDistance(first: string, second: string): number {
-  const secondChannels = parseColorChannels(second);
-  return Math.hypot(
-    ...parseColorChannels(first).map((channel, index) => channel - (secondChannels[index] ?? 0)),
-  );
+  const [from, to] = [getChromaticity(first), getChromaticity(second)];
+  return Math.hypot(from.x - to.x, from.y - to.y);
 }
 
 export function findNearestDepartmentColor(color: string): DepartmentColor {

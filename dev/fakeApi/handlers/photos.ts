@@ -1,6 +1,12 @@
-import type { FakeState } from '../state';
 import type { Handlers } from '../types';
+import { Refusal } from '../types';
 
-export function createPhotosHandlers(state: FakeState): Handlers<'photos'> {
-  return {};
+/** Stores no bytes: a photo taken on the device is drawn from its local copy. */
+export function createPhotosHandlers(): Handlers<'photos'> {
+  return {
+    uploadPhoto: () => undefined,
+    getPhoto() {
+      throw new Refusal('NOT_FOUND', "This photo hasn't finished uploading yet.", 404);
+    },
+  };
 }

@@ -17,7 +17,12 @@ function ModuleCard({ name, icon, path }: Module) {
   const { t } = useTranslation('more');
   const title = t(`modules.${name}.title`);
   return (
-    <Card accessibilityLabel={title} onPress={() => router.push(path)} className="grow basis-[40%]" contentClassName="gap-2.5 p-3.5">
+    <Card
+      accessibilityLabel={title}
+      onPress={() => router.push(path)}
+      className="grow basis-[40%]"
+      contentClassName="gap-2.5 p-3.5"
+    >
       <IconTile icon={icon} />
       <View>
         <Text variant="label">{title}</Text>
@@ -39,7 +44,12 @@ export function MoreScreen() {
           subtitle={t(`common:roles.${role}`)}
           onPress={() => router.push(`/team/${member.id}`)}
         />
-        <ListRow icon="business-outline" title={t('switchVenue')} subtitle={t('switchVenueHint')} onPress={() => router.push('/venues')} />
+        <ListRow
+          icon="business-outline"
+          title={t('switchVenue')}
+          subtitle={t('switchVenueHint')}
+          onPress={() => router.push('/venues')}
+        />
       </RowGroup>
       <View className="flex-row flex-wrap gap-3">
         {listModules(role).map((module) => (

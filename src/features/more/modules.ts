@@ -15,8 +15,8 @@ const MODULES: Module[] = [
   { name: 'timesheets', icon: 'receipt-outline', path: '/timesheets', minimumRole: 'supervisor' },
   { name: 'myHours', icon: 'time-outline', path: '/my-hours' },
   { name: 'team', icon: 'people-outline', path: '/team' },
-  { name: 'wastage', icon: 'bar-chart-outline', path: '/waste/report', minimumRole: 'manager' },
-  { name: 'logWaste', icon: 'trash-outline', path: '/waste/new', maximumRole: 'supervisor' },
+  { name: 'wastage', icon: 'bar-chart-outline', path: '/waste/report', minimumRole: 'supervisor' },
+  { name: 'logWaste', icon: 'trash-outline', path: '/waste/new', maximumRole: 'staff' },
   { name: 'noticeboard', icon: 'megaphone-outline', path: '/noticeboard' },
   { name: 'requests', icon: 'file-tray-outline', path: '/requests' },
   { name: 'timeOff', icon: 'sunny-outline', path: '/time-off' },
@@ -25,6 +25,7 @@ const MODULES: Module[] = [
 
 export function listModules(role: Role): Module[] {
   return MODULES.filter(
-    ({ minimumRole = 'staff', maximumRole = 'owner' }) => isRoleAtLeast(role, minimumRole) && isRoleAtLeast(maximumRole, role),
+    ({ minimumRole = 'staff', maximumRole = 'owner' }) =>
+      isRoleAtLeast(role, minimumRole) && isRoleAtLeast(maximumRole, role),
   );
 }

@@ -36,7 +36,10 @@ export function CameraModal({ onCapture, onClose }: CameraModalProps) {
         aria-label={t('shutter')}
         disabled={isBusy}
         onPress={capturePhoto}
-        className={clsx('h-[76px] w-[76px] self-center rounded-full border-4 border-on-brand p-1 active:opacity-60', isBusy && 'opacity-40')}
+        className={clsx(
+          'h-[76px] w-[76px] self-center rounded-full border-4 border-on-brand p-1 active:opacity-60',
+          isBusy && 'opacity-40',
+        )}
       >
         <View className="flex-1 rounded-full bg-on-brand" />
       </Pressable>

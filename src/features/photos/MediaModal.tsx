@@ -15,15 +15,31 @@ interface MediaModalProps {
 }
 
 /** The dark full-screen frame of the camera and the photo viewer. */
-export function MediaModal({ title, footer, onClose, children }: PropsWithChildren<MediaModalProps>) {
+export function MediaModal({
+  title,
+  footer,
+  onClose,
+  children,
+}: PropsWithChildren<MediaModalProps>) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
     <ModalLayer label={title} onRequestClose={onClose}>
       <StatusBar style="light" />
-      <View className="flex-1 bg-media" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
+      <View
+        className="flex-1 bg-media"
+        style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+      >
         <View className="flex-row items-center gap-3 px-4 py-3">
-          <Text role="heading" variant="heading" color="onBrand" numberOfLines={2} className="flex-1">{title}</Text>
+          <Text
+            role="heading"
+            variant="heading"
+            color="onBrand"
+            numberOfLines={2}
+            className="flex-1"
+          >
+            {title}
+          </Text>
           <IconButton variant="onBrand" icon="close" label={t('actions.close')} onPress={onClose} />
         </View>
         <View className="flex-1 overflow-hidden">{children}</View>

@@ -22,13 +22,29 @@ function UploadBadge({ photoId }: { photoId: string }) {
   const { t } = useTranslation('photos');
   const upload = useUpload(photoId);
   const isPending = upload !== undefined && upload.uploadedAt === undefined;
-  return isPending ? <Badge tone="warning" icon="cloud-upload-outline" label={t('waitingToUpload')} /> : <Badge icon="checkmark" label={t('added')} />;
+  return isPending ? (
+    <Badge tone="warning" icon="cloud-upload-outline" label={t('waitingToUpload')} />
+  ) : (
+    <Badge icon="checkmark" label={t('added')} />
+  );
 }
 
-export function PhotoField({ value, onChange, isCameraOnly = false, ...fieldProps }: PhotoFieldProps) {
+export function PhotoField({
+  value,
+  onChange,
+  isCameraOnly = false,
+  ...fieldProps
+}: PhotoFieldProps) {
   const { t } = useTranslation('photos');
-  const { takePhoto, choosePhoto, isCameraDenied, isSaving, cameraModal } = usePhotoCapture({ onPhoto: onChange });
-  const buttonProps = { variant: 'secondary', size: 'small', className: 'grow', isLoading: isSaving } as const;
+  const { takePhoto, choosePhoto, isCameraDenied, isSaving, cameraModal } = usePhotoCapture({
+    onPhoto: onChange,
+  });
+  const buttonProps = {
+    variant: 'secondary',
+    size: 'small',
+    className: 'grow',
+    isLoading: isSaving,
+  } as const;
 
   return (
     <Field {...fieldProps}>
@@ -41,13 +57,29 @@ export function PhotoField({ value, onChange, isCameraOnly = false, ...fieldProp
           {isCameraOnly ? (
             <IconButton icon="camera-outline" label={t('retakePhoto')} onPress={takePhoto} />
           ) : (
-            <IconButton icon="trash-outline" label={t('removePhoto')} onPress={() => onChange(null)} />
+            <IconButton
+              icon="trash-outline"
+              label={t('removePhoto')}
+              onPress={() => onChange(null)}
+            />
           )}
         </View>
       ) : (
         <View className="flex-row flex-wrap gap-2">
-          <Button {...buttonProps} icon="camera-outline" label={t('takePhoto')} onPress={takePhoto} />
-          {!isCameraOnly && <Button {...buttonProps} icon="images-outline" label={t('choosePhoto')} onPress={choosePhoto} />}
+          <Button
+            {...buttonProps}
+            icon="camera-outline"
+            label={t('takePhoto')}
+            onPress={takePhoto}
+          />
+          {!isCameraOnly && (
+            <Button
+              {...buttonProps}
+              icon="images-outline"
+              label={t('choosePhoto')}
+              onPress={choosePhoto}
+            />
+          )}
         </View>
       )}
       {isCameraDenied && (!value || isCameraOnly) && <CameraOffBanner />}

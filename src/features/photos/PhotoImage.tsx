@@ -28,7 +28,9 @@ export function PhotoImage({ photoId, size, label, contentFit, fallback }: Photo
   const hasLocalCopy = useUpload(photoId) !== undefined;
   const source = useMemo(() => {
     const file = hasLocalCopy ? photos.getPhoto(photoId) : null;
-    return file ? { uri: file.uri } : { uri: getPhotoUrl(photoId, size), headers: getSessionHeaders() };
+    return file
+      ? { uri: file.uri }
+      : { uri: getPhotoUrl(photoId, size), headers: getSessionHeaders() };
   }, [hasLocalCopy, photos, photoId, size]);
 
   // A record can arrive before its photo, so a failed load is retried periodically and on reconnect.

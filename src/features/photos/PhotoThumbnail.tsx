@@ -31,10 +31,18 @@ export function PhotoThumbnail({ photoId, label, size = 56 }: PhotoThumbnailProp
           onPress={() => setIsViewerOpen(true)}
           className="flex-1 items-center justify-center overflow-hidden rounded-control bg-surface-muted active:opacity-70"
         >
-          <PhotoImage photoId={photoId} size={isWide ? 'full' : 'thumbnail'} label={label} contentFit="cover" fallback={<Icon name="image-outline" size={24} color="textMuted" />} />
+          <PhotoImage
+            photoId={photoId}
+            size={isWide ? 'full' : 'thumbnail'}
+            label={label}
+            contentFit="cover"
+            fallback={<Icon name="image-outline" size={24} color="textMuted" />}
+          />
         </Pressable>
       </View>
-      {isViewerOpen && <PhotoViewer photoId={photoId} label={label} onClose={() => setIsViewerOpen(false)} />}
+      {isViewerOpen && (
+        <PhotoViewer photoId={photoId} label={label} onClose={() => setIsViewerOpen(false)} />
+      )}
     </>
   );
 }

@@ -1,7 +1,12 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
@@ -27,12 +32,16 @@ export function ZoomView({ children }: PropsWithChildren) {
   }));
 
   const gesture = Gesture.Simultaneous(
-    Gesture.Pinch().onChange(({ scaleChange }) => scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE))),
+    Gesture.Pinch().onChange(({ scaleChange }) =>
+      scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE)),
+    ),
     Gesture.Pan().onChange(({ changeX, changeY }) => {
       const { x, y } = offset.get();
       offset.set({ x: limitOffset(x + changeX, width), y: limitOffset(y + changeY, height) });
     }),
-    Gesture.Tap().numberOfTaps(2).onEnd(() => scale.set(withTiming(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE))),
+    Gesture.Tap()
+      .numberOfTaps(2)
+      .onEnd(() => scale.set(withTiming(scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE))),
   );
 
   return (

@@ -5,7 +5,11 @@ import { client } from '@/api/generated/client.gen';
 import { getSessionHeaders } from '@/api/httpClient';
 
 export function getPhotoUrl(photoId: string, size: PhotoSize): string {
-  return client.buildUrl<GetPhotoData>({ url: '/photos/{photo_id}', path: { photo_id: photoId }, query: { size } });
+  return client.buildUrl<GetPhotoData>({
+    url: '/photos/{photo_id}',
+    path: { photo_id: photoId },
+    query: { size },
+  });
 }
 
 /** Downloads the full-size photos into the disk cache, for offline use. */

@@ -29,7 +29,12 @@ export async function sendUpload(device: DeviceServices, upload: PhotoUpload): P
       body: { file: new Blob() },
       bodySerializer: () => formData,
       timeout: UPLOAD_TIMEOUT_MS,
-      headers: createAuthHeaders({ token: session.token, venueId: author.venueId, memberId: author.memberId, pin: pin ?? undefined }),
+      headers: createAuthHeaders({
+        token: session.token,
+        venueId: author.venueId,
+        memberId: author.memberId,
+        pin: pin ?? undefined,
+      }),
     });
   } catch (cause) {
     const error = toApiError(cause);

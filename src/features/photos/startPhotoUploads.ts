@@ -14,7 +14,8 @@ const LOCAL_COPY_RETENTION_MS = 2 * millisecondsInDay;
 
 async function deleteLocalCopies(device: DeviceServices, uploadedBefore: number): Promise<void> {
   for (const { photoId, uploadedAt } of useUploadStore.getState().uploads) {
-    if (uploadedAt !== undefined && uploadedAt < uploadedBefore) await deleteUpload(device, photoId);
+    if (uploadedAt !== undefined && uploadedAt < uploadedBefore)
+      await deleteUpload(device, photoId);
   }
 }
 
@@ -40,7 +41,9 @@ export function startPhotoUploads(device: DeviceServices): Unsubscribe {
   let isStopped = false;
 
   function enqueueTask(task: () => Promise<unknown>) {
-    lastTask = lastTask.then(task).catch((error: unknown) => console.warn('Failed to update the stored photos.', error));
+    lastTask = lastTask
+      .then(task)
+      .catch((error: unknown) => console.warn('Failed to update the stored photos.', error));
   }
 
   function flushUploads() {
@@ -56,10 +59,14 @@ export function startPhotoUploads(device: DeviceServices): Unsubscribe {
   const subscriptions = [
     onlineManager.subscribe(flushUploads),
     focusManager.subscribe(flushUploads),
-    useUploadStore.subscribe((state, previous) => state.uploads.length > previous.uploads.length && flushUploads()),
+    useUploadStore.subscribe(
+      (state, previous) => state.uploads.length > previous.uploads.length && flushUploads(),
+    ),
     useSessionStore.subscribe(({ token }, previous) => {
       if (previous.token && token !== previous.token) {
-        enqueueTask(() => Promise.all([deleteLocalCopies(device, Infinity), Image.clearDiskCache()]));
+        enqueueTask(() =>
+          Promise.all([deleteLocalCopies(device, Infinity), Image.clearDiskCache()]),
+        );
       }
       flushUploads();
     }),

@@ -28,22 +28,34 @@ function listOtherUploads(photoId: string): PhotoUpload[] {
 export async function loadUploads(): Promise<void> {
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(UPLOAD_KEY_PREFIX));
   const texts = await Promise.all(keys.map((key) => AsyncStorage.getItem(key)));
-  useUploadStore.setState({ uploads: texts.flatMap((text) => parseJson(text, uploadSchema) ?? []) });
+  useUploadStore.setState({
+    uploads: texts.flatMap((text) => parseJson(text, uploadSchema) ?? []),
+  });
 }
 
 /** Stores `pin` with the upload, or deletes the stored one when `pin` is absent. */
-export async function saveUpload({ secureStorage }: DeviceServices, upload: PhotoUpload, pin?: string): Promise<void> {
+export async function saveUpload(
+  { secureStorage }: DeviceServices,
+  upload: PhotoUpload,
+  pin?: string,
+): Promise<void> {
   const pinKey = PIN_KEY_PREFIX + upload.photoId;
   await (pin ? secureStorage.setItem(pinKey, pin) : secureStorage.deleteItem(pinKey));
   await AsyncStorage.setItem(UPLOAD_KEY_PREFIX + upload.photoId, JSON.stringify(upload));
   useUploadStore.setState({ uploads: [...listOtherUploads(upload.photoId), upload] });
 }
 
-export function getUploadPin({ secureStorage }: DeviceServices, photoId: string): Promise<string | null> {
+export function getUploadPin(
+  { secureStorage }: DeviceServices,
+  photoId: string,
+): Promise<string | null> {
   return secureStorage.getItem(PIN_KEY_PREFIX + photoId);
 }
 
-export async function deleteUpload({ secureStorage, photos }: DeviceServices, photoId: string): Promise<void> {
+export async function deleteUpload(
+  { secureStorage, photos }: DeviceServices,
+  photoId: string,
+): Promise<void> {
   useUploadStore.setState({ uploads: listOtherUploads(photoId) });
   photos.deletePhoto(photoId);
   await secureStorage.deleteItem(PIN_KEY_PREFIX + photoId);

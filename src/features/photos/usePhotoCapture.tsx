@@ -45,6 +45,8 @@ export function usePhotoCapture({ onPhoto }: { onPhoto: (photoId: string) => voi
     choosePhoto: () => void addPhoto(device.photos.pickPhoto()),
     isCameraDenied: isDenied,
     isSaving,
-    cameraModal: isCameraOpen && <CameraModal onCapture={handleCapture} onClose={() => setIsCameraOpen(false)} />,
+    cameraModal: isCameraOpen && (
+      <CameraModal onCapture={handleCapture} onClose={() => setIsCameraOpen(false)} />
+    ),
   };
 }

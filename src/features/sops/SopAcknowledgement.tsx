@@ -21,7 +21,21 @@ export function SopAcknowledgement({ sop }: { sop: SopRead }) {
 
   if (sop.acknowledgedAt) {
     const date = formatDay(toLocalDate(sop.acknowledgedAt));
-    return <Banner isInline tone="success" icon="checkmark-circle" message={t('reader.acknowledgedAt', { date })} />;
+    return (
+      <Banner
+        isInline
+        tone="success"
+        icon="checkmark-circle"
+        message={t('reader.acknowledgedAt', { date })}
+      />
+    );
   }
-  return <Button label={t('reader.acknowledge')} icon="checkmark" isLoading={mutation.isPending} onPress={() => mutation.mutate({ path: { sop_id: sop.id, version: sop.version } })} />;
+  return (
+    <Button
+      label={t('reader.acknowledge')}
+      icon="checkmark"
+      isLoading={mutation.isPending}
+      onPress={() => mutation.mutate({ path: { sop_id: sop.id, version: sop.version } })}
+    />
+  );
 }

@@ -22,7 +22,8 @@ export function SopActions({ sop }: { sop: SopRead }) {
     topics: ['sops'],
     onSuccess(savedSop) {
       storeSop(savedSop);
-      if (savedSop.archived) showSuccessToast(t('reader.archivedToast'), { onUndo: () => setArchived(false) });
+      if (savedSop.archived)
+        showSuccessToast(t('reader.archivedToast'), { onUndo: () => setArchived(false) });
       else showSuccessToast(t('reader.restoredToast'));
     },
   });
@@ -31,23 +32,56 @@ export function SopActions({ sop }: { sop: SopRead }) {
     archiveMutation.mutate({ path: { sop_id: sop.id }, body: { archived } });
   }
 
-  const historyAction: SheetAction = { label: t('versions.title'), icon: 'time-outline', onPress: () => router.push(`/sops/${sop.id}/versions`) };
+  const historyAction: SheetAction = {
+    label: t('versions.title'),
+    icon: 'time-outline',
+    onPress: () => router.push(`/sops/${sop.id}/versions`),
+  };
   if (sop.version < sop.currentVersion) return null;
   if (!isManager) return sop.version > 1 && <IconButton {...historyAction} />;
 
   const actions: SheetAction[] = [
-    { label: t('readers.title'), icon: 'people-outline', onPress: () => router.push(`/sops/${sop.id}/readers`) },
+    {
+      label: t('readers.title'),
+      icon: 'people-outline',
+      onPress: () => router.push(`/sops/${sop.id}/readers`),
+    },
     historyAction,
     sop.archived
-      ? { label: t('reader.restore'), icon: 'arrow-undo-outline', onPress: () => setArchived(false) }
-      : { label: t('reader.archive'), description: t('reader.archiveHint'), icon: 'archive-outline', isDestructive: true, onPress: () => setArchived(true) },
+      ? {
+          label: t('reader.restore'),
+          icon: 'arrow-undo-outline',
+          onPress: () => setArchived(false),
+        }
+      : {
+          label: t('reader.archive'),
+          description: t('reader.archiveHint'),
+          icon: 'archive-outline',
+          isDestructive: true,
+          onPress: () => setArchived(true),
+        },
   ];
 
   return (
     <>
-      {!sop.archived && <IconButton icon="create-outline" label={t('reader.edit')} onPress={() => router.push(`/sops/${sop.id}/edit`)} />}
-      <IconButton icon="ellipsis-horizontal" label={t('common:actions.more')} onPress={() => setIsMenuOpen(true)} />
-      <ActionSheet isVisible={isMenuOpen} title={sop.title} actions={actions} onClose={() => setIsMenuOpen(false)} />
+      {!sop.archived && (
+        <IconButton
+          icon="create-outline"
+          label={t('reader.edit')}
+          onPress={() => router.push(`/sops/${sop.id}/edit`)}
+        />
+      )}
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t('common:actions.more')}
+        onPress={() => setIsMenuOpen(true)}
+      />
+      <ActionSheet
+        isVisible={isMenuOpen}
+        title={sop.title}
+        actions={actions}
+        onClose={() => setIsMenuOpen(false)}
+      />
     </>
   );
 }

@@ -16,9 +16,13 @@ function StepRow({ step }: { step: SopStepRead }) {
     <View className="gap-3 p-4">
       <View accessible className="flex-row items-start gap-3.5">
         <View className="min-h-9 min-w-9 items-center justify-center rounded-full bg-primary-soft px-1.5">
-          <Text variant="heading" color="primary" isTabular>{step.order}</Text>
+          <Text variant="heading" color="primary" isTabular>
+            {step.order}
+          </Text>
         </View>
-        <Text variant="reading" className="flex-1 pt-[5px]">{step.text}</Text>
+        <Text variant="reading" className="flex-1 pt-[5px]">
+          {step.text}
+        </Text>
       </View>
       {step.photoId && <PhotoThumbnail photoId={step.photoId} label={label} size="wide" />}
     </View>
@@ -33,15 +37,42 @@ export function SopContent({ sop, onRefresh }: { sop: SopRead; onRefresh: () => 
     <>
       {sop.archived && <Banner isInline icon="archive-outline" message={t('reader.archived')} />}
       {sop.version < sop.currentVersion && (
-        <Banner isInline icon="time-outline" message={t('reader.earlierVersion')} action={{ label: t('reader.openCurrent'), onPress: () => router.push(`/sops/${sop.id}`) }} />
+        <Banner
+          isInline
+          icon="time-outline"
+          message={t('reader.earlierVersion')}
+          action={{ label: t('reader.openCurrent'), onPress: () => router.push(`/sops/${sop.id}`) }}
+        />
       )}
       <View className="gap-1">
-        <Text role="heading" variant="title">{sop.title}</Text>
-        <Text variant="caption">{t('reader.publishedBy', { name: sop.updatedByName, date: formatDay(toLocalDate(sop.updatedAt)) })}</Text>
+        <Text role="heading" variant="title">
+          {sop.title}
+        </Text>
+        <Text variant="caption">
+          {t('reader.publishedBy', {
+            name: sop.updatedByName,
+            date: formatDay(toLocalDate(sop.updatedAt)),
+          })}
+        </Text>
       </View>
-      {sop.changeNote !== '' && <Banner isInline tone="primary" icon="create-outline" message={t('reader.changes', { note: sop.changeNote })} />}
+      {sop.changeNote !== '' && (
+        <Banner
+          isInline
+          tone="primary"
+          icon="create-outline"
+          message={t('reader.changes', { note: sop.changeNote })}
+        />
+      )}
     </>
   );
 
-  return <CardList sections={[{ items: sop.steps }]} getKey={(step) => String(step.order)} renderItem={(step) => <StepRow step={step} />} header={header} onRefresh={onRefresh} />;
+  return (
+    <CardList
+      sections={[{ items: sop.steps }]}
+      getKey={(step) => String(step.order)}
+      renderItem={(step) => <StepRow step={step} />}
+      header={header}
+      onRefresh={onRefresh}
+    />
+  );
 }

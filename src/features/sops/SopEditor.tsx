@@ -16,7 +16,9 @@ import { storeSop } from './sopQueries';
 import { SopStepsEditor } from './SopStepsEditor';
 
 async function saveSop(sopId: string | undefined, body: SopWrite): Promise<SopRead> {
-  const response = await (sopId ? updateSop({ path: { sop_id: sopId }, body }) : createSop({ body }));
+  const response = await (sopId
+    ? updateSop({ path: { sop_id: sopId }, body })
+    : createSop({ body }));
   return response.data;
 }
 
@@ -34,7 +36,8 @@ export function SopEditor({ sop }: { sop?: SopRead }) {
     mutationFn: (body: SopWrite) => saveSop(sop?.id, body),
     topics: ['sops'],
     form,
-    successMessage: ({ version }) => (sop && !isNewVersion ? t('editor.saved') : t('editor.published', { version })),
+    successMessage: ({ version }) =>
+      sop && !isNewVersion ? t('editor.saved') : t('editor.published', { version }),
     onSuccess(savedSop) {
       storeSop(savedSop);
       allowLeave();
@@ -45,7 +48,9 @@ export function SopEditor({ sop }: { sop?: SopRead }) {
 
   function getSubmitLabel(): string {
     if (!sop) return t('editor.publish');
-    return isNewVersion ? t('editor.publishVersion', { version: sop.version + 1 }) : t('editor.saveChanges');
+    return isNewVersion
+      ? t('editor.publishVersion', { version: sop.version + 1 })
+      : t('editor.saveChanges');
   }
 
   const departmentOptions = departments
@@ -56,12 +61,35 @@ export function SopEditor({ sop }: { sop?: SopRead }) {
     <Screen
       title={t(sop ? 'editor.editTitle' : 'editor.newTitle')}
       subtitle={t('stepCount', { count: steps.length })}
-      footer={<Button label={getSubmitLabel()} isLoading={mutation.isPending} onPress={form.handleSubmit((body) => mutation.mutate(body))} />}
+      footer={
+        <Button
+          label={getSubmitLabel()}
+          isLoading={mutation.isPending}
+          onPress={form.handleSubmit((body) => mutation.mutate(body))}
+        />
+      }
     >
-      <FormTextField control={control} name="title" label={t('editor.title')} placeholder={t('editor.titlePlaceholder')} />
-      <FormDropdownField control={control} name="departmentId" label={t('editor.department')} options={[{ value: WHOLE_VENUE, label: t('wholeVenue') }, ...departmentOptions]} />
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('editor.title')}
+        placeholder={t('editor.titlePlaceholder')}
+      />
+      <FormDropdownField
+        control={control}
+        name="departmentId"
+        label={t('editor.department')}
+        options={[{ value: WHOLE_VENUE, label: t('wholeVenue') }, ...departmentOptions]}
+      />
       <SopStepsEditor form={form} />
-      {isNewVersion && <FormTextField control={control} name="changeNote" label={t('editor.changeNote')} hint={t('editor.changeNoteHint')} />}
+      {isNewVersion && (
+        <FormTextField
+          control={control}
+          name="changeNote"
+          label={t('editor.changeNote')}
+          hint={t('editor.changeNoteHint')}
+        />
+      )}
       {discardDialog}
     </Screen>
   );

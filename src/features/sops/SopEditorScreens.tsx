@@ -25,5 +25,9 @@ export function EditSopScreen() {
   const isManager = useHasRole('manager');
   const query = useSop(id);
   if (isManager && query.data) return <SopEditor sop={query.data} />;
-  return <Screen title={t('editor.editTitle')}>{isManager ? <QueryView query={query}>{() => null}</QueryView> : <NoPermissionView />}</Screen>;
+  return (
+    <Screen title={t('editor.editTitle')}>
+      {isManager ? <QueryView query={query}>{() => null}</QueryView> : <NoPermissionView />}
+    </Screen>
+  );
 }

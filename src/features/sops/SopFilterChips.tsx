@@ -21,16 +21,33 @@ export function SopFilterChips({ sops, departments, value, onChange }: SopFilter
   const unreadCount = sops.filter((sop) => isUnread(sop, member)).length;
   const options = [
     { filter: 'all', label: t('library.all'), isShown: true },
-    { filter: 'unread', label: t('library.unreadFilter', { count: unreadCount }), isShown: unreadCount > 0 },
-    ...departments.map(({ id, name }) => ({ filter: id, label: name, isShown: sops.some((sop) => sop.departmentId === id && !sop.archived) })),
-    { filter: 'archived', label: t('library.archived'), isShown: isManager && sops.some((sop) => sop.archived) },
+    {
+      filter: 'unread',
+      label: t('library.unreadFilter', { count: unreadCount }),
+      isShown: unreadCount > 0,
+    },
+    ...departments.map(({ id, name }) => ({
+      filter: id,
+      label: name,
+      isShown: sops.some((sop) => sop.departmentId === id && !sop.archived),
+    })),
+    {
+      filter: 'archived',
+      label: t('library.archived'),
+      isShown: isManager && sops.some((sop) => sop.archived),
+    },
   ];
   return (
     <ChipRow>
       {options
         .filter(({ filter, isShown }) => isShown || filter === value)
         .map(({ filter, label }) => (
-          <Chip key={filter} label={label} isSelected={filter === value} onPress={() => onChange(filter)} />
+          <Chip
+            key={filter}
+            label={label}
+            isSelected={filter === value}
+            onPress={() => onChange(filter)}
+          />
         ))}
     </ChipRow>
   );

@@ -53,9 +53,15 @@ function SopList({ sops, onRefresh }: { sops: SopRead[]; onRefresh: () => unknow
     <>
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
-          <SearchField label={t('library.search')} value={searchText} onChangeText={setSearchText} />
+          <SearchField
+            label={t('library.search')}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
         </View>
-        {isManager && <IconButton variant="primary" icon="add" label={t('library.add')} onPress={openEditor} />}
+        {isManager && (
+          <IconButton variant="primary" icon="add" label={t('library.add')} onPress={openEditor} />
+        )}
       </View>
       <SopFilterChips sops={sops} departments={departments} value={filter} onChange={setFilter} />
     </>
@@ -63,7 +69,12 @@ function SopList({ sops, onRefresh }: { sops: SopRead[]; onRefresh: () => unknow
 
   const empty =
     hasSops && (searchText || filter !== 'all') ? (
-      <EmptyView icon="search-outline" title={t('library.noMatchesTitle')} message={t('library.noMatchesMessage')} action={{ label: t('library.showAll'), variant: 'secondary', onPress: showAll }} />
+      <EmptyView
+        icon="search-outline"
+        title={t('library.noMatchesTitle')}
+        message={t('library.noMatchesMessage')}
+        action={{ label: t('library.showAll'), variant: 'secondary', onPress: showAll }}
+      />
     ) : (
       <EmptyView
         icon="book-outline"
@@ -75,7 +86,10 @@ function SopList({ sops, onRefresh }: { sops: SopRead[]; onRefresh: () => unknow
 
   return (
     <CardList
-      sections={groups.map(({ department, items }) => ({ title: department?.name ?? t('wholeVenue'), items }))}
+      sections={groups.map(({ department, items }) => ({
+        title: department?.name ?? t('wholeVenue'),
+        items,
+      }))}
       getKey={(sop) => sop.id}
       renderItem={(sop) => <SopRow sop={sop} isMarkedUnread={isUnread(sop, member)} />}
       header={hasSops && header}
@@ -88,5 +102,9 @@ function SopList({ sops, onRefresh }: { sops: SopRead[]; onRefresh: () => unknow
 /** The content of a Screen with `isScrollable={false}`. */
 export function SopLibrary() {
   const query = useSops();
-  return <QueryView query={query}>{(sops) => <SopList sops={sops} onRefresh={query.refetch} />}</QueryView>;
+  return (
+    <QueryView query={query}>
+      {(sops) => <SopList sops={sops} onRefresh={query.refetch} />}
+    </QueryView>
+  );
 }

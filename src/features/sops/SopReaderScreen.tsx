@@ -16,18 +16,24 @@ export function SopReaderScreen() {
   const query = useSop(id, Number(version) || undefined);
   const departments = useDepartments({ includeArchived: true }).data;
   const sop = query.data;
-  const departmentName = sop?.departmentId ? departments?.find((department) => department.id === sop.departmentId)?.name : t('wholeVenue');
+  const departmentName = sop?.departmentId
+    ? departments?.find((department) => department.id === sop.departmentId)?.name
+    : t('wholeVenue');
   const isInForce = sop && sop.version === sop.currentVersion && !sop.archived;
 
   return (
     <Screen
       title={t('reader.title')}
-      subtitle={sop && [departmentName, t('version', { version: sop.version })].filter(Boolean).join(' · ')}
+      subtitle={
+        sop && [departmentName, t('version', { version: sop.version })].filter(Boolean).join(' · ')
+      }
       actions={sop && <SopActions sop={sop} />}
       footer={isInForce && <SopAcknowledgement sop={sop} />}
       isScrollable={false}
     >
-      <QueryView query={query}>{(loadedSop) => <SopContent sop={loadedSop} onRefresh={query.refetch} />}</QueryView>
+      <QueryView query={query}>
+        {(loadedSop) => <SopContent sop={loadedSop} onRefresh={query.refetch} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -18,11 +18,22 @@ import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { useSop } from './sopQueries';
 
-function ReaderList({ readers, version, onRefresh }: { readers: SopReaderRead[]; version: number | undefined; onRefresh: () => unknown }) {
+function ReaderList({
+  readers,
+  version,
+  onRefresh,
+}: {
+  readers: SopReaderRead[];
+  version: number | undefined;
+  onRefresh: () => unknown;
+}) {
   const { t } = useTranslation('sops');
   const { formatDateTime } = useVenueFormat();
   const confirmedReaders = readers.filter(({ acknowledgedAt }) => acknowledgedAt);
-  const progressText = t('readers.progress', { readCount: confirmedReaders.length, count: readers.length });
+  const progressText = t('readers.progress', {
+    readCount: confirmedReaders.length,
+    count: readers.length,
+  });
 
   const summary = (
     <Card contentClassName="gap-2 p-4">
@@ -35,7 +46,10 @@ function ReaderList({ readers, version, onRefresh }: { readers: SopReaderRead[];
   return (
     <CardList
       sections={[
-        { title: t('readers.unread'), items: readers.filter(({ acknowledgedAt }) => !acknowledgedAt) },
+        {
+          title: t('readers.unread'),
+          items: readers.filter(({ acknowledgedAt }) => !acknowledgedAt),
+        },
         { title: t('readers.read'), items: confirmedReaders },
       ]}
       getKey={({ memberId }) => memberId}
@@ -48,7 +62,13 @@ function ReaderList({ readers, version, onRefresh }: { readers: SopReaderRead[];
         />
       )}
       header={readers.length > 0 && summary}
-      empty={<EmptyView icon="people-outline" title={t('readers.emptyTitle')} message={t('readers.emptyMessage')} />}
+      empty={
+        <EmptyView
+          icon="people-outline"
+          title={t('readers.emptyTitle')}
+          message={t('readers.emptyMessage')}
+        />
+      }
       onRefresh={onRefresh}
     />
   );
@@ -61,7 +81,11 @@ export function SopReadersScreen() {
   const query = useQuery(listSopReadersOptions({ path: { sop_id: id } }));
   return (
     <Screen title={t('readers.title')} subtitle={sop?.title} isScrollable={false}>
-      <QueryView query={query}>{(readers) => <ReaderList readers={readers} version={sop?.version} onRefresh={query.refetch} />}</QueryView>
+      <QueryView query={query}>
+        {(readers) => (
+          <ReaderList readers={readers} version={sop?.version} onRefresh={query.refetch} />
+        )}
+      </QueryView>
     </Screen>
   );
 }

@@ -29,11 +29,19 @@ export function SopVersionsScreen() {
             renderItem={({ version, updatedByName, updatedAt, changeNote }) => (
               <ListRow
                 title={t('version', { version })}
-                titleAccessory={version === currentVersion?.version && <Badge tone="success" label={t('versions.current')} />}
+                titleAccessory={
+                  version === currentVersion?.version && (
+                    <Badge tone="success" label={t('versions.current')} />
+                  )
+                }
                 subtitle={`${updatedByName} · ${formatDateTime(updatedAt)}`}
                 onPress={() => router.push(`/sops/${id}?version=${version}`)}
               >
-                {changeNote && <Text numberOfLines={3} className="shrink">{changeNote}</Text>}
+                {changeNote && (
+                  <Text numberOfLines={3} className="shrink">
+                    {changeNote}
+                  </Text>
+                )}
               </ListRow>
             )}
           />

@@ -16,10 +16,17 @@ function matchesFilter(sop: SopRead, filter: SopFilter, member: MemberRead): boo
   return !sop.archived && (filter === 'all' || sop.departmentId === filter);
 }
 
-export function filterSops(sops: SopRead[], filter: SopFilter, searchText: string, member: MemberRead): SopRead[] {
+export function filterSops(
+  sops: SopRead[],
+  filter: SopFilter,
+  searchText: string,
+  member: MemberRead,
+): SopRead[] {
   return sops
     .filter((sop) => matchesFilter(sop, filter, member))
-    .filter(({ title, steps }) => matchesSearch(searchText, title, ...steps.map(({ text }) => text)))
+    .filter(({ title, steps }) =>
+      matchesSearch(searchText, title, ...steps.map(({ text }) => text)),
+    )
     .sort((left, right) => left.title.localeCompare(right.title));
 }
 
@@ -27,7 +34,12 @@ export function filterSops(sops: SopRead[], filter: SopFilter, searchText: strin
 export function groupSops(sops: SopRead[], departments: DepartmentRead[], member: MemberRead) {
   const isOwnDepartment = ({ id }: DepartmentRead) => member.departmentIds.includes(id);
   const findDepartment = (sop: SopRead) => departments.find(({ id }) => id === sop.departmentId);
-  return [...departments.filter(isOwnDepartment), undefined, ...departments.filter((department) => !isOwnDepartment(department))].map(
-    (department) => ({ department, items: sops.filter((sop) => findDepartment(sop) === department) }),
-  );
+  return [
+    ...departments.filter(isOwnDepartment),
+    undefined,
+    ...departments.filter((department) => !isOwnDepartment(department)),
+  ].map((department) => ({
+    department,
+    items: sops.filter((sop) => findDepartment(sop) === department),
+  }));
 }

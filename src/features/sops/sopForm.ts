@@ -33,10 +33,17 @@ export function getFormValues(sop?: SopRead): SopFormValues {
 }
 
 /** True if saving `title` and `steps` publishes a new version of `sop`. */
-export function hasContentChanged(sop: SopRead, title: string, steps: SopFormValues['steps']): boolean {
+export function hasContentChanged(
+  sop: SopRead,
+  title: string,
+  steps: SopFormValues['steps'],
+): boolean {
   return (
     title.trim() !== sop.title ||
     steps.length !== sop.steps.length ||
-    steps.some(({ text, photoId }, index) => text.trim() !== sop.steps[index]?.text || photoId !== sop.steps[index].photoId)
+    steps.some(
+      ({ text, photoId }, index) =>
+        text.trim() !== sop.steps[index]?.text || photoId !== sop.steps[index].photoId,
+    )
   );
 }

@@ -1,7 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 
 import type { SopRead } from '@/api/generated';
-import { getSopOptions, getSopVersionOptions, listSopsOptions, listSopsQueryKey } from '@/api/generated/@tanstack/react-query.gen';
+import {
+  getSopOptions,
+  getSopVersionOptions,
+  listSopsOptions,
+  listSopsQueryKey,
+} from '@/api/generated/@tanstack/react-query.gen';
 import { queryClient } from '@/api/queryClient';
 import { prefetchPhotos } from '@/features/photos/photoSource';
 
@@ -13,10 +18,14 @@ export function useSops() {
 export function useSop(sopId: string, version?: number) {
   const library = useSops();
   const currentSop = library.data?.find(({ id }) => id === sopId);
-  const isInLibrary = currentSop !== undefined && (version ?? currentSop.version) === currentSop.version;
+  const isInLibrary =
+    currentSop !== undefined && (version ?? currentSop.version) === currentSop.version;
   const isFetched = !isInLibrary && !library.isPending;
 
-  const currentQuery = useQuery({ ...getSopOptions({ path: { sop_id: sopId } }), enabled: isFetched && !version });
+  const currentQuery = useQuery({
+    ...getSopOptions({ path: { sop_id: sopId } }),
+    enabled: isFetched && !version,
+  });
   const versionQuery = useQuery({
     ...getSopVersionOptions({ path: { sop_id: sopId, version: version ?? 0 } }),
     enabled: isFetched && Boolean(version),
@@ -28,7 +37,10 @@ export function useSop(sopId: string, version?: number) {
 /** Shows a write's reply at once, before the library is refetched. */
 export function storeSop(sop: SopRead): void {
   if (sop.version !== sop.currentVersion) return;
-  queryClient.setQueryData<SopRead[]>(listSopsQueryKey(), (sops) => sops && [...sops.filter(({ id }) => id !== sop.id), sop]);
+  queryClient.setQueryData<SopRead[]>(
+    listSopsQueryKey(),
+    (sops) => sops && [...sops.filter(({ id }) => id !== sop.id), sop],
+  );
 }
 
 export async function prefetchSops(): Promise<void> {

@@ -1,0 +1,111 @@
+import { createSession, getMemberByRole } from '@dev/fakeApi/state';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+
+import { signIn } from '@/store/session';
+
+import { PhotoField } from './PhotoField';
+
+function PhotoForm() {
+  const [photoId, setPhotoId] = useState<string | null>(null);
+  return <PhotoField label="Top shelf" value={photoId} onChange={setPhotoId} />;
+}
+
+const renderPhotoForm = () => renderApp({ role: 'staff', component: PhotoForm });
+
+async function pressButton(name: string) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await advanceTime(10);
+}
+
+it('stores and uploads a photo from the camera', async () => {
+  const { api, device } = await renderPhotoForm();
+
+  await pressButton('Take photo');
+  await pressButton('Capture');
+
+  const [upload] = api.getRequests('uploadPhoto');
+  expect(device.photos.savePhoto).toHaveBeenCalledWith(
+    upload?.path.photo_id,
+    'file:///cache/camera.jpg',
+  );
+});
+
+it('offers the settings when the camera is denied', async () => {
+  const { device } = await renderPhotoForm();
+  device.camera.requestPermission.mockResolvedValue('denied');
+
+  await pressButton('Take photo');
+  await pressButton('Open settings');
+
+  expect(screen.getByText('Camera off — enable in settings')).toBeOnTheScreen();
+  expect(device.openSettings).toHaveBeenCalledTimes(1);
+});
+
+it('marks a photo as waiting while offline', async () => {
+  const { setOnline } = await renderPhotoForm();
+  await setOnline(false);
+
+  await pressButton('Choose photo');
+
+  expect(screen.getByText('Waiting to upload')).toBeOnTheScreen();
+});
+
+it('uploads an offline photo after a restart', async () => {
+  const { api, setOnline, restartApp } = await renderPhotoForm();
+  await setOnline(false);
+  await pressButton('Choose photo');
+  await restartApp();
+
+  await setOnline(true);
+  await advanceTime(10);
+
+  expect(api.getRequests('uploadPhoto')).toHaveLength(1);
+});
+
+it('retries an upload that times out', async () => {
+  const { api } = await renderPhotoForm();
+  api.injectFault('uploadPhoto', { kind: 'timeout' });
+
+  await pressButton('Choose photo');
+  await advanceTime(1000);
+
+  expect(screen.getByText('Photo added')).toBeOnTheScreen();
+});
+
+it("shows the server's reason for refusing a photo", async () => {
+  const { api } = await renderPhotoForm();
+  api.injectFault('uploadPhoto', {
+    kind: 'refuse',
+    status: 422,
+    code: 'NOT_AN_IMAGE',
+    message: "That isn't a photo.",
+  });
+
+  await pressButton('Choose photo');
+
+  expect(screen.getByText("A photo wasn't saved. That isn't a photo.")).toBeOnTheScreen();
+});
+
+it("does not upload one user's photo as another user", async () => {
+  const { api, setOnline } = await renderPhotoForm();
+  await setOnline(false);
+  await pressButton('Choose photo');
+  const member = getMemberByRole(api.state, 'manager');
+  await act(async () => signIn(createSession(member), [{ venue: api.state.venue, member }]));
+
+  await setOnline(true);
+  await advanceTime(10);
+
+  expect(api.getRequests('uploadPhoto')).toEqual([]);
+});
+
+it('reports a photo that cannot be stored', async () => {
+  const { device } = await renderPhotoForm();
+  device.photos.savePhoto.mockRejectedValue(new Error('ENOSPC'));
+
+  await pressButton('Choose photo');
+
+  expect(screen.getByText(/^That photo couldn't be saved/)).toBeOnTheScreen();
+});

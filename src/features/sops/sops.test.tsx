@@ -1,0 +1,135 @@
+import { COOLING_SOP_ID } from '@dev/fakeApi/handlers/sops';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+const READER_PATH = `/sops/${COOLING_SOP_ID}`;
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await advanceTime(10);
+}
+
+async function typeText(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await advanceTime(10);
+}
+
+describe('library', () => {
+  it('searches the steps, ignoring case and accents', async () => {
+    await renderApp({ role: 'staff', path: '/sops' });
+
+    await typeText('Search procedures', 'PUREE');
+
+    expect(screen.getByText('Cooling cooked food')).toBeOnTheScreen();
+    expect(screen.queryByText('Fire evacuation')).toBeNull();
+  });
+
+  it('counts only the unread procedures that apply to the member', async () => {
+    await renderApp({ role: 'owner', path: '/sops' });
+
+    expect(await screen.findByRole('radio', { name: 'To read · 1' })).toBeOnTheScreen();
+  });
+});
+
+describe('reader', () => {
+  it('opens after an offline start', async () => {
+    const { setOnline, restartApp } = await renderApp({ role: 'staff', path: '/more' });
+    await advanceTime(5000);
+    await setOnline(false);
+
+    await restartApp(READER_PATH);
+
+    expect(await screen.findByText('Chill within 90 minutes.')).toBeOnTheScreen();
+  });
+
+  it('records that the member has read the version', async () => {
+    await renderApp({ role: 'staff', path: READER_PATH });
+
+    await pressButton("I've read this");
+
+    expect(await screen.findByText("You've read this version · Today")).toBeOnTheScreen();
+  });
+
+  it('shows a pinned version after a newer one is published', async () => {
+    const { restartApp } = await renderApp({ path: `${READER_PATH}/edit` });
+    await typeText('Step 2 instructions', 'Use the blast chiller.');
+    await pressButton('Publish version 2');
+    await advanceTime(5000);
+
+    await restartApp(`${READER_PATH}?version=1`);
+
+    expect(await screen.findByText('This is an earlier version.')).toBeOnTheScreen();
+    expect(screen.getByText('Chill within 90 minutes.')).toBeOnTheScreen();
+  });
+
+  it('undoes archiving', async () => {
+    const { api } = await renderApp({ path: READER_PATH });
+    await pressButton('More actions');
+    await pressButton(/^Archive/);
+
+    await pressButton('Undo');
+
+    expect(api.getRequests('setSopArchived').map(({ body }) => body.archived)).toEqual([
+      true,
+      false,
+    ]);
+  });
+
+  it('lists who has not read the procedure', async () => {
+    await renderApp({ path: `${READER_PATH}/readers` });
+
+    expect(await screen.findByText('0 of 2 have read it')).toBeOnTheScreen();
+  });
+});
+
+describe('editor', () => {
+  it('publishes a procedure for the chosen department', async () => {
+    const { api } = await renderApp({ path: '/sops/new' });
+    await typeText('Title', 'Handwashing');
+    await pressButton('Department');
+    await pressButton('Kitchen');
+    await typeText('Step 1 instructions', 'Use soap.');
+
+    await pressButton('Publish');
+
+    expect(api.getRequests('createSop')[0]?.body).toMatchObject({
+      title: 'Handwashing',
+      departmentId: 'department-kitchen',
+      steps: [{ text: 'Use soap.' }],
+    });
+  });
+
+  it('rejects a blank step', async () => {
+    await renderApp({ path: '/sops/new' });
+
+    await pressButton('Publish');
+
+    expect(await screen.findByText('Describe this step, or remove it')).toBeOnTheScreen();
+  });
+
+  it('moves a step without dragging', async () => {
+    await renderApp({ path: `${READER_PATH}/edit` });
+
+    await pressButton('Move Step 2 up');
+
+    expect(screen.getByLabelText('Step 1 instructions')).toHaveDisplayValue(
+      'Chill within 90 minutes.',
+    );
+  });
+
+  it('asks before discarding edits', async () => {
+    await renderApp({ path: READER_PATH });
+    await pressButton('Edit procedure');
+    await typeText('Title', 'Chilling');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('tells staff that they have no access', async () => {
+    await renderApp({ role: 'staff', path: '/sops/new' });
+
+    expect(await screen.findByText("You don't have access")).toBeOnTheScreen();
+  });
+});
