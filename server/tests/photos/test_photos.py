@@ -5,28 +5,13 @@ from PIL import ExifTags, Image
 
 from shiftbell.photos.service import attach_photos, release_photos
 from shiftbell.photos.tasks import delete_unreferenced_photos
-
-
-def build_image(size=(40, 20), image_format="JPEG", mode="RGB", **save_options):
-    buffer = io.BytesIO()
-    Image.new(mode, size).save(buffer, image_format, **save_options)
-    return buffer.getvalue()
+from tests.photos.helpers import build_image, put_photo, upload_photo
 
 
 def build_exif(tag, value):
     exif = Image.Exif()
     exif[tag] = value
     return exif
-
-
-async def put_photo(client, content, photo_id=None):
-    return await client.put(f"/photos/{photo_id or uuid4()}", files={"file": ("a.jpg", content)})
-
-
-async def upload_photo(client, content=None):
-    photo_id = str(uuid4())
-    (await put_photo(client, content or build_image(), photo_id)).raise_for_status()
-    return photo_id
 
 
 async def download_image(client, photo_id, size="full"):

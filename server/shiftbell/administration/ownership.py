@@ -1,0 +1,45 @@
+"""Transferring and deleting a venue. Both need fresh proof of the owner's identity."""
+
+from sqlalchemy import delete
+
+from shiftbell.administration.schemas import OwnershipTransfer
+from shiftbell.auth.identity import confirm_identity
+from shiftbell.auth.schemas import IdentityProof
+from shiftbell.core.errors import ForbiddenError, InvalidFieldError
+from shiftbell.core.events import Topic
+from shiftbell.team.events import publish_member_change
+from shiftbell.team.invites import revoke_member_invites
+from shiftbell.team.permissions import lock_current_member
+from shiftbell.venues.context import VenueContext
+from shiftbell.venues.models import Member, Role, Venue
+
+
+async def lock_confirmed_owner(context: VenueContext, proof: IdentityProof) -> Member:
+    await confirm_identity(context, context.member.user_id, proof)
+    owner = await lock_current_member(context, context.member.id)
+    # A concurrent transfer may have committed since the role was checked.
+    if owner.role is not Role.OWNER:
+        raise ForbiddenError
+    return owner
+
+
+async def transfer_ownership(context: VenueContext, transfer: OwnershipTransfer) -> None:
+    """Make the member the owner. The previous owner becomes a manager."""
+    owner = await lock_confirmed_owner(context, transfer)
+    successor = await lock_current_member(context, transfer.member_id)
+    if successor is owner or not successor.active or successor.user_id is None:
+        raise InvalidFieldError("memberId", "Choose another active member who has an account.")
+
+    owner.role = Role.MANAGER
+    # The unique index allows one owner per venue after each statement.
+    await context.session.flush()
+    successor.role = Role.OWNER
+    await revoke_member_invites(context, owner.id)
+    publish_member_change(context, context.venue.id)
+
+
+async def delete_venue(context: VenueContext, proof: IdentityProof) -> None:
+    """Delete every row of the venue. The caller deletes its photo files after the commit."""
+    await lock_confirmed_owner(context, proof)
+    await context.session.execute(delete(Venue).where(Venue.id == context.venue.id))
+    context.publish_event(Topic.TEAM)

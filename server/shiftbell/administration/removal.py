@@ -1,0 +1,77 @@
+"""Erases a person while the venue keeps its pay, safety and stock records."""
+
+from uuid import UUID
+
+from sqlalchemy import delete, select, update
+
+from shiftbell.approvals.models import ApprovalRequest
+from shiftbell.auth.access import UserContext
+from shiftbell.auth.models import User
+from shiftbell.core.errors import RuleError
+from shiftbell.core.events import Topic
+from shiftbell.notifications.service import delete_member_notifications
+from shiftbell.posts.service import delete_member_content
+from shiftbell.roster.removal import remove_member_from_roster
+from shiftbell.team.invites import revoke_member_invites
+from shiftbell.team.permissions import OwnerRoleError, lock_current_member, require_authority
+from shiftbell.venues.context import VenueContext
+from shiftbell.venues.models import FORMER_MEMBER_NAME, Member, Role, Venue
+from shiftbell.venues.pins import set_pin
+
+
+class OwnsVenueError(RuleError):
+    code = "OWNS_VENUE"
+
+    def __init__(self, venue_names: list[str]) -> None:
+        super().__init__(
+            f"You own {', '.join(venue_names)}. Transfer ownership or delete the venue first."
+        )
+
+
+async def remove_member(context: VenueContext, member_id: UUID) -> None:
+    require_authority(context, (await context.get_record(Member, member_id)).role)
+    await anonymize_member(context, member_id)
+
+
+async def delete_account(context: UserContext) -> None:
+    session = context.session
+    # The lock makes a concurrent invite redemption or venue creation wait, and then fail.
+    await session.execute(select(User.id).where(User.id == context.user.id).with_for_update())
+    result = await session.execute(
+        select(Venue, Member).join(Member).where(Member.user_id == context.user.id)
+    )
+    memberships = result.all()
+    if owned_names := [venue.name for venue, member in memberships if member.role is Role.OWNER]:
+        raise OwnsVenueError(sorted(owned_names))
+
+    for venue, member in memberships:
+        venue_context = VenueContext(
+            session=session, now=context.now, settings=context.settings, venue=venue, member=member
+        )
+        await anonymize_member(venue_context, member.id)
+    # Sessions, push tokens, magic links and unsent mail cascade from the user.
+    await session.execute(delete(User).where(User.id == context.user.id))
+
+
+async def anonymize_member(context: VenueContext, member_id: UUID) -> None:
+    await remove_member_from_roster(context, member_id)
+    member = await lock_current_member(context, member_id)
+    if member.role is Role.OWNER:
+        raise OwnerRoleError("The owner can't be removed. Transfer ownership first.")
+
+    await delete_member_content(context, member.id)
+    await delete_member_notifications(context, member.id)
+    await revoke_member_invites(context, member.id)
+    await context.session.execute(
+        update(ApprovalRequest).where(ApprovalRequest.member_id == member.id).values(note="")
+    )
+
+    set_pin(context.settings, member, None)
+    member.user_id = None
+    member.display_name = FORMER_MEMBER_NAME
+    member.payroll_id = None
+    member.active = False
+    member.deactivated_at = member.deactivated_at or context.now
+    member.removed_at = context.now
+    # The name appears in the replies of every feature.
+    context.publish_event(*Topic)

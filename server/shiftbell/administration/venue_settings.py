@@ -1,0 +1,52 @@
+"""Venue settings. Some are fixed once recorded data depends on them."""
+
+from sqlalchemy import exists, or_, select
+
+from shiftbell.administration.schemas import VenueUpdate
+from shiftbell.checklists.templates import reschedule_runs
+from shiftbell.core.errors import RuleError
+from shiftbell.core.events import Topic
+from shiftbell.inventory.models import Item, StockMovement
+from shiftbell.team.models import MemberRate
+from shiftbell.time_clock.week_locks import has_approved_week
+from shiftbell.venues.context import VenueContext
+
+
+class CurrencyFixedError(RuleError):
+    code = "CURRENCY_FIXED"
+    message = "The currency can't change, because pay rates or stock costs are recorded in it."
+
+
+class WeekStartFixedError(RuleError):
+    code = "WEEK_START_FIXED"
+    message = "The first day of the week can't change once a timesheet has been approved."
+
+
+async def update_venue(context: VenueContext, update: VenueUpdate) -> None:
+    venue = context.venue
+    values = update.model_dump(by_alias=False, exclude_none=True)
+    if "overtime_threshold_hours" in update.model_fields_set:
+        values["overtime_threshold_hours"] = update.overtime_threshold_hours
+    changes = {name: value for name, value in values.items() if value != getattr(venue, name)}
+
+    if "currency" in changes and await has_recorded_money(context):
+        raise CurrencyFixedError
+    if "week_start_day" in changes and await has_approved_week(context):
+        raise WeekStartFixedError
+
+    for name, value in changes.items():
+        setattr(venue, name, value)
+    if "timezone" in changes:
+        await reschedule_runs(context)
+    # Dates, totals and rights in every feature depend on these settings.
+    context.publish_event(*Topic)
+
+
+async def has_recorded_money(context: VenueContext) -> bool:
+    venue_id = context.venue.id
+    has_money = or_(
+        exists().where(MemberRate.venue_id == venue_id),
+        exists().where(Item.venue_id == venue_id, Item.cost_per_unit > 0),
+        exists().where(StockMovement.venue_id == venue_id, StockMovement.cost > 0),
+    )
+    return bool(await context.session.scalar(select(has_money)))
