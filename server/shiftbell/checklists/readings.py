@@ -25,11 +25,11 @@ ANSWERED_ITEM = func.jsonb_path_query_first(
 async def list_out_of_range_readings(
     context: VenueContext, *, since: datetime
 ) -> list[ChecklistReading]:
-    """Return the out-of-range readings from `since` on, newest first, in one query."""
-    readings = await list_readings(
-        context, ChecklistAnswer.out_of_range.expression, ChecklistAnswer.effective_at >= since
-    )
-    return readings[::-1]
+    """Return the out-of-range readings that the caller oversees, from `since` on, newest first."""
+    conditions = [ChecklistAnswer.out_of_range.expression, ChecklistAnswer.effective_at >= since]
+    if not context.is_manager:
+        conditions.append(ChecklistRun.department_id.in_(context.member.department_ids))
+    return (await list_readings(context, *conditions))[::-1]
 
 
 async def list_item_readings(

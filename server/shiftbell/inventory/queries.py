@@ -5,7 +5,7 @@ from decimal import Decimal
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, DateTime, Float, Select, cast, exists, func, literal, select
+from sqlalchemy import ColumnElement, DateTime, Float, Select, cast, func, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from shiftbell.core.local_time import get_instant, list_dates
@@ -53,15 +53,6 @@ async def fetch_items(context: VenueContext, *conditions: ColumnElement[bool]) -
 
 async def list_items(context: VenueContext, *, archived: bool = False) -> list[ItemRead]:
     return await fetch_items(context, Item.archived == archived)
-
-
-async def list_low_stock_items(context: VenueContext) -> list[ItemRead]:
-    return await fetch_items(context, ~Item.archived, IS_LOW_STOCK)
-
-
-async def has_movements(context: VenueContext) -> bool:
-    statement = select(exists().where(StockMovement.venue_id == context.venue.id))
-    return bool(await context.session.scalar(statement))
 
 
 def build_day_index(context: VenueContext, dates: list[date]) -> ColumnElement[int]:

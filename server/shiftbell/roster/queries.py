@@ -13,9 +13,9 @@ from shiftbell.core.local_time import get_local_date, get_range_bounds
 from shiftbell.core.money import round_hours
 from shiftbell.roster.intervals import HasInterval
 from shiftbell.roster.models import MAX_SHIFT_DURATION, Shift, ShiftStatus
-from shiftbell.roster.schemas import NextShift, RosterRange, ShiftPreset, ShiftRead
+from shiftbell.roster.schemas import RosterRange, ShiftPreset, ShiftRead
 from shiftbell.venues.context import VenueContext
-from shiftbell.venues.models import Department, Member
+from shiftbell.venues.models import Department
 
 PRESET_SAMPLE_SIZE = 300
 PRESET_HORIZON = timedelta(weeks=8)
@@ -90,13 +90,6 @@ async def list_shifts(
     return shifts.all()
 
 
-async def list_published_shifts(context: VenueContext, local_date: date) -> Sequence[Shift]:
-    """Return the published shifts that start on `local_date`, open ones included."""
-    statement = select_shifts_between(context, local_date, local_date)
-    shifts = await context.session.scalars(statement.where(Shift.status == ShiftStatus.PUBLISHED))
-    return shifts.all()
-
-
 def can_see_shift(context: VenueContext, shift: Shift) -> bool:
     return shift.status is not ShiftStatus.DRAFT or context.can_supervise(shift.department_id)
 
@@ -106,42 +99,6 @@ async def get_visible_shift(context: VenueContext, shift_id: UUID) -> Shift:
     if not can_see_shift(context, shift):
         raise NotFoundError
     return shift
-
-
-async def get_next_shift(context: VenueContext) -> NextShift | None:
-    """Return the caller's published shift that is under way, or else their next one."""
-    result = await context.session.execute(
-        select(Shift, Department.name)
-        .join(Department)
-        .where(
-            Shift.member_id == context.member.id,
-            Shift.status == ShiftStatus.PUBLISHED,
-            Shift.start > context.now - MAX_SHIFT_DURATION,
-            Shift.end > context.now,
-        )
-        .order_by(Shift.start)
-        .limit(1)
-    )
-    row = result.first()
-    if row is None:
-        return None
-    shift, department_name = row
-    colleague_ids = select(Shift.member_id).where(
-        Shift.venue_id == shift.venue_id,
-        Shift.department_id == shift.department_id,
-        Shift.status == ShiftStatus.PUBLISHED,
-        build_overlap_filter(shift),
-    )
-    colleague_names = await context.session.scalars(
-        select(Member.display_name)
-        .where(Member.id.in_(colleague_ids), Member.id != context.member.id, Member.active)
-        .order_by(Member.display_name)
-    )
-    return NextShift(
-        **dict(describe_shift(shift, context.venue.zone)),
-        department_name=department_name,
-        colleague_names=list(colleague_names),
-    )
 
 
 async def list_shift_presets(context: VenueContext) -> list[ShiftPreset]:

@@ -66,12 +66,6 @@ class ShiftRead(ApiModel):
     status: ShiftStatus
 
 
-class NextShift(ShiftRead):
-    department_name: str
-    # Members of the same department whose shifts overlap this one.
-    colleague_names: list[str]
-
-
 class RosterRange(DateRange):
     department_id: UUID | None = None
 

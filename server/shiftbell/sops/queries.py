@@ -50,6 +50,17 @@ async def list_sops(context: VenueContext) -> list[SopRead]:
     return await find_sops(context, SopVersion.version == Sop.version)
 
 
+async def list_unread_sops(context: VenueContext) -> list[SopRead]:
+    """Return the SOPs that apply to the caller and whose current version they have not read."""
+    return await find_sops(
+        context,
+        SopVersion.version == Sop.version,
+        ~Sop.archived,
+        or_(Sop.department_id.is_(None), Sop.department_id.in_(context.member.department_ids)),
+        SopAcknowledgement.acknowledged_at.is_(None),
+    )
+
+
 async def get_sop(context: VenueContext, sop_id: UUID, version: int | None = None) -> SopRead:
     """Return the SOP at `version`, or at its current version if that is None."""
     sops = await find_sops(

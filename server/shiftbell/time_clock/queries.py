@@ -1,6 +1,5 @@
 """Reads of the clock. Their cost does not depend on the length of the history."""
 
-from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
@@ -70,15 +69,6 @@ async def list_open_sessions(context: Context, venue_id: UUID) -> list[OpenSessi
             OpenSession(**row._asdict(), state=state, is_missing_clock_out=is_missing_clock_out)
         )
     return open_sessions
-
-
-async def list_work_sessions(context: VenueContext, work_date: date) -> list[WorkSession]:
-    sessions = await context.session.scalars(
-        select(WorkSession)
-        .where(WorkSession.venue_id == context.venue.id, WorkSession.work_date == work_date)
-        .order_by(WorkSession.clock_in_at)
-    )
-    return list(sessions)
 
 
 async def get_clock_status(context: VenueContext) -> ClockStatus:

@@ -5,22 +5,21 @@ from decimal import Decimal
 
 from sqlalchemy import ColumnElement, and_, func, select
 
-from shiftbell.core.local_time import get_range_bounds, get_week_start, list_dates
+from shiftbell.core.local_time import get_range_bounds, list_dates
 from shiftbell.core.schemas import DateRange
 from shiftbell.inventory.models import Item, MovementKind, StockMovement
 from shiftbell.inventory.queries import build_day_index
 from shiftbell.venues.context import VenueContext
-from shiftbell.waste.schemas import DayTotal, ItemTotal, ReasonTotal, WasteReport, WasteTotals
+from shiftbell.waste.schemas import DayTotal, ItemTotal, ReasonTotal, WasteReport
 
 TOTAL_COST = func.sum(StockMovement.cost).label("cost")
 
 
+IS_COUNTED_WASTE = and_(StockMovement.kind == MovementKind.WASTE, ~StockMovement.is_reversed)
+
+
 def build_waste_filter(context: VenueContext) -> ColumnElement[bool]:
-    return and_(
-        StockMovement.venue_id == context.venue.id,
-        StockMovement.kind == MovementKind.WASTE,
-        ~StockMovement.is_reversed,
-    )
+    return and_(StockMovement.venue_id == context.venue.id, IS_COUNTED_WASTE)
 
 
 def build_range_filter(
@@ -50,12 +49,6 @@ async def list_day_totals(
 
 def sum_costs(totals: list[DayTotal]) -> Decimal:
     return sum((total.cost for total in totals), Decimal(0))
-
-
-async def get_waste_totals(context: VenueContext) -> WasteTotals:
-    week_start = get_week_start(context.today, context.venue.week_start_day)
-    day_totals = await list_day_totals(context, week_start, context.today)
-    return WasteTotals(today_cost=day_totals[-1].cost, week_cost=sum_costs(day_totals))
 
 
 async def get_waste_report(context: VenueContext, date_range: DateRange) -> WasteReport:

@@ -35,11 +35,6 @@ class WasteReport(ApiModel):
     by_item: list[ItemTotal] = Field(description="By descending cost.")
 
 
-class WasteTotals(ApiModel):
-    today_cost: Number
-    week_cost: Number
-
-
 class WasteEntryFilter(DateRange):
     reason: WasteReason | None = None
     item_id: UUID | None = None

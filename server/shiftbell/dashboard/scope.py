@@ -1,0 +1,34 @@
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import select
+
+from shiftbell.venues.context import VenueContext
+from shiftbell.venues.models import Member
+
+
+@dataclass(frozen=True)
+class Scope:
+    """The work that the caller oversees: all of it for a manager, some for a supervisor."""
+
+    context: VenueContext
+    # The members of a supervisor's departments. Empty for a manager.
+    member_ids: frozenset[UUID]
+
+    def includes_work(self, member_id: UUID, department_id: UUID | None) -> bool:
+        """`department_id` is that of the shift, or None for unscheduled work."""
+        if department_id:
+            return self.context.can_supervise(department_id)
+        return self.context.is_manager or member_id in self.member_ids
+
+
+async def load_scope(context: VenueContext) -> Scope:
+    if context.is_manager:
+        return Scope(context, frozenset())
+    member_ids = await context.session.scalars(
+        select(Member.id).where(
+            Member.venue_id == context.venue.id,
+            Member.department_ids.overlap(context.member.department_ids),
+        )
+    )
+    return Scope(context, frozenset(member_ids))
