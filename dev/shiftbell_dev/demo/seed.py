@@ -19,7 +19,6 @@ from shiftbell_dev.demo.sops import seed_sops
 from shiftbell_dev.demo.team import create_hotel
 from shiftbell_dev.demo.time_clock import seed_time_clock
 from shiftbell_dev.demo.timesheets import seed_timesheets
-from shiftbell_dev.demo.waste import seed_waste
 
 # A feature may read the rows of those before it.
 FEATURE_SEEDS = (
@@ -29,7 +28,6 @@ FEATURE_SEEDS = (
     seed_timesheets,
     seed_checklists,
     seed_inventory,
-    seed_waste,
     seed_posts,
     seed_kiosk,
     seed_notifications,

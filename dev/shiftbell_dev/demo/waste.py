@@ -1,5 +1,0 @@
-from shiftbell_dev.demo.hotel import DemoHotel
-
-
-async def seed_waste(hotel: DemoHotel) -> None:
-    pass
