@@ -15,6 +15,8 @@ from shiftbell.inventory.schemas import ItemCreate, ItemUpdate
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import Venue
 
+PLAIN_PUNCTUATION = str.maketrans("\u2018’“”–—", "''\"\"--")
+
 
 class DuplicateItemError(RuleError):
     code = "DUPLICATE_ITEM"
@@ -34,7 +36,9 @@ class UnitFixedError(RuleError):
 
 
 def get_name_key(name: str) -> str:
-    return " ".join(unicodedata.normalize("NFKC", name).casefold().split())
+    """Ignore case, spacing and the punctuation that keyboards substitute automatically."""
+    folded_name = unicodedata.normalize("NFKC", name).casefold().translate(PLAIN_PUNCTUATION)
+    return " ".join(folded_name.split())
 
 
 async def lock_catalogue(context: VenueContext) -> None:

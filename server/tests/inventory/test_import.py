@@ -57,6 +57,12 @@ async def test_update_keeps_tracked_stock_and_blank_values(venue):
     assert (item["costPerUnit"], item["par"], item["onHand"]) == (5, 3, 10)
 
 
+async def test_typographic_apostrophe_matches_the_existing_item(venue):
+    await add_item(venue, name="Goat's cheese")
+
+    assert get_counts(await post_import(venue.manager, "Item,Par\nGoat’s cheese,2")) == (0, 1)
+
+
 async def test_import_restores_an_archived_item(venue):
     await venue.manager.patch(f"/items/{await add_item(venue)}", json={"archived": True})
 

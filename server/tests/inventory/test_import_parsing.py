@@ -57,6 +57,7 @@ def test_spreadsheet_encodings_read_the_same(encoding):
         CLEAN_TEXT.replace("\n", "\r"),
         CLEAN_TEXT.replace(",", "\t"),
         CLEAN_TEXT.replace(",", " , "),
+        CLEAN_TEXT.replace("l,4.50", "\uff4c,\uff14\uff0e50"),
         f"Stock list, January\n\n{CLEAN_TEXT}",
         CLEAN_TEXT.replace("\n", "\n,,,\n\n"),
         f"{CLEAN_TEXT}Total,,4.50,\n",
@@ -73,6 +74,10 @@ def test_workbook_reads_the_first_sheet_with_headings():
     rows = [["Stock list"], [], ["Item", "Unit", "Cost", "Par"], ["Crème fraîche", "l", 4.5, 1200]]
 
     assert parse_items(build_workbook([["Instructions"]], rows)) == CLEAN_ITEMS
+
+
+def test_utf_8_is_not_read_as_windows_text():
+    assert parse_items("Item,Cost\nSmør€,£4".encode()) == [("Smør€", None, Decimal(4), None)]
 
 
 def test_point_is_decimal_in_a_comma_separated_file():

@@ -1,6 +1,7 @@
 """Recognising the header row of a catalogue."""
 
 import re
+import unicodedata
 from collections.abc import Sequence
 from dataclasses import dataclass
 from enum import StrEnum
@@ -46,7 +47,8 @@ HEADINGS = {
 
 def normalize_heading(heading: str) -> str:
     """Keep only the letters outside brackets: "Cost_per unit (£)" becomes "costperunit"."""
-    return re.sub(r"\([^()]*\)|\[[^\[\]]*]|[\W_]", "", heading.casefold())
+    folded_heading = unicodedata.normalize("NFKC", heading).casefold()
+    return re.sub(r"\([^()]*\)|\[[^\[\]]*]|[\W_]", "", folded_heading)
 
 
 COLUMNS_BY_HEADING = {

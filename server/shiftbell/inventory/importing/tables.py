@@ -23,6 +23,7 @@ MAX_COLUMN_COUNT = 100
 MAX_ROWS_ABOVE_HEADER = 50
 
 DELIMITERS = ",;\t|"
+# In order of preference: UTF-8 text is usually valid Windows-1252 too.
 SPREADSHEET_ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 ZIP_SIGNATURE = b"PK\x03\x04"
 
@@ -59,10 +60,11 @@ def read_file(content: bytes) -> Table:
         raise TooLargeError(f"That file is too large. The limit is {MAX_FILE_MEGABYTES} MB.")
     if content.startswith(ZIP_SIGNATURE):
         return read_workbook(content)
-    text = from_bytes(content, cp_isolation=SPREADSHEET_ENCODINGS, threshold=1).best()
-    if text is None:
+    decodings = from_bytes(content, cp_isolation=SPREADSHEET_ENCODINGS, threshold=1)
+    if not decodings:
         raise UnreadableFileError
-    return read_text(str(text))
+    decoding = min(decodings, key=lambda match: SPREADSHEET_ENCODINGS.index(match.encoding))
+    return read_text(str(decoding))
 
 
 def read_text(text: str) -> Table:

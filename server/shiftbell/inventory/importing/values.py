@@ -1,6 +1,7 @@
 """Reading numbers and units as people type them in spreadsheets."""
 
 import re
+import unicodedata
 from collections.abc import Iterable
 from decimal import Decimal
 
@@ -48,7 +49,8 @@ def parse_unit(text: str) -> Unit:
 
 def split_number(text: str) -> tuple[str, str | None]:
     """Return the number in `text` without currency or spaces, and the unit written after it."""
-    number_text = CURRENCY_PATTERN.sub("", text[:MAX_NUMBER_LENGTH].replace("−", "-")).strip()
+    plain_text = unicodedata.normalize("NFKC", text[:MAX_NUMBER_LENGTH]).replace("−", "-")
+    number_text = CURRENCY_PATTERN.sub("", plain_text).strip()
     unit_match = UNIT_SUFFIX_PATTERN.search(number_text)
     if unit_match:
         number_text = number_text[: unit_match.start()].strip()
