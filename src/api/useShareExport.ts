@@ -6,7 +6,7 @@ import { useApiMutation } from './useApiMutation';
 
 const DOWNLOAD_OPTIONS = { responseType: 'arraybuffer', timeout: 120_000 } as const;
 
-type Download = (options: typeof DOWNLOAD_OPTIONS) => Promise<AxiosResponse<unknown>>;
+export type Download = (options: typeof DOWNLOAD_OPTIONS) => Promise<AxiosResponse<unknown>>;
 
 function getFileName(contentDisposition: string): string {
   return /filename="?([^";/]+)/.exec(contentDisposition)?.[1] ?? 'shiftbell-export';

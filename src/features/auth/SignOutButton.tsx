@@ -3,17 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { isSendable, useQueueStore } from '@/offline/queueStore';
 
 import { useSignOut } from './useSignOut';
+import { useUnsyncedCount } from './useUnsyncedCount';
 
 export function SignOutButton() {
   const { t } = useTranslation('auth');
   const [isConfirming, setIsConfirming] = useState(false);
   const signOut = useSignOut();
-  const unsyncedCount = useQueueStore(
-    ({ entries }) => entries.filter((entry) => isSendable(entry)).length,
-  );
+  const unsyncedCount = useUnsyncedCount();
 
   return (
     <>

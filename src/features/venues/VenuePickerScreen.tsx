@@ -14,6 +14,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
 import { ListSkeleton } from '@/components/Skeleton';
+import { AccountDataRows } from '@/features/administration/AccountDataRows';
 import { SignOutButton } from '@/features/auth/SignOutButton';
 import { getMembership, selectVenue, useSessionStore } from '@/store/session';
 
@@ -87,6 +88,7 @@ export function VenuePickerScreen() {
       </RowGroup>
       {activeVenueId === undefined && (
         <View className="grow justify-end gap-3">
+          <AccountDataRows />
           <SignOutButton />
         </View>
       )}

@@ -1,0 +1,1 @@
+export { VenueSettingsScreen as default } from '@/features/settings/VenueSettingsScreen';

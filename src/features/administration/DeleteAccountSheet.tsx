@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { deleteAccountMutation } from '@/api/generated/@tanstack/react-query.gen';
+import { useApiMutation } from '@/api/useApiMutation';
+import { Banner } from '@/components/Banner';
+import { BottomSheet } from '@/components/BottomSheet';
+import { Button } from '@/components/Button';
+import { CheckRow } from '@/components/CheckRow';
+import { FormError } from '@/components/FormFields';
+import { RowGroup } from '@/components/RowGroup';
+import { useUnsyncedCount } from '@/features/auth/useUnsyncedCount';
+import { signOut, useSessionStore } from '@/store/session';
+
+import { Consequences } from './Consequences';
+
+export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation('administration');
+  const memberships = useSessionStore((state) => state.memberships);
+  const unsyncedCount = useUnsyncedCount();
+  const [isConfirmed, setIsConfirmed] = useState(false);
+  const deletion = useApiMutation({
+    ...deleteAccountMutation(),
+    successMessage: t('deleteAccount.deleted'),
+    handledErrorCodes: 'all',
+    onSuccess: () => signOut(),
+  });
+  const ownedVenueNames = memberships
+    .filter(({ member }) => member.role === 'owner')
+    .map(({ venue }) => venue.name);
+  const isOwner = ownedVenueNames.length > 0;
+
+  return (
+    <BottomSheet
+      title={t('deleteAccount.title')}
+      subtitle={t('deleteAccount.subtitle')}
+      onClose={onClose}
+      footer={
+        <>
+          <FormError message={deletion.error?.message} />
+          <Button
+            label={t('deleteAccount.submit')}
+            variant="danger"
+            isDisabled={!isConfirmed}
+            isLoading={deletion.isPending}
+            onPress={() => deletion.mutate({})}
+          />
+        </>
+      }
+    >
+      {isOwner && (
+        <Banner
+          isInline
+          message={t('deleteAccount.ownsVenues', { names: ownedVenueNames.join(', ') })}
+        />
+      )}
+      {unsyncedCount > 0 && (
+        <Banner isInline message={t('deleteAccount.unsynced', { count: unsyncedCount })} />
+      )}
+      <Consequences erased={t('deleteAccount.erased')} kept={t('deleteAccount.kept')} />
+      {!isOwner && (
+        <RowGroup>
+          <CheckRow
+            title={t('deleteAccount.confirmation')}
+            isChecked={isConfirmed}
+            onPress={() => setIsConfirmed(!isConfirmed)}
+          />
+        </RowGroup>
+      )}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { MemberRead } from '@/api/generated';
+import { removeMemberMutation } from '@/api/generated/@tanstack/react-query.gen';
+import { useApiMutation } from '@/api/useApiMutation';
+import { navigateBack } from '@/components/AppBar';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { ListRow } from '@/components/ListRow';
+
+export function RemoveMemberRow({ member }: { member: MemberRead }) {
+  const { t } = useTranslation(['administration', 'common']);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const removal = useApiMutation({
+    ...removeMemberMutation(),
+    topics: ['team', 'roster', 'timesheets', 'posts'],
+    successMessage: t('removeMember.removed'),
+    onSuccess: navigateBack,
+    onSettled: () => setIsConfirming(false),
+  });
+
+  return (
+    <>
+      <ListRow
+        icon="person-remove-outline"
+        iconTone="danger"
+        title={t('removeMember.title')}
+        titleColor="danger"
+        subtitle={t('removeMember.description')}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        isVisible={isConfirming}
+        title={t('removeMember.confirmTitle', { name: member.displayName })}
+        message={t('removeMember.confirmMessage')}
+        confirmLabel={t('common:actions.remove')}
+        isDestructive
+        isLoading={removal.isPending}
+        onConfirm={() => removal.mutate({ path: { member_id: member.id } })}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

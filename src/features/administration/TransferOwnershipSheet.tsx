@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { transferOwnershipMutation } from '@/api/generated/@tanstack/react-query.gen';
+import { useApiMutation } from '@/api/useApiMutation';
+import { BottomSheet } from '@/components/BottomSheet';
+import { Button } from '@/components/Button';
+import { DropdownField } from '@/components/DropdownField';
+import { Text } from '@/components/Text';
+import { useMembers } from '@/features/team/useMembers';
+
+import { useIdentityProof } from './useIdentityProof';
+
+export function TransferOwnershipSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation(['administration', 'common']);
+  const { data: members = [] } = useMembers();
+  const [memberId, setMemberId] = useState<string | null>(null);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const { proofFields, readProof, showProofError } = useIdentityProof();
+  const transfer = useApiMutation({
+    ...transferOwnershipMutation(),
+    topics: ['team', 'venues'],
+    successMessage: t('transfer.transferred'),
+    handledErrorCodes: 'all',
+    onSuccess: onClose,
+    onError: ({ message }) => showProofError(message),
+  });
+  const options = members
+    .filter(({ userId, role }) => userId !== null && role !== 'owner')
+    .map(({ id, displayName, role }) => ({
+      value: id,
+      label: displayName,
+      detail: t(`common:roles.${role}`),
+    }));
+
+  function submitTransfer() {
+    setHasSubmitted(true);
+    const proof = readProof();
+    if (proof && memberId) transfer.mutate({ body: { ...proof, memberId } });
+  }
+
+  return (
+    <BottomSheet
+      title={t('transfer.title')}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('transfer.title')}
+          isLoading={transfer.isPending}
+          onPress={submitTransfer}
+        />
+      }
+    >
+      <Text color="textMuted">{t('transfer.explanation')}</Text>
+      <DropdownField
+        label={t('transfer.newOwner')}
+        hint={t('transfer.newOwnerHint')}
+        error={hasSubmitted && !memberId ? t('transfer.newOwnerRequired') : undefined}
+        options={options}
+        value={memberId}
+        onChange={setMemberId}
+      />
+      {proofFields}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,69 @@
+import { useController, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { CheckRow } from '@/components/CheckRow';
+import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/ChipRow';
+import { Field } from '@/components/Field';
+import { RowGroup } from '@/components/RowGroup';
+import { useDepartments } from '@/features/venues/useDepartments';
+import { useActiveVenue } from '@/store/activeVenue';
+
+import { getAssignableRoles } from './permissions';
+import type { AssignmentValues } from './schemas';
+
+/** The `role` of the enclosing FormProvider. */
+export function RoleField() {
+  const { t } = useTranslation(['team', 'common']);
+  const { control } = useFormContext<AssignmentValues>();
+  const { field } = useController({ control, name: 'role' });
+  const assignableRoles = getAssignableRoles(useActiveVenue().role);
+
+  return (
+    <Field label={t('fields.role')}>
+      <RowGroup>
+        {assignableRoles.map((role) => (
+          <CheckRow
+            key={role}
+            role="radio"
+            title={t(`common:roles.${role}`)}
+            subtitle={t(`roleDescriptions.${role}`)}
+            isChecked={role === field.value}
+            onPress={() => field.onChange(role)}
+          />
+        ))}
+      </RowGroup>
+    </Field>
+  );
+}
+
+/** The `departmentIds` of the enclosing FormProvider. */
+export function DepartmentsField() {
+  const { t } = useTranslation('team');
+  const { control } = useFormContext<AssignmentValues>();
+  const { field } = useController({ control, name: 'departmentIds' });
+  const { data: departments = [] } = useDepartments();
+
+  function toggleDepartment(departmentId: string) {
+    const otherIds = field.value.filter((id) => id !== departmentId);
+    field.onChange(field.value.includes(departmentId) ? otherIds : [...otherIds, departmentId]);
+  }
+
+  if (departments.length === 0) return null;
+  return (
+    <Field label={t('fields.departments')} hint={t('fields.departmentsHint')}>
+      <ChipRow isWrapped>
+        {departments.map(({ id, name, color }) => (
+          <Chip
+            key={id}
+            role="checkbox"
+            label={name}
+            dotColor={color}
+            isSelected={field.value.includes(id)}
+            onPress={() => toggleDepartment(id)}
+          />
+        ))}
+      </ChipRow>
+    </Field>
+  );
+}

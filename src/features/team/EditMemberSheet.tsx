@@ -1,0 +1,77 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { TeamMemberRead } from '@/api/generated';
+import { BottomSheet } from '@/components/BottomSheet';
+import { Button } from '@/components/Button';
+import { FormTextField } from '@/components/FormFields';
+import { pickDirtyValues } from '@/lib/pickDirtyValues';
+import { useActiveVenue } from '@/store/activeVenue';
+
+import { DepartmentsField, RoleField } from './AssignmentFields';
+import { canEditMember } from './permissions';
+import { memberDetailsSchema } from './schemas';
+import { useMemberUpdate } from './useMemberUpdate';
+
+interface EditMemberSheetProps {
+  member: TeamMemberRead;
+  onClose: () => void;
+}
+
+export function EditMemberSheet({ member, onClose }: EditMemberSheetProps) {
+  const { t } = useTranslation(['team', 'common']);
+  const canEdit = canEditMember(useActiveVenue().role, member.role);
+  const { displayName, role, departmentIds, payrollId } = member;
+  const form = useForm({
+    resolver: zodResolver(memberDetailsSchema),
+    defaultValues: { displayName, role, departmentIds, payrollId: payrollId ?? '' },
+  });
+  const { isDirty, dirtyFields } = form.formState;
+  const update = useMemberUpdate(member.id, {
+    form,
+    successMessage: t('member.saved'),
+    onSuccess: onClose,
+  });
+
+  return (
+    <BottomSheet
+      title={t('member.edit')}
+      subtitle={displayName}
+      isDirty={isDirty}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('common:actions.save')}
+          isLoading={update.isPending}
+          onPress={form.handleSubmit((values) =>
+            update.mutate(pickDirtyValues(values, dirtyFields)),
+          )}
+        />
+      }
+    >
+      {!member.userId && (
+        <FormTextField
+          control={form.control}
+          name="displayName"
+          label={t('fields.name')}
+          autoCapitalize="words"
+        />
+      )}
+      <FormProvider {...form}>
+        {canEdit && role !== 'owner' && <RoleField />}
+        <DepartmentsField />
+      </FormProvider>
+      {canEdit && (
+        <FormTextField
+          control={form.control}
+          name="payrollId"
+          label={t('fields.payrollId')}
+          hint={t('fields.payrollIdHint')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      )}
+    </BottomSheet>
+  );
+}

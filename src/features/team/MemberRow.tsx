@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import type { DepartmentRead, TeamMemberRead } from '@/api/generated';
+import { Avatar } from '@/components/Avatar';
+import { Badge } from '@/components/Badge';
+import { ListRow } from '@/components/ListRow';
+import { useActiveVenue } from '@/store/activeVenue';
+
+import { describeAssignment, filterDepartments } from './describeAssignment';
+
+interface MemberRowProps {
+  member: TeamMemberRead;
+  departments: DepartmentRead[];
+}
+
+/** Shows no rate, since staff can see a manager's screen over their shoulder. */
+export function MemberRow({ member, departments }: MemberRowProps) {
+  const { t } = useTranslation('team');
+  const isSelf = useActiveVenue().member.id === member.id;
+  const [firstDepartment] = filterDepartments(departments, member.departmentIds);
+  const isRateMissing = member.active && member.hourlyRate === null && member.role !== 'owner';
+
+  return (
+    <ListRow
+      leading={<Avatar name={member.displayName} color={firstDepartment?.color} />}
+      title={member.displayName}
+      titleAccessory={isSelf && <Badge label={t('you')} tone="primary" />}
+      subtitle={describeAssignment(member, departments)}
+      trailing={isRateMissing && <Badge label={t('noRate')} tone="warning" />}
+      hasChevron
+      onPress={() => router.push(`/team/${member.id}`)}
+    />
+  );
+}

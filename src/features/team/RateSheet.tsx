@@ -1,0 +1,63 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { TeamMemberRead } from '@/api/generated';
+import { BottomSheet } from '@/components/BottomSheet';
+import { Button } from '@/components/Button';
+import { FormDateTimeField, FormNumberField } from '@/components/FormFields';
+import { useActiveVenue } from '@/store/activeVenue';
+import { useVenueFormat } from '@/store/useVenueFormat';
+
+import { rateChangeSchema } from './schemas';
+import { useMemberUpdate } from './useMemberUpdate';
+
+export function RateSheet({ member, onClose }: { member: TeamMemberRead; onClose: () => void }) {
+  const { t } = useTranslation(['team', 'common']);
+  const { currency } = useActiveVenue().venue;
+  const { today } = useVenueFormat();
+  const isFirstRate = member.hourlyRate === null;
+  const form = useForm({
+    resolver: zodResolver(rateChangeSchema),
+    defaultValues: { hourlyRate: '', rateEffectiveDate: today },
+  });
+  const update = useMemberUpdate(member.id, {
+    form,
+    successMessage: t('rate.saved'),
+    onSuccess: onClose,
+  });
+
+  return (
+    <BottomSheet
+      title={t(isFirstRate ? 'rate.set' : 'rate.change')}
+      subtitle={member.displayName}
+      isDirty={form.formState.isDirty}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('common:actions.save')}
+          isLoading={update.isPending}
+          onPress={form.handleSubmit((values) => update.mutate(values))}
+        />
+      }
+    >
+      <FormNumberField
+        autoFocus
+        control={form.control}
+        name="hourlyRate"
+        label={t('fields.rate')}
+        hint={t(isFirstRate ? 'rate.firstHint' : 'fields.rateHint')}
+        suffix={currency}
+      />
+      {!isFirstRate && (
+        <FormDateTimeField
+          control={form.control}
+          name="rateEffectiveDate"
+          mode="date"
+          label={t('rate.effectiveDate')}
+          hint={t('rate.effectiveDateHint')}
+        />
+      )}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,114 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { TeamMemberRead } from '@/api/generated';
+import { Button } from '@/components/Button';
+import { CardList } from '@/components/CardList';
+import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/ChipRow';
+import { EmptyView } from '@/components/EmptyView';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
+import { useDepartments } from '@/features/venues/useDepartments';
+import { matchesSearch } from '@/lib/search';
+import { useHasRole } from '@/store/activeVenue';
+
+import { describeAssignment } from './describeAssignment';
+import { MemberRow } from './MemberRow';
+import { useMembers } from './useMembers';
+
+export function TeamScreen() {
+  const { t } = useTranslation(['team', 'common']);
+  const isManager = useHasRole('manager');
+  const query = useMembers({ includeInactive: isManager });
+  const { data: departments = [] } = useDepartments();
+  const [searchText, setSearchText] = useState('');
+  const [departmentId, setDepartmentId] = useState<string | null>(null);
+  const activeCount = query.data?.filter(({ active }) => active).length;
+
+  function matchesFilters(member: TeamMemberRead) {
+    const assignment = describeAssignment(member, departments);
+    return (
+      (departmentId === null || member.departmentIds.includes(departmentId)) &&
+      matchesSearch(searchText, member.displayName, assignment, member.email, member.payrollId)
+    );
+  }
+
+  const filters = (
+    <>
+      <SearchField label={t('search')} value={searchText} onChangeText={setSearchText} />
+      {departments.length > 1 && (
+        <ChipRow>
+          <Chip
+            label={t('allDepartments')}
+            isSelected={departmentId === null}
+            onPress={() => setDepartmentId(null)}
+          />
+          {departments.map(({ id, name, color }) => (
+            <Chip
+              key={id}
+              label={name}
+              dotColor={color}
+              isSelected={id === departmentId}
+              onPress={() => setDepartmentId(id)}
+            />
+          ))}
+        </ChipRow>
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      subtitle={activeCount ? t('memberCount', { count: activeCount }) : undefined}
+      isScrollable={false}
+      footer={
+        isManager && (
+          <Button
+            label={t('invite.title')}
+            icon="person-add-outline"
+            onPress={() => router.push('/team/invite')}
+          />
+        )
+      }
+    >
+      <QueryView query={query}>
+        {(members) => {
+          const matches = members.filter(matchesFilters);
+          const isAlone = members.length === 1;
+          return (
+            <CardList
+              header={!isAlone && filters}
+              sections={[
+                { items: matches.filter(({ active }) => active) },
+                { title: t('deactivated'), items: matches.filter(({ active }) => !active) },
+              ]}
+              getKey={({ id }) => id}
+              renderItem={(member) => <MemberRow member={member} departments={departments} />}
+              onRefresh={query.refetch}
+              empty={
+                <EmptyView
+                  icon="search-outline"
+                  title={t('common:states.noMatches')}
+                  message={t('noMatchesMessage')}
+                />
+              }
+              footer={
+                isAlone && (
+                  <EmptyView
+                    icon="people-outline"
+                    title={t('aloneTitle')}
+                    message={t('aloneMessage')}
+                  />
+                )
+              }
+            />
+          );
+        }}
+      </QueryView>
+    </Screen>
+  );
+}
