@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { exportAccount } from '@/api/generated';
+import { exportMyData } from '@/api/generated';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 
@@ -19,7 +19,7 @@ export function AccountDataRows() {
         <ExportRow
           title={t('exportAccount.title')}
           description={t('exportAccount.description')}
-          download={exportAccount}
+          download={exportMyData}
         />
         <ListRow
           icon="trash-outline"

@@ -1,0 +1,31 @@
+import type { Page } from '@playwright/test';
+
+import { defineScenes } from '../support';
+
+const openRow = (title: string) => (page: Page) => page.getByText(title, { exact: true }).click();
+
+defineScenes('settings', [
+  { name: 'staff', role: 'staff', path: '/settings' },
+  { name: 'owner', role: 'owner', path: '/settings' },
+  { name: 'venue', role: 'manager', path: '/settings/venue' },
+  {
+    name: 'time-zone',
+    role: 'manager',
+    path: '/settings/venue',
+    async prepare(page) {
+      await page.getByRole('button', { name: 'Time zone' }).click();
+      await page.getByRole('textbox', { name: 'Search' }).fill('australia');
+    },
+  },
+  { name: 'password', role: 'staff', path: '/settings', prepare: openRow('Password') },
+  { name: 'delete-data', role: 'staff', path: '/settings', prepare: openRow('Delete my data') },
+  {
+    name: 'delete-data-as-owner',
+    role: 'owner',
+    path: '/settings',
+    prepare: openRow('Delete my data'),
+  },
+  { name: 'transfer', role: 'owner', path: '/settings', prepare: openRow('Transfer ownership') },
+  { name: 'delete-venue', role: 'owner', path: '/settings', prepare: openRow('Delete venue') },
+  { name: 'sign-out', role: 'staff', path: '/settings', prepare: openRow('Sign out') },
+]);
