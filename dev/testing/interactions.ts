@@ -1,0 +1,18 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { advanceTime } from './renderApp';
+
+const SETTLE_DURATION_MS = 50;
+
+/** Presses the last control with this `role` and `name`, which is the topmost when a sheet is open. */
+export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
+  const controls = await screen.findAllByRole(role, { name });
+  controls.slice(-1).forEach((control) => fireEvent.press(control));
+  await advanceTime(SETTLE_DURATION_MS);
+}
+
+export async function enterText(label: string, text: string): Promise<void> {
+  const inputs = await screen.findAllByLabelText(label);
+  inputs.slice(-1).forEach((input) => fireEvent.changeText(input, text));
+  await advanceTime(SETTLE_DURATION_MS);
+}

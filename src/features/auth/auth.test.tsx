@@ -1,0 +1,118 @@
+import { screen } from '@testing-library/react-native';
+
+import { enterText, pressControl } from '@dev/testing/interactions';
+import { renderApp } from '@dev/testing/renderApp';
+
+import { extractInviteCode } from '@/features/venues/inviteCode';
+
+const renderSignIn = () => renderApp({ role: null, path: '/sign-in' });
+
+async function submitCredentials(password: string) {
+  await enterText('Email', ' staff@shiftbell.test ');
+  await enterText('Password', password);
+  await pressControl('Sign in');
+}
+
+describe('sign in', () => {
+  it("opens a user's only venue at once", async () => {
+    const { getPathname } = await renderSignIn();
+
+    await submitCredentials('password');
+
+    expect(getPathname()).toBe('/');
+  });
+
+  it('shows a refusal and keeps the input', async () => {
+    await renderSignIn();
+
+    await submitCredentials('wrong');
+
+    expect(screen.getByText(/email and password don't match/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Password')).toHaveDisplayValue('wrong');
+  });
+
+  it('opens the venue picker when the venues fail to load', async () => {
+    const { api, getPathname } = await renderSignIn();
+    api.injectFault('listMemberships', { kind: 'fail' });
+
+    await submitCredentials('password');
+
+    expect(getPathname()).toBe('/venues');
+  });
+
+  it('requires an address before it requests a link', async () => {
+    const { api } = await renderSignIn();
+
+    await pressControl('Email me a sign-in link');
+
+    expect(screen.getByText('Enter your email, like name@example.com')).toBeOnTheScreen();
+    expect(api.getRequests('requestMagicLink')).toEqual([]);
+  });
+
+  it('asks for a new password after the code for a forgotten one', async () => {
+    const { api } = await renderSignIn();
+    await enterText('Email', 'owner@shiftbell.test');
+    await pressControl('Forgot password?');
+
+    await enterText('6-digit code', '123456');
+    await enterText('New password', 'a new password');
+    await pressControl('Save password');
+
+    expect(api.getRequests('updatePassword')[0]?.body).toEqual({ newPassword: 'a new password' });
+  });
+
+  it('does not redeem a link unasked while a user is signed in', async () => {
+    const { api } = await renderApp({ role: 'staff', path: '/magic?token=abc' });
+
+    expect(await screen.findByText(/already signed in as staff@/)).toBeOnTheScreen();
+    expect(api.getRequests('redeemMagicLink')).toEqual([]);
+  });
+});
+
+describe('first venue', () => {
+  async function signUp() {
+    const app = await renderApp({ role: null, path: '/sign-up' });
+    const { api } = app;
+    api.setHandler('listMemberships', () => []);
+    await enterText('Your name', 'Olivia Grant');
+    await enterText('Email', 'owner@shiftbell.test');
+    await enterText('Password', 'a long password');
+    await pressControl('Create account');
+    return app;
+  }
+
+  it('takes the currency from the chosen time zone', async () => {
+    const { api } = await signUp();
+    await pressControl(/Create a venue/);
+    await enterText('Venue name', 'La Plaza');
+    await pressControl('Bar', 'radio');
+    await pressControl('Time zone');
+    await pressControl('Madrid, Spain');
+
+    await pressControl('Create venue');
+
+    expect(api.getRequests('createVenue')[0]?.body).toEqual({
+      name: 'La Plaza',
+      type: 'bar',
+      timezone: 'Europe/Madrid',
+      currency: 'EUR',
+    });
+  });
+
+  it('shows why an invite code was refused', async () => {
+    await signUp();
+    await pressControl(/Join with a code/);
+    await enterText('Invite code', 'aaaa 2222');
+
+    await pressControl('Join');
+
+    expect(screen.getByText("We don't recognise that code.")).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['k7wm-3qxd', 'K7WM3QXD'],
+    ['Join THEBAKER on Shiftbell and enter:\n\nK7WM3QXD\n\nIt expires on 19 January.', 'K7WM3QXD'],
+  ])('extracts the invite code from %j', (text, expectedCode) => {
+    expect(extractInviteCode(text)).toBe(expectedCode);
+  });
+});

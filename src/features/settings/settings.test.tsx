@@ -1,0 +1,108 @@
+import { screen } from '@testing-library/react-native';
+
+import { enterText, pressControl } from '@dev/testing/interactions';
+import { renderApp } from '@dev/testing/renderApp';
+
+import type { Role } from '@/api/generated';
+import { useSessionStore } from '@/store/session';
+
+const renderSettings = (role: Role) => renderApp({ role, path: '/settings' });
+
+describe('account', () => {
+  it('shows the new name after a save', async () => {
+    await renderSettings('staff');
+    await pressControl(/Amara Okafor/);
+    await enterText('Your name', 'Amara Bello');
+
+    await pressControl('Save');
+
+    expect(await screen.findByText('Amara Bello')).toBeOnTheScreen();
+  });
+
+  it('lets staff set their own PIN', async () => {
+    const { api } = await renderSettings('staff');
+    await pressControl(/Kiosk PIN/);
+    await enterText('New PIN', '2468');
+
+    await pressControl('Save PIN');
+
+    expect(api.getRequests('updateOwnPin')[0]?.body).toEqual({ pin: '2468' });
+  });
+
+  it('signs out without the server', async () => {
+    const { getPathname, setOnline } = await renderSettings('staff');
+    await setOnline(false);
+    await pressControl('Sign out');
+
+    await pressControl('Sign out');
+
+    expect(getPathname()).toBe('/sign-in');
+  });
+});
+
+describe('venue', () => {
+  it('sends only the edited settings', async () => {
+    const { api } = await renderApp({ path: '/settings/venue' });
+    await enterText('Overtime after', '37,5');
+    await pressControl('Week starts on');
+    await pressControl('Sunday');
+
+    await pressControl('Save');
+
+    expect(api.getRequests('updateVenue')[0]?.body).toEqual({
+      overtimeThresholdHours: 37.5,
+      weekStartDay: 6,
+    });
+  });
+
+  it('shows a wrong password and keeps the venue', async () => {
+    await renderSettings('owner');
+    await pressControl(/Delete venue/);
+    await enterText('Your password', 'wrong');
+
+    await pressControl('Delete venue forever');
+
+    expect(screen.getByText("That password isn't right.")).toBeOnTheScreen();
+  });
+
+  it('hides the ownership actions after a transfer', async () => {
+    await renderSettings('owner');
+    await pressControl(/Transfer ownership/);
+    await pressControl('New owner');
+    await pressControl('Marcus Reid');
+    await enterText('Your password', 'password');
+
+    await pressControl('Transfer ownership');
+
+    expect(screen.queryByText('Delete venue')).not.toBeOnTheScreen();
+  });
+});
+
+describe('personal data', () => {
+  it('sends the download to the share sheet', async () => {
+    const { device } = await renderSettings('staff');
+
+    await pressControl(/Download my data/);
+
+    expect(device.files.shareFile).toHaveBeenCalledTimes(1);
+  });
+
+  it('ends the session after the deletion', async () => {
+    await renderSettings('staff');
+    await pressControl(/Delete my data/);
+    await pressControl(/permanent/, 'checkbox');
+
+    await pressControl('Delete my account');
+
+    expect(useSessionStore.getState().token).toBeNull();
+  });
+
+  it('tells an owner to transfer the venue first', async () => {
+    await renderSettings('owner');
+
+    await pressControl(/Delete my data/);
+
+    expect(screen.getByText(/You own The Harbour Hotel/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
+  });
+});

@@ -1,0 +1,157 @@
+import { screen } from '@testing-library/react-native';
+
+import { FRONT_OF_HOUSE_ID, KITCHEN_ID } from '@dev/fakeApi/state';
+import { enterText, pressControl } from '@dev/testing/interactions';
+import { renderApp } from '@dev/testing/renderApp';
+
+const STAFF_PROFILE_PATH = '/team/member-staff';
+
+describe('team list', () => {
+  it('searches names without their accents', async () => {
+    await renderApp({ path: '/team' });
+
+    await enterText('Search by name or role', 'lucia');
+
+    expect(screen.getByText('Lucía Moreno')).toBeOnTheScreen();
+    expect(screen.queryByText('Amara Okafor')).not.toBeOnTheScreen();
+  });
+});
+
+describe('member profile', () => {
+  it('shows staff neither pay nor controls', async () => {
+    const { api } = await renderApp({ role: 'staff', path: '/team/member-server' });
+
+    expect(await screen.findByText('Lucía Moreno')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Edit details' })).not.toBeOnTheScreen();
+    expect(api.getRequests('listMemberRates')).toEqual([]);
+  });
+
+  it("does not let a manager edit the owner's profile", async () => {
+    await renderApp({ path: '/team/member-owner' });
+
+    expect(await screen.findByText(/Only the owner can change/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Edit details' })).not.toBeOnTheScreen();
+  });
+
+  it('sends only the edited fields', async () => {
+    const { api } = await renderApp({ path: STAFF_PROFILE_PATH });
+    await pressControl('Edit details');
+    await pressControl('Front of house', 'checkbox');
+
+    await pressControl('Save');
+
+    expect(api.getRequests('updateMember')[0]?.body).toEqual({
+      departmentIds: [KITCHEN_ID, FRONT_OF_HOUSE_ID],
+    });
+  });
+
+  it('saves the removal of the last department', async () => {
+    const { api } = await renderApp({ path: STAFF_PROFILE_PATH });
+    await pressControl('Edit details');
+    await pressControl('Kitchen', 'checkbox');
+
+    await pressControl('Save');
+
+    expect(api.getRequests('updateMember')[0]?.body).toEqual({ departmentIds: [] });
+  });
+
+  it('dates a new rate today and keeps the earlier one', async () => {
+    const { api } = await renderApp({ path: STAFF_PROFILE_PATH });
+    await pressControl('Change hourly rate');
+    await enterText('Hourly rate', '15,5');
+
+    await pressControl('Save');
+
+    expect(api.getRequests('updateMember')[0]?.body).toEqual({
+      hourlyRate: 15.5,
+      rateEffectiveDate: '2027-01-12',
+    });
+    expect(await screen.findByText('£15.50 an hour')).toBeOnTheScreen();
+    expect(screen.getByText('£14.00 an hour')).toBeOnTheScreen();
+  });
+
+  it('offers reactivation after a deactivation', async () => {
+    await renderApp({ path: STAFF_PROFILE_PATH });
+    await pressControl(/Deactivate/);
+
+    await pressControl('Deactivate');
+
+    expect(await screen.findByText('Reactivate')).toBeOnTheScreen();
+  });
+
+  it('removes a member after confirmation', async () => {
+    const { api } = await renderApp({ path: STAFF_PROFILE_PATH });
+    await pressControl(/Remove from venue/);
+
+    await pressControl('Remove');
+
+    expect(api.getRequests('removeMember')[0]?.path).toEqual({ member_id: 'member-staff' });
+  });
+});
+
+describe('invites', () => {
+  it('shares several new codes in one message', async () => {
+    const { device } = await renderApp({ path: '/team/invite' });
+    await pressControl('Increase');
+    await pressControl('Create 2 invite codes');
+
+    await pressControl('Share all codes');
+
+    expect(device.files.shareText).toHaveBeenCalledWith(
+      expect.stringContaining('HARB2222\nHARB2223'),
+    );
+  });
+
+  it('drops a revoked code from the list', async () => {
+    await renderApp({ path: '/team/invite' });
+    await pressControl('Create invite code');
+    await pressControl('Close');
+    await pressControl('Waiting (1)', 'tab');
+    await pressControl('Revoke HARB2222');
+
+    await pressControl('Revoke code');
+
+    expect(await screen.findByText('No codes waiting')).toBeOnTheScreen();
+  });
+
+  it('adds a member who has no email address', async () => {
+    const { api } = await renderApp({ path: '/team/invite' });
+    await pressControl(/Add someone without email/);
+    await enterText('Name', 'Kai');
+    await enterText('Kiosk PIN', '00429');
+
+    await pressControl('Add to team');
+
+    expect(api.getRequests('createMember')[0]?.body).toEqual({
+      displayName: 'Kai',
+      departmentIds: [],
+      hourlyRate: null,
+      pin: '0042',
+    });
+  });
+
+  it('explains a deep link to staff', async () => {
+    await renderApp({ role: 'staff', path: '/team/invite' });
+
+    expect(await screen.findByText("You don't have access")).toBeOnTheScreen();
+  });
+});
+
+describe('departments', () => {
+  it('adds a suggested department in one tap', async () => {
+    const { api } = await renderApp({ path: '/departments' });
+
+    await pressControl('Housekeeping');
+
+    expect(api.state.departments.at(-1)?.name).toBe('Housekeeping');
+  });
+
+  it('moves an archived department to its own section', async () => {
+    await renderApp({ path: '/departments' });
+    await pressControl(/Kitchen/);
+
+    await pressControl('Archive department');
+
+    expect(await screen.findByText('Archived')).toBeOnTheScreen();
+  });
+});
