@@ -23,7 +23,7 @@ export function createAdministrationHandlers(state: FakeState): Handlers<'admini
     deleteVenue: ({ body }) => confirmIdentity(body),
     removeMember: ({ path }) => removeMember(path.member_id),
     deleteAccount: ({ member }) => removeMember(member.id),
-    exportVenue: () => 'venue',
-    exportMyData: () => 'account',
+    exportVenue: () => new Blob(['venue']),
+    exportMyData: () => new Blob(['account']),
   };
 }

@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { extractInviteCode } from '@/features/venues/inviteCode';
 import { enterText, pressControl } from '@dev/testing/interactions';
 import { renderApp } from '@dev/testing/renderApp';
-
-import { extractInviteCode } from '@/features/venues/inviteCode';
 
 const renderSignIn = () => renderApp({ role: null, path: '/sign-in' });
 

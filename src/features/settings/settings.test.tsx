@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, pressControl } from '@dev/testing/interactions';
-import { renderApp } from '@dev/testing/renderApp';
-
 import type { Role } from '@/api/generated';
 import { useSessionStore } from '@/store/session';
+import { enterText, pressControl } from '@dev/testing/interactions';
+import { renderApp } from '@dev/testing/renderApp';
 
 const renderSettings = (role: Role) => renderApp({ role, path: '/settings' });
 
