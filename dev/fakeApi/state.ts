@@ -1,4 +1,12 @@
-import type { DepartmentRead, MemberRead, Role, SessionRead, VenueRead } from '@/api/generated';
+import type {
+  ApprovalRequestRead,
+  DepartmentRead,
+  MemberRead,
+  PunchRead,
+  Role,
+  SessionRead,
+  VenueRead,
+} from '@/api/generated';
 
 import { getRecord, Refusal } from './types';
 
@@ -7,6 +15,8 @@ export interface FakeState {
   venue: VenueRead;
   departments: DepartmentRead[];
   members: MemberRead[];
+  approvalRequests: ApprovalRequestRead[];
+  punches: PunchRead[];
 }
 
 export const FAKE_PASSWORD = 'password';
@@ -56,6 +66,8 @@ export function createFakeState(): FakeState {
       buildDepartment(KITCHEN_ID, 'Kitchen', '#c2410c'),
       buildDepartment(FRONT_OF_HOUSE_ID, 'Front of house', '#0369a1'),
     ],
+    approvalRequests: [],
+    punches: [],
     members: [
       buildMember('owner', 'Olivia Grant', 'owner', FRONT_OF_HOUSE_ID),
       buildMember('manager', 'Marcus Reid', 'manager', FRONT_OF_HOUSE_ID),

@@ -1,11 +1,11 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from './Text';
 
 interface HeroCardProps {
   overline: string;
-  title: string;
+  title: ReactNode;
   subtitle?: string;
   titleVariant?: 'title' | 'figure' | 'display';
 }

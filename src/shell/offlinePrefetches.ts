@@ -1,7 +1,9 @@
 import { prefetchSops } from '@/features/sops/sopQueries';
+import { prefetchClock } from '@/features/time_clock/useClock';
 import type { ActiveVenue } from '@/store/activeVenue';
 
 /** Each function calls `queryClient.prefetchQuery` for the data that its feature needs offline. */
 export const OFFLINE_PREFETCHES: ((activeVenue: ActiveVenue) => Promise<unknown>)[] = [
+  prefetchClock,
   prefetchSops,
 ];

@@ -302,6 +302,7 @@ def upgrade() -> None:
         sa.Column("member_id", sa.Uuid(), nullable=False),
         sa.Column("department_id", sa.Uuid(), nullable=True),
         sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("work_date", sa.Date(), nullable=True),
         sa.Column("summary", sa.Text(), nullable=False),
         sa.Column("other_member_id", sa.Uuid(), nullable=True),
         sa.Column("note", sa.Text(), nullable=False),

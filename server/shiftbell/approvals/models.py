@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum
 from typing import Any
 from uuid import UUID
@@ -47,6 +47,8 @@ class ApprovalRequest(VenueRecord):
     )
     # The punch, shift, item or time off that the request is about.
     subject_id: Mapped[UUID] = mapped_column(index=True)
+    # For a punch request, a date in the timesheet that it would change.
+    work_date: Mapped[date | None]
     # What is asked, in users' words, with no pay. "{name}" stands for `other_member_id`.
     summary: Mapped[str]
     other_member_id: Mapped[UUID | None] = mapped_column(

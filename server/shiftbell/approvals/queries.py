@@ -63,6 +63,7 @@ async def describe_requests(
             member_id=request.member_id,
             member_name=names[request.member_id],
             subject_id=request.subject_id,
+            work_date=request.work_date,
             summary=(
                 request.summary.replace("{name}", names[request.other_member_id])
                 if request.other_member_id

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
 
 from shiftbell.approvals.models import ApprovalKind, ReviewStatus
@@ -17,6 +17,7 @@ class ApprovalRequestRead(ApiModel):
     member_id: UUID
     member_name: str
     subject_id: UUID
+    work_date: date | None
     summary: str
     note: str
     created_at: datetime

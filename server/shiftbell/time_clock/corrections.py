@@ -68,6 +68,7 @@ async def correct_punches(context: VenueContext, body: PunchCorrection) -> list[
         member_id=member.id,
         department_id=next(iter(member.department_ids), None),
         subject_id=edits[0].id,
+        work_date=edits[0].work_date,
         summary=describe_punches(edits, context.venue.zone, originals),
         note=body.reason,
     )

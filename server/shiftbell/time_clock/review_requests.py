@@ -19,6 +19,7 @@ async def request_override(context: VenueContext, clock_in: Punch, shift: ShiftM
         kind=ApprovalKind.EARLY_CLOCK_IN,
         member_id=clock_in.member_id,
         subject_id=clock_in.id,
+        work_date=clock_in.work_date,
         summary=describe_early_clock_in(clock_in, shift.start, context.venue.zone),
         payload={"shift_start": shift.start.isoformat()},
     )
@@ -48,6 +49,7 @@ async def hold_punch(
             kind=ApprovalKind.LATE_PUNCH,
             member_id=punch.member_id,
             subject_id=punch.id,
+            work_date=punch.work_date,
             summary=describe_punches([punch], context.venue.zone),
             note=reason.value,
         )

@@ -1,0 +1,1 @@
+export { MemberTimesheetScreen as default } from '@/features/timesheets/MemberTimesheetScreen';

@@ -1,0 +1,96 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ApprovalRequestRead } from '@/api/generated';
+import {
+  listClosedRequestsInfiniteOptions,
+  listPendingRequestsOptions,
+} from '@/api/generated/@tanstack/react-query.gen';
+import { CardList } from '@/components/CardList';
+import { EmptyView } from '@/components/EmptyView';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { ListSkeleton } from '@/components/Skeleton';
+
+import { RequestRow } from './RequestRow';
+
+const TABS = ['pending', 'closed'] as const;
+
+const getKey = ({ id }: ApprovalRequestRead) => id;
+const renderRequest = (request: ApprovalRequestRead) => <RequestRow request={request} />;
+
+function PendingRequests() {
+  const { t } = useTranslation('approvals');
+  const query = useQuery(listPendingRequestsOptions());
+  return (
+    <QueryView query={query}>
+      {(requests) => (
+        <CardList
+          sections={[
+            { title: t('sections.toDecide'), items: requests.filter(({ canDecide }) => canDecide) },
+            { title: t('sections.waiting'), items: requests.filter(({ canDecide }) => !canDecide) },
+          ]}
+          getKey={getKey}
+          renderItem={renderRequest}
+          onRefresh={query.refetch}
+          empty={
+            <EmptyView
+              icon="checkmark-done-outline"
+              tone="success"
+              title={t('pendingEmptyTitle')}
+              message={t('pendingEmptyMessage')}
+            />
+          }
+        />
+      )}
+    </QueryView>
+  );
+}
+
+function ClosedRequests() {
+  const { t } = useTranslation('approvals');
+  const query = useInfiniteQuery({
+    ...listClosedRequestsInfiniteOptions(),
+    initialPageParam: {},
+    getNextPageParam: (page) => page.nextCursor,
+  });
+  const requests = query.data?.pages.flatMap(({ items }) => items) ?? [];
+  return (
+    <QueryView query={query}>
+      {() => (
+        <CardList
+          sections={[{ items: requests }]}
+          getKey={getKey}
+          renderItem={renderRequest}
+          onRefresh={query.refetch}
+          onEndReached={() => query.fetchNextPage({ cancelRefetch: false })}
+          footer={query.isFetchingNextPage && <ListSkeleton rowCount={2} />}
+          empty={
+            <EmptyView
+              icon="file-tray-outline"
+              title={t('closedEmptyTitle')}
+              message={t('closedEmptyMessage')}
+            />
+          }
+        />
+      )}
+    </QueryView>
+  );
+}
+
+export function RequestsScreen() {
+  const { t } = useTranslation('approvals');
+  const [tab, setTab] = useState<(typeof TABS)[number]>('pending');
+  const options = TABS.map((value) => ({ value, label: t(`tabs.${value}`) }));
+  return (
+    <Screen
+      title={t('title')}
+      isScrollable={false}
+      accessory={<SegmentedControl options={options} value={tab} onChange={setTab} />}
+    >
+      {tab === 'pending' ? <PendingRequests /> : <ClosedRequests />}
+    </Screen>
+  );
+}

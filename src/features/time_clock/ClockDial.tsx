@@ -1,0 +1,85 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
+import { Badge } from '@/components/Badge';
+import { Text } from '@/components/Text';
+import { formatDuration, formatTimer } from '@/lib/dateFormat';
+import { getMinutesBetween } from '@/lib/dates';
+import { useThemeColors } from '@/theme/useThemeColors';
+
+import { getDurationMs } from './clockState';
+import { STATE_TONES } from './punchStyles';
+import { RunningTimer } from './RunningTimer';
+import type { Clock } from './useClock';
+
+export const DIAL_SIZE = 248;
+const STROKE_WIDTH = 12;
+const CENTER = DIAL_SIZE / 2;
+const RADIUS = CENTER - STROKE_WIDTH / 2;
+const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+/** A full ring when no shift is rostered. */
+const UNSCHEDULED_MINUTES = 8 * 60;
+
+function getProgress({ session, shift, nowMs }: Clock): number {
+  if (!session) return 0;
+  const start = session.clockIn.effectiveAt;
+  const totalMinutes = shift ? getMinutesBetween(start, shift.end) : UNSCHEDULED_MINUTES;
+  return Math.min(1, Math.max(0, getMinutesBetween(start, nowMs) / totalMinutes));
+}
+
+function useCaption({ session, state, nowMs }: Clock): string {
+  const { t } = useTranslation('time_clock');
+  if (!session) return t('dial.off');
+  const isOnBreak = state === 'on_break';
+  const minutes =
+    getDurationMs(session, isOnBreak ? 'on_shift' : 'on_break', nowMs) / millisecondsInMinute;
+  const duration = formatDuration(minutes);
+  if (isOnBreak) return t('dial.onBreak', { duration });
+  return minutes >= 1 ? t('dial.workedWithBreak', { duration }) : t('dial.worked');
+}
+
+export function ClockDial({ clock }: { clock: Clock }) {
+  const { t } = useTranslation('time_clock');
+  const colors = useThemeColors();
+  const caption = useCaption(clock);
+  const { session, state } = clock;
+  const ring = { cx: CENTER, cy: CENTER, r: RADIUS, strokeWidth: STROKE_WIDTH, fill: 'none' };
+
+  return (
+    <View
+      className="items-center justify-center gap-1 self-center px-7"
+      style={{ width: DIAL_SIZE, height: DIAL_SIZE }}
+    >
+      <View aria-hidden className="absolute inset-0 -rotate-90">
+        <Svg width={DIAL_SIZE} height={DIAL_SIZE}>
+          <Circle {...ring} stroke={colors.border} />
+          {session && (
+            <Circle
+              {...ring}
+              stroke={state === 'on_break' ? colors.warningFill : colors.success}
+              strokeLinecap="round"
+              strokeDasharray={[CIRCUMFERENCE * getProgress(clock), CIRCUMFERENCE]}
+            />
+          )}
+        </Svg>
+      </View>
+      <Badge label={t(`states.${state}`)} tone={STATE_TONES[state]} />
+      <Text
+        role="timer"
+        variant="display"
+        color={session ? 'text' : 'textMuted'}
+        isTabular
+        numberOfLines={1}
+        maxFontSizeMultiplier={1}
+        style={{ marginHorizontal: -STROKE_WIDTH }}
+      >
+        {session ? <RunningTimer session={session} /> : formatTimer(0)}
+      </Text>
+      <Text variant="caption" className="text-center" maxFontSizeMultiplier={1.3}>
+        {caption}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,53 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import { use } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { formatDuration } from '@/lib/dateFormat';
+import { useNow } from '@/lib/useNow';
+import { useVenueFormat } from '@/store/useVenueFormat';
+
+import { ClockSlotsContext } from './clockSlots';
+import { type ClockSession, getDurationMs } from './clockState';
+import type { Clock } from './useClock';
+import type { PunchActions } from './usePunchActions';
+
+function ClockOutDialog({ session, actions }: { session: ClockSession; actions: PunchActions }) {
+  const { t } = useTranslation('time_clock');
+  const { formatTime } = useVenueFormat();
+  const { ClockOutReminders } = use(ClockSlotsContext);
+  const workedMs = getDurationMs(session, 'on_shift', useNow().getTime());
+  const isOnBreak = session.lastPunch.type === 'break_start';
+  return (
+    <ConfirmDialog
+      isVisible
+      title={t('clockOut.title')}
+      message={t(isOnBreak ? 'clockOut.messageOnBreak' : 'clockOut.message', {
+        duration: formatDuration(workedMs / millisecondsInMinute),
+        time: formatTime(session.clockIn.effectiveAt),
+      })}
+      confirmLabel={t('actions.out')}
+      onConfirm={actions.confirmClockOut}
+      onCancel={actions.closeDialog}
+    >
+      {ClockOutReminders && <ClockOutReminders onNavigate={actions.closeDialog} />}
+    </ConfirmDialog>
+  );
+}
+
+export function ClockOutDialogs({ clock, actions }: { clock: Clock; actions: PunchActions }) {
+  const { t } = useTranslation('time_clock');
+  if (actions.dialog === 'clockOut' && clock.session) {
+    return <ClockOutDialog session={clock.session} actions={actions} />;
+  }
+  return (
+    <ConfirmDialog
+      isVisible={actions.dialog === 'notClockedIn'}
+      title={t('refusals.NOT_CLOCKED_IN')}
+      message={t('elsewhere.message')}
+      confirmLabel={t('elsewhere.confirm')}
+      onConfirm={actions.confirmClockOut}
+      onCancel={actions.closeDialog}
+    />
+  );
+}

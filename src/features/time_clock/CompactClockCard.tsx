@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
+import { ListSkeleton } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
+import { useVenueFormat } from '@/store/useVenueFormat';
+
+import { ClockNotices } from './ClockNotices';
+import { STATE_TONES } from './punchStyles';
+import { QuickPunchButtons } from './QuickPunchButtons';
+import { RunningTimer } from './RunningTimer';
+import { useClock } from './useClock';
+
+/** The clock for a manager's Home, where the venue's figures come first. */
+export function CompactClockCard() {
+  const { t } = useTranslation('time_clock');
+  const { formatDateTime, formatTime } = useVenueFormat();
+  const clock = useClock();
+  const { session, state, nextShift } = clock;
+  if (clock.isLoading) return <ListSkeleton rowCount={2} />;
+
+  const detail = session
+    ? t('compact.since', { time: formatTime(session.clockIn.effectiveAt) })
+    : nextShift && t('compact.nextShift', { time: formatDateTime(nextShift.start) });
+
+  return (
+    <>
+      <Card contentClassName="">
+        <ListRow
+          icon="time-outline"
+          iconTone={STATE_TONES[state]}
+          title={t(`compact.${state}`)}
+          subtitle={clock.isPendingSync ? t('marks.pendingSync') : detail}
+          trailing={
+            session && (
+              <Text role="timer" variant="heading" isTabular>
+                <RunningTimer session={session} />
+              </Text>
+            )
+          }
+          hasChevron
+          onPress={() => router.push('/clock')}
+        />
+        <View className="px-3.5 pb-3.5">
+          <QuickPunchButtons
+            clock={clock}
+            mainVariant="soft"
+            otherVariant="secondary"
+            size="small"
+          />
+        </View>
+      </Card>
+      <ClockNotices clock={clock} />
+    </>
+  );
+}

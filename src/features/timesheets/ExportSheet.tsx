@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type ExportGrouping, exportTimesheets } from '@/api/generated';
+import { useShareExport } from '@/api/useShareExport';
+import { BottomSheet } from '@/components/BottomSheet';
+import { Button } from '@/components/Button';
+import { DateRangeChips } from '@/components/DateRangeChips';
+import { Field } from '@/components/Field';
+import { RowGroup } from '@/components/RowGroup';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { SwitchRow } from '@/components/SwitchRow';
+import { formatDateRange } from '@/lib/dateFormat';
+import type { DateRange } from '@/lib/dates';
+import { formatNumber } from '@/lib/numbers';
+import { useVenueFormat } from '@/store/useVenueFormat';
+
+const GROUPINGS: ExportGrouping[] = ['work_session', 'member'];
+
+interface ExportSheetProps {
+  initialRange: DateRange;
+  onClose: () => void;
+}
+
+function hasDecimalComma(): boolean {
+  return formatNumber(0.5).includes(',');
+}
+
+export function ExportSheet({ initialRange, onClose }: ExportSheetProps) {
+  const { t } = useTranslation('timesheets');
+  const { today, weekStartDay } = useVenueFormat();
+  const shareExport = useShareExport();
+  const [range, setRange] = useState(initialRange);
+  const [groupBy, setGroupBy] = useState<ExportGrouping>('work_session');
+  const [usesSemicolons, setUsesSemicolons] = useState(hasDecimalComma);
+
+  function shareCsv() {
+    const query = { ...range, groupBy, csvFormat: usesSemicolons ? 'semicolon' : 'comma' } as const;
+    shareExport.mutate((options) => exportTimesheets({ ...options, query }), {
+      onSuccess: onClose,
+    });
+  }
+
+  return (
+    <BottomSheet
+      title={t('export.title')}
+      subtitle={formatDateRange(range)}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('export.share')}
+          icon="share-outline"
+          isLoading={shareExport.isPending}
+          onPress={shareCsv}
+        />
+      }
+    >
+      <Field label={t('ranges.label', { ns: 'common' })}>
+        <DateRangeChips
+          presets={['lastWeek', 'thisWeek', 'last30Days']}
+          today={today}
+          weekStartDay={weekStartDay}
+          value={range}
+          onChange={setRange}
+        />
+      </Field>
+      <Field label={t('export.rows')}>
+        <SegmentedControl
+          options={GROUPINGS.map((value) => ({ value, label: t(`export.groupings.${value}`) }))}
+          value={groupBy}
+          onChange={setGroupBy}
+        />
+      </Field>
+      <RowGroup>
+        <SwitchRow
+          title={t('export.semicolons')}
+          subtitle={t('export.semicolonsHint')}
+          value={usesSemicolons}
+          onChange={setUsesSemicolons}
+        />
+      </RowGroup>
+    </BottomSheet>
+  );
+}

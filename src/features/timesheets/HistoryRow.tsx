@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import type { PunchHistoryEntry } from '@/api/generated';
+import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
+import { ReviewBadge } from '@/features/approvals/ReviewBadge';
+import { useVenueFormat } from '@/store/useVenueFormat';
+
+import { DateTile } from './WorkSessionRow';
+
+interface HistoryRowProps {
+  /** An edit, or a punch that a manager reviewed. */
+  punch: PunchHistoryEntry;
+  /** The punch that it replaces. */
+  original: PunchHistoryEntry | undefined;
+}
+
+function getChangeKind({ punch, original }: HistoryRowProps) {
+  if (punch.isVoid) return 'removed';
+  if (original) return 'changed';
+  return punch.source === 'edit' && !punch.replacedPunchId ? 'added' : 'reviewed';
+}
+
+export function HistoryRow({ punch, original }: HistoryRowProps) {
+  const { t } = useTranslation('timesheets');
+  const { formatTime, formatDateTime } = useVenueFormat();
+  const title = t(`history.${getChangeKind({ punch, original })}`, {
+    type: t(`history.types.${punch.type}`),
+    time: formatTime(punch.effectiveAt),
+    oldTime: original && formatTime(original.effectiveAt),
+  });
+  return (
+    <ListRow leading={<DateTile date={punch.workDate} />} title={title} subtitle={punch.editReason}>
+      {punch.reviewStatus && <ReviewBadge status={punch.reviewStatus} />}
+      {punch.editedByName !== null && (
+        <Text variant="caption">
+          {t('history.byline', { name: punch.editedByName, time: formatDateTime(punch.at) })}
+        </Text>
+      )}
+    </ListRow>
+  );
+}

@@ -1,0 +1,113 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { MemberTimesheet } from '@/api/generated';
+import { listPendingRequestsOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { Banner } from '@/components/Banner';
+import { EmptyView } from '@/components/EmptyView';
+import { ListRow } from '@/components/ListRow';
+import { RowGroup } from '@/components/RowGroup';
+import { SectionHeader } from '@/components/SectionHeader';
+import { RequestRow } from '@/features/approvals/RequestRow';
+import { formatHours } from '@/lib/numbers';
+import { useVenueFormat } from '@/store/useVenueFormat';
+
+import { HistoryRow } from './HistoryRow';
+import type { SessionDraft } from './sessionForm';
+import { WeekTiles } from './WeekTiles';
+import { DateTile, WorkSessionRow } from './WorkSessionRow';
+
+interface MemberWeekProps {
+  timesheet: MemberTimesheet;
+  onEdit: (draft: SessionDraft) => void;
+  onAdd: () => void;
+}
+
+function Section({ title, children }: { title: string; children: ReactElement[] }) {
+  if (children.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title={title} />
+      <RowGroup>{children}</RowGroup>
+    </>
+  );
+}
+
+export function MemberWeek({ timesheet, onEdit, onAdd }: MemberWeekProps) {
+  const { t } = useTranslation('timesheets');
+  const { formatTimeRange, toLocalDate } = useVenueFormat();
+  const { workSessions, missedShifts, punches, overtimeHours } = timesheet;
+  const { data: pendingRequests = [] } = useQuery({
+    ...listPendingRequestsOptions(),
+    enabled: timesheet.flags.includes('pending_request'),
+  });
+  const requests = pendingRequests.filter(({ id }) =>
+    punches.some(({ requestId, reviewStatus }) => requestId === id && reviewStatus === 'pending'),
+  );
+  const changes = punches
+    .filter(({ source, reviewStatus }) => source === 'edit' || reviewStatus !== null)
+    .filter(({ reviewStatus }) => reviewStatus !== 'pending')
+    .sort((left, right) => Date.parse(right.at) - Date.parse(left.at));
+  const caption =
+    overtimeHours > 0
+      ? t('overtime', { hours: formatHours(overtimeHours) })
+      : t('shiftCount', { count: workSessions.length });
+
+  return (
+    <>
+      {timesheet.status === 'approved' && (
+        <Banner isInline tone="success" icon="lock-closed" message={t('approvedNotice')} />
+      )}
+      {workSessions.length > 0 ? (
+        <WeekTiles timesheets={[timesheet]} caption={caption} />
+      ) : (
+        <EmptyView
+          icon="time-outline"
+          title={t('emptyTitle')}
+          message={t('memberEmptyMessage')}
+          action={{ label: t('addMissingHours'), variant: 'soft', onPress: onAdd }}
+        />
+      )}
+      <Section title={t('sections.requests')}>
+        {requests.map((request) => (
+          <RequestRow key={request.id} request={request} isInTimesheet />
+        ))}
+      </Section>
+      <Section title={t('sections.sessions')}>
+        {workSessions.map((session) => (
+          <WorkSessionRow
+            key={session.id}
+            session={session}
+            onPress={() =>
+              onEdit({
+                date: toLocalDate(session.clockInAt),
+                punches: punches.filter(({ workSessionId }) => workSessionId === session.id),
+              })
+            }
+          />
+        ))}
+      </Section>
+      <Section title={t('sections.missed')}>
+        {missedShifts.map((shift) => (
+          <ListRow
+            key={shift.id}
+            leading={<DateTile date={toLocalDate(shift.start)} />}
+            title={formatTimeRange(shift.start, shift.end)}
+            subtitle={shift.roleLabel}
+            onPress={() => onEdit({ date: toLocalDate(shift.start), punches: [], shift })}
+          />
+        ))}
+      </Section>
+      <Section title={t('sections.history')}>
+        {changes.map((punch) => (
+          <HistoryRow
+            key={punch.id}
+            punch={punch}
+            original={punches.find(({ id }) => id === punch.replacedPunchId)}
+          />
+        ))}
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import type { TimesheetWeek } from '@/api/generated';
+import { Avatar } from '@/components/Avatar';
+import { Badge } from '@/components/Badge';
+import { ListRow } from '@/components/ListRow';
+import { formatHours } from '@/lib/numbers';
+import { useVenueFormat } from '@/store/useVenueFormat';
+
+import { FlagBadge } from './FlagBadge';
+
+export function TimesheetRow({ timesheet }: { timesheet: TimesheetWeek }) {
+  const { t } = useTranslation('timesheets');
+  const { formatMoney } = useVenueFormat();
+  const { displayName, workSessions, breakMinutes, overtimeHours, cost } = timesheet;
+  const flags = timesheet.flags.filter((flag) => flag !== 'on_shift');
+  const details = [
+    t('shiftCount', { count: workSessions.length }),
+    breakMinutes > 0 && t('breakMinutes', { count: breakMinutes }),
+    overtimeHours > 0 && t('overtime', { hours: formatHours(overtimeHours) }),
+  ];
+  const badges =
+    timesheet.status === 'approved' ? (
+      <Badge label={t('locked')} tone="success" icon="lock-closed" />
+    ) : (
+      flags.length > 0 && flags.map((flag) => <FlagBadge key={flag} flag={flag} />)
+    );
+
+  return (
+    <ListRow
+      leading={<Avatar name={displayName} />}
+      title={displayName}
+      subtitle={
+        workSessions.length > 0
+          ? details.filter(Boolean).join(' · ')
+          : t('rostered', { time: formatHours(timesheet.rosteredHours) })
+      }
+      value={formatHours(timesheet.hours)}
+      valueCaption={cost === null ? undefined : formatMoney(cost)}
+      onPress={() => router.push(`/timesheets/${timesheet.memberId}?date=${timesheet.weekStart}`)}
+    >
+      {badges}
+    </ListRow>
+  );
+}

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { TimesheetWeek } from '@/api/generated';
+import { ListSkeleton, Skeleton } from '@/components/Skeleton';
+import { StatTile } from '@/components/StatTile';
+import { formatHours } from '@/lib/numbers';
+import { useHasRole } from '@/store/activeVenue';
+import { useVenueFormat } from '@/store/useVenueFormat';
+
+import { sumTimesheets } from './totals';
+
+const TILE_HEIGHT = 92;
+
+interface WeekTilesProps {
+  timesheets: readonly TimesheetWeek[];
+  /** The second tile's caption. */
+  caption?: string;
+}
+
+/** Hours against the roster, beside the cost for a manager and the breaks for anyone else. */
+export function WeekTiles({ timesheets, caption }: WeekTilesProps) {
+  const { t } = useTranslation('timesheets');
+  const { formatMoney } = useVenueFormat();
+  const isManager = useHasRole('manager');
+  const { hours, rosteredHours, breakMinutes, cost, missingRateCount } = sumTimesheets(timesheets);
+  const rosterCaption =
+    hours > rosteredHours
+      ? t('tiles.overRoster', { hours: formatHours(hours - rosteredHours) })
+      : t('tiles.ofRoster', { hours: formatHours(rosteredHours) });
+
+  return (
+    <View className="flex-row gap-3">
+      <StatTile
+        label={t('tiles.hours')}
+        value={formatHours(hours)}
+        caption={rosteredHours > 0 ? rosterCaption : t('tiles.notRostered')}
+      />
+      {isManager ? (
+        <StatTile
+          label={t('tiles.cost')}
+          value={
+            cost === null ? '–' : formatMoney(cost, timesheets.length > 1 ? 'whole' : 'standard')
+          }
+          caption={
+            missingRateCount ? t('tiles.ratesMissing', { count: missingRateCount }) : caption
+          }
+          captionColor={missingRateCount ? 'warning' : undefined}
+        />
+      ) : (
+        <StatTile
+          label={t('tiles.breaks')}
+          value={t('minutes', { count: breakMinutes })}
+          caption={caption}
+        />
+      )}
+    </View>
+  );
+}
+
+export function WeekSkeleton() {
+  return (
+    <>
+      <View className="flex-row gap-3">
+        <Skeleton height={TILE_HEIGHT} />
+        <Skeleton height={TILE_HEIGHT} />
+      </View>
+      <ListSkeleton />
+    </>
+  );
+}
