@@ -3,6 +3,7 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
+from fastapi import Query
 from pydantic import AfterValidator, Field, PlainSerializer
 
 from shiftbell.approvals.models import ReviewStatus
@@ -68,6 +69,9 @@ class ShiftRead(ApiModel):
 
 class RosterRange(DateRange):
     department_id: UUID | None = None
+
+
+RosterRangeQuery = Annotated[RosterRange, Query()]
 
 
 class ShiftPreset(ApiModel):

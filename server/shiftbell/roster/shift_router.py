@@ -7,6 +7,7 @@ from shiftbell.roster import planned_cost, queries, service, week_copy
 from shiftbell.roster.schemas import (
     PlannedCost,
     RosterRange,
+    RosterRangeQuery,
     ShiftBatchCreate,
     ShiftCreate,
     ShiftPreset,
@@ -18,8 +19,6 @@ from shiftbell.roster.schemas import (
 from shiftbell.venues.access import ManagerContext, StaffContext, SupervisorContext
 
 router = APIRouter()
-
-RosterRangeQuery = Annotated[RosterRange, Query()]
 
 
 @router.get("/shifts")

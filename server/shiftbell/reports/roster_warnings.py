@@ -1,0 +1,103 @@
+"""What to check before publishing a roster. A warning never blocks publishing."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+
+from shiftbell.checklists.models import ChecklistTemplate
+from shiftbell.checklists.schedule import Occurrence, list_occurrences
+from shiftbell.core.local_time import get_range_bounds, get_week_start
+from shiftbell.reports import roster_warning_rules as rules
+from shiftbell.reports.roster_warning_rules import RosterWarning, RosterWarningKind
+from shiftbell.roster.models import Shift
+from shiftbell.roster.queries import build_visibility_filter, select_shifts_between
+from shiftbell.roster.schemas import RosterRange
+from shiftbell.roster.time_off import list_time_off
+from shiftbell.roster.unavailability import list_unavailability
+from shiftbell.venues.context import VenueContext
+from shiftbell.venues.models import Department
+
+ONE_DAY = timedelta(days=1)
+
+
+async def list_surrounding_shifts(
+    context: VenueContext, roster_range: RosterRange
+) -> Sequence[Shift]:
+    """Return assigned shifts: whole weeks for overtime, and two days before for rest."""
+    first_week_start = get_week_start(roster_range.start_date, context.venue.week_start_day)
+    last_week_start = get_week_start(roster_range.end_date, context.venue.week_start_day)
+    statement = select_shifts_between(
+        context, first_week_start - 2 * ONE_DAY, last_week_start + 6 * ONE_DAY
+    )
+    shifts = await context.session.scalars(
+        statement.where(Shift.member_id.is_not(None), build_visibility_filter(context))
+    )
+    return shifts.all()
+
+
+async def list_member_warnings(
+    context: VenueContext, roster_range: RosterRange, shifts: Sequence[Shift]
+) -> list[RosterWarning]:
+    time_off = await list_time_off(
+        context, roster_range.start_date, roster_range.end_date + ONE_DAY
+    )
+    unavailability = await list_unavailability(context)
+    shifts_by_member_id = defaultdict[UUID | None, list[Shift]](list)
+    for shift in shifts:
+        shifts_by_member_id[shift.member_id].append(shift)
+
+    zone = context.venue.zone
+    warnings: list[RosterWarning] = []
+    for member_id, member_shifts in shifts_by_member_id.items():
+        days_off = [period for period in time_off if period.member_id == member_id]
+        weekly_periods = [period for period in unavailability if period.member_id == member_id]
+        warnings += rules.find_time_off_clashes(member_shifts, days_off, zone)
+        warnings += rules.find_unavailability_clashes(member_shifts, weekly_periods, zone)
+        warnings += rules.find_short_rests(member_shifts, zone)
+        warnings += rules.find_overtime(member_shifts, context.venue)
+    return warnings
+
+
+async def list_checklist_occurrences(
+    context: VenueContext, roster_range: RosterRange
+) -> list[Occurrence]:
+    templates = await context.session.scalars(
+        select(ChecklistTemplate).filter_by(venue_id=context.venue.id, active=True)
+    )
+    return [
+        occurrence
+        for template in templates
+        for occurrence in list_occurrences(
+            template, roster_range.start_date, roster_range.end_date, context.venue.zone
+        )
+    ]
+
+
+async def list_roster_warnings(
+    context: VenueContext, roster_range: RosterRange
+) -> list[RosterWarning]:
+    """Return the warnings still ahead in the caller's departments, most important first."""
+    if roster_range.department_id:
+        await context.get_record(Department, roster_range.department_id)
+    shifts = await list_surrounding_shifts(context, roster_range)
+    occurrences = await list_checklist_occurrences(context, roster_range)
+    warnings = await list_member_warnings(context, roster_range, shifts)
+    warnings += rules.find_unstaffed_checklists(occurrences, shifts)
+
+    range_start, range_end = get_range_bounds(
+        roster_range.start_date, roster_range.end_date, context.venue.zone
+    )
+    kinds = list(RosterWarningKind)
+    return sorted(
+        (
+            warning
+            for warning in warnings
+            if max(range_start, context.now) <= warning.at < range_end
+            and context.can_supervise(warning.department_id)
+            and roster_range.department_id in (None, warning.department_id)
+        ),
+        key=lambda warning: (kinds.index(warning.kind), warning.at),
+    )

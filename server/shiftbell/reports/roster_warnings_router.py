@@ -1,0 +1,15 @@
+from fastapi import APIRouter
+
+from shiftbell.reports import roster_warnings
+from shiftbell.reports.roster_warning_rules import RosterWarning
+from shiftbell.roster.schemas import RosterRangeQuery
+from shiftbell.venues.access import SupervisorContext
+
+router = APIRouter()
+
+
+@router.get("/reports/roster-warnings")
+async def list_roster_warnings(
+    context: SupervisorContext, roster_range: RosterRangeQuery
+) -> list[RosterWarning]:
+    return await roster_warnings.list_roster_warnings(context, roster_range)
