@@ -5,6 +5,7 @@ import type {
   PunchRead,
   Role,
   SessionRead,
+  ShiftRead,
   VenueRead,
 } from '@/api/generated';
 
@@ -15,6 +16,7 @@ export interface FakeState {
   venue: VenueRead;
   departments: DepartmentRead[];
   members: MemberRead[];
+  shifts: ShiftRead[];
   approvalRequests: ApprovalRequestRead[];
   punches: PunchRead[];
 }
@@ -68,6 +70,7 @@ export function createFakeState(): FakeState {
     ],
     approvalRequests: [],
     punches: [],
+    shifts: [],
     members: [
       buildMember('owner', 'Olivia Grant', 'owner', FRONT_OF_HOUSE_ID),
       buildMember('manager', 'Marcus Reid', 'manager', FRONT_OF_HOUSE_ID),

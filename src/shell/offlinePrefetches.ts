@@ -1,3 +1,4 @@
+import { prefetchRoster } from '@/features/roster/prefetchRoster';
 import { prefetchSops } from '@/features/sops/sopQueries';
 import { prefetchClock } from '@/features/time_clock/useClock';
 import type { ActiveVenue } from '@/store/activeVenue';
@@ -5,5 +6,6 @@ import type { ActiveVenue } from '@/store/activeVenue';
 /** Each function calls `queryClient.prefetchQuery` for the data that its feature needs offline. */
 export const OFFLINE_PREFETCHES: ((activeVenue: ActiveVenue) => Promise<unknown>)[] = [
   prefetchClock,
+  prefetchRoster,
   prefetchSops,
 ];

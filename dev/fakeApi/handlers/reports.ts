@@ -2,5 +2,5 @@ import type { FakeState } from '../state';
 import type { Handlers } from '../types';
 
 export function createReportsHandlers(state: FakeState): Handlers<'reports'> {
-  return {};
+  return { listRosterWarnings: () => [] };
 }

@@ -5,10 +5,7 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
-
-from shiftbell.checklists.models import ChecklistTemplate
-from shiftbell.checklists.schedule import Occurrence, list_occurrences
+from shiftbell.checklists.templates import list_venue_occurrences
 from shiftbell.core.local_time import get_range_bounds, get_week_start
 from shiftbell.reports import roster_warning_rules as rules
 from shiftbell.reports.roster_warning_rules import RosterWarning, RosterWarningKind
@@ -61,21 +58,6 @@ async def list_member_warnings(
     return warnings
 
 
-async def list_checklist_occurrences(
-    context: VenueContext, roster_range: RosterRange
-) -> list[Occurrence]:
-    templates = await context.session.scalars(
-        select(ChecklistTemplate).filter_by(venue_id=context.venue.id, active=True)
-    )
-    return [
-        occurrence
-        for template in templates
-        for occurrence in list_occurrences(
-            template, roster_range.start_date, roster_range.end_date, context.venue.zone
-        )
-    ]
-
-
 async def list_roster_warnings(
     context: VenueContext, roster_range: RosterRange
 ) -> list[RosterWarning]:
@@ -83,7 +65,9 @@ async def list_roster_warnings(
     if roster_range.department_id:
         await context.get_record(Department, roster_range.department_id)
     shifts = await list_surrounding_shifts(context, roster_range)
-    occurrences = await list_checklist_occurrences(context, roster_range)
+    occurrences = await list_venue_occurrences(
+        context, roster_range.start_date, roster_range.end_date
+    )
     warnings = await list_member_warnings(context, roster_range, shifts)
     warnings += rules.find_unstaffed_checklists(occurrences, shifts)
 

@@ -1,7 +1,6 @@
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, status
+from fastapi import APIRouter, status
 
 from shiftbell.roster import planned_cost, queries, service, week_copy
 from shiftbell.roster.schemas import (

@@ -1,0 +1,1 @@
+export { TimeOffScreen as default } from '@/features/roster/absences/TimeOffScreen';

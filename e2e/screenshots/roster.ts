@@ -1,0 +1,87 @@
+import type { Page } from '@playwright/test';
+
+import { listShiftCover, listShifts } from '@/api/generated';
+
+import { defineScenes, type TestMember } from '../support';
+import { holdAndDrag } from '../support/holdAndDrag';
+
+const THURSDAY = { startDate: '2027-01-14', endDate: '2027-01-14' };
+
+function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name }).last();
+}
+
+function pressButtons(...names: (string | RegExp)[]) {
+  return async (page: Page) => {
+    for (const name of names) await getButton(page, name).click();
+  };
+}
+
+async function getOwnShiftPath({ client, member }: TestMember): Promise<string> {
+  const { data: shifts } = await listShifts({ client, query: THURSDAY });
+  return `/shifts/${shifts.find(({ memberId }) => memberId === member.id)?.id}`;
+}
+
+async function getOpenShiftPath({ client }: TestMember): Promise<string> {
+  const { data: entries } = await listShiftCover({ client });
+  return `/shifts/${entries.find(({ shift }) => shift.memberId === null)?.shift.id}`;
+}
+
+defineScenes('roster', [
+  { name: 'week', role: 'manager', path: '/roster' },
+  {
+    name: 'drag',
+    role: 'supervisor',
+    path: '/roster',
+    prepare: (page) =>
+      holdAndDrag(
+        page,
+        getButton(page, /^Amara Okafor, Thu/),
+        getButton(page, /^Add shift: Ben Hartley, Thu/),
+      ),
+  },
+  { name: 'day', role: 'manager', path: '/roster?view=day' },
+  { name: 'my-shifts', role: 'staff', path: '/roster' },
+  {
+    name: 'add-shift',
+    role: 'manager',
+    path: '/roster',
+    prepare: pressButtons(/^Add shift: Callum Fraser, Tue/),
+  },
+  { name: 'publish', role: 'manager', path: '/roster', prepare: pressButtons('Publish') },
+  { name: 'own-shift', role: 'staff', path: getOwnShiftPath },
+  { name: 'open-shift', role: 'staff', path: getOpenShiftPath },
+  { name: 'swap', role: 'staff', path: getOwnShiftPath, prepare: pressButtons('Swap') },
+  { name: 'manager-shift', role: 'manager', path: getOwnShiftPath },
+  {
+    name: 'edit-shift',
+    role: 'manager',
+    path: getOpenShiftPath,
+    prepare: pressButtons('Edit or move'),
+  },
+  { name: 'menu', role: 'manager', path: '/roster', prepare: pressButtons('More actions') },
+  {
+    name: 'copy-report',
+    role: 'manager',
+    path: '/roster',
+    prepare: pressButtons('More actions', /^Copy last week/),
+  },
+  { name: 'time-off', role: 'manager', path: '/time-off' },
+  {
+    name: 'request-time-off',
+    role: 'staff',
+    path: '/time-off',
+    prepare: pressButtons('Request time off'),
+  },
+  {
+    name: 'availability',
+    role: 'staff',
+    path: '/time-off',
+    prepare: (page) => page.getByRole('tab', { name: 'My availability' }).click(),
+  },
+  { name: 'empty-week', role: 'manager', path: '/roster?date=2027-01-25' },
+  { name: 'new-venue', role: 'owner', path: '/roster', state: 'empty' },
+  { name: 'loading', role: 'manager', path: '/roster', state: 'loading' },
+  { name: 'error', role: 'manager', path: '/roster', state: 'error' },
+  { name: 'staff-week-offline', role: 'staff', path: '/roster?view=week', state: 'offline' },
+]);

@@ -1,0 +1,111 @@
+import { useState } from 'react';
+
+import type { WeekCopyReport } from '@/api/generated';
+import { Screen } from '@/components/Screen';
+import { formatDate, formatDateRange } from '@/lib/dateFormat';
+
+import { DepartmentFilterSheet } from './DepartmentFilterSheet';
+import { AddShiftSheet } from './editing/AddShiftSheet';
+import { CopyReportSheet } from './editing/CopyReportSheet';
+import { DeleteDraftsDialog } from './editing/DeleteDraftsDialog';
+import { DraftsFooter, EmptyWeekFooter } from './editing/EditorFooters';
+import { PublishSheet } from './editing/PublishSheet';
+import type { NewShift } from './editing/shiftForm';
+import { useCopyWeek } from './editing/useCopyWeek';
+import { RosterContent } from './RosterContent';
+import { RosterActions, RosterViewSwitch } from './RosterControls';
+import { RosterMenu } from './RosterMenu';
+import { useRosterLookups } from './useRosterLookups';
+import { useRosterSelection } from './useRosterSelection';
+import { useRosterSummary } from './useRosterSummary';
+import { useRosterWeek } from './useRosterWeek';
+
+type Sheet = 'menu' | 'filter' | 'publish' | 'deleteDrafts';
+
+export function RosterScreen() {
+  const selection = useRosterSelection();
+  const { view, date, range, departmentId, scope } = selection;
+  const query = useRosterWeek(range);
+  const { editableDepartments, canEditDepartment } = useRosterLookups();
+  const [sheet, setSheet] = useState<Sheet | null>(null);
+  const [newShift, setNewShift] = useState<NewShift | null>(null);
+  const [copyReport, setCopyReport] = useState<WeekCopyReport | null>(null);
+  const { copyPreviousWeek, isCopying } = useCopyWeek(scope, setCopyReport);
+
+  const shifts = (query.data?.shifts ?? []).filter(
+    (shift) => !departmentId || shift.departmentId === departmentId,
+  );
+  const drafts = shifts.filter(({ status }) => status === 'draft');
+  const isEditor = editableDepartments.some(({ id }) => !departmentId || id === departmentId);
+  const summary = useRosterSummary(selection, shifts);
+  const closeSheet = () => setSheet(null);
+  const addShift = () => setNewShift({ date, departmentId });
+
+  function openPublishSheet() {
+    setCopyReport(null);
+    setSheet('publish');
+  }
+
+  function renderFooter() {
+    if (!query.data || !isEditor || view === 'mine') return null;
+    if (drafts.length > 0) return <DraftsFooter drafts={drafts} onPublish={openPublishSheet} />;
+    if (view === 'day' || shifts.some((shift) => canEditDepartment(shift.departmentId)))
+      return null;
+    return (
+      <EmptyWeekFooter
+        range={range}
+        isCopying={isCopying}
+        onCopy={copyPreviousWeek}
+        onAdd={addShift}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={view === 'day' ? formatDate(date) : formatDateRange(range)}
+      subtitle={query.data && summary}
+      actions={<RosterActions selection={selection} onOpenMenu={() => setSheet('menu')} />}
+      accessory={<RosterViewSwitch selection={selection} />}
+      footer={renderFooter()}
+      isScrollable={false}
+    >
+      <RosterContent
+        selection={selection}
+        query={query}
+        shifts={shifts}
+        onAddShift={setNewShift}
+        onOpenFilter={() => setSheet('filter')}
+      />
+      {sheet === 'menu' && (
+        <RosterMenu
+          isEditor={isEditor}
+          hasDrafts={drafts.length > 0}
+          onAddShift={addShift}
+          onCopyWeek={copyPreviousWeek}
+          onDeleteDrafts={() => setSheet('deleteDrafts')}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet === 'filter' && (
+        <DepartmentFilterSheet
+          value={departmentId}
+          onChange={selection.setDepartmentId}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet === 'publish' && <PublishSheet scope={scope} drafts={drafts} onClose={closeSheet} />}
+      {sheet === 'deleteDrafts' && (
+        <DeleteDraftsDialog scope={scope} draftCount={drafts.length} onClose={closeSheet} />
+      )}
+      {newShift && <AddShiftSheet newShift={newShift} onClose={() => setNewShift(null)} />}
+      {copyReport && (
+        <CopyReportSheet
+          report={copyReport}
+          onPublish={openPublishSheet}
+          onClose={() => setCopyReport(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,122 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ReviewStatus, TimeOffRead } from '@/api/generated';
+import {
+  cancelTimeOffMutation,
+  listUpcomingTimeOffOptions,
+} from '@/api/generated/@tanstack/react-query.gen';
+import { useApiMutation } from '@/api/useApiMutation';
+import { Badge } from '@/components/Badge';
+import { CardList } from '@/components/CardList';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { EmptyView } from '@/components/EmptyView';
+import { IconButton } from '@/components/IconButton';
+import { ListRow } from '@/components/ListRow';
+import { QueryView } from '@/components/QueryView';
+import { formatDateRange } from '@/lib/dateFormat';
+import { getDaysBetween } from '@/lib/dates';
+import { useActiveVenue } from '@/store/activeVenue';
+import type { Tone } from '@/theme/tones';
+
+import { joinDetails } from '../rosterFormat';
+import { useRosterLookups } from '../useRosterLookups';
+
+const STATUS_TONES: Record<ReviewStatus, Tone> = {
+  pending: 'warning',
+  approved: 'success',
+  declined: 'danger',
+  withdrawn: 'neutral',
+};
+
+function TimeOffRow({ period, onCancel }: { period: TimeOffRead; onCancel: () => void }) {
+  const { t } = useTranslation('roster');
+  const { member } = useActiveVenue();
+  const { getMemberName } = useRosterLookups();
+  const { memberId, reviewStatus, decisionNote } = period;
+  const dates = formatDateRange(period);
+  return (
+    <ListRow
+      icon="airplane-outline"
+      iconTone={STATUS_TONES[reviewStatus]}
+      title={joinDetails(memberId !== member.id && getMemberName(memberId), dates)}
+      subtitle={joinDetails(
+        t('timeOff.dayCount', { count: getDaysBetween(period.startDate, period.endDate) + 1 }),
+        period.note,
+        decisionNote && t('timeOff.decisionNote', { note: decisionNote }),
+      )}
+      actions={
+        reviewStatus !== 'declined' && (
+          <IconButton
+            icon="trash-outline"
+            variant="plain"
+            label={t('timeOff.cancel.label', { dates })}
+            onPress={onCancel}
+          />
+        )
+      }
+    >
+      <Badge tone={STATUS_TONES[reviewStatus]} label={t(`timeOff.status.${reviewStatus}`)} />
+    </ListRow>
+  );
+}
+
+export function TimeOffList() {
+  const { t } = useTranslation('roster');
+  const { member } = useActiveVenue();
+  const query = useQuery(listUpcomingTimeOffOptions());
+  const [periodToCancel, setPeriodToCancel] = useState<TimeOffRead | null>(null);
+  const cancelTimeOff = useApiMutation({
+    ...cancelTimeOffMutation(),
+    topics: ['roster', 'approvals'],
+    successMessage: t('timeOff.cancel.done'),
+    onSettled: () => setPeriodToCancel(null),
+  });
+
+  return (
+    <>
+      <QueryView query={query}>
+        {(periods) => (
+          <CardList
+            sections={[
+              {
+                title: t('timeOff.yours'),
+                items: periods.filter(({ memberId }) => memberId === member.id),
+              },
+              {
+                title: t('timeOff.team'),
+                items: periods.filter(({ memberId }) => memberId !== member.id),
+              },
+            ]}
+            getKey={(period) => period.id}
+            renderItem={(period) => (
+              <TimeOffRow period={period} onCancel={() => setPeriodToCancel(period)} />
+            )}
+            empty={
+              <EmptyView
+                icon="airplane-outline"
+                title={t('timeOff.emptyTitle')}
+                message={t('timeOff.emptyMessage')}
+              />
+            }
+            onRefresh={query.refetch}
+          />
+        )}
+      </QueryView>
+      {periodToCancel && (
+        <ConfirmDialog
+          isVisible
+          isDestructive
+          title={t('timeOff.cancel.title')}
+          message={formatDateRange(periodToCancel)}
+          confirmLabel={t('timeOff.cancel.action')}
+          cancelLabel={t('cancel.keep')}
+          isLoading={cancelTimeOff.isPending}
+          onConfirm={() => cancelTimeOff.mutate({ path: { time_off_id: periodToCancel.id } })}
+          onCancel={() => setPeriodToCancel(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ShiftRead } from '@/api/generated';
+import { cancelShiftMutation } from '@/api/generated/@tanstack/react-query.gen';
+import { useApiMutation } from '@/api/useApiMutation';
+import { navigateBack } from '@/components/AppBar';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+
+export function CancelShiftDialog({ shift, onClose }: { shift: ShiftRead; onClose: () => void }) {
+  const { t } = useTranslation('roster');
+  const kind = shift.status === 'draft' ? 'draft' : 'published';
+  const cancelShift = useApiMutation({
+    ...cancelShiftMutation(),
+    topics: ['roster', 'approvals'],
+    successMessage: t(`cancel.${kind}.done`),
+    onSuccess: navigateBack,
+    onSettled: onClose,
+  });
+  return (
+    <ConfirmDialog
+      isVisible
+      isDestructive
+      title={t(`cancel.${kind}.title`)}
+      message={t(`cancel.${kind}.message`)}
+      confirmLabel={t(`cancel.${kind}.action`)}
+      cancelLabel={t('cancel.keep')}
+      isLoading={cancelShift.isPending}
+      onConfirm={() => cancelShift.mutate({ path: { shift_id: shift.id } })}
+      onCancel={onClose}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ShiftRead } from '@/api/generated';
+import { Banner } from '@/components/Banner';
+import { Button, type ButtonProps } from '@/components/Button';
+import { Screen } from '@/components/Screen';
+
+import { EditShiftSheet } from '../editing/EditShiftSheet';
+import { useRosterLookups } from '../useRosterLookups';
+import { findCover, useShiftCover } from '../useShiftCover';
+import { CancelShiftDialog } from './CancelShiftDialog';
+import { ColleagueList } from './ColleagueList';
+import { ShiftSummaryCard } from './ShiftSummaryCard';
+import { SwapSheet } from './SwapSheet';
+import { SwapSummary } from './SwapSummary';
+import { useCoverActions } from './useCoverActions';
+
+function ButtonRow({ buttons }: { buttons: ButtonProps[] }) {
+  if (buttons.length === 0) return null;
+  return (
+    <View className="flex-row gap-2">
+      {buttons.map((button) => (
+        <Button key={button.label} className="flex-1" {...button} />
+      ))}
+    </View>
+  );
+}
+
+export function ShiftDetail({ shift, onRefresh }: { shift: ShiftRead; onRefresh: () => unknown }) {
+  const { t } = useTranslation('roster');
+  const { canEditDepartment } = useRosterLookups();
+  const [sheet, setSheet] = useState<'edit' | 'cancel' | 'swap' | null>(null);
+  const closeSheet = () => setSheet(null);
+  const cover = findCover(useShiftCover(), shift.id);
+  const { message, buttons: coverButtons } = useCoverActions(shift, cover, () => setSheet('swap'));
+
+  const canEdit = shift.status !== 'cancelled' && canEditDepartment(shift.departmentId);
+  const editorButtons: ButtonProps[] = [
+    {
+      label: t(shift.status === 'draft' ? 'cancel.draft.action' : 'cancel.published.action'),
+      variant: 'danger',
+      onPress: () => setSheet('cancel'),
+    },
+    { label: t('detail.edit'), onPress: () => setSheet('edit') },
+  ];
+
+  return (
+    <Screen
+      title={t('detail.title')}
+      onRefresh={onRefresh}
+      footer={
+        (canEdit || coverButtons.length > 0) && (
+          <>
+            <ButtonRow
+              buttons={
+                canEdit
+                  ? coverButtons.map((button) => ({ ...button, variant: 'secondary' }))
+                  : coverButtons
+              }
+            />
+            {canEdit && <ButtonRow buttons={editorButtons} />}
+          </>
+        )
+      }
+    >
+      {message ? <Banner isInline tone="primary" message={message} /> : null}
+      <ShiftSummaryCard shift={shift} />
+      {cover?.swapShift && (
+        <SwapSummary shift={cover.shift.id === shift.id ? cover.swapShift : cover.shift} />
+      )}
+      {shift.status !== 'cancelled' && <ColleagueList shift={shift} />}
+      {sheet === 'edit' && <EditShiftSheet shift={shift} onClose={closeSheet} />}
+      {sheet === 'cancel' && <CancelShiftDialog shift={shift} onClose={closeSheet} />}
+      {sheet === 'swap' && <SwapSheet shift={shift} onClose={closeSheet} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ShiftRead } from '@/api/generated';
+import { offerShiftMutation } from '@/api/generated/@tanstack/react-query.gen';
+import { useApiMutation } from '@/api/useApiMutation';
+import { BottomSheet } from '@/components/BottomSheet';
+import { Button } from '@/components/Button';
+import { CheckRow } from '@/components/CheckRow';
+import { DropdownField } from '@/components/DropdownField';
+import { EmptyView } from '@/components/EmptyView';
+import { FormError } from '@/components/FormFields';
+import { QueryView } from '@/components/QueryView';
+import { RowGroup } from '@/components/RowGroup';
+import { useMembers } from '@/features/team/useMembers';
+import { getWeekRange } from '@/lib/dates';
+import { useNow } from '@/lib/useNow';
+import { useActiveVenue } from '@/store/activeVenue';
+
+import { formatShiftTime } from '../rosterFormat';
+import { addWeeks, useWeekShifts } from '../useRosterWeek';
+import { listSwapCandidates } from './swapCandidates';
+
+export function SwapSheet({ shift, onClose }: { shift: ShiftRead; onClose: () => void }) {
+  const { t } = useTranslation('roster');
+  const { timezone, weekStartDay } = useActiveVenue().venue;
+  const range = getWeekRange(shift.date, weekStartDay);
+  const weekQuery = useWeekShifts(range);
+  const { data: nextWeekShifts = [] } = useWeekShifts(addWeeks(range, 1));
+  const { data: members = [] } = useMembers();
+  const [chosenColleagueId, setChosenColleagueId] = useState<string>();
+  const [swapShiftId, setSwapShiftId] = useState<string>();
+
+  const shifts = [...(weekQuery.data ?? []), ...nextWeekShifts];
+  const candidates = listSwapCandidates(shift, shifts, members, useNow());
+  const colleagues = members.filter(({ id }) => candidates.some(({ memberId }) => memberId === id));
+  const colleagueId = chosenColleagueId ?? colleagues[0]?.id;
+  const colleagueShifts = candidates.filter(({ memberId }) => memberId === colleagueId);
+
+  const proposeSwap = useApiMutation({
+    ...offerShiftMutation(),
+    topics: ['roster'],
+    handledErrorCodes: 'all',
+    successMessage: t('swap.sent'),
+    onSuccess: onClose,
+  });
+
+  const footer = (
+    <>
+      <FormError message={proposeSwap.error?.message} />
+      <Button
+        label={t('swap.send')}
+        isDisabled={!colleagueShifts.some(({ id }) => id === swapShiftId)}
+        isLoading={proposeSwap.isPending}
+        onPress={() => proposeSwap.mutate({ path: { shift_id: shift.id }, body: { swapShiftId } })}
+      />
+    </>
+  );
+  const choices = (
+    <>
+      <DropdownField
+        label={t('swap.colleague')}
+        options={colleagues.map(({ id, displayName }) => ({ value: id, label: displayName }))}
+        value={colleagueId}
+        onChange={setChosenColleagueId}
+      />
+      <RowGroup>
+        {colleagueShifts.map((candidate) => (
+          <CheckRow
+            key={candidate.id}
+            role="radio"
+            title={formatShiftTime(candidate, timezone)}
+            subtitle={candidate.roleLabel}
+            isChecked={candidate.id === swapShiftId}
+            onPress={() => setSwapShiftId(candidate.id)}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+  const emptyView = (
+    <EmptyView
+      icon="swap-horizontal"
+      title={t('swap.emptyTitle')}
+      message={t('swap.emptyMessage')}
+    />
+  );
+
+  return (
+    <BottomSheet
+      title={t('swap.title')}
+      subtitle={t('swap.subtitle', { time: formatShiftTime(shift, timezone) })}
+      footer={candidates.length > 0 && footer}
+      onClose={onClose}
+    >
+      <QueryView query={weekQuery}>{() => (candidates.length > 0 ? choices : emptyView)}</QueryView>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ShiftRead } from '@/api/generated';
+import { updateShiftMutation } from '@/api/generated/@tanstack/react-query.gen';
+import { useApiMutation } from '@/api/useApiMutation';
+import { BottomSheet } from '@/components/BottomSheet';
+import { Button } from '@/components/Button';
+import { FormDateTimeField, FormError } from '@/components/FormFields';
+import { useActiveVenue } from '@/store/activeVenue';
+
+import { ShiftFields } from './ShiftFields';
+import { buildFormValues, buildShiftBody } from './shiftForm';
+import { useShiftForm } from './useShiftForm';
+
+export function EditShiftSheet({ shift, onClose }: { shift: ShiftRead; onClose: () => void }) {
+  const { t } = useTranslation('roster');
+  const { timezone } = useActiveVenue().venue;
+  const form = useShiftForm({
+    ...buildFormValues({ ...shift, template: shift }, timezone),
+    note: shift.note,
+  });
+
+  const updateShift = useApiMutation({
+    ...updateShiftMutation(),
+    topics: ['roster', 'approvals'],
+    handledErrorCodes: 'all',
+    successMessage: t('form.saved'),
+    onSuccess: onClose,
+  });
+  const submitForm = form.handleSubmit((values) => {
+    const body = buildShiftBody(values, values.dates[0] ?? shift.date, timezone);
+    updateShift.mutate({ path: { shift_id: shift.id }, body });
+  });
+
+  return (
+    <BottomSheet
+      title={t('form.editTitle')}
+      subtitle={shift.status === 'published' ? t('form.publishedSubtitle') : undefined}
+      isDirty={form.formState.isDirty}
+      onClose={onClose}
+      footer={
+        <>
+          <FormError message={updateShift.error?.message} />
+          <Button label={t('form.save')} isLoading={updateShift.isPending} onPress={submitForm} />
+        </>
+      }
+    >
+      <ShiftFields
+        form={form}
+        dateField={
+          <FormDateTimeField
+            control={form.control}
+            name="dates.0"
+            mode="date"
+            label={t('form.day')}
+          />
+        }
+      />
+    </BottomSheet>
+  );
+}

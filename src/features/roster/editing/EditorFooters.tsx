@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ShiftRead } from '@/api/generated';
+import { Button, type ButtonProps } from '@/components/Button';
+import { Text } from '@/components/Text';
+import type { DateRange } from '@/lib/dates';
+
+import { addWeeks, useWeekShifts } from '../useRosterWeek';
+import { useDraftAudience } from './useDraftAudience';
+
+interface FooterBarProps {
+  title: string;
+  caption: string;
+  action: ButtonProps;
+}
+
+interface EmptyWeekFooterProps {
+  range: DateRange;
+  isCopying: boolean;
+  onCopy: () => void;
+  onAdd: () => void;
+}
+
+function FooterBar({ title, caption, action }: FooterBarProps) {
+  return (
+    <View className="flex-row items-center gap-3">
+      <View className="flex-1">
+        <Text variant="label">{title}</Text>
+        <Text variant="caption">{caption}</Text>
+      </View>
+      <Button {...action} />
+    </View>
+  );
+}
+
+export function DraftsFooter({
+  drafts,
+  onPublish,
+}: {
+  drafts: ShiftRead[];
+  onPublish: () => void;
+}) {
+  const { t } = useTranslation('roster');
+  return (
+    <FooterBar
+      title={t('publish.draftCount', { count: drafts.length })}
+      caption={useDraftAudience(drafts)}
+      action={{ label: t('publish.action'), className: 'min-w-[104px]', onPress: onPublish }}
+    />
+  );
+}
+
+export function EmptyWeekFooter({ range, isCopying, onCopy, onAdd }: EmptyWeekFooterProps) {
+  const { t } = useTranslation('roster');
+  const isPreviousWeekEmpty = useWeekShifts(addWeeks(range, -1)).data?.length === 0;
+  return (
+    <FooterBar
+      title={t('empty.editorTitle')}
+      caption={t('empty.editorMessage')}
+      action={
+        isPreviousWeekEmpty
+          ? { label: t('menu.addShift'), icon: 'add', onPress: onAdd }
+          : { label: t('copy.action'), isLoading: isCopying, onPress: onCopy }
+      }
+    />
+  );
+}

@@ -1,0 +1,102 @@
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { RosterRange, RosterWarning, ShiftRead } from '@/api/generated';
+import {
+  listRosterWarningsOptions,
+  publishShiftsMutation,
+} from '@/api/generated/@tanstack/react-query.gen';
+import { useApiMutation } from '@/api/useApiMutation';
+import { Banner } from '@/components/Banner';
+import { BottomSheet } from '@/components/BottomSheet';
+import { Button } from '@/components/Button';
+import { FormError } from '@/components/FormFields';
+import { QueryView } from '@/components/QueryView';
+import { RowGroup } from '@/components/RowGroup';
+import { SectionHeader } from '@/components/SectionHeader';
+import { ListSkeleton } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
+import { formatDateRange } from '@/lib/dateFormat';
+
+import { useDraftAudience } from './useDraftAudience';
+import { WarningRow } from './WarningRow';
+
+const PAGE_SIZE = 20;
+
+interface PublishSheetProps {
+  scope: RosterRange;
+  drafts: ShiftRead[];
+  onClose: () => void;
+}
+
+function WarningList({ warnings, onClose }: { warnings: RosterWarning[]; onClose: () => void }) {
+  const { t } = useTranslation('roster');
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+
+  function openShift(shiftId: string) {
+    onClose();
+    router.push(`/shifts/${shiftId}`);
+  }
+
+  if (warnings.length === 0) {
+    return <Banner isInline tone="success" icon="checkmark-circle" message={t('publish.clear')} />;
+  }
+  return (
+    <>
+      <SectionHeader
+        title={t('publish.warningCount', { count: warnings.length })}
+        variant="overline"
+      />
+      <RowGroup>
+        {warnings.slice(0, visibleCount).map((warning, index) => (
+          <WarningRow key={index} warning={warning} onOpenShift={openShift} />
+        ))}
+      </RowGroup>
+      {warnings.length > visibleCount && (
+        <Button
+          variant="text"
+          label={t('publish.showMore')}
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+      <Text variant="caption">{t('publish.neverBlocks')}</Text>
+    </>
+  );
+}
+
+export function PublishSheet({ scope, drafts, onClose }: PublishSheetProps) {
+  const { t } = useTranslation('roster');
+  // Never cached: an earlier "nothing to check" must not appear for a changed roster.
+  const warningsQuery = useQuery({ ...listRosterWarningsOptions({ query: scope }), gcTime: 0 });
+  const publishShifts = useApiMutation({
+    ...publishShiftsMutation(),
+    topics: ['roster'],
+    handledErrorCodes: 'all',
+    successMessage: (shifts) => t('publish.done', { count: shifts.length }),
+    onSuccess: onClose,
+  });
+
+  return (
+    <BottomSheet
+      title={t('publish.title', { dates: formatDateRange(scope) })}
+      subtitle={useDraftAudience(drafts)}
+      onClose={onClose}
+      footer={
+        <>
+          <FormError message={publishShifts.error?.message} />
+          <Button
+            label={t('publish.confirm', { count: drafts.length })}
+            isLoading={publishShifts.isPending}
+            onPress={() => publishShifts.mutate({ body: scope })}
+          />
+        </>
+      }
+    >
+      <QueryView query={warningsQuery} skeleton={<ListSkeleton rowCount={1} />}>
+        {(warnings) => <WarningList warnings={warnings} onClose={onClose} />}
+      </QueryView>
+    </BottomSheet>
+  );
+}

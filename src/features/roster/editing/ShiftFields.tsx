@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FormDropdownField, FormTextField } from '@/components/FormFields';
+import { useMembers } from '@/features/team/useMembers';
+
+import { useRosterLookups } from '../useRosterLookups';
+import { AbsenceNotice } from './AbsenceNotice';
+import { OPEN_SHIFT } from './shiftForm';
+import { ShiftTimeFields } from './ShiftTimeFields';
+import type { ShiftForm } from './useShiftForm';
+
+export function ShiftFields({ form, dateField }: { form: ShiftForm; dateField: ReactNode }) {
+  const { t } = useTranslation('roster');
+  const { control } = form;
+  const [memberId, dates] = useWatch({ control, name: ['memberId', 'dates'] });
+  const { data: members = [] } = useMembers();
+  const { editableDepartments, getDepartment } = useRosterLookups();
+
+  const memberOptions = [
+    { value: OPEN_SHIFT, label: t('openShift'), detail: t('form.openShiftDetail') },
+    ...members.map(({ id, displayName, departmentIds: [departmentId] }) => ({
+      value: id,
+      label: displayName,
+      detail: departmentId && getDepartment(departmentId)?.name,
+    })),
+  ];
+
+  return (
+    <>
+      <FormDropdownField
+        control={control}
+        name="memberId"
+        label={t('form.member')}
+        options={memberOptions}
+      />
+      {dateField}
+      {dates.map((date) => (
+        <AbsenceNotice key={date} memberId={memberId} date={date} />
+      ))}
+      <ShiftTimeFields form={form} />
+      <View className="flex-row gap-3">
+        <FormDropdownField
+          control={control}
+          name="departmentId"
+          label={t('form.department')}
+          options={editableDepartments.map(({ id, name }) => ({ value: id, label: name }))}
+          className="flex-1"
+        />
+        <FormTextField
+          control={control}
+          name="roleLabel"
+          label={t('form.role')}
+          placeholder={t('form.rolePlaceholder')}
+          className="flex-1"
+        />
+      </View>
+      <FormTextField
+        control={control}
+        name="note"
+        label={t('form.note')}
+        placeholder={t('form.notePlaceholder')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import type { RosterWarning, RosterWarningKind } from '@/api/generated';
+import type { IconName } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { formatDate } from '@/lib/dateFormat';
+import { useVenueFormat } from '@/store/useVenueFormat';
+
+import { formatPlannedHours } from '../rosterFormat';
+import { useRosterLookups } from '../useRosterLookups';
+
+const ICONS: Record<RosterWarningKind, IconName> = {
+  time_off: 'airplane-outline',
+  time_off_requested: 'airplane-outline',
+  unavailable: 'ban-outline',
+  short_rest: 'moon-outline',
+  overtime: 'hourglass-outline',
+  unstaffed_checklist: 'checkbox-outline',
+};
+
+interface WarningRowProps {
+  warning: RosterWarning;
+  onOpenShift: (shiftId: string) => void;
+}
+
+export function WarningRow({ warning, onOpenShift }: WarningRowProps) {
+  const { t } = useTranslation('roster');
+  const { formatTime, toLocalDate } = useVenueFormat();
+  const { getMemberName, getDepartment } = useRosterLookups();
+  const { kind, shiftId } = warning;
+  return (
+    <ListRow
+      icon={ICONS[kind]}
+      iconTone="warning"
+      title={warning.checklistName ?? getMemberName(warning.memberId)}
+      subtitle={t(`warnings.${kind}`, {
+        date: formatDate(toLocalDate(warning.at)),
+        time: formatTime(warning.at),
+        hours: formatPlannedHours(warning.hours ?? 0),
+        department: getDepartment(warning.departmentId)?.name,
+      })}
+      onPress={shiftId ? () => onOpenShift(shiftId) : undefined}
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import { clsx } from 'clsx';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { formatDate } from '@/lib/dateFormat';
+
+import { openShiftDetail } from '../openShiftDetail';
+import { formatShiftTime } from '../rosterFormat';
+import type { GridCell } from './gridRows';
+import { BLOCK_CLASS_NAME, GRID_TEXT_PROPS, ShiftBlock } from './ShiftBlock';
+
+interface DayCellProps {
+  cell: GridCell;
+  name: string;
+  timezone: string;
+  /** Absent when the user may not add a shift here. */
+  onAdd: (() => void) | undefined;
+}
+
+function TimeOffBlock({ status }: { status: NonNullable<GridCell['timeOff']> }) {
+  const { t } = useTranslation('roster');
+  const isPending = status === 'pending';
+  return (
+    <View
+      className={clsx(
+        BLOCK_CLASS_NAME,
+        isPending ? 'border border-dashed border-input-border' : 'bg-surface-muted',
+      )}
+    >
+      <Text {...GRID_TEXT_PROPS} variant="micro" color="textMuted" style={{ letterSpacing: -0.4 }}>
+        {t(`grid.timeOff.${status}`)}
+      </Text>
+    </View>
+  );
+}
+
+function FreeSlot({ cell, name, onAdd }: Omit<DayCellProps, 'timezone'>) {
+  const { t } = useTranslation('roster');
+  if (!onAdd) return cell.timeOff && <TimeOffBlock status={cell.timeOff} />;
+
+  const absence = cell.timeOff ?? (cell.isUnavailable ? 'unavailable' : null);
+  const label = t('grid.addLabel', { name, date: formatDate(cell.date) });
+  return (
+    <Pressable
+      role="button"
+      aria-label={absence ? `${label}, ${t(`grid.absences.${absence}`)}` : label}
+      onPress={onAdd}
+      className="grow rounded-badge active:bg-primary-soft"
+    >
+      {cell.timeOff ? (
+        <TimeOffBlock status={cell.timeOff} />
+      ) : (
+        <View className={BLOCK_CLASS_NAME}>
+          {cell.isUnavailable ? (
+            <Icon name="ban-outline" size={16} color="textMuted" />
+          ) : (
+            <Icon name="add" size={16} color="border" />
+          )}
+        </View>
+      )}
+    </Pressable>
+  );
+}
+
+export function DayCell({ cell, name, timezone, onAdd }: DayCellProps) {
+  const { t } = useTranslation('roster');
+  return (
+    <View className="flex-1">
+      {cell.shifts.map(({ shift, color }, slotIndex) => (
+        <Pressable
+          // Keyed by position, so that a recycled row reuses its views.
+          key={slotIndex}
+          role="button"
+          aria-label={t(shift.status === 'draft' ? 'grid.draftLabel' : 'grid.shiftLabel', {
+            name,
+            time: formatShiftTime(shift, timezone),
+          })}
+          onPress={() => openShiftDetail(shift)}
+          className="active:opacity-60"
+        >
+          <ShiftBlock shift={shift} color={color} timezone={timezone} />
+        </Pressable>
+      ))}
+      {(cell.shifts.length === 0 || cell.timeOff) && (
+        <FreeSlot cell={cell} name={name} onAdd={onAdd} />
+      )}
+    </View>
+  );
+}

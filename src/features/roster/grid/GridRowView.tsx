@@ -1,0 +1,66 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { DepartmentDot } from '@/components/DepartmentDot';
+import { Text } from '@/components/Text';
+
+import { DayCell } from './DayCell';
+import { getRowHeight, ROW_PADDING, TRAILING_PADDING } from './gridLayout';
+import type { GridCell, GridRow, MemberRow } from './gridRows';
+import { RowLabel } from './RowLabel';
+import { GRID_TEXT_PROPS } from './ShiftBlock';
+import type { NewShift } from '../editing/shiftForm';
+
+interface GridRowViewProps {
+  row: GridRow;
+  nameWidth: number;
+  timezone: string;
+  /** Absent when the user may not add shifts to this row. */
+  onAddShift: ((newShift: NewShift) => void) | undefined;
+}
+
+function describeNewShift({ memberId, departmentId, cells }: MemberRow, cell: GridCell): NewShift {
+  const template = cells.flatMap(({ shifts }) => shifts)[0]?.shift;
+  return { memberId, departmentId, date: cell.date, template };
+}
+
+function GridRowContent({ row, nameWidth, timezone, onAddShift }: GridRowViewProps) {
+  const height = getRowHeight(row);
+  if (row.kind === 'heading') {
+    return (
+      <View
+        className="flex-row items-center gap-2 border-b border-border bg-background px-2.5"
+        style={{ height }}
+      >
+        <DepartmentDot color={row.color} />
+        <Text {...GRID_TEXT_PROPS} role="heading" variant="overline" className="shrink">
+          {row.title}
+        </Text>
+      </View>
+    );
+  }
+  return (
+    <View
+      className="flex-row border-b border-border bg-surface"
+      style={{ height, paddingVertical: ROW_PADDING, paddingRight: TRAILING_PADDING }}
+    >
+      <RowLabel row={row} width={nameWidth} />
+      {row.cells.map((cell, dayIndex) => (
+        <DayCell
+          key={dayIndex}
+          cell={cell}
+          name={row.name}
+          timezone={timezone}
+          onAdd={onAddShift && (() => onAddShift(describeNewShift(row, cell)))}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** Rows are rebuilt after every change, so they are compared by value. */
+export const GridRowView = memo(
+  GridRowContent,
+  (previousProps, nextProps) => replaceEqualDeep(previousProps, nextProps) === previousProps,
+);

@@ -1,0 +1,92 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+
+import { useRefreshState } from '@/components/useRefreshState';
+import { useActiveVenue } from '@/store/activeVenue';
+
+import type { NewShift } from '../editing/shiftForm';
+import { useMoveShift } from '../editing/useMoveShift';
+import { useRosterLookups } from '../useRosterLookups';
+import type { RosterWeek } from '../useRosterWeek';
+import { DragLayer } from './DragLayer';
+import { buildGridLayout } from './gridLayout';
+import type { GridRow } from './gridRows';
+import { GridRowView } from './GridRowView';
+import { useGridWidth } from './useGridWidth';
+import { useShiftDrag } from './useShiftDrag';
+
+interface WeekGridProps {
+  week: RosterWeek;
+  rows: GridRow[];
+  /** Must keep its identity between renders, or every row re-renders. */
+  onAddShift: (newShift: NewShift) => void;
+  onRefresh: () => unknown;
+}
+
+export function WeekGrid({ week, rows, onAddShift, onRefresh }: WeekGridProps) {
+  const { timezone } = useActiveVenue().venue;
+  const { canEditDepartment, editableDepartments } = useRosterLookups();
+  const refreshState = useRefreshState(onRefresh);
+  const listRef = useRef<FlashListRef<GridRow>>(null);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const scrollOffset = useSharedValue(0);
+  const layout = buildGridLayout(rows, useGridWidth());
+  const isEditor = editableDepartments.length > 0;
+
+  const { gesture, drag, pointer } = useShiftDrag({
+    rows,
+    layout,
+    scrollOffset,
+    isEnabled: isEditor,
+    canMove: (shift) => canEditDepartment(shift.departmentId),
+    onMove: useMoveShift(week),
+  });
+
+  function canAddTo(row: GridRow): boolean {
+    if (!isEditor || row.kind === 'heading' || !row.isAssignable) return false;
+    return row.departmentId === undefined || canEditDepartment(row.departmentId);
+  }
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        collapsable={false}
+        className="flex-1"
+        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+      >
+        <FlashList
+          {...refreshState}
+          ref={listRef}
+          data={rows}
+          keyExtractor={(row) => row.key}
+          getItemType={(row) => row.kind}
+          renderItem={({ item: row }) => (
+            <GridRowView
+              row={row}
+              nameWidth={layout.nameWidth}
+              timezone={timezone}
+              onAddShift={canAddTo(row) ? onAddShift : undefined}
+            />
+          )}
+          maintainVisibleContentPosition={{ disabled: true }}
+          onScroll={(event) => scrollOffset.set(event.nativeEvent.contentOffset.y)}
+          scrollEventThrottle={16}
+        />
+        {drag && (
+          <DragLayer
+            drag={drag}
+            layout={layout}
+            viewportHeight={viewportHeight}
+            timezone={timezone}
+            pointer={pointer}
+            scrollOffset={scrollOffset}
+            onScrollTo={(offset) => listRef.current?.scrollToOffset({ offset, animated: false })}
+          />
+        )}
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import type { ShiftRead } from '@/api/generated';
+import { playHaptic } from '@/lib/haptics';
+
+import type { ShiftTarget } from '../shiftRules';
+import { findGridItemAt, type GridLayout, type Point } from './gridLayout';
+import type { GridRow, GridShift } from './gridRows';
+
+const LONG_PRESS_MS = 220;
+const SNAP_BACK_MS = 220;
+
+export interface ShiftDrag extends GridShift {
+  /** The block's own position in the scrolled content. */
+  position: Point;
+  /** Where the finger holds it, from the block's corner. */
+  gripOffset: Point;
+}
+
+interface ShiftDragOptions {
+  rows: readonly GridRow[];
+  layout: GridLayout;
+  scrollOffset: SharedValue<number>;
+  isEnabled: boolean;
+  canMove: (shift: ShiftRead) => boolean;
+  /** Returns false to refuse the move, which sends the block back. */
+  onMove: (shift: ShiftRead, target: ShiftTarget) => boolean;
+}
+
+/**
+ * One gesture for the whole grid: it outlives the recycling of the row that a drag began in.
+ * Only picking up and dropping run on the JavaScript thread.
+ */
+export function useShiftDrag(options: ShiftDragOptions) {
+  const { rows, layout, scrollOffset, isEnabled, canMove, onMove } = options;
+  const [drag, setDrag] = useState<ShiftDrag | null>(null);
+  // In the coordinates of the viewport.
+  const pointer = useSharedValue({ x: 0, y: 0 });
+
+  function pickUpShift(point: Point) {
+    const item = findGridItemAt(rows, layout, point);
+    if (!item?.gridShift || !canMove(item.gridShift.shift)) return;
+    playHaptic('selection');
+    const gripOffset = { x: point.x - item.position.x, y: point.y - item.position.y };
+    setDrag({ ...item.gridShift, position: item.position, gripOffset });
+  }
+
+  function snapBack({ position, gripOffset }: ShiftDrag) {
+    const origin = {
+      x: position.x + gripOffset.x,
+      y: position.y + gripOffset.y - scrollOffset.get(),
+    };
+    pointer.set(withTiming(origin, { duration: SNAP_BACK_MS }, () => scheduleOnRN(setDrag, null)));
+  }
+
+  function dropShift(point: Point | null) {
+    if (!drag) return setDrag(null);
+    const item = point && findGridItemAt(rows, layout, point);
+    const target = item?.row.isAssignable && { memberId: item.row.memberId, date: item.cell.date };
+    if (target && onMove(drag.shift, target)) setDrag(null);
+    else snapBack(drag);
+  }
+
+  const gesture = Gesture.Pan()
+    .withTestId('shift-drag')
+    .enabled(isEnabled)
+    .activateAfterLongPress(LONG_PRESS_MS)
+    .onStart(({ x, y }) => {
+      pointer.set({ x, y });
+      scheduleOnRN(pickUpShift, { x, y: y + scrollOffset.get() });
+    })
+    .onUpdate(({ x, y }) => pointer.set({ x, y }))
+    .onEnd(({ x, y }, isCompleted) => {
+      scheduleOnRN(dropShift, isCompleted ? { x, y: y + scrollOffset.get() } : null);
+    });
+
+  return { gesture, drag, pointer };
+}

@@ -1,0 +1,7 @@
+import { router } from 'expo-router';
+
+import type { ShiftRead } from '@/api/generated';
+
+export function openShiftDetail(shift: ShiftRead): void {
+  router.push(`/shifts/${shift.id}`);
+}

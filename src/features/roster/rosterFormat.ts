@@ -1,0 +1,34 @@
+import { i18n } from '@/i18n';
+import { formatDate, formatLocalTime, formatTime } from '@/lib/dateFormat';
+import { type LocalTime, toLocalDate } from '@/lib/dates';
+import { getLocale } from '@/lib/locale';
+import { formatNumber } from '@/lib/numbers';
+
+import type { Interval } from './shiftRules';
+
+/** Returns "42.5 h". */
+export function formatPlannedHours(hours: number): string {
+  return i18n.t('dates.hours', { hours: formatNumber(hours, 2) });
+}
+
+export function formatLocalTimeRange(startTime: LocalTime, endTime: LocalTime): string {
+  return `${formatLocalTime(startTime)} – ${formatLocalTime(endTime)}`;
+}
+
+/** Returns "Tue 12 Jan, 09:00 – 17:00". */
+export function formatShiftTime({ start, end }: Interval, timezone: string): string {
+  const date = formatDate(toLocalDate(start, timezone));
+  return `${date}, ${formatTime(start, timezone)} – ${formatTime(end, timezone)}`;
+}
+
+/** Fits a grid cell: "15:30" on a 24-hour clock, and "3:30p" or "3p" on a 12-hour one. */
+export function formatCompactTime(time: LocalTime, locale = getLocale()): string {
+  const [, hour, minute, period] =
+    /^(\d+):(\d+)\s*([ap])/i.exec(formatLocalTime(time, locale)) ?? [];
+  if (!period) return time;
+  return `${hour}${minute === '00' ? '' : `:${minute}`}${period.toLowerCase()}`;
+}
+
+export function joinDetails(...details: (string | false | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,44 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import type { ShiftRead } from '@/api/generated';
+import { getPlannedCostOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { useActiveVenue, useHasRole } from '@/store/activeVenue';
+import { useVenueFormat } from '@/store/useVenueFormat';
+
+import { formatPlannedHours, joinDetails } from './rosterFormat';
+import { countMembers, sumHours } from './shiftRules';
+import type { RosterSelection } from './useRosterSelection';
+
+/** Returns the line under the title for the week's `shifts`. Only a manager's includes the cost. */
+export function useRosterSummary({ view, date, scope }: RosterSelection, shifts: ShiftRead[]) {
+  const { t } = useTranslation('roster');
+  const { member } = useActiveVenue();
+  const { formatMoney } = useVenueFormat();
+  const isManager = useHasRole('manager');
+  const { data: cost } = useQuery({
+    ...getPlannedCostOptions({ query: scope }),
+    enabled: isManager,
+  });
+
+  const shownShifts = shifts.filter(
+    (shift) =>
+      (view !== 'day' || shift.date === date) && (view !== 'mine' || shift.memberId === member.id),
+  );
+  if (shownShifts.length === 0) return t('summary.none');
+  const hours = formatPlannedHours(sumHours(shownShifts));
+  if (view === 'mine') return joinDetails(t('shiftCount', { count: shownShifts.length }), hours);
+
+  const amount =
+    view === 'day' ? cost?.byDay.find((day) => day.date === date)?.cost : cost?.totalCost;
+  const missingRateCount = countMembers(
+    shownShifts.filter(({ memberId }) => memberId && cost?.memberIdsWithoutRate.includes(memberId)),
+  );
+  return joinDetails(
+    hours,
+    amount
+      ? t('summary.cost', { amount: formatMoney(amount, 'whole') })
+      : t('summary.people', { count: countMembers(shownShifts) }),
+    missingRateCount > 0 && t('summary.missingRates', { count: missingRateCount }),
+  );
+}

@@ -1,0 +1,13 @@
+import { useQuery } from '@tanstack/react-query';
+
+import type { ShiftCover } from '@/api/generated';
+import { listShiftCoverOptions } from '@/api/generated/@tanstack/react-query.gen';
+
+export function useShiftCover(): ShiftCover[] {
+  return useQuery(listShiftCoverOptions()).data ?? [];
+}
+
+/** Returns the entry in which `shiftId` is the offered shift, or the one asked for in exchange. */
+export function findCover(entries: readonly ShiftCover[], shiftId: string) {
+  return entries.find(({ shift, swapShift }) => shift.id === shiftId || swapShift?.id === shiftId);
+}

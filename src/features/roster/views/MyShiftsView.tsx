@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import type { ShiftRead } from '@/api/generated';
+import { CardList } from '@/components/CardList';
+import { EmptyView } from '@/components/EmptyView';
+import { ListRow } from '@/components/ListRow';
+import { RowGroup } from '@/components/RowGroup';
+import { formatDateRange } from '@/lib/dateFormat';
+import type { DateRange } from '@/lib/dates';
+import { useActiveVenue } from '@/store/activeVenue';
+
+import { formatPlannedHours, joinDetails } from '../rosterFormat';
+import { sumHours } from '../shiftRules';
+import { addWeeks, type RosterWeek, useWeekShifts } from '../useRosterWeek';
+import { findCover, useShiftCover } from '../useShiftCover';
+import { DatedShiftRow } from './DatedShiftRow';
+
+/** The user's shifts of `week` and the week after, with the shifts that they could take. */
+export function MyShiftsView({ week, onRefresh }: { week: RosterWeek; onRefresh: () => unknown }) {
+  const { t } = useTranslation('roster');
+  const { member } = useActiveVenue();
+  const nextRange = addWeeks(week.range, 1);
+  const { data: nextWeekShifts = [] } = useWeekShifts(nextRange);
+  const coverEntries = useShiftCover();
+
+  function buildWeekSection(range: DateRange, shifts: ShiftRead[]) {
+    const items = shifts.filter(({ memberId }) => memberId === member.id);
+    return {
+      title: joinDetails(formatDateRange(range), formatPlannedHours(sumHours(items))),
+      items,
+    };
+  }
+
+  const swapRequests = coverEntries.filter(({ swapShift }) => swapShift?.memberId === member.id);
+  const availableEntries = coverEntries.filter(
+    ({ swapShift, canClaim, claimantId }) => !swapShift && (canClaim || claimantId === member.id),
+  );
+  const sections = [
+    { title: t('mine.swapRequests'), items: swapRequests.map(({ shift }) => shift) },
+    buildWeekSection(week.range, week.shifts),
+    { title: t('mine.available'), items: availableEntries.map(({ shift }) => shift) },
+    buildWeekSection(nextRange, nextWeekShifts),
+  ];
+
+  return (
+    <CardList
+      sections={sections}
+      getKey={(shift) => shift.id}
+      renderItem={(shift) => (
+        <DatedShiftRow shift={shift} cover={findCover(coverEntries, shift.id)} />
+      )}
+      empty={
+        <EmptyView
+          icon="calendar-outline"
+          title={t('empty.mineTitle')}
+          message={t('empty.staffMessage')}
+        />
+      }
+      footer={
+        <RowGroup>
+          <ListRow
+            icon="airplane-outline"
+            title={t('menu.timeOff')}
+            subtitle={t('menu.timeOffDescription')}
+            onPress={() => router.push('/time-off')}
+          />
+        </RowGroup>
+      }
+      onRefresh={onRefresh}
+    />
+  );
+}
