@@ -1,6 +1,8 @@
 import { Stack } from 'expo-router';
 
 import { ScreenBannerContext } from '@/components/screenContexts';
+import { usePushNavigation } from '@/features/notifications/usePushNavigation';
+import { usePushRegistration } from '@/features/notifications/usePushRegistration';
 import { SyncBanner } from '@/features/sync/SyncBanner';
 import { useRestoredCacheScope } from '@/offline/cachePersistence';
 import { getActiveVenue } from '@/store/activeVenue';
@@ -15,6 +17,8 @@ const SYNC_BANNER = <SyncBanner />;
 function VenueStack() {
   useMembershipSync();
   useOfflinePrefetch();
+  usePushRegistration();
+  usePushNavigation();
   return (
     <ScreenBannerContext value={SYNC_BANNER}>
       <Stack screenOptions={useStackOptions()} />

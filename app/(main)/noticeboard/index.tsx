@@ -1,0 +1,1 @@
+export { NoticeboardScreen as default } from '@/features/posts/NoticeboardScreen';

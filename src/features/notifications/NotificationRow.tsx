@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { NotificationRead } from '@/api/generated';
+import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
+import { useVenueFormat } from '@/store/useVenueFormat';
+
+import { KIND_APPEARANCES } from './notificationKinds';
+import { openNotification } from './openNotification';
+
+export function NotificationRow({ notification }: { notification: NotificationRead }) {
+  const { t } = useTranslation('notifications');
+  const { formatTime } = useVenueFormat();
+  const { id, kind, title, body, path, createdAt, readAt } = notification;
+  const { icon, tone } = KIND_APPEARANCES[kind];
+  const time = formatTime(createdAt);
+  const isUnread = readAt === null;
+
+  return (
+    <ListRow
+      icon={icon}
+      iconTone={isUnread ? tone : 'neutral'}
+      title={title}
+      subtitle={body}
+      accessibilityLabel={[isUnread && t('inbox.unread'), title, body, time].filter(Boolean).join(', ')}
+      onPress={() => openNotification(id, path)}
+      trailing={
+        <View className="items-end gap-2 self-start pt-0.5">
+          <Text variant="caption" isTabular>
+            {time}
+          </Text>
+          {isUnread && <View className="h-2.5 w-2.5 rounded-full bg-primary" />}
+        </View>
+      }
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import type { NotificationKind } from '@/api/generated';
+import { listNotificationPreferencesOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { QueryView } from '@/components/QueryView';
+import { RowGroup } from '@/components/RowGroup';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { useHasRole } from '@/store/activeVenue';
+
+import { SUPERVISOR_KINDS } from './notificationKinds';
+import { NotificationsOffBanner } from './NotificationsOffBanner';
+import { PreferenceRow } from './PreferenceRow';
+
+export function NotificationSettingsScreen() {
+  const { t } = useTranslation('notifications');
+  const query = useQuery(listNotificationPreferencesOptions());
+  const isSupervisor = useHasRole('supervisor');
+  const canReceive = (kind: NotificationKind) => isSupervisor || !SUPERVISOR_KINDS.includes(kind);
+
+  return (
+    <Screen title={t('settings.title')} banner={<NotificationsOffBanner />} onRefresh={query.refetch}>
+      <Text variant="caption">{t('settings.explanation')}</Text>
+      <QueryView query={query}>
+        {(preferences) => (
+          <RowGroup>
+            {preferences
+              .filter(({ kind }) => canReceive(kind))
+              .map((preference) => (
+                <PreferenceRow key={preference.kind} {...preference} />
+              ))}
+          </RowGroup>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createPostCommentMutation } from '@/api/generated/@tanstack/react-query.gen';
+import { useApiMutation } from '@/api/useApiMutation';
+import { IconButton } from '@/components/IconButton';
+import { TextField } from '@/components/TextField';
+import { useDiscardGuard } from '@/components/useDiscardGuard';
+import { TEXT_LIMITS } from '@/lib/fieldSchemas';
+
+const INPUT_STYLE = { minHeight: 48, maxHeight: 120 };
+
+export function CommentComposer({ postId }: { postId: string }) {
+  const { t } = useTranslation('posts');
+  const [body, setBody] = useState('');
+  const hasText = body.trim() !== '';
+  const { discardDialog } = useDiscardGuard(hasText);
+  const createComment = useApiMutation({
+    ...createPostCommentMutation(),
+    topics: ['posts'],
+    successMessage: t('comments.sent'),
+    onSuccess: () => setBody(''),
+  });
+
+  return (
+    <View className="flex-row items-center gap-2">
+      <TextField
+        className="flex-1"
+        label={t('comments.label')}
+        isLabelHidden
+        placeholder={t('comments.label')}
+        multiline
+        maxLength={TEXT_LIMITS.note}
+        style={INPUT_STYLE}
+        value={body}
+        onChangeText={setBody}
+      />
+      <IconButton
+        variant="primary"
+        icon="arrow-up"
+        label={t('comments.send')}
+        isDisabled={!hasText || createComment.isPending}
+        onPress={() => createComment.mutate({ path: { post_id: postId }, body: { body } })}
+      />
+      {discardDialog}
+    </View>
+  );
+}

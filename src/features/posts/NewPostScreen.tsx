@@ -1,0 +1,89 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useLocalSearchParams } from 'expo-router';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { PostKind } from '@/api/generated';
+import { createPostMutation } from '@/api/generated/@tanstack/react-query.gen';
+import { useApiMutation } from '@/api/useApiMutation';
+import { navigateBack } from '@/components/AppBar';
+import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/ChipRow';
+import { Screen } from '@/components/Screen';
+import { useDiscardGuard } from '@/components/useDiscardGuard';
+import { useActiveVenue } from '@/store/activeVenue';
+
+import { PostFields } from './PostFields';
+import {
+  buildPostBody,
+  getDefaultAudience,
+  listAllowedKinds,
+  postFormSchema,
+  type PostFormValues,
+} from './postForm';
+
+export function NewPostScreen() {
+  const { t } = useTranslation('posts');
+  const params = useLocalSearchParams<{ kind?: string }>();
+  const activeVenue = useActiveVenue();
+  const allowedKinds = listAllowedKinds(activeVenue);
+  const initialKind = allowedKinds.find((option) => option === params.kind) ?? allowedKinds[0];
+
+  const form = useForm<PostFormValues>({
+    resolver: zodResolver(postFormSchema),
+    defaultValues: {
+      kind: initialKind,
+      departmentId: getDefaultAudience(activeVenue, initialKind),
+      title: '',
+      body: '',
+      photoId: null,
+      isPinned: false,
+    },
+  });
+  const kind = useWatch({ control: form.control, name: 'kind' });
+  const { title, body, photoId } = form.formState.dirtyFields;
+  const { discardDialog, allowLeave } = useDiscardGuard(Boolean(title || body || photoId));
+
+  const createPost = useApiMutation({
+    ...createPostMutation(),
+    topics: ['posts'],
+    form,
+    successMessage: t(`form.${kind}.success`),
+    onSuccess() {
+      allowLeave();
+      navigateBack();
+    },
+  });
+  const submitForm = form.handleSubmit((values) => createPost.mutate({ body: buildPostBody(values) }));
+
+  function selectKind(nextKind: PostKind) {
+    form.setValue('kind', nextKind);
+    form.setValue('departmentId', getDefaultAudience(activeVenue, nextKind));
+    form.clearErrors();
+  }
+
+  return (
+    <Screen
+      title={t(`form.${kind}.screenTitle`)}
+      accessory={
+        <ChipRow>
+          {allowedKinds.map((option) => (
+            <Chip
+              key={option}
+              label={t(`kinds.${option}`)}
+              isSelected={option === kind}
+              onPress={() => option !== kind && selectKind(option)}
+            />
+          ))}
+        </ChipRow>
+      }
+      footer={
+        <Button label={t(`form.${kind}.submit`)} isLoading={createPost.isPending} onPress={submitForm} />
+      }
+    >
+      <PostFields control={form.control} kind={kind} />
+      {discardDialog}
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { z } from 'zod';
+
+import type { DepartmentRead, PostCreate, PostKind } from '@/api/generated';
+import { i18n } from '@/i18n';
+import { createTextSchema, TEXT_LIMITS } from '@/lib/fieldSchemas';
+import { type ActiveVenue, isRoleAtLeast } from '@/store/activeVenue';
+
+import { POST_KINDS } from './postKinds';
+
+export const WHOLE_VENUE = 'venue';
+
+/** One form serves every kind, so switching kinds keeps what was typed. */
+export const postFormSchema = z
+  .object({
+    kind: z.enum(POST_KINDS),
+    departmentId: z.string(),
+    title: createTextSchema(TEXT_LIMITS.name),
+    body: createTextSchema(TEXT_LIMITS.body),
+    photoId: z.string().nullable(),
+    isPinned: z.boolean(),
+  })
+  .refine(({ kind, title }) => kind === 'handover' || title !== '', {
+    path: ['title'],
+    message: i18n.t('posts:form.titleRequired'),
+  })
+  .refine(({ kind, body }) => kind !== 'handover' || body !== '', {
+    path: ['body'],
+    message: i18n.t('posts:form.bodyRequired'),
+  })
+  .refine(({ kind, departmentId }) => kind !== 'handover' || departmentId !== WHOLE_VENUE, {
+    path: ['departmentId'],
+    message: i18n.t('posts:form.departmentRequired'),
+  });
+
+export type PostFormValues = z.infer<typeof postFormSchema>;
+
+export function buildPostBody(values: PostFormValues): PostCreate {
+  const { kind, departmentId, title, isPinned } = values;
+  return {
+    ...values,
+    departmentId: departmentId === WHOLE_VENUE ? null : departmentId,
+    title: kind === 'handover' ? '' : title,
+    isPinned: kind === 'announcement' && isPinned,
+  };
+}
+
+/** The first kind is the default. */
+export function listAllowedKinds({ role }: ActiveVenue): [PostKind, ...PostKind[]] {
+  return isRoleAtLeast(role, 'supervisor') ? [...POST_KINDS] : ['fault', 'handover'];
+}
+
+export function listAllowedDepartments(
+  { member, role }: ActiveVenue,
+  kind: PostKind,
+  departments: DepartmentRead[],
+): DepartmentRead[] {
+  if (kind === 'fault' || isRoleAtLeast(role, 'manager')) return departments;
+  return departments.filter(({ id }) => member.departmentIds.includes(id));
+}
+
+export function getDefaultAudience({ member }: ActiveVenue, kind: PostKind): string {
+  return kind === 'handover' ? (member.departmentIds[0] ?? WHOLE_VENUE) : WHOLE_VENUE;
+}
