@@ -2,7 +2,6 @@ import type { Browser } from '@playwright/test';
 import fs from 'node:fs';
 import path from 'node:path';
 
-
 import { getScreenshotPath, OUTPUT_DIRECTORY, SCREEN, THEMES } from './screens';
 
 const SCENES_PER_SHEET = SCREEN.sheetColumnCount * 2;

@@ -1,7 +1,6 @@
 import type { Page, Request } from '@playwright/test';
 import { setTimeout } from 'node:timers/promises';
 
-
 import type { Role } from '@/api/generated';
 
 import { saveContactSheets } from './contactSheet';

@@ -5,7 +5,6 @@ import { once } from 'node:events';
 import path from 'node:path';
 import readline from 'node:readline';
 
-
 import {
   DATABASE_URL,
   findServerPython,

@@ -23,7 +23,9 @@ export function NotificationRow({ notification }: { notification: NotificationRe
       iconTone={isUnread ? tone : 'neutral'}
       title={title}
       subtitle={body}
-      accessibilityLabel={[isUnread && t('inbox.unread'), title, body, time].filter(Boolean).join(', ')}
+      accessibilityLabel={[isUnread && t('inbox.unread'), title, body, time]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => openNotification(id, path)}
       trailing={
         <View className="items-end gap-2 self-start pt-0.5">

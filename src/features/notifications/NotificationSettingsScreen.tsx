@@ -20,7 +20,11 @@ export function NotificationSettingsScreen() {
   const canReceive = (kind: NotificationKind) => isSupervisor || !SUPERVISOR_KINDS.includes(kind);
 
   return (
-    <Screen title={t('settings.title')} banner={<NotificationsOffBanner />} onRefresh={query.refetch}>
+    <Screen
+      title={t('settings.title')}
+      banner={<NotificationsOffBanner />}
+      onRefresh={query.refetch}
+    >
       <Text variant="caption">{t('settings.explanation')}</Text>
       <QueryView query={query}>
         {(preferences) => (

@@ -46,6 +46,7 @@ export function usePushRegistration(): void {
   }, [notifications, userToken]);
 
   useEffect(() => {
-    if (userToken && isGranted && isOnline) return runOnForeground(() => registerDevice(notifications));
+    if (userToken && isGranted && isOnline)
+      return runOnForeground(() => registerDevice(notifications));
   }, [notifications, userToken, isGranted, isOnline]);
 }

@@ -55,7 +55,9 @@ export function NewPostScreen() {
       navigateBack();
     },
   });
-  const submitForm = form.handleSubmit((values) => createPost.mutate({ body: buildPostBody(values) }));
+  const submitForm = form.handleSubmit((values) =>
+    createPost.mutate({ body: buildPostBody(values) }),
+  );
 
   function selectKind(nextKind: PostKind) {
     form.setValue('kind', nextKind);
@@ -79,7 +81,11 @@ export function NewPostScreen() {
         </ChipRow>
       }
       footer={
-        <Button label={t(`form.${kind}.submit`)} isLoading={createPost.isPending} onPress={submitForm} />
+        <Button
+          label={t(`form.${kind}.submit`)}
+          isLoading={createPost.isPending}
+          onPress={submitForm}
+        />
       }
     >
       <PostFields control={form.control} kind={kind} />

@@ -32,7 +32,9 @@ export function NoticeboardScreen() {
 
   function buildSections(feedPosts: PostRead[]) {
     // The featured list also holds posts that are older than the loaded pages.
-    const posts = new Map([...(featuredQuery.data ?? []), ...feedPosts].map((post) => [post.id, post]));
+    const posts = new Map(
+      [...(featuredQuery.data ?? []), ...feedPosts].map((post) => [post.id, post]),
+    );
     const matches = [...posts.values()].filter((post) => !kind || post.kind === kind);
     return [
       { title: t('sections.pinned'), items: matches.filter((post) => post.isPinned) },

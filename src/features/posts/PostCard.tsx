@@ -27,7 +27,9 @@ export function PostCard({ post }: { post: PostRead }) {
         </Text>
       ) : null}
       {post.body ? <Text selectable>{post.body}</Text> : null}
-      {post.photoId && <PhotoThumbnail photoId={post.photoId} label={getPostTitle(post)} size="wide" />}
+      {post.photoId && (
+        <PhotoThumbnail photoId={post.photoId} label={getPostTitle(post)} size="wide" />
+      )}
       {post.kind === 'fault' && <FaultStatus post={post} />}
     </Card>
   );

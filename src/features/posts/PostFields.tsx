@@ -12,7 +12,13 @@ import { useActiveVenue } from '@/store/activeVenue';
 
 import { listAllowedDepartments, type PostFormValues, WHOLE_VENUE } from './postForm';
 
-export function PostFields({ control, kind }: { control: Control<PostFormValues>; kind: PostKind }) {
+export function PostFields({
+  control,
+  kind,
+}: {
+  control: Control<PostFormValues>;
+  kind: PostKind;
+}) {
   const { t } = useTranslation('posts');
   const activeVenue = useActiveVenue();
   const { data: departments = [], isSuccess } = useDepartments();

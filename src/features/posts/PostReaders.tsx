@@ -39,7 +39,11 @@ export function PostReaders({ postId }: { postId: string }) {
         </ListRow>
       </RowGroup>
       {isSheetVisible && (
-        <BottomSheet title={t('readers.title')} subtitle={summary} onClose={() => setIsSheetVisible(false)}>
+        <BottomSheet
+          title={t('readers.title')}
+          subtitle={summary}
+          onClose={() => setIsSheetVisible(false)}
+        >
           <RowGroup>
             {readers.map(({ memberId, displayName, readAt }) => (
               <ListRow
