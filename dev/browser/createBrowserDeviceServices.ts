@@ -35,7 +35,13 @@ const notifications: NotificationService = {
     localStorage.setItem('pushToken', pushToken);
     return pushToken;
   },
-  subscribeToOpen: () => () => undefined,
+  /** A push's data, stored as JSON under `openedPush`, stands for the tap that launched the app. */
+  subscribeToOpen(listener) {
+    const pushData = localStorage.getItem('openedPush');
+    localStorage.removeItem('openedPush');
+    if (pushData) listener(JSON.parse(pushData));
+    return () => undefined;
+  },
 };
 
 export function createBrowserDeviceServices(): DeviceServices {

@@ -7,7 +7,7 @@ import {
   listNotificationsInfiniteOptions,
   markAllNotificationsReadMutation,
 } from '@/api/generated/@tanstack/react-query.gen';
-import { CURSOR_PAGINATION, loadNextPage } from '@/api/pagination';
+import { CURSOR_PAGINATION, listPageItems, loadNextPage } from '@/api/pagination';
 import { invalidateTopics } from '@/api/topics';
 import { useApiMutation } from '@/api/useApiMutation';
 import { CardList } from '@/components/CardList';
@@ -25,7 +25,11 @@ export function InboxScreen() {
   const { t } = useTranslation('notifications');
   const { formatDay, toLocalDate } = useVenueFormat();
   const unreadCount = useUnreadCount();
-  const query = useInfiniteQuery({ ...listNotificationsInfiniteOptions(), ...CURSOR_PAGINATION });
+  const query = useInfiniteQuery({
+    ...listNotificationsInfiniteOptions(),
+    ...CURSOR_PAGINATION,
+    select: listPageItems,
+  });
   const markAllRead = useApiMutation({
     ...markAllNotificationsReadMutation(),
     topics: ['notifications'],

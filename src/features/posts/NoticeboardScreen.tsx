@@ -8,7 +8,7 @@ import {
   listFeaturedPostsOptions,
   listPostsInfiniteOptions,
 } from '@/api/generated/@tanstack/react-query.gen';
-import { CURSOR_PAGINATION, loadNextPage } from '@/api/pagination';
+import { CURSOR_PAGINATION, listPageItems, loadNextPage } from '@/api/pagination';
 import { invalidateTopics } from '@/api/topics';
 import { Button } from '@/components/Button';
 import { CardList } from '@/components/CardList';
@@ -28,6 +28,7 @@ export function NoticeboardScreen() {
   const feedQuery = useInfiniteQuery({
     ...listPostsInfiniteOptions({ query: { kind } }),
     ...CURSOR_PAGINATION,
+    select: listPageItems,
   });
 
   function buildSections(feedPosts: PostRead[]) {
