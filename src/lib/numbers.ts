@@ -81,3 +81,8 @@ export function formatMoney(
   });
   return formatter.format(roundDecimal(amount, 9) || 0).replace('-', '−');
 }
+
+/** Spreadsheets in such a locale expect semicolons between the columns of a CSV file. */
+export function hasDecimalComma(): boolean {
+  return formatNumber(0.5).includes(',');
+}

@@ -1,4 +1,5 @@
 import { prefetchRoster } from '@/features/roster/prefetchRoster';
+import { prefetchChecklists } from '@/features/checklists/prefetchChecklists';
 import { prefetchSops } from '@/features/sops/sopQueries';
 import { prefetchClock } from '@/features/time_clock/useClock';
 import type { ActiveVenue } from '@/store/activeVenue';
@@ -7,5 +8,6 @@ import type { ActiveVenue } from '@/store/activeVenue';
 export const OFFLINE_PREFETCHES: ((activeVenue: ActiveVenue) => Promise<unknown>)[] = [
   prefetchClock,
   prefetchRoster,
+  prefetchChecklists,
   prefetchSops,
 ];

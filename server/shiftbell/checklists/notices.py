@@ -1,12 +1,18 @@
 """Notifications about runs. They name the checklist and the item, never a reading or a note."""
 
+from uuid import UUID
+
+from sqlalchemy import select
+
 from shiftbell.checklists.items import ChecklistItem
 from shiftbell.checklists.models import ChecklistRun
 from shiftbell.core.context import Context
 from shiftbell.notifications.models import NotificationKind
 from shiftbell.notifications.service import notify_members
+from shiftbell.time_clock.queries import list_open_sessions
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.members import list_manager_ids
+from shiftbell.venues.models import Member
 
 
 async def notify_out_of_range(
@@ -27,9 +33,25 @@ async def notify_overdue(context: Context, run: ChecklistRun) -> None:
     manager_ids = await list_manager_ids(context, run.venue_id)
     await notify_members(
         context,
-        member_ids=manager_ids,
+        member_ids={*manager_ids, *await list_clocked_in_member_ids(context, run)},
         kind=NotificationKind.CHECKLIST_OVERDUE,
         title=f"{run.name} is overdue",
         body=f"{run.completed_item_count} of {run.item_count} done. It can still be finished.",
         path=f"/runs/{run.id}",
     )
+
+
+async def list_clocked_in_member_ids(context: Context, run: ChecklistRun) -> list[UUID]:
+    """Return the members of the department of `run` who are on shift or on a break."""
+    work_sessions = await list_open_sessions(context, run.venue_id)
+    clocked_in_ids = [
+        work_session.member_id
+        for work_session in work_sessions
+        if not work_session.is_missing_clock_out
+    ]
+    member_ids = await context.session.scalars(
+        select(Member.id).where(
+            Member.id.in_(clocked_in_ids), Member.department_ids.contains([run.department_id])
+        )
+    )
+    return list(member_ids)

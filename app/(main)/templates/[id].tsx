@@ -1,0 +1,1 @@
+export { EditTemplateScreen as default } from '@/features/checklists/templates/EditTemplateScreen';

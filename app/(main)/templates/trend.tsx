@@ -1,0 +1,1 @@
+export { TrendScreen as default } from '@/features/checklists/history/TrendScreen';

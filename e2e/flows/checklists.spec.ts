@@ -1,0 +1,156 @@
+import type { Page } from '@playwright/test';
+
+import {
+  type ChecklistItemInput,
+  createChecklistTemplate,
+  listChecklistRuns,
+} from '@/api/generated';
+
+import {
+  countTaps,
+  expect,
+  expectAccessible,
+  goOffline,
+  goOnline,
+  test,
+  type TestVenue,
+} from '../support';
+
+const FRIDGE: ChecklistItemInput = {
+  kind: 'number',
+  label: 'Walk-in fridge',
+  min: 0,
+  max: 5,
+  unit: '°C',
+};
+const TICK_LABELS = ['Seals clean', 'Labels checked', 'Floor dry'];
+const TICKS = TICK_LABELS.map((label): ChecklistItemInput => ({ kind: 'tick', label }));
+
+async function addFridgeCheck({ owner, department }: TestVenue, items: ChecklistItemInput[]) {
+  await createChecklistTemplate({
+    client: owner.client,
+    body: {
+      name: 'Fridge check',
+      departmentId: department.id,
+      schedule: { kind: 'daily' },
+      dueTime: '10:00',
+      items,
+    },
+  });
+}
+
+async function getRun({ owner }: TestVenue) {
+  return (await listChecklistRuns({ client: owner.client })).data[0];
+}
+
+function pressButton(page: Page, name: string) {
+  return page.getByRole('button', { name }).click();
+}
+
+test('an out-of-range reading needs a note, and the run is done and flagged', async ({
+  venue,
+  openApp,
+}) => {
+  await addFridgeCheck(venue, [FRIDGE]);
+  const page = await openApp(await venue.addMember('staff'), '/checklists');
+  await pressButton(page, 'Fridge check');
+
+  await page.getByRole('textbox', { name: 'Walk-in fridge' }).fill('8');
+  await pressButton(page, '1 required item left');
+  await expect(page.getByText('Say what you did about this reading')).toBeVisible();
+  await expectAccessible(page);
+  await pressButton(page, 'Moved food');
+  await pressButton(page, 'Save reading');
+  await pressButton(page, 'Submit');
+
+  await expect(
+    page.getByRole('button', { name: /Fridge check Done .* Out of range/ }),
+  ).toBeVisible();
+  await expect
+    .poll(() => getRun(venue))
+    .toMatchObject({
+      status: 'done',
+      hasOutOfRangeAnswer: true,
+      answers: [{ value: 8, note: 'Moved food' }],
+    });
+});
+
+test('an unfinished run becomes overdue on the manager dashboard at its due time', async ({
+  venue,
+  openApp,
+  setTime,
+  server,
+}) => {
+  await addFridgeCheck(venue, [FRIDGE]);
+  const page = await openApp(venue.owner);
+  await expect(page.getByText('0%')).toBeVisible();
+  await expect(page.getByText('Fridge check is overdue')).toBeHidden();
+
+  await setTime('2027-01-12T10:00:00Z');
+  await server.runTasks();
+
+  await expect(page.getByText('Fridge check is overdue')).toBeVisible();
+});
+
+test('a checklist of 3 ticks takes 5 taps from Home', async ({ venue, openApp }) => {
+  await addFridgeCheck(venue, TICKS);
+  const page = await openApp(await venue.addMember('staff'));
+
+  const tapCount = await countTaps(page, async () => {
+    await pressButton(page, 'Fridge check');
+    for (const name of TICK_LABELS) await page.getByRole('checkbox', { name }).click();
+    await pressButton(page, 'Submit');
+  });
+
+  expect(tapCount).toBe(5);
+  await expect.poll(() => getRun(venue)).toMatchObject({ status: 'done' });
+});
+
+test("two people on one run see each other's answers", async ({ venue, openApp }) => {
+  await addFridgeCheck(venue, TICKS);
+  const path = `/runs/${(await getRun(venue))?.id}`;
+  const staffPage = await openApp(await venue.addMember('staff'), path);
+  const ownerPage = await openApp(venue.owner, path);
+  await expect(ownerPage.getByText('3 required items left')).toBeVisible();
+
+  await staffPage.getByRole('checkbox', { name: 'Floor dry' }).click();
+
+  await expect(ownerPage.getByRole('checkbox', { name: 'Floor dry Sam Stewart' })).toBeChecked();
+});
+
+test('a run with a photo is completed offline and syncs on reconnect', async ({
+  venue,
+  openApp,
+}) => {
+  await addFridgeCheck(venue, [FRIDGE, { kind: 'photo', label: 'Top shelf' }]);
+  const page = await openApp(await venue.addMember('staff'), '/checklists');
+  await expect(page.getByText('Fridge check')).toBeVisible();
+  await goOffline(page);
+
+  await pressButton(page, 'Fridge check');
+  await page.getByRole('textbox', { name: 'Walk-in fridge' }).fill('3,5');
+  await pressButton(page, 'Save reading');
+  await pressButton(page, 'Take photo');
+  await pressButton(page, 'Capture');
+  await pressButton(page, 'Submit');
+  await expect(page.getByRole('button', { name: /Fridge check .* Pending sync/ })).toBeVisible();
+  await goOnline(page);
+
+  await expect
+    .poll(() => getRun(venue))
+    .toMatchObject({
+      status: 'done',
+      answers: [{ value: 3.5 }, { photoId: expect.any(String) }],
+    });
+});
+
+test('a manager sets up a ready-made checklist', async ({ venue, openApp }) => {
+  const page = await openApp(venue.owner, '/checklists');
+
+  await pressButton(page, 'Create checklist');
+  await pressButton(page, 'Fridge temperatures');
+  await expectAccessible(page);
+  await pressButton(page, 'Save checklist');
+
+  await expect(page.getByRole('button', { name: 'Fridge temperatures Due' })).toHaveCount(3);
+});

@@ -1,0 +1,105 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CardList } from '@/components/CardList';
+import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/ChipRow';
+import { EmptyView } from '@/components/EmptyView';
+import { QueryView } from '@/components/QueryView';
+import { useDepartments } from '@/features/venues/useDepartments';
+import { useNow } from '@/lib/useNow';
+import { useActiveVenue, useHasRole } from '@/store/activeVenue';
+import { useVenueFormat } from '@/store/useVenueFormat';
+
+import { OnDemandSection } from './OnDemandSection';
+import { RunRow } from './RunRow';
+import { getRunStatus, type Run } from './runRules';
+import { useRuns } from './useRuns';
+import { useTemplates } from './useTemplates';
+
+function NoRunsView() {
+  const { t } = useTranslation('checklists');
+  const { member, role } = useActiveVenue();
+  const isManager = useHasRole('manager');
+  const isUnassigned = role === 'staff' && member.departmentIds.length === 0;
+  const staffMessage = t(isUnassigned ? 'today.noDepartment' : 'today.emptyStaff');
+  const action = { label: t('templates.create'), onPress: () => router.push('/templates/new') };
+
+  return (
+    <EmptyView
+      icon="checkbox-outline"
+      title={t('today.emptyTitle')}
+      message={isManager ? t('today.emptyManager') : staffMessage}
+      action={isManager ? action : undefined}
+    />
+  );
+}
+
+export function TodayRuns() {
+  const { t } = useTranslation('checklists');
+  const { member, role } = useActiveVenue();
+  const now = useNow();
+  const query = useRuns(useVenueFormat().today);
+  const { data: templates = [] } = useTemplates();
+  const { data: allDepartments = [] } = useDepartments();
+  const [departmentId, setDepartmentId] = useState<string>();
+
+  const visibleTemplates = templates.filter(
+    (template) =>
+      template.active && (role !== 'staff' || member.departmentIds.includes(template.departmentId)),
+  );
+  const departments = allDepartments.filter(({ id }) =>
+    visibleTemplates.some((template) => template.departmentId === id),
+  );
+  const matchesFilter = (record: { departmentId: string }) =>
+    departmentId === undefined || record.departmentId === departmentId;
+  const onDemandTemplates = visibleTemplates.filter(
+    (template) => template.schedule.kind === 'on_demand' && matchesFilter(template),
+  );
+
+  function buildSections(runs: Run[]) {
+    const listRuns = (...statuses: string[]) =>
+      runs.filter((run) => matchesFilter(run) && statuses.includes(getRunStatus(run, now)));
+    return [
+      { title: t('status.overdue'), items: listRuns('overdue') },
+      { title: t('today.toDo'), items: listRuns('open', 'in_progress') },
+      { title: t('status.done'), items: listRuns('done') },
+    ];
+  }
+
+  const departmentFilter = departments.length > 1 && (
+    <ChipRow>
+      <Chip
+        label={t('all')}
+        isSelected={!departmentId}
+        onPress={() => setDepartmentId(undefined)}
+      />
+      {departments.map(({ id, name, color }) => (
+        <Chip
+          key={id}
+          label={name}
+          dotColor={color}
+          isSelected={id === departmentId}
+          onPress={() => setDepartmentId(id)}
+        />
+      ))}
+    </ChipRow>
+  );
+
+  return (
+    <QueryView query={query}>
+      {(runs) => (
+        <CardList
+          sections={buildSections(runs)}
+          getKey={(run) => run.id}
+          renderItem={(run) => <RunRow run={run} />}
+          header={departmentFilter}
+          footer={<OnDemandSection templates={onDemandTemplates} />}
+          empty={<NoRunsView />}
+          onRefresh={query.refetch}
+        />
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,192 @@
+import { screen } from '@testing-library/react-native';
+
+import { enterText, pressControl } from '@dev/testing/interactions';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
+
+const FRIDGE_RUN_PATH = '/runs/fridges-2027-01-12';
+const MINUTE_MS = 60_000;
+
+async function enterReading(text: string) {
+  const app = await renderApp({ role: 'staff', path: FRIDGE_RUN_PATH });
+  await enterText('Walk-in fridge', text);
+  return app;
+}
+
+describe('a run', () => {
+  it('keeps an out-of-range reading open until it has a note', async () => {
+    const { api } = await enterReading('8');
+
+    await pressControl('2 required items left');
+
+    expect(screen.getByText('Say what you did about this reading')).toBeOnTheScreen();
+    expect(api.getRequests('createChecklistAnswer')).toEqual([]);
+  });
+
+  it('saves a reading with the suggested actions as its note', async () => {
+    const { api } = await enterReading('5,1');
+
+    await pressControl('Moved food');
+    await pressControl('Reported it');
+    await pressControl('Save reading');
+
+    expect(api.getRequests('createChecklistAnswer')).toMatchObject([
+      { body: { value: 5.1, note: 'Moved food. Reported it' } },
+    ]);
+  });
+
+  it('saves the reading before it opens the waste form', async () => {
+    const { api, getPathname } = await enterReading('8');
+
+    await pressControl('Log waste');
+
+    expect(getPathname()).toBe('/waste/new');
+    expect(api.getRequests('createChecklistAnswer')).toMatchObject([
+      { body: { value: 8, note: 'Threw food away' } },
+    ]);
+  });
+
+  it('keeps the typed reading when the server refuses it', async () => {
+    const { api } = await enterReading('3');
+    api.injectFault('createChecklistAnswer', {
+      kind: 'refuse',
+      code: 'NOT_FOUND',
+      message: 'Gone',
+    });
+
+    await pressControl('Save reading');
+
+    expect(screen.getByDisplayValue('3')).toBeOnTheScreen();
+  });
+
+  it('blocks Submit with the camera message when a required photo cannot be taken', async () => {
+    const { device } = await renderApp({
+      role: 'staff',
+      path: '/runs/closing-2027-01-12',
+      arrange: ({ device }) => device.camera.getPermission.mockResolvedValue('denied'),
+    });
+
+    await pressControl('1 required item left');
+    await pressControl('Open settings');
+
+    expect(screen.getAllByText('Camera off — enable in settings')).toHaveLength(2);
+    expect(device.openSettings).toHaveBeenCalled();
+  });
+});
+
+describe('Today', () => {
+  it('shows a run as overdue at its due time, offline too', async () => {
+    const { setOnline } = await renderApp({
+      role: 'staff',
+      path: '/checklists',
+      now: '2027-01-12T09:59:00Z',
+    });
+    await screen.findByText('Morning fridge check');
+    await setOnline(false);
+    expect(screen.queryByText('Overdue')).toBeNull();
+
+    await advanceTime(MINUTE_MS + 1000);
+
+    expect(screen.getByRole('button', { name: /Morning fridge check.*Overdue/ })).toBeOnTheScreen();
+  });
+
+  it("lists the new day's runs and yesterday's unfinished ones after midnight offline", async () => {
+    const { setOnline } = await renderApp({
+      role: 'staff',
+      path: '/checklists',
+      now: '2027-01-12T23:59:00Z',
+    });
+    await screen.findByText('Morning fridge check');
+    await setOnline(false);
+
+    await advanceTime(2 * MINUTE_MS);
+
+    expect(screen.getAllByText('Morning fridge check')).toHaveLength(2);
+  });
+
+  it('starts an on-demand run offline with its first answer, and syncs it in order', async () => {
+    const { api, setOnline } = await renderApp({ role: 'staff', path: '/checklists' });
+    await screen.findByText('Delivery check');
+    await setOnline(false);
+    await pressControl(/Delivery check/);
+    await enterText('Supplier', 'Harbour Fish');
+    await pressControl('Save answer');
+    await pressControl('Submit');
+    expect(screen.getByText('Pending sync')).toBeOnTheScreen();
+
+    await setOnline(true);
+    await advanceTime(1000);
+
+    expect(api.getRequests('startChecklistRun')).toHaveLength(1);
+    expect(screen.getByText(/Done .* by Amara Okafor/)).toBeOnTheScreen();
+    expect(screen.queryByText('Pending sync')).toBeNull();
+  });
+
+  it('leaves no record of an on-demand run that was only opened', async () => {
+    const { api } = await renderApp({ role: 'staff', path: '/checklists' });
+
+    await pressControl(/Delivery check/);
+
+    expect(api.getRequests('startChecklistRun')).toEqual([]);
+  });
+});
+
+describe('the template editor', () => {
+  it('saves a weekly template with a number item', async () => {
+    const { api } = await renderApp({ path: '/templates/new' });
+    await pressControl(/Start from scratch/);
+    await enterText('Name', 'Cellar');
+    await pressControl(/Department/);
+    await pressControl('Kitchen');
+    await pressControl('Weekly', 'tab');
+    await pressControl('Thu', 'checkbox');
+    await pressControl('Add an item');
+    await enterText('What to check', 'Ice store');
+    await pressControl('Number', 'tab');
+    await enterText('Highest allowed', '−18');
+    await pressControl('Add item');
+
+    await pressControl('Save checklist');
+
+    expect(api.getRequests('createChecklistTemplate')[0]?.body).toMatchObject({
+      name: 'Cellar',
+      schedule: { kind: 'weekly', days: [3] },
+      dueTime: '10:00',
+      items: [{ label: 'Ice store', kind: 'number', min: null, max: -18 }],
+    });
+  });
+
+  it('keeps the ids of items that are reordered', async () => {
+    const { api } = await renderApp({ path: '/templates/fridges' });
+
+    await pressControl('Move Door seals clean up');
+    await pressControl('Save checklist');
+
+    expect(api.getRequests('updateChecklistTemplate')[0]?.body.items).toMatchObject([
+      { id: 'item-1' },
+      { id: 'item-0' },
+    ]);
+  });
+
+  it('saves a duplicate as a new template', async () => {
+    const { api } = await renderApp({ path: '/templates/fridges' });
+
+    await pressControl('Duplicate');
+    await pressControl('Save checklist');
+
+    expect(api.getRequests('createChecklistTemplate')[0]?.body.name).toBe(
+      'Morning fridge check (copy)',
+    );
+  });
+});
+
+it('shares the inspection record of the chosen dates', async () => {
+  const { api, device } = await renderApp({ path: '/checklists?segment=history' });
+
+  await pressControl('Export');
+  await pressControl(/PDF/);
+
+  expect(api.getRequests('exportInspectionPdf')).toMatchObject([
+    { query: { startDate: '2027-01-06', endDate: '2027-01-12' } },
+  ]);
+  expect(device.files.shareFile).toHaveBeenCalled();
+});

@@ -1,0 +1,53 @@
+import type { ChecklistAnswerRead, ChecklistPreset } from '@/api/generated';
+import type { IconName } from '@/components/Icon';
+import { i18n } from '@/i18n';
+import { formatDate, formatLocalTime, formatWeekday } from '@/lib/dateFormat';
+import { formatNumber, formatQuantity } from '@/lib/numbers';
+
+import type { ChecklistItem, Range } from './itemRules';
+
+const t = i18n.getFixedT(null, 'checklists');
+
+type ChecklistTiming = Pick<ChecklistPreset, 'schedule' | 'dueTime' | 'extraDueTimes'>;
+
+export function joinParts(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function getChecklistIcon(items: readonly ChecklistItem[] = []): IconName {
+  return items.some(({ unit }) => unit.includes('°')) ? 'thermometer-outline' : 'checkbox-outline';
+}
+
+/** Returns "0 to 5 °C", or null when neither bound is set. */
+export function describeRange({ min, max, unit }: Range & { unit: string }): string | null {
+  if (min !== null && max !== null) {
+    return t('range.between', { min: formatNumber(min), max: formatQuantity(max, unit) });
+  }
+  if (min !== null) return t('range.atLeast', { min: formatQuantity(min, unit) });
+  return max === null ? null : t('range.atMost', { max: formatQuantity(max, unit) });
+}
+
+export function describeAnswer(item: ChecklistItem, answer: ChecklistAnswerRead): string {
+  const { value, photoId } = answer;
+  if (item.kind === 'photo') return t(photoId ? 'answer.photoTaken' : 'answer.cleared');
+  if (typeof value === 'boolean') return t(value ? 'answer.ticked' : 'answer.unticked');
+  if (typeof value === 'number') return formatQuantity(value, item.unit);
+  return value ?? t('answer.cleared');
+}
+
+export function listDueTimes({
+  dueTime,
+  extraDueTimes,
+}: Omit<ChecklistTiming, 'schedule'>): string[] {
+  return dueTime ? [dueTime, ...extraDueTimes] : [];
+}
+
+/** Returns "Mon, Thu at 10:00, 15:00". */
+export function describeSchedule(timing: ChecklistTiming): string {
+  const { kind, days, date } = timing.schedule;
+  if (kind === 'on_demand') return t('schedule.whenNeeded');
+  const times = listDueTimes(timing).map((time) => formatLocalTime(time));
+  const weekdays = days.map((day) => formatWeekday(day)).join(', ');
+  const when = date ? formatDate(date) : weekdays || t('schedule.everyDay');
+  return t('schedule.at', { when, times: times.join(', ') });
+}

@@ -1,0 +1,98 @@
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ChecklistReading } from '@/api/generated';
+import { listChecklistReadingsOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { CardList } from '@/components/CardList';
+import { DateRangeChips } from '@/components/DateRangeChips';
+import { EmptyView } from '@/components/EmptyView';
+import { ListRow } from '@/components/ListRow';
+import { QueryView } from '@/components/QueryView';
+import { ScreenPaddingContext } from '@/components/screenContexts';
+import { Skeleton } from '@/components/Skeleton';
+import { getPresetRange } from '@/lib/dateRanges';
+import { formatQuantity } from '@/lib/numbers';
+import { useVenueFormat } from '@/store/useVenueFormat';
+
+import { joinParts } from '../descriptions';
+import type { ChecklistItem } from '../itemRules';
+import { TrendCard } from './TrendCard';
+
+const RANGE_PRESETS = ['last7Days', 'last30Days'] as const;
+
+function ReadingRow({ reading }: { reading: ChecklistReading }) {
+  const { formatDateTime } = useVenueFormat();
+  return (
+    <ListRow
+      title={formatDateTime(reading.effectiveAt)}
+      subtitle={joinParts(reading.memberName, reading.note)}
+      icon={reading.outOfRange ? 'warning-outline' : undefined}
+      iconTone="danger"
+      value={formatQuantity(reading.value, reading.unit)}
+      onPress={() => router.push(`/runs/${reading.runId}`)}
+    />
+  );
+}
+
+interface ItemTrendProps {
+  templateId: string;
+  item: ChecklistItem;
+  itemPicker: ReactNode;
+}
+
+export function ItemTrend({ templateId, item, itemPicker }: ItemTrendProps) {
+  const { t } = useTranslation('checklists');
+  const { today, weekStartDay } = useVenueFormat();
+  const [range, setRange] = useState(() => getPresetRange('last30Days', today, weekStartDay));
+  const query = useQuery(
+    listChecklistReadingsOptions({
+      path: { template_id: templateId, item_id: item.id },
+      query: range,
+    }),
+  );
+  const readings = query.data ?? [];
+  const newestFirst = [...readings].reverse();
+
+  return (
+    <CardList
+      sections={[
+        {
+          title: t('status.outOfRange'),
+          items: newestFirst.filter(({ outOfRange }) => outOfRange),
+        },
+        { title: t('trend.inRange'), items: newestFirst.filter(({ outOfRange }) => !outOfRange) },
+      ]}
+      getKey={(reading) => reading.id}
+      renderItem={(reading) => <ReadingRow reading={reading} />}
+      header={
+        <>
+          {itemPicker}
+          <DateRangeChips
+            presets={RANGE_PRESETS}
+            today={today}
+            weekStartDay={weekStartDay}
+            value={range}
+            onChange={setRange}
+          />
+          {readings.length > 0 && <TrendCard item={item} readings={readings} />}
+        </>
+      }
+      empty={
+        <ScreenPaddingContext value>
+          <QueryView query={query} skeleton={<Skeleton height={320} />}>
+            {() => (
+              <EmptyView
+                icon="pulse-outline"
+                title={t('trend.emptyTitle')}
+                message={t('trend.emptyMessage')}
+              />
+            )}
+          </QueryView>
+        </ScreenPaddingContext>
+      }
+      onRefresh={query.refetch}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ChecklistReading } from '@/api/generated';
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { Text } from '@/components/Text';
+import { formatQuantity, roundDecimal } from '@/lib/numbers';
+
+import { describeRange, joinParts } from '../descriptions';
+import type { ChecklistItem } from '../itemRules';
+import { TrendChart } from './TrendChart';
+
+export function TrendCard({
+  item,
+  readings,
+}: {
+  item: ChecklistItem;
+  readings: ChecklistReading[];
+}) {
+  const { t } = useTranslation('checklists');
+  const values = readings.map(({ value }) => value);
+  const average = values.reduce((sum, value) => sum + value, 0) / values.length;
+  const outOfRangeCount = readings.filter(({ outOfRange }) => outOfRange).length;
+  const allowedRange = describeRange(item);
+  const summary = joinParts(
+    t('trend.extremes', {
+      lowest: formatQuantity(Math.min(...values), item.unit),
+      highest: formatQuantity(Math.max(...values), item.unit),
+    }),
+    t('trend.readingCount', { count: readings.length }),
+  );
+
+  return (
+    <Card>
+      <View className="gap-0.5">
+        <Text variant="overline">{t('trend.average')}</Text>
+        <View className="flex-row flex-wrap items-center gap-2">
+          <Text variant="figure">{formatQuantity(roundDecimal(average, 1), item.unit)}</Text>
+          {outOfRangeCount > 0 ? (
+            <Badge
+              tone="danger"
+              icon="warning"
+              label={t('trend.outOfRange', { count: outOfRangeCount })}
+            />
+          ) : (
+            allowedRange && <Badge tone="success" label={t('trend.allInRange')} />
+          )}
+        </View>
+        <Text variant="caption">{summary}</Text>
+      </View>
+      <TrendChart readings={readings} range={item} label={joinParts(item.label, summary)} />
+      {allowedRange && (
+        <View className="flex-row items-center gap-2">
+          <View className="h-3 w-5 rounded-sm bg-success-soft" />
+          <Text variant="caption">{t('trend.allowed', { range: allowedRange })}</Text>
+        </View>
+      )}
+    </Card>
+  );
+}

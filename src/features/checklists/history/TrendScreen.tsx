@@ -1,0 +1,69 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DropdownField } from '@/components/DropdownField';
+import { EmptyView } from '@/components/EmptyView';
+import { NoPermissionView } from '@/components/NoPermissionView';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { useHasRole } from '@/store/activeVenue';
+
+import { useTemplates } from '../useTemplates';
+import { ItemTrend } from './ItemTrend';
+
+/** The readings of a number item. `?templateId=` and `?itemId=` choose the first one shown. */
+export function TrendScreen() {
+  const { t } = useTranslation('checklists');
+  const { templateId, itemId } = useLocalSearchParams<{ templateId?: string; itemId?: string }>();
+  const isManager = useHasRole('manager');
+  const query = useTemplates();
+  const [pickedValue, setPickedValue] = useState(`${templateId}/${itemId}`);
+
+  const options = (query.data ?? []).flatMap((template) =>
+    template.items
+      .filter(({ kind }) => kind === 'number')
+      .map((item) => ({
+        value: `${template.id}/${item.id}`,
+        label: item.label,
+        detail: template.name,
+        templateId: template.id,
+        item,
+      })),
+  );
+  const option =
+    options.find(({ value }) => value === pickedValue) ??
+    options.find((candidate) => candidate.templateId === templateId) ??
+    options[0];
+
+  if (isManager && option) {
+    const itemPicker = (
+      <DropdownField
+        label={t('trend.item')}
+        isLabelHidden
+        options={options}
+        value={option.value}
+        onChange={setPickedValue}
+      />
+    );
+    return (
+      <Screen title={t('trend.title')} isScrollable={false}>
+        <ItemTrend templateId={option.templateId} item={option.item} itemPicker={itemPicker} />
+      </Screen>
+    );
+  }
+
+  const emptyView = (
+    <EmptyView
+      icon="pulse-outline"
+      title={t('trend.noItemsTitle')}
+      message={t('trend.noItemsMessage')}
+      action={{ label: t('templates.create'), onPress: () => router.push('/templates/new') }}
+    />
+  );
+  return (
+    <Screen title={t('trend.title')}>
+      {isManager ? <QueryView query={query}>{() => emptyView}</QueryView> : <NoPermissionView />}
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+
+import { describeAnswer, describeRange, joinParts } from '../descriptions';
+import { type ChecklistItem, findAnswer, isItemComplete } from '../itemRules';
+import type { Run } from '../runRules';
+import { AnswerDetails } from './AnswerDetails';
+import { useAnswerAuthor } from './useAnswerAuthor';
+
+export interface ItemRowProps {
+  run: Run;
+  item: ChecklistItem;
+  onPress?: () => void;
+  /** Replaces the caption, in the danger colour. */
+  warning?: string;
+  /** Controls at the end of the row, outside its own touch target. */
+  actions?: ReactNode;
+}
+
+export function ItemRow({ run, item, onPress, warning, actions }: ItemRowProps) {
+  const { t } = useTranslation('checklists');
+  const describeAuthor = useAnswerAuthor(run);
+  const answer = isItemComplete(run, item) ? findAnswer(run, item.id) : undefined;
+  const isTick = item.kind === 'tick';
+  const statusColor = answer?.outOfRange ? 'danger' : 'success';
+  const caption = joinParts(
+    describeRange(item),
+    answer ? describeAuthor(answer) : t(item.required ? 'required' : 'optional'),
+  );
+
+  return (
+    <View>
+      <View className="flex-row items-center">
+        <Touchable
+          role={isTick ? 'checkbox' : 'button'}
+          aria-checked={isTick ? answer !== undefined : undefined}
+          onPress={onPress}
+          className="flex-1"
+          contentClassName="min-h-[58px] flex-row items-center gap-3 px-3.5 py-2.5"
+        >
+          {answer ? (
+            <Icon
+              name={answer.outOfRange ? 'alert-circle' : 'checkmark-circle'}
+              size={28}
+              color={statusColor}
+            />
+          ) : (
+            <Icon name="ellipse-outline" size={28} color="inputBorder" />
+          )}
+          <View className="flex-1 gap-px">
+            <Text variant="label">{item.label}</Text>
+            {answer && item.kind === 'text' && <Text>{describeAnswer(item, answer)}</Text>}
+            <Text variant="caption" color={warning ? 'danger' : undefined}>
+              {warning ?? caption}
+            </Text>
+          </View>
+          {answer && item.kind === 'number' && (
+            <Text
+              variant="heading"
+              isTabular
+              color={answer.outOfRange ? 'danger' : 'text'}
+              className="max-w-[40%] text-right"
+            >
+              {describeAnswer(item, answer)}
+            </Text>
+          )}
+        </Touchable>
+        {actions ? <View className="flex-row items-center gap-2 py-2 pr-3">{actions}</View> : null}
+      </View>
+      <AnswerDetails run={run} item={item} />
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/IconButton';
+import { useDeviceServices } from '@/device/useDeviceServices';
+import { PhotoThumbnail } from '@/features/photos/PhotoThumbnail';
+import { usePhotoCapture } from '@/features/photos/usePhotoCapture';
+
+import { findAnswer } from '../itemRules';
+import { ItemRow, type ItemRowProps } from './ItemRow';
+
+const THUMBNAIL_SIZE = 44;
+
+interface PhotoItemRowProps extends Pick<ItemRowProps, 'run' | 'item'> {
+  isReadOnly: boolean;
+  onPhoto: (photoId: string) => void;
+}
+
+export function PhotoItemRow({ run, item, isReadOnly, onPhoto }: PhotoItemRowProps) {
+  const { t } = useTranslation('photos');
+  const { openSettings } = useDeviceServices();
+  const { takePhoto, isCameraDenied, cameraModal } = usePhotoCapture({ onPhoto });
+  const photoId = findAnswer(run, item.id)?.photoId;
+  const action = isCameraDenied
+    ? ({ icon: 'settings-outline', label: t('openSettings'), onPress: openSettings } as const)
+    : ({ icon: 'camera-outline', label: t('takePhoto'), onPress: takePhoto } as const);
+
+  return (
+    <>
+      <ItemRow
+        run={run}
+        item={item}
+        warning={isCameraDenied && !isReadOnly && !photoId ? t('cameraOff') : undefined}
+        onPress={isReadOnly ? undefined : action.onPress}
+        actions={
+          <>
+            {photoId && (
+              <PhotoThumbnail photoId={photoId} label={item.label} size={THUMBNAIL_SIZE} />
+            )}
+            {!isReadOnly && <IconButton variant="soft" {...action} />}
+          </>
+        }
+      />
+      {cameraModal}
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+
+import { RowGroup } from '@/components/RowGroup';
+import { useHasRole } from '@/store/activeVenue';
+
+import { type ChecklistItem, isItemComplete } from '../itemRules';
+import type { Run } from '../runRules';
+import { AnswerCard } from './AnswerCard';
+import { ItemRow } from './ItemRow';
+import { PhotoItemRow } from './PhotoItemRow';
+import type { AnswerEditor } from './useAnswerEditor';
+import type { SaveAnswer } from './useRunWrites';
+
+interface RunItemsProps {
+  run: Run;
+  editor: AnswerEditor;
+  saveAnswer: SaveAnswer;
+}
+
+/** The items in order: rows, around the card of the one that is open for typing. */
+export function RunItems({ run, editor, saveAnswer }: RunItemsProps) {
+  const isManager = useHasRole('manager');
+  const { draft, isReadOnly } = editor;
+  const openIndex = run.items.findIndex(({ id }) => id === draft?.item.id);
+
+  function getPressHandler(item: ChecklistItem) {
+    if (isReadOnly) {
+      const trendPath = `/templates/trend?templateId=${run.templateId}&itemId=${item.id}`;
+      return isManager && item.kind === 'number' ? () => router.push(trendPath) : undefined;
+    }
+    if (item.kind !== 'tick') return () => editor.moveToItem(item);
+    return () => saveAnswer(item, { value: !isItemComplete(run, item) });
+  }
+
+  function renderRow(item: ChecklistItem) {
+    return item.kind === 'photo' ? (
+      <PhotoItemRow
+        key={item.id}
+        run={run}
+        item={item}
+        isReadOnly={isReadOnly}
+        onPhoto={(photoId) => saveAnswer(item, { photoId })}
+      />
+    ) : (
+      <ItemRow key={item.id} run={run} item={item} onPress={getPressHandler(item)} />
+    );
+  }
+
+  return (
+    <>
+      <RowGroup>{run.items.slice(0, Math.max(openIndex, 0)).map(renderRow)}</RowGroup>
+      {draft && <AnswerCard key={draft.item.id} draft={draft} editor={editor} />}
+      <RowGroup>{run.items.slice(openIndex + 1).map(renderRow)}</RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { playHaptic } from '@/lib/haptics';
+
+import { type ChecklistItem, isTypedItem, listIncompleteItems } from '../itemRules';
+import type { Run } from '../runRules';
+import { type AnswerDraft, appendSentence, createDraft, parseDraft } from './answerDraft';
+import type { SaveAnswer } from './useRunWrites';
+
+export type AnswerEditor = ReturnType<typeof useAnswerEditor>;
+
+export function openWasteForm(answerId: string): void {
+  router.push(`/waste/new?answerId=${answerId}`);
+}
+
+/**
+ * The one number or text item that is open for typing. Until the user picks one, it is the first
+ * incomplete item. Moving to another item saves it, or stays on it while it is invalid.
+ */
+export function useAnswerEditor(run: Run, saveAnswer: SaveAnswer) {
+  const { t } = useTranslation('checklists');
+  const [chosenDraft, setChosenDraft] = useState<AnswerDraft | null>(null);
+  const [isEdited, setIsEdited] = useState(false);
+  const [areErrorsShown, setAreErrorsShown] = useState(false);
+
+  const incompleteItems = listIncompleteItems(run);
+  const createTypedDraft = (item: ChecklistItem | undefined) =>
+    item && isTypedItem(item) ? createDraft(run, item) : null;
+  const isReadOnly = run.completedAt !== null || run.isMissed;
+  const draft = isReadOnly ? null : (chosenDraft ?? createTypedDraft(incompleteItems[0]));
+  const parsedDraft = draft && parseDraft(draft);
+  const isValid = Object.keys(parsedDraft?.errors ?? {}).length === 0;
+  const isDirty = isEdited && draft !== null;
+
+  function selectDraft(nextDraft: AnswerDraft | null) {
+    setChosenDraft(nextDraft);
+    setIsEdited(false);
+    setAreErrorsShown(false);
+  }
+
+  function editDraft(nextDraft: AnswerDraft) {
+    setChosenDraft(nextDraft);
+    setIsEdited(true);
+  }
+
+  async function saveDraft(savedDraft: AnswerDraft, id?: string) {
+    const isSaved = await saveAnswer(savedDraft.item, { id, ...parseDraft(savedDraft).input });
+    if (!isSaved) editDraft(savedDraft);
+  }
+
+  /** Saves any edit and opens `item`. Returns false, and shows why, if the edit is invalid. */
+  function moveToItem(item: ChecklistItem | undefined): boolean {
+    if (isDirty && !isValid) {
+      playHaptic('error');
+      setAreErrorsShown(true);
+      return false;
+    }
+    if (isDirty) void saveDraft(draft);
+    selectDraft(createTypedDraft(item));
+    return true;
+  }
+
+  function moveToNextItem() {
+    const index = run.items.findIndex(({ id }) => id === draft?.item.id);
+    moveToItem(run.items.slice(index + 1).find((item) => incompleteItems.includes(item)));
+  }
+
+  function saveAndLogWaste(wasteDraft: AnswerDraft) {
+    const answerId = randomUUID();
+    const note = appendSentence(wasteDraft.note, t('run.wasteNote'));
+    void saveDraft({ ...wasteDraft, note }, answerId);
+    selectDraft(null);
+    openWasteForm(answerId);
+  }
+
+  return {
+    draft,
+    isReadOnly,
+    isDirty,
+    isValid,
+    isOutOfRange: parsedDraft?.isOutOfRange ?? false,
+    errors: (areErrorsShown && parsedDraft?.errors) || {},
+    /** False for the item that opened by itself, which must not raise the keyboard. */
+    isChosen: chosenDraft !== null,
+    editDraft,
+    moveToItem,
+    moveToNextItem,
+    saveAndLogWaste,
+  };
+}

@@ -1,0 +1,69 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ChecklistAnswerCreate } from '@/api/generated';
+import { playHaptic } from '@/lib/haptics';
+import { formatQuantity } from '@/lib/numbers';
+import { useQueuedWrite } from '@/offline/useQueuedWrite';
+
+import { joinParts } from '../descriptions';
+import type { ChecklistItem } from '../itemRules';
+import type { Run } from '../runRules';
+
+export type AnswerInput = Partial<Pick<ChecklistAnswerCreate, 'id' | 'value' | 'note' | 'photoId'>>;
+/** Resolves to false if the answer was refused. */
+export type SaveAnswer = (item: ChecklistItem, input: AnswerInput) => Promise<boolean>;
+
+/** The queued writes of `run`. The first one also starts an `isUnstarted` on-demand run. */
+export function useRunWrites(run: Run, isUnstarted: boolean) {
+  const { t } = useTranslation('checklists');
+  const submitWrite = useQueuedWrite();
+  const isStartQueuedRef = useRef(false);
+  const path = { run_id: run.id };
+
+  function startRun() {
+    if (!isUnstarted || isStartQueuedRef.current) return;
+    isStartQueuedRef.current = true;
+    void submitWrite({
+      operation: 'startChecklistRun',
+      body: { id: run.id, templateId: run.templateId },
+      topics: ['checklists'],
+      title: run.name,
+      detail: t('run.started'),
+    });
+  }
+
+  async function saveAnswer(item: ChecklistItem, input: AnswerInput): Promise<boolean> {
+    const { value, note } = input;
+    const text = typeof value === 'number' ? formatQuantity(value, item.unit) : value;
+    playHaptic('selection');
+    startRun();
+    const outcome = await submitWrite({
+      operation: 'createChecklistAnswer',
+      path,
+      body: { itemId: item.id, ...input },
+      topics: ['checklists'],
+      title: run.name,
+      detail: joinParts(item.label, typeof text === 'string' && text, note),
+    });
+    return outcome.status !== 'refused';
+  }
+
+  /** Calls `onStored` once the submission is on the device. A refusal then goes to "Not saved". */
+  function submitRun(onStored: () => void) {
+    startRun();
+    void submitWrite(
+      {
+        operation: 'submitChecklistRun',
+        path,
+        body: {},
+        topics: ['checklists'],
+        title: run.name,
+        detail: t('run.submitted'),
+      },
+      { onStored },
+    );
+  }
+
+  return { saveAnswer, submitRun };
+}

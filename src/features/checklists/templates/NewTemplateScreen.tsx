@@ -1,0 +1,46 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ChecklistPreset } from '@/api/generated';
+import { EmptyView } from '@/components/EmptyView';
+import { NoPermissionView } from '@/components/NoPermissionView';
+import { Screen } from '@/components/Screen';
+import { useDepartments } from '@/features/venues/useDepartments';
+import { useHasRole } from '@/store/activeVenue';
+
+import { useTemplates } from '../useTemplates';
+import { PresetPicker } from './PresetPicker';
+import { TemplateEditor } from './TemplateEditor';
+
+/** Starts from a blank or ready-made template, or from a copy of the template `?copyOf=`. */
+export function NewTemplateScreen() {
+  const { t } = useTranslation('checklists');
+  const { copyOf } = useLocalSearchParams<{ copyOf?: string }>();
+  const isManager = useHasRole('manager');
+  const { data: departments } = useDepartments();
+  const original = useTemplates().data?.find(({ id }) => id === copyOf);
+  const [preset, setPreset] = useState<Partial<ChecklistPreset>>();
+
+  if (isManager && original) {
+    const name = t('editor.copyName', { name: original.name });
+    return <TemplateEditor source={{ ...original, id: undefined, name, active: true }} />;
+  }
+  if (preset) {
+    const departmentId = departments?.length === 1 ? departments[0]?.id : undefined;
+    return <TemplateEditor source={{ ...preset, departmentId }} />;
+  }
+
+  const content =
+    departments?.length === 0 ? (
+      <EmptyView
+        icon="albums-outline"
+        title={t('presets.noDepartmentsTitle')}
+        message={t('presets.noDepartmentsMessage')}
+        action={{ label: t('presets.addDepartments'), onPress: () => router.push('/departments') }}
+      />
+    ) : (
+      <PresetPicker onPick={setPreset} />
+    );
+  return <Screen title={t('templates.new')}>{isManager ? content : <NoPermissionView />}</Screen>;
+}

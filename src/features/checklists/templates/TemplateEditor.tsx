@@ -1,0 +1,126 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  type ChecklistTemplateRead,
+  type ChecklistTemplateWrite,
+  createChecklistTemplate,
+  updateChecklistTemplate,
+} from '@/api/generated';
+import { useApiMutation } from '@/api/useApiMutation';
+import { navigateBack } from '@/components/AppBar';
+import { Button } from '@/components/Button';
+import { FormDropdownField, FormTextField } from '@/components/FormFields';
+import { IconButton } from '@/components/IconButton';
+import { RowGroup } from '@/components/RowGroup';
+import { Screen } from '@/components/Screen';
+import { SectionHeader } from '@/components/SectionHeader';
+import { SwitchRow } from '@/components/SwitchRow';
+import { showErrorToast } from '@/components/toast';
+import { useDiscardGuard } from '@/components/useDiscardGuard';
+import { useSops } from '@/features/sops/sopQueries';
+import { useDepartments } from '@/features/venues/useDepartments';
+import { useVenueFormat } from '@/store/useVenueFormat';
+
+import { ItemFields } from './ItemFields';
+import { ScheduleFields } from './ScheduleFields';
+import { NO_SOP, templateSchema, toTemplateBody, toTemplateFields } from './templateForm';
+
+/** A `source` with an id is edited; one without is the starting point of a new template. */
+export function TemplateEditor({ source }: { source: Partial<ChecklistTemplateRead> }) {
+  const { t } = useTranslation('checklists');
+  const { id: templateId } = source;
+  const { today } = useVenueFormat();
+  const { data: departments = [] } = useDepartments({ includeArchived: true });
+  const { data: sops = [] } = useSops();
+  const form = useForm({
+    resolver: zodResolver(templateSchema),
+    defaultValues: toTemplateFields(source, today),
+  });
+  const { control, formState, handleSubmit } = form;
+  const { value: isActive, onChange: setIsActive } = useController({
+    control,
+    name: 'active',
+  }).field;
+  const { discardDialog, allowLeave } = useDiscardGuard(formState.isDirty);
+
+  const mutation = useApiMutation({
+    mutationFn: (body: ChecklistTemplateWrite) =>
+      templateId
+        ? updateChecklistTemplate({ path: { template_id: templateId }, body })
+        : createChecklistTemplate({ body }),
+    topics: ['checklists'],
+    form,
+    successMessage: t('editor.saved'),
+    onSuccess() {
+      allowLeave();
+      navigateBack();
+    },
+  });
+  const saveTemplate = handleSubmit(
+    (fields) => mutation.mutate(toTemplateBody(fields)),
+    () => showErrorToast(t('editor.invalid')),
+  );
+
+  const departmentOptions = departments
+    .filter(({ id, archived }) => !archived || id === source.departmentId)
+    .map(({ id, name }) => ({ value: id, label: name }));
+  const sopOptions = sops
+    .filter(({ id, archived }) => !archived || id === source.sopId)
+    .map(({ id, title }) => ({ value: id, label: title }));
+
+  return (
+    <Screen
+      title={t(templateId ? 'editor.title' : 'templates.new')}
+      subtitle={templateId && t('editor.subtitle')}
+      actions={
+        templateId && (
+          <IconButton
+            icon="copy-outline"
+            label={t('editor.duplicate')}
+            onPress={() => router.replace(`/templates/new?copyOf=${templateId}`)}
+          />
+        )
+      }
+      footer={
+        <Button label={t('editor.save')} isLoading={mutation.isPending} onPress={saveTemplate} />
+      }
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('editor.name')}
+        placeholder={t('editor.namePlaceholder')}
+      />
+      <FormDropdownField
+        control={control}
+        name="departmentId"
+        label={t('editor.department')}
+        options={departmentOptions}
+      />
+      <FormDropdownField
+        control={control}
+        name="sopId"
+        label={t('editor.sop')}
+        options={[{ value: NO_SOP, label: t('editor.noSop') }, ...sopOptions]}
+      />
+      <SectionHeader title={t('editor.when')} />
+      <ScheduleFields control={control} isNew={!templateId} />
+      <SectionHeader title={t('editor.items')} />
+      <ItemFields control={control} />
+      {templateId && (
+        <RowGroup>
+          <SwitchRow
+            title={t('editor.active')}
+            subtitle={t('editor.activeHint')}
+            value={isActive}
+            onChange={setIsActive}
+          />
+        </RowGroup>
+      )}
+      {discardDialog}
+    </Screen>
+  );
+}

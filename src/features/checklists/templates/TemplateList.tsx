@@ -1,0 +1,81 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ChecklistTemplateRead } from '@/api/generated';
+import { CardList } from '@/components/CardList';
+import { EmptyView } from '@/components/EmptyView';
+import { ListRow } from '@/components/ListRow';
+import { QueryView } from '@/components/QueryView';
+import { SearchField } from '@/components/SearchField';
+import { useDepartments } from '@/features/venues/useDepartments';
+import { i18n } from '@/i18n';
+import { matchesSearch } from '@/lib/search';
+
+import { describeSchedule, getChecklistIcon, joinParts } from '../descriptions';
+import { useTemplates } from '../useTemplates';
+
+export function TemplateList() {
+  const { t } = useTranslation('checklists');
+  const query = useTemplates();
+  const { data: departments = [] } = useDepartments({ includeArchived: true });
+  const [searchText, setSearchText] = useState('');
+
+  function buildSections(templates: ChecklistTemplateRead[]) {
+    const matches = templates.filter(({ name }) => matchesSearch(searchText, name));
+    const activeMatches = matches.filter(({ active }) => active);
+    const departmentIds = new Set(activeMatches.map(({ departmentId }) => departmentId));
+    return [
+      ...[...departmentIds].map((departmentId) => ({
+        title: departments.find(({ id }) => id === departmentId)?.name,
+        items: activeMatches.filter((template) => template.departmentId === departmentId),
+      })),
+      { title: t('templates.inactive'), items: matches.filter(({ active }) => !active) },
+    ];
+  }
+
+  const emptyView = searchText ? (
+    <EmptyView icon="search-outline" tone="neutral" title={i18n.t('states.noMatches')} />
+  ) : (
+    <EmptyView
+      icon="checkbox-outline"
+      title={t('templates.emptyTitle')}
+      message={t('templates.emptyMessage')}
+      action={{ label: t('templates.create'), onPress: () => router.push('/templates/new') }}
+    />
+  );
+
+  return (
+    <QueryView query={query}>
+      {(templates) => (
+        <CardList
+          sections={buildSections(templates)}
+          getKey={(template) => template.id}
+          renderItem={(template) => (
+            <ListRow
+              title={template.name}
+              subtitle={joinParts(
+                describeSchedule(template),
+                t('itemCount', { count: template.items.length }),
+              )}
+              icon={getChecklistIcon(template.items)}
+              iconTone={template.active ? 'primary' : 'neutral'}
+              onPress={() => router.push(`/templates/${template.id}`)}
+            />
+          )}
+          header={
+            templates.length > 0 && (
+              <SearchField
+                label={t('templates.search')}
+                value={searchText}
+                onChangeText={setSearchText}
+              />
+            )
+          }
+          empty={emptyView}
+          onRefresh={query.refetch}
+        />
+      )}
+    </QueryView>
+  );
+}
