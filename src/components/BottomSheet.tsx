@@ -1,6 +1,6 @@
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +11,7 @@ import { IconButton } from './IconButton';
 import { ModalLayer } from './ModalLayer';
 import { Scrim } from './Scrim';
 import { SheetPanel } from './SheetPanel';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
 interface BottomSheetProps {
@@ -75,12 +76,7 @@ export function BottomSheet({
         >
           <Scrim onPress={requestClose} />
           <SheetPanel header={header} onDragDown={requestClose}>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="gap-3 px-4 pb-4 pt-1"
-            >
-              {children}
-            </ScrollView>
+            <SheetScrollView>{children}</SheetScrollView>
             {footer ? (
               <View className="gap-2 border-t border-border px-4 py-3">{footer}</View>
             ) : null}

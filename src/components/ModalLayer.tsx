@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeScope } from '@/theme/ThemeScope';
 
 import { ScreenPaddingContext } from './screenContexts';
+import { ToastHost } from './ToastHost';
 
 interface ModalLayerProps {
   /** The accessible name. */
@@ -31,6 +32,7 @@ export function ModalLayer({
       <GestureHandlerRootView style={StyleSheet.absoluteFill}>
         <ThemeScope>
           <ScreenPaddingContext value>{children}</ScreenPaddingContext>
+          <ToastHost isInModal />
         </ThemeScope>
       </GestureHandlerRootView>
     </Modal>

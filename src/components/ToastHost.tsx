@@ -1,62 +1,56 @@
-import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import { useEffect, useId } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import Toast from 'react-native-toast-message';
+import { create } from 'zustand';
 
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
-import type { ToastOptions } from './toast';
+import { hideToast, type ToastMessage, useToastStore } from './toast';
+import { ToastCard } from './ToastCard';
 
-function ToastCard({
-  icon,
-  toast,
-}: {
-  icon: IconName;
-  toast: ToastConfigParams<ToastOptions | undefined>;
-}) {
-  const { t } = useTranslation();
-  const { text1: message, isVisible, hide } = toast;
-  const onUndo = toast.props?.onUndo;
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 6000;
+
+/** The ids of the mounted hosts, topmost last. */
+const useHostStore = create<{ hostIds: string[] }>(() => ({ hostIds: [] }));
+
+function registerHost(hostId: string, isInModal: boolean): () => void {
+  useHostStore.setState(({ hostIds }) => ({
+    hostIds: isInModal ? [...hostIds, hostId] : [hostId, ...hostIds],
+  }));
+  return () => {
+    useHostStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
+    if (useHostStore.getState().hostIds.length === 0) hideToast();
+  };
+}
+
+function ActiveToast({ toast }: { toast: ToastMessage }) {
+  const insets = useSafeAreaInsets();
 
   useEffect(() => {
-    if (isVisible && message) AccessibilityInfo.announceForAccessibility(message);
-  }, [isVisible, message]);
+    const isBrief = toast.kind !== 'error' && !toast.onUndo;
+    Toast.show({
+      type: 'card',
+      visibilityTime: isBrief ? SHORT_DURATION_MS : LONG_DURATION_MS,
+      onHide: hideToast,
+    });
+    AccessibilityInfo.announceForAccessibility(toast.text);
+  }, [toast]);
 
-  if (!isVisible) return null;
   return (
-    <View
-      role="alert"
-      className="mx-4 min-h-12 max-w-[480px] flex-row items-center gap-2.5 rounded-card bg-text px-4"
-    >
-      <Icon name={icon} color="background" />
-      <Text variant="label" color="background" className="shrink py-3">
-        {message}
-      </Text>
-      {onUndo && (
-        <Pressable
-          role="button"
-          className="min-h-11 justify-center pl-2 active:opacity-60"
-          onPress={() => {
-            hide();
-            onUndo();
-          }}
-        >
-          <Text variant="label" color="primaryMuted" className="underline">
-            {t('actions.undo')}
-          </Text>
-        </Pressable>
-      )}
-    </View>
+    <Toast
+      type="card"
+      config={{ card: () => <ToastCard {...toast} /> }}
+      topOffset={insets.top + 8}
+      swipeable={false}
+    />
   );
 }
 
-const toastConfig: ToastConfig = {
-  success: (toast) => <ToastCard icon="checkmark-circle" toast={toast} />,
-  error: (toast) => <ToastCard icon="alert-circle" toast={toast} />,
-  info: (toast) => <ToastCard icon="information-circle" toast={toast} />,
-};
-
-export function ToastHost() {
-  return <Toast config={toastConfig} topOffset={useSafeAreaInsets().top + 8} />;
+/** A modal covers the app's root, so each has a host, and the topmost one draws the toast. */
+export function ToastHost({ isInModal = false }: { isInModal?: boolean }) {
+  const hostId = useId();
+  const isTopmost = useHostStore(({ hostIds }) => hostIds.at(-1) === hostId);
+  const { toast } = useToastStore();
+  useEffect(() => registerHost(hostId, isInModal), [hostId, isInModal]);
+  return isTopmost && toast ? <ActiveToast toast={toast} /> : null;
 }

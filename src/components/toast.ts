@@ -1,26 +1,31 @@
-import Toast from 'react-native-toast-message';
+import { create } from 'zustand';
 
 import { playHaptic } from '@/lib/haptics';
 
-export interface ToastOptions {
+export interface ToastMessage {
+  kind: 'success' | 'error' | 'info';
+  text: string;
   /** Adds an Undo button. */
   onUndo?: () => void;
 }
 
-const SHORT_DURATION_MS = 3000;
-const LONG_DURATION_MS = 6000;
+/** Kept outside the ToastHosts, so that a toast outlives the sheet that it was shown in. */
+export const useToastStore = create<{ toast: ToastMessage | null }>(() => ({ toast: null }));
 
-export function showSuccessToast(message: string, options: ToastOptions = {}): void {
+export function showSuccessToast(text: string, options: Pick<ToastMessage, 'onUndo'> = {}): void {
   playHaptic('success');
-  const visibilityTime = options.onUndo ? LONG_DURATION_MS : SHORT_DURATION_MS;
-  Toast.show({ type: 'success', text1: message, props: options, visibilityTime });
+  useToastStore.setState({ toast: { kind: 'success', text, ...options } });
 }
 
-export function showErrorToast(message: string): void {
+export function showErrorToast(text: string): void {
   playHaptic('error');
-  Toast.show({ type: 'error', text1: message, props: {}, visibilityTime: LONG_DURATION_MS });
+  useToastStore.setState({ toast: { kind: 'error', text } });
 }
 
-export function showInfoToast(message: string): void {
-  Toast.show({ type: 'info', text1: message, props: {}, visibilityTime: SHORT_DURATION_MS });
+export function showInfoToast(text: string): void {
+  useToastStore.setState({ toast: { kind: 'info', text } });
+}
+
+export function hideToast(): void {
+  useToastStore.setState({ toast: null });
 }

@@ -1,7 +1,10 @@
 import { listModules } from './modules';
 
 it.each([
-  ['staff', ['myHours', 'team', 'logWaste', 'noticeboard', 'requests', 'timeOff', 'settings']],
+  [
+    'staff',
+    ['myHours', 'team', 'logWaste', 'procedures', 'noticeboard', 'requests', 'timeOff', 'settings'],
+  ],
   [
     'supervisor',
     ['timesheets', 'myHours', 'team', 'wastage', 'noticeboard', 'requests', 'timeOff', 'settings'],

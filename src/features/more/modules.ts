@@ -17,6 +17,7 @@ const MODULES: Module[] = [
   { name: 'team', icon: 'people-outline', path: '/team' },
   { name: 'wastage', icon: 'bar-chart-outline', path: '/waste/report', minimumRole: 'supervisor' },
   { name: 'logWaste', icon: 'trash-outline', path: '/waste/new', maximumRole: 'staff' },
+  { name: 'procedures', icon: 'book-outline', path: '/sops', maximumRole: 'staff' },
   { name: 'noticeboard', icon: 'megaphone-outline', path: '/noticeboard' },
   { name: 'requests', icon: 'file-tray-outline', path: '/requests' },
   { name: 'timeOff', icon: 'sunny-outline', path: '/time-off' },

@@ -1,9 +1,10 @@
-import { createSession, getMemberByRole } from '@dev/fakeApi/state';
-import { advanceTime, renderApp } from '@dev/testing/renderApp';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import { signIn } from '@/store/session';
+import { createSession, getMemberByRole } from '@dev/fakeApi/state';
+import { pressControl } from '@dev/testing/interactions';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
 import { PhotoField } from './PhotoField';
 
@@ -14,16 +15,11 @@ function PhotoForm() {
 
 const renderPhotoForm = () => renderApp({ role: 'staff', component: PhotoForm });
 
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(10);
-}
-
 it('stores and uploads a photo from the camera', async () => {
   const { api, device } = await renderPhotoForm();
 
-  await pressButton('Take photo');
-  await pressButton('Capture');
+  await pressControl('Take photo');
+  await pressControl('Capture');
 
   const [upload] = api.getRequests('uploadPhoto');
   expect(device.photos.savePhoto).toHaveBeenCalledWith(
@@ -36,8 +32,8 @@ it('offers the settings when the camera is denied', async () => {
   const { device } = await renderPhotoForm();
   device.camera.requestPermission.mockResolvedValue('denied');
 
-  await pressButton('Take photo');
-  await pressButton('Open settings');
+  await pressControl('Take photo');
+  await pressControl('Open settings');
 
   expect(screen.getByText('Camera off — enable in settings')).toBeOnTheScreen();
   expect(device.openSettings).toHaveBeenCalledTimes(1);
@@ -47,7 +43,7 @@ it('marks a photo as waiting while offline', async () => {
   const { setOnline } = await renderPhotoForm();
   await setOnline(false);
 
-  await pressButton('Choose photo');
+  await pressControl('Choose photo');
 
   expect(screen.getByText('Waiting to upload')).toBeOnTheScreen();
 });
@@ -55,7 +51,7 @@ it('marks a photo as waiting while offline', async () => {
 it('uploads an offline photo after a restart', async () => {
   const { api, setOnline, restartApp } = await renderPhotoForm();
   await setOnline(false);
-  await pressButton('Choose photo');
+  await pressControl('Choose photo');
   await restartApp();
 
   await setOnline(true);
@@ -68,7 +64,7 @@ it('retries an upload that times out', async () => {
   const { api } = await renderPhotoForm();
   api.injectFault('uploadPhoto', { kind: 'timeout' });
 
-  await pressButton('Choose photo');
+  await pressControl('Choose photo');
   await advanceTime(1000);
 
   expect(screen.getByText('Photo added')).toBeOnTheScreen();
@@ -83,7 +79,7 @@ it("shows the server's reason for refusing a photo", async () => {
     message: "That isn't a photo.",
   });
 
-  await pressButton('Choose photo');
+  await pressControl('Choose photo');
 
   expect(screen.getByText("A photo wasn't saved. That isn't a photo.")).toBeOnTheScreen();
 });
@@ -91,7 +87,7 @@ it("shows the server's reason for refusing a photo", async () => {
 it("does not upload one user's photo as another user", async () => {
   const { api, setOnline } = await renderPhotoForm();
   await setOnline(false);
-  await pressButton('Choose photo');
+  await pressControl('Choose photo');
   const member = getMemberByRole(api.state, 'manager');
   await act(async () => signIn(createSession(member), [{ venue: api.state.venue, member }]));
 
@@ -105,7 +101,7 @@ it('reports a photo that cannot be stored', async () => {
   const { device } = await renderPhotoForm();
   device.photos.savePhoto.mockRejectedValue(new Error('ENOSPC'));
 
-  await pressButton('Choose photo');
+  await pressControl('Choose photo');
 
   expect(screen.getByText(/^That photo couldn't be saved/)).toBeOnTheScreen();
 });

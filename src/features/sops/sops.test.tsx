@@ -1,24 +1,16 @@
+import { screen } from '@testing-library/react-native';
+
 import { COOLING_SOP_ID } from '@dev/fakeApi/handlers/sops';
+import { enterText, pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
-import { fireEvent, screen } from '@testing-library/react-native';
 
 const READER_PATH = `/sops/${COOLING_SOP_ID}`;
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(10);
-}
-
-async function typeText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-  await advanceTime(10);
-}
 
 describe('library', () => {
   it('searches the steps, ignoring case and accents', async () => {
     await renderApp({ role: 'staff', path: '/sops' });
 
-    await typeText('Search procedures', 'PUREE');
+    await enterText('Search procedures', 'PUREE');
 
     expect(screen.getByText('Cooling cooked food')).toBeOnTheScreen();
     expect(screen.queryByText('Fire evacuation')).toBeNull();
@@ -45,15 +37,15 @@ describe('reader', () => {
   it('records that the member has read the version', async () => {
     await renderApp({ role: 'staff', path: READER_PATH });
 
-    await pressButton("I've read this");
+    await pressControl("I've read this");
 
     expect(await screen.findByText("You've read this version · Today")).toBeOnTheScreen();
   });
 
   it('shows a pinned version after a newer one is published', async () => {
     const { restartApp } = await renderApp({ path: `${READER_PATH}/edit` });
-    await typeText('Step 2 instructions', 'Use the blast chiller.');
-    await pressButton('Publish version 2');
+    await enterText('Step 2 instructions', 'Use the blast chiller.');
+    await pressControl('Publish version 2');
     await advanceTime(5000);
 
     await restartApp(`${READER_PATH}?version=1`);
@@ -64,10 +56,10 @@ describe('reader', () => {
 
   it('undoes archiving', async () => {
     const { api } = await renderApp({ path: READER_PATH });
-    await pressButton('More actions');
-    await pressButton(/^Archive/);
+    await pressControl('More actions');
+    await pressControl(/^Archive/);
 
-    await pressButton('Undo');
+    await pressControl('Undo');
 
     expect(api.getRequests('setSopArchived').map(({ body }) => body.archived)).toEqual([
       true,
@@ -85,12 +77,12 @@ describe('reader', () => {
 describe('editor', () => {
   it('publishes a procedure for the chosen department', async () => {
     const { api } = await renderApp({ path: '/sops/new' });
-    await typeText('Title', 'Handwashing');
-    await pressButton('Department');
-    await pressButton('Kitchen');
-    await typeText('Step 1 instructions', 'Use soap.');
+    await enterText('Title', 'Handwashing');
+    await pressControl('Department');
+    await pressControl('Kitchen');
+    await enterText('Step 1 instructions', 'Use soap.');
 
-    await pressButton('Publish');
+    await pressControl('Publish');
 
     expect(api.getRequests('createSop')[0]?.body).toMatchObject({
       title: 'Handwashing',
@@ -102,7 +94,7 @@ describe('editor', () => {
   it('rejects a blank step', async () => {
     await renderApp({ path: '/sops/new' });
 
-    await pressButton('Publish');
+    await pressControl('Publish');
 
     expect(await screen.findByText('Describe this step, or remove it')).toBeOnTheScreen();
   });
@@ -110,7 +102,7 @@ describe('editor', () => {
   it('moves a step without dragging', async () => {
     await renderApp({ path: `${READER_PATH}/edit` });
 
-    await pressButton('Move Step 2 up');
+    await pressControl('Move Step 2 up');
 
     expect(screen.getByLabelText('Step 1 instructions')).toHaveDisplayValue(
       'Chill within 90 minutes.',
@@ -119,10 +111,10 @@ describe('editor', () => {
 
   it('asks before discarding edits', async () => {
     await renderApp({ path: READER_PATH });
-    await pressButton('Edit procedure');
-    await typeText('Title', 'Chilling');
+    await pressControl('Edit procedure');
+    await enterText('Title', 'Chilling');
 
-    await pressButton('Back');
+    await pressControl('Back');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
