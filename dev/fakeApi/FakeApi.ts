@@ -132,11 +132,8 @@ export class FakeApi {
     const handlers = this.handlers as Partial<Record<OperationName, (request: object) => unknown>>;
     const handler = handlers[request.operation];
     if (!handler) throw new Refusal('NOT_FOUND', `No fake handler for ${request.operation}.`, 404);
-    return handler({
-      ...request,
-      get member() {
-        return getCaller(state, request.headers);
-      },
-    });
+    // Babel's object spread would evaluate a getter in the same literal, and refuse public routes.
+    const getMember = () => getCaller(state, request.headers);
+    return handler(Object.defineProperty({ ...request }, 'member', { get: getMember }));
   }
 }

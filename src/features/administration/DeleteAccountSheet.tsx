@@ -10,6 +10,7 @@ import { CheckRow } from '@/components/CheckRow';
 import { FormError } from '@/components/FormFields';
 import { RowGroup } from '@/components/RowGroup';
 import { useUnsyncedCount } from '@/features/auth/useUnsyncedCount';
+import { useWriteQueue } from '@/offline/useWriteQueue';
 import { signOut, useSessionStore } from '@/store/session';
 
 import { Consequences } from './Consequences';
@@ -17,13 +18,18 @@ import { Consequences } from './Consequences';
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('administration');
   const memberships = useSessionStore((state) => state.memberships);
+  const userId = useSessionStore((state) => state.user?.id);
+  const queue = useWriteQueue();
   const unsyncedCount = useUnsyncedCount();
   const [isConfirmed, setIsConfirmed] = useState(false);
   const deletion = useApiMutation({
     ...deleteAccountMutation(),
     successMessage: t('deleteAccount.deleted'),
     handledErrorCodes: 'all',
-    onSuccess: () => signOut(),
+    onSuccess() {
+      void queue.deleteEntries(({ author }) => author.ownerId === userId);
+      signOut();
+    },
   });
   const ownedVenueNames = memberships
     .filter(({ member }) => member.role === 'owner')

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import type { Role } from '@/api/generated';
 import { useSessionStore } from '@/store/session';
@@ -26,6 +27,17 @@ describe('account', () => {
     await pressControl('Save PIN');
 
     expect(api.getRequests('updateOwnPin')[0]?.body).toEqual({ pin: '2468' });
+  });
+
+  it('warns about unsynced entries before signing out', async () => {
+    const { setOnline } = await renderApp({ role: 'staff', path: '/clock' });
+    await setOnline(false);
+    await pressControl('Clock In');
+    act(() => router.push('/settings'));
+
+    await pressControl('Sign out');
+
+    expect(screen.getByText(/1 entry hasn't synced yet/)).toBeOnTheScreen();
   });
 
   it('signs out without the server', async () => {

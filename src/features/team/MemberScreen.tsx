@@ -16,6 +16,7 @@ import { MemberCard } from './MemberCard';
 import { MemberDetails } from './MemberDetails';
 import { canEditMember } from './permissions';
 import { RateHistory } from './RateHistory';
+import { UpcomingShifts } from './UpcomingShifts';
 import { useMembers } from './useMembers';
 
 export function MemberScreen() {
@@ -33,7 +34,7 @@ export function MemberScreen() {
   return (
     <Screen
       title={t('member.title')}
-      onRefresh={() => invalidateTopics(['team'])}
+      onRefresh={() => invalidateTopics(['team', 'roster'])}
       actions={
         (canEdit || (isSelf && isManager)) && (
           <IconButton
@@ -54,6 +55,7 @@ export function MemberScreen() {
               )}
               {isManager && <MemberDetails member={member} canEdit={canEdit} />}
               {isManager && <RateHistory member={member} canEdit={canEdit} />}
+              <UpcomingShifts memberId={member.id} />
               {canEdit && !isSelf && <MemberAccess member={member} />}
               {isEditing && <EditMemberSheet member={member} onClose={() => setIsEditing(false)} />}
             </>
