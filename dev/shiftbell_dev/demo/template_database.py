@@ -1,4 +1,4 @@
-"""A seeded database that screenshot runs copy, rebuilt only when the Python sources change."""
+"""A seeded database that screenshot runs copy, rebuilt only when its sources change."""
 
 import asyncio
 import hashlib
@@ -30,8 +30,9 @@ TEMPLATE_NAME = f"shiftbell_demo_{hashlib.sha256(bytes(SERVER_DIRECTORY)).hexdig
 def compute_source_digest(settings: Settings, now: datetime) -> str:
     digest = hashlib.sha256(f"{now.isoformat()} {settings.secret_key}".encode())
     for directory in SOURCE_DIRECTORIES:
-        for path in sorted([*directory.rglob("*.py"), *directory.rglob("*.csv")]):
-            digest.update(path.read_bytes())
+        for path in sorted(directory.rglob("*")):
+            if path.is_file() and path.suffix != ".pyc":
+                digest.update(path.read_bytes())
     return digest.hexdigest()
 
 

@@ -1,0 +1,142 @@
+import { VENUE_ID } from '@dev/fakeApi/state';
+import { pressControl } from '@dev/testing/interactions';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { InboxButton } from './InboxButton';
+
+const PUSH_TOKEN = 'ExponentPushToken[phone]';
+const PUSH_DATA = {
+  notificationId: 'notification-wedding',
+  venueId: VENUE_ID,
+  path: '/noticeboard/post-wedding',
+};
+
+async function tapPush(data: Record<string, unknown>) {
+  const app = await renderApp({ path: '/sync' });
+  const [listener] = app.device.notifications.subscribeToOpen.mock.lastCall ?? [];
+  act(() => listener?.(data));
+  await advanceTime(50);
+  return app;
+}
+
+function renderDeniedInbox() {
+  return renderApp({
+    path: '/inbox',
+    arrange: ({ device }) => device.notifications.getPermission.mockResolvedValue('denied'),
+  });
+}
+
+describe('inbox', () => {
+  it('names the unread count on its button', async () => {
+    await renderApp({ component: InboxButton });
+
+    expect(await screen.findByRole('button', { name: 'Notifications, 1 unread' })).toBeOnTheScreen();
+  });
+
+  it('opens the screen of a tapped entry', async () => {
+    const { getPathname } = await renderApp({ path: '/inbox' });
+
+    await pressControl(/New announcement/);
+
+    expect(getPathname()).toBe('/noticeboard/post-wedding');
+  });
+
+  it('marks every entry as read', async () => {
+    await renderApp({ path: '/inbox' });
+
+    await pressControl('Mark all as read');
+
+    expect(screen.queryByText('1 unread')).toBeNull();
+  });
+});
+
+describe('a tapped push', () => {
+  it('opens its screen', async () => {
+    const { getPathname } = await tapPush(PUSH_DATA);
+
+    expect(getPathname()).toBe('/noticeboard/post-wedding');
+  });
+
+  it('is marked as read', async () => {
+    const { api } = await tapPush(PUSH_DATA);
+
+    expect(api.getRequests('markNotificationRead')).toHaveLength(1);
+  });
+
+  it('says so when its venue is no longer available', async () => {
+    await tapPush({ ...PUSH_DATA, venueId: 'venue-closed' });
+
+    expect(await screen.findByText(/no longer have access/)).toBeOnTheScreen();
+  });
+
+  it('is ignored when its path leaves the app', async () => {
+    const { api } = await tapPush({ ...PUSH_DATA, path: '//example.com' });
+
+    expect(api.getRequests('markNotificationRead')).toEqual([]);
+  });
+});
+
+describe('permission', () => {
+  it('is requested when undetermined, and the token is then registered', async () => {
+    const { api } = await renderApp({
+      path: '/sync',
+      arrange({ device: { notifications } }) {
+        notifications.getPermission.mockResolvedValue('undetermined');
+        notifications.getPushToken.mockResolvedValue(PUSH_TOKEN);
+      },
+    });
+    await advanceTime(50);
+
+    expect(api.getRequests('registerPushToken')).toMatchObject([{ body: { token: PUSH_TOKEN } }]);
+  });
+
+  it('hides the banner once it is granted', async () => {
+    await renderDeniedInbox();
+
+    await pressControl('Turn on');
+
+    expect(screen.queryByText('Notifications are off.')).toBeNull();
+  });
+
+  it('opens the system settings when it stays denied', async () => {
+    const { device } = await renderDeniedInbox();
+    device.notifications.requestPermission.mockResolvedValue('denied');
+
+    await pressControl('Turn on');
+
+    expect(device.openSettings).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('settings', () => {
+  async function muteReminders() {
+    fireEvent(await screen.findByLabelText('Shift reminders'), 'valueChange', false);
+    await advanceTime(50);
+  }
+
+  it('mute one kind', async () => {
+    await renderApp({ path: '/settings/notifications' });
+
+    await muteReminders();
+
+    expect(screen.getByLabelText('Shift reminders')).not.toBeChecked();
+  });
+
+  it('restore the switch when saving fails', async () => {
+    const { api } = await renderApp({ path: '/settings/notifications' });
+    api.injectFault('updateNotificationPreference', { kind: 'fail' });
+
+    await muteReminders();
+
+    expect(screen.getByLabelText('Shift reminders')).toBeChecked();
+  });
+
+  it('hide the kinds that staff never receive', async () => {
+    await renderApp({ role: 'staff', path: '/settings/notifications' });
+
+    await screen.findByText('Shift reminders');
+
+    expect(screen.queryByText('Low stock')).toBeNull();
+  });
+});

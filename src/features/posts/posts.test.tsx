@@ -1,0 +1,147 @@
+import { buildPost } from '@dev/fakeApi/handlers/posts';
+import { KITCHEN_ID } from '@dev/fakeApi/state';
+import { enterText, pressControl } from '@dev/testing/interactions';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
+import { screen } from '@testing-library/react-native';
+
+import { HandoverNotes } from './HandoverNotes';
+
+const POST_PATH = '/noticeboard/post-wedding';
+
+describe('the noticeboard', () => {
+  it('filters posts by kind', async () => {
+    await renderApp({ path: '/noticeboard' });
+
+    await pressControl('Faults', 'radio');
+
+    expect(await screen.findByText('Dishwasher is leaking')).toBeOnTheScreen();
+    expect(screen.queryByText('Wedding on Saturday')).toBeNull();
+  });
+
+  it('shows a pinned post that is older than the loaded pages', async () => {
+    const post = buildPost({ id: 'post-old', title: 'Parking', isPinned: true });
+    await renderApp({
+      path: '/noticeboard',
+      arrange: ({ api }) => api.setHandler('listFeaturedPosts', () => [post]),
+    });
+
+    expect(await screen.findByText('Parking')).toBeOnTheScreen();
+  });
+
+  it('lists a new fault report', async () => {
+    await renderApp({ role: 'staff', path: '/noticeboard' });
+
+    await pressControl('New post');
+    await enterText("What's wrong?", 'Lift is stuck');
+    await pressControl('Report fault');
+
+    expect(await screen.findByText('Lift is stuck')).toBeOnTheScreen();
+  });
+});
+
+describe('the new post form', () => {
+  it('offers staff no announcement', async () => {
+    await renderApp({ role: 'staff', path: '/noticeboard/new?kind=announcement' });
+
+    expect(await screen.findByText('Report a fault')).toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { name: 'Announcement' })).toBeNull();
+  });
+
+  it('requires a title', async () => {
+    await renderApp({ path: '/noticeboard/new' });
+
+    await pressControl('Post announcement');
+
+    expect(await screen.findByText('Add a short title')).toBeOnTheScreen();
+  });
+
+  it("addresses a handover note to the author's department", async () => {
+    const { api } = await renderApp({ role: 'staff', path: '/noticeboard/new?kind=handover' });
+
+    await enterText('What should the next shift know?', 'Out of lemons');
+    await pressControl('Leave note');
+
+    expect(api.getRequests('createPost')).toMatchObject([
+      { body: { kind: 'handover', departmentId: KITCHEN_ID, body: 'Out of lemons' } },
+    ]);
+  });
+
+  it('keeps the text when saving fails', async () => {
+    const { api } = await renderApp({ path: '/noticeboard/new' });
+    api.injectFault('createPost', { kind: 'fail' });
+
+    await enterText('Title', 'Fire drill');
+    await pressControl('Post announcement');
+
+    expect(screen.getByDisplayValue('Fire drill')).toBeOnTheScreen();
+  });
+});
+
+describe('a post', () => {
+  it('is marked as read when opened', async () => {
+    const { api } = await renderApp({ role: 'staff', path: POST_PATH });
+    await advanceTime(50);
+
+    expect(api.getRequests('markPostRead')).toHaveLength(1);
+  });
+
+  it('shows a new comment', async () => {
+    await renderApp({ role: 'staff', path: POST_PATH });
+
+    await enterText('Write a comment', 'What time?');
+    await pressControl('Send comment');
+
+    expect(await screen.findByText('What time?')).toBeOnTheScreen();
+  });
+
+  it('shows a manager how many have read it', async () => {
+    await renderApp({ path: POST_PATH });
+
+    expect(await screen.findByText('Read by 2 of 4')).toBeOnTheScreen();
+  });
+
+  it("offers staff no way to delete another's post", async () => {
+    await renderApp({ role: 'staff', path: POST_PATH });
+
+    await screen.findByText('Wedding on Saturday');
+
+    expect(screen.queryByRole('button', { name: 'Delete post' })).toBeNull();
+  });
+
+  it('leaves the board once its deletion is confirmed', async () => {
+    await renderApp({ path: '/noticeboard' });
+    await pressControl(/Wedding on Saturday/);
+
+    await pressControl('Delete post');
+    await pressControl('Delete');
+
+    expect(await screen.findByText('Dishwasher is leaking')).toBeOnTheScreen();
+    expect(screen.queryByText('Wedding on Saturday')).toBeNull();
+  });
+
+  it('names who fixed a fault', async () => {
+    await renderApp({ role: 'staff', path: '/noticeboard/post-leak' });
+
+    await pressControl('Mark as fixed');
+
+    expect(await screen.findByText(/Fixed by Amara Okafor/)).toBeOnTheScreen();
+  });
+
+  it('says so when it was deleted', async () => {
+    await renderApp({ path: '/noticeboard/post-deleted' });
+
+    expect(await screen.findByText("This post isn't here")).toBeOnTheScreen();
+  });
+});
+
+describe('a handover note', () => {
+  it('is titled with its department', async () => {
+    const note = buildPost({ kind: 'handover', title: '', departmentName: 'Kitchen' });
+    await renderApp({
+      component: HandoverNotes,
+      arrange: ({ api }) => api.setHandler('listHandoverNotes', () => [note]),
+    });
+
+    expect(await screen.findByText('Kitchen handover')).toBeOnTheScreen();
+  });
+});
