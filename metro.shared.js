@@ -7,12 +7,14 @@ const { withNativeWind } = require('nativewind/metro');
 const SERVER_DIRECTORY_PATTERN = new RegExp(
   `^${path.join(__dirname, 'server', path.sep).replace(/\W/g, '\\$&')}`,
 );
+// Paper loads this 1.3 MB icon font if it can be resolved, and the app uses only Ionicons.
+const UNUSED_ICON_FONT_PATTERN = /vector-icons[\\/]MaterialCommunityIcons\.js$/;
 
 /** Returns the Metro configuration of the Expo project in `projectRoot`: the root or dev/. */
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [__dirname];
-  config.resolver.blockList = [config.resolver.blockList, SERVER_DIRECTORY_PATTERN].flat();
+  config.resolver.blockList = [config.resolver.blockList, SERVER_DIRECTORY_PATTERN, UNUSED_ICON_FONT_PATTERN].flat();
   return withNativeWind(config, {
     input: path.join(__dirname, 'global.css'),
     configPath: path.join(__dirname, 'tailwind.config'),

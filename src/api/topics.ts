@@ -22,9 +22,13 @@ export type Topic =
 /** These routes combine the data of several features, so every topic affects them. */
 const AGGREGATE_TAGS = ['dashboard', 'reports', 'kiosk'];
 
-export function isQueryAffected({ queryKey }: Pick<Query, 'queryKey'>, topics: readonly string[]) {
+export function getQueryTags({ queryKey }: Pick<Query, 'queryKey'>): string[] {
   const [{ tags = [] } = {}] = queryKey as { tags?: string[] }[];
-  return tags.some((tag) => topics.includes(tag) || AGGREGATE_TAGS.includes(tag));
+  return tags;
+}
+
+export function isQueryAffected(query: Pick<Query, 'queryKey'>, topics: readonly string[]) {
+  return getQueryTags(query).some((tag) => topics.includes(tag) || AGGREGATE_TAGS.includes(tag));
 }
 
 /** Marks the queries of `topics` stale, and resolves once those on screen have refetched. */

@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { Query } from '@tanstack/react-query';
 import { type PersistedClient, persistQueryClient } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import { create } from 'zustand';
 
 import { CACHE_MAX_AGE_MS, queryClient } from '@/api/queryClient';
+import { getQueryTags } from '@/api/topics';
 import type { Unsubscribe } from '@/device/DeviceServices';
 import { getMembership, type SessionState, useSessionStore } from '@/store/session';
 
@@ -15,7 +17,7 @@ const MAX_CACHE_BYTES = 1_800_000;
 const useRestoredScope = create<string | null>(() => null);
 
 /** Identifies whose data the query cache holds. A change of role starts an empty cache. */
-export function getCacheScope(state: SessionState): string | null {
+function getCacheScope(state: SessionState): string | null {
   if (state.kiosk) return `kiosk.${state.kiosk.id}`;
   const member = getMembership(state)?.member;
   return member ? `${member.id}.${member.role}` : null;
@@ -27,8 +29,13 @@ export function useRestoredCacheScope(): string | null {
   return useRestoredScope() === scope ? scope : null;
 }
 
+/** Such data belongs to one member, so it is neither stored nor kept for the next member. */
+function isReadUnderPin(query: Query): boolean {
+  return useSessionStore.getState().kiosk !== null && !getQueryTags(query).includes('kiosk');
+}
+
 /** Keeps the most recently fetched queries that fit in `MAX_CACHE_BYTES`. */
-export function serializeCache({ clientState, ...metadata }: PersistedClient): string {
+function serializeCache({ clientState, ...metadata }: PersistedClient): string {
   const encoder = new TextEncoder();
   let remainingBytes = MAX_CACHE_BYTES;
   const queries = clientState.queries
@@ -75,7 +82,7 @@ function persistScope(scope: string): Unsubscribe {
     maxAge: CACHE_MAX_AGE_MS,
     buster: Constants.expoConfig?.version,
     dehydrateOptions: {
-      shouldDehydrateQuery: ({ state }) => state.data !== undefined,
+      shouldDehydrateQuery: (query) => query.state.data !== undefined && !isReadUnderPin(query),
       shouldDehydrateMutation: () => false,
     },
   });
@@ -96,6 +103,10 @@ export function startCachePersistence(): Unsubscribe {
   let stopScope = initialScope ? persistScope(initialScope) : undefined;
 
   const unsubscribe = useSessionStore.subscribe((state, previousState) => {
+    if (previousState.kioskUnlock && !state.kioskUnlock) {
+      queryClient.removeQueries({ predicate: isReadUnderPin });
+    }
+
     const [scope, previousScope] = [getCacheScope(state), getCacheScope(previousState)];
     const isSameUser = state.user?.id === previousState.user?.id;
     if (scope === previousScope && isSameUser) return;

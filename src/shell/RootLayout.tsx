@@ -3,6 +3,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import { ToastHost } from '@/components/ToastHost';
+import { KioskBoundary } from '@/features/kiosk/KioskBoundary';
 import { getSessionStage, useSessionStore } from '@/store/session';
 
 import { useStackOptions } from './useStackOptions';
@@ -14,8 +15,11 @@ export function RootLayout() {
   useEffect(hideSplashScreen, []);
 
   return (
-    <>
+    <KioskBoundary>
       <Stack screenOptions={useStackOptions()}>
+        <Stack.Protected guard={stage === 'kiosk'}>
+          <Stack.Screen name="(kiosk)/kiosk" />
+        </Stack.Protected>
         <Stack.Protected guard={stage === 'ready' || isKioskUnlocked}>
           <Stack.Screen name="(main)" />
         </Stack.Protected>
@@ -24,6 +28,6 @@ export function RootLayout() {
         </Stack.Protected>
       </Stack>
       <ToastHost />
-    </>
+    </KioskBoundary>
   );
 }

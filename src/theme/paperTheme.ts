@@ -1,13 +1,15 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { darkColors, fontFamilies, lightColors, type ThemeColors } from './tokens';
 
-function createPaperTheme(baseTheme: MD3Theme, colors: ThemeColors): MD3Theme {
+// Paper's Babel plugin cannot map MD3DarkTheme, so importing it would bundle every component.
+function createPaperTheme(colors: ThemeColors, { dark }: { dark: boolean }): MD3Theme {
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark,
     fonts: configureFonts({ config: { fontFamily: fontFamilies.regular } }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       primaryContainer: colors.primarySoft,
@@ -28,6 +30,6 @@ function createPaperTheme(baseTheme: MD3Theme, colors: ThemeColors): MD3Theme {
 }
 
 export const paperThemes = {
-  light: createPaperTheme(MD3LightTheme, lightColors),
-  dark: createPaperTheme(MD3DarkTheme, darkColors),
+  light: createPaperTheme(lightColors, { dark: false }),
+  dark: createPaperTheme(darkColors, { dark: true }),
 };

@@ -1,0 +1,1 @@
+export { KioskSettingsScreen as default } from '@/features/kiosk/KioskSettingsScreen';

@@ -1,0 +1,73 @@
+import { router, usePathname } from 'expo-router';
+import { type PropsWithChildren, useCallback, useEffect, useRef } from 'react';
+import { View } from 'react-native';
+import { useFocusedInputHandler } from 'react-native-keyboard-controller';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { useDeviceServices } from '@/device/useDeviceServices';
+import { useSessionStore } from '@/store/session';
+
+import { showMemberList, useKioskStep } from './kioskStep';
+
+const IDLE_TIMEOUT_MS = 60_000;
+const KIOSK_PATH_PATTERN = /^\/(kiosk|runs\/|sops|waste\/new|sync)/;
+
+/** Returns to the name list after `IDLE_TIMEOUT_MS` without a call to the returned function. */
+function useIdleTimeout(isEnabled: boolean): () => void {
+  const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const step = useKioskStep();
+
+  const restartTimer = useCallback(() => {
+    clearTimeout(timerRef.current);
+    if (isEnabled) timerRef.current = setTimeout(showMemberList, IDLE_TIMEOUT_MS);
+  }, [isEnabled]);
+
+  useEffect(() => {
+    if (step.name !== 'memberList') restartTimer();
+    return () => clearTimeout(timerRef.current);
+  }, [step, restartTimer]);
+
+  return restartTimer;
+}
+
+/** In kiosk mode: keeps the screen on, ends an idle PIN session and allows only the kiosk's routes. */
+export function KioskBoundary({ children }: PropsWithChildren) {
+  const { keepAwake } = useDeviceServices();
+  const isKiosk = useSessionStore(({ kiosk }) => kiosk !== null);
+  const isUnlocked = useSessionStore(({ kioskUnlock }) => kioskUnlock !== null);
+  const pathname = usePathname();
+  const restartIdleTimer = useIdleTimeout(isKiosk);
+
+  useEffect(() => {
+    if (!isKiosk) return undefined;
+    showMemberList();
+    return keepAwake();
+  }, [isKiosk, keepAwake]);
+
+  useEffect(() => {
+    if (isUnlocked && !KIOSK_PATH_PATTERN.test(pathname)) router.dismissTo('/kiosk');
+  }, [isUnlocked, pathname]);
+
+  // Typing on the system keyboard sends no touch to the app.
+  useFocusedInputHandler(
+    {
+      onChangeText() {
+        'worklet';
+        scheduleOnRN(restartIdleTimer);
+      },
+    },
+    [restartIdleTimer],
+  );
+
+  return (
+    <View
+      className="flex-1"
+      onStartShouldSetResponderCapture={() => {
+        restartIdleTimer();
+        return false;
+      }}
+    >
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type KioskMember, overrideEarlyClockIn } from '@/api/generated';
+import { Avatar } from '@/components/Avatar';
+import { ListRow } from '@/components/ListRow';
+import { RowGroup } from '@/components/RowGroup';
+
+import { KioskPanel } from './KioskPanel';
+import { showMemberList } from './kioskStep';
+import { MemberAvatar } from './MemberAvatar';
+import { PinForm } from './PinForm';
+
+interface ManagerOverrideProps {
+  member: KioskMember;
+  managers: KioskMember[];
+  punchId: string;
+  onApproved: () => void;
+}
+
+/** A manager picks their name and enters their PIN to approve `member`'s early clock-in. */
+export function ManagerOverride({ member, managers, punchId, onApproved }: ManagerOverrideProps) {
+  const { t } = useTranslation('kiosk');
+  const [manager, setManager] = useState(managers.length === 1 ? managers[0] : undefined);
+  const link = { label: t('override.skip'), onPress: showMemberList };
+
+  async function submitPin(_pin: string, headers: Record<string, string>) {
+    await overrideEarlyClockIn({ headers, body: { punchId } });
+    onApproved();
+  }
+
+  if (manager) {
+    return (
+      <KioskPanel
+        figure={<MemberAvatar name={manager.displayName} />}
+        title={manager.displayName}
+        message={t('override.prompt', { name: member.displayName })}
+        link={link}
+      >
+        <PinForm memberId={manager.id} onSubmit={submitPin} />
+      </KioskPanel>
+    );
+  }
+  return (
+    <KioskPanel title={t('override.chooseManager')} link={link}>
+      <RowGroup>
+        {managers.map((candidate) => (
+          <ListRow
+            key={candidate.id}
+            title={candidate.displayName}
+            leading={<Avatar name={candidate.displayName} />}
+            onPress={() => setManager(candidate)}
+          />
+        ))}
+      </RowGroup>
+    </KioskPanel>
+  );
+}

@@ -1,0 +1,85 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { KioskMember } from '@/api/generated';
+import { useIsOnline } from '@/api/useIsOnline';
+import { ActionTile } from '@/components/ActionTile';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { Text } from '@/components/Text';
+import { ClockButtonGrid } from '@/features/time_clock/ClockButtonGrid';
+import { NotClockedInDialog } from '@/features/time_clock/ClockOutDialogs';
+import { type SentPunch, usePunchButtons } from '@/features/time_clock/usePunchButtons';
+import { formatTime } from '@/lib/dateFormat';
+import { playHaptic } from '@/lib/haptics';
+import { useSessionStore } from '@/store/session';
+
+import { KioskPanel } from './KioskPanel';
+import { setKioskStep, showMemberList, useKioskStep } from './kioskStep';
+import { MemberAvatar } from './MemberAvatar';
+
+/** These open ordinary staff screens, which need a PIN that the server has verified. */
+function StaffShortcuts() {
+  const { t } = useTranslation('kiosk');
+  const isUnlocked = useSessionStore(({ kioskUnlock }) => kioskUnlock !== null);
+  const isOnline = useIsOnline();
+
+  if (!isUnlocked || !isOnline) {
+    return (
+      <Text variant="caption" className="text-center">
+        {t('actions.offline')}
+      </Text>
+    );
+  }
+  return (
+    <View className="flex-row gap-2 pt-2">
+      <ActionTile icon="checkbox-outline" label={t('actions.checklists')} onPress={() => router.push('/kiosk/checklists')} />
+      <ActionTile icon="book-outline" label={t('actions.procedures')} onPress={() => router.push('/sops')} />
+      <ActionTile icon="trash-outline" label={t('actions.logWaste')} onPress={() => router.push('/waste/new')} />
+    </View>
+  );
+}
+
+interface MemberActionsProps {
+  member: KioskMember;
+  pin: string;
+  timezone: string;
+}
+
+export function MemberActions({ member, pin, timezone }: MemberActionsProps) {
+  const { t } = useTranslation(['kiosk', 'time_clock']);
+  const step = useKioskStep();
+  const { id, displayName, state, clockInAt } = member;
+  const actions = usePunchButtons({ state, kioskMember: { id, pin, displayName }, onSent: showResult });
+
+  function showResult({ type, at, status, punch }: SentPunch) {
+    // The next member may already be at the kiosk.
+    if (useKioskStep.getState() !== step) return;
+    playHaptic('success');
+    const earlyPunchId = punch?.isEarly && status === 'pendingReview' ? punch.id : undefined;
+    setKioskStep({ name: 'confirmation', memberId: id, result: { type, at, status, earlyPunchId } });
+  }
+
+  return (
+    <KioskPanel
+      figure={<MemberAvatar name={displayName} />}
+      title={displayName}
+      message={t(`actions.${state}`, { time: clockInAt ? formatTime(clockInAt, timezone) : '' })}
+      link={{ label: t('backToNames'), onPress: showMemberList }}
+    >
+      <View className="gap-2 pt-1">
+        <ClockButtonGrid state={state} actions={actions} />
+      </View>
+      <StaffShortcuts />
+      <NotClockedInDialog actions={actions} />
+      <ConfirmDialog
+        isVisible={actions.dialog === 'clockOut'}
+        title={t('time_clock:clockOut.title')}
+        message={state === 'on_break' ? t('actions.endsBreak') : displayName}
+        confirmLabel={t('time_clock:actions.out')}
+        onConfirm={actions.confirmClockOut}
+        onCancel={actions.closeDialog}
+      />
+    </KioskPanel>
+  );
+}

@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { KioskMember } from '@/api/generated';
+import { Avatar } from '@/components/Avatar';
+import { Badge } from '@/components/Badge';
+import { CardList } from '@/components/CardList';
+import { EmptyView } from '@/components/EmptyView';
+import { ListRow } from '@/components/ListRow';
+import { SearchField } from '@/components/SearchField';
+import { Text } from '@/components/Text';
+import { STATE_TONES } from '@/features/time_clock/punchStyles';
+import { matchesSearch } from '@/lib/search';
+import { useUnsyncedEntries } from '@/offline/useUnsyncedEntries';
+
+import { setKioskStep } from './kioskStep';
+
+const MIN_SEARCHABLE_COUNT = 9;
+
+function MemberRow({ member }: { member: KioskMember }) {
+  const { t } = useTranslation(['kiosk', 'time_clock']);
+  const { id, displayName, state } = member;
+  const hasRefusal = useUnsyncedEntries().refusedEntries.some(({ author }) => author.memberId === id);
+  const stateBadge = state !== 'off' && (
+    <Badge label={t(`time_clock:states.${state}`)} tone={STATE_TONES[state]} />
+  );
+  return (
+    <ListRow
+      title={displayName}
+      leading={<Avatar name={displayName} />}
+      trailing={stateBadge}
+      accessibilityLabel={`${displayName}, ${t(`time_clock:states.${state}`)}`}
+      onPress={() => setKioskStep({ name: 'pinEntry', memberId: id })}
+    >
+      {hasRefusal && <Badge label={t('list.notSaved')} tone="danger" icon="alert-circle" />}
+    </ListRow>
+  );
+}
+
+interface MemberListProps {
+  members: KioskMember[];
+  onRefresh: () => unknown;
+}
+
+export function MemberList({ members, onRefresh }: MemberListProps) {
+  const { t } = useTranslation(['kiosk', 'common']);
+  const [searchText, setSearchText] = useState('');
+  const matches = members.filter(({ displayName }) => matchesSearch(searchText, displayName));
+
+  return (
+    <CardList
+      sections={[{ items: matches }]}
+      getKey={({ id }) => id}
+      renderItem={(member) => <MemberRow member={member} />}
+      onRefresh={onRefresh}
+      header={
+        <>
+          <Text role="heading" variant="title" className="pt-1 text-center">
+            {t('list.title')}
+          </Text>
+          {members.length >= MIN_SEARCHABLE_COUNT && (
+            <SearchField label={t('list.search')} value={searchText} onChangeText={setSearchText} />
+          )}
+        </>
+      }
+      empty={<EmptyView icon="search-outline" title={t('common:states.noMatches')} />}
+    />
+  );
+}
