@@ -10,7 +10,7 @@ import { useVenueFormat } from '@/store/useVenueFormat';
 import { ClockSlotsContext } from './clockSlots';
 import { type ClockSession, getDurationMs } from './clockState';
 import type { Clock } from './useClock';
-import type { PunchActions } from './usePunchActions';
+import type { PunchActions } from './usePunchButtons';
 
 function ClockOutDialog({ session, actions }: { session: ClockSession; actions: PunchActions }) {
   const { t } = useTranslation('time_clock');
@@ -35,11 +35,8 @@ function ClockOutDialog({ session, actions }: { session: ClockSession; actions: 
   );
 }
 
-export function ClockOutDialogs({ clock, actions }: { clock: Clock; actions: PunchActions }) {
+export function NotClockedInDialog({ actions }: { actions: PunchActions }) {
   const { t } = useTranslation('time_clock');
-  if (actions.dialog === 'clockOut' && clock.session) {
-    return <ClockOutDialog session={clock.session} actions={actions} />;
-  }
   return (
     <ConfirmDialog
       isVisible={actions.dialog === 'notClockedIn'}
@@ -50,4 +47,11 @@ export function ClockOutDialogs({ clock, actions }: { clock: Clock; actions: Pun
       onCancel={actions.closeDialog}
     />
   );
+}
+
+export function ClockOutDialogs({ clock, actions }: { clock: Clock; actions: PunchActions }) {
+  if (actions.dialog === 'clockOut' && clock.session) {
+    return <ClockOutDialog session={clock.session} actions={actions} />;
+  }
+  return <NotClockedInDialog actions={actions} />;
 }

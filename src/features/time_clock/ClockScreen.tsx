@@ -3,9 +3,7 @@ import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ClockState, PunchType } from '@/api/generated';
 import { Banner } from '@/components/Banner';
-import type { ButtonVariant } from '@/components/Button';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
@@ -20,38 +18,15 @@ import { ClockDial, DIAL_SIZE } from './ClockDial';
 import { ClockNotices } from './ClockNotices';
 import { ClockOutDialogs } from './ClockOutDialogs';
 import { ClockSlotsContext } from './clockSlots';
-import { PunchButton } from './PunchButton';
 import { PunchRow } from './PunchRow';
 import { type Clock, useClock } from './useClock';
 import { usePunchActions } from './usePunchActions';
-
-const BUTTON_ROWS: PunchType[][] = [
-  ['in', 'out'],
-  ['break_start', 'break_end'],
-];
-/** A button that is absent here is muted, and says why when it is tapped. */
-const BUTTON_VARIANTS: Record<ClockState, Partial<Record<PunchType, ButtonVariant>>> = {
-  off: { in: 'primary' },
-  on_shift: { out: 'primary', break_start: 'secondary' },
-  on_break: { break_end: 'primary', out: 'secondary' },
-};
 
 function ClockButtons({ clock }: { clock: Clock }) {
   const actions = usePunchActions(clock);
   return (
     <>
-      {BUTTON_ROWS.map((types) => (
-        <View key={types[0]} className="flex-row gap-2">
-          {types.map((type) => (
-            <PunchButton
-              key={type}
-              type={type}
-              actions={actions}
-              variant={BUTTON_VARIANTS[clock.state][type] ?? 'muted'}
-            />
-          ))}
-        </View>
-      ))}
+      <ClockButtonGrid state={clock.state} actions={actions} />
       <ClockOutDialogs clock={clock} actions={actions} />
     </>
   );

@@ -4,7 +4,7 @@ import type { PunchType } from '@/api/generated';
 import { Button, type ButtonProps } from '@/components/Button';
 
 import { PUNCH_STYLES } from './punchStyles';
-import type { PunchActions } from './usePunchActions';
+import type { PunchActions } from './usePunchButtons';
 
 interface PunchButtonProps extends Omit<Partial<ButtonProps>, 'onPress'> {
   type: PunchType;

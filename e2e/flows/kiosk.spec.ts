@@ -1,0 +1,94 @@
+import type { Page } from '@playwright/test';
+
+import {
+  createItem,
+  createMember,
+  createShift,
+  getClockStatus,
+  listItems,
+  listKiosks,
+  listPendingRequests,
+  publishShifts,
+  revokeKiosk,
+} from '@/api/generated';
+
+import { expect, expectAccessible, goOffline, goOnline, PASSWORD, test } from '../support';
+import { enterPin, pressButton, startKiosk } from '../support/kiosk';
+
+async function clockIn(page: Page, name: string) {
+  await page.getByRole('button', { name }).click();
+  await enterPin(page, '1234');
+  await pressButton(page, 'Clock In');
+}
+
+async function signIn(page: Page, email: string, buttonName: string) {
+  await page.getByLabel('Email', { exact: true }).fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await pressButton(page, buttonName);
+}
+
+test('a member without an email address clocks in and logs waste', async ({ venue, openApp }) => {
+  const { client } = venue.owner;
+  await createMember({ client, body: { displayName: 'Pat Porter', pin: '1234' } });
+  await createItem({
+    client,
+    body: { name: 'Tomatoes', unit: 'kg', costPerUnit: 4, par: 0, area: 'Fridge', onHand: 10 },
+  });
+  const manager = await venue.addMember('manager');
+  const page = await openApp(manager, '/settings/kiosks');
+  await startKiosk(page);
+  await expectAccessible(page);
+
+  await clockIn(page, 'Pat Porter');
+  await page.getByRole('button', { name: 'Pat Porter, On shift' }).click();
+  await enterPin(page, '1234');
+  await pressButton(page, 'Log waste');
+
+  await pressButton(page, 'Back to names');
+  await pressButton(page, 'Leave kiosk mode');
+  await signIn(page, manager.user.email, 'Sign in and leave');
+
+  await expect(page.getByRole('tab', { name: 'Roster' })).toBeVisible();
+  expect((await listItems({ client })).data).toMatchObject([{ onHand: 8 }]);
+  expect((await listKiosks({ client })).data).toEqual([]);
+});
+
+test("a manager's PIN approves an early clock-in", async ({ venue, openApp }) => {
+  const { client } = venue.owner;
+  const staff = await venue.addMember('staff', { pin: '1234' });
+  const manager = await venue.addMember('manager', { pin: '9876' });
+  const shift = { start: '2027-01-12T12:00:00Z', end: '2027-01-12T20:00:00Z', roleLabel: 'Chef' };
+  await createShift({ client, body: { ...shift, memberId: staff.member.id, departmentId: venue.department.id } });
+  await publishShifts({ client, body: { startDate: '2027-01-12', endDate: '2027-01-12' } });
+  const page = await openApp(manager, '/settings/kiosks');
+  await startKiosk(page);
+
+  await clockIn(page, 'Sam Stewart');
+  await pressButton(page, "Approve with a manager's PIN");
+  await enterPin(page, '9876');
+
+  await expect(page.getByText('Approved by a manager.')).toBeVisible();
+  const { data: clock } = await getClockStatus({ client: staff.client });
+  expect(clock.punches).toMatchObject([{ source: 'kiosk', reviewStatus: 'approved' }]);
+});
+
+test('a punch left on a revoked kiosk reaches a manager', async ({ venue, openApp }) => {
+  const { client } = venue.owner;
+  await venue.addMember('staff', { pin: '1234' });
+  const manager = await venue.addMember('manager');
+  const page = await openApp(manager, '/settings/kiosks');
+  await startKiosk(page);
+  await goOffline(page);
+  await clockIn(page, 'Sam Stewart');
+  await expect(page.getByText("You're offline. 1 change will sync later.")).toBeVisible();
+
+  for (const { id } of (await listKiosks({ client })).data) {
+    await revokeKiosk({ client, path: { kiosk_id: id } });
+  }
+  await goOnline(page);
+  await signIn(page, manager.user.email, 'Sign in');
+
+  await expect
+    .poll(async () => (await listPendingRequests({ client })).data)
+    .toMatchObject([{ kind: 'late_punch', memberName: 'Sam Stewart' }]);
+});
