@@ -3,7 +3,8 @@ import type { ExpoConfig } from 'expo/config';
 const APPLICATION_ID = 'app.shiftbell';
 const PRIMARY_COLOR = '#4f46e5';
 const BRAND_COLOR = '#1e1b4b';
-const CAMERA_PERMISSION = 'Shiftbell uses the camera to add photos to checklists and waste entries.';
+const CAMERA_PERMISSION =
+  'Shiftbell uses the camera to add photos to checklists and waste entries.';
 const PHOTOS_PERMISSION = 'Shiftbell lets you attach a photo to procedures and waste entries.';
 
 const config: ExpoConfig = {

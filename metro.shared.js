@@ -1,7 +1,6 @@
-const path = require('node:path');
-
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
+const path = require('node:path');
 
 // server/ holds no JavaScript, and its virtual environment is slow to crawl.
 const SERVER_DIRECTORY_PATTERN = new RegExp(
@@ -14,7 +13,11 @@ const UNUSED_ICON_FONT_PATTERN = /vector-icons[\\/]MaterialCommunityIcons\.js$/;
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [__dirname];
-  config.resolver.blockList = [config.resolver.blockList, SERVER_DIRECTORY_PATTERN, UNUSED_ICON_FONT_PATTERN].flat();
+  config.resolver.blockList = [
+    config.resolver.blockList,
+    SERVER_DIRECTORY_PATTERN,
+    UNUSED_ICON_FONT_PATTERN,
+  ].flat();
   return withNativeWind(config, {
     input: path.join(__dirname, 'global.css'),
     configPath: path.join(__dirname, 'tailwind.config'),

@@ -1,12 +1,11 @@
 import '@expo/metro-runtime';
 
-import { registerRootComponent } from 'expo';
-import Constants from 'expo-constants';
-import { Platform } from 'react-native';
-
 import { createWebSocket } from '@/api/realtime/connectRealtime';
 import { App } from '@/App';
 import type { AppServices } from '@/shell/AppServices';
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 
 import { createDeviceServices } from './createDeviceServices';
 import { FAKE_API_URL, FakeApi } from './fakeApi/FakeApi';

@@ -1,6 +1,5 @@
-import { format, isValid, parse } from 'date-fns';
-
 import type { DateTimePickerProps } from '@/device/DeviceServices';
+import { format, isValid, parse } from 'date-fns';
 
 const PATTERN_BY_MODE = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 const INPUT_STYLE = {

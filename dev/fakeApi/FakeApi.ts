@@ -1,9 +1,8 @@
-import { type AxiosAdapter, AxiosError, type InternalAxiosRequestConfig } from 'axios';
-
 import type { OperationName } from '@/api/generated/operations.gen';
 import type { SocketFactory, SocketListeners } from '@/api/realtime/connectRealtime';
 import type { Topic } from '@/api/topics';
 import type { NetworkService } from '@/device/DeviceServices';
+import { type AxiosAdapter, AxiosError, type InternalAxiosRequestConfig } from 'axios';
 
 import { createHandlers } from './createHandlers';
 import {

@@ -1,6 +1,3 @@
-import { useEffect, useImperativeHandle } from 'react';
-import { View } from 'react-native';
-
 import type {
   CameraPreviewProps,
   DateTimePickerProps,
@@ -9,6 +6,8 @@ import type {
   NetworkService,
   PermissionStatus,
 } from '@/device/DeviceServices';
+import { useEffect, useImperativeHandle } from 'react';
+import { View } from 'react-native';
 
 function CameraPreview({ ref, onReady }: CameraPreviewProps) {
   useImperativeHandle(ref, () => ({ takePhoto: async () => 'file:///cache/camera.jpg' }));

@@ -1,15 +1,14 @@
-import { act } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
-import type { ComponentType } from 'react';
-
 import type { Role } from '@/api/generated';
 import { AppProviders } from '@/shell/AppProviders';
 import { SIGNED_OUT_STATE } from '@/store/session';
 import { saveSession } from '@/store/sessionPersistence';
+import { act } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import type { ComponentType } from 'react';
 
+import { createTestDevice } from './createTestDevice';
 import { FAKE_API_URL, FakeApi } from '../fakeApi/FakeApi';
 import { createSession, getMemberByRole } from '../fakeApi/state';
-import { createTestDevice } from './createTestDevice';
 
 /** A Tuesday, 09:00 in the venue's time zone. */
 const DEFAULT_NOW = '2027-01-12T09:00:00Z';

@@ -58,7 +58,10 @@ test("a manager's PIN approves an early clock-in", async ({ venue, openApp }) =>
   const staff = await venue.addMember('staff', { pin: '1234' });
   const manager = await venue.addMember('manager', { pin: '9876' });
   const shift = { start: '2027-01-12T12:00:00Z', end: '2027-01-12T20:00:00Z', roleLabel: 'Chef' };
-  await createShift({ client, body: { ...shift, memberId: staff.member.id, departmentId: venue.department.id } });
+  await createShift({
+    client,
+    body: { ...shift, memberId: staff.member.id, departmentId: venue.department.id },
+  });
   await publishShifts({ client, body: { startDate: '2027-01-12', endDate: '2027-01-12' } });
   const page = await openApp(manager, '/settings/kiosks');
   await startKiosk(page);

@@ -21,7 +21,11 @@ function prepareKiosk(prepare: (page: Page) => Promise<unknown>) {
 defineScenes('kiosk', [
   { name: 'settings', ...SETTINGS },
   { name: 'settings-empty', ...SETTINGS, state: 'empty' },
-  { name: 'enrolment', ...SETTINGS, prepare: (page) => pressButton(page, 'Use this device as a kiosk') },
+  {
+    name: 'enrolment',
+    ...SETTINGS,
+    prepare: (page) => pressButton(page, 'Use this device as a kiosk'),
+  },
   { name: 'names', ...SETTINGS, prepare: startKiosk },
   { name: 'pin', ...SETTINGS, prepare: prepareKiosk((page) => enterAmarasPin(page, '12')) },
   { name: 'wrong-pin', ...SETTINGS, prepare: prepareKiosk((page) => enterAmarasPin(page, '0000')) },
@@ -43,5 +47,9 @@ defineScenes('kiosk', [
       await pressButton(page, 'Start break');
     }),
   },
-  { name: 'exit', ...SETTINGS, prepare: prepareKiosk((page) => pressButton(page, 'Leave kiosk mode')) },
+  {
+    name: 'exit',
+    ...SETTINGS,
+    prepare: prepareKiosk((page) => pressButton(page, 'Leave kiosk mode')),
+  },
 ]);

@@ -1,8 +1,3 @@
-import { FAKE_API_URL, FakeApi } from '@dev/fakeApi/FakeApi';
-import { createSession, getMemberByRole, VENUE_ID } from '@dev/fakeApi/state';
-import type { Fault } from '@dev/fakeApi/types';
-import { createTestDevice } from '@dev/testing/createTestDevice';
-import { recordPunches } from '@dev/testing/recordPunches';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import fc from 'fast-check';
@@ -10,6 +5,11 @@ import fc from 'fast-check';
 import type { Role } from '@/api/generated';
 import { configureHttpClient } from '@/api/httpClient';
 import { signIn, signOut, useSessionStore } from '@/store/session';
+import { FAKE_API_URL, FakeApi } from '@dev/fakeApi/FakeApi';
+import { createSession, getMemberByRole, VENUE_ID } from '@dev/fakeApi/state';
+import type { Fault } from '@dev/fakeApi/types';
+import { createTestDevice } from '@dev/testing/createTestDevice';
+import { recordPunches } from '@dev/testing/recordPunches';
 
 import { QueueStorage } from './QueueStorage';
 import { useQueueStore } from './queueStore';

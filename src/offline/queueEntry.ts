@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import type { Topic } from '@/api/topics';
 import type { OperationName, OperationTypes } from '@/api/generated/operations.gen';
+import type { Topic } from '@/api/topics';
 
 type BodyOf<TOperation extends OperationName> = OperationTypes[TOperation]['data']['body'];
 type PathOf<TOperation extends OperationName> = OperationTypes[TOperation]['data']['path'];

@@ -1,5 +1,3 @@
-import { getMemberByRole } from '@dev/fakeApi/state';
-import { advanceTime, renderApp } from '@dev/testing/renderApp';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQuery } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -13,6 +11,8 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { signOut } from '@/store/session';
+import { getMemberByRole } from '@dev/fakeApi/state';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
 import { parseApiUrl } from './parseApiUrl';
 

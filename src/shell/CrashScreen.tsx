@@ -4,9 +4,9 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { queryClient } from '@/api/queryClient';
 import { ContentColumn } from '@/components/ContentColumn';
 import { EmptyView } from '@/components/EmptyView';
-import { queryClient } from '@/api/queryClient';
 
 /** The error boundary's fallback. The write queue runs outside the boundary and keeps syncing. */
 export function CrashScreen({ error, retry }: ErrorBoundaryProps) {

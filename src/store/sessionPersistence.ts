@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { MembershipRead, UserRead } from '@/api/generated';
 import type { SecureStorage, Unsubscribe } from '@/device/DeviceServices';
+import { parseJson } from '@/lib/parseJson';
 
 import {
   type KioskIdentity,
@@ -10,7 +11,6 @@ import {
   SIGNED_OUT_STATE,
   useSessionStore,
 } from './session';
-import { parseJson } from '@/lib/parseJson';
 
 const TOKEN_KEY = 'token';
 const PROFILE_KEY = 'session.v1';

@@ -13,7 +13,9 @@ function requireManager({ role }: MemberRead): void {
 }
 
 export function createKioskHandlers(state: FakeState): Handlers<'kiosk'> {
-  let kiosks: KioskRead[] = [{ id: 'kiosk-bar', name: 'Bar tablet', createdAt: '2027-01-04T08:00:00Z' }];
+  let kiosks: KioskRead[] = [
+    { id: 'kiosk-bar', name: 'Bar tablet', createdAt: '2027-01-04T08:00:00Z' },
+  ];
 
   function describeMember({ id, displayName, hasPin, role }: MemberRead): KioskMember {
     const session = listWorkSessions(state, id).at(-1);
@@ -30,7 +32,11 @@ export function createKioskHandlers(state: FakeState): Handlers<'kiosk'> {
   return {
     listKiosks: () => kiosks,
     enrolKiosk({ body }) {
-      const kiosk = { id: `kiosk-${kiosks.length}`, name: body.name, createdAt: new Date().toISOString() };
+      const kiosk = {
+        id: `kiosk-${kiosks.length}`,
+        name: body.name,
+        createdAt: new Date().toISOString(),
+      };
       kiosks.push(kiosk);
       return { token: `token-${kiosk.id}`, kiosk };
     },

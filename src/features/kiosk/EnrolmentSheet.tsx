@@ -35,7 +35,9 @@ export function EnrolmentSheet({ onClose }: { onClose: () => void }) {
     <BottomSheet
       title={t('enrolment.title')}
       onClose={onClose}
-      footer={<Button label={t('enrolment.submit')} isLoading={mutation.isPending} onPress={submitForm} />}
+      footer={
+        <Button label={t('enrolment.submit')} isLoading={mutation.isPending} onPress={submitForm} />
+      }
     >
       <FormTextField
         control={form.control}
@@ -44,8 +46,15 @@ export function EnrolmentSheet({ onClose }: { onClose: () => void }) {
         hint={t('enrolment.nameHint')}
         onSubmitEditing={submitForm}
       />
-      <Banner isInline tone="primary" icon="lock-closed-outline" message={t('enrolment.signOutNotice')} />
-      {pendingCount > 0 && <Banner isInline message={t('enrolment.pending', { count: pendingCount })} />}
+      <Banner
+        isInline
+        tone="primary"
+        icon="lock-closed-outline"
+        message={t('enrolment.signOutNotice')}
+      />
+      {pendingCount > 0 && (
+        <Banner isInline message={t('enrolment.pending', { count: pendingCount })} />
+      )}
       <FormError message={mutation.error?.message} />
     </BottomSheet>
   );

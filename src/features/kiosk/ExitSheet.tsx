@@ -32,9 +32,16 @@ export function ExitSheet({ onClose }: { onClose: () => void }) {
       title={t('exit.title')}
       subtitle={t('exit.subtitle')}
       onClose={onClose}
-      footer={<Button label={t('exit.submit')} isLoading={mutation.isPending} onPress={submitForm} />}
+      footer={
+        <Button label={t('exit.submit')} isLoading={mutation.isPending} onPress={submitForm} />
+      }
     >
-      <FormTextField {...EMAIL_INPUT_PROPS} control={form.control} name="email" label={t('exit.email')} />
+      <FormTextField
+        {...EMAIL_INPUT_PROPS}
+        control={form.control}
+        name="email"
+        label={t('exit.email')}
+      />
       <FormTextField
         {...PASSWORD_INPUT_PROPS}
         control={form.control}

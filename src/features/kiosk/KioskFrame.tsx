@@ -21,10 +21,20 @@ function VenueClock({ venue }: { venue: VenueRead }) {
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   return (
     <View className={isCompact ? 'items-center px-14 py-2' : 'items-center px-4 pb-6 pt-8'}>
-      <Text variant={isCompact ? 'figure' : 'display'} color="onBrand" isTabular maxFontSizeMultiplier={1.2}>
+      <Text
+        variant={isCompact ? 'figure' : 'display'}
+        color="onBrand"
+        isTabular
+        maxFontSizeMultiplier={1.2}
+      >
         {formatTime(now, venue.timezone)}
       </Text>
-      <Text variant={isCompact ? 'caption' : 'body'} color="onBrandMuted" numberOfLines={2} className="text-center">
+      <Text
+        variant={isCompact ? 'caption' : 'body'}
+        color="onBrandMuted"
+        numberOfLines={2}
+        className="text-center"
+      >
         {venue.name} · {formatDate(toLocalDate(now, venue.timezone), isCompact ? 'medium' : 'long')}
       </Text>
     </View>

@@ -13,7 +13,13 @@ interface KioskPanelProps {
 }
 
 /** The centred column that every step after the name list uses. */
-export function KioskPanel({ figure, title, message, link, children }: PropsWithChildren<KioskPanelProps>) {
+export function KioskPanel({
+  figure,
+  title,
+  message,
+  link,
+  children,
+}: PropsWithChildren<KioskPanelProps>) {
   return (
     <ScrollView contentContainerClassName="w-full max-w-[440px] gap-3 self-center p-4">
       <View className="items-center gap-1">

@@ -27,7 +27,8 @@ function CurrentStep({ venue, members, onRefresh }: CurrentStepProps) {
   const step = useKioskStep();
   const member = members.find(({ id }) => 'memberId' in step && id === step.memberId);
   const managers = members.filter(({ isManager, hasPin }) => isManager && hasPin);
-  if (!member || step.name === 'memberList') return <MemberList members={members} onRefresh={onRefresh} />;
+  if (!member || step.name === 'memberList')
+    return <MemberList members={members} onRefresh={onRefresh} />;
 
   switch (step.name) {
     case 'pinEntry':
@@ -36,7 +37,12 @@ function CurrentStep({ venue, members, onRefresh }: CurrentStepProps) {
       return <MemberActions member={member} pin={step.pin} timezone={venue.timezone} />;
     case 'confirmation':
       return (
-        <PunchConfirmation member={member} result={step.result} timezone={venue.timezone} canOverride={managers.length > 0} />
+        <PunchConfirmation
+          member={member}
+          result={step.result}
+          timezone={venue.timezone}
+          canOverride={managers.length > 0}
+        />
       );
     case 'override': {
       const result = { type: step.result.type, at: step.result.at, status: 'overridden' } as const;
@@ -58,13 +64,20 @@ function KioskView({ kiosk }: { kiosk: KioskIdentity }) {
   const isMemberList = useKioskStep(({ name }) => name === 'memberList');
   const [isExiting, setIsExiting] = useState(false);
   const exitButton = (
-    <IconButton icon="lock-closed-outline" variant="onBrand" label={t('exit.title')} onPress={() => setIsExiting(true)} />
+    <IconButton
+      icon="lock-closed-outline"
+      variant="onBrand"
+      label={t('exit.title')}
+      onPress={() => setIsExiting(true)}
+    />
   );
 
   return (
     <KioskFrame venue={kiosk.venue} action={isMemberList && exitButton}>
       <QueryView query={query}>
-        {(members) => <CurrentStep venue={kiosk.venue} members={members} onRefresh={query.refetch} />}
+        {(members) => (
+          <CurrentStep venue={kiosk.venue} members={members} onRefresh={query.refetch} />
+        )}
       </QueryView>
       {isExiting && <ExitSheet onClose={() => setIsExiting(false)} />}
     </KioskFrame>

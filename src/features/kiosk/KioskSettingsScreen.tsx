@@ -34,7 +34,13 @@ function KioskList({ kiosks }: { kiosks: KioskRead[] }) {
   });
 
   if (kiosks.length === 0) {
-    return <EmptyView icon="tablet-portrait-outline" title={t('settings.emptyTitle')} message={t('settings.emptyMessage')} />;
+    return (
+      <EmptyView
+        icon="tablet-portrait-outline"
+        title={t('settings.emptyTitle')}
+        message={t('settings.emptyMessage')}
+      />
+    );
   }
   return (
     <>
@@ -77,7 +83,16 @@ function MissingPinsBanner() {
   const { t } = useTranslation('kiosk');
   const count = useMembers().data?.filter(({ hasPin }) => !hasPin).length ?? 0;
   const action = { label: t('settings.openTeam'), onPress: () => router.push('/team') };
-  return count > 0 && <Banner isInline icon="keypad-outline" message={t('settings.missingPins', { count })} action={action} />;
+  return (
+    count > 0 && (
+      <Banner
+        isInline
+        icon="keypad-outline"
+        message={t('settings.missingPins', { count })}
+        action={action}
+      />
+    )
+  );
 }
 
 export function KioskSettingsScreen() {

@@ -33,9 +33,21 @@ function StaffShortcuts() {
   }
   return (
     <View className="flex-row gap-2 pt-2">
-      <ActionTile icon="checkbox-outline" label={t('actions.checklists')} onPress={() => router.push('/kiosk/checklists')} />
-      <ActionTile icon="book-outline" label={t('actions.procedures')} onPress={() => router.push('/sops')} />
-      <ActionTile icon="trash-outline" label={t('actions.logWaste')} onPress={() => router.push('/waste/new')} />
+      <ActionTile
+        icon="checkbox-outline"
+        label={t('actions.checklists')}
+        onPress={() => router.push('/kiosk/checklists')}
+      />
+      <ActionTile
+        icon="book-outline"
+        label={t('actions.procedures')}
+        onPress={() => router.push('/sops')}
+      />
+      <ActionTile
+        icon="trash-outline"
+        label={t('actions.logWaste')}
+        onPress={() => router.push('/waste/new')}
+      />
     </View>
   );
 }
@@ -50,14 +62,22 @@ export function MemberActions({ member, pin, timezone }: MemberActionsProps) {
   const { t } = useTranslation(['kiosk', 'time_clock']);
   const step = useKioskStep();
   const { id, displayName, state, clockInAt } = member;
-  const actions = usePunchButtons({ state, kioskMember: { id, pin, displayName }, onSent: showResult });
+  const actions = usePunchButtons({
+    state,
+    kioskMember: { id, pin, displayName },
+    onSent: showResult,
+  });
 
   function showResult({ type, at, status, punch }: SentPunch) {
     // The next member may already be at the kiosk.
     if (useKioskStep.getState() !== step) return;
     playHaptic('success');
     const earlyPunchId = punch?.isEarly && status === 'pendingReview' ? punch.id : undefined;
-    setKioskStep({ name: 'confirmation', memberId: id, result: { type, at, status, earlyPunchId } });
+    setKioskStep({
+      name: 'confirmation',
+      memberId: id,
+      result: { type, at, status, earlyPunchId },
+    });
   }
 
   return (

@@ -20,7 +20,9 @@ const MIN_SEARCHABLE_COUNT = 9;
 function MemberRow({ member }: { member: KioskMember }) {
   const { t } = useTranslation(['kiosk', 'time_clock']);
   const { id, displayName, state } = member;
-  const hasRefusal = useUnsyncedEntries().refusedEntries.some(({ author }) => author.memberId === id);
+  const hasRefusal = useUnsyncedEntries().refusedEntries.some(
+    ({ author }) => author.memberId === id,
+  );
   const stateBadge = state !== 'off' && (
     <Badge label={t(`time_clock:states.${state}`)} tone={STATE_TONES[state]} />
   );

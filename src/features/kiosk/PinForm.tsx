@@ -34,6 +34,11 @@ export function PinForm({ memberId, onSubmit }: PinFormProps) {
   }
 
   return (
-    <PinKeypad value={pin} onChange={handleChange} error={mutation.error?.message} isDisabled={mutation.isPending} />
+    <PinKeypad
+      value={pin}
+      onChange={handleChange}
+      error={mutation.error?.message}
+      isDisabled={mutation.isPending}
+    />
   );
 }

@@ -21,13 +21,21 @@ interface PunchConfirmationProps {
 }
 
 /** Returns to the name list by itself, later when there is something to read or decide. */
-export function PunchConfirmation({ member, result, timezone, canOverride }: PunchConfirmationProps) {
+export function PunchConfirmation({
+  member,
+  result,
+  timezone,
+  canOverride,
+}: PunchConfirmationProps) {
   const { t } = useTranslation(['kiosk', 'common', 'time_clock']);
   const { type, at, status, earlyPunchId } = result;
   const isPendingReview = status === 'pendingReview';
 
   useEffect(() => {
-    const timer = setTimeout(showMemberList, isPendingReview ? LONG_DURATION_MS : SHORT_DURATION_MS);
+    const timer = setTimeout(
+      showMemberList,
+      isPendingReview ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    );
     return () => clearTimeout(timer);
   }, [isPendingReview]);
 
@@ -41,7 +49,10 @@ export function PunchConfirmation({ member, result, timezone, canOverride }: Pun
           isRound
         />
       }
-      title={t('time_clock:outcomes.saved', { punch: t(`time_clock:punches.${type}`), time: formatTime(at, timezone) })}
+      title={t('time_clock:outcomes.saved', {
+        punch: t(`time_clock:punches.${type}`),
+        time: formatTime(at, timezone),
+      })}
       message={member.displayName}
     >
       {status !== 'saved' && (
@@ -55,7 +66,9 @@ export function PunchConfirmation({ member, result, timezone, canOverride }: Pun
         <Button
           label={t('override.start')}
           icon="key-outline"
-          onPress={() => setKioskStep({ name: 'override', memberId: member.id, result, punchId: earlyPunchId })}
+          onPress={() =>
+            setKioskStep({ name: 'override', memberId: member.id, result, punchId: earlyPunchId })
+          }
         />
       )}
       <Button label={t('common:actions.done')} variant="secondary" onPress={showMemberList} />

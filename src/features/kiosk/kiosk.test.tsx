@@ -1,11 +1,17 @@
-import { addPunch } from '@dev/fakeApi/handlers/time_clock';
-import { enterText, pressControl } from '@dev/testing/interactions';
-import { advanceTime, renderApp } from '@dev/testing/renderApp';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-const REVOCATION = { kind: 'refuse', status: 401, code: 'UNAUTHENTICATED', message: 'Sign in' } as const;
+import { addPunch } from '@dev/fakeApi/handlers/time_clock';
+import { enterText, pressControl } from '@dev/testing/interactions';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
+
+const REVOCATION = {
+  kind: 'refuse',
+  status: 401,
+  code: 'UNAUTHENTICATED',
+  message: 'Sign in',
+} as const;
 
 async function renderKiosk() {
   const app = await renderApp({ path: '/settings/kiosks' });
@@ -85,7 +91,7 @@ describe('a kiosk', () => {
     await unlockAsAmara();
     await pressControl('Clock In');
 
-    await restartApp('/');
+    await restartApp('/kiosk');
     expect(await screen.findByRole('button', { name: 'Amara Okafor, On shift' })).toBeOnTheScreen();
     const storedPairs = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
     expect(storedPairs.join()).not.toContain('"1234"');
@@ -100,7 +106,14 @@ describe('a kiosk', () => {
   it("approves an early clock-in with a manager's PIN", async () => {
     const { api } = await renderKiosk();
     api.setHandler('createPunch', ({ body: { id, type, deviceAt }, member }) =>
-      addPunch(api.state, { id, type, effectiveAt: deviceAt, memberId: member.id, isEarly: true, reviewStatus: 'pending' }),
+      addPunch(api.state, {
+        id,
+        type,
+        effectiveAt: deviceAt,
+        memberId: member.id,
+        isEarly: true,
+        reviewStatus: 'pending',
+      }),
     );
     await unlockAsAmara();
     await pressControl('Clock In');
@@ -110,7 +123,9 @@ describe('a kiosk', () => {
     await enterPin('1234');
 
     expect(screen.getByText('Approved by a manager.')).toBeOnTheScreen();
-    expect(api.getRequests('overrideEarlyClockIn')[0]?.headers['X-Member-Id']).toBe('member-manager');
+    expect(api.getRequests('overrideEarlyClockIn')[0]?.headers['X-Member-Id']).toBe(
+      'member-manager',
+    );
   });
 
   it('opens procedures under the PIN and locks after 60 idle seconds', async () => {

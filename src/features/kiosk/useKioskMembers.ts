@@ -3,13 +3,18 @@ import { useEffect } from 'react';
 
 import type { KioskMember, PunchCreate } from '@/api/generated';
 import { getKioskStatusOptions } from '@/api/generated/@tanstack/react-query.gen';
-import { CLOCK_OUT_TIMEOUT_MS, getRefusalCode, STATE_AFTER } from '@/features/time_clock/clockState';
+import {
+  CLOCK_OUT_TIMEOUT_MS,
+  getRefusalCode,
+  STATE_AFTER,
+} from '@/features/time_clock/clockState';
 import { useNow } from '@/lib/useNow';
 import { usePendingWrites } from '@/offline/usePendingWrites';
 import { updateKiosk } from '@/store/session';
 
 function applyTimeout(member: KioskMember, nowMs: number): KioskMember {
-  const hasTimedOut = member.clockInAt && nowMs - Date.parse(member.clockInAt) >= CLOCK_OUT_TIMEOUT_MS;
+  const hasTimedOut =
+    member.clockInAt && nowMs - Date.parse(member.clockInAt) >= CLOCK_OUT_TIMEOUT_MS;
   return hasTimedOut ? { ...member, state: 'off', clockInAt: null } : member;
 }
 
@@ -17,7 +22,11 @@ function applyTimeout(member: KioskMember, nowMs: number): KioskMember {
 function applyPunch(previous: KioskMember, { type, deviceAt }: PunchCreate): KioskMember {
   const member = applyTimeout(previous, Date.parse(deviceAt));
   if (getRefusalCode(member.state, type)) return member;
-  return { ...member, state: STATE_AFTER[type], clockInAt: type === 'in' ? deviceAt : member.clockInAt };
+  return {
+    ...member,
+    state: STATE_AFTER[type],
+    clockInAt: type === 'in' ? deviceAt : member.clockInAt,
+  };
 }
 
 /** The venue's members with the kiosk's queued punches applied. Pass the result to `QueryView`. */
@@ -32,7 +41,9 @@ export function useKioskMembers(kioskId: string) {
   }, [kioskId, venue]);
 
   const members = data?.members.map((member) => {
-    const punches = entries.filter(({ author }) => author.memberId === member.id).map(({ body }) => body);
+    const punches = entries
+      .filter(({ author }) => author.memberId === member.id)
+      .map(({ body }) => body);
     return applyTimeout(punches.reduce(applyPunch, member), nowMs);
   });
   return { data: members, error, fetchStatus, refetch };

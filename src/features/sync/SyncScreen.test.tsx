@@ -1,6 +1,3 @@
-import type { FakeApi } from '@dev/fakeApi/FakeApi';
-import { recordPunches } from '@dev/testing/recordPunches';
-import { advanceTime, renderApp } from '@dev/testing/renderApp';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQuery } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -12,6 +9,9 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { usePendingWrites } from '@/offline/usePendingWrites';
 import { useQueuedWrite } from '@/offline/useQueuedWrite';
+import type { FakeApi } from '@dev/fakeApi/FakeApi';
+import { recordPunches } from '@dev/testing/recordPunches';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
 const REFUSAL = {
   kind: 'refuse',
@@ -51,7 +51,12 @@ function PunchCounter() {
 
 function arrangeClock({ api }: { api: FakeApi }) {
   const punches = recordPunches(api);
-  api.setHandler('getClockStatus', () => ({ state: 'off', punches, shifts: [], weekHours: 0 }));
+  api.setHandler('getClockStatus', () => ({
+    state: 'off' as const,
+    punches,
+    shifts: [],
+    weekHours: 0,
+  }));
 }
 
 async function renderCounter() {

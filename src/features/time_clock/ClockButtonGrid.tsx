@@ -20,15 +20,15 @@ const BUTTON_VARIANTS: Record<ClockState, Partial<Record<PunchType, ButtonVarian
 /** The four clock buttons, in fixed positions. */
 export function ClockButtonGrid({ state, actions }: { state: ClockState; actions: PunchActions }) {
   return BUTTON_ROWS.map((types) => (
-        <View key={types[0]} className="flex-row gap-2">
-          {types.map((type) => (
-            <PunchButton
-              key={type}
-              type={type}
-              actions={actions}
-              variant={BUTTON_VARIANTS[state][type] ?? 'muted'}
-            />
-          ))}
-        </View>
-      ));
+    <View key={types[0]} className="flex-row gap-2">
+      {types.map((type) => (
+        <PunchButton
+          key={type}
+          type={type}
+          actions={actions}
+          variant={BUTTON_VARIANTS[state][type] ?? 'muted'}
+        />
+      ))}
+    </View>
+  ));
 }

@@ -14,6 +14,7 @@ import { TextLink } from '@/components/TextLink';
 import { formatHours } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
+import { ClockButtonGrid } from './ClockButtonGrid';
 import { ClockDial, DIAL_SIZE } from './ClockDial';
 import { ClockNotices } from './ClockNotices';
 import { ClockOutDialogs } from './ClockOutDialogs';

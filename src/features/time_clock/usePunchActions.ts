@@ -13,6 +13,8 @@ export function usePunchActions({ state }: Clock): PunchActions {
   return usePunchButtons({
     state,
     onSent: ({ type, status, at }) =>
-      showSuccessToast(t(`outcomes.${status}`, { punch: t(`punches.${type}`), time: formatTime(at) })),
+      showSuccessToast(
+        t(`outcomes.${status}`, { punch: t(`punches.${type}`), time: formatTime(at) }),
+      ),
   });
 }

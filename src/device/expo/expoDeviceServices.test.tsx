@@ -1,0 +1,164 @@
+import NativeDateTimePicker from '@react-native-community/datetimepicker';
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { render } from '@testing-library/react-native';
+import Constants from 'expo-constants';
+import { File, Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import * as Notifications from 'expo-notifications';
+import * as SecureStore from 'expo-secure-store';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+import { createExpoDeviceServices } from './createExpoDeviceServices';
+
+jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null));
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('expo-constants', () => ({ expoConfig: {}, expoGoConfig: null }));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  addNotificationResponseReceivedListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  getExpoPushTokenAsync: jest.fn(async () => ({ data: 'ExponentPushToken[abc]' })),
+  getLastNotificationResponse: jest.fn(),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: false, status: 'denied' })),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
+jest.mock('expo-secure-store', () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
+  setItemAsync: jest.fn(),
+}));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const device = createExpoDeviceServices('https://api.example.test');
+
+/** Makes the manipulator load an image of this size, and returns its `resize` function. */
+function mockImage(width: number, height: number) {
+  const outputFile = new File(Paths.cache, 'resized.jpg');
+  outputFile.create({ overwrite: true });
+  const image = { width, height, saveAsync: async () => ({ uri: outputFile.uri }) };
+  const context = { resize: jest.fn(), renderAsync: async () => image };
+  (ImageManipulator.manipulate as jest.Mock).mockReturnValue(context);
+  return context.resize;
+}
+
+it('keeps secrets on this device only', async () => {
+  await device.secureStorage.setItem('token', 'secret');
+
+  expect(SecureStore.setItemAsync).toHaveBeenCalledWith('token', 'secret', {
+    keychainAccessible: 1,
+  });
+});
+
+it('probes the API for reachability', () => {
+  expect(NetInfo.configure).toHaveBeenCalledWith(
+    expect.objectContaining({ reachabilityUrl: 'https://api.example.test/health' }),
+  );
+});
+
+it.each([
+  [true, true, true],
+  [true, null, true],
+  [true, false, false],
+  [false, null, false],
+])(
+  'reports connected=%s and reachable=%s as online=%s',
+  (isConnected, isInternetReachable, isOnline) => {
+    const listener = jest.fn();
+    device.network.subscribe(listener);
+
+    const [reportState] = jest.mocked(NetInfo.addEventListener).mock.lastCall ?? [];
+    reportState?.({ isConnected, isInternetReachable } as NetInfoState);
+
+    expect(listener).toHaveBeenCalledWith(isOnline);
+  },
+);
+
+it('writes a file before it opens the share sheet', async () => {
+  const content = new TextEncoder().encode('Name,Hours');
+
+  await device.files.shareFile({ name: 'payroll.csv', mimeType: 'text/csv', content });
+
+  const file = new File(Paths.cache, 'payroll.csv');
+  expect(await file.text()).toBe('Name,Hours');
+  expect(shareAsync).toHaveBeenCalledWith(file.uri, { mimeType: 'text/csv' });
+});
+
+it('limits the longer edge of a photo and moves it out of the cache', async () => {
+  const resize = mockImage(3000, 4000);
+
+  const photo = await device.photos.savePhoto('large', 'file:///picked.heic');
+
+  expect(resize).toHaveBeenCalledWith({ height: 1600 });
+  expect(photo.uri).toBe(new File(Paths.document, 'photos', 'large.jpg').uri);
+  expect(device.photos.getPhoto('large')).toEqual(photo);
+});
+
+it('does not enlarge a small photo', async () => {
+  const resize = mockImage(800, 600);
+
+  await device.photos.savePhoto('small', 'file:///picked.jpg');
+
+  expect(resize).not.toHaveBeenCalled();
+});
+
+it('has no photo after deleting it', async () => {
+  mockImage(800, 600);
+  await device.photos.savePhoto('deleted', 'file:///picked.jpg');
+
+  device.photos.deletePhoto('deleted');
+
+  expect(device.photos.getPhoto('deleted')).toBeNull();
+});
+
+it('creates a notification channel on Android only, when it asks for permission', async () => {
+  expect(await device.notifications.requestPermission()).toBe('denied');
+
+  expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(
+    Platform.OS === 'android' ? 1 : 0,
+  );
+});
+
+it.each([
+  [undefined, null],
+  ['project-1', 'ExponentPushToken[abc]'],
+])('with the project id %s, has the push token %s', async (projectId, expectedToken) => {
+  Object.assign(Constants, { expoConfig: { extra: { eas: { projectId } } } });
+
+  expect(await device.notifications.getPushToken()).toBe(expectedToken);
+});
+
+it('reports the notification that launched the app', () => {
+  const response = { notification: { request: { content: { data: { path: '/roster' } } } } };
+  (Notifications.getLastNotificationResponse as jest.Mock).mockReturnValue(response);
+  const listener = jest.fn();
+
+  device.notifications.subscribeToOpen(listener);
+
+  expect(listener).toHaveBeenCalledWith({ path: '/roster' });
+});
+
+it('reports the date chosen in the native picker', () => {
+  const onValueChange = jest.fn();
+  const date = new Date('2027-01-13T00:00:00Z');
+  render(
+    <device.DateTimePicker
+      mode="date"
+      value={new Date()}
+      accessibilityLabel="Date"
+      onValueChange={onValueChange}
+      onDismiss={jest.fn()}
+    />,
+  );
+
+  const [props] = jest.mocked(NativeDateTimePicker).mock.lastCall ?? [];
+  props?.onValueChange?.({ nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } }, date);
+
+  expect(onValueChange).toHaveBeenCalledWith(date);
+});
