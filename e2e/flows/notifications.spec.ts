@@ -2,7 +2,11 @@ import { createInvite, createPost, redeemInvite } from '@/api/generated';
 
 import { createEmptyVenue, expect, test } from '../support';
 
-test('a push from another venue opens its screen there from a cold start', async ({ venue, openApp, server }) => {
+test('a push from another venue opens its screen there from a cold start', async ({
+  venue,
+  openApp,
+  server,
+}) => {
   const staff = await venue.addMember('staff');
   const { client } = await createEmptyVenue(server, { name: 'The Anchor' });
   const { data: invite } = await createInvite({ client, body: { role: 'staff' } });
@@ -15,7 +19,10 @@ test('a push from another venue opens its screen there from a cold start', async
   await createPost({ client, body: { kind: 'announcement', title: 'Quiz night' } });
   await server.runTasks();
   const [push] = await server.listPushes(token);
-  await page.evaluate((data) => localStorage.setItem('openedPush', data), JSON.stringify(push?.data));
+  await page.evaluate(
+    (data) => localStorage.setItem('openedPush', data),
+    JSON.stringify(push?.data),
+  );
   await page.reload();
 
   await expect(page.getByRole('heading', { name: 'Quiz night' })).toBeVisible();

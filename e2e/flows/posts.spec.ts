@@ -2,7 +2,10 @@ import { createPost } from '@/api/generated';
 
 import { expect, expectAccessible, test } from '../support';
 
-test('an announcement reaches staff live, and its author sees that it was read', async ({ venue, openApp }) => {
+test('an announcement reaches staff live, and its author sees that it was read', async ({
+  venue,
+  openApp,
+}) => {
   const staffPage = await openApp(await venue.addMember('staff'), '/noticeboard');
   const ownerPage = await openApp(venue.owner, '/noticeboard');
 

@@ -28,6 +28,12 @@ defineScenes('posts', [
     prepare: (page) => page.getByRole('button', { name: 'Report fault' }).click(),
   },
   { name: 'new-handover', role: 'staff', path: '/noticeboard/new?kind=handover' },
+  {
+    name: 'handover-at-clock-in',
+    role: 'staff',
+    path: '/clock',
+    prepare: (page) => page.getByRole('button', { name: 'Got it' }).scrollIntoViewIfNeeded(),
+  },
   { name: 'removed', role: 'staff', path: '/noticeboard/00000000-0000-4000-8000-000000000000' },
   { name: 'empty', role: 'staff', path: '/noticeboard', state: 'empty' },
   { name: 'loading', role: 'staff', path: '/noticeboard', state: 'loading' },

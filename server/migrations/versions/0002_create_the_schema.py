@@ -485,6 +485,7 @@ def upgrade() -> None:
         ),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("private_detail", sa.Text(), nullable=True),
         sa.Column("subject_member_id", sa.Uuid(), nullable=True),
         sa.Column("path", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),

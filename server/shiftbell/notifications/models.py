@@ -34,6 +34,8 @@ class Notification(VenueRecord):
     # "{name}" in `title` or `body` stands for the current name of `subject_member_id`.
     title: Mapped[str]
     body: Mapped[str]
+    # Shown in the inbox and left out of the push.
+    private_detail: Mapped[str | None]
     subject_member_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("members.id", ondelete="CASCADE"), index=True
     )

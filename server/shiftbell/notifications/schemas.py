@@ -14,6 +14,7 @@ class NotificationRead(ApiModel):
     kind: NotificationKind
     title: str
     body: str
+    private_detail: str | None
     path: str
     created_at: datetime
     read_at: datetime | None

@@ -27,11 +27,13 @@ async def notify_members(
     body: str,
     path: str,
     subject_member_id: UUID | None = None,
+    private_detail: str | None = None,
 ) -> None:
     """Add an inbox entry and a push for each active member in `member_ids` who has an account.
 
     Write "{name}" for the name of `subject_member_id`, so that no copy outlives their data.
     Pushes cross a third party: `title` and `body` must hold no pay, notes or readings.
+    `private_detail` is shown in the inbox only.
     """
     is_muted = exists().where(MutedKind.user_id == Member.user_id, MutedKind.kind == kind)
     push_token_ids = (
@@ -53,6 +55,7 @@ async def notify_members(
             kind=kind,
             title=title,
             body=body,
+            private_detail=private_detail,
             subject_member_id=subject_member_id,
             path=path,
             created_at=context.now,

@@ -1,4 +1,4 @@
-"""The noticeboard's notifications. None quotes a post, since pushes cross a third party."""
+"""The noticeboard's notifications. Their pushes quote no post, since they cross a third party."""
 
 from collections.abc import Iterable
 from uuid import UUID
@@ -18,18 +18,18 @@ async def notify_new_post(context: VenueContext, post: Post) -> None:
     if post.kind is PostKind.ANNOUNCEMENT:
         audience = await context.session.scalars(select_audience(post))
         member_ids = [member.id for member in audience]
-        body = "{name} posted on the noticeboard."
+        body = "Posted by {name}"
         await notify_others(context, post, member_ids, title="New announcement", body=body)
     elif post.kind is PostKind.FAULT:
         member_ids = await list_manager_ids(
             context, post.venue_id, department_id=post.department_id
         )
-        body = "{name} reported something that needs fixing."
-        await notify_others(context, post, member_ids, title="Fault reported", body=body)
+        body = "Reported by {name}"
+        await notify_others(context, post, member_ids, title="New fault", body=body)
 
 
 async def notify_fixed_fault(context: VenueContext, post: Post) -> None:
-    body = "{name} marked the fault you reported as fixed."
+    body = "Fixed by {name}"
     await notify_others(context, post, [post.author_id], title="Fault fixed", body=body)
 
 
@@ -38,7 +38,7 @@ async def notify_new_comment(context: VenueContext, post: Post) -> None:
         select(PostComment.author_id).where(PostComment.post_id == post.id)
     )
     member_ids = [post.author_id, *commenter_ids]
-    body = "{name} replied on the noticeboard."
+    body = "From {name}"
     await notify_others(context, post, member_ids, title="New comment", body=body)
 
 
@@ -51,6 +51,7 @@ async def notify_others(
         kind=NotificationKind.FAULT if post.kind is PostKind.FAULT else NotificationKind.POST,
         title=title,
         body=body,
+        private_detail=post.title or None,
         path=post.app_path,
         subject_member_id=context.member.id,
     )

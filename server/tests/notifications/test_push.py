@@ -45,6 +45,13 @@ async def test_push_names_the_venue_and_screen_to_open(venue, send_push, expo):
     assert (message["data"]["venueId"], message["data"]["path"]) == (venue.id, "/roster")
 
 
+async def test_push_leaves_out_the_private_detail(send_push, expo):
+    await send_push(private_detail="Fridge at 9 degrees")
+
+    (message,) = expo.messages
+    assert "Fridge" not in str(message)
+
+
 async def test_sent_push_leaves_the_outbox(send_push, count_rows):
     await send_push()
 

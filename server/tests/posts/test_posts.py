@@ -85,7 +85,7 @@ async def test_announcement_notifies_only_its_department(venue):
 async def test_fault_notifies_managers_and_not_staff(venue):
     await create_post(venue.supervisor, kind="fault")
 
-    assert await list_notification_titles(venue.manager) == ["Fault reported"]
+    assert await list_notification_titles(venue.manager) == ["New fault"]
     assert await list_notification_titles(venue.staff) == []
 
 

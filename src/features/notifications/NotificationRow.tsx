@@ -12,9 +12,10 @@ import { openNotification } from './openNotification';
 export function NotificationRow({ notification }: { notification: NotificationRead }) {
   const { t } = useTranslation('notifications');
   const { formatTime } = useVenueFormat();
-  const { id, kind, title, body, path, createdAt, readAt } = notification;
+  const { id, kind, title, body, privateDetail, path, createdAt, readAt } = notification;
   const { icon, tone } = KIND_APPEARANCES[kind];
   const time = formatTime(createdAt);
+  const subtitle = privateDetail ? `${privateDetail}\n${body}` : body;
   const isUnread = readAt === null;
 
   return (
@@ -22,8 +23,8 @@ export function NotificationRow({ notification }: { notification: NotificationRe
       icon={icon}
       iconTone={isUnread ? tone : 'neutral'}
       title={title}
-      subtitle={body}
-      accessibilityLabel={[isUnread && t('inbox.unread'), title, body, time]
+      subtitle={subtitle}
+      accessibilityLabel={[isUnread && t('inbox.unread'), title, subtitle, time]
         .filter(Boolean)
         .join(', ')}
       onPress={() => openNotification(id, path)}

@@ -1,7 +1,8 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
 import { VENUE_ID } from '@dev/fakeApi/state';
 import { pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
-import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { InboxButton } from './InboxButton';
 
@@ -31,7 +32,9 @@ describe('inbox', () => {
   it('names the unread count on its button', async () => {
     await renderApp({ component: InboxButton });
 
-    expect(await screen.findByRole('button', { name: 'Notifications, 1 unread' })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'Notifications, 1 unread' }),
+    ).toBeOnTheScreen();
   });
 
   it('opens the screen of a tapped entry', async () => {

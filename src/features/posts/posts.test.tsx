@@ -1,8 +1,9 @@
+import { screen } from '@testing-library/react-native';
+
 import { buildPost } from '@dev/fakeApi/handlers/posts';
 import { KITCHEN_ID } from '@dev/fakeApi/state';
 import { enterText, pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
-import { screen } from '@testing-library/react-native';
 
 import { HandoverNotes } from './HandoverNotes';
 
