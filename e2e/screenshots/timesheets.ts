@@ -29,7 +29,17 @@ defineScenes('timesheets', [
   { name: 'supervisor', role: 'supervisor', path: '/timesheets' },
   { name: 'approved', role: 'manager', path: '/timesheets?date=2026-12-28' },
   { name: 'my-hours', role: 'staff', path: '/my-hours' },
-  { name: 'history', role: 'manager', path: LAST_WEEK_PATH, prepare: tapButtons(/Noah Campbell/) },
+  {
+    name: 'history',
+    role: 'manager',
+    path: LAST_WEEK_PATH,
+    prepare: async (page) => {
+      await page.mouse.move(160, 300);
+      await page.mouse.wheel(0, 900);
+      await tapButtons(/Lucía Moreno/)(page);
+      await page.getByText('History of changes').scrollIntoViewIfNeeded();
+    },
+  },
   { name: 'empty', role: 'owner', path: '/timesheets', state: 'empty' },
   { name: 'my-hours-empty', role: 'staff', path: '/my-hours', state: 'empty' },
   { name: 'loading', role: 'manager', path: '/timesheets', state: 'loading' },

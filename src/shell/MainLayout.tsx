@@ -3,7 +3,10 @@ import { Stack } from 'expo-router';
 import { ScreenBannerContext } from '@/components/screenContexts';
 import { usePushNavigation } from '@/features/notifications/usePushNavigation';
 import { usePushRegistration } from '@/features/notifications/usePushRegistration';
+import { ClockOutReminders } from '@/features/posts/ClockOutReminders';
+import { HandoverNotes } from '@/features/posts/HandoverNotes';
 import { SyncBanner } from '@/features/sync/SyncBanner';
+import { ClockSlotsContext } from '@/features/time_clock/clockSlots';
 import { useRestoredCacheScope } from '@/offline/cachePersistence';
 import { getActiveVenue } from '@/store/activeVenue';
 import { useSessionStore } from '@/store/session';
@@ -13,6 +16,7 @@ import { useOfflinePrefetch } from './useOfflinePrefetch';
 import { useStackOptions } from './useStackOptions';
 
 const SYNC_BANNER = <SyncBanner />;
+const CLOCK_SLOTS = { ClockOutReminders, HandoverNotes };
 
 function VenueStack() {
   useMembershipSync();
@@ -21,7 +25,9 @@ function VenueStack() {
   usePushNavigation();
   return (
     <ScreenBannerContext value={SYNC_BANNER}>
-      <Stack screenOptions={useStackOptions()} />
+      <ClockSlotsContext value={CLOCK_SLOTS}>
+        <Stack screenOptions={useStackOptions()} />
+      </ClockSlotsContext>
     </ScreenBannerContext>
   );
 }

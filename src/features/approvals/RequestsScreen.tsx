@@ -7,6 +7,7 @@ import {
   listClosedRequestsInfiniteOptions,
   listPendingRequestsOptions,
 } from '@/api/generated/@tanstack/react-query.gen';
+import { CURSOR_PAGINATION, listPageItems, loadNextPage } from '@/api/pagination';
 import { CardList } from '@/components/CardList';
 import { EmptyView } from '@/components/EmptyView';
 import { QueryView } from '@/components/QueryView';
@@ -53,19 +54,18 @@ function ClosedRequests() {
   const { t } = useTranslation('approvals');
   const query = useInfiniteQuery({
     ...listClosedRequestsInfiniteOptions(),
-    initialPageParam: {},
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_PAGINATION,
+    select: listPageItems,
   });
-  const requests = query.data?.pages.flatMap(({ items }) => items) ?? [];
   return (
     <QueryView query={query}>
-      {() => (
+      {(requests) => (
         <CardList
           sections={[{ items: requests }]}
           getKey={getKey}
           renderItem={renderRequest}
           onRefresh={query.refetch}
-          onEndReached={() => query.fetchNextPage({ cancelRefetch: false })}
+          onEndReached={() => loadNextPage(query)}
           footer={query.isFetchingNextPage && <ListSkeleton rowCount={2} />}
           empty={
             <EmptyView

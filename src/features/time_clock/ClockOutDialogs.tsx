@@ -1,4 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants';
+import { useIsFocused } from 'expo-router';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,10 +18,12 @@ function ClockOutDialog({ session, actions }: { session: ClockSession; actions: 
   const { formatTime } = useVenueFormat();
   const { ClockOutReminders } = use(ClockSlotsContext);
   const workedMs = getDurationMs(session, 'on_shift', useNow().getTime());
+  // A reminder opens another screen. The confirmation is still here on the way back.
+  const isFocused = useIsFocused();
   const isOnBreak = session.lastPunch.type === 'break_start';
   return (
     <ConfirmDialog
-      isVisible
+      isVisible={isFocused}
       title={t('clockOut.title')}
       message={t(isOnBreak ? 'clockOut.messageOnBreak' : 'clockOut.message', {
         duration: formatDuration(workedMs / millisecondsInMinute),
@@ -30,7 +33,7 @@ function ClockOutDialog({ session, actions }: { session: ClockSession; actions: 
       onConfirm={actions.confirmClockOut}
       onCancel={actions.closeDialog}
     >
-      {ClockOutReminders && <ClockOutReminders onNavigate={actions.closeDialog} />}
+      {ClockOutReminders && <ClockOutReminders />}
     </ConfirmDialog>
   );
 }

@@ -55,6 +55,7 @@ function ClockContent({ clock }: { clock: Clock }) {
       )}
       <ClockDial clock={clock} />
       <ClockNotices clock={clock} />
+      {session && HandoverNotes && <HandoverNotes />}
       <SectionHeader title={t('today')} />
       <RowGroup>
         {punches.map((punch) => (
@@ -75,7 +76,6 @@ function ClockContent({ clock }: { clock: Clock }) {
         </Text>
         <TextLink label={t('myHours')} onPress={() => router.push('/my-hours')} />
       </View>
-      {session && HandoverNotes && <HandoverNotes />}
     </>
   );
 }

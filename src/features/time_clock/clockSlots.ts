@@ -2,8 +2,8 @@ import { type ComponentType, createContext } from 'react';
 
 /** Content from features that the clock must not import. The main layout provides it. */
 export interface ClockSlots {
-  /** Drawn in the clock-out confirmation. It calls `onNavigate` before it opens another screen. */
-  ClockOutReminders?: ComponentType<{ onNavigate: () => void }>;
+  /** Drawn in the clock-out confirmation. */
+  ClockOutReminders?: ComponentType;
   /** Drawn on the Clock screen while the member is on the clock. */
   HandoverNotes?: ComponentType;
 }

@@ -12,7 +12,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { SwitchRow } from '@/components/SwitchRow';
 import { formatDateRange } from '@/lib/dateFormat';
 import type { DateRange } from '@/lib/dates';
-import { formatNumber } from '@/lib/numbers';
+import { hasDecimalComma } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 const GROUPINGS: ExportGrouping[] = ['work_session', 'member'];
@@ -20,10 +20,6 @@ const GROUPINGS: ExportGrouping[] = ['work_session', 'member'];
 interface ExportSheetProps {
   initialRange: DateRange;
   onClose: () => void;
-}
-
-function hasDecimalComma(): boolean {
-  return formatNumber(0.5).includes(',');
 }
 
 export function ExportSheet({ initialRange, onClose }: ExportSheetProps) {

@@ -2,13 +2,14 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { MemberTimesheet } from '@/api/generated';
+import type { MemberTimesheet, WorkSessionRead } from '@/api/generated';
 import { listPendingRequestsOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { Banner } from '@/components/Banner';
 import { EmptyView } from '@/components/EmptyView';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
+import { Text } from '@/components/Text';
 import { RequestRow } from '@/features/approvals/RequestRow';
 import { formatHours } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
@@ -54,6 +55,14 @@ export function MemberWeek({ timesheet, onEdit, onAdd }: MemberWeekProps) {
       ? t('overtime', { hours: formatHours(overtimeHours) })
       : t('shiftCount', { count: workSessions.length });
 
+  function editSession({ id, clockInAt, shiftStart: start, shiftEnd: end }: WorkSessionRead) {
+    onEdit({
+      date: toLocalDate(clockInAt),
+      punches: punches.filter(({ workSessionId }) => workSessionId === id),
+      shift: start && end ? { start, end } : undefined,
+    });
+  }
+
   return (
     <>
       {timesheet.status === 'approved' && (
@@ -76,18 +85,14 @@ export function MemberWeek({ timesheet, onEdit, onAdd }: MemberWeekProps) {
       </Section>
       <Section title={t('sections.sessions')}>
         {workSessions.map((session) => (
-          <WorkSessionRow
-            key={session.id}
-            session={session}
-            onPress={() =>
-              onEdit({
-                date: toLocalDate(session.clockInAt),
-                punches: punches.filter(({ workSessionId }) => workSessionId === session.id),
-              })
-            }
-          />
+          <WorkSessionRow key={session.id} session={session} onPress={() => editSession(session)} />
         ))}
       </Section>
+      {!timesheet.canCorrect && workSessions.length > 0 && (
+        <Text variant="caption" className="px-1">
+          {t('correctionHint')}
+        </Text>
+      )}
       <Section title={t('sections.missed')}>
         {missedShifts.map((shift) => (
           <ListRow

@@ -30,7 +30,7 @@ interface SessionSheetProps {
 /** Edits a work session as a whole and sends the difference, as a correction or as a request. */
 export function SessionSheet({ timesheet, draft, onClose }: SessionSheetProps) {
   const { t } = useTranslation('timesheets');
-  const { timezone } = useVenueFormat();
+  const { timezone, formatTimeRange } = useVenueFormat();
   const { memberId, canCorrect } = timesheet;
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const form = useForm({
@@ -45,6 +45,8 @@ export function SessionSheet({ timesheet, draft, onClose }: SessionSheetProps) {
     onSuccess: onClose,
   });
   const { errors, isDirty } = form.formState;
+  const { shift } = draft;
+  const rosteredTime = shift && t('rostered', { time: formatTimeRange(shift.start, shift.end) });
   const isNew = draft.punches.length === 0;
   const editTitle = t(canCorrect ? 'editor.editTitle' : 'editor.requestTitle');
 
@@ -61,7 +63,7 @@ export function SessionSheet({ timesheet, draft, onClose }: SessionSheetProps) {
   return (
     <BottomSheet
       title={isNew ? t('addHours') : editTitle}
-      subtitle={timesheet.displayName}
+      subtitle={[timesheet.displayName, rosteredTime].filter(Boolean).join(' · ')}
       isDirty={isDirty}
       onClose={onClose}
       footer={

@@ -19,8 +19,8 @@ type OriginalPunch = Pick<PunchRead, 'id' | 'type' | 'effectiveAt'>;
 export interface SessionDraft {
   date: LocalDate;
   punches: readonly OriginalPunch[];
-  /** Suggests the times of a new work session. */
-  shift?: RosteredShift;
+  /** The rostered shift. It suggests the times of a new work session only. */
+  shift?: Pick<RosteredShift, 'start' | 'end'>;
 }
 
 const timeFieldSchema = z.object({ time: z.string(), punchId: z.string().optional() });
@@ -41,14 +41,15 @@ export function createSessionValues(draft: SessionDraft, timezone: string): Sess
     const instant = punch?.effectiveAt ?? suggestedAt;
     return { time: instant ? toLocalTime(instant, timezone) : '', punchId: punch?.id };
   }
+  const suggestion = draft.punches.length === 0 ? draft.shift : undefined;
   return {
     date: draft.date,
-    clockIn: createField(listPunches('in')[0], draft.shift?.start),
+    clockIn: createField(listPunches('in')[0], suggestion?.start),
     breaks: listPunches('break_start').map((start, index) => ({
       start: createField(start),
       end: createField(listPunches('break_end')[index]),
     })),
-    clockOut: createField(listPunches('out')[0], draft.shift?.end),
+    clockOut: createField(listPunches('out')[0], suggestion?.end),
     isLongShift: listPunches('out').length > 0 && isLongSession(draft.punches),
     reason: '',
   };

@@ -1,0 +1,67 @@
+import { screen } from '@testing-library/react-native';
+
+import type { ApprovalKind, Role } from '@/api/generated';
+import { addRequest } from '@dev/fakeApi/handlers/approvals';
+import { getMemberByRole } from '@dev/fakeApi/state';
+import { enterText, pressControl } from '@dev/testing/interactions';
+import { renderApp } from '@dev/testing/renderApp';
+
+
+function renderRequests(role: Role, kind: ApprovalKind = 'early_clock_in') {
+  return renderApp({
+    role,
+    path: '/requests',
+    arrange({ api: { state } }) {
+      const member = getMemberByRole(state, 'staff');
+      addRequest(state, { kind, member, subjectId: 'subject-1', summary: 'What was asked' });
+    },
+  });
+}
+
+it.each([
+  ['early_clock_in', 'decidePunchRequest'],
+  ['time_off', 'decideRosterRequest'],
+  ['waste_above_stock', 'decideWasteRequest'],
+] as const)('sends the decision on %s to %s', async (kind, operation) => {
+  const { api } = await renderRequests('manager', kind);
+
+  await pressControl(/What was asked/);
+  await pressControl('Approve');
+
+  expect(api.getRequests(operation)).toMatchObject([
+    { path: { request_id: 'request-1' }, body: { isApproved: true } },
+  ]);
+});
+
+it('moves a declined request to Decided, with the reply', async () => {
+  await renderRequests('manager');
+  await pressControl(/What was asked/);
+  await enterText('Reply (optional)', 'Not needed that early');
+
+  await pressControl('Decline');
+  expect(await screen.findByText('Nothing is waiting')).toBeOnTheScreen();
+  await pressControl('Decided', 'tab');
+  await pressControl(/What was asked/);
+
+  expect(screen.getByText('Not needed that early')).toBeOnTheScreen();
+});
+
+it('shows why a decision was refused', async () => {
+  const { api } = await renderRequests('manager');
+  const message = 'This request has already been decided.';
+  api.injectFault('decidePunchRequest', { kind: 'refuse', code: 'ALREADY_DECIDED', message });
+
+  await pressControl(/What was asked/);
+  await pressControl('Approve');
+
+  expect(screen.getByText(message)).toBeOnTheScreen();
+});
+
+it('shows the requester the state and no decision buttons', async () => {
+  await renderRequests('staff');
+
+  await pressControl(/What was asked/);
+
+  expect(screen.getByText(/A manager has been told/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+});

@@ -1,0 +1,166 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { PunchType } from '@/api/generated';
+import type { FakeApi } from '@dev/fakeApi/FakeApi';
+import { addPunch } from '@dev/fakeApi/handlers/time_clock';
+import { pressControl } from '@dev/testing/interactions';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
+
+
+import { ClockHeroCard } from './ClockHeroCard';
+import { CompactClockCard } from './CompactClockCard';
+import { REPEAT_GUARD_MS } from './QuickPunchButtons';
+
+function arrangePunches(...punches: [PunchType, string][]) {
+  return ({ api }: { api: FakeApi }) => {
+    for (const [type, time] of punches) {
+      addPunch(api.state, { memberId: 'member-staff', type, effectiveAt: `2027-01-${time}:00Z` });
+    }
+  };
+}
+
+function renderClock(...punches: [PunchType, string][]) {
+  return renderApp({ role: 'staff', path: '/clock', arrange: arrangePunches(...punches) });
+}
+
+const listSentTypes = (api: FakeApi) => api.getRequests('createPunch').map(({ body }) => body.type);
+
+describe('Clock screen', () => {
+  it('runs the timer without the breaks', async () => {
+    await renderClock(['in', '12T06:00'], ['break_start', '12T07:00'], ['break_end', '12T07:30']);
+
+    await advanceTime(5000);
+
+    expect(screen.getByText('2:30:05')).toBeOnTheScreen();
+    expect(screen.getByText('worked · 30 min break')).toBeOnTheScreen();
+  });
+
+  it('says why a muted button does not apply, and sends nothing', async () => {
+    const { api } = await renderClock(['in', '12T08:00']);
+
+    await pressControl('Clock In');
+
+    expect(screen.getByText('Already clocked in')).toBeOnTheScreen();
+    expect(listSentTypes(api)).toEqual([]);
+  });
+
+  it('queues one punch for two taps in the same instant', async () => {
+    const { api } = await renderClock();
+    const button = await screen.findByRole('button', { name: 'Clock In' });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await advanceTime(100);
+
+    expect(listSentTypes(api)).toEqual(['in']);
+  });
+
+  it('ends the break before it clocks out', async () => {
+    const { api } = await renderClock(['in', '12T06:00'], ['break_start', '12T08:40']);
+
+    await pressControl('Clock Out');
+    await pressControl('Clock Out');
+
+    expect(listSentTypes(api)).toEqual(['break_end', 'out']);
+  });
+
+  it('keeps an offline clock-in through a restart, then syncs it', async () => {
+    const { setOnline, restartApp } = await renderClock();
+    await setOnline(false);
+    await pressControl('Clock In');
+    await restartApp();
+    expect(await screen.findByText('Pending sync')).toBeOnTheScreen();
+    expect(screen.getByText('On shift')).toBeOnTheScreen();
+
+    await setOnline(true);
+
+    expect(await screen.findByText('Synced')).toBeOnTheScreen();
+  });
+
+  it('takes a punch when the status cannot be loaded', async () => {
+    const { api } = await renderApp({
+      role: 'staff',
+      path: '/clock',
+      arrange: ({ api }) => api.injectFault('getClockStatus', { kind: 'fail' }, Infinity),
+    });
+
+    await pressControl('Clock In');
+
+    expect(listSentTypes(api)).toEqual(['in']);
+    expect(screen.getByText('On shift')).toBeOnTheScreen();
+  });
+
+  it('returns to Off when the server refuses the clock-in', async () => {
+    const { api } = await renderClock();
+    api.injectFault('createPunch', { kind: 'refuse', code: 'FORBIDDEN', message: 'Ask a manager' });
+
+    await pressControl('Clock In');
+
+    expect(screen.getByText('Ask a manager')).toBeOnTheScreen();
+    expect(screen.getByText('Off')).toBeOnTheScreen();
+  });
+
+  it('holds a clock-out for a clock-in made on another device', async () => {
+    const { api } = await renderClock();
+
+    await pressControl('Clock Out');
+    await pressControl('I clocked in on another device');
+
+    expect(api.state.punches).toMatchObject([{ type: 'out', reviewStatus: 'pending' }]);
+  });
+
+  it('goes off the clock after 16 hours and asks for the missing time', async () => {
+    await renderClock(['in', '11T17:00']);
+
+    expect(await screen.findByText(/No clock-out .*Yesterday, 17:00/)).toBeOnTheScreen();
+    expect(screen.getByText('Off')).toBeOnTheScreen();
+  });
+
+  it('offers a handover note before the clock-out', async () => {
+    const { getPathname } = await renderClock(['in', '12T06:00']);
+
+    await pressControl('Clock Out');
+    await pressControl('Leave a handover note');
+
+    expect(getPathname()).toBe('/noticeboard/new');
+    expect(screen.queryByText('Clock out?')).toBeNull();
+  });
+});
+
+describe('Home cards', () => {
+  it('counts down to the next shift and names the coworkers', async () => {
+    const shift = {
+      id: 'shift-1',
+      start: '2027-01-12T09:04:00Z',
+      end: '2027-01-12T17:00:00Z',
+      roleLabel: 'Sous chef',
+      departmentName: 'Kitchen',
+      coworkerNames: ['Ben Hartley', 'Mei Chen'],
+    };
+    const status = { state: 'off' as const, punches: [], shifts: [shift], weekHours: 0 };
+
+    await renderApp({
+      role: 'staff',
+      component: ClockHeroCard,
+      arrange: ({ api }) => api.setHandler('getClockStatus', () => status),
+    });
+
+    expect(await screen.findByText('Next shift · in 4 min')).toBeOnTheScreen();
+    expect(screen.getByText('Sous chef · Kitchen · with Ben and Mei')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['hero', ClockHeroCard],
+    ['compact', CompactClockCard],
+  ])('keeps Clock Out from under a second tap on the %s card', async (_name, component) => {
+    await renderApp({ role: 'staff', component });
+
+    await pressControl('Clock In');
+    expect(screen.queryByRole('button', { name: 'Clock Out' })).toBeNull();
+    await pressControl('Clocked in');
+    expect(screen.getByText('Already clocked in')).toBeOnTheScreen();
+
+    await advanceTime(REPEAT_GUARD_MS);
+    expect(screen.getByRole('button', { name: 'Clock Out' })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,135 @@
+import { screen } from '@testing-library/react-native';
+
+import type { Role } from '@/api/generated';
+import type { FakeApi } from '@dev/fakeApi/FakeApi';
+import { addPunch } from '@dev/fakeApi/handlers/time_clock';
+import { enterText, pressControl } from '@dev/testing/interactions';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
+
+
+const LAST_WEEK = '?date=2027-01-04';
+const MEMBER_PATH = `/timesheets/member-staff${LAST_WEEK}`;
+
+/** Last week Amara worked 8 hours, and Lucía did not clock out. */
+function arrangeLastWeek({ api }: { api: FakeApi }) {
+  addPunch(api.state, { memberId: 'member-staff', type: 'in', effectiveAt: '2027-01-04T09:00Z' });
+  addPunch(api.state, { memberId: 'member-staff', type: 'out', effectiveAt: '2027-01-04T17:00Z' });
+  addPunch(api.state, { memberId: 'member-server', type: 'in', effectiveAt: '2027-01-05T09:00Z' });
+}
+
+function renderLastWeek(role: Role, path = `/timesheets${LAST_WEEK}`) {
+  return renderApp({ role, path, arrange: arrangeLastWeek });
+}
+
+async function changeClockOut(time: string) {
+  await pressControl(/09:00 – 17:00/);
+  await enterText('Clock out', time);
+  await enterText('Reason', 'Left early');
+}
+
+it('approves only the clean timesheets', async () => {
+  const { api } = await renderLastWeek('manager');
+
+  await pressControl('Approve 1 timesheet');
+  await pressControl('Approve');
+
+  expect(api.getRequests('approveTimesheets').map(({ body }) => body)).toEqual([
+    { weekStart: '2027-01-04', timesheets: [{ memberId: 'member-staff', hours: 8, cost: 120 }] },
+  ]);
+  expect(await screen.findByText('Locked')).toBeOnTheScreen();
+  expect(screen.getByText('Missing clock-out')).toBeOnTheScreen();
+});
+
+it('sends the totals that were confirmed, not those of a later live update', async () => {
+  const { api } = await renderLastWeek('manager');
+  await pressControl('Approve 1 timesheet');
+  addPunch(api.state, { memberId: 'member-staff', type: 'in', effectiveAt: '2027-01-06T09:00Z' });
+  addPunch(api.state, { memberId: 'member-staff', type: 'out', effectiveAt: '2027-01-06T11:00Z' });
+  api.publishEvent('timesheets');
+  await advanceTime(5000);
+
+  await pressControl('Approve');
+
+  expect(api.getRequests('approveTimesheets')[0]?.body.timesheets[0]?.hours).toBe(8);
+});
+
+it('shows a supervisor neither cost nor approval', async () => {
+  await renderLastWeek('supervisor');
+
+  expect(await screen.findByText('Amara Okafor')).toBeOnTheScreen();
+  expect(screen.queryByText(/£|Labour cost|^Approve/)).toBeNull();
+});
+
+it('explains to staff that timesheets are not theirs to open', async () => {
+  await renderLastWeek('staff');
+
+  expect(await screen.findByText("You don't have access")).toBeOnTheScreen();
+});
+
+it('saves a correction and shows it in the history', async () => {
+  await renderLastWeek('manager', MEMBER_PATH);
+
+  await changeClockOut('16:00');
+  await pressControl('Save');
+
+  expect(await screen.findByText('Clock-out: 17:00 → 16:00')).toBeOnTheScreen();
+  expect(screen.getAllByText('7.00 h')).toHaveLength(2);
+});
+
+it('needs a reason before it removes hours', async () => {
+  await renderLastWeek('manager', MEMBER_PATH);
+
+  await pressControl(/09:00 – 17:00/);
+  await pressControl('Remove these hours');
+
+  expect(screen.getByText('Say why the times are changing')).toBeOnTheScreen();
+  expect(screen.queryByText('Remove these hours?')).toBeNull();
+});
+
+it('keeps what was typed when a correction is refused', async () => {
+  const { api } = await renderLastWeek('manager', MEMBER_PATH);
+  api.injectFault('correctPunches', { kind: 'refuse', code: 'PUNCH_CHANGED', message: 'Changed' });
+
+  await changeClockOut('16:00');
+  await pressControl('Save');
+
+  expect(screen.getByText('Changed')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Left early')).toBeOnTheScreen();
+});
+
+it('locks an approved week until it is reopened', async () => {
+  await renderLastWeek('manager', MEMBER_PATH);
+  await pressControl('Approve week');
+  await pressControl('Approve');
+
+  await pressControl(/09:00 – 17:00/);
+  expect(screen.queryByText('Edit hours')).toBeNull();
+
+  await pressControl('Reopen week');
+  await pressControl('Reopen');
+  await pressControl(/09:00 – 17:00/);
+  expect(screen.getByText('Edit hours')).toBeOnTheScreen();
+});
+
+it("turns a member's own correction into a waiting request", async () => {
+  await renderLastWeek('staff', `/my-hours${LAST_WEEK}`);
+
+  await changeClockOut('16:00');
+  await pressControl('Send request');
+
+  expect(await screen.findByText('Time correction')).toBeOnTheScreen();
+  expect(screen.getAllByText('8.00 h')).toHaveLength(2);
+});
+
+it('shares the CSV of the week on screen', async () => {
+  const { api, device } = await renderLastWeek('manager');
+
+  await pressControl('Export for payroll');
+  await pressControl('One per person', 'tab');
+  await pressControl('Share CSV');
+
+  expect(api.getRequests('exportTimesheets').map(({ query }) => query)).toEqual([
+    { startDate: '2027-01-04', endDate: '2027-01-10', groupBy: 'member', csvFormat: 'comma' },
+  ]);
+  expect(device.files.shareFile).toHaveBeenCalledTimes(1);
+});
