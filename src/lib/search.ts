@@ -18,13 +18,30 @@ function normalizeText(text: string): string {
     .replace(/[ßæœøłđıς]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
 }
 
+function splitWords(searchText: string): string[] {
+  return normalizeText(searchText).split(/\s+/).filter(Boolean);
+}
+
 /** True if every word of `searchText` occurs in `fields`, ignoring case and accents. */
 export function matchesSearch(
   searchText: string,
   ...fields: (string | null | undefined)[]
 ): boolean {
-  const words = normalizeText(searchText).split(/\s+/).filter(Boolean);
+  const words = splitWords(searchText);
   if (words.length === 0) return true;
   const content = normalizeText(fields.join(' '));
   return words.every((word) => content.includes(word));
+}
+
+/** Returns a search that matches as `matchesSearch` does, and normalises each entry only once. */
+export function createSearch<Entry>(entries: readonly Entry[], getText: (entry: Entry) => string) {
+  let index: { entry: Entry; content: string }[] | undefined;
+  return function searchEntries(searchText: string): readonly Entry[] {
+    const words = splitWords(searchText);
+    if (words.length === 0) return entries;
+    index ??= entries.map((entry) => ({ entry, content: normalizeText(getText(entry)) }));
+    return index
+      .filter(({ content }) => words.every((word) => content.includes(word)))
+      .map(({ entry }) => entry);
+  };
 }

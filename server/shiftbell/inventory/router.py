@@ -91,7 +91,7 @@ async def import_pasted_items(
 @router.get("/items/export", response_class=CsvResponse)
 async def export_items(
     context: ManagerContext,
-    csv_format: Annotated[CsvFormat, Query(alias="format")] = CsvFormat.COMMA,
+    csv_format: Annotated[CsvFormat, Query(alias="csvFormat")] = CsvFormat.COMMA,
 ) -> CsvResponse:
     return CsvResponse(await export.export_items(context, csv_format), file_name="items.csv")
 

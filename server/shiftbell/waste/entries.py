@@ -74,4 +74,4 @@ async def export_entries(context: VenueContext, options: WasteExportOptions) -> 
                 entry.note,
             )
 
-    return await to_thread.run_sync(encode_csv, CSV_HEADER, iterate_rows(), options.format)
+    return await to_thread.run_sync(encode_csv, CSV_HEADER, iterate_rows(), options.csv_format)

@@ -42,4 +42,4 @@ class WasteEntryFilter(DateRange):
 
 
 class WasteExportOptions(DateRange):
-    format: CsvFormat = CsvFormat.COMMA
+    csv_format: CsvFormat = CsvFormat.COMMA

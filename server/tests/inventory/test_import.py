@@ -114,7 +114,7 @@ async def test_import_writes_in_bulk_statements(venue, record_queries):
 @pytest.mark.parametrize("csv_format", ["comma", "semicolon"])
 async def test_export_imports_into_another_venue_unchanged(venue, other_venue, csv_format):
     await add_item(venue, name="=Crème; fraîche", costPerUnit=1.234, par=1200, onHand=2.125)
-    export = await venue.manager.get("/items/export", params={"format": csv_format})
+    export = await venue.manager.get("/items/export", params={"csvFormat": csv_format})
 
     await post_import(other_venue.manager, export.content)
 

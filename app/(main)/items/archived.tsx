@@ -1,0 +1,1 @@
+export { ArchivedItemsScreen as default } from '@/features/inventory/catalogue/ArchivedItemsScreen';

@@ -1,0 +1,1 @@
+export { VarianceScreen as default } from '@/features/inventory/counts/VarianceScreen';

@@ -1,0 +1,1 @@
+export { CountsScreen as default } from '@/features/inventory/counts/CountsScreen';

@@ -1,0 +1,1 @@
+export { CountScreen as default } from '@/features/inventory/counts/CountScreen';

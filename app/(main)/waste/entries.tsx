@@ -1,0 +1,1 @@
+export { WasteEntriesScreen as default } from '@/features/waste/report/WasteEntriesScreen';

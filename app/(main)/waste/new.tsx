@@ -1,0 +1,1 @@
+export { LogWasteScreen as default } from '@/features/waste/LogWasteScreen';

@@ -1,0 +1,1 @@
+export { WasteReportScreen as default } from '@/features/waste/report/WasteReportScreen';

@@ -1,0 +1,94 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { MovementEntry } from '@/api/generated';
+import { BottomSheet } from '@/components/BottomSheet';
+import { Button } from '@/components/Button';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { ListRow } from '@/components/ListRow';
+import { RowGroup } from '@/components/RowGroup';
+import { Text } from '@/components/Text';
+import { PhotoThumbnail } from '@/features/photos/PhotoThumbnail';
+import { useVenueFormat } from '@/store/useVenueFormat';
+
+import { getMovementTitle, MOVEMENT_APPEARANCES } from './movementLabels';
+import { formatStock, formatStockChange, formatUnitCost } from './units';
+import { useCanManageStock } from './useCanManageStock';
+import { useReverseMovement } from './useReverseMovement';
+
+interface MovementSheetProps {
+  movement: MovementEntry;
+  onClose: () => void;
+}
+
+export function MovementSheet({ movement, onClose }: MovementSheetProps) {
+  const { t } = useTranslation(['inventory', 'common']);
+  const { formatDateTime, formatMoney } = useVenueFormat();
+  const canManageStock = useCanManageStock();
+  const reverseMovement = useReverseMovement();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { itemName, qty, unit, countId } = movement;
+
+  function confirmUndo() {
+    onClose();
+    const quantity = formatStock(Math.abs(qty), unit);
+    void reverseMovement(movement.id, t('itemQuantity', { name: itemName, quantity }));
+  }
+
+  function openCount() {
+    onClose();
+    router.push(`/stock-counts/${countId}`);
+  }
+
+  return (
+    <BottomSheet title={itemName} subtitle={formatDateTime(movement.effectiveAt)} onClose={onClose}>
+      <RowGroup>
+        <ListRow
+          {...MOVEMENT_APPEARANCES[movement.kind]}
+          title={getMovementTitle(movement)}
+          subtitle={formatUnitCost(formatMoney(movement.costAtTime, 'unitCost'), unit)}
+          value={formatStockChange(qty, unit)}
+          valueCaption={formatMoney(movement.cost)}
+        />
+        <ListRow
+          icon="person-outline"
+          iconTone="neutral"
+          title={movement.memberName}
+          subtitle={
+            movement.isSyncedLate
+              ? t('movement.receivedAt', { time: formatDateTime(movement.at) })
+              : null
+          }
+        />
+        {movement.answerId !== null && (
+          <ListRow icon="thermometer-outline" iconTone="warning" title={t('movement.afterReading')} />
+        )}
+        {countId !== null && canManageStock && (
+          <ListRow icon="list-outline" title={t('movement.openCount')} onPress={openCount} />
+        )}
+      </RowGroup>
+      {movement.note !== '' && <Text>{movement.note}</Text>}
+      {movement.photoId !== null && (
+        <PhotoThumbnail photoId={movement.photoId} label={itemName} size="wide" />
+      )}
+      {movement.canReverse && (
+        <Button
+          variant="danger"
+          icon="arrow-undo-outline"
+          label={t('movement.undo')}
+          onPress={() => setIsConfirming(true)}
+        />
+      )}
+      <ConfirmDialog
+        isVisible={isConfirming}
+        title={t('movement.undoTitle')}
+        message={t('movement.undoMessage')}
+        confirmLabel={t('common:actions.undo')}
+        isDestructive
+        onConfirm={confirmUndo}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </BottomSheet>
+  );
+}

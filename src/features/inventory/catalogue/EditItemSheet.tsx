@@ -1,0 +1,65 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { ItemDetail } from '@/api/generated';
+import { updateItemMutation } from '@/api/generated/@tanstack/react-query.gen';
+import { useApiMutation } from '@/api/useApiMutation';
+import { BottomSheet } from '@/components/BottomSheet';
+import { Button } from '@/components/Button';
+import { Text } from '@/components/Text';
+
+import { ItemFields } from './ItemFields';
+import { getItemFormValues, itemSchema } from './itemSchema';
+import { useSetArchived } from './useSetArchived';
+
+interface EditItemSheetProps {
+  item: ItemDetail;
+  onClose: () => void;
+}
+
+export function EditItemSheet({ item, onClose }: EditItemSheetProps) {
+  const { t } = useTranslation('inventory');
+  const form = useForm({
+    resolver: zodResolver(itemSchema),
+    defaultValues: getItemFormValues(item),
+  });
+  const setArchived = useSetArchived();
+  const update = useApiMutation({
+    ...updateItemMutation(),
+    form,
+    topics: ['inventory', 'waste'],
+    successMessage: ({ name }) => t('form.saved', { name }),
+    onSuccess: onClose,
+  });
+  const submitForm = form.handleSubmit(({ name, unit, costPerUnit, par, area, supplier }) =>
+    update.mutate({
+      path: { item_id: item.id },
+      body: { name, unit, costPerUnit, par, area, supplier },
+    }),
+  );
+
+  return (
+    <BottomSheet
+      title={t('form.editTitle')}
+      isDirty={form.formState.isDirty}
+      onClose={onClose}
+      footer={<Button label={t('form.save')} isLoading={update.isPending} onPress={submitForm} />}
+    >
+      <ItemFields control={form.control} item={item} />
+      {!item.archived && (
+        <>
+          <Button
+            variant="secondary"
+            size="small"
+            icon="archive-outline"
+            label={t('archive.archive')}
+            isLoading={setArchived.isPending}
+            onPress={() => setArchived.mutate({ id: item.id, archived: true }, { onSuccess: onClose })}
+          />
+          <Text variant="caption">{t('archive.hint')}</Text>
+        </>
+      )}
+    </BottomSheet>
+  );
+}

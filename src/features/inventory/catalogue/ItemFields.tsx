@@ -1,0 +1,79 @@
+import { type Control, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ItemDetail } from '@/api/generated';
+import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/ChipRow';
+import { Field } from '@/components/Field';
+import { FormNumberField, FormTextField } from '@/components/FormFields';
+import { useActiveVenue } from '@/store/activeVenue';
+
+import { getUnitLabel, UNITS } from '../units';
+import { GroupNameField } from './GroupNameField';
+import type { ItemFormValues, ItemValues } from './itemSchema';
+
+interface ItemFieldsProps {
+  control: Control<ItemFormValues, unknown, ItemValues>;
+  /** Absent for a new item. */
+  item?: ItemDetail;
+}
+
+export function ItemFields({ control, item }: ItemFieldsProps) {
+  const { t } = useTranslation('inventory');
+  const { currency } = useActiveVenue().venue;
+  const { field: unitField } = useController({ control, name: 'unit' });
+  const unitLabel = getUnitLabel(unitField.value);
+  const units = item?.hasMovements ? [item.unit] : UNITS;
+
+  return (
+    <>
+      <FormTextField control={control} name="name" label={t('form.name')} autoFocus={!item} />
+      <Field label={t('form.unit')} hint={item?.hasMovements ? t('form.unitFixed') : undefined}>
+        <ChipRow isWrapped>
+          {units.map((unit) => (
+            <Chip
+              key={unit}
+              label={getUnitLabel(unit, 1)}
+              isSelected={unit === unitField.value}
+              onPress={() => unitField.onChange(unit)}
+            />
+          ))}
+        </ChipRow>
+      </Field>
+      <View className="flex-row gap-3">
+        <FormNumberField
+          control={control}
+          name="costPerUnit"
+          label={t('form.cost')}
+          suffix={currency}
+          className="flex-1"
+        />
+        <FormNumberField
+          control={control}
+          name="par"
+          label={t('form.par')}
+          hint={t('form.parHint')}
+          suffix={unitLabel}
+          className="flex-1"
+        />
+      </View>
+      {!item && (
+        <FormNumberField
+          control={control}
+          name="onHand"
+          label={t('form.onHand')}
+          placeholder="0"
+          suffix={unitLabel}
+        />
+      )}
+      <GroupNameField
+        control={control}
+        name="area"
+        label={t('form.area')}
+        placeholder={t('form.areaPlaceholder')}
+      />
+      <GroupNameField control={control} name="supplier" label={t('form.supplier')} />
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { MovementEntry } from '@/api/generated';
+import { listItemMovementsInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { invalidateTopics } from '@/api/topics';
+import { Badge } from '@/components/Badge';
+import { CardList } from '@/components/CardList';
+import { EmptyView } from '@/components/EmptyView';
+import { ListRow } from '@/components/ListRow';
+import { QueryView } from '@/components/QueryView';
+import { ScreenPaddingContext } from '@/components/screenContexts';
+import { useVenueFormat } from '@/store/useVenueFormat';
+
+import { getMovementTitle, MOVEMENT_APPEARANCES } from '../movementLabels';
+import { MovementSheet } from '../MovementSheet';
+import { formatStockChange } from '../units';
+
+interface ItemHistoryProps {
+  itemId: string;
+  header: ReactNode;
+}
+
+export function ItemHistory({ itemId, header }: ItemHistoryProps) {
+  const { t } = useTranslation('inventory');
+  const { formatDateTime, formatMoney } = useVenueFormat();
+  const [openMovement, setOpenMovement] = useState<MovementEntry>();
+  const path = { item_id: itemId };
+  const query = useInfiniteQuery({
+    ...listItemMovementsInfiniteOptions({ path }),
+    initialPageParam: { path },
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+  });
+  const movements = query.data?.pages.flatMap(({ items }) => items) ?? [];
+
+  return (
+    <>
+      <CardList
+        header={header}
+        sections={[{ title: t('detail.history'), items: movements }]}
+        sectionTitleVariant="heading"
+        getKey={(movement) => movement.id}
+        onRefresh={() => invalidateTopics(['inventory'])}
+        onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
+        empty={
+          <ScreenPaddingContext value>
+            <QueryView query={query}>
+              {() => (
+                <EmptyView
+                  icon="time-outline"
+                  title={t('detail.noHistory')}
+                  message={t('detail.noHistoryMessage')}
+                />
+              )}
+            </QueryView>
+          </ScreenPaddingContext>
+        }
+        renderItem={(movement) => (
+          <ListRow
+            {...MOVEMENT_APPEARANCES[movement.kind]}
+            title={getMovementTitle(movement)}
+            titleAccessory={
+              movement.isReversed && !movement.reversesId && <Badge label={t('movement.undone')} />
+            }
+            subtitle={formatDateTime(movement.effectiveAt)}
+            value={formatStockChange(movement.qty, movement.unit)}
+            valueCaption={formatMoney(movement.cost)}
+            onPress={() => setOpenMovement(movement)}
+          />
+        )}
+      />
+      {openMovement && (
+        <MovementSheet movement={openMovement} onClose={() => setOpenMovement(undefined)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createItemMutation } from '@/api/generated/@tanstack/react-query.gen';
+import { useApiMutation } from '@/api/useApiMutation';
+import { navigateBack } from '@/components/AppBar';
+import { Button } from '@/components/Button';
+import { NoPermissionView } from '@/components/NoPermissionView';
+import { Screen } from '@/components/Screen';
+import { useDiscardGuard } from '@/components/useDiscardGuard';
+import { useHasRole } from '@/store/activeVenue';
+
+import { ItemFields } from './ItemFields';
+import { getItemFormValues, itemSchema, type ItemValues } from './itemSchema';
+
+export function NewItemScreen() {
+  const { t } = useTranslation('inventory');
+  const isManager = useHasRole('manager');
+  const form = useForm({ resolver: zodResolver(itemSchema), defaultValues: getItemFormValues() });
+  const { discardDialog, allowLeave } = useDiscardGuard(form.formState.isDirty);
+  const create = useApiMutation({
+    ...createItemMutation(),
+    form,
+    topics: ['inventory'],
+    successMessage: ({ name }) => t('form.added', { name }),
+  });
+
+  function closeScreen() {
+    allowLeave();
+    navigateBack();
+  }
+
+  function startNextItem({ area, supplier }: ItemValues) {
+    form.reset({ ...getItemFormValues(), area, supplier });
+  }
+
+  function saveItem(onSaved: (values: ItemValues) => void) {
+    void form.handleSubmit((body) => create.mutate({ body }, { onSuccess: () => onSaved(body) }))();
+  }
+
+  const footer = (
+    <View className="flex-row gap-2">
+      <Button
+        variant="secondary"
+        label={t('form.saveAndAdd')}
+        isDisabled={create.isPending}
+        onPress={() => saveItem(startNextItem)}
+        className="flex-1"
+      />
+      <Button
+        label={t('form.save')}
+        isLoading={create.isPending}
+        onPress={() => saveItem(closeScreen)}
+        className="flex-1"
+      />
+    </View>
+  );
+
+  return (
+    <Screen title={t('form.newTitle')} footer={isManager && footer}>
+      {isManager ? <ItemFields control={form.control} /> : <NoPermissionView />}
+      {discardDialog}
+    </Screen>
+  );
+}

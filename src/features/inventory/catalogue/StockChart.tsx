@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Svg, { Line, Path } from 'react-native-svg';
+
+import type { ItemDetail } from '@/api/generated';
+import { Card } from '@/components/Card';
+import { Text } from '@/components/Text';
+import { formatDate } from '@/lib/dateFormat';
+import { useThemeColors } from '@/theme/useThemeColors';
+
+import { formatStock } from '../units';
+
+const HEIGHT = 104;
+const PADDING = 4;
+
+/** The closing stock of each recent day, as steps against a dashed line at par. */
+export function StockChart({ item }: { item: ItemDetail }) {
+  const { t } = useTranslation(['inventory', 'common']);
+  const colors = useThemeColors();
+  const { stockLevels, par, unit } = item;
+  const quantities = stockLevels.map(({ onHand }) => onHand);
+  const [minQty, maxQty] = [Math.min(...quantities), Math.max(...quantities)];
+  const bottomQty = Math.min(0, minQty);
+  const qtyRange = Math.max(maxQty, par) - bottomQty || 1;
+  const getY = (qty: number) =>
+    HEIGHT - PADDING - ((qty - bottomQty) / qtyRange) * (HEIGHT - 2 * PADDING);
+  const steps = quantities.map((qty, index) => `V${getY(qty)} H${index + 1}`).join(' ');
+  const range = t('detail.chartRange', {
+    min: formatStock(minQty, unit),
+    max: formatStock(maxQty, unit),
+  });
+  const [firstLevel] = stockLevels;
+  if (!firstLevel) return null;
+
+  return (
+    <Card contentClassName="gap-2 p-4">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="overline">{t('detail.chartTitle', { count: stockLevels.length })}</Text>
+        <Text variant="caption">{range}</Text>
+      </View>
+      <View accessible role="img" aria-label={range}>
+        <Svg
+          width="100%"
+          height={HEIGHT}
+          viewBox={`0 0 ${quantities.length} ${HEIGHT}`}
+          preserveAspectRatio="none"
+        >
+          <Path d={`M0 ${getY(0)} ${steps} V${getY(0)} Z`} fill={colors.primarySoft} />
+          {par > 0 && (
+            <Line
+              x2={quantities.length}
+              y1={getY(par)}
+              y2={getY(par)}
+              stroke={colors.warningFill}
+              strokeWidth={1.5}
+              strokeDasharray="4 4"
+              vectorEffect="non-scaling-stroke"
+            />
+          )}
+          <Path
+            d={`M0 ${getY(firstLevel.onHand)} ${steps}`}
+            fill="none"
+            stroke={colors.primary}
+            strokeWidth={2}
+            strokeLinejoin="round"
+            vectorEffect="non-scaling-stroke"
+          />
+        </Svg>
+      </View>
+      <View className="flex-row justify-between">
+        <Text variant="caption">{formatDate(firstLevel.date, 'short')}</Text>
+        {par > 0 && (
+          <Text variant="caption" color="warning">
+            {t('detail.parLegend')}
+          </Text>
+        )}
+        <Text variant="caption">{t('common:dates.today')}</Text>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+
+import type { ItemRead } from '@/api/generated';
+import { i18n } from '@/i18n';
+import {
+  createRequiredTextSchema,
+  createTextSchema,
+  decimalSchema,
+  optionalDecimalSchema,
+  TEXT_LIMITS,
+} from '@/lib/fieldSchemas';
+import { formatDecimalInput } from '@/lib/numbers';
+
+import { stockLevelSchema, unitCostSchema, UNITS } from '../units';
+
+const optionalStockLevelSchema = optionalDecimalSchema
+  .transform((qty) => qty ?? 0)
+  .pipe(stockLevelSchema);
+
+export const itemSchema = z.object({
+  name: createRequiredTextSchema(TEXT_LIMITS.name, i18n.t('inventory:form.nameRequired')),
+  unit: z.enum(UNITS),
+  costPerUnit: decimalSchema.pipe(unitCostSchema),
+  par: optionalStockLevelSchema,
+  onHand: optionalStockLevelSchema,
+  area: createTextSchema(TEXT_LIMITS.name),
+  supplier: createTextSchema(TEXT_LIMITS.name),
+});
+
+export type ItemFormValues = z.input<typeof itemSchema>;
+export type ItemValues = z.output<typeof itemSchema>;
+
+export function getItemFormValues(item?: ItemRead): ItemFormValues {
+  return {
+    name: item?.name ?? '',
+    unit: item?.unit ?? 'kg',
+    costPerUnit: formatDecimalInput(item?.costPerUnit),
+    par: formatDecimalInput(item?.par),
+    onHand: '',
+    area: item?.area ?? '',
+    supplier: item?.supplier ?? '',
+  };
+}

@@ -1,0 +1,68 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import type { ItemRead } from '@/api/generated';
+import { listStockCountsInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { CardList } from '@/components/CardList';
+import { ListRow } from '@/components/ListRow';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { ScreenPaddingContext } from '@/components/screenContexts';
+import { SectionHeader } from '@/components/SectionHeader';
+import { Text } from '@/components/Text';
+import { useVenueFormat } from '@/store/useVenueFormat';
+
+import { ItemsGate } from '../ItemsGate';
+import { useCanManageStock } from '../useCanManageStock';
+import { CountAreas } from './CountAreas';
+
+function CountList({ items }: { items: ItemRead[] }) {
+  const { t } = useTranslation('inventory');
+  const { formatDateTime, formatMoney } = useVenueFormat();
+  const query = useInfiniteQuery({
+    ...listStockCountsInfiniteOptions(),
+    initialPageParam: {},
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+  });
+
+  return (
+    <Screen title={t('count.title')} isScrollable={false}>
+      <CardList
+        header={
+          <>
+            <CountAreas items={items} />
+            <SectionHeader title={t('count.past')} />
+          </>
+        }
+        sections={[{ items: query.data?.pages.flatMap((page) => page.items) ?? [] }]}
+        getKey={(count) => count.id}
+        onRefresh={query.refetch}
+        onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
+        empty={
+          <ScreenPaddingContext value>
+            <QueryView query={query}>{() => <Text color="textMuted">{t('count.noPast')}</Text>}</QueryView>
+          </ScreenPaddingContext>
+        }
+        renderItem={(count) => (
+          <ListRow
+            title={count.area || t('noArea')}
+            subtitle={`${formatDateTime(count.completedAt)} · ${count.memberName}`}
+            value={formatMoney(count.varianceCost)}
+            valueCaption={t('itemCount', { count: count.lineCount })}
+            onPress={() => router.push(`/stock-counts/${count.id}`)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+export function CountsScreen() {
+  const { t } = useTranslation('inventory');
+  return (
+    <ItemsGate title={t('count.title')} isAllowed={useCanManageStock()}>
+      {(items) => <CountList items={items} />}
+    </ItemsGate>
+  );
+}

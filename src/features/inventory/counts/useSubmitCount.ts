@@ -1,0 +1,34 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import type { CountLineCreate } from '@/api/generated';
+import { navigateBack } from '@/components/AppBar';
+import { showSuccessToast } from '@/components/toast';
+import { useQueuedWrite } from '@/offline/useQueuedWrite';
+
+import { deleteDraft } from './countDrafts';
+
+/** Queues the count and then shows its variance. A refusal keeps the draft. */
+export function useSubmitCount(area: string, draftKey: string) {
+  const { t } = useTranslation('inventory');
+  const submitWrite = useQueuedWrite();
+
+  return useMutation({
+    mutationFn: (lines: CountLineCreate[]) =>
+      submitWrite({
+        operation: 'createStockCount',
+        body: { area, lines },
+        topics: ['inventory'],
+        title: t('count.title'),
+        detail: `${area || t('noArea')}, ${t('itemCount', { count: lines.length })}`,
+      }),
+    onSuccess(outcome) {
+      if (outcome.status === 'refused') return;
+      deleteDraft(draftKey);
+      showSuccessToast(t(outcome.status === 'saved' ? 'count.saved' : 'count.queued'));
+      if (outcome.status === 'saved') router.replace(`/stock-counts/${outcome.data.id}`);
+      else navigateBack();
+    },
+  });
+}

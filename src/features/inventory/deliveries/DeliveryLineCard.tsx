@@ -1,0 +1,60 @@
+import type { Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { DeliveryCreate, ItemRead } from '@/api/generated';
+import { Card } from '@/components/Card';
+import { FormNumberField } from '@/components/FormFields';
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { useHasRole } from '@/store/activeVenue';
+import { useVenueFormat } from '@/store/useVenueFormat';
+
+import { formatOnHand, getUnitLabel } from '../units';
+import type { DeliveryFormValues } from './deliverySchema';
+
+interface DeliveryLineCardProps {
+  control: Control<DeliveryFormValues, unknown, DeliveryCreate>;
+  index: number;
+  item: ItemRead;
+  onRemove: () => void;
+}
+
+export function DeliveryLineCard({ control, index, item, onRemove }: DeliveryLineCardProps) {
+  const { t } = useTranslation('inventory');
+  const { formatMoney } = useVenueFormat();
+  const isManager = useHasRole('manager');
+  const { name } = item;
+
+  return (
+    <Card contentClassName="gap-2 p-3.5">
+      <View className="flex-row items-center gap-2">
+        <View className="flex-1 gap-px">
+          <Text variant="label">{name}</Text>
+          <Text variant="caption">{formatOnHand(item)}</Text>
+        </View>
+        <IconButton icon="close" label={t('delivery.remove', { name })} onPress={onRemove} />
+      </View>
+      <View className="flex-row gap-3">
+        <FormNumberField
+          control={control}
+          name={`lines.${index}.qty`}
+          label={t('delivery.qty')}
+          aria-label={t('delivery.qtyOf', { name })}
+          suffix={getUnitLabel(item.unit)}
+          className="flex-1"
+        />
+        {isManager && (
+          <FormNumberField
+            control={control}
+            name={`lines.${index}.costPerUnit`}
+            label={t('delivery.cost')}
+            aria-label={t('delivery.costOf', { name })}
+            placeholder={formatMoney(item.costPerUnit, 'unitCost')}
+            className="flex-1"
+          />
+        )}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,112 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ImportResult } from '@/api/generated';
+import { useApiMutation } from '@/api/useApiMutation';
+import { navigateBack } from '@/components/AppBar';
+import { Button } from '@/components/Button';
+import { FormError } from '@/components/FormFields';
+import { NoPermissionView } from '@/components/NoPermissionView';
+import { Screen } from '@/components/Screen';
+import { useDiscardGuard } from '@/components/useDiscardGuard';
+import { useDeviceServices } from '@/device/useDeviceServices';
+import { useHasRole } from '@/store/activeVenue';
+
+import { ImportPreview } from './ImportPreview';
+import { ImportSourceForm } from './ImportSourceForm';
+import { type ImportSource, useImport } from './useImport';
+
+// Android labels a CSV file with any of the first three types.
+const FILE_TYPES = [
+  'text/csv',
+  'text/comma-separated-values',
+  'application/vnd.ms-excel',
+  'text/tab-separated-values',
+  'text/plain',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+];
+
+export function ImportScreen() {
+  const { t } = useTranslation('inventory');
+  const isManager = useHasRole('manager');
+  const { files } = useDeviceServices();
+  const [text, setText] = useState('');
+  const [preview, setPreview] = useState<{ source: ImportSource; result: ImportResult }>();
+  const { discardDialog, allowLeave } = useDiscardGuard(text !== '');
+  const request = useImport(() => {
+    allowLeave();
+    navigateBack();
+  });
+
+  function sendSource(source: ImportSource, { dryRun }: { dryRun: boolean }) {
+    request.mutate({ source, dryRun }, { onSuccess: (result) => setPreview({ source, result }) });
+  }
+
+  const pickFile = useApiMutation({
+    mutationFn: () => files.pickFile(FILE_TYPES),
+    onSuccess: (file) => file && sendSource({ file }, { dryRun: true }),
+  });
+
+  function closePreview() {
+    request.reset();
+    setPreview(undefined);
+  }
+
+  if (!isManager) {
+    return (
+      <Screen title={t('import.title')}>
+        <NoPermissionView />
+      </Screen>
+    );
+  }
+
+  if (!preview) {
+    const previewButton = (
+      <Button
+        label={t('import.preview')}
+        isLoading={request.isPending}
+        onPress={() => sendSource({ text }, { dryRun: true })}
+      />
+    );
+    return (
+      <Screen title={t('import.title')} footer={text.trim() !== '' && previewButton}>
+        <ImportSourceForm
+          fileAction={{ onPress: () => pickFile.mutate(), isLoading: request.isPending }}
+          error={request.error?.message}
+          text={text}
+          onChangeText={setText}
+        />
+        {discardDialog}
+      </Screen>
+    );
+  }
+
+  const { source, result } = preview;
+  const changeCount = result.createdCount + result.updatedCount;
+  const canApply = result.rowErrors.length === 0 && changeCount > 0;
+  return (
+    <Screen
+      title={t('import.previewTitle')}
+      subtitle={'file' in source ? source.file.name : t('import.pastedRows')}
+      onBack={closePreview}
+      isScrollable={false}
+      footer={
+        <>
+          <FormError message={request.error?.message} />
+          {canApply ? (
+            <Button
+              label={t('import.apply', { count: changeCount })}
+              isLoading={request.isPending}
+              onPress={() => sendSource(source, { dryRun: false })}
+            />
+          ) : (
+            <Button variant="secondary" label={t('import.startAgain')} onPress={closePreview} />
+          )}
+        </>
+      }
+    >
+      <ImportPreview preview={result} />
+      {discardDialog}
+    </Screen>
+  );
+}

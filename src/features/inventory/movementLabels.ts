@@ -1,0 +1,31 @@
+import type { MovementEntry, MovementKind, WasteReason } from '@/api/generated';
+import type { IconName } from '@/components/Icon';
+import { i18n } from '@/i18n';
+import type { Tone } from '@/theme/tones';
+
+export const WASTE_REASON_ICONS: Record<WasteReason, IconName> = {
+  spoiled: 'leaf-outline',
+  overproduced: 'layers-outline',
+  dropped: 'arrow-down-outline',
+  expired: 'hourglass-outline',
+  returned: 'return-up-back-outline',
+  other: 'ellipsis-horizontal',
+};
+
+export const MOVEMENT_APPEARANCES: Record<MovementKind, { icon: IconName; iconTone: Tone }> = {
+  receive: { icon: 'download-outline', iconTone: 'success' },
+  waste: { icon: 'trash-outline', iconTone: 'danger' },
+  count_adjust: { icon: 'clipboard-outline', iconTone: 'primary' },
+};
+
+export function getReasonLabel(reason: WasteReason): string {
+  return i18n.t(`inventory:reasons.${reason}`);
+}
+
+export function getMovementTitle(movement: MovementEntry): string {
+  const { kind, reason } = movement;
+  if (movement.reversesId) return i18n.t(`inventory:movement.reversals.${kind}`);
+  if (movement.isOpeningStock) return i18n.t('inventory:movement.openingStock');
+  const title = i18n.t(`inventory:movement.kinds.${kind}`);
+  return reason ? `${title} · ${getReasonLabel(reason)}` : title;
+}

@@ -1,0 +1,112 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ItemRead } from '@/api/generated';
+import { useApiMutation } from '@/api/useApiMutation';
+import { CardList } from '@/components/CardList';
+import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/ChipRow';
+import { EmptyView } from '@/components/EmptyView';
+import { Screen } from '@/components/Screen';
+import { useDeviceServices } from '@/device/useDeviceServices';
+import { formatDate } from '@/lib/dateFormat';
+import { formatDecimalInput, parseDecimal } from '@/lib/numbers';
+import { useActiveVenue } from '@/store/activeVenue';
+import { useVenueFormat } from '@/store/useVenueFormat';
+
+import { ItemsGate } from '../ItemsGate';
+import { QuantityRow } from '../QuantityRow';
+import { getOrderQty, groupItems } from '../stockRules';
+import { TotalFooter } from '../TotalFooter';
+import { formatStock } from '../units';
+import { useCanManageStock } from '../useCanManageStock';
+import { formatOrder } from './orderText';
+
+function OrderList({ lowItems }: { lowItems: ItemRead[] }) {
+  const { t } = useTranslation(['inventory', 'common']);
+  const { venue } = useActiveVenue();
+  const { today, formatMoney } = useVenueFormat();
+  const { files } = useDeviceServices();
+  const [textsByItemId, setTextsByItemId] = useState<Record<string, string>>({});
+  const [supplier, setSupplier] = useState<string>();
+
+  const getText = (item: ItemRead) => textsByItemId[item.id] ?? formatDecimalInput(getOrderQty(item));
+  const getQty = (item: ItemRead) => parseDecimal(getText(item)) ?? 0;
+  const isInvalid = (item: ItemRead) => parseDecimal(getText(item).trim() || '0') === null;
+  const groups = groupItems(lowItems, 'supplier');
+  const selectedGroup = groups.find(({ name }) => name === supplier);
+  const visibleItems = selectedGroup?.items ?? lowItems;
+  const orderedItems = visibleItems.filter((item) => getQty(item) > 0);
+  const totalCost = orderedItems.reduce((total, item) => total + getQty(item) * item.costPerUnit, 0);
+  const heading = t('order.heading', { venue: venue.name, date: formatDate(today) });
+  const share = useApiMutation({
+    mutationFn: () => files.shareText(formatOrder(heading, orderedItems, getQty)),
+  });
+
+  const supplierChips = (
+    <ChipRow>
+      <Chip label={t('stock.all')} isSelected={!selectedGroup} onPress={() => setSupplier(undefined)} />
+      {groups.map(({ name }) => (
+        <Chip
+          key={name}
+          label={name || t('order.noSupplier')}
+          isSelected={name === supplier}
+          onPress={() => setSupplier(name)}
+        />
+      ))}
+    </ChipRow>
+  );
+  const footer = (
+    <TotalFooter
+      caption={t('itemCount', { count: orderedItems.length })}
+      total={formatMoney(totalCost)}
+      action={{
+        label: t('order.share'),
+        isDisabled: orderedItems.length === 0 || visibleItems.some(isInvalid),
+        onPress: () => share.mutate(),
+      }}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('order.title')}
+      subtitle={t('order.subtitle')}
+      isScrollable={false}
+      footer={lowItems.length > 0 && footer}
+    >
+      <CardList
+        header={groups.length > 1 && supplierChips}
+        sections={(selectedGroup ? [selectedGroup] : groups).map(({ name, items }) => ({
+          title: name || t('order.noSupplier'),
+          items,
+        }))}
+        getKey={(item) => item.id}
+        empty={
+          <EmptyView icon="checkmark" tone="success" title={t('order.emptyTitle')} message={t('order.emptyMessage')} />
+        }
+        renderItem={(item) => (
+          <QuantityRow
+            item={item}
+            caption={t('order.line', {
+              onHand: formatStock(item.onHand, item.unit),
+              par: formatStock(item.par, item.unit),
+            })}
+            value={getText(item)}
+            error={isInvalid(item) ? t('common:validation.number') : undefined}
+            onChangeText={(text) => setTextsByItemId({ ...textsByItemId, [item.id]: text })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+export function OrderListScreen() {
+  const { t } = useTranslation('inventory');
+  return (
+    <ItemsGate title={t('order.title')} isAllowed={useCanManageStock()}>
+      {(items) => <OrderList lowItems={items.filter((item) => item.isLowStock)} />}
+    </ItemsGate>
+  );
+}

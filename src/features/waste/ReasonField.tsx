@@ -1,0 +1,36 @@
+import { type Control, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ActionTile } from '@/components/ActionTile';
+import { Field } from '@/components/Field';
+import { getReasonLabel, WASTE_REASON_ICONS } from '@/features/inventory/movementLabels';
+
+import { WASTE_REASONS, type WasteFormValues, type WasteValues } from './wasteSchema';
+
+const REASON_ROWS = [WASTE_REASONS.slice(0, 3), WASTE_REASONS.slice(3)];
+
+export function ReasonField({ control }: { control: Control<WasteFormValues, unknown, WasteValues> }) {
+  const { t } = useTranslation('waste');
+  const { field, fieldState } = useController({ control, name: 'reason' });
+
+  return (
+    <Field label={t('form.reason')} error={fieldState.error?.message}>
+      <View role="radiogroup" aria-label={t('form.reason')} className="gap-2">
+        {REASON_ROWS.map((reasons) => (
+          <View key={reasons[0]} className="flex-row gap-2">
+            {reasons.map((reason) => (
+              <ActionTile
+                key={reason}
+                icon={WASTE_REASON_ICONS[reason]}
+                label={getReasonLabel(reason)}
+                isSelected={reason === field.value}
+                onPress={() => field.onChange(reason)}
+              />
+            ))}
+          </View>
+        ))}
+      </View>
+    </Field>
+  );
+}

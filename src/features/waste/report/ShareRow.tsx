@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+
+import { ProgressBar } from '@/components/ProgressBar';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { useVenueFormat } from '@/store/useVenueFormat';
+
+interface ShareRowProps {
+  label: string;
+  detail: string;
+  cost: number;
+  /** The cost that fills the bar. */
+  maxCost?: number;
+  onPress: () => void;
+}
+
+/** One line of a breakdown: a cost and a bar that compares it with the highest. */
+export function ShareRow({ label, detail, cost, maxCost = cost, onPress }: ShareRowProps) {
+  const { formatMoney } = useVenueFormat();
+  return (
+    <Touchable onPress={onPress} contentClassName="min-h-11 justify-center gap-1.5 px-3.5 py-2">
+      <View className="flex-row items-baseline gap-2">
+        <Text numberOfLines={1} className="shrink">
+          {label}
+        </Text>
+        <Text variant="caption" className="shrink-0 grow">
+          {detail}
+        </Text>
+        <Text variant="label" isTabular className="shrink-0">
+          {formatMoney(cost)}
+        </Text>
+      </View>
+      <View aria-hidden>
+        <ProgressBar label={label} progress={cost / maxCost} />
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,79 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { MovementEntry } from '@/api/generated';
+import { listWasteEntriesInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { CardList } from '@/components/CardList';
+import { EmptyView } from '@/components/EmptyView';
+import { Icon } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { getReasonLabel, WASTE_REASON_ICONS } from '@/features/inventory/movementLabels';
+import { MovementSheet } from '@/features/inventory/MovementSheet';
+import { formatStock } from '@/features/inventory/units';
+import { formatDateRange } from '@/lib/dateFormat';
+import { useVenueFormat } from '@/store/useVenueFormat';
+
+import type { EntryFilter } from './openEntries';
+
+function EntryRow({ entry, onPress }: { entry: MovementEntry; onPress: () => void }) {
+  const { formatMoney, formatTime } = useVenueFormat();
+  const reason = entry.reason ?? 'other';
+  const details = [formatTime(entry.effectiveAt), getReasonLabel(reason), entry.note];
+  return (
+    <ListRow
+      icon={WASTE_REASON_ICONS[reason]}
+      title={entry.itemName}
+      titleAccessory={entry.photoId !== null && <Icon name="image-outline" size={16} color="textMuted" />}
+      subtitle={details.filter(Boolean).join(' · ')}
+      value={formatMoney(entry.cost)}
+      valueCaption={formatStock(-entry.qty, entry.unit)}
+      onPress={onPress}
+    />
+  );
+}
+
+export function WasteEntriesScreen() {
+  const { t } = useTranslation('waste');
+  const { today, formatDay, toLocalDate } = useVenueFormat();
+  const { startDate = today, endDate = today, reason, itemId } = useLocalSearchParams<Partial<EntryFilter>>();
+  const [openEntry, setOpenEntry] = useState<MovementEntry>();
+  const query = useInfiniteQuery({
+    ...listWasteEntriesInfiniteOptions({ query: { startDate, endDate, reason, itemId } }),
+    initialPageParam: null,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+  });
+
+  const entries = query.data?.pages.flatMap(({ items }) => items) ?? [];
+  const entriesByDate = new Map<string, MovementEntry[]>();
+  for (const entry of entries) {
+    const date = toLocalDate(entry.effectiveAt);
+    entriesByDate.set(date, [...(entriesByDate.get(date) ?? []), entry]);
+  }
+  const filterLabels = [
+    formatDateRange({ startDate, endDate }),
+    reason && getReasonLabel(reason),
+    itemId && entries[0]?.itemName,
+  ];
+
+  return (
+    <Screen title={t('entries.title')} subtitle={filterLabels.filter(Boolean).join(' · ')} isScrollable={false}>
+      <QueryView query={query}>
+        {() => (
+          <CardList
+            sections={[...entriesByDate].map(([date, items]) => ({ title: formatDay(date), items }))}
+            getKey={(entry) => entry.id}
+            renderItem={(entry) => <EntryRow entry={entry} onPress={() => setOpenEntry(entry)} />}
+            empty={<EmptyView icon="leaf-outline" tone="success" title={t('report.emptyTitle')} />}
+            onRefresh={query.refetch}
+            onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
+          />
+        )}
+      </QueryView>
+      {openEntry && <MovementSheet movement={openEntry} onClose={() => setOpenEntry(undefined)} />}
+    </Screen>
+  );
+}

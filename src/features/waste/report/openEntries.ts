@@ -1,0 +1,13 @@
+import { router } from 'expo-router';
+
+import type { WasteReason } from '@/api/generated';
+import type { DateRange } from '@/lib/dates';
+
+export type EntryFilter = Pick<DateRange, 'startDate' | 'endDate'> & {
+  reason?: WasteReason;
+  itemId?: string;
+};
+
+export function openEntries(filter: EntryFilter): void {
+  router.push({ pathname: '/waste/entries', params: filter });
+}

@@ -1,0 +1,71 @@
+import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ItemRead } from '@/api/generated';
+import { showSuccessToast } from '@/components/toast';
+import { getReasonLabel } from '@/features/inventory/movementLabels';
+import { exceedsStock } from '@/features/inventory/stockRules';
+import { formatStock } from '@/features/inventory/units';
+import { useReverseMovement } from '@/features/inventory/useReverseMovement';
+import { useQueuedWrite } from '@/offline/useQueuedWrite';
+import { useHasRole } from '@/store/activeVenue';
+
+import type { WasteValues } from './wasteSchema';
+
+const EXCEEDS_STOCK_CODE = 'WASTE_EXCEEDS_STOCK';
+
+interface WasteEntry {
+  item: ItemRead;
+  values: WasteValues & { answerId?: string; isConfirmed?: boolean };
+}
+
+/** Queues waste. A manager's entry above stock waits in `unconfirmedEntry` for `confirmEntry`. */
+export function useLogWaste(onLogged: () => void) {
+  const { t } = useTranslation(['waste', 'inventory']);
+  const isManager = useHasRole('manager');
+  const submitWrite = useQueuedWrite();
+  const reverseMovement = useReverseMovement();
+  const [unconfirmedEntry, setUnconfirmedEntry] = useState<WasteEntry>();
+
+  async function submitEntry(entry: WasteEntry): Promise<void> {
+    const { item, values } = entry;
+    if (isManager && !values.isConfirmed && exceedsStock(item, values.qty)) {
+      return setUnconfirmedEntry(entry);
+    }
+    const id = randomUUID();
+    const quantity = formatStock(values.qty, item.unit);
+    const description = t('inventory:itemQuantity', { name: item.name, quantity });
+    const outcome = await submitWrite(
+      {
+        operation: 'createMovement',
+        body: { ...values, id, kind: 'waste' },
+        topics: ['inventory', 'waste', 'approvals'],
+        title: t('form.queueTitle'),
+        detail: [description, getReasonLabel(values.reason), values.note].filter(Boolean).join(' · '),
+      },
+      { handledErrorCodes: [EXCEEDS_STOCK_CODE] },
+    );
+    if (outcome.status === 'refused') {
+      // The server's stock can be lower than the stock that this device last saw.
+      if (outcome.error.code === EXCEEDS_STOCK_CODE) setUnconfirmedEntry(entry);
+      return;
+    }
+    showSuccessToast(t(`form.outcomes.${outcome.status}`, { description }), {
+      onUndo: () => void reverseMovement(id, description),
+    });
+    onLogged();
+  }
+
+  const { mutate: logWaste, isPending } = useMutation({ mutationFn: submitEntry });
+  const cancelEntry = () => setUnconfirmedEntry(undefined);
+
+  function confirmEntry() {
+    if (!unconfirmedEntry) return;
+    cancelEntry();
+    logWaste({ ...unconfirmedEntry, values: { ...unconfirmedEntry.values, isConfirmed: true } });
+  }
+
+  return { logWaste, isPending, isConfirming: unconfirmedEntry !== undefined, confirmEntry, cancelEntry };
+}
