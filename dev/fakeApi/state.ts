@@ -1,7 +1,9 @@
 import type {
   ApprovalRequestRead,
   DepartmentRead,
+  ItemRead,
   MemberRead,
+  MovementEntry,
   PunchRead,
   Role,
   SessionRead,
@@ -9,6 +11,7 @@ import type {
   VenueRead,
 } from '@/api/generated';
 
+import { createItems } from './items';
 import { getRecord, Refusal } from './types';
 
 /** The data that several features share. A feature keeps its own records in its handler file. */
@@ -19,6 +22,9 @@ export interface FakeState {
   shifts: ShiftRead[];
   approvalRequests: ApprovalRequestRead[];
   punches: PunchRead[];
+  items: ItemRead[];
+  /** Oldest first. One with a `reviewStatus` has not changed the stock. */
+  movements: MovementEntry[];
 }
 
 export const FAKE_PASSWORD = 'password';
@@ -70,6 +76,8 @@ export function createFakeState(): FakeState {
     ],
     approvalRequests: [],
     punches: [],
+    items: createItems(),
+    movements: [],
     shifts: [],
     members: [
       buildMember('owner', 'Olivia Grant', 'owner', FRONT_OF_HOUSE_ID),

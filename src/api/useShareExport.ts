@@ -1,7 +1,9 @@
 import type { AxiosResponse } from 'axios';
 
 import { useDeviceServices } from '@/device/useDeviceServices';
+import { hasDecimalComma } from '@/lib/numbers';
 
+import type { CsvFormat } from './generated';
 import { useApiMutation } from './useApiMutation';
 
 const DOWNLOAD_OPTIONS = { responseType: 'arraybuffer', timeout: 120_000 } as const;
@@ -10,6 +12,11 @@ export type Download = (options: typeof DOWNLOAD_OPTIONS) => Promise<AxiosRespon
 
 function getFileName(contentDisposition: string): string {
   return /filename="?([^";/]+)/.exec(contentDisposition)?.[1] ?? 'shiftbell-export';
+}
+
+/** Spreadsheet programs expect semicolons between values where the decimal separator is a comma. */
+export function getCsvFormat(): CsvFormat {
+  return hasDecimalComma() ? 'semicolon' : 'comma';
 }
 
 /**

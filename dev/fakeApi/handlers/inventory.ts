@@ -1,6 +1,119 @@
+import type { CountRead, ImportResult, MovementCreate, MemberRead } from '@/api/generated';
+import { exceedsStock } from '@/features/inventory/stockRules';
+import { addDays, listDates, toLocalDate } from '@/lib/dates';
+import { isRoleAtLeast } from '@/store/activeVenue';
+
+import { buildItem } from '../items';
+import { addMovement, listMovements } from '../ledger';
 import type { FakeState } from '../state';
-import type { Handlers } from '../types';
+import { getRecord, type Handlers, Refusal } from '../types';
+import { addRequest } from './approvals';
+
+function buildImportResult(dryRun = false): ImportResult {
+  const row = { name: 'Sea salt', unit: 'kg', costPerUnit: 3.9, par: 3, area: 'Dry store' } as const;
+  return {
+    isApplied: !dryRun,
+    createdCount: 1,
+    updatedCount: 0,
+    rows: [{ ...row, row: 2, action: 'create', supplier: '', openingStock: 4 }],
+    rowErrors: [],
+    ignoredColumns: [],
+  };
+}
+
+function addWaste(state: FakeState, member: MemberRead, write: MovementCreate) {
+  const item = getRecord(state.items, write.itemId);
+  const isManager = isRoleAtLeast(member.role, 'manager');
+  const waste = { ...write, qty: -write.qty };
+  if (!exceedsStock(item, write.qty) || (isManager && write.isConfirmed)) {
+    return addMovement(state, member, waste);
+  }
+  if (isManager) throw new Refusal('WASTE_EXCEEDS_STOCK', "That's more than is in stock.");
+  const summary = `${item.name}: ${write.qty} ${item.unit} wasted`;
+  addRequest(state, { id: write.id, kind: 'waste_above_stock', member, subjectId: item.id, summary });
+  return addMovement(state, member, { ...waste, reviewStatus: 'pending' });
+}
 
 export function createInventoryHandlers(state: FakeState): Handlers<'inventory'> {
-  return {};
+  const counts: CountRead[] = [];
+  const findMovement = (movementId: string) => state.movements.find(({ id }) => id === movementId);
+  const listItemMovements = (itemId: string) =>
+    listMovements(state).filter((movement) => movement.itemId === itemId);
+
+  return {
+    listItems: ({ query: { archived = false } }) =>
+      state.items
+        .filter((item) => item.archived === archived)
+        .sort((left, right) => left.name.localeCompare(right.name)),
+    createItem({ body: { onHand, ...fields }, member }) {
+      const item = buildItem({ ...fields, id: `item-${state.items.length + 1}` });
+      state.items.push(item);
+      if (onHand) {
+        addMovement(state, member, { itemId: item.id, kind: 'receive', qty: onHand, isOpeningStock: true });
+      }
+      return item;
+    },
+    updateItem({ path, body }) {
+      const item = Object.assign(getRecord(state.items, path.item_id), body);
+      return Object.assign(item, buildItem(item));
+    },
+    getItem({ path }) {
+      const item = getRecord(state.items, path.item_id);
+      const endDate = toLocalDate(Date.now(), state.venue.timezone);
+      const dates = listDates({ startDate: addDays(endDate, -29), endDate });
+      return {
+        ...item,
+        hasMovements: listItemMovements(item.id).length > 0,
+        lastCountedAt: null,
+        stockLevels: dates.map((date) => ({ date, onHand: item.onHand })),
+      };
+    },
+    listItemMovements: ({ path }) => ({ items: listItemMovements(path.item_id), nextCursor: null }),
+    createMovement: ({ body, member }) =>
+      findMovement(body.id) ?? (body.kind === 'waste' ? addWaste : addMovement)(state, member, body),
+    reverseMovement({ path, body, member }) {
+      const original = getRecord(state.movements, path.movement_id);
+      if (original.reviewStatus) {
+        getRecord(state.approvalRequests, original.id).status = 'withdrawn';
+        return Object.assign(original, { reviewStatus: 'withdrawn' });
+      }
+      Object.assign(original, { isReversed: true, canReverse: false });
+      const reversal = { ...original, id: body.id, qty: -original.qty, reversesId: original.id };
+      return findMovement(body.id) ?? addMovement(state, member, reversal);
+    },
+    receiveDelivery: ({ body, member }) =>
+      body.lines.map(({ costPerUnit, ...line }) => {
+        const item = getRecord(state.items, line.itemId);
+        item.costPerUnit = costPerUnit ?? item.costPerUnit;
+        return findMovement(line.id) ?? addMovement(state, member, { ...line, kind: 'receive' });
+      }),
+    createStockCount({ body: { id, area, lines: writtenLines }, member }) {
+      if (counts.some((count) => count.id === id)) return getRecord(counts, id);
+      const lines = writtenLines.flatMap(({ itemId, counted, deviceAt: countedAt }) => {
+        if (typeof counted !== 'number') return [];
+        const { name: itemName, unit, onHand: expected, costPerUnit } = getRecord(state.items, itemId);
+        const variance = counted - expected;
+        if (variance) addMovement(state, member, { itemId, kind: 'count_adjust', qty: variance, countId: id });
+        const varianceCost = variance * costPerUnit;
+        return { itemId, itemName, unit, expected, counted, variance, varianceCost, countedAt };
+      });
+      const now = new Date().toISOString();
+      counts.unshift({
+        id,
+        area,
+        lines,
+        memberName: member.displayName,
+        startedAt: now,
+        completedAt: now,
+        lineCount: lines.length,
+        varianceCost: lines.reduce((total, line) => total + line.varianceCost, 0),
+      });
+      return getRecord(counts, id);
+    },
+    listStockCounts: () => ({ items: counts, nextCursor: null }),
+    getStockCount: ({ path }) => getRecord(counts, path.count_id),
+    importItems: ({ query }) => buildImportResult(query.dryRun),
+    importPastedItems: ({ query }) => buildImportResult(query.dryRun),
+    exportItems: () => 'Item,Unit\r\nChicken breast,kg\r\n',
+  };
 }

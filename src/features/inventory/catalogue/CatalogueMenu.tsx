@@ -2,9 +2,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { exportItems } from '@/api/generated';
-import { useShareExport } from '@/api/useShareExport';
+import { getCsvFormat, useShareExport } from '@/api/useShareExport';
 import { ActionSheet } from '@/components/ActionSheet';
-import { getCsvFormat } from '@/lib/locale';
 
 interface CatalogueMenuProps {
   isVisible: boolean;

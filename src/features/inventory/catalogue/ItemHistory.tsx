@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { MovementEntry } from '@/api/generated';
 import { listItemMovementsInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { CURSOR_PAGINATION, listPageItems, loadNextPage } from '@/api/pagination';
 import { invalidateTopics } from '@/api/topics';
 import { Badge } from '@/components/Badge';
 import { CardList } from '@/components/CardList';
@@ -29,10 +30,11 @@ export function ItemHistory({ itemId, header }: ItemHistoryProps) {
   const path = { item_id: itemId };
   const query = useInfiniteQuery({
     ...listItemMovementsInfiniteOptions({ path }),
+    ...CURSOR_PAGINATION,
     initialPageParam: { path },
-    getNextPageParam: ({ nextCursor }) => nextCursor,
+    select: listPageItems,
   });
-  const movements = query.data?.pages.flatMap(({ items }) => items) ?? [];
+  const movements = query.data ?? [];
 
   return (
     <>
@@ -42,7 +44,7 @@ export function ItemHistory({ itemId, header }: ItemHistoryProps) {
         sectionTitleVariant="heading"
         getKey={(movement) => movement.id}
         onRefresh={() => invalidateTopics(['inventory'])}
-        onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
+        onEndReached={() => loadNextPage(query)}
         empty={
           <ScreenPaddingContext value>
             <QueryView query={query}>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ItemRead } from '@/api/generated';
 import { listStockCountsInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { CURSOR_PAGINATION, listPageItems, loadNextPage } from '@/api/pagination';
 import { CardList } from '@/components/CardList';
 import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
@@ -22,8 +23,8 @@ function CountList({ items }: { items: ItemRead[] }) {
   const { formatDateTime, formatMoney } = useVenueFormat();
   const query = useInfiniteQuery({
     ...listStockCountsInfiniteOptions(),
-    initialPageParam: {},
-    getNextPageParam: ({ nextCursor }) => nextCursor,
+    ...CURSOR_PAGINATION,
+    select: listPageItems,
   });
 
   return (
@@ -35,10 +36,10 @@ function CountList({ items }: { items: ItemRead[] }) {
             <SectionHeader title={t('count.past')} />
           </>
         }
-        sections={[{ items: query.data?.pages.flatMap((page) => page.items) ?? [] }]}
+        sections={[{ items: query.data ?? [] }]}
         getKey={(count) => count.id}
         onRefresh={query.refetch}
-        onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
+        onEndReached={() => loadNextPage(query)}
         empty={
           <ScreenPaddingContext value>
             <QueryView query={query}>{() => <Text color="textMuted">{t('count.noPast')}</Text>}</QueryView>

@@ -24,7 +24,7 @@ export function useImport(onApplied: () => void) {
     const options = { query: { dryRun }, timeout: IMPORT_TIMEOUT_MS };
     if ('text' in source) return (await importPastedItems({ ...options, body: source })).data;
     const formData = await files.createFormData(source.file);
-    const body = { file: formData.get('file') as File };
+    const body = { file: new Blob() };
     return (await importItems({ ...options, body, bodySerializer: () => formData })).data;
   }
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { MovementEntry } from '@/api/generated';
 import { listWasteEntriesInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { CURSOR_PAGINATION, listPageItems, loadNextPage } from '@/api/pagination';
 import { CardList } from '@/components/CardList';
 import { EmptyView } from '@/components/EmptyView';
 import { Icon } from '@/components/Icon';
@@ -43,11 +44,11 @@ export function WasteEntriesScreen() {
   const [openEntry, setOpenEntry] = useState<MovementEntry>();
   const query = useInfiniteQuery({
     ...listWasteEntriesInfiniteOptions({ query: { startDate, endDate, reason, itemId } }),
-    initialPageParam: null,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
+    ...CURSOR_PAGINATION,
+    select: listPageItems,
   });
 
-  const entries = query.data?.pages.flatMap(({ items }) => items) ?? [];
+  const entries = query.data ?? [];
   const entriesByDate = new Map<string, MovementEntry[]>();
   for (const entry of entries) {
     const date = toLocalDate(entry.effectiveAt);
@@ -69,7 +70,7 @@ export function WasteEntriesScreen() {
             renderItem={(entry) => <EntryRow entry={entry} onPress={() => setOpenEntry(entry)} />}
             empty={<EmptyView icon="leaf-outline" tone="success" title={t('report.emptyTitle')} />}
             onRefresh={query.refetch}
-            onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
+            onEndReached={() => loadNextPage(query)}
           />
         )}
       </QueryView>

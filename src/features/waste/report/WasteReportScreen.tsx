@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { exportWasteEntries } from '@/api/generated';
 import { getWasteReportOptions } from '@/api/generated/@tanstack/react-query.gen';
-import { useShareExport } from '@/api/useShareExport';
+import { getCsvFormat, useShareExport } from '@/api/useShareExport';
 import { DateRangeChips } from '@/components/DateRangeChips';
 import { EmptyView } from '@/components/EmptyView';
 import { IconButton } from '@/components/IconButton';
@@ -15,7 +15,6 @@ import { Screen } from '@/components/Screen';
 import { ListSkeleton, Skeleton } from '@/components/Skeleton';
 import { formatDateRange } from '@/lib/dateFormat';
 import { type DateRangePreset, getPresetRange } from '@/lib/dateRanges';
-import { getCsvFormat } from '@/lib/locale';
 import { useHasRole } from '@/store/activeVenue';
 import { useVenueFormat } from '@/store/useVenueFormat';
 

@@ -1,0 +1,78 @@
+import type { Page } from '@playwright/test';
+
+import { listItems, listStockCounts } from '@/api/generated';
+
+import { defineScenes, type TestMember } from '../support';
+
+const PASTED_ROWS = [
+  'Item\tUnit\tCost per unit\tPar level\tOn hand\tStorage area\tShelf life',
+  'Smoked paprika\tg\t£0.016\t500\t750\tDry store\t1 year',
+  'Elderflower cordial\tlitres\t\t4\t\tBar',
+  'Lemons\teach\t£0.25\t80\t\tWalk-in',
+].join('\n');
+
+async function getItemPath({ client }: TestMember): Promise<string> {
+  const { data: items } = await listItems({ client });
+  return `/items/${items.find(({ name }) => name === 'Salmon fillet')?.id}`;
+}
+
+async function getCountPath({ client }: TestMember): Promise<string> {
+  return `/stock-counts/${(await listStockCounts({ client })).data.items[0]?.id}`;
+}
+
+function pressButton(name: string | RegExp) {
+  return (page: Page) => page.getByRole('button', { name }).first().click();
+}
+
+function previewRows(text: string) {
+  return async (page: Page) => {
+    await page.getByLabel('Or paste rows').fill(text);
+    await pressButton('Preview import')(page);
+  };
+}
+
+defineScenes('inventory', [
+  { name: 'stock', role: 'manager', path: '/stock' },
+  { name: 'stock-low-staff', role: 'staff', path: '/stock?filter=low' },
+  { name: 'stock-menu', role: 'manager', path: '/stock', prepare: pressButton('Add and manage') },
+  { name: 'item', role: 'manager', path: getItemPath },
+  { name: 'item-movement', role: 'manager', path: getItemPath, prepare: pressButton(/^Waste|Waste ·/) },
+  { name: 'item-edit', role: 'manager', path: getItemPath, prepare: pressButton('Edit item') },
+  { name: 'item-new', role: 'manager', path: '/items/new' },
+  { name: 'receive-start', role: 'supervisor', path: '/deliveries/new' },
+  {
+    name: 'receive',
+    role: 'manager',
+    path: '/deliveries/new',
+    async prepare(page) {
+      await pressButton('Whole milk')(page);
+      await page.getByLabel('Quantity of Whole milk').fill('36');
+      await pressButton('Double cream')(page);
+      await page.getByLabel('Quantity of Double cream').fill('4');
+    },
+  },
+  { name: 'order-list', role: 'manager', path: '/order-list' },
+  { name: 'counts', role: 'supervisor', path: '/stock-counts' },
+  {
+    name: 'count',
+    role: 'supervisor',
+    path: '/stock-counts/new?area=Dairy fridge',
+    async prepare(page) {
+      await page.getByLabel('Crème fraîche').click();
+      await page.keyboard.type('2,5\n9\n410\n');
+    },
+  },
+  { name: 'variance', role: 'supervisor', path: getCountPath },
+  { name: 'import', role: 'manager', path: '/items/import' },
+  { name: 'import-preview', role: 'manager', path: '/items/import', prepare: previewRows(PASTED_ROWS) },
+  {
+    name: 'import-problems',
+    role: 'manager',
+    path: '/items/import',
+    prepare: previewRows('Item;Unit;Cost\nSaffron;g;1,250\nSemolina;sack;9\nCapers;kg;7'),
+  },
+  { name: 'stock-empty', role: 'owner', path: '/stock', state: 'empty' },
+  { name: 'stock-loading', role: 'manager', path: '/stock', state: 'loading' },
+  { name: 'stock-error', role: 'manager', path: '/stock', state: 'error' },
+  { name: 'count-no-permission', role: 'staff', path: '/stock-counts' },
+]);
