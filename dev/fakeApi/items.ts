@@ -12,7 +12,24 @@ export function buildItem(fields: Pick<ItemRead, 'id' | 'name'> & Partial<ItemRe
 export function createItems(): ItemRead[] {
   return [
     buildItem({ id: CHICKEN_ID, name: 'Chicken breast', onHand: 10, par: 7.5 }),
-    buildItem({ id: LEMONS_ID, name: 'Lemons', unit: 'each', costPerUnit: 0.22, onHand: 18, par: 60, supplier: 'Greenacre' }),
-    buildItem({ id: 'item-oil', name: 'Olive oil', unit: 'l', costPerUnit: 8.4, onHand: 6, par: 10, area: 'Dry store', supplier: 'Coastal' }),
+    buildItem({
+      id: LEMONS_ID,
+      name: 'Lemons',
+      unit: 'each',
+      costPerUnit: 0.22,
+      onHand: 18,
+      par: 60,
+      supplier: 'Greenacre',
+    }),
+    buildItem({
+      id: 'item-oil',
+      name: 'Olive oil',
+      unit: 'l',
+      costPerUnit: 8.4,
+      onHand: 6,
+      par: 10,
+      area: 'Dry store',
+      supplier: 'Coastal',
+    }),
   ];
 }

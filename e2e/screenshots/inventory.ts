@@ -36,7 +36,12 @@ defineScenes('inventory', [
   { name: 'stock-low-staff', role: 'staff', path: '/stock?filter=low' },
   { name: 'stock-menu', role: 'manager', path: '/stock', prepare: pressButton('Add and manage') },
   { name: 'item', role: 'manager', path: getItemPath },
-  { name: 'item-movement', role: 'manager', path: getItemPath, prepare: pressButton(/^Waste|Waste ·/) },
+  {
+    name: 'item-movement',
+    role: 'manager',
+    path: getItemPath,
+    prepare: pressButton(/^Waste|Waste ·/),
+  },
   { name: 'item-edit', role: 'manager', path: getItemPath, prepare: pressButton('Edit item') },
   { name: 'item-new', role: 'manager', path: '/items/new' },
   { name: 'receive-start', role: 'supervisor', path: '/deliveries/new' },
@@ -64,7 +69,12 @@ defineScenes('inventory', [
   },
   { name: 'variance', role: 'supervisor', path: getCountPath },
   { name: 'import', role: 'manager', path: '/items/import' },
-  { name: 'import-preview', role: 'manager', path: '/items/import', prepare: previewRows(PASTED_ROWS) },
+  {
+    name: 'import-preview',
+    role: 'manager',
+    path: '/items/import',
+    prepare: previewRows(PASTED_ROWS),
+  },
   {
     name: 'import-problems',
     role: 'manager',

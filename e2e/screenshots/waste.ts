@@ -41,6 +41,10 @@ defineScenes('waste', [
   { name: 'report-month', role: 'manager', path: '/waste/report?range=last30Days' },
   { name: 'report-this-week', role: 'manager', path: '/waste/report?range=thisWeek' },
   { name: 'report-today', role: 'manager', path: '/waste/report?range=today' },
-  { name: 'entries', role: 'manager', path: '/waste/entries?startDate=2027-01-06&endDate=2027-01-12' },
+  {
+    name: 'entries',
+    role: 'manager',
+    path: '/waste/entries?startDate=2027-01-06&endDate=2027-01-12',
+  },
   { name: 'report-empty', role: 'owner', path: '/waste/report', state: 'empty' },
 ]);

@@ -1,8 +1,8 @@
-import { prefetchRoster } from '@/features/roster/prefetchRoster';
 import { prefetchChecklists } from '@/features/checklists/prefetchChecklists';
+import { prefetchItems } from '@/features/inventory/useItems';
+import { prefetchRoster } from '@/features/roster/prefetchRoster';
 import { prefetchSops } from '@/features/sops/sopQueries';
 import { prefetchClock } from '@/features/time_clock/useClock';
-import { prefetchItems } from '@/features/inventory/useItems';
 import { prefetchRecentWasteItems } from '@/features/waste/useRecentItems';
 import type { ActiveVenue } from '@/store/activeVenue';
 

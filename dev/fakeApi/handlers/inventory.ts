@@ -10,7 +10,13 @@ import { getRecord, type Handlers, Refusal } from '../types';
 import { addRequest } from './approvals';
 
 function buildImportResult(dryRun = false): ImportResult {
-  const row = { name: 'Sea salt', unit: 'kg', costPerUnit: 3.9, par: 3, area: 'Dry store' } as const;
+  const row = {
+    name: 'Sea salt',
+    unit: 'kg',
+    costPerUnit: 3.9,
+    par: 3,
+    area: 'Dry store',
+  } as const;
   return {
     isApplied: !dryRun,
     createdCount: 1,
@@ -30,7 +36,13 @@ function addWaste(state: FakeState, member: MemberRead, write: MovementCreate) {
   }
   if (isManager) throw new Refusal('WASTE_EXCEEDS_STOCK', "That's more than is in stock.");
   const summary = `${item.name}: ${write.qty} ${item.unit} wasted`;
-  addRequest(state, { id: write.id, kind: 'waste_above_stock', member, subjectId: item.id, summary });
+  addRequest(state, {
+    id: write.id,
+    kind: 'waste_above_stock',
+    member,
+    subjectId: item.id,
+    summary,
+  });
   return addMovement(state, member, { ...waste, reviewStatus: 'pending' });
 }
 
@@ -49,7 +61,12 @@ export function createInventoryHandlers(state: FakeState): Handlers<'inventory'>
       const item = buildItem({ ...fields, id: `item-${state.items.length + 1}` });
       state.items.push(item);
       if (onHand) {
-        addMovement(state, member, { itemId: item.id, kind: 'receive', qty: onHand, isOpeningStock: true });
+        addMovement(state, member, {
+          itemId: item.id,
+          kind: 'receive',
+          qty: onHand,
+          isOpeningStock: true,
+        });
       }
       return item;
     },
@@ -70,7 +87,8 @@ export function createInventoryHandlers(state: FakeState): Handlers<'inventory'>
     },
     listItemMovements: ({ path }) => ({ items: listItemMovements(path.item_id), nextCursor: null }),
     createMovement: ({ body, member }) =>
-      findMovement(body.id) ?? (body.kind === 'waste' ? addWaste : addMovement)(state, member, body),
+      findMovement(body.id) ??
+      (body.kind === 'waste' ? addWaste : addMovement)(state, member, body),
     reverseMovement({ path, body, member }) {
       const original = getRecord(state.movements, path.movement_id);
       if (original.reviewStatus) {
@@ -91,9 +109,15 @@ export function createInventoryHandlers(state: FakeState): Handlers<'inventory'>
       if (counts.some((count) => count.id === id)) return getRecord(counts, id);
       const lines = writtenLines.flatMap(({ itemId, counted, deviceAt: countedAt }) => {
         if (typeof counted !== 'number') return [];
-        const { name: itemName, unit, onHand: expected, costPerUnit } = getRecord(state.items, itemId);
+        const {
+          name: itemName,
+          unit,
+          onHand: expected,
+          costPerUnit,
+        } = getRecord(state.items, itemId);
         const variance = counted - expected;
-        if (variance) addMovement(state, member, { itemId, kind: 'count_adjust', qty: variance, countId: id });
+        if (variance)
+          addMovement(state, member, { itemId, kind: 'count_adjust', qty: variance, countId: id });
         const varianceCost = variance * costPerUnit;
         return { itemId, itemName, unit, expected, counted, variance, varianceCost, countedAt };
       });

@@ -30,7 +30,10 @@ export function buildWasteReport(state: FakeState, range: DateRange): WasteRepor
     sumField(listWaste(state, { startDate, endDate }), 'cost');
   return {
     totalCost: sumField(entries, 'cost'),
-    previousTotalCost: getCost(addDays(range.startDate, -dates.length), addDays(range.startDate, -1)),
+    previousTotalCost: getCost(
+      addDays(range.startDate, -dates.length),
+      addDays(range.startDate, -1),
+    ),
     byDay: dates.map((date) => ({ date, cost: getCost(date, date) })),
     byReason: sortByCost(
       WASTE_REASONS.map((reason) => {
@@ -41,7 +44,13 @@ export function buildWasteReport(state: FakeState, range: DateRange): WasteRepor
     byItem: sortByCost(
       state.items.map(({ id: itemId, name, unit }) => {
         const matches = entries.filter((entry) => entry.itemId === itemId);
-        return { itemId, name, unit, qty: sumField(matches, 'qty'), cost: sumField(matches, 'cost') };
+        return {
+          itemId,
+          name,
+          unit,
+          qty: sumField(matches, 'qty'),
+          cost: sumField(matches, 'cost'),
+        };
       }),
     ),
   };
@@ -53,7 +62,8 @@ export function createWasteHandlers(state: FakeState): Handlers<'waste'> {
     getWasteReport: ({ query }) => buildWasteReport(state, query),
     listWasteEntries: ({ query }) => ({
       items: listWaste(state, query).filter(
-        ({ reason, itemId }) => reason === (query.reason ?? reason) && itemId === (query.itemId ?? itemId),
+        ({ reason, itemId }) =>
+          reason === (query.reason ?? reason) && itemId === (query.itemId ?? itemId),
       ),
       nextCursor: null,
     }),

@@ -20,7 +20,11 @@ export function ItemsGate({ title, isAllowed = true, children }: ItemsGateProps)
   if (isAllowed && query.data?.length) return children(query.data);
   return (
     <Screen title={title}>
-      {isAllowed ? <QueryView query={query}>{() => <NoItemsView />}</QueryView> : <NoPermissionView />}
+      {isAllowed ? (
+        <QueryView query={query}>{() => <NoItemsView />}</QueryView>
+      ) : (
+        <NoPermissionView />
+      )}
     </Screen>
   );
 }

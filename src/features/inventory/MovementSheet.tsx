@@ -62,7 +62,11 @@ export function MovementSheet({ movement, onClose }: MovementSheetProps) {
           }
         />
         {movement.answerId !== null && (
-          <ListRow icon="thermometer-outline" iconTone="warning" title={t('movement.afterReading')} />
+          <ListRow
+            icon="thermometer-outline"
+            iconTone="warning"
+            title={t('movement.afterReading')}
+          />
         )}
         {countId !== null && canManageStock && (
           <ListRow icon="list-outline" title={t('movement.openCount')} onPress={openCount} />

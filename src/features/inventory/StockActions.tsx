@@ -29,7 +29,12 @@ export function StockActions() {
   return (
     <View className="flex-row gap-2">
       {ACTIONS.map(({ name, icon, path }) => (
-        <ActionTile key={name} icon={icon} label={t(`actions.${name}`)} onPress={() => router.push(path)} />
+        <ActionTile
+          key={name}
+          icon={icon}
+          label={t(`actions.${name}`)}
+          onPress={() => router.push(path)}
+        />
       ))}
     </View>
   );

@@ -40,6 +40,7 @@ export function groupItems(items: readonly ItemRead[], field: 'area' | 'supplier
     groupsByName.set(name, group);
   }
   return [...groupsByName.values()].sort(
-    (left, right) => Number(!left.name) - Number(!right.name) || left.name.localeCompare(right.name),
+    (left, right) =>
+      Number(!left.name) - Number(!right.name) || left.name.localeCompare(right.name),
   );
 }

@@ -39,7 +39,9 @@ function WasteForm({ items }: { items: ItemRead[] }) {
   });
   const { field: itemField } = useController({ control, name: 'itemId' });
   const { field: qtyField } = useController({ control, name: 'qty' });
-  const { discardDialog, allowLeave } = useDiscardGuard(Object.keys(formState.dirtyFields).length > 0);
+  const { discardDialog, allowLeave } = useDiscardGuard(
+    Object.keys(formState.dirtyFields).length > 0,
+  );
   const waste = useLogWaste(() => {
     allowLeave();
     navigateBack();

@@ -12,7 +12,11 @@ import type { WasteFormValues, WasteValues } from './wasteSchema';
 const BUTTON_PROPS = { variant: 'secondary', size: 'small', className: 'flex-1' } as const;
 
 /** The photo and the note, each behind a button until it is asked for. */
-export function OptionalFields({ control }: { control: Control<WasteFormValues, unknown, WasteValues> }) {
+export function OptionalFields({
+  control,
+}: {
+  control: Control<WasteFormValues, unknown, WasteValues>;
+}) {
   const { t } = useTranslation('waste');
   const { field: photoField } = useController({ control, name: 'photoId' });
   const [isPhotoShown, setIsPhotoShown] = useState(false);
@@ -21,17 +25,31 @@ export function OptionalFields({ control }: { control: Control<WasteFormValues, 
   return (
     <>
       {isPhotoShown && (
-        <PhotoField label={t('form.photo')} value={photoField.value} onChange={photoField.onChange} />
+        <PhotoField
+          label={t('form.photo')}
+          value={photoField.value}
+          onChange={photoField.onChange}
+        />
       )}
       {isNoteShown && (
         <FormTextField control={control} name="note" label={t('form.note')} multiline autoFocus />
       )}
       <View className="flex-row gap-2">
         {!isPhotoShown && (
-          <Button {...BUTTON_PROPS} icon="camera-outline" label={t('form.addPhoto')} onPress={() => setIsPhotoShown(true)} />
+          <Button
+            {...BUTTON_PROPS}
+            icon="camera-outline"
+            label={t('form.addPhoto')}
+            onPress={() => setIsPhotoShown(true)}
+          />
         )}
         {!isNoteShown && (
-          <Button {...BUTTON_PROPS} icon="create-outline" label={t('form.addNote')} onPress={() => setIsNoteShown(true)} />
+          <Button
+            {...BUTTON_PROPS}
+            icon="create-outline"
+            label={t('form.addNote')}
+            onPress={() => setIsNoteShown(true)}
+          />
         )}
       </View>
     </>

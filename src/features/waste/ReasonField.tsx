@@ -10,7 +10,11 @@ import { WASTE_REASONS, type WasteFormValues, type WasteValues } from './wasteSc
 
 const REASON_ROWS = [WASTE_REASONS.slice(0, 3), WASTE_REASONS.slice(3)];
 
-export function ReasonField({ control }: { control: Control<WasteFormValues, unknown, WasteValues> }) {
+export function ReasonField({
+  control,
+}: {
+  control: Control<WasteFormValues, unknown, WasteValues>;
+}) {
   const { t } = useTranslation('waste');
   const { field, fieldState } = useController({ control, name: 'reason' });
 

@@ -43,7 +43,9 @@ export function useLogWaste(onLogged: () => void) {
         body: { ...values, id, kind: 'waste' },
         topics: ['inventory', 'waste', 'approvals'],
         title: t('form.queueTitle'),
-        detail: [description, getReasonLabel(values.reason), values.note].filter(Boolean).join(' · '),
+        detail: [description, getReasonLabel(values.reason), values.note]
+          .filter(Boolean)
+          .join(' · '),
       },
       { handledErrorCodes: [EXCEEDS_STOCK_CODE] },
     );
@@ -67,5 +69,11 @@ export function useLogWaste(onLogged: () => void) {
     logWaste({ ...unconfirmedEntry, values: { ...unconfirmedEntry.values, isConfirmed: true } });
   }
 
-  return { logWaste, isPending, isConfirming: unconfirmedEntry !== undefined, confirmEntry, cancelEntry };
+  return {
+    logWaste,
+    isPending,
+    isConfirming: unconfirmedEntry !== undefined,
+    confirmEntry,
+    cancelEntry,
+  };
 }

@@ -12,7 +12,9 @@ export function prefetchRecentWasteItems(): Promise<void> {
 /** Returns `items` with the most recently wasted ones first. */
 export function useRecentItems(items: ItemRead[]): ItemRead[] {
   const { data: recentIds = [], dataUpdatedAt } = useQuery(listRecentWasteItemsOptions());
-  const queuedIds = usePendingWrites('createMovement', dataUpdatedAt).map(({ body }) => body.itemId);
+  const queuedIds = usePendingWrites('createMovement', dataUpdatedAt).map(
+    ({ body }) => body.itemId,
+  );
   const itemIds = new Set([...queuedIds.reverse(), ...recentIds]);
   return [
     ...[...itemIds].flatMap((itemId) => items.find(({ id }) => id === itemId) ?? []),

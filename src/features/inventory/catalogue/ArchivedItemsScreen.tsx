@@ -29,7 +29,11 @@ export function ArchivedItemsScreen() {
             getKey={(item) => item.id}
             onRefresh={query.refetch}
             empty={
-              <EmptyView icon="archive-outline" title={t('archive.empty')} message={t('archive.hint')} />
+              <EmptyView
+                icon="archive-outline"
+                title={t('archive.empty')}
+                message={t('archive.hint')}
+              />
             }
             renderItem={(item) => (
               <ListRow

@@ -55,7 +55,9 @@ export function EditItemSheet({ item, onClose }: EditItemSheetProps) {
             icon="archive-outline"
             label={t('archive.archive')}
             isLoading={setArchived.isPending}
-            onPress={() => setArchived.mutate({ id: item.id, archived: true }, { onSuccess: onClose })}
+            onPress={() =>
+              setArchived.mutate({ id: item.id, archived: true }, { onSuccess: onClose })
+            }
           />
           <Text variant="caption">{t('archive.hint')}</Text>
         </>

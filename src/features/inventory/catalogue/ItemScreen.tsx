@@ -66,7 +66,11 @@ export function ItemScreen() {
       actions={
         isManager &&
         detail && (
-          <IconButton icon="create-outline" label={t('form.editTitle')} onPress={() => setIsEditing(true)} />
+          <IconButton
+            icon="create-outline"
+            label={t('form.editTitle')}
+            onPress={() => setIsEditing(true)}
+          />
         )
       }
       banner={

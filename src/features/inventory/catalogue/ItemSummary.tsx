@@ -12,7 +12,9 @@ export function ItemSummary({ item }: { item: ItemRead }) {
   const { t } = useTranslation('inventory');
   const { formatMoney } = useVenueFormat();
   const { par, unit, isLowStock } = item;
-  const parCaption = t(isLowStock ? 'detail.belowPar' : 'par', { quantity: formatStock(par, unit) });
+  const parCaption = t(isLowStock ? 'detail.belowPar' : 'par', {
+    quantity: formatStock(par, unit),
+  });
 
   return (
     <View className="flex-row gap-3">

@@ -31,7 +31,9 @@ export function CountAreas({ items }: { items: ItemRead[] }) {
               key={area}
               icon="clipboard-outline"
               title={area || t('noArea')}
-              subtitle={count > 0 ? t('count.progress', { count, total }) : t('itemCount', { count: total })}
+              subtitle={
+                count > 0 ? t('count.progress', { count, total }) : t('itemCount', { count: total })
+              }
               trailing={
                 count > 0 ? (
                   <Badge tone="primary" label={t('count.inProgress')} />

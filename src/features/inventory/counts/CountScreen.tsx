@@ -55,7 +55,11 @@ function CountForm({ allItems }: { allItems: ItemRead[] }) {
       accessory={<ProgressBar label={progress} progress={lines.length / items.length} />}
       actions={
         lines.length > 0 && (
-          <IconButton icon="refresh-outline" label={t('count.clear')} onPress={() => setOpenDialog('clear')} />
+          <IconButton
+            icon="refresh-outline"
+            label={t('count.clear')}
+            onPress={() => setOpenDialog('clear')}
+          />
         )
       }
       footer={

@@ -42,7 +42,9 @@ function CountList({ items }: { items: ItemRead[] }) {
         onEndReached={() => loadNextPage(query)}
         empty={
           <ScreenPaddingContext value>
-            <QueryView query={query}>{() => <Text color="textMuted">{t('count.noPast')}</Text>}</QueryView>
+            <QueryView query={query}>
+              {() => <Text color="textMuted">{t('count.noPast')}</Text>}
+            </QueryView>
           </ScreenPaddingContext>
         }
         renderItem={(count) => (

@@ -82,7 +82,9 @@ export function VarianceScreen() {
       subtitle={data && `${formatDateTime(data.completedAt)} · ${data.memberName}`}
       isScrollable={false}
     >
-      <QueryView query={query}>{(count) => <VarianceList count={count} onRefresh={query.refetch} />}</QueryView>
+      <QueryView query={query}>
+        {(count) => <VarianceList count={count} onRefresh={query.refetch} />}
+      </QueryView>
     </Screen>
   );
 }

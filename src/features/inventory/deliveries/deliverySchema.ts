@@ -20,12 +20,10 @@ export const deliverySchema = z
     note: createTextSchema(TEXT_LIMITS.note),
     lines: z.array(lineSchema).min(1, i18n.t('inventory:delivery.noLines')),
   })
-  .transform(
-    ({ note, lines }): DeliveryCreate => ({
-      note,
-      lines: lines.map(({ movementId, ...line }) => ({ id: movementId, ...line })),
-    }),
-  );
+  .transform(({ note, lines }): DeliveryCreate => ({
+    note,
+    lines: lines.map(({ movementId, ...line }) => ({ id: movementId, ...line })),
+  }));
 
 export type DeliveryFormValues = z.input<typeof deliverySchema>;
 

@@ -63,11 +63,20 @@ export function ImportPreview({ preview }: { preview: ImportResult }) {
         ) : (
           <>
             <View className="flex-row gap-3">
-              <StatTile label={t('import.actions.create')} value={formatNumber(preview.createdCount)} />
-              <StatTile label={t('import.actions.update')} value={formatNumber(preview.updatedCount)} />
+              <StatTile
+                label={t('import.actions.create')}
+                value={formatNumber(preview.createdCount)}
+              />
+              <StatTile
+                label={t('import.actions.update')}
+                value={formatNumber(preview.updatedCount)}
+              />
             </View>
             {ignoredColumns.length > 0 && (
-              <Banner isInline message={t('import.ignoredColumns', { names: ignoredColumns.join(', ') })} />
+              <Banner
+                isInline
+                message={t('import.ignoredColumns', { names: ignoredColumns.join(', ') })}
+              />
             )}
           </>
         )
@@ -80,7 +89,9 @@ export function ImportPreview({ preview }: { preview: ImportResult }) {
         })),
       ]}
       getKey={({ row }) => String(row)}
-      renderItem={(entry) => ('message' in entry ? <ErrorRow error={entry} /> : <PreviewRow row={entry} />)}
+      renderItem={(entry) =>
+        'message' in entry ? <ErrorRow error={entry} /> : <PreviewRow row={entry} />
+      }
     />
   );
 }

@@ -30,14 +30,18 @@ function OrderList({ lowItems }: { lowItems: ItemRead[] }) {
   const [textsByItemId, setTextsByItemId] = useState<Record<string, string>>({});
   const [supplier, setSupplier] = useState<string>();
 
-  const getText = (item: ItemRead) => textsByItemId[item.id] ?? formatDecimalInput(getOrderQty(item));
+  const getText = (item: ItemRead) =>
+    textsByItemId[item.id] ?? formatDecimalInput(getOrderQty(item));
   const getQty = (item: ItemRead) => parseDecimal(getText(item)) ?? 0;
   const isInvalid = (item: ItemRead) => parseDecimal(getText(item).trim() || '0') === null;
   const groups = groupItems(lowItems, 'supplier');
   const selectedGroup = groups.find(({ name }) => name === supplier);
   const visibleItems = selectedGroup?.items ?? lowItems;
   const orderedItems = visibleItems.filter((item) => getQty(item) > 0);
-  const totalCost = orderedItems.reduce((total, item) => total + getQty(item) * item.costPerUnit, 0);
+  const totalCost = orderedItems.reduce(
+    (total, item) => total + getQty(item) * item.costPerUnit,
+    0,
+  );
   const heading = t('order.heading', { venue: venue.name, date: formatDate(today) });
   const share = useApiMutation({
     mutationFn: () => files.shareText(formatOrder(heading, orderedItems, getQty)),
@@ -45,7 +49,11 @@ function OrderList({ lowItems }: { lowItems: ItemRead[] }) {
 
   const supplierChips = (
     <ChipRow>
-      <Chip label={t('stock.all')} isSelected={!selectedGroup} onPress={() => setSupplier(undefined)} />
+      <Chip
+        label={t('stock.all')}
+        isSelected={!selectedGroup}
+        onPress={() => setSupplier(undefined)}
+      />
       {groups.map(({ name }) => (
         <Chip
           key={name}
@@ -83,7 +91,12 @@ function OrderList({ lowItems }: { lowItems: ItemRead[] }) {
         }))}
         getKey={(item) => item.id}
         empty={
-          <EmptyView icon="checkmark" tone="success" title={t('order.emptyTitle')} message={t('order.emptyMessage')} />
+          <EmptyView
+            icon="checkmark"
+            tone="success"
+            title={t('order.emptyTitle')}
+            message={t('order.emptyMessage')}
+          />
         }
         renderItem={(item) => (
           <QuantityRow

@@ -19,7 +19,10 @@ export function Breakdowns({ report, range }: { report: WasteReport; range: Date
   const { t } = useTranslation('waste');
   const [itemCount, setItemCount] = useState(TOP_ITEM_COUNT);
   const { byItem, byReason } = report;
-  const showMoreItems = { label: t('report.more'), onPress: () => setItemCount(itemCount + ITEM_PAGE_SIZE) };
+  const showMoreItems = {
+    label: t('report.more'),
+    onPress: () => setItemCount(itemCount + ITEM_PAGE_SIZE),
+  };
 
   return (
     <>

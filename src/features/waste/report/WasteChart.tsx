@@ -34,7 +34,8 @@ export function WasteChart({ days }: { days: DayTotal[] }) {
     hasWeekdayAxis && formatMoney(highestBar.cost, 'whole').length <= MAX_LABEL_LENGTH;
   const getBarHeight = (cost: number) =>
     Math.max(MIN_BAR_HEIGHT, (cost / highestBar.cost) * (HEIGHT - LABEL_HEIGHT));
-  const getBarColor = (cost: number) => (cost === highestBar.cost ? colors.primary : colors.primaryMuted);
+  const getBarColor = (cost: number) =>
+    cost === highestBar.cost ? colors.primary : colors.primaryMuted;
   const axisDays = [days[0], days[Math.floor(days.length / 2)], days.at(-1)];
 
   return (
@@ -85,7 +86,12 @@ export function WasteChart({ days }: { days: DayTotal[] }) {
       <View className="flex-row justify-between" aria-hidden>
         {hasWeekdayAxis
           ? days.map(({ date }) => (
-              <Text key={date} variant="caption" maxFontSizeMultiplier={1.1} className="flex-1 text-center">
+              <Text
+                key={date}
+                variant="caption"
+                maxFontSizeMultiplier={1.1}
+                className="flex-1 text-center"
+              >
                 {formatDate(date, 'weekdayShort')}
               </Text>
             ))

@@ -28,7 +28,9 @@ function EntryRow({ entry, onPress }: { entry: MovementEntry; onPress: () => voi
     <ListRow
       icon={WASTE_REASON_ICONS[reason]}
       title={entry.itemName}
-      titleAccessory={entry.photoId !== null && <Icon name="image-outline" size={16} color="textMuted" />}
+      titleAccessory={
+        entry.photoId !== null && <Icon name="image-outline" size={16} color="textMuted" />
+      }
       subtitle={details.filter(Boolean).join(' · ')}
       value={formatMoney(entry.cost)}
       valueCaption={formatStock(-entry.qty, entry.unit)}
@@ -40,11 +42,18 @@ function EntryRow({ entry, onPress }: { entry: MovementEntry; onPress: () => voi
 export function WasteEntriesScreen() {
   const { t } = useTranslation('waste');
   const { today, formatDay, toLocalDate } = useVenueFormat();
-  const { startDate = today, endDate = today, reason, itemId } = useLocalSearchParams<Partial<EntryFilter>>();
+  const {
+    startDate = today,
+    endDate = today,
+    reason,
+    itemId,
+  } = useLocalSearchParams<Partial<EntryFilter>>();
   const [openEntry, setOpenEntry] = useState<MovementEntry>();
+  const options = { query: { startDate, endDate, reason, itemId } };
   const query = useInfiniteQuery({
-    ...listWasteEntriesInfiniteOptions({ query: { startDate, endDate, reason, itemId } }),
+    ...listWasteEntriesInfiniteOptions(options),
     ...CURSOR_PAGINATION,
+    initialPageParam: options,
     select: listPageItems,
   });
 
@@ -61,11 +70,18 @@ export function WasteEntriesScreen() {
   ];
 
   return (
-    <Screen title={t('entries.title')} subtitle={filterLabels.filter(Boolean).join(' · ')} isScrollable={false}>
+    <Screen
+      title={t('entries.title')}
+      subtitle={filterLabels.filter(Boolean).join(' · ')}
+      isScrollable={false}
+    >
       <QueryView query={query}>
         {() => (
           <CardList
-            sections={[...entriesByDate].map(([date, items]) => ({ title: formatDay(date), items }))}
+            sections={[...entriesByDate].map(([date, items]) => ({
+              title: formatDay(date),
+              items,
+            }))}
             getKey={(entry) => entry.id}
             renderItem={(entry) => <EntryRow entry={entry} onPress={() => setOpenEntry(entry)} />}
             empty={<EmptyView icon="leaf-outline" tone="success" title={t('report.emptyTitle')} />}

@@ -58,7 +58,13 @@ function Report() {
         />
       }
     >
-      <DateRangeChips presets={PRESETS} today={today} weekStartDay={weekStartDay} value={range} onChange={setRange} />
+      <DateRangeChips
+        presets={PRESETS}
+        today={today}
+        weekStartDay={weekStartDay}
+        value={range}
+        onChange={setRange}
+      />
       <QueryView query={query} skeleton={SKELETON}>
         {(report) =>
           report.byItem.length > 0 ? (
