@@ -21,6 +21,9 @@ export function createVenueFormat(
   { timezone, currency, weekStartDay }: VenueSettings,
   today: LocalDate,
 ) {
+  const formatDateTime = (instant: Instant) =>
+    `${formatRelativeDay(toLocalDate(instant, timezone), today)}, ${formatTime(instant, timezone)}`;
+
   return {
     today,
     timezone,
@@ -35,8 +38,12 @@ export function createVenueFormat(
     formatTimeRange: (start: Instant, end: Instant) =>
       `${formatTime(start, timezone)} – ${formatTime(end, timezone)}`,
     /** "Today, 09:12". */
-    formatDateTime: (instant: Instant) =>
-      `${formatRelativeDay(toLocalDate(instant, timezone), today)}, ${formatTime(instant, timezone)}`,
+    formatDateTime,
+    /** "09:12" today, and "Yesterday, 09:12" on another day. */
+    formatTimeOrDateTime: (instant: Instant) =>
+      toLocalDate(instant, timezone) === today
+        ? formatTime(instant, timezone)
+        : formatDateTime(instant),
     formatMoney: (amount: number, precision?: MoneyPrecision) =>
       formatMoney(amount, currency, precision),
   };

@@ -1,0 +1,1 @@
+export { OnShiftScreen as default } from '@/features/dashboard/OnShiftScreen';

@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/ListRow';
+import { RequestRow } from '@/features/approvals/RequestRow';
+import { formatQuantity } from '@/lib/numbers';
+import { useVenueFormat } from '@/store/useVenueFormat';
+
+import type { AttentionEntry } from './attentionEntries';
+
+export function AttentionRow({ entry }: { entry: AttentionEntry }) {
+  const { t } = useTranslation('dashboard');
+  const { formatTimeOrDateTime } = useVenueFormat();
+
+  switch (entry.kind) {
+    case 'reading': {
+      const { label, value, unit, memberName, effectiveAt, note, runId } = entry.reading;
+      return (
+        <ListRow
+          icon="thermometer-outline"
+          iconTone="danger"
+          title={t('attention.reading', { label, value: formatQuantity(value, unit) })}
+          subtitle={`${memberName}, ${formatTimeOrDateTime(effectiveAt)} · ${note}`}
+          onPress={() => router.push(`/runs/${runId}`)}
+        />
+      );
+    }
+    case 'overdueRun': {
+      const { id, name, dueAt, completedItemCount, itemCount } = entry.run;
+      const progress = t('doneOfTotal', { doneCount: completedItemCount, totalCount: itemCount });
+      return (
+        <ListRow
+          icon="alarm-outline"
+          iconTone="danger"
+          title={t('attention.overdue', { name })}
+          subtitle={t('attention.overdueDetail', { time: formatTimeOrDateTime(dueAt), progress })}
+          onPress={() => router.push(`/runs/${id}`)}
+        />
+      );
+    }
+    case 'lateShift': {
+      const { shiftId, displayName, roleLabel, start } = entry.shift;
+      return (
+        <ListRow
+          icon="walk-outline"
+          iconTone="warning"
+          title={t('attention.late', { name: displayName })}
+          subtitle={t('attention.lateDetail', { roleLabel, time: formatTimeOrDateTime(start) })}
+          onPress={() => router.push(`/shifts/${shiftId}`)}
+        />
+      );
+    }
+    case 'request':
+      return <RequestRow request={entry.request} />;
+    case 'missingClockOut': {
+      const { memberId, displayName, clockInAt, workDate } = entry.session;
+      const time = formatTimeOrDateTime(clockInAt);
+      return (
+        <ListRow
+          icon="time-outline"
+          iconTone="warning"
+          title={t('attention.missingClockOut')}
+          subtitle={t('attention.missingClockOutDetail', { name: displayName, time })}
+          onPress={() => router.push(`/timesheets/${memberId}?date=${workDate}`)}
+        />
+      );
+    }
+    case 'fault': {
+      const { id, title, authorName, createdAt } = entry.post;
+      const time = formatTimeOrDateTime(createdAt);
+      return (
+        <ListRow
+          icon="construct-outline"
+          iconTone="warning"
+          title={title}
+          subtitle={t('attention.faultDetail', { name: authorName, time })}
+          onPress={() => router.push(`/noticeboard/${id}`)}
+        />
+      );
+    }
+  }
+}

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+
+import { EmptyView } from '@/components/EmptyView';
+
+import { listAttentionEntries } from './attentionEntries';
+import { AttentionRow } from './AttentionRow';
+import { OverviewListScreen } from './OverviewListScreen';
+
+export function AttentionScreen() {
+  const { t } = useTranslation('dashboard');
+
+  return (
+    <OverviewListScreen
+      title={t('attention.title')}
+      listItems={({ attention }) => listAttentionEntries(attention)}
+      renderItem={(entry) => <AttentionRow entry={entry} />}
+      empty={
+        <EmptyView
+          icon="checkmark"
+          tone="success"
+          title={t('attention.emptyTitle')}
+          message={t('attention.emptyMessage')}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/ListRow';
+import { QueryView } from '@/components/QueryView';
+import { RowGroup } from '@/components/RowGroup';
+import { SectionHeader } from '@/components/SectionHeader';
+import { ListSkeleton } from '@/components/Skeleton';
+import { RunRow } from '@/features/checklists/RunRow';
+import { useRuns } from '@/features/checklists/useRuns';
+import { useActiveVenue } from '@/store/activeVenue';
+import { useVenueFormat } from '@/store/useVenueFormat';
+
+export function DueTodaySection() {
+  const { t } = useTranslation('dashboard');
+  const { member } = useActiveVenue();
+  const query = useRuns(useVenueFormat().today);
+  const runs = query.data ?? [];
+  const doneRuns = runs.filter((run) => run.completedAt);
+  const unfinishedRuns = runs.filter((run) => !run.completedAt);
+  const progress = {
+    label: t('doneOfTotal', { doneCount: doneRuns.length, totalCount: runs.length }),
+    onPress: () => router.navigate('/checklists'),
+  };
+  const hasDepartment = member.departmentIds.length > 0;
+
+  return (
+    <>
+      <SectionHeader title={t('dueToday.title')} action={runs.length > 0 ? progress : undefined} />
+      <QueryView query={query} skeleton={<ListSkeleton rowCount={3} />}>
+        {() => (
+          <RowGroup>
+            {[...unfinishedRuns, ...doneRuns].map((run) => (
+              <RunRow key={run.id} run={run} />
+            ))}
+            {runs.length === 0 && (
+              <ListRow
+                icon="checkbox-outline"
+                iconTone="neutral"
+                title={t('dueToday.emptyTitle')}
+                subtitle={t(
+                  hasDepartment ? 'dueToday.emptyMessage' : 'dueToday.noDepartmentMessage',
+                )}
+              />
+            )}
+          </RowGroup>
+        )}
+      </QueryView>
+    </>
+  );
+}

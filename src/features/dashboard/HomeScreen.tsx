@@ -1,0 +1,8 @@
+import { useHasRole } from '@/store/activeVenue';
+
+import { OverviewHome } from './OverviewHome';
+import { StaffHome } from './StaffHome';
+
+export function HomeScreen() {
+  return useHasRole('supervisor') ? <OverviewHome /> : <StaffHome />;
+}

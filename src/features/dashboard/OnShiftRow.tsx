@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import type { OpenSession } from '@/api/generated';
+import { Avatar } from '@/components/Avatar';
+import { Badge } from '@/components/Badge';
+import { ListRow } from '@/components/ListRow';
+import { formatDuration } from '@/lib/dateFormat';
+import { getMinutesBetween } from '@/lib/dates';
+import { useNow } from '@/lib/useNow';
+import { useVenueFormat } from '@/store/useVenueFormat';
+
+function SessionBadge({ session }: { session: OpenSession }) {
+  const { t } = useTranslation('dashboard');
+  const workedMinutes = getMinutesBetween(session.clockInAt, useNow()) - session.breakMinutes;
+
+  if (session.isAwaitingOverride) return <Badge tone="warning" label={t('onShift.early')} />;
+  if (session.state === 'on_break') return <Badge tone="warning" label={t('onShift.onBreak')} />;
+  return <Badge tone="success" label={formatDuration(workedMinutes)} />;
+}
+
+export function OnShiftRow({ session }: { session: OpenSession }) {
+  const { t } = useTranslation('dashboard');
+  const { formatTime } = useVenueFormat();
+
+  return (
+    <ListRow
+      leading={<Avatar name={session.displayName} />}
+      title={session.displayName}
+      subtitle={t('onShift.since', {
+        roleLabel: session.roleLabel ?? t('onShift.unscheduled'),
+        time: formatTime(session.clockInAt),
+      })}
+      trailing={<SessionBadge session={session} />}
+      onPress={() => router.push(`/timesheets/${session.memberId}?date=${session.workDate}`)}
+    />
+  );
+}

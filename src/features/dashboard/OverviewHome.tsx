@@ -1,0 +1,109 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Overview } from '@/api/generated';
+import { QueryView } from '@/components/QueryView';
+import { Screen } from '@/components/Screen';
+import { ListSkeleton, Skeleton } from '@/components/Skeleton';
+import { InboxButton } from '@/features/notifications/InboxButton';
+import { NotificationsOffBanner } from '@/features/notifications/NotificationsOffBanner';
+import { HandoverNotes } from '@/features/posts/HandoverNotes';
+import { CompactClockCard } from '@/features/time_clock/CompactClockCard';
+import { formatDate } from '@/lib/dateFormat';
+import { useActiveVenue, useHasRole } from '@/store/activeVenue';
+import { useVenueFormat } from '@/store/useVenueFormat';
+
+import { AttentionSection } from './AttentionSection';
+import { FigureTiles } from './FigureTiles';
+import { LabourCard } from './LabourCard';
+import { LiveStatus } from './LiveStatus';
+import { OnShiftSection } from './OnShiftSection';
+import { refreshHome } from './refreshHome';
+import { NoShiftsCard, SetupCards } from './SetupCards';
+import { Shortcuts } from './Shortcuts';
+import { UpdateSections } from './UpdateSections';
+import { useDashboard } from './useDashboard';
+
+const TILE_HEIGHT = 104;
+
+const SKELETON = (
+  <>
+    {[0, 1].map((rowIndex) => (
+      <View key={rowIndex} className="flex-row gap-3">
+        <Skeleton height={TILE_HEIGHT} />
+        <Skeleton height={TILE_HEIGHT} />
+      </View>
+    ))}
+    <ListSkeleton />
+  </>
+);
+
+function hasActivity({ setup, onShift, labour, attention }: Overview): boolean {
+  const isAnyoneWorking = onShift.length > 0 || labour.workedHours > 0;
+  const needsAttention = Object.values(attention).some((entries) => entries.length > 0);
+  return (
+    setup.hasItems || setup.hasChecklists || setup.hasShifts || isAnyoneWorking || needsAttention
+  );
+}
+
+function OverviewSections({ overview }: { overview: Overview }) {
+  const isManager = useHasRole('manager');
+
+  if (isManager && !hasActivity(overview)) {
+    return (
+      <>
+        <SetupCards setup={overview.setup} />
+        <NoShiftsCard />
+      </>
+    );
+  }
+  return (
+    <>
+      <FigureTiles overview={overview} />
+      <CompactClockCard />
+      {!isManager && <Shortcuts />}
+      <HandoverNotes />
+      <AttentionSection attention={overview.attention} />
+      <OnShiftSection sessions={overview.onShift} />
+      {overview.setup.hasShifts ? (
+        <LabourCard labour={overview.labour} />
+      ) : (
+        isManager && <NoShiftsCard />
+      )}
+      {isManager && <SetupCards setup={overview.setup} />}
+    </>
+  );
+}
+
+/** Home for a manager, and for a supervisor, whose figures cover their departments. */
+export function OverviewHome() {
+  const { t } = useTranslation('dashboard');
+  const { venue } = useActiveVenue();
+  const { today } = useVenueFormat();
+  const query = useDashboard();
+
+  return (
+    <Screen
+      title={venue.name}
+      subtitle={
+        <>
+          {t('status.datePrefix', { date: formatDate(today, 'long') })}
+          <LiveStatus updatedAtMs={query.dataUpdatedAt} />
+        </>
+      }
+      actions={<InboxButton />}
+      banner={<NotificationsOffBanner />}
+      onRefresh={refreshHome}
+    >
+      <QueryView query={query} skeleton={SKELETON}>
+        {({ overview, updates }) => (
+          <>
+            {overview && <OverviewSections overview={overview} />}
+            {updates && <UpdateSections updates={updates} />}
+          </>
+        )}
+      </QueryView>
+      {query.isError && !query.data && <CompactClockCard />}
+    </Screen>
+  );
+}

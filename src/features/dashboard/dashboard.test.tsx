@@ -1,0 +1,162 @@
+import { act, screen } from '@testing-library/react-native';
+
+import type { ChecklistRunSummary, Overview } from '@/api/generated';
+import { buildAttention, buildDashboard } from '@dev/fakeApi/handlers/dashboard';
+import { buildPost } from '@dev/fakeApi/handlers/posts';
+import { pressControl } from '@dev/testing/interactions';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
+
+const OVERDUE_RUN = {
+  id: 'run-bar',
+  name: 'Bar opening',
+  dueAt: '2027-01-12T08:00:00Z',
+  itemCount: 8,
+  completedItemCount: 3,
+} as ChecklistRunSummary;
+
+function renderOverview(overview: Partial<Overview>) {
+  return renderApp({
+    role: 'manager',
+    path: '/',
+    arrange: ({ api }) => api.setHandler('getDashboard', () => buildDashboard(overview)),
+  });
+}
+
+describe('manager Home', () => {
+  it('shows the set-up cards and no figures for a new venue', async () => {
+    await renderOverview({
+      setup: {
+        hasDepartments: false,
+        hasTeam: false,
+        hasItems: false,
+        hasChecklists: false,
+        hasShifts: false,
+      },
+    });
+
+    expect(await screen.findByText('Set up · 0 of 4 done')).toBeOnTheScreen();
+    expect(screen.getByText('No shifts yet')).toBeOnTheScreen();
+    expect(screen.queryByText('Waste today')).toBeNull();
+  });
+
+  it('names the first items below par', async () => {
+    await renderOverview({
+      stock: {
+        lowStockCount: 4,
+        lowStockNames: ['Milk', 'Lemons'],
+        wasteCostToday: 0,
+        wasteCostThisWeek: 0,
+      },
+    });
+
+    expect(await screen.findByText('Milk, Lemons, 2 more')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['On shift', '/roster'],
+    ['Checklists', '/checklists'],
+    ['Below par', '/stock'],
+    ['Waste today', '/waste/report'],
+  ])('opens the module of the %s tile', async (label, expectedPath) => {
+    const { getPathname } = await renderOverview({});
+
+    await pressControl(new RegExp(`^${label}`));
+
+    expect(getPathname()).toBe(expectedPath);
+  });
+
+  it('lists an overdue checklist before a fault', async () => {
+    await renderOverview({
+      attention: buildAttention({
+        openFaults: [buildPost({ title: 'Tap is leaking' })],
+        overdueRuns: [OVERDUE_RUN],
+      }),
+    });
+
+    const titles = await screen.findAllByText(/is (overdue|leaking)$/);
+
+    expect(titles.map(({ props }) => props.children)).toEqual([
+      'Bar opening is overdue',
+      'Tap is leaking',
+    ]);
+  });
+
+  it('shows a change that a live event announces', async () => {
+    const { api } = await renderOverview({});
+    await screen.findByText('All clear');
+    const attention = buildAttention({ overdueRuns: [OVERDUE_RUN] });
+    api.setHandler('getDashboard', () => buildDashboard({ attention }));
+
+    await act(async () => api.publishEvent('checklists'));
+
+    expect(await screen.findByText('Bar opening is overdue')).toBeOnTheScreen();
+  });
+
+  it('refetches when the next checklist is due, with no event', async () => {
+    const nextDueAt = '2027-01-12T09:00:20Z';
+    const { api } = await renderOverview({
+      checklists: { runCount: 1, doneCount: 0, completionPercent: 0, nextDueAt },
+    });
+    await screen.findByText('All clear');
+    await advanceTime(1000);
+    const attention = buildAttention({ overdueRuns: [OVERDUE_RUN] });
+    api.setHandler('getDashboard', () => buildDashboard({ attention }));
+
+    await advanceTime(20_000);
+
+    expect(await screen.findByText('Bar opening is overdue')).toBeOnTheScreen();
+  });
+
+  it('shows the cached figures after a restart before the server replies', async () => {
+    const { api, restartApp } = await renderOverview({
+      attention: buildAttention({ overdueRuns: [OVERDUE_RUN] }),
+    });
+    await screen.findByText('Bar opening is overdue');
+    await advanceTime(5000);
+    api.injectFault('getDashboard', { kind: 'timeout' }, Infinity);
+
+    await restartApp();
+
+    expect(await screen.findByText('Bar opening is overdue')).toBeOnTheScreen();
+  });
+
+  it('says when the figures were updated while offline', async () => {
+    const { setOnline } = await renderOverview({});
+    await screen.findByText('All clear');
+
+    await setOnline(false);
+
+    expect(await screen.findByText('Updated 09:00')).toBeOnTheScreen();
+  });
+});
+
+describe('supervisor Home', () => {
+  it('shows labour hours without cost', async () => {
+    await renderApp({ role: 'supervisor', path: '/' });
+
+    expect(await screen.findByText('Labour today')).toBeOnTheScreen();
+    expect(screen.queryByText('Cost')).toBeNull();
+  });
+});
+
+describe('staff Home', () => {
+  it('greets the member by first name', async () => {
+    await renderApp({ role: 'staff', path: '/' });
+
+    expect(await screen.findByText('Morning, Amara')).toBeOnTheScreen();
+  });
+
+  it('opens Log waste from its shortcut', async () => {
+    const { getPathname } = await renderApp({ role: 'staff', path: '/' });
+
+    await pressControl('Log waste');
+
+    expect(getPathname()).toBe('/waste/new');
+  });
+
+  it('explains that Needs attention is not for staff', async () => {
+    await renderApp({ role: 'staff', path: '/attention' });
+
+    expect(await screen.findByText("You don't have access")).toBeOnTheScreen();
+  });
+});
