@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { WeekCopyReport } from '@/api/generated';
 import { Screen } from '@/components/Screen';
@@ -23,6 +24,7 @@ import { useRosterWeek } from './useRosterWeek';
 type Sheet = 'menu' | 'filter' | 'publish' | 'deleteDrafts';
 
 export function RosterScreen() {
+  const { t } = useTranslation('roster');
   const selection = useRosterSelection();
   const { view, date, range, departmentId, scope } = selection;
   const query = useRosterWeek(range);
@@ -64,7 +66,7 @@ export function RosterScreen() {
   return (
     <Screen
       title={view === 'day' ? formatDate(date) : formatDateRange(range)}
-      subtitle={query.data && summary}
+      subtitle={query.data ? summary : t(query.error ? 'summary.notLoaded' : 'summary.loading')}
       actions={<RosterActions selection={selection} onOpenMenu={() => setSheet('menu')} />}
       accessory={<RosterViewSwitch selection={selection} />}
       footer={renderFooter()}

@@ -15,11 +15,13 @@ import {
 import { useMembers } from '@/features/team/useMembers';
 import { useDepartments } from '@/features/venues/useDepartments';
 import { addDays, type DateRange } from '@/lib/dates';
+import { useActiveVenue } from '@/store/activeVenue';
 
 export interface RosterWeek {
   range: DateRange;
   shifts: ShiftRead[];
   members: TeamMemberRead[];
+  /** The user's own come first. */
   departments: DepartmentRead[];
   timeOff: TimeOffRead[];
   unavailability: UnavailabilityRead[];
@@ -36,6 +38,7 @@ export function useWeekShifts(range: DateRange) {
 
 /** Combines the queries of one week into one state for `QueryView`. */
 export function useRosterWeek(range: DateRange) {
+  const { departmentIds } = useActiveVenue().member;
   const shifts = useWeekShifts(range);
   const members = useMembers({ includeInactive: true });
   const departments = useDepartments({ includeArchived: true });
@@ -48,7 +51,10 @@ export function useRosterWeek(range: DateRange) {
       range,
       shifts: shifts.data,
       members: members.data,
-      departments: departments.data,
+      departments: [
+        ...departments.data.filter(({ id }) => departmentIds.includes(id)),
+        ...departments.data.filter(({ id }) => !departmentIds.includes(id)),
+      ],
       timeOff: timeOff.data ?? [],
       unavailability: unavailability.data ?? [],
     };

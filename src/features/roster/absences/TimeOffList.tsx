@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +10,7 @@ import {
 } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
 import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
 import { CardList } from '@/components/CardList';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { EmptyView } from '@/components/EmptyView';
@@ -17,7 +19,7 @@ import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
 import { formatDateRange } from '@/lib/dateFormat';
 import { getDaysBetween } from '@/lib/dates';
-import { useActiveVenue } from '@/store/activeVenue';
+import { useActiveVenue, useHasRole } from '@/store/activeVenue';
 import type { Tone } from '@/theme/tones';
 
 import { joinDetails } from '../rosterFormat';
@@ -35,7 +37,31 @@ function TimeOffRow({ period, onCancel }: { period: TimeOffRead; onCancel: () =>
   const { member } = useActiveVenue();
   const { getMemberName } = useRosterLookups();
   const { memberId, reviewStatus, decisionNote } = period;
+  const isManager = useHasRole('manager');
   const dates = formatDateRange(period);
+
+  function renderAction() {
+    if (reviewStatus === 'declined') return null;
+    if (reviewStatus === 'pending' && isManager) {
+      return (
+        <Button
+          size="small"
+          variant="soft"
+          label={t('timeOff.review')}
+          onPress={() => router.push('/requests')}
+        />
+      );
+    }
+    return (
+      <IconButton
+        icon="trash-outline"
+        variant="plain"
+        label={t('timeOff.cancel.label', { dates })}
+        onPress={onCancel}
+      />
+    );
+  }
+
   return (
     <ListRow
       icon="airplane-outline"
@@ -46,16 +72,7 @@ function TimeOffRow({ period, onCancel }: { period: TimeOffRead; onCancel: () =>
         period.note,
         decisionNote && t('timeOff.decisionNote', { note: decisionNote }),
       )}
-      actions={
-        reviewStatus !== 'declined' && (
-          <IconButton
-            icon="trash-outline"
-            variant="plain"
-            label={t('timeOff.cancel.label', { dates })}
-            onPress={onCancel}
-          />
-        )
-      }
+      actions={renderAction()}
     >
       <Badge tone={STATUS_TONES[reviewStatus]} label={t(`timeOff.status.${reviewStatus}`)} />
     </ListRow>

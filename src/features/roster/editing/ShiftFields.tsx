@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { DropdownField } from '@/components/DropdownField';
 import { FormDropdownField, FormTextField } from '@/components/FormFields';
 import { useMembers } from '@/features/team/useMembers';
 
@@ -15,7 +16,12 @@ import type { ShiftForm } from './useShiftForm';
 export function ShiftFields({ form, dateField }: { form: ShiftForm; dateField: ReactNode }) {
   const { t } = useTranslation('roster');
   const { control } = form;
-  const [memberId, dates] = useWatch({ control, name: ['memberId', 'dates'] });
+  const dates = useWatch({ control, name: 'dates' });
+  const { field: memberField, fieldState: memberState } = useController({
+    control,
+    name: 'memberId',
+  });
+  const memberId = memberField.value;
   const { data: members = [] } = useMembers();
   const { editableDepartments, getDepartment } = useRosterLookups();
 
@@ -28,13 +34,24 @@ export function ShiftFields({ form, dateField }: { form: ShiftForm; dateField: R
     })),
   ];
 
+  /** The department follows the member, unless they belong to the one already chosen. */
+  function changeMember(newMemberId: string) {
+    memberField.onChange(newMemberId);
+    const departmentIds = members.find(({ id }) => id === newMemberId)?.departmentIds ?? [];
+    const department = editableDepartments.find(({ id }) => departmentIds.includes(id));
+    if (department && !departmentIds.includes(form.getValues('departmentId'))) {
+      form.setValue('departmentId', department.id);
+    }
+  }
+
   return (
     <>
-      <FormDropdownField
-        control={control}
-        name="memberId"
+      <DropdownField
         label={t('form.member')}
         options={memberOptions}
+        value={memberId}
+        error={memberState.error?.message}
+        onChange={changeMember}
       />
       {dateField}
       {dates.map((date) => (

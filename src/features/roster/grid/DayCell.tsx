@@ -10,11 +10,13 @@ import { openShiftDetail } from '../openShiftDetail';
 import { formatShiftTime } from '../rosterFormat';
 import type { GridCell } from './gridRows';
 import { BLOCK_CLASS_NAME, GRID_TEXT_PROPS, ShiftBlock } from './ShiftBlock';
+import { DRAGGABLE_PRESS_PROPS } from './useShiftDrag';
 
 interface DayCellProps {
   cell: GridCell;
   name: string;
   timezone: string;
+  isDraggable: boolean;
   /** Absent when the user may not add a shift here. */
   onAdd: (() => void) | undefined;
 }
@@ -36,7 +38,7 @@ function TimeOffBlock({ status }: { status: NonNullable<GridCell['timeOff']> }) 
   );
 }
 
-function FreeSlot({ cell, name, onAdd }: Omit<DayCellProps, 'timezone'>) {
+function FreeSlot({ cell, name, onAdd }: Pick<DayCellProps, 'cell' | 'name' | 'onAdd'>) {
   const { t } = useTranslation('roster');
   if (!onAdd) return cell.timeOff && <TimeOffBlock status={cell.timeOff} />;
 
@@ -52,11 +54,11 @@ function FreeSlot({ cell, name, onAdd }: Omit<DayCellProps, 'timezone'>) {
       {cell.timeOff ? (
         <TimeOffBlock status={cell.timeOff} />
       ) : (
-        <View className={BLOCK_CLASS_NAME}>
+        <View className={clsx(BLOCK_CLASS_NAME, !cell.isUnavailable && 'opacity-50')}>
           {cell.isUnavailable ? (
             <Icon name="ban-outline" size={16} color="textMuted" />
           ) : (
-            <Icon name="add" size={16} color="border" />
+            <Icon name="add" size={16} color="inputBorder" />
           )}
         </View>
       )}
@@ -64,12 +66,13 @@ function FreeSlot({ cell, name, onAdd }: Omit<DayCellProps, 'timezone'>) {
   );
 }
 
-export function DayCell({ cell, name, timezone, onAdd }: DayCellProps) {
+export function DayCell({ cell, name, timezone, isDraggable, onAdd }: DayCellProps) {
   const { t } = useTranslation('roster');
   return (
     <View className="flex-1">
       {cell.shifts.map(({ shift, color }, slotIndex) => (
         <Pressable
+          {...(isDraggable && DRAGGABLE_PRESS_PROPS)}
           // Keyed by position, so that a recycled row reuses its views.
           key={slotIndex}
           role="button"

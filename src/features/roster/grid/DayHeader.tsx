@@ -59,7 +59,7 @@ export function DayHeader(props: DayHeaderProps) {
         </View>
         {hours !== undefined && (
           <Text {...GRID_TEXT_PROPS} variant="caption" style={{ fontSize: 11, lineHeight: 14 }}>
-            {formatPlannedHours(Math.round(hours))}
+            {hours > 0 ? formatPlannedHours(Math.round(hours)) : '–'}
           </Text>
         )}
       </Pressable>

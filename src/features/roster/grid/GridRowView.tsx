@@ -16,6 +16,7 @@ interface GridRowViewProps {
   row: GridRow;
   nameWidth: number;
   timezone: string;
+  isDraggable: boolean;
   /** Absent when the user may not add shifts to this row. */
   onAddShift: ((newShift: NewShift) => void) | undefined;
 }
@@ -25,7 +26,7 @@ function describeNewShift({ memberId, departmentId, cells }: MemberRow, cell: Gr
   return { memberId, departmentId, date: cell.date, template };
 }
 
-function GridRowContent({ row, nameWidth, timezone, onAddShift }: GridRowViewProps) {
+function GridRowContent({ row, nameWidth, timezone, isDraggable, onAddShift }: GridRowViewProps) {
   const height = getRowHeight(row);
   if (row.kind === 'heading') {
     return (
@@ -52,6 +53,7 @@ function GridRowContent({ row, nameWidth, timezone, onAddShift }: GridRowViewPro
           cell={cell}
           name={row.name}
           timezone={timezone}
+          isDraggable={isDraggable}
           onAdd={onAddShift && (() => onAddShift(describeNewShift(row, cell)))}
         />
       ))}

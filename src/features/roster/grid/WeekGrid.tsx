@@ -1,9 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
+import { Text } from '@/components/Text';
 import { useRefreshState } from '@/components/useRefreshState';
 import { useActiveVenue } from '@/store/activeVenue';
 
@@ -27,6 +29,7 @@ interface WeekGridProps {
 }
 
 export function WeekGrid({ week, rows, onAddShift, onRefresh }: WeekGridProps) {
+  const { t } = useTranslation('roster');
   const { timezone } = useActiveVenue().venue;
   const { canEditDepartment, editableDepartments } = useRosterLookups();
   const refreshState = useRefreshState(onRefresh);
@@ -68,9 +71,17 @@ export function WeekGrid({ week, rows, onAddShift, onRefresh }: WeekGridProps) {
               row={row}
               nameWidth={layout.nameWidth}
               timezone={timezone}
+              isDraggable={isEditor}
               onAddShift={canAddTo(row) ? onAddShift : undefined}
             />
           )}
+          ListFooterComponent={
+            isEditor ? (
+              <Text variant="caption" className="p-4 text-center">
+                {t('grid.legend')}
+              </Text>
+            ) : null
+          }
           maintainVisibleContentPosition={{ disabled: true }}
           onScroll={(event) => scrollOffset.set(event.nativeEvent.contentOffset.y)}
           scrollEventThrottle={16}

@@ -10,8 +10,14 @@ import type { ShiftTarget } from '../shiftRules';
 import { findGridItemAt, type GridLayout, type Point } from './gridLayout';
 import type { GridRow, GridShift } from './gridRows';
 
-const LONG_PRESS_MS = 220;
+const LONG_PRESS_MS = 300;
 const SNAP_BACK_MS = 220;
+
+/** Makes a Pressable give up its tap just before a drag begins, so that a drop opens nothing. */
+export const DRAGGABLE_PRESS_PROPS = {
+  delayLongPress: LONG_PRESS_MS - 60,
+  onLongPress: () => undefined,
+};
 
 export interface ShiftDrag extends GridShift {
   /** The block's own position in the scrolled content. */

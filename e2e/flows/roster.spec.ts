@@ -1,0 +1,142 @@
+import type { Page } from '@playwright/test';
+
+import { createShift, listShifts, publishShifts } from '@/api/generated';
+
+import {
+  countTaps,
+  expect,
+  expectAccessible,
+  goOffline,
+  test,
+  type TestMember,
+  type TestVenue,
+} from '../support';
+import { holdAndDrag } from '../support/holdAndDrag';
+
+const THIS_WEEK = { startDate: '2027-01-11', endDate: '2027-01-17' };
+const NEXT_WEEK = { startDate: '2027-01-18', endDate: '2027-01-24' };
+const SAM_WEDNESDAY = 'Sam Stewart, Wed 13 Jan, 09:00 – 17:00';
+
+function getButton(page: Page, name: string | RegExp) {
+  // The last match is the one in an open sheet.
+  return page.getByRole('button', { name, exact: true }).last();
+}
+
+async function addPublishedShift(
+  { owner, department }: TestVenue,
+  { member }: TestMember,
+  date: string,
+) {
+  const times = { start: `${date}T09:00:00Z`, end: `${date}T17:00:00Z` };
+  const body = { memberId: member.id, departmentId: department.id, ...times };
+  const { data: shift } = await createShift({ client: owner.client, body, throwOnError: true });
+  await publishShifts({ client: owner.client, body: THIS_WEEK });
+  return shift;
+}
+
+async function dragShift(page: Page, sourceName: string, targetName: string) {
+  await holdAndDrag(page, getButton(page, sourceName), getButton(page, targetName));
+  await page.mouse.up();
+}
+
+test('a published shift reaches its member, and an overlapping one is rejected', async ({
+  venue,
+  openApp,
+}) => {
+  const staff = await venue.addMember('staff');
+  const managerPage = await openApp(venue.owner, '/roster');
+  await getButton(managerPage, 'Add shift: Sam Stewart, Wed 13 Jan').click();
+  await getButton(managerPage, 'Add shift').click();
+  await expect(getButton(managerPage, `${SAM_WEDNESDAY}, draft`)).toBeVisible();
+  const staffPage = await openApp(staff, '/roster');
+  await expect(staffPage.getByText('No shifts for you yet')).toBeVisible();
+
+  await getButton(managerPage, 'Publish').click();
+  await getButton(managerPage, 'Publish 1 shift').click();
+  await expect(staffPage.getByText('09:00 – 17:00')).toBeVisible();
+
+  await getButton(managerPage, 'Add shift: Sam Stewart, Thu 14 Jan').click();
+  await managerPage.getByRole('checkbox', { name: 'Thursday 14 January' }).click();
+  await managerPage.getByRole('checkbox', { name: 'Wednesday 13 January' }).click();
+  await managerPage.getByLabel('Start', { exact: true }).fill('16:00');
+  await managerPage.getByLabel('End', { exact: true }).fill('20:00');
+  await getButton(managerPage, 'Add shift').click();
+  await expect(
+    managerPage.getByText('Sam Stewart already has a shift on Wed 13 Jan, 09:00–17:00.'),
+  ).toBeVisible();
+});
+
+test('dragging moves a shift to another day and member', async ({ venue, openApp }) => {
+  const staff = await venue.addMember('staff');
+  const supervisor = await venue.addMember('supervisor');
+  await addPublishedShift(venue, staff, '2027-01-13');
+  const page = await openApp(supervisor, '/roster');
+
+  await dragShift(page, SAM_WEDNESDAY, 'Add shift: Sofia Silva, Fri 15 Jan');
+
+  await expect(page.getByText('Shift moved and staff notified')).toBeVisible();
+  await expect(getButton(page, 'Sofia Silva, Fri 15 Jan, 09:00 – 17:00')).toBeVisible();
+  const { data: shifts } = await listShifts({ client: staff.client, query: THIS_WEEK });
+  expect(shifts).toMatchObject([{ memberId: supervisor.member.id, start: '2027-01-15T09:00:00Z' }]);
+});
+
+test('a refused drag returns the shift and says why', async ({ venue, openApp }) => {
+  const staff = await venue.addMember('staff');
+  await addPublishedShift(venue, staff, '2027-01-13');
+  await addPublishedShift(venue, staff, '2027-01-14');
+  const page = await openApp(venue.owner, '/roster');
+  await expect(getButton(page, SAM_WEDNESDAY)).toBeVisible();
+  await expectAccessible(page);
+
+  await dragShift(page, SAM_WEDNESDAY, 'Sam Stewart, Thu 14 Jan, 09:00 – 17:00');
+  await expect(page.getByText(/Sam Stewart already has a shift on Thu 14 Jan/)).toBeVisible();
+  await expect(page.getByTestId('drag-layer')).toBeHidden();
+
+  await goOffline(page);
+  await dragShift(page, SAM_WEDNESDAY, 'Add shift: Sam Stewart, Sat 16 Jan');
+  await expect(page.getByTestId('drag-layer')).toBeHidden();
+  await expect(getButton(page, SAM_WEDNESDAY)).toBeVisible();
+});
+
+test('filling next week from this one and publishing takes 5 taps', async ({ venue, openApp }) => {
+  const staff = await venue.addMember('staff');
+  await addPublishedShift(venue, staff, '2027-01-13');
+  const page = await openApp(venue.owner);
+
+  const tapCount = await countTaps(page, async () => {
+    await page.getByRole('tab', { name: 'Roster' }).click();
+    await getButton(page, 'Next week').click();
+    await getButton(page, 'Copy last week').click();
+    await getButton(page, 'Publish').click();
+    await getButton(page, 'Publish 1 shift').click();
+  });
+
+  await expect(page.getByText('1 shift published')).toBeVisible();
+  expect(tapCount).toBe(5);
+  const { data: shifts } = await listShifts({ client: staff.client, query: NEXT_WEEK });
+  expect(shifts).toMatchObject([{ start: '2027-01-20T09:00:00Z', status: 'published' }]);
+});
+
+test('a swap takes effect once the colleague accepts and a manager approves', async ({
+  venue,
+  openApp,
+}) => {
+  const staff = await venue.addMember('staff');
+  const colleague = await venue.addMember('staff', { displayName: 'Casey Cook' });
+  const shift = await addPublishedShift(venue, staff, '2027-01-13');
+  await addPublishedShift(venue, colleague, '2027-01-15');
+
+  const staffPage = await openApp(staff, `/shifts/${shift.id}`);
+  await getButton(staffPage, 'Swap').click();
+  await staffPage.getByRole('radio', { name: /Fri 15 Jan/ }).click();
+  await getButton(staffPage, 'Ask to swap').click();
+  const colleaguePage = await openApp(colleague, '/roster');
+  await getButton(colleaguePage, /Sam Stewart/).click();
+  await getButton(colleaguePage, 'Accept swap').click();
+  const managerPage = await openApp(venue.owner, '/requests');
+  await getButton(managerPage, /Casey Cook/).click();
+  await getButton(managerPage, /^Approve/).click();
+
+  await expect(staffPage.getByText('In exchange for')).toBeHidden();
+  await expect(staffPage.getByText('Casey Cook', { exact: true })).toBeVisible();
+});

@@ -1,0 +1,95 @@
+import type { ShiftRead } from '@/api/generated';
+
+import { listSwapCandidates } from './detail/swapCandidates';
+import { buildFormValues, createShiftSchema } from './editing/shiftForm';
+import { formatCompactTime } from './rosterFormat';
+import { buildInterval, findOverlappingShift, getIntervalHours, moveShift } from './shiftRules';
+
+const LONDON = 'Europe/London';
+
+function buildShift(
+  date: string,
+  startTime: string,
+  endTime: string,
+  memberId = 'amara',
+): ShiftRead {
+  const interval = buildInterval(date, startTime, endTime, LONDON);
+  return {
+    ...interval,
+    id: `${memberId} ${date} ${startTime}`,
+    venueId: 'venue',
+    memberId,
+    departmentId: 'kitchen',
+    date,
+    hours: getIntervalHours(interval),
+    roleLabel: '',
+    note: '',
+    status: 'published',
+  };
+}
+
+it.each([
+  ['2027-03-27', 7],
+  ['2027-10-30', 9],
+])('counts a night from %s across the clock change as %i hours', (date, expectedHours) => {
+  expect(buildShift(date, '23:00', '07:00').hours).toBe(expectedHours);
+});
+
+it('keeps the local times of a shift that moves past a clock change', () => {
+  const target = { memberId: 'ben', date: '2027-03-28' };
+
+  expect(moveShift(buildShift('2027-03-26', '17:00', '00:30'), target, LONDON)).toMatchObject({
+    start: '2027-03-28T16:00:00.000Z',
+    end: '2027-03-28T23:30:00.000Z',
+  });
+});
+
+it.each([
+  ['16:00', true],
+  ['17:00', false],
+])('decides that a shift from %s overlaps 09:00–17:00: %s', (startTime, isOverlapping) => {
+  const shifts = [buildShift('2027-01-13', '09:00', '17:00')];
+
+  const overlap = findOverlappingShift(buildShift('2027-01-13', startTime, '20:00'), shifts);
+
+  expect(overlap !== undefined).toBe(isOverlapping);
+});
+
+it.each([
+  ['09:00', 'The end must be after the start'],
+  ['01:01', 'A shift can be at most 16 hours'],
+  ['01:00', undefined],
+])('validates a shift from 09:00 to %s', (endTime, expectedMessage) => {
+  const values = buildFormValues(
+    { date: '2027-01-13', memberId: null, departmentId: 'kitchen' },
+    LONDON,
+  );
+
+  const { error } = createShiftSchema(LONDON).safeParse({ ...values, endTime });
+
+  expect(error?.issues[0]?.message).toBe(expectedMessage);
+});
+
+it.each([
+  ['15:30', 'en-GB', '15:30'],
+  ['15:30', 'en-US', '3:30p'],
+  ['09:00', 'en-US', '9a'],
+])('shortens %s in %s to %s', (time, locale, expectedText) => {
+  expect(formatCompactTime(time, locale)).toBe(expectedText);
+});
+
+it('offers only the swaps that leave both members without an overlap', () => {
+  const shift = buildShift('2027-01-13', '09:00', '17:00');
+  const freeDayShift = buildShift('2027-01-15', '09:00', '17:00', 'ben');
+  const shifts = [
+    shift,
+    buildShift('2027-01-14', '09:00', '17:00'),
+    buildShift('2027-01-14', '12:00', '20:00', 'ben'),
+    freeDayShift,
+  ];
+  const members = ['amara', 'ben'].map((id) => ({ id, departmentIds: ['kitchen'] }));
+
+  expect(listSwapCandidates(shift, shifts, members, new Date('2027-01-12'))).toEqual([
+    freeDayShift,
+  ]);
+});
