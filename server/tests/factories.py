@@ -7,6 +7,7 @@ from uuid import UUID, uuid4
 
 from httpx import ASGITransport, AsyncClient
 
+from shiftbell.auth.hashing import hash_password
 from shiftbell.auth.models import AuthSession, Kiosk, User
 from shiftbell.auth.tokens import TokenKind, encode_token
 from shiftbell.core.database import open_transaction
@@ -109,6 +110,10 @@ class VenueFixture:
             user_id=str(user.id),
             member_id=str(member.id),
         )
+
+    async def set_password(self, client, password):
+        password_hash = await hash_password(self.app.state.settings, password)
+        await self.update_record(User, client.user_id, password_hash=password_hash)
 
     async def add_rate(self, client, hourly_rate, effective_date="2027-01-01"):
         await self.insert_records(
