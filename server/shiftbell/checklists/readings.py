@@ -9,6 +9,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from shiftbell.checklists.items import ChecklistItem
 from shiftbell.checklists.models import ChecklistAnswer, ChecklistRun, ChecklistTemplate
 from shiftbell.checklists.run_schemas import ChecklistReading
+from shiftbell.core.errors import NotFoundError
 from shiftbell.core.schemas import DateRange
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import Member
@@ -36,14 +37,18 @@ async def list_item_readings(
     context: VenueContext, *, template_id: UUID, item_id: UUID, date_range: DateRange
 ) -> list[ChecklistReading]:
     """Return every reading of one item, replaced ones included, oldest first."""
-    await context.get_record(ChecklistTemplate, template_id)
-    return await list_readings(
+    template = await context.get_record(ChecklistTemplate, template_id)
+    readings = await list_readings(
         context,
         ChecklistRun.template_id == template_id,
         ChecklistRun.date.between(date_range.start_date, date_range.end_date),
         ChecklistAnswer.item_id == item_id,
         ChecklistAnswer.number.is_not(None),
     )
+    # An item that was since removed from the template still has its readings.
+    if not readings and all(item["id"] != str(item_id) for item in template.items):
+        raise NotFoundError
+    return readings
 
 
 async def list_readings(

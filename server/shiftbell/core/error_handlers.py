@@ -1,24 +1,29 @@
 """Converts every exception to the API's one error body."""
 
+import logging
 from collections.abc import Mapping
 from http import HTTPStatus
 from typing import Any
 
-from asyncpg import CannotConnectNowError
+from asyncpg import CannotConnectNowError, ForeignKeyViolationError, UniqueViolationError
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import DBAPIError, IntegrityError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from shiftbell.core.errors import (
     ApiError,
+    DuplicateRecordError,
     InternalError,
     InvalidInputError,
+    NotFoundError,
     UnavailableError,
 )
 from shiftbell.core.schemas import ApiModel
+
+logger = logging.getLogger(__name__)
 
 MESSAGES_BY_ERROR_TYPE = {
     "missing": "This is required.",
@@ -43,7 +48,9 @@ class ErrorBody(ApiModel):
 
 
 def install_error_handlers(app: FastAPI) -> None:
-    for exception_class in (ApiError, RequestValidationError, HTTPException, Exception):
+    # Starlette logs and re-raises what reaches the `Exception` handler, so the rest are named.
+    handled_classes = (ApiError, RequestValidationError, HTTPException, IntegrityError, Exception)
+    for exception_class in handled_classes:
         app.add_exception_handler(exception_class, handle_exception)
 
 
@@ -60,8 +67,21 @@ def convert_to_api_error(exception: Exception) -> ApiError:
         return convert_validation_error(exception)
     if isinstance(exception, HTTPException):
         return convert_http_exception(exception)
+    if isinstance(exception, IntegrityError):
+        return convert_integrity_error(exception)
     if is_database_unavailable(exception):
         return UnavailableError()
+    return InternalError()
+
+
+def convert_integrity_error(exception: IntegrityError) -> ApiError:
+    """Services check their rules first, so this is a reused id or a concurrently deleted row."""
+    sql_state = getattr(exception.orig, "sqlstate", None)
+    if sql_state == UniqueViolationError.sqlstate:
+        return DuplicateRecordError()
+    if sql_state == ForeignKeyViolationError.sqlstate:
+        return NotFoundError()
+    logger.error("Unexpected constraint violation", exc_info=exception)
     return InternalError()
 
 

@@ -119,7 +119,9 @@ async def create_stock_records(venue):
 
 async def create_post_records(venue):
     post = await create_post(venue.staff, kind="fault", departmentId=venue.department_id)
+    announcement = await create_post(venue.supervisor, departmentId=venue.department_id)
     return {
+        "announcement_id": announcement["id"],
         "post_id": post["id"],
         "comment_id": (await create_comment(venue.staff, post))["id"],
         "photo_id": await upload_photo(venue.staff),

@@ -170,7 +170,7 @@ SUPERVISOR_REQUESTS = {
     "get_waste_report": {"params": WEEK},
     "list_waste_entries": {"params": WEEK | {"itemId": "$item_id"}},
     "export_waste_entries": {"params": WEEK},
-    "list_post_readers": {},
+    "list_post_readers": {"path": {"post_id": "$announcement_id"}},
 }
 
 MANAGER_REQUESTS = {
