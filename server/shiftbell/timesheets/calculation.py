@@ -18,6 +18,7 @@ from shiftbell.venues.context import VenueContext
 
 ZERO = Decimal("0.00")
 LAST_DAY_OFFSET = timedelta(days=6)
+FLAGS_BY_URGENCY = list(TimesheetFlag)
 BLOCKING_FLAGS = {
     TimesheetFlag.MISSING_CLOCK_OUT,
     TimesheetFlag.PENDING_REQUEST,
@@ -36,7 +37,7 @@ def build_timesheet(
     flags = {flag for session in sessions for flag in session.flags}
     if any(week_start <= day <= week_start + LAST_DAY_OFFSET for day in member.pending_dates):
         flags.add(TimesheetFlag.PENDING_REQUEST)
-    if context.is_manager and sessions and not terms.hourly_rates:
+    if sessions and not terms.hourly_rates and context.is_manager:
         flags.add(TimesheetFlag.RATE_MISSING)
 
     hours = sum((session.hours or ZERO for session in sessions), ZERO)
@@ -54,7 +55,7 @@ def build_timesheet(
         rostered_hours=round_hours(member.rostered_duration or timedelta(0)),
         break_minutes=sum(session.break_minutes for session in sessions),
         cost=cost if terms.hourly_rates else None,
-        flags=[flag for flag in TimesheetFlag if flag in flags],
+        flags=sorted(flags, key=FLAGS_BY_URGENCY.index),
         is_ready_to_approve=bool(sessions) and not is_approved and flags.isdisjoint(BLOCKING_FLAGS),
         work_sessions=sessions,
     )

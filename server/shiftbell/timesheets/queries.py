@@ -42,9 +42,8 @@ async def get_member_timesheet(
     if not can_read_timesheet(context, member.id, member.department_ids):
         raise ForbiddenError
     week_start = get_week_start(day, context.venue.week_start_day)
-    records = await load_records(context, week_start, week_start)
-    member_row = next(row for row in records.members if row.id == member_id)
-    timesheet = build_timesheet(context, records, member_row, week_start)
+    records = await load_records(context, week_start, week_start, member_id=member.id)
+    timesheet = build_timesheet(context, records, records.members[0], week_start)
     return MemberTimesheet(
         **vars(timesheet),
         punches=await list_punch_history(context, timesheet),

@@ -8,7 +8,7 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import bindparam, func, select, true
 
 from shiftbell.core.local_time import get_range_bounds, get_week_start
 from shiftbell.roster.models import Shift, ShiftStatus
@@ -88,6 +88,13 @@ MEMBERS_STATEMENT = (
     .where(Member.venue_id == bindparam("venue_id"))
     .order_by(Member.display_name, Member.id)
 )
+# The limit forces a primary key look-up. With a plain join the planner may scan every shift.
+SESSION_SHIFT = (
+    select(Shift.start, Shift.end, Shift.department_id)
+    .where(Shift.id == WorkSession.shift_id)
+    .limit(1)
+    .lateral()
+)
 SESSIONS_STATEMENT = (
     select(
         WorkSession.id,
@@ -100,11 +107,9 @@ SESSIONS_STATEMENT = (
         WorkSession.is_awaiting_override,
         WorkSession.is_synced_late,
         WorkSession.edit_reason,
-        Shift.start,
-        Shift.end,
-        Shift.department_id,
+        SESSION_SHIFT,
     )
-    .outerjoin(Shift, Shift.id == WorkSession.shift_id)
+    .outerjoin_from(WorkSession, SESSION_SHIFT, true())
     .where(
         WorkSession.venue_id == bindparam("venue_id"),
         WorkSession.work_date.between(bindparam("start_date"), bindparam("end_date")),
@@ -128,8 +133,14 @@ def can_read_timesheet(
     return member_id == context.member.id or context.can_supervise(*department_ids)
 
 
-async def load_records(context: VenueContext, start_date: date, end_date: date) -> TimesheetRecords:
+async def load_records(
+    context: VenueContext, start_date: date, end_date: date, *, member_id: UUID | None = None
+) -> TimesheetRecords:
     """Load the whole weeks from `start_date` to `end_date`, for the members the caller may see."""
+    members_statement, sessions_statement = MEMBERS_STATEMENT, SESSIONS_STATEMENT
+    if member_id:
+        members_statement = members_statement.where(Member.id == member_id)
+        sessions_statement = sessions_statement.where(WorkSession.member_id == member_id)
     week_start_day = context.venue.week_start_day
     start_date = get_week_start(start_date, week_start_day)
     end_date = get_week_start(end_date, week_start_day) + timedelta(days=6)
@@ -139,11 +150,11 @@ async def load_records(context: VenueContext, start_date: date, end_date: date) 
     connection = await context.session.connection()
 
     member_rows = await connection.execute(
-        MEMBERS_STATEMENT, venue_parameters | {"start": start, "end": end}
+        members_statement, venue_parameters | {"start": start, "end": end}
     )
     sessions_by_week = defaultdict(list)
     for session in map(
-        SessionRow._make, await connection.execute(SESSIONS_STATEMENT, date_parameters)
+        SessionRow._make, await connection.execute(sessions_statement, date_parameters)
     ):
         week_start = get_week_start(session.work_date, week_start_day)
         sessions_by_week[session.member_id, week_start].append(session)
@@ -157,8 +168,10 @@ async def load_records(context: VenueContext, start_date: date, end_date: date) 
         ],
         sessions_by_week=dict(sessions_by_week),
         approved_terms_by_week={
-            (member_id, week_start): PayTerms(hourly_rates, threshold_hours)
-            for member_id, week_start, hourly_rates, threshold_hours in approved_weeks
+            (week.member_id, week.week_start): PayTerms(
+                week.hourly_rates, week.overtime_threshold_hours
+            )
+            for week in approved_weeks
         },
         rate_history=await load_rate_history(context) if context.is_manager else None,
     )
