@@ -9,7 +9,7 @@ import {
   getChecklistHistoryTotalsOptions,
   listChecklistHistoryInfiniteOptions,
 } from '@/api/generated/@tanstack/react-query.gen';
-import { CURSOR_PAGINATION, loadNextPage } from '@/api/pagination';
+import { CURSOR_PAGINATION, listPageItems, loadNextPage } from '@/api/pagination';
 import { Button } from '@/components/Button';
 import { CardList } from '@/components/CardList';
 import { Chip } from '@/components/Chip';
@@ -49,6 +49,8 @@ export function RunHistory() {
   const query = useInfiniteQuery({
     ...listChecklistHistoryInfiniteOptions({ query: { ...scope, outcome } }),
     ...CURSOR_PAGINATION,
+    initialPageParam: { query: scope },
+    select: listPageItems,
   });
   const runs = query.data ?? [];
   const dates = [...new Set(runs.map((run) => run.date))];
