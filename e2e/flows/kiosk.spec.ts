@@ -43,7 +43,11 @@ test('a member without an email address clocks in and logs waste', async ({ venu
   await page.getByRole('button', { name: 'Pat Porter, On shift' }).click();
   await enterPin(page, '1234');
   await pressButton(page, 'Log waste');
-
+  await pressButton(page, 'Item');
+  await page.getByRole('button', { name: 'Tomatoes' }).click();
+  await page.getByLabel('How much?').fill('2');
+  await page.getByRole('radio', { name: 'Spoiled' }).click();
+  await pressButton(page, 'Save waste');
   await pressButton(page, 'Back to names');
   await pressButton(page, 'Leave kiosk mode');
   await signIn(page, manager.user.email, 'Sign in and leave');

@@ -44,7 +44,8 @@ export function useAppRuntime(services: AppServices): WriteQueue | null {
     let subscriptions: Unsubscribe[] = [];
 
     configureHttpClient(apiUrl, httpAdapter);
-    void Promise.all([restoreSession(device.secureStorage), queue.load()]).then(() => {
+    // If storage is unreadable, the app starts signed out instead of staying on the splash screen.
+    void Promise.allSettled([restoreSession(device.secureStorage), queue.load()]).then(() => {
       if (!isMounted) return;
       subscriptions = startBackgroundWork(services, queue);
       setLoadedQueue(queue);

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { KioskMember, VenueRead } from '@/api/generated';
@@ -9,7 +8,7 @@ import { type KioskIdentity, useSessionStore } from '@/store/session';
 
 import { ExitSheet } from './ExitSheet';
 import { KioskFrame } from './KioskFrame';
-import { setKioskStep, useKioskStep } from './kioskStep';
+import { setKioskStep, showMemberList, useKioskStep } from './kioskStep';
 import { ManagerOverride } from './ManagerOverride';
 import { MemberActions } from './MemberActions';
 import { MemberList } from './MemberList';
@@ -27,8 +26,9 @@ function CurrentStep({ venue, members, onRefresh }: CurrentStepProps) {
   const step = useKioskStep();
   const member = members.find(({ id }) => 'memberId' in step && id === step.memberId);
   const managers = members.filter(({ isManager, hasPin }) => isManager && hasPin);
-  if (!member || step.name === 'memberList')
+  if (!member || !('memberId' in step)) {
     return <MemberList members={members} onRefresh={onRefresh} />;
+  }
 
   switch (step.name) {
     case 'pinEntry':
@@ -61,25 +61,24 @@ function CurrentStep({ venue, members, onRefresh }: CurrentStepProps) {
 function KioskView({ kiosk }: { kiosk: KioskIdentity }) {
   const { t } = useTranslation('kiosk');
   const query = useKioskMembers(kiosk.id);
-  const isMemberList = useKioskStep(({ name }) => name === 'memberList');
-  const [isExiting, setIsExiting] = useState(false);
+  const stepName = useKioskStep(({ name }) => name);
   const exitButton = (
     <IconButton
       icon="lock-closed-outline"
       variant="onBrand"
       label={t('exit.title')}
-      onPress={() => setIsExiting(true)}
+      onPress={() => setKioskStep({ name: 'exit' })}
     />
   );
 
   return (
-    <KioskFrame venue={kiosk.venue} action={isMemberList && exitButton}>
+    <KioskFrame venue={kiosk.venue} action={stepName === 'memberList' && exitButton}>
       <QueryView query={query}>
         {(members) => (
           <CurrentStep venue={kiosk.venue} members={members} onRefresh={query.refetch} />
         )}
       </QueryView>
-      {isExiting && <ExitSheet onClose={() => setIsExiting(false)} />}
+      {stepName === 'exit' && <ExitSheet onClose={showMemberList} />}
     </KioskFrame>
   );
 }

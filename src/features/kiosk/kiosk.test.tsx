@@ -91,7 +91,7 @@ describe('a kiosk', () => {
     await unlockAsAmara();
     await pressControl('Clock In');
 
-    await restartApp('/kiosk');
+    await restartApp('/');
     expect(await screen.findByRole('button', { name: 'Amara Okafor, On shift' })).toBeOnTheScreen();
     const storedPairs = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
     expect(storedPairs.join()).not.toContain('"1234"');

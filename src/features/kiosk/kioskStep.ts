@@ -13,6 +13,7 @@ export interface PunchResult {
 
 export type KioskStep =
   | { name: 'memberList' }
+  | { name: 'exit' }
   | { name: 'pinEntry'; memberId: string }
   | { name: 'actions'; memberId: string; pin: string }
   | { name: 'confirmation'; memberId: string; result: PunchResult }
