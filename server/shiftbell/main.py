@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -59,6 +60,8 @@ ROUTERS = (
 
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+    # Objects created at import never become garbage; freezing them shortens full collections.
+    gc.freeze()
     async with app.state.event_hub.run_listener():
         yield
     await app.state.engine.dispose()

@@ -1,14 +1,14 @@
 """Today's hours and cost so far, against the roster."""
 
 from collections.abc import Sequence
-from datetime import timedelta
+from datetime import time, timedelta
 from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
 
-from shiftbell.core.local_time import get_local_date
+from shiftbell.core.local_time import get_instant
 from shiftbell.core.money import round_hours, round_money
 from shiftbell.dashboard.schemas import Labour, LabourCost
 from shiftbell.dashboard.scope import Scope
@@ -46,10 +46,11 @@ async def get_labour(
     context: VenueContext, scope: Scope, shifts: Sequence[AssignedShift]
 ) -> Labour:
     worked = await list_worked_hours(context, scope)
+    day_start = get_instant(context.today, time.min, context.venue.zone)
     rostered = [
         MemberHours(shift.member_id, round_hours(shift.end - shift.start))
         for shift in shifts
-        if get_local_date(shift.start, context.venue.zone) == context.today
+        if shift.start >= day_start
     ]
     return Labour(
         worked_hours=sum((entry.hours for entry in worked), Decimal(0)),
@@ -78,12 +79,12 @@ async def price_labour(
     context: VenueContext, worked: list[MemberHours], rostered: list[MemberHours]
 ) -> LabourCost:
     history = await load_rate_history(context)
-    today = context.today
+    today, currency = context.today, context.venue.currency
     rates = {member_id: history.get_rate(member_id, today) for member_id, _ in worked + rostered}
 
     def sum_costs(entries: list[MemberHours]) -> Decimal:
         costs = (hours * (rates[member_id] or 0) for member_id, hours in entries)
-        return sum((round_money(cost, context.venue.currency) for cost in costs), Decimal(0))
+        return sum((round_money(cost, currency) for cost in costs), Decimal(0))
 
     return LabourCost(
         worked=sum_costs(worked),

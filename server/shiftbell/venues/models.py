@@ -30,8 +30,10 @@ class Role(StrEnum):
     OWNER = "owner"
 
     def is_at_least(self, minimum_role: "Role") -> bool:
-        roles = list(Role)
-        return roles.index(self) >= roles.index(minimum_role)
+        return ROLE_RANKS[self] >= ROLE_RANKS[minimum_role]
+
+
+ROLE_RANKS = {role: rank for rank, role in enumerate(Role)}
 
 
 class Venue(Record):

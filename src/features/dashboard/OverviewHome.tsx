@@ -10,6 +10,7 @@ import { NotificationsOffBanner } from '@/features/notifications/NotificationsOf
 import { HandoverNotes } from '@/features/posts/HandoverNotes';
 import { CompactClockCard } from '@/features/time_clock/CompactClockCard';
 import { formatDate } from '@/lib/dateFormat';
+import { getDaysBetween } from '@/lib/dates';
 import { useActiveVenue, useHasRole } from '@/store/activeVenue';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
@@ -25,6 +26,7 @@ import { UpdateSections } from './UpdateSections';
 import { useDashboard } from './useDashboard';
 
 const TILE_HEIGHT = 104;
+const SETUP_PERIOD_DAYS = 7;
 
 const SKELETON = (
   <>
@@ -48,17 +50,23 @@ function hasActivity({ setup, onShift, labour, attention }: Overview): boolean {
 
 function OverviewSections({ overview }: { overview: Overview }) {
   const isManager = useHasRole('manager');
+  const { venue } = useActiveVenue();
+  const { today, toLocalDate } = useVenueFormat();
+  // A venue that leaves a step undone on purpose should not see it first for ever.
+  const isSetupFirst = getDaysBetween(toLocalDate(venue.createdAt), today) < SETUP_PERIOD_DAYS;
+  const setupCards = isManager && <SetupCards setup={overview.setup} />;
 
   if (isManager && !hasActivity(overview)) {
     return (
       <>
-        <SetupCards setup={overview.setup} />
+        {setupCards}
         <NoShiftsCard />
       </>
     );
   }
   return (
     <>
+      {isSetupFirst && setupCards}
       <FigureTiles overview={overview} />
       <CompactClockCard />
       {!isManager && <Shortcuts />}
@@ -70,7 +78,7 @@ function OverviewSections({ overview }: { overview: Overview }) {
       ) : (
         isManager && <NoShiftsCard />
       )}
-      {isManager && <SetupCards setup={overview.setup} />}
+      {!isSetupFirst && setupCards}
     </>
   );
 }
