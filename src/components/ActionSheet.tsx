@@ -3,6 +3,9 @@ import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 import { RowGroup } from './RowGroup';
 
+// iOS dismisses a picker or share sheet along with the modal that presented it.
+const DISMISS_DELAY_MS = 40;
+
 export interface SheetAction {
   label: string;
   description?: string;
@@ -35,7 +38,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
             hasChevron={false}
             onPress={() => {
               sheetProps.onClose();
-              action.onPress();
+              setTimeout(action.onPress, DISMISS_DELAY_MS);
             }}
           />
         ))}

@@ -3,11 +3,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { toApiError } from '@/api/ApiError';
+
 import { EmptyView } from './EmptyView';
 import { ErrorView } from './ErrorView';
 import { NoPermissionView } from './NoPermissionView';
 import { useIsScreenPadded } from './screenContexts';
 import { ListSkeleton } from './Skeleton';
+
+const FORBIDDEN_STATUS = 403;
+const NOT_FOUND_STATUS = 404;
 
 interface QueryState<Data> extends Pick<UseQueryResult, 'error' | 'fetchStatus'> {
   data: Data | undefined;
@@ -23,7 +28,10 @@ interface QueryViewProps<Data> {
 
 function QueryFallback({ query, skeleton }: Omit<QueryViewProps<unknown>, 'children'>) {
   const { t } = useTranslation();
-  if (query.error && 'code' in query.error && query.error.code === 'OFFLINE') {
+  if (!query.error || query.fetchStatus === 'fetching') return skeleton ?? <ListSkeleton />;
+
+  const { code, status, message } = toApiError(query.error);
+  if (code === 'OFFLINE') {
     return (
       <EmptyView
         icon="cloud-offline-outline"
@@ -33,15 +41,29 @@ function QueryFallback({ query, skeleton }: Omit<QueryViewProps<unknown>, 'child
       />
     );
   }
-  if (!query.error || query.fetchStatus === 'fetching') return skeleton ?? <ListSkeleton />;
-  if ('status' in query.error && query.error.status === 403) return <NoPermissionView />;
-  return <ErrorView message={query.error.message} onRetry={() => query.refetch()} />;
+  if (status === FORBIDDEN_STATUS) return <NoPermissionView />;
+  if (status === NOT_FOUND_STATUS) {
+    return (
+      <EmptyView
+        icon="search-outline"
+        tone="neutral"
+        title={t('states.notFoundTitle')}
+        message={message}
+      />
+    );
+  }
+  return <ErrorView message={message} onRetry={() => query.refetch()} />;
 }
 
-/** Draws cached data whenever there is any; otherwise the loading, offline or error state. */
+function isWithdrawn(error: Error | null): boolean {
+  const status = error && toApiError(error).status;
+  return status === FORBIDDEN_STATUS || status === NOT_FOUND_STATUS;
+}
+
+/** Draws cached data unless the server has withdrawn it; otherwise the loading or failure state. */
 export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Data>) {
   const isScreenPadded = useIsScreenPadded();
-  if (query.data !== undefined) return children(query.data);
+  if (query.data !== undefined && !isWithdrawn(query.error)) return children(query.data);
   return (
     <View className={isScreenPadded ? 'gap-3' : 'gap-3 p-4'}>
       <QueryFallback query={query} skeleton={skeleton} />

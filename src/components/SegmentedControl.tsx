@@ -28,7 +28,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             className={clsx(
               'min-h-9 items-center justify-center rounded-chip px-1 active:opacity-70',
-              isCrowded ? 'flex-auto' : 'flex-1',
+              isCrowded ? 'shrink grow' : 'flex-1',
               isSelected && 'bg-primary',
             )}
           >

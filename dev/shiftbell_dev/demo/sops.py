@@ -74,7 +74,7 @@ async def publish_procedure(hotel: DemoHotel, procedure: Procedure) -> Sop:
 
 
 async def add_acknowledgements(hotel: DemoHotel, sop: Sop) -> None:
-    """Everyone has read a first version. The staff login and some others have not read a revision."""
+    """Everyone has read a first version. The staff login has read no revision."""
     sop_version = await get_version_record(hotel.context, sop, sop.version)
     for member in hotel.members_by_name.values():
         is_reader = sop.department_id in (None, *member.department_ids)

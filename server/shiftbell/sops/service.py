@@ -5,9 +5,11 @@ from sqlalchemy.dialects.postgresql import insert
 
 from shiftbell.core.errors import RuleError
 from shiftbell.core.events import Topic
+from shiftbell.notifications.models import NotificationKind
+from shiftbell.notifications.service import notify_members
 from shiftbell.photos.service import attach_photos
 from shiftbell.sops.models import Sop, SopAcknowledgement, SopVersion
-from shiftbell.sops.queries import get_version_record
+from shiftbell.sops.queries import get_version_record, list_readers
 from shiftbell.sops.schemas import SopStepRead, SopStepWrite, SopWrite
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import Department
@@ -43,6 +45,18 @@ async def record_acknowledgement(context: VenueContext, sop_version: SopVersion)
     context.publish_event(Topic.SOPS)
 
 
+async def notify_readers(context: VenueContext, sop: Sop, title: str) -> None:
+    readers = await list_readers(context, sop.id)
+    await notify_members(
+        context,
+        member_ids=[reader.member_id for reader in readers if reader.acknowledged_at is None],
+        kind=NotificationKind.SOP_UPDATE,
+        title="New procedure to read" if sop.version == 1 else "Procedure updated",
+        body=title,
+        path=f"/sops/{sop.id}",
+    )
+
+
 async def publish_version(context: VenueContext, sop: Sop, body: SopWrite) -> None:
     """Store `body` as version `sop.version`, which its author counts as having read."""
     await attach_photos(context, [step.photo_id for step in body.steps])
@@ -58,6 +72,7 @@ async def publish_version(context: VenueContext, sop: Sop, body: SopWrite) -> No
     context.session.add(sop_version)
     await context.session.flush()
     await record_acknowledgement(context, sop_version)
+    await notify_readers(context, sop, body.title)
 
 
 async def create_sop(context: VenueContext, body: SopWrite) -> Sop:

@@ -79,3 +79,22 @@ async def test_staff_cannot_list_readers(venue):
     sop = await create_sop(venue)
 
     assert (await venue.staff.get(f"/sops/{sop['id']}/readers")).status_code == 403
+
+
+async def test_each_version_notifies_its_readers(venue, clock):
+    sop = await create_sop(venue)
+    clock.advance_time(hours=1)
+
+    await update_sop(venue, sop, title="Chilling")
+
+    notifications = (await venue.staff.get("/notifications")).json()["items"]
+    assert [(row["title"], row["body"]) for row in notifications] == [
+        ("Procedure updated", "Chilling"),
+        ("New procedure to read", "Cooling cooked food"),
+    ]
+
+
+async def test_publishing_does_not_notify_the_author(venue):
+    await create_sop(venue)
+
+    assert (await venue.manager.get("/notifications")).json()["items"] == []

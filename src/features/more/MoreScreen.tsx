@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { MemberAvatar } from '@/features/team/MemberAvatar';
 import { useActiveVenue } from '@/store/activeVenue';
 
 import { listModules, type Module } from './modules';
@@ -39,7 +39,7 @@ export function MoreScreen() {
     <Screen title={t('title')} subtitle={venue.name}>
       <RowGroup>
         <ListRow
-          leading={<Avatar name={member.displayName} />}
+          leading={<MemberAvatar memberId={member.id} name={member.displayName} />}
           title={member.displayName}
           subtitle={t(`common:roles.${role}`)}
           onPress={() => router.push(`/team/${member.id}`)}

@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import type { PostCommentRead } from '@/api/generated';
 import { deletePostCommentMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
-import { Avatar } from '@/components/Avatar';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
+import { MemberAvatar } from '@/features/team/MemberAvatar';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 export function CommentRow({ comment }: { comment: PostCommentRead }) {
@@ -24,7 +24,7 @@ export function CommentRow({ comment }: { comment: PostCommentRead }) {
 
   return (
     <View className="flex-row gap-3 py-3 pl-3.5 pr-2">
-      <Avatar name={comment.authorName} size={32} />
+      <MemberAvatar memberId={comment.authorId} name={comment.authorName} size={32} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap gap-x-2">
           <Text variant="captionStrong">{comment.authorName}</Text>

@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { PostRead } from '@/api/generated';
-import { Avatar } from '@/components/Avatar';
 import { Text } from '@/components/Text';
+import { MemberAvatar } from '@/features/team/MemberAvatar';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 export function PostByline({ post, badge }: { post: PostRead; badge?: ReactNode }) {
   const { formatDateTime } = useVenueFormat();
   return (
     <View className="flex-row items-center gap-3">
-      <Avatar name={post.authorName} />
+      <MemberAvatar memberId={post.authorId} name={post.authorName} />
       <View className="flex-1">
         <Text variant="label" numberOfLines={1}>
           {post.authorName}

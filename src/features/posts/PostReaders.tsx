@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { listPostReadersOptions } from '@/api/generated/@tanstack/react-query.gen';
-import { Avatar } from '@/components/Avatar';
 import { Badge } from '@/components/Badge';
 import { BottomSheet } from '@/components/BottomSheet';
 import { ListRow } from '@/components/ListRow';
 import { ProgressBar } from '@/components/ProgressBar';
 import { RowGroup } from '@/components/RowGroup';
+import { MemberAvatar } from '@/features/team/MemberAvatar';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 // A read publishes no live event, so this list is polled while it is on screen.
@@ -48,7 +48,7 @@ export function PostReaders({ postId }: { postId: string }) {
             {readers.map(({ memberId, displayName, readAt }) => (
               <ListRow
                 key={memberId}
-                leading={<Avatar name={displayName} />}
+                leading={<MemberAvatar memberId={memberId} name={displayName} />}
                 title={displayName}
                 subtitle={readAt && formatDateTime(readAt)}
                 trailing={

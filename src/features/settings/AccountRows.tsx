@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { UserRead } from '@/api/generated';
-import { Avatar } from '@/components/Avatar';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { ChangePasswordSheet } from '@/features/auth/ChangePasswordSheet';
+import { MemberAvatar } from '@/features/team/MemberAvatar';
 import { PinRow } from '@/features/team/PinRow';
 import { useActiveVenue } from '@/store/activeVenue';
 
@@ -22,7 +22,7 @@ export function AccountRows({ user }: { user: UserRead }) {
     <>
       <RowGroup>
         <ListRow
-          leading={<Avatar name={member.displayName} />}
+          leading={<MemberAvatar memberId={member.id} name={member.displayName} />}
           title={member.displayName}
           subtitle={user.email}
           onPress={() => setOpenSheet('profile')}

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { SopReaderRead } from '@/api/generated';
 import { listSopReadersOptions } from '@/api/generated/@tanstack/react-query.gen';
-import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
 import { CardList } from '@/components/CardList';
 import { EmptyView } from '@/components/EmptyView';
@@ -14,6 +13,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { MemberAvatar } from '@/features/team/MemberAvatar';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { useSop } from './sopQueries';
@@ -53,9 +53,9 @@ function ReaderList({
         { title: t('readers.read'), items: confirmedReaders },
       ]}
       getKey={({ memberId }) => memberId}
-      renderItem={({ displayName, acknowledgedAt }) => (
+      renderItem={({ memberId, displayName, acknowledgedAt }) => (
         <ListRow
-          leading={<Avatar name={displayName} />}
+          leading={<MemberAvatar memberId={memberId} name={displayName} />}
           title={displayName}
           subtitle={acknowledgedAt && formatDateTime(acknowledgedAt)}
           trailing={acknowledgedAt && <Icon name="checkmark-circle" size={22} color="success" />}

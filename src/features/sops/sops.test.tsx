@@ -54,6 +54,12 @@ describe('reader', () => {
     expect(screen.getByText('Chill within 90 minutes.')).toBeOnTheScreen();
   });
 
+  it('explains a link to a procedure that does not exist', async () => {
+    await renderApp({ role: 'staff', path: '/sops/unknown' });
+
+    expect(await screen.findByText('Not here any more')).toBeOnTheScreen();
+  });
+
   it('undoes archiving', async () => {
     const { api } = await renderApp({ path: READER_PATH });
     await pressControl('More actions');

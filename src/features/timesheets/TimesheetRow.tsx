@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { TimesheetWeek } from '@/api/generated';
-import { Avatar } from '@/components/Avatar';
 import { Badge } from '@/components/Badge';
 import { ListRow } from '@/components/ListRow';
+import { MemberAvatar } from '@/features/team/MemberAvatar';
 import { formatHours } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
@@ -29,7 +29,7 @@ export function TimesheetRow({ timesheet }: { timesheet: TimesheetWeek }) {
 
   return (
     <ListRow
-      leading={<Avatar name={displayName} />}
+      leading={<MemberAvatar memberId={timesheet.memberId} name={displayName} />}
       title={displayName}
       subtitle={
         workSessions.length > 0

@@ -1,0 +1,17 @@
+import { Avatar } from '@/components/Avatar';
+import { useDepartments } from '@/features/venues/useDepartments';
+
+import { useMembers } from './useMembers';
+
+interface MemberAvatarProps {
+  memberId: string;
+  name: string;
+  size?: number;
+}
+
+/** An Avatar in the colour of the member's first department, the same on every screen. */
+export function MemberAvatar({ memberId, ...avatarProps }: MemberAvatarProps) {
+  const member = useMembers({ includeInactive: true }).data?.find(({ id }) => id === memberId);
+  const department = useDepartments().data?.find(({ id }) => member?.departmentIds.includes(id));
+  return <Avatar {...avatarProps} color={department?.color} />;
+}
