@@ -1,9 +1,5 @@
-import type { Page } from '@playwright/test';
-
 import { defineScenes } from '../support';
-
-const tapButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name }).last().click();
+import { pressButton } from '../support/kiosk';
 
 defineScenes('time_clock', [
   { name: 'on-shift', role: 'staff', path: '/clock' },
@@ -12,28 +8,39 @@ defineScenes('time_clock', [
     role: 'staff',
     path: '/clock',
     state: 'offline',
-    prepare: (page) => tapButton(page, 'Start break'),
+    prepare: (page) => pressButton(page, 'Start break'),
   },
   {
     name: 'clock-out',
     role: 'staff',
     path: '/clock',
-    prepare: (page) => tapButton(page, 'Clock Out'),
+    prepare: (page) => pressButton(page, 'Clock Out'),
   },
   { name: 'off', role: 'supervisor', path: '/clock' },
   {
     name: 'not-clocked-in',
     role: 'supervisor',
     path: '/clock',
-    prepare: (page) => tapButton(page, 'Clock Out'),
+    prepare: (page) => pressButton(page, 'Clock Out'),
   },
   { name: 'loading', role: 'staff', path: '/clock', state: 'loading' },
+  {
+    name: 'home-before-shift',
+    role: 'staff',
+    path: '/',
+    async prepare(page, { setTime }) {
+      await setTime('2027-01-13T06:56:00Z');
+      await page.reload();
+      await page.getByText(/^Next shift/).waitFor();
+    },
+  },
+  { name: 'home-on-shift', role: 'staff', path: '/' },
   { name: 'requests', role: 'manager', path: '/requests' },
   {
     name: 'request',
     role: 'manager',
     path: '/requests',
-    prepare: (page) => tapButton(page, /Time correction/),
+    prepare: (page) => pressButton(page, /Time correction/),
   },
   {
     name: 'requests-decided',

@@ -1,30 +1,38 @@
 import type { Page } from '@playwright/test';
 
+import { listMembers } from '@/api/generated';
+
 import { defineScenes } from '../support';
+import { pressButton } from '../support/kiosk';
 
 const LAST_WEEK_PATH = '/timesheets?date=2027-01-04';
 
-function tapButtons(...names: (string | RegExp)[]) {
+function pressButtons(...names: (string | RegExp)[]) {
   return async (page: Page) => {
-    for (const name of names) await page.getByRole('button', { name }).last().click();
+    for (const name of names) await pressButton(page, name);
   };
 }
 
 defineScenes('timesheets', [
   { name: 'last-week', role: 'manager', path: LAST_WEEK_PATH },
-  { name: 'approve', role: 'manager', path: LAST_WEEK_PATH, prepare: tapButtons(/^Approve/) },
-  { name: 'member-week', role: 'manager', path: LAST_WEEK_PATH, prepare: tapButtons(/Priya Nair/) },
+  { name: 'approve', role: 'manager', path: LAST_WEEK_PATH, prepare: pressButtons(/^Approve/) },
+  {
+    name: 'member-week',
+    role: 'manager',
+    path: LAST_WEEK_PATH,
+    prepare: pressButtons(/Priya Nair/),
+  },
   {
     name: 'missing-clock-out',
     role: 'manager',
     path: LAST_WEEK_PATH,
-    prepare: tapButtons(/Tomasz Kowal/, /From 1/),
+    prepare: pressButtons(/Tomasz Kowal/, /From 1/),
   },
   {
     name: 'export',
     role: 'manager',
     path: LAST_WEEK_PATH,
-    prepare: tapButtons('Export for payroll'),
+    prepare: pressButtons('Export for payroll'),
   },
   { name: 'supervisor', role: 'supervisor', path: '/timesheets' },
   { name: 'approved', role: 'manager', path: '/timesheets?date=2026-12-28' },
@@ -32,11 +40,12 @@ defineScenes('timesheets', [
   {
     name: 'history',
     role: 'manager',
-    path: LAST_WEEK_PATH,
+    async path({ client }) {
+      const { data: members } = await listMembers({ client });
+      const member = members.find(({ displayName }) => displayName === 'Lucía Moreno');
+      return `/timesheets/${member?.id}?date=2027-01-04`;
+    },
     prepare: async (page) => {
-      await page.mouse.move(160, 300);
-      await page.mouse.wheel(0, 900);
-      await tapButtons(/Lucía Moreno/)(page);
       await page.getByText('History of changes').scrollIntoViewIfNeeded();
     },
   },

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-export async function pressButton(page: Page, name: string): Promise<void> {
+export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole('button', { name, exact: true }).last().click();
 }
 

@@ -107,6 +107,9 @@ def repeats_state(timeline: Timeline, punch: Punch) -> bool:
 def build_refusal(timeline: Timeline, punch: Punch) -> RuleError:
     if punch.type is PunchType.IN:
         return errors.AlreadyClockedInError()
+    # Only a declined override puts a clock-in in the future.
+    if any(session.clock_in_at > punch.at for session in timeline.sessions):
+        return errors.ShiftNotStartedError()
     state = get_state_before(timeline, punch)
     # A punch that is legal in `state` is refused only because a later clock-out exists.
     if state in (ClockState.OFF, STATE_BEFORE[punch.type]):

@@ -26,6 +26,11 @@ class StillOnBreakError(RuleError):
     message = "End your break first"
 
 
+class ShiftNotStartedError(RuleError):
+    code = "SHIFT_NOT_STARTED"
+    message = "Your early clock-in was declined, so your time starts when your shift does."
+
+
 class InvalidSequenceError(RuleError):
     code = "INVALID_SEQUENCE"
 

@@ -103,6 +103,14 @@ class TestOverride:
 
         assert (await driver.get_timesheet())["hours"] == 8.0
 
+    async def test_punch_between_the_decline_and_the_shift_says_why_it_is_refused(self, driver):
+        await driver.send_punch("in", "07:00")
+        await driver.decide_request(is_approved=False)
+
+        response = await driver.send_punch("break_start", "08:00")
+
+        assert get_refusal(response) == (409, "SHIFT_NOT_STARTED")
+
     async def test_supervisor_cannot_override(self, driver, venue):
         await driver.send_punch("in", "07:00")
 

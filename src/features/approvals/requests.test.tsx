@@ -6,7 +6,6 @@ import { getMemberByRole } from '@dev/fakeApi/state';
 import { enterText, pressControl } from '@dev/testing/interactions';
 import { renderApp } from '@dev/testing/renderApp';
 
-
 function renderRequests(role: Role, kind: ApprovalKind = 'early_clock_in') {
   return renderApp({
     role,

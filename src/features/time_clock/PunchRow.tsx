@@ -20,10 +20,10 @@ function SyncBadge({ punch }: { punch: ClockPunch }) {
 
 export function PunchRow({ punch }: { punch: ClockPunch }) {
   const { t } = useTranslation('time_clock');
-  const { today, toLocalDate, formatTime, formatDateTime } = useVenueFormat();
+  const { formatTimeOrDateTime } = useVenueFormat();
   const { type, effectiveAt } = punch;
   const details = [
-    toLocalDate(effectiveAt) === today ? formatTime(effectiveAt) : formatDateTime(effectiveAt),
+    formatTimeOrDateTime(effectiveAt),
     punch.isUnscheduled && t('marks.unscheduled'),
     punch.source === 'edit' && t('marks.edited'),
   ];

@@ -6,7 +6,6 @@ import { addPunch } from '@dev/fakeApi/handlers/time_clock';
 import { pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
-
 import { ClockHeroCard } from './ClockHeroCard';
 import { CompactClockCard } from './CompactClockCard';
 import { REPEAT_GUARD_MS } from './QuickPunchButtons';

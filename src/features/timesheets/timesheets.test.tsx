@@ -6,7 +6,6 @@ import { addPunch } from '@dev/fakeApi/handlers/time_clock';
 import { enterText, pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
-
 const LAST_WEEK = '?date=2027-01-04';
 const MEMBER_PATH = `/timesheets/member-staff${LAST_WEEK}`;
 
