@@ -97,7 +97,9 @@ def add_waste(hotel: DemoHotel, day: date, items: list[Item]) -> None:
             continue
         item = hotel.random.choice(items)
         (reason,) = hotel.random.choices(list(REASON_WEIGHTS), list(REASON_WEIGHTS.values()))
-        context = hotel.create_context(hotel.get_member(hotel.random.choice(COOKS)), instant)
+        cooks = [cook for cook in COOKS if cook.shift_start <= local_time <= cook.shift_end]
+        cook = next((cook for cook in cooks if cook.works_on(day.weekday())), SUPERVISOR)
+        context = hotel.create_context(hotel.get_member(cook), instant)
         qty = min(choose_quantity(hotel, item, 5, 18), item.on_hand)
         if qty > 0:
             add_movement(context, item, MovementKind.WASTE, -qty, reason=reason)

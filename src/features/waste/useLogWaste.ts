@@ -27,6 +27,7 @@ export function useLogWaste(onLogged: () => void) {
   const isManager = useHasRole('manager');
   const submitWrite = useQueuedWrite();
   const reverseMovement = useReverseMovement();
+  const [isLogged, setIsLogged] = useState(false);
   const [unconfirmedEntry, setUnconfirmedEntry] = useState<WasteEntry>();
 
   async function submitEntry(entry: WasteEntry): Promise<void> {
@@ -57,6 +58,7 @@ export function useLogWaste(onLogged: () => void) {
     showSuccessToast(t(`form.outcomes.${outcome.status}`, { description }), {
       onUndo: () => void reverseMovement(id, description),
     });
+    setIsLogged(true);
     onLogged();
   }
 
@@ -71,7 +73,8 @@ export function useLogWaste(onLogged: () => void) {
 
   return {
     logWaste,
-    isPending,
+    // It stays true while the screen closes, so that a second tap logs nothing.
+    isPending: isPending || isLogged,
     isConfirming: unconfirmedEntry !== undefined,
     confirmEntry,
     cancelEntry,

@@ -81,6 +81,8 @@ function DeliveryForm({ items }: { items: ItemRead[] }) {
         return item && <DeliveryLineCard key={line.id} item={item} {...lineProps} />;
       })}
       <ItemPicker
+        // New suggestions start scrolled to the first one.
+        key={fields.length}
         label={t(fields.length > 0 ? 'delivery.addAnother' : 'delivery.addFirst')}
         placeholder={t('chooseItem')}
         error={formState.errors.lines?.message ?? formState.errors.lines?.root?.message}

@@ -35,7 +35,7 @@ function PreviewRow({ row }: { row: ImportedRow }) {
   const { formatMoney } = useVenueFormat();
   const { unit, openingStock } = row;
   const details = [
-    t('par', { quantity: formatStock(row.par, unit) }),
+    row.par > 0 && t('par', { quantity: formatStock(row.par, unit) }),
     formatUnitCost(formatMoney(row.costPerUnit, 'unitCost'), unit),
     row.area,
     row.supplier,

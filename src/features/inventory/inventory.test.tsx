@@ -1,0 +1,170 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen } from '@testing-library/react-native';
+
+import { buildItem, CHICKEN_ID, LEMONS_ID } from '@dev/fakeApi/items';
+import { enterText, pressControl } from '@dev/testing/interactions';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
+
+import { useCountDrafts } from './counts/countDrafts';
+
+const COUNT_PATH = '/stock-counts/new?area=Walk-in';
+
+/** Drops the drafts held in memory and reads them from storage, as a new process does. */
+async function reloadCountDrafts() {
+  const storedDrafts = await AsyncStorage.getItem('countDrafts');
+  await act(async () => {
+    useCountDrafts.setState({}, true);
+    await AsyncStorage.setItem('countDrafts', storedDrafts ?? '');
+    await useCountDrafts.persist.rehydrate();
+  });
+}
+
+beforeEach(() => useCountDrafts.setState({}, true));
+
+describe('the stock list', () => {
+  it('shows only items below par under the low-stock filter', async () => {
+    await renderApp({ path: '/stock?filter=low' });
+
+    expect(await screen.findByText('Lemons')).toBeOnTheScreen();
+    expect(screen.queryByText('Chicken breast')).toBeNull();
+  });
+
+  it('finds one of 5,000 items, ignoring case and accents', async () => {
+    const items = Array.from({ length: 4999 }, (_, index) =>
+      buildItem({ id: `item-${index}`, name: `Item ${index}` }),
+    );
+    items.push(buildItem({ id: 'item-cream', name: 'Thick crème fraîche' }));
+    await renderApp({ path: '/stock', arrange: ({ api }) => (api.state.items = items) });
+
+    await enterText('Search items', 'FRAICHE creme');
+
+    expect(screen.getByText('Thick crème fraîche')).toBeOnTheScreen();
+  });
+
+  it('offers staff only waste', async () => {
+    await renderApp({ role: 'staff', path: '/stock' });
+
+    expect(await screen.findByRole('button', { name: 'Log waste' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Receive' })).toBeNull();
+  });
+});
+
+describe('the catalogue', () => {
+  it('saves an item typed with a decimal comma', async () => {
+    const { api } = await renderApp({ path: '/items/new' });
+
+    await enterText('Name', 'Basil');
+    await enterText('Cost per unit', '12,5');
+    await enterText('On hand now', '2');
+    await pressControl('Dry store', 'radio');
+    await pressControl('Save and new');
+
+    expect(api.getRequests('createItem')).toMatchObject([
+      { body: { name: 'Basil', costPerUnit: 12.5, par: 0, onHand: 2, area: 'Dry store' } },
+    ]);
+  });
+
+  it('restores an archived item', async () => {
+    const { api } = await renderApp({ path: `/items/${LEMONS_ID}` });
+    await pressControl('Edit item');
+    await pressControl('Archive item');
+
+    await pressControl('Restore');
+
+    expect(api.getRequests('updateItem')).toMatchObject([
+      { body: { archived: true } },
+      { body: { archived: false } },
+    ]);
+  });
+
+  it('applies an import only after its preview', async () => {
+    const { api, device } = await renderApp({ path: '/items/import' });
+    const file = { uri: 'file:///items.csv', name: 'items.csv', mimeType: 'text/csv' };
+    device.files.pickFile.mockResolvedValue(file);
+
+    await pressControl('Choose a file');
+    await pressControl('Import 1 item');
+
+    expect(api.getRequests('importItems').map(({ query }) => query.dryRun)).toEqual([true, false]);
+  });
+
+  it('keeps pasted rows that the server refuses', async () => {
+    const { api } = await renderApp({ path: '/items/import' });
+    const message = "We couldn't find the column headings.";
+    api.injectFault('importPastedItems', { kind: 'refuse', code: 'INVALID_INPUT', message });
+    await enterText('Or paste rows, with their headings', 'Salt,kg');
+
+    await pressControl('Preview import');
+
+    expect(screen.getByText(message)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Salt,kg')).toBeOnTheScreen();
+  });
+});
+
+describe('a delivery', () => {
+  it('sends every line, with a new cost only where one was typed', async () => {
+    const { api } = await renderApp({ path: `/deliveries/new?itemId=${CHICKEN_ID}` });
+    await enterText('Quantity of Chicken breast', '5');
+    await pressControl('Lemons');
+    await enterText('Quantity of Lemons', '40');
+    await enterText('New unit cost of Lemons', '0.25');
+
+    await pressControl('Save delivery');
+
+    expect(api.getRequests('receiveDelivery')[0]?.body.lines).toMatchObject([
+      { itemId: CHICKEN_ID, qty: 5, costPerUnit: null },
+      { itemId: LEMONS_ID, qty: 40, costPerUnit: 0.25 },
+    ]);
+  });
+});
+
+describe('a count', () => {
+  it('sends each typed line with its own time, and no blank line', async () => {
+    const { api } = await renderApp({ role: 'supervisor', path: COUNT_PATH });
+    await enterText('Chicken breast', '0');
+    await advanceTime(120_000);
+
+    await pressControl('Finish count');
+    await pressControl('Finish anyway');
+
+    expect(api.getRequests('createStockCount')[0]?.body.lines).toEqual([
+      { itemId: CHICKEN_ID, counted: 0, deviceAt: expect.stringContaining('2027-01-12T09:00') },
+    ]);
+  });
+
+  it('names a line that is not a number and sends nothing', async () => {
+    const { api } = await renderApp({ role: 'supervisor', path: COUNT_PATH });
+    await enterText('Chicken breast', '7');
+    await enterText('Lemons', '1..5');
+
+    await pressControl('Finish count');
+
+    expect(screen.getByText('Check the number for Lemons')).toBeOnTheScreen();
+    expect(api.getRequests('createStockCount')).toEqual([]);
+  });
+
+  it('keeps its lines across a restart with no signal', async () => {
+    const { restartApp, setOnline } = await renderApp({ role: 'supervisor', path: COUNT_PATH });
+    await enterText('Chicken breast', '7');
+    await advanceTime(2000);
+    await setOnline(false);
+
+    await reloadCountDrafts();
+    await restartApp();
+
+    expect(await screen.findByDisplayValue('7')).toBeOnTheScreen();
+  });
+});
+
+describe('the order list', () => {
+  it('shares par minus on hand by supplier, with edited quantities', async () => {
+    const { device } = await renderApp({ path: '/order-list' });
+    await enterText('Olive oil', '5');
+
+    await pressControl('Share order');
+
+    expect(device.files.shareText).toHaveBeenCalledWith(
+      'Order for The Harbour Hotel, Tue 12 Jan\n\nCoastal\n- Olive oil, 5 L\n\nGreenacre\n- Lemons, 42',
+    );
+  });
+});

@@ -1,0 +1,133 @@
+import { screen } from '@testing-library/react-native';
+
+import type { Role } from '@/api/generated';
+import { listDates } from '@/lib/dates';
+import { CHICKEN_ID, LEMONS_ID } from '@dev/fakeApi/items';
+import { addMovement } from '@dev/fakeApi/ledger';
+import { getMemberByRole } from '@dev/fakeApi/state';
+import { enterText, pressControl } from '@dev/testing/interactions';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
+
+import { buildChartBars } from './report/chartBars';
+
+async function fillForm(role: Role, qty: string) {
+  const app = await renderApp({ role, path: '/stock' });
+  await pressControl(/^(Log waste|Waste)$/);
+  await pressControl('Chicken breast', 'radio');
+  await enterText('How much?', qty);
+  await pressControl('Spoiled', 'radio');
+  return app;
+}
+
+function renderReport() {
+  return renderApp({
+    path: '/waste/report',
+    arrange({ api: { state } }) {
+      const member = getMemberByRole(state, 'staff');
+      const waste = { kind: 'waste', itemId: CHICKEN_ID, reason: 'spoiled' } as const;
+      addMovement(state, member, { ...waste, qty: -4, deviceAt: '2027-01-02T12:00:00Z' });
+      addMovement(state, member, { ...waste, qty: -1.45 });
+      addMovement(state, member, { ...waste, itemId: LEMONS_ID, qty: -10, reason: 'dropped' });
+    },
+  });
+}
+
+describe('logging waste', () => {
+  it('shows the cost before it is saved', async () => {
+    await fillForm('staff', '2,5');
+
+    expect(screen.getByText('£10.00')).toBeOnTheScreen();
+  });
+
+  it('lowers the stock at once while offline', async () => {
+    const { setOnline } = await fillForm('staff', '2');
+    await setOnline(false);
+
+    await pressControl('Save waste');
+
+    expect(await screen.findByText('8 kg')).toBeOnTheScreen();
+  });
+
+  it('undoes an entry that has not synced yet', async () => {
+    const { api, setOnline } = await fillForm('staff', '2');
+    await setOnline(false);
+    await pressControl('Save waste');
+
+    await pressControl('Undo');
+    await setOnline(true);
+    await advanceTime(3000);
+
+    expect(api.state.movements.map(({ qty }) => qty)).toEqual([-2, 2]);
+    expect(screen.getByText('10 kg')).toBeOnTheScreen();
+  });
+
+  it('sends staff waste above stock to a manager and leaves the stock', async () => {
+    await fillForm('staff', '11');
+
+    await pressControl('Save waste');
+
+    expect(screen.getByText('Sent to a manager: Chicken breast, 11 kg')).toBeOnTheScreen();
+    expect(screen.getByText('10 kg')).toBeOnTheScreen();
+  });
+
+  it('asks a manager to confirm waste above stock', async () => {
+    const { api } = await fillForm('manager', '11');
+
+    await pressControl('Save waste');
+    await pressControl('Log it anyway');
+
+    expect(api.getRequests('createMovement')).toMatchObject([{ body: { isConfirmed: true } }]);
+  });
+
+  it('asks a manager to confirm when only the server knows that the stock is lower', async () => {
+    const { api } = await fillForm('manager', '2');
+    const fault = { kind: 'refuse', code: 'WASTE_EXCEEDS_STOCK', message: 'Too much' } as const;
+    api.injectFault('createMovement', fault);
+
+    await pressControl('Save waste');
+
+    expect(screen.getByText('More than is in stock')).toBeOnTheScreen();
+  });
+
+  it('links the entry to a checklist answer', async () => {
+    const path = `/waste/new?itemId=${LEMONS_ID}&answerId=answer-1`;
+    const { api } = await renderApp({ role: 'staff', path });
+
+    await pressControl('Expired', 'radio');
+    await pressControl('Save waste');
+
+    expect(api.getRequests('createMovement')).toMatchObject([
+      { body: { itemId: LEMONS_ID, reason: 'expired', answerId: 'answer-1' } },
+    ]);
+  });
+});
+
+describe('the wastage report', () => {
+  it('compares the total with the previous period', async () => {
+    await renderReport();
+
+    expect(await screen.findByText('50% down')).toBeOnTheScreen();
+  });
+
+  it('opens the entries behind a reason', async () => {
+    await renderReport();
+
+    await pressControl(/Dropped/);
+
+    expect(await screen.findByText('09:00 · Dropped')).toBeOnTheScreen();
+    expect(screen.queryByText('09:00 · Spoiled')).toBeNull();
+  });
+
+  it.each([
+    ['2027-01-01', 1, 1],
+    ['2027-01-31', 31, 1],
+    ['2027-02-28', 9, 3],
+    ['2028-01-01', 13, 31],
+  ])('draws 1 January to %s as %i bars', (endDate, barCount, firstBarCost) => {
+    const days = listDates({ startDate: '2027-01-01', endDate }).map((date) => ({ date, cost: 1 }));
+
+    const bars = buildChartBars(days, 0);
+
+    expect([bars.length, bars[0]?.cost]).toEqual([barCount, firstBarCost]);
+  });
+});
