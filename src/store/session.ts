@@ -75,6 +75,13 @@ export function selectVenue(membership: MembershipRead): void {
   }));
 }
 
+export function forgetVenue(venueId: string): void {
+  useSessionStore.setState(({ memberships }) => ({
+    activeVenueId: null,
+    memberships: memberships.filter(({ venue }) => venue.id !== venueId),
+  }));
+}
+
 export function enterKioskMode(token: string, kiosk: KioskIdentity): void {
   useSessionStore.setState({ ...SIGNED_OUT_STATE, token, kiosk });
 }

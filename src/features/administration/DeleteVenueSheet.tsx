@@ -7,15 +7,10 @@ import { useShareExport } from '@/api/useShareExport';
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { useActiveVenue } from '@/store/activeVenue';
-import { setMemberships, useSessionStore } from '@/store/session';
+import { forgetVenue } from '@/store/session';
 
 import { Consequences } from './Consequences';
 import { useIdentityProof } from './useIdentityProof';
-
-function forgetVenue(venueId: string): void {
-  const { memberships } = useSessionStore.getState();
-  setMemberships(memberships.filter(({ venue }) => venue.id !== venueId));
-}
 
 export function DeleteVenueSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('administration');

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
 
 import {
@@ -33,9 +34,10 @@ export function useMailRequest() {
 }
 
 export function useMagicLinkSignIn() {
+  const { t } = useTranslation('auth');
   return useSignIn(async (body: MagicLinkRedemption) => {
     const { token, user } = (await redeemMagicLink({ body })).data;
     const isPasswordReset = useMailRequestStore.getState().request?.isPasswordReset ?? false;
     return { token, user: { ...user, mustSetPassword: user.mustSetPassword || isPasswordReset } };
-  });
+  }, t('code.confirmed'));
 }

@@ -14,12 +14,16 @@ async function loadMemberships(token: string) {
 }
 
 /** Opens the session that `requestSession` returns. The screen shows `error` itself. */
-export function useSignIn<Body>(requestSession: (body: Body) => Promise<SessionRead>) {
+export function useSignIn<Body>(
+  requestSession: (body: Body) => Promise<SessionRead>,
+  successMessage?: string,
+) {
   return useApiMutation({
     async mutationFn(body: Body) {
       const session = await requestSession(body);
       signIn(session, await loadMemberships(session.token));
     },
+    successMessage,
     handledErrorCodes: 'all',
   });
 }

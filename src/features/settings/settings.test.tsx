@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import type { Role } from '@/api/generated';
+import type { MemberRead, Role } from '@/api/generated';
 import { useSessionStore } from '@/store/session';
 import { enterText, pressControl } from '@dev/testing/interactions';
 import { renderApp } from '@dev/testing/renderApp';
@@ -86,6 +86,58 @@ describe('venue', () => {
     await pressControl('Transfer ownership');
 
     expect(screen.queryByText('Delete venue')).not.toBeOnTheScreen();
+  });
+});
+
+describe('several venues', () => {
+  async function openVenuePicker() {
+    const app = await renderApp({ role: 'staff' });
+    const { api } = app;
+    const secondVenue = { ...api.state.venue, id: 'venue-second', name: 'La Plaza' };
+    const buildSecondMembership = (member: MemberRead) => ({
+      venue: secondVenue,
+      member: { ...member, id: 'member-second', venueId: secondVenue.id },
+    });
+    api.setHandler('createVenue', ({ member }) => buildSecondMembership(member));
+    api.setHandler('listMemberships', ({ member }) => [
+      { venue: api.state.venue, member },
+      buildSecondMembership(member),
+    ]);
+    act(() => router.push('/settings'));
+    await pressControl(/Switch venue/);
+    return app;
+  }
+
+  it('opens Home in the chosen venue', async () => {
+    const { getPathname } = await openVenuePicker();
+
+    await pressControl(/La Plaza/);
+
+    expect([getPathname(), useSessionStore.getState().activeVenueId]).toEqual([
+      '/',
+      'venue-second',
+    ]);
+  });
+
+  it('opens Home in a newly created venue', async () => {
+    const { getPathname } = await openVenuePicker();
+    await pressControl(/Create a venue/);
+    await enterText('Venue name', 'La Plaza');
+    await pressControl('Time zone');
+    await pressControl('Madrid, Spain');
+
+    await pressControl('Create venue');
+
+    expect(getPathname()).toBe('/');
+  });
+
+  it('explains the loss of the active venue', async () => {
+    const { api } = await renderSettings('staff');
+    api.setHandler('listMemberships', () => []);
+
+    act(() => api.publishEvent('venues'));
+
+    expect(await screen.findByText(/no longer have access/)).toBeOnTheScreen();
   });
 });
 

@@ -29,15 +29,11 @@ export function CreateVenueScreen() {
       currency: '',
     },
   });
-  const { discardDialog, allowLeave } = useDiscardGuard(Boolean(form.formState.dirtyFields.name));
-  const creation = useApiMutation({
-    ...createVenueMutation(),
-    form,
-    onSuccess(membership) {
-      allowLeave();
-      selectVenue(membership);
-    },
-  });
+  const creation = useApiMutation({ ...createVenueMutation(), form, onSuccess: selectVenue });
+  // A success dismisses this whole navigator, which the guard's `allowLeave` cannot replay.
+  const isSubmitted = creation.isPending || creation.isSuccess;
+  const hasName = Boolean(form.formState.dirtyFields.name);
+  const { discardDialog } = useDiscardGuard(hasName && !isSubmitted);
 
   const timezone = useWatch({ control: form.control, name: 'timezone' });
   const { data: zones } = useQuery(listTimeZonesOptions());

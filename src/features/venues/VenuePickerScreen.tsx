@@ -7,6 +7,7 @@ import type { MembershipRead } from '@/api/generated';
 import { listMembershipsOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { navigateBack } from '@/components/AppBar';
 import { Badge } from '@/components/Badge';
+import { Banner } from '@/components/Banner';
 import { HeroCard } from '@/components/HeroCard';
 import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
@@ -38,6 +39,9 @@ export function VenuePickerScreen() {
   const { t } = useTranslation('venues');
   const user = useSessionStore((state) => state.user);
   const activeVenueId = useSessionStore((state) => getMembership(state)?.venue.id);
+  const hasLostAccess = useSessionStore((state) =>
+    Boolean(state.activeVenueId && !getMembership(state)),
+  );
   const query = useQuery({ ...listMembershipsOptions(), refetchOnMount: 'always' });
 
   return (
@@ -45,6 +49,7 @@ export function VenuePickerScreen() {
       title={t('picker.title')}
       subtitle={user?.email}
       hasBackButton={activeVenueId !== undefined}
+      banner={hasLostAccess && <Banner message={t('picker.accessEnded')} />}
       onRefresh={query.refetch}
     >
       <QueryView query={query} skeleton={<ListSkeleton rowCount={2} />}>
