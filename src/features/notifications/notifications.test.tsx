@@ -61,6 +61,12 @@ describe('a tapped push', () => {
     expect(getPathname()).toBe('/noticeboard/post-wedding');
   });
 
+  it('opens a tab', async () => {
+    const { getPathname } = await tapPush({ ...PUSH_DATA, path: '/stock?filter=low' });
+
+    expect(getPathname()).toBe('/stock');
+  });
+
   it('is marked as read', async () => {
     const { api } = await tapPush(PUSH_DATA);
 
