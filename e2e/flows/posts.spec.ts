@@ -26,7 +26,7 @@ test('a handover note is shown to the next shift at clock-in', async ({ venue, o
   const { client } = await venue.addMember('supervisor');
   const departmentId = venue.department.id;
   await createPost({ client, body: { kind: 'handover', departmentId, body: 'Out of lemons' } });
-  const page = await openApp(await venue.addMember('staff'), '/clock');
+  const page = await openApp(await venue.addMember('staff'));
 
   await page.getByRole('button', { name: 'Clock In' }).click();
   await expect(page.getByText('Out of lemons')).toBeVisible();

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,6 +7,8 @@ import { useIsOnline } from '@/api/useIsOnline';
 import { ActionTile } from '@/components/ActionTile';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { Text } from '@/components/Text';
+import { ClockOutReminders } from '@/features/posts/ClockOutReminders';
+import { HandoverNotes } from '@/features/posts/HandoverNotes';
 import { ClockButtonGrid } from '@/features/time_clock/ClockButtonGrid';
 import { NotClockedInDialog } from '@/features/time_clock/ClockOutDialogs';
 import { type SentPunch, usePunchButtons } from '@/features/time_clock/usePunchButtons';
@@ -18,13 +20,17 @@ import { KioskPanel } from './KioskPanel';
 import { setKioskStep, showMemberList, useKioskStep } from './kioskStep';
 import { MemberAvatar } from './MemberAvatar';
 
-/** These open ordinary staff screens, which need a PIN that the server has verified. */
+/** Ordinary staff screens need a connection and a PIN that the server has verified. */
+function useHasStaffAccess(): boolean {
+  const isUnlocked = useSessionStore(({ kioskUnlock }) => kioskUnlock !== null);
+  return useIsOnline() && isUnlocked;
+}
+
 function StaffShortcuts() {
   const { t } = useTranslation('kiosk');
-  const isUnlocked = useSessionStore(({ kioskUnlock }) => kioskUnlock !== null);
-  const isOnline = useIsOnline();
+  const hasStaffAccess = useHasStaffAccess();
 
-  if (!isUnlocked || !isOnline) {
+  if (!hasStaffAccess) {
     return (
       <Text variant="caption" className="text-center">
         {t('actions.offline')}
@@ -61,6 +67,8 @@ interface MemberActionsProps {
 export function MemberActions({ member, pin, timezone }: MemberActionsProps) {
   const { t } = useTranslation(['kiosk', 'time_clock']);
   const step = useKioskStep();
+  const hasStaffAccess = useHasStaffAccess();
+  const isFocused = useIsFocused();
   const { id, displayName, state, clockInAt } = member;
   const actions = usePunchButtons({
     state,
@@ -90,16 +98,19 @@ export function MemberActions({ member, pin, timezone }: MemberActionsProps) {
       <View className="gap-2 pt-1">
         <ClockButtonGrid state={state} actions={actions} />
       </View>
+      {hasStaffAccess && <HandoverNotes />}
       <StaffShortcuts />
       <NotClockedInDialog actions={actions} />
       <ConfirmDialog
-        isVisible={actions.dialog === 'clockOut'}
+        isVisible={actions.dialog === 'clockOut' && isFocused}
         title={t('time_clock:clockOut.title')}
         message={state === 'on_break' ? t('actions.endsBreak') : displayName}
         confirmLabel={t('time_clock:actions.out')}
         onConfirm={actions.confirmClockOut}
         onCancel={actions.closeDialog}
-      />
+      >
+        {hasStaffAccess && <ClockOutReminders />}
+      </ConfirmDialog>
     </KioskPanel>
   );
 }

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { buildPost } from '@dev/fakeApi/handlers/posts';
 import { addPunch } from '@dev/fakeApi/handlers/time_clock';
 import { enterText, pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
@@ -60,6 +61,31 @@ describe('a kiosk', () => {
 
     expect(await device.secureStorage.getItem('token')).toBe('token-kiosk-1');
     expect(device.keepAwake).toHaveBeenCalledTimes(1);
+  });
+
+  it('shows a member their handover notes beside the clock buttons', async () => {
+    const { api } = await renderKiosk();
+    api.setHandler('listHandoverNotes', () => [buildPost({ body: 'Out of lemons' })]);
+
+    await unlockAsAmara();
+
+    expect(await screen.findByText('Out of lemons')).toBeOnTheScreen();
+  });
+
+  it('takes a handover note at clock-out and returns to the confirmation', async () => {
+    const { api } = await renderKiosk();
+    await unlockAsAmara();
+    await pressControl('Clock In');
+    await advanceTime(3000);
+    await unlockAsAmara();
+
+    await pressControl('Clock Out');
+    await pressControl(/handover note/);
+    await enterText('What should the next shift know?', 'Out of lemons');
+    await pressControl('Leave note');
+
+    expect(api.getRequests('createPost')).toHaveLength(1);
+    expect(await screen.findByText('Clock out?')).toBeOnTheScreen();
   });
 
   it('clocks a member in and returns to the names by itself', async () => {

@@ -124,12 +124,18 @@ describe('settings', () => {
     await advanceTime(50);
   }
 
+  // `toBeChecked` does not recognise Android's switch, whose state is the `on` prop.
+  function isReminderSwitchOn(): boolean {
+    const { value, on } = screen.getByLabelText('Shift reminders').props;
+    return value ?? on;
+  }
+
   it('mute one kind', async () => {
     await renderApp({ path: '/settings/notifications' });
 
     await muteReminders();
 
-    expect(screen.getByLabelText('Shift reminders')).not.toBeChecked();
+    expect(isReminderSwitchOn()).toBe(false);
   });
 
   it('restore the switch when saving fails', async () => {
@@ -138,7 +144,7 @@ describe('settings', () => {
 
     await muteReminders();
 
-    expect(screen.getByLabelText('Shift reminders')).toBeChecked();
+    expect(isReminderSwitchOn()).toBe(true);
   });
 
   it('hide the kinds that staff never receive', async () => {

@@ -14,7 +14,9 @@ import { getPostTitle, KIND_APPEARANCES } from './postKinds';
 
 export function PostRow({ post }: { post: PostRead }) {
   const { t } = useTranslation('posts');
-  const { formatDateTime } = useVenueFormat();
+  const { today, formatDay, formatTime, toLocalDate } = useVenueFormat();
+  const date = toLocalDate(post.createdAt);
+  const timestamp = date === today ? formatTime(post.createdAt) : formatDay(date);
   const { icon, tone } = KIND_APPEARANCES[post.kind];
 
   return (
@@ -41,7 +43,7 @@ export function PostRow({ post }: { post: PostRead }) {
             <Text variant="caption" numberOfLines={1} className="shrink">
               {post.authorName}
             </Text>
-            <Text variant="caption">{`\u00a0· ${formatDateTime(post.createdAt)}`}</Text>
+            <Text variant="caption" className="shrink-0">{`\u00a0· ${timestamp}`}</Text>
           </View>
           {post.photoId && <Icon name="image-outline" size={15} color="textMuted" />}
           {post.commentCount > 0 && (
