@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren } from 'react';
@@ -39,7 +40,12 @@ export function BrandScreen({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}
       >
-        <View className="w-full max-w-[440px] grow justify-center gap-5 self-center p-5">
+        <View
+          className={clsx(
+            'w-full max-w-[440px] grow justify-center self-center',
+            isCompact ? 'gap-2.5 p-3' : 'gap-5 p-5',
+          )}
+        >
           <View className="items-center gap-2 pb-2">
             <BrandMark size={isCompact ? 48 : 72} />
             <Text role="heading" variant="figure" color="onBrand" className="pt-2 text-center">

@@ -46,7 +46,6 @@ export function OpenInviteList() {
     const expiry = t('invite.expires', { date: formatDate(toLocalDate(invite.expiresAt)) });
     return (
       <ListRow
-        icon="key-outline"
         title={code}
         subtitle={`${recipient}\n${expiry}`}
         actions={
