@@ -22,8 +22,8 @@ async def export_csv_rows(venue):
     return list(csv.DictReader(io.StringIO(response.content.decode("utf-8-sig"))))
 
 
-async def export_pdf_text(venue):
-    response = await venue.manager.get("/reports/inspection.pdf", params=JANUARY)
+async def export_pdf_text(venue, **query):
+    response = await venue.manager.get("/reports/inspection.pdf", params=JANUARY | query)
     pages = PdfReader(io.BytesIO(response.content)).pages
     return " ".join(word for page in pages for word in page.extract_text().split())
 
@@ -77,6 +77,12 @@ async def test_csv_keeps_a_formula_as_text(venue):
     await complete_run(venue.staff, await add_run(venue, items=[TEXT]), value="=1+1")
 
     assert (await export_csv_rows(venue))[0]["Answer"] == "'=1+1"
+
+
+async def test_pdf_of_one_template_says_so(venue):
+    run = await add_run(venue)
+
+    assert "Only Fridge check" in await export_pdf_text(venue, templateId=run["templateId"])
 
 
 async def test_pdf_prints_latin_greek_and_cyrillic_names(venue):

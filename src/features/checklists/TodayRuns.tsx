@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardList } from '@/components/CardList';
+import type { ChecklistTemplateRead } from '@/api/generated';
+import { CardList, type CardListSection } from '@/components/CardList';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
 import { EmptyView } from '@/components/EmptyView';
@@ -12,7 +13,7 @@ import { useNow } from '@/lib/useNow';
 import { useActiveVenue, useHasRole } from '@/store/activeVenue';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
-import { OnDemandSection } from './OnDemandSection';
+import { OnDemandRow } from './OnDemandRow';
 import { RunRow } from './RunRow';
 import { getRunStatus, type Run } from './runRules';
 import { useRuns } from './useRuns';
@@ -58,12 +59,13 @@ export function TodayRuns() {
     (template) => template.schedule.kind === 'on_demand' && matchesFilter(template),
   );
 
-  function buildSections(runs: Run[]) {
+  function buildSections(runs: Run[]): CardListSection<Run | ChecklistTemplateRead>[] {
     const listRuns = (...statuses: string[]) =>
       runs.filter((run) => matchesFilter(run) && statuses.includes(getRunStatus(run, now)));
     return [
       { title: t('status.overdue'), items: listRuns('overdue') },
       { title: t('today.toDo'), items: listRuns('open', 'in_progress') },
+      { title: t('today.onDemand'), items: onDemandTemplates },
       { title: t('status.done'), items: listRuns('done') },
     ];
   }
@@ -92,10 +94,11 @@ export function TodayRuns() {
       {(runs) => (
         <CardList
           sections={buildSections(runs)}
-          getKey={(run) => run.id}
-          renderItem={(run) => <RunRow run={run} />}
+          getKey={({ id }) => id}
+          renderItem={(row) =>
+            'schedule' in row ? <OnDemandRow template={row} /> : <RunRow run={row} />
+          }
           header={departmentFilter}
-          footer={<OnDemandSection templates={onDemandTemplates} />}
           empty={<NoRunsView />}
           onRefresh={query.refetch}
         />

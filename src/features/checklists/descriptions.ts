@@ -15,7 +15,8 @@ export function joinParts(...parts: (string | false | null | undefined)[]): stri
 }
 
 export function getChecklistIcon(items: readonly ChecklistItem[] = []): IconName {
-  return items.some(({ unit }) => unit.includes('°')) ? 'thermometer-outline' : 'checkbox-outline';
+  const temperatureCount = items.filter(({ unit }) => unit.includes('°')).length;
+  return temperatureCount > 1 ? 'thermometer-outline' : 'checkbox-outline';
 }
 
 /** Returns "0 to 5 °C", or null when neither bound is set. */

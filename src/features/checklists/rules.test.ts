@@ -52,7 +52,10 @@ describe('applyAnswer', () => {
   });
 
   it("keeps a colleague's later answer current, and the run flagged", () => {
-    const answeredRun = applyAnswer(run, buildAnswer(4, '09:10'), author);
+    const answeredRun = applyAnswer(run, buildAnswer(4, '09:10'), {
+      id: 'ben',
+      displayName: 'Ben',
+    });
 
     expect(applyAnswer(answeredRun, buildAnswer(8, '09:00'), author)).toMatchObject({
       answers: [{ value: 4 }],

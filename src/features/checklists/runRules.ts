@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 
 import type {
   ChecklistAnswerCreate,
@@ -26,6 +26,10 @@ export interface Run extends ChecklistRunRead {
 export function getRunStatus(run: ChecklistRunSummary, now: Instant): ChecklistRunStatus {
   if (run.completedAt) return 'done';
   return getMinutesBetween(run.dueAt, now) >= 0 ? 'overdue' : run.status;
+}
+
+export function isRunClosed({ completedAt, isMissed }: ChecklistRunSummary): boolean {
+  return completedAt !== null || isMissed;
 }
 
 /** Returns the run that the server creates when `template` is started on demand. */
@@ -77,10 +81,14 @@ export function applyAnswer(run: Run, body: ChecklistAnswerCreate, author: Autho
     isSyncedLate: false,
   };
   const storedAnswer = findAnswer(run, item.id);
-  const [currentAnswer, replacedAnswer] =
-    storedAnswer && getMinutesBetween(answer.effectiveAt, storedAnswer.effectiveAt) > 0
-      ? [storedAnswer, answer]
-      : [answer, storedAnswer];
+  // The author's own stored answer is always the earlier one, even if the device's clock is slow.
+  const isSuperseded =
+    storedAnswer !== undefined &&
+    storedAnswer.memberId !== author.id &&
+    getMinutesBetween(answer.effectiveAt, storedAnswer.effectiveAt) > 0;
+  const [currentAnswer, replacedAnswer] = isSuperseded
+    ? [storedAnswer, answer]
+    : [answer, storedAnswer];
   const answers = [...run.answers.filter(({ itemId }) => itemId !== item.id), currentAnswer];
   return {
     ...run,

@@ -24,7 +24,7 @@ function useQueuedOnDemandRuns(dataUpdatedAt: number): ChecklistRunRead[] {
  * yesterday's unfinished runs. Pass the result to `QueryView`.
  */
 export function useRuns(date: LocalDate) {
-  const { venue, member, role } = useActiveVenue();
+  const { venue } = useActiveVenue();
   const previousDate = addDays(date, -1);
   const { data, dataUpdatedAt, error, fetchStatus, refetch } = useQuery(
     listChecklistRunsOptions({ query: { date } }),
@@ -45,8 +45,6 @@ export function useRuns(date: LocalDate) {
   const runs = [...runsById.values()]
     .map(applyQueuedWrites)
     .filter((run) => run.date === date || (run.date === previousDate && !run.completedAt))
-    // A kiosk's cache is shared by members of every department.
-    .filter((run) => role !== 'staff' || member.departmentIds.includes(run.departmentId))
     .sort((left, right) => getMinutesBetween(right.dueAt, left.dueAt));
 
   return { data: data && runs, dataUpdatedAt, error, fetchStatus, refetch };

@@ -13,7 +13,11 @@ from shiftbell.reports.inspection.document import (
 from shiftbell.reports.inspection.record import InspectionLine, InspectionRecord, list_lines
 from shiftbell.reports.inspection.wording import describe_outcome, describe_range, describe_value
 
-READING_COLUMNS = {"When": 28, "Check": 44, "Reading": 30, "Recorded by": 28, "Action taken": 50}
+# A run of at most this many lines moves to the next page whole.
+MAX_UNSPLIT_LINE_COUNT = 12
+# Millimetres.
+ROW_HEIGHT = 6
+READING_COLUMNS = {"When": 30, "Check": 42, "Reading": 30, "Recorded by": 28, "Action taken": 50}
 
 
 def render_pdf(record: InspectionRecord) -> bytes:
@@ -22,13 +26,14 @@ def render_pdf(record: InspectionRecord) -> bytes:
     document.set_title(f"Inspection record, {period}")
     document.add_row([Cell("INSPECTION RECORD", color=PRIMARY_COLOR, style="B")], font_size=9)
     document.add_row([Cell(record.venue_name, style="B")], font_size=20)
-    document.add_row([Cell(period)], font_size=11)
+    scope = f"Only {record.template_name}" if record.template_name else "All checklists"
+    document.add_row([Cell(f"{period} · {scope}")], font_size=11)
     created_at = format_instant(record, record.created_at)
     origin = f"Made with Shiftbell on {created_at}. Times are local to {record.zone.key}."
     document.add_row([Cell(origin, color=MUTED_COLOR)])
     add_totals(document, record.runs)
     add_out_of_range_readings(document, record)
-    add_heading(document, "Every checklist")
+    add_heading(document, "Records by date")
     if not record.runs:
         document.add_row([Cell("No checklists were due in this period.", color=MUTED_COLOR)])
     for run in record.runs:
@@ -88,8 +93,9 @@ def add_run(document: Document, record: InspectionRecord, run: ChecklistRunRead)
     if run.completed_at:
         outcome += f" by {run.completed_by_name}, {format_time(record, run, run.completed_at)}"
     is_on_time = run.completed_at is not None and not run.is_completed_late
+    lines = list_lines(run)
     document.ln(3)
-    document.reserve_height(25)
+    document.reserve_height((min(len(lines), MAX_UNSPLIT_LINE_COUNT) + 1) * ROW_HEIGHT)
     document.add_row(
         [
             Cell(run.name, 72, style="B"),
@@ -98,7 +104,7 @@ def add_run(document: Document, record: InspectionRecord, run: ChecklistRunRead)
         ],
         is_filled=True,
     )
-    for line in list_lines(run):
+    for line in lines:
         document.add_row(build_line_cells(record, run, line), has_border=True)
 
 

@@ -10,7 +10,7 @@ from sqlalchemy import ColumnElement, select
 
 from shiftbell.checklists.history import prepare_history
 from shiftbell.checklists.items import ChecklistItem
-from shiftbell.checklists.models import ChecklistAnswer, ChecklistRun
+from shiftbell.checklists.models import ChecklistAnswer, ChecklistRun, ChecklistTemplate
 from shiftbell.checklists.run_schemas import (
     ChecklistAnswerRead,
     ChecklistHistoryRange,
@@ -34,6 +34,8 @@ class InspectionLine:
 @dataclass(frozen=True, kw_only=True)
 class InspectionRecord:
     venue_name: str
+    # Set when the record is limited to one template.
+    template_name: str | None
     zone: ZoneInfo
     start_date: date
     end_date: date
@@ -52,8 +54,12 @@ async def load_inspection_record(
     runs = await context.session.scalars(
         select(ChecklistRun).where(*conditions).order_by(ChecklistRun.due_at, ChecklistRun.name)
     )
+    template_name = None
+    if query.template_id:
+        template_name = (await context.get_record(ChecklistTemplate, query.template_id)).name
     return InspectionRecord(
         venue_name=context.venue.name,
+        template_name=template_name,
         zone=context.venue.zone,
         start_date=query.start_date,
         end_date=query.end_date,

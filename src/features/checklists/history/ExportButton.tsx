@@ -2,12 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { exportInspectionCsv, exportInspectionPdf } from '@/api/generated';
-import { useShareExport } from '@/api/useShareExport';
+import { getCsvFormat, useShareExport } from '@/api/useShareExport';
 import { ActionSheet } from '@/components/ActionSheet';
 import { Button } from '@/components/Button';
 import { formatDateRange } from '@/lib/dateFormat';
 import type { DateRange } from '@/lib/dates';
-import { hasDecimalComma } from '@/lib/numbers';
 
 import { joinParts } from '../descriptions';
 
@@ -21,7 +20,7 @@ export function ExportButton({ query, templateName }: ExportButtonProps) {
   const { t } = useTranslation('checklists');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { mutate: shareExport, isPending } = useShareExport();
-  const csvQuery = { ...query, csvFormat: hasDecimalComma() ? 'semicolon' : 'comma' } as const;
+  const csvQuery = { ...query, csvFormat: getCsvFormat() };
 
   return (
     <>

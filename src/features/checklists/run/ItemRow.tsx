@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 
 import { describeAnswer, describeRange, joinParts } from '../descriptions';
-import { type ChecklistItem, findAnswer, isItemComplete } from '../itemRules';
-import type { Run } from '../runRules';
+import { type ChecklistItem, findAnswer, isItemComplete, isTypedItem } from '../itemRules';
+import { isRunClosed, type Run } from '../runRules';
 import { AnswerDetails } from './AnswerDetails';
 import { useAnswerAuthor } from './useAnswerAuthor';
 
@@ -28,10 +29,10 @@ export function ItemRow({ run, item, onPress, warning, actions }: ItemRowProps) 
   const answer = isItemComplete(run, item) ? findAnswer(run, item.id) : undefined;
   const isTick = item.kind === 'tick';
   const statusColor = answer?.outOfRange ? 'danger' : 'success';
-  const caption = joinParts(
-    describeRange(item),
-    answer ? describeAuthor(answer) : t(item.required ? 'required' : 'optional'),
-  );
+  const range = describeRange(item);
+  const caption = answer
+    ? describeAuthor(answer)
+    : joinParts(range, t(item.required ? 'required' : 'optional'));
 
   return (
     <View>
@@ -55,6 +56,7 @@ export function ItemRow({ run, item, onPress, warning, actions }: ItemRowProps) 
           <View className="flex-1 gap-px">
             <Text variant="label">{item.label}</Text>
             {answer && item.kind === 'text' && <Text>{describeAnswer(item, answer)}</Text>}
+            {answer && range && <Text variant="caption">{range}</Text>}
             <Text variant="caption" color={warning ? 'danger' : undefined}>
               {warning ?? caption}
             </Text>
@@ -69,8 +71,17 @@ export function ItemRow({ run, item, onPress, warning, actions }: ItemRowProps) 
               {describeAnswer(item, answer)}
             </Text>
           )}
+          {!answer && isTypedItem(item) && !isRunClosed(run) && (
+            <IconTile
+              icon={item.kind === 'number' ? 'keypad-outline' : 'create-outline'}
+              size={40}
+              isRound
+            />
+          )}
         </Touchable>
-        {actions ? <View className="flex-row items-center gap-2 py-2 pr-3">{actions}</View> : null}
+        {actions ? (
+          <View className="flex-row items-center gap-2 py-2 pr-3.5">{actions}</View>
+        ) : null}
       </View>
       <AnswerDetails run={run} item={item} />
     </View>

@@ -8,7 +8,7 @@ import type { Run } from '../runRules';
 
 export function RunBanner({ run, status }: { run: Run; status: ChecklistRunStatus }) {
   const { t } = useTranslation('checklists');
-  const due = useVenueFormat().formatDateTime(run.dueAt);
+  const due = useVenueFormat().formatTimeOrDateTime(run.dueAt);
 
   if (status === 'overdue') {
     const message = t(run.isMissed ? 'run.missedBanner' : 'run.overdueBanner');

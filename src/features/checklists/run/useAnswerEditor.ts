@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { playHaptic } from '@/lib/haptics';
 
 import { type ChecklistItem, isTypedItem, listIncompleteItems } from '../itemRules';
-import type { Run } from '../runRules';
+import { isRunClosed, type Run } from '../runRules';
 import { type AnswerDraft, appendSentence, createDraft, parseDraft } from './answerDraft';
 import type { SaveAnswer } from './useRunWrites';
 
@@ -29,7 +29,7 @@ export function useAnswerEditor(run: Run, saveAnswer: SaveAnswer) {
   const incompleteItems = listIncompleteItems(run);
   const createTypedDraft = (item: ChecklistItem | undefined) =>
     item && isTypedItem(item) ? createDraft(run, item) : null;
-  const isReadOnly = run.completedAt !== null || run.isMissed;
+  const isReadOnly = isRunClosed(run);
   const draft = isReadOnly ? null : (chosenDraft ?? createTypedDraft(incompleteItems[0]));
   const parsedDraft = draft && parseDraft(draft);
   const isValid = Object.keys(parsedDraft?.errors ?? {}).length === 0;

@@ -12,7 +12,7 @@ import { useDepartments } from '@/features/venues/useDepartments';
 import { i18n } from '@/i18n';
 import { matchesSearch } from '@/lib/search';
 
-import { describeSchedule, getChecklistIcon, joinParts } from '../descriptions';
+import { describeSchedule, getChecklistIcon } from '../descriptions';
 import { useTemplates } from '../useTemplates';
 
 export function TemplateList() {
@@ -54,10 +54,7 @@ export function TemplateList() {
           renderItem={(template) => (
             <ListRow
               title={template.name}
-              subtitle={joinParts(
-                describeSchedule(template),
-                t('itemCount', { count: template.items.length }),
-              )}
+              subtitle={describeSchedule(template)}
               icon={getChecklistIcon(template.items)}
               iconTone={template.active ? 'primary' : 'neutral'}
               onPress={() => router.push(`/templates/${template.id}`)}
