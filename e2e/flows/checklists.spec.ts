@@ -23,6 +23,7 @@ const FRIDGE: ChecklistItemInput = {
   max: 5,
   unit: '°C',
 };
+const HAVE_ENOUGH_DATA = 4;
 const TICK_LABELS = ['Seals clean', 'Labels checked', 'Floor dry'];
 const TICKS = TICK_LABELS.map((label): ChecklistItemInput => ({ kind: 'tick', label }));
 
@@ -131,6 +132,8 @@ test('a run with a photo is completed offline and syncs on reconnect', async ({
   await page.getByRole('textbox', { name: 'Walk-in fridge' }).fill('3,5');
   await pressButton(page, 'Save reading');
   await pressButton(page, 'Take photo');
+  // A browser reports its camera ready before the first frame has arrived.
+  await expect(page.locator('video')).toHaveJSProperty('readyState', HAVE_ENOUGH_DATA);
   await pressButton(page, 'Capture');
   await pressButton(page, 'Submit');
   await expect(page.getByRole('button', { name: /Fridge check .* Pending sync/ })).toBeVisible();

@@ -17,6 +17,7 @@ import { OnDemandRow } from './OnDemandRow';
 import { RunRow } from './RunRow';
 import { getRunStatus, type Run } from './runRules';
 import { useRuns } from './useRuns';
+import { STATUS_INTERVAL_MS } from './useRunStatus';
 import { useTemplates } from './useTemplates';
 
 function NoRunsView() {
@@ -39,23 +40,19 @@ function NoRunsView() {
 
 export function TodayRuns() {
   const { t } = useTranslation('checklists');
-  const { member, role } = useActiveVenue();
-  const now = useNow();
+  const now = useNow(STATUS_INTERVAL_MS);
   const query = useRuns(useVenueFormat().today);
   const { data: templates = [] } = useTemplates();
   const { data: allDepartments = [] } = useDepartments();
   const [departmentId, setDepartmentId] = useState<string>();
 
-  const visibleTemplates = templates.filter(
-    (template) =>
-      template.active && (role !== 'staff' || member.departmentIds.includes(template.departmentId)),
-  );
+  const activeTemplates = templates.filter(({ active }) => active);
   const departments = allDepartments.filter(({ id }) =>
-    visibleTemplates.some((template) => template.departmentId === id),
+    activeTemplates.some((template) => template.departmentId === id),
   );
   const matchesFilter = (record: { departmentId: string }) =>
     departmentId === undefined || record.departmentId === departmentId;
-  const onDemandTemplates = visibleTemplates.filter(
+  const onDemandTemplates = activeTemplates.filter(
     (template) => template.schedule.kind === 'on_demand' && matchesFilter(template),
   );
 

@@ -7,7 +7,7 @@ import { useVenueFormat } from '@/store/useVenueFormat';
 import { joinParts } from './descriptions';
 import { getRunStatus } from './runRules';
 
-const STATUS_INTERVAL_MS = 10_000;
+export const STATUS_INTERVAL_MS = 10_000;
 
 /**
  * Returns the live status of `run`, and a line such as "Due 10:00 · 3 of 6 done". The line names
