@@ -2,7 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { PunchType } from '@/api/generated';
 import type { FakeApi } from '@dev/fakeApi/FakeApi';
+import { addRequest } from '@dev/fakeApi/handlers/approvals';
 import { addPunch } from '@dev/fakeApi/handlers/time_clock';
+import { getMemberByRole } from '@dev/fakeApi/state';
 import { pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
@@ -113,6 +115,23 @@ describe('Clock screen', () => {
 
     expect(await screen.findByText(/No clock-out .*Yesterday, 17:00/)).toBeOnTheScreen();
     expect(screen.getByText('Off')).toBeOnTheScreen();
+  });
+
+  it('stops asking for the missing time once a correction is requested', async () => {
+    const { api } = await renderClock(['in', '11T17:00']);
+    await screen.findByText(/No clock-out/);
+
+    addRequest(api.state, {
+      kind: 'punch_correction',
+      member: getMemberByRole(api.state, 'staff'),
+      workDate: '2027-01-11',
+      subjectId: 'punch-2',
+      summary: 'Mon 11 Jan: clock-out 23:00',
+    });
+    api.publishEvent('approvals');
+    await advanceTime(5000);
+
+    expect(screen.queryByText(/No clock-out/)).toBeNull();
   });
 
   it('offers a handover note before the clock-out', async () => {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { TimesheetWeek } from '@/api/generated';
 import { ListSkeleton, Skeleton } from '@/components/Skeleton';
 import { StatTile } from '@/components/StatTile';
-import { formatHours } from '@/lib/numbers';
+import { formatHours, formatNumber } from '@/lib/numbers';
 import { useHasRole } from '@/store/activeVenue';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
@@ -24,6 +24,7 @@ export function WeekTiles({ timesheets, caption }: WeekTilesProps) {
   const { formatMoney } = useVenueFormat();
   const isManager = useHasRole('manager');
   const { hours, rosteredHours, breakMinutes, cost, missingRateCount } = sumTimesheets(timesheets);
+  const isTeamTotal = timesheets.length > 1;
   const rosterCaption =
     hours > rosteredHours
       ? t('tiles.overRoster', { hours: formatHours(hours - rosteredHours) })
@@ -33,15 +34,13 @@ export function WeekTiles({ timesheets, caption }: WeekTilesProps) {
     <View className="flex-row gap-3">
       <StatTile
         label={t('tiles.hours')}
-        value={formatHours(hours)}
+        value={isTeamTotal ? formatNumber(hours, 2) : formatHours(hours)}
         caption={rosteredHours > 0 ? rosterCaption : t('tiles.notRostered')}
       />
       {isManager ? (
         <StatTile
           label={t('tiles.cost')}
-          value={
-            cost === null ? '–' : formatMoney(cost, timesheets.length > 1 ? 'whole' : 'standard')
-          }
+          value={cost === null ? '–' : formatMoney(cost, isTeamTotal ? 'whole' : 'standard')}
           caption={
             missingRateCount ? t('tiles.ratesMissing', { count: missingRateCount }) : caption
           }

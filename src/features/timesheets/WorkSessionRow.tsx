@@ -48,7 +48,6 @@ export function WorkSessionRow({ session, onPress }: WorkSessionRowProps) {
       subtitle={details.filter(Boolean).join('\n')}
       value={hours === null ? undefined : formatHours(hours)}
       valueCaption={cost === null ? undefined : formatMoney(cost)}
-      hasChevron
       onPress={onPress}
     >
       {flags.length > 0 && flags.map((flag) => <FlagBadge key={flag} flag={flag} />)}
