@@ -54,5 +54,17 @@ defineScenes('sops', [
       await page.getByRole('button', { name: 'Back' }).click();
     },
   },
+  {
+    name: 'editor-step-removed',
+    role: 'manager',
+    path: createSopPath('/edit'),
+    prepare: (page) => page.getByRole('button', { name: 'Remove step 1' }).click(),
+  },
+  {
+    name: 'camera',
+    role: 'manager',
+    path: '/sops/new',
+    prepare: (page) => page.getByRole('button', { name: 'Take photo' }).click(),
+  },
   { name: 'editor-no-permission', role: 'staff', path: '/sops/new' },
 ]);

@@ -11,8 +11,6 @@ const VARIANTS = {
   plain: { className: '', color: 'textMuted' },
   soft: { className: 'bg-primary-soft', color: 'primary' },
   primary: { className: 'bg-primary', color: 'onPrimary' },
-  danger: { className: 'bg-danger-soft', color: 'danger' },
-  success: { className: 'bg-success-soft', color: 'success' },
   onBrand: { className: 'bg-scrim', color: 'onBrand' },
 } satisfies Record<string, { className: string; color: ColorName }>;
 

@@ -12,7 +12,16 @@ import { Text } from './Text';
 import { useInputStyle } from './useInputStyle';
 
 const FIGURE_FONT_SIZE = 36;
-const DIGIT_WIDTH = 25;
+const DIGIT_WIDTH = 24;
+const SEPARATOR_WIDTH = 12;
+
+/** A TextInput does not size to its text, and the unit must follow the last digit. */
+function estimateTextWidth(text: string): number {
+  return [...text].reduce(
+    (width, character) => width + (/[.,]/.test(character) ? SEPARATOR_WIDTH : DIGIT_WIDTH),
+    4,
+  );
+}
 
 interface StepperProps extends FieldProps {
   /** The typed text; read it with `parseDecimal`. */
@@ -68,15 +77,16 @@ export function Stepper({
               color: inputStyle.style.color,
               flexShrink: 1,
               minWidth: 44,
-              width: value.length * DIGIT_WIDTH,
+              width: estimateTextWidth(value),
               paddingVertical: 4,
+              paddingHorizontal: 0,
               fontFamily: fontFamilies.bold,
               fontSize: FIGURE_FONT_SIZE,
               textAlign: 'center',
             }}
           />
           {unit ? (
-            <Text variant="reading" color="textMuted">
+            <Text variant="heading" color="textMuted">
               {unit}
             </Text>
           ) : null}

@@ -10,7 +10,6 @@ import more from './en/more.json';
 import notifications from './en/notifications.json';
 import photos from './en/photos.json';
 import posts from './en/posts.json';
-import reports from './en/reports.json';
 import roster from './en/roster.json';
 import settings from './en/settings.json';
 import sops from './en/sops.json';
@@ -35,7 +34,6 @@ export const englishResources = {
   notifications,
   photos,
   posts,
-  reports,
   roster,
   settings,
   sops,

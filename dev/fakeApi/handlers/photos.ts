@@ -1,5 +1,4 @@
-import type { Handlers } from '../types';
-import { Refusal } from '../types';
+import { type Handlers, Refusal } from '../types';
 
 /** Stores no bytes: a photo taken on the device is drawn from its local copy. */
 export function createPhotosHandlers(): Handlers<'photos'> {

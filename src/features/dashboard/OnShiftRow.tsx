@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { OpenSession } from '@/api/generated';
-import { Avatar } from '@/components/Avatar';
 import { Badge } from '@/components/Badge';
 import { ListRow } from '@/components/ListRow';
+import { MemberAvatar } from '@/features/team/MemberAvatar';
 import { formatDuration } from '@/lib/dateFormat';
 import { getMinutesBetween } from '@/lib/dates';
 import { useNow } from '@/lib/useNow';
@@ -25,7 +25,7 @@ export function OnShiftRow({ session }: { session: OpenSession }) {
 
   return (
     <ListRow
-      leading={<Avatar name={session.displayName} />}
+      leading={<MemberAvatar memberId={session.memberId} name={session.displayName} />}
       title={session.displayName}
       subtitle={t('onShift.since', {
         roleLabel: session.roleLabel ?? t('onShift.unscheduled'),
