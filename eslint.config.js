@@ -65,7 +65,11 @@ module.exports = defineConfig([
   {
     files: ['app/**', 'src/**', 'index.tsx'],
     ignores: ['**/*.test.{ts,tsx}'],
-    rules: { 'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }] },
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
+      // Metro bundles all of a package's index, so these are imported by subpath.
+      'no-restricted-imports': ['error', 'date-fns', '@expo/vector-icons'],
+    },
   },
   {
     files: ['**/*.js'],

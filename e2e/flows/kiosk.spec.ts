@@ -12,8 +12,16 @@ import {
   revokeKiosk,
 } from '@/api/generated';
 
-import { expect, expectAccessible, goOffline, goOnline, PASSWORD, test } from '../support';
-import { enterPin, pressButton, startKiosk } from '../support/kiosk';
+import {
+  expect,
+  expectAccessible,
+  goOffline,
+  goOnline,
+  PASSWORD,
+  pressButton,
+  test,
+} from '../support';
+import { enterPin, startKiosk } from '../support/kiosk';
 
 async function clockIn(page: Page, name: string) {
   await page.getByRole('button', { name }).click();

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { defineScenes, goOffline } from '../support';
-import { enterPin, pressButton, startKiosk } from '../support/kiosk';
+import { defineScenes, goOffline, pressButton } from '../support';
+import { enterPin, startKiosk } from '../support/kiosk';
 
 const SETTINGS = { role: 'manager', path: '/settings/kiosks' } as const;
 

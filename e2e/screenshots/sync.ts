@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { defineScenes, goOnline } from '../support';
-import { pressButton } from '../support/kiosk';
+import { defineScenes, goOnline, pressButton } from '../support';
 
 const REFUSAL = { code: 'NOT_CLOCKED_IN', message: "You're not clocked in" };
 

@@ -1,7 +1,7 @@
 export { expect } from '@playwright/test';
 
 export { START_TIME, test } from './fixtures';
-export { countTaps, expectAccessible, goOffline, goOnline } from './page';
+export { countTaps, expectAccessible, goOffline, goOnline, pressButton } from './page';
 export { defineScenes } from './scenes';
 export {
   createEmptyVenue,

@@ -11,6 +11,11 @@ function isAppFileUrl(url: URL): boolean {
   return url.protocol === 'http:' && !isApiUrl(url);
 }
 
+/** Presses the last button with this name, which is the topmost when a dialog is open. */
+export async function pressButton(page: Page, name: string): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).last().click();
+}
+
 /** Airplane mode. The app's own files stay available, so `page.reload()` is an offline start. */
 export async function goOffline(page: Page): Promise<void> {
   await page.route(isAppFileUrl, async (route) => route.fulfill({ response: await route.fetch() }));
