@@ -1,16 +1,16 @@
 import type { PunchRead } from '@/api/generated';
 
 import type { FakeApi } from '../fakeApi/FakeApi';
+import { addPunch } from '../fakeApi/handlers/time_clock';
 
-/** Makes `api` accept any punch, once per id, and returns the list that it stores them in. */
+/** Makes `api` accept any sequence of punches, once per id, and returns the stored list. */
 export function recordPunches(api: FakeApi): PunchRead[] {
-  const punches: PunchRead[] = [];
-  api.setHandler('createPunch', ({ body: { id, type, deviceAt }, member }) => {
-    const existingPunch = punches.find((punch) => punch.id === id);
-    if (existingPunch) return existingPunch;
-    const punch = { id, type, deviceAt, memberId: member.id } as PunchRead;
-    punches.push(punch);
-    return punch;
-  });
-  return punches;
+  const { state } = api;
+  api.setHandler(
+    'createPunch',
+    ({ body: { id, type, deviceAt }, member }) =>
+      state.punches.find((punch) => punch.id === id) ??
+      addPunch(state, { id, type, effectiveAt: deviceAt, memberId: member.id }),
+  );
+  return state.punches;
 }

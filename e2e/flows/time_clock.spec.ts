@@ -10,8 +10,8 @@ import {
   goOnline,
   test,
   type TestMember,
+  pressButton,
 } from '../support';
-import { pressButton } from '../support/kiosk';
 
 async function recordPunch({ client }: TestMember, type: PunchType, deviceAt: string) {
   await createPunch({ client, body: { id: randomUUID(), type, deviceAt } });

@@ -1,5 +1,4 @@
-import { defineScenes } from '../support';
-import { pressButton } from '../support/kiosk';
+import { defineScenes, pressButton } from '../support';
 
 defineScenes('time_clock', [
   { name: 'on-shift', role: 'staff', path: '/clock' },

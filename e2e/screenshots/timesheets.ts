@@ -2,8 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { listMembers } from '@/api/generated';
 
-import { defineScenes } from '../support';
-import { pressButton } from '../support/kiosk';
+import { defineScenes, pressButton } from '../support';
 
 const LAST_WEEK_PATH = '/timesheets?date=2027-01-04';
 

@@ -1,8 +1,6 @@
 import type { Page } from '@playwright/test';
 
-export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).last().click();
-}
+import { pressButton } from './page';
 
 /** Enrols the device from the kiosk settings screen. */
 export async function startKiosk(page: Page): Promise<void> {

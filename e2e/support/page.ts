@@ -12,7 +12,7 @@ function isAppFileUrl(url: URL): boolean {
 }
 
 /** Presses the last button with this name, which is the topmost when a dialog is open. */
-export async function pressButton(page: Page, name: string): Promise<void> {
+export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole('button', { name, exact: true }).last().click();
 }
 
