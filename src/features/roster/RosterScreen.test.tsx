@@ -1,12 +1,24 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import type { ShiftRead } from '@/api/generated';
+import { MAX_CONTENT_WIDTH } from '@/theme/tokens';
 import type { FakeApi } from '@dev/fakeApi/FakeApi';
 import { addShift } from '@dev/fakeApi/handlers/roster';
 import { getMemberByRole, KITCHEN_ID } from '@dev/fakeApi/state';
+import { Refusal } from '@dev/fakeApi/types';
 import { enterText, pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
+import {
+  buildGridLayout,
+  HEADING_HEIGHT,
+  type Point,
+  ROW_PADDING,
+  SLOT_HEIGHT,
+} from './grid/gridLayout';
 import * as rowLabelModule from './grid/RowLabel';
 import { buildInterval } from './shiftRules';
 
@@ -20,6 +32,27 @@ function addDayShift({ state }: FakeApi, date: string, fields: Partial<ShiftRead
     ...interval,
     ...fields,
   });
+}
+
+/** Takes indexes of the first department's member rows, which each hold one shift a day. */
+function getCellCenter(rowIndex: number, dayIndex: number) {
+  const { nameWidth, dayWidth } = buildGridLayout(
+    [],
+    Math.min(Dimensions.get('window').width, MAX_CONTENT_WIDTH),
+  );
+  return {
+    x: nameWidth + (dayIndex + 0.5) * dayWidth,
+    y: HEADING_HEIGHT + (rowIndex + 0.5) * (SLOT_HEIGHT + 2 * ROW_PADDING),
+  };
+}
+
+async function dragShift(start: Point, end: Point) {
+  fireGestureHandler(getByGestureTestId('shift-drag'), [
+    { state: State.BEGAN, ...start },
+    { state: State.ACTIVE, ...start },
+    { state: State.END, ...end },
+  ]);
+  await advanceTime(50);
 }
 
 describe('building the roster', () => {
@@ -84,6 +117,21 @@ describe('building the roster', () => {
 
     expect(screen.getByText('11 shifts copied')).toBeTruthy();
     expect(screen.getByText(/Already has another shift then/)).toBeTruthy();
+  });
+
+  it('shows a drag at once and takes it back when the server refuses it', async () => {
+    const { api } = await renderApp({ role: 'supervisor', path: '/roster' });
+    api.setHandler('updateShift', () => {
+      throw new Refusal('INACTIVE_MEMBER', 'Amara Okafor is no longer on the team.');
+    });
+    api.injectFault('updateShift', { kind: 'delay', durationMs: 500 });
+
+    await dragShift(getCellCenter(1, 2), getCellCenter(1, 5));
+    expect(screen.getByLabelText('Amara Okafor, Sat 16 Jan, 09:00 – 17:00')).toBeTruthy();
+    await advanceTime(500);
+
+    expect(screen.getByLabelText(WEDNESDAY_SHIFT)).toBeTruthy();
+    expect(screen.getByText('Amara Okafor is no longer on the team.')).toBeTruthy();
   });
 
   it('moves a shift to another member without dragging', async () => {
@@ -167,12 +215,11 @@ describe('a week of 200 members and 1,000 shifts', () => {
   });
 
   it('re-renders only the two rows that a move touches', async () => {
-    const { api } = await renderApp({ path: '/roster', arrange: addLargeTeam });
+    await renderApp({ role: 'supervisor', path: '/roster', arrange: addLargeTeam });
     await advanceTime(1000);
     rowRenders.mockClear();
 
-    api.state.shifts.slice(0, 1).forEach((shift) => (shift.memberId = 'member-staff'));
-    act(() => api.publishEvent('roster'));
+    await dragShift(getCellCenter(2, 0), getCellCenter(1, 5));
     await advanceTime(1000);
 
     expect(listRenderedNames().sort()).toEqual(['Amara Okafor', 'Cook0']);

@@ -46,12 +46,20 @@ export function useShiftDrag(options: ShiftDragOptions) {
   // In the coordinates of the viewport.
   const pointer = useSharedValue({ x: 0, y: 0 });
 
-  function pickUpShift(point: Point) {
+  // In the coordinates of the scrolled content.
+  const startPoint = useSharedValue({ x: 0, y: 0 });
+
+  function findDragAt(point: Point): ShiftDrag | null {
     const item = findGridItemAt(rows, layout, point);
-    if (!item?.gridShift || !canMove(item.gridShift.shift)) return;
-    playHaptic('selection');
+    if (!item?.gridShift || !canMove(item.gridShift.shift)) return null;
     const gripOffset = { x: point.x - item.position.x, y: point.y - item.position.y };
-    setDrag({ ...item.gridShift, position: item.position, gripOffset });
+    return { ...item.gridShift, position: item.position, gripOffset };
+  }
+
+  function pickUpShift(point: Point) {
+    const newDrag = findDragAt(point);
+    if (newDrag) playHaptic('selection');
+    setDrag(newDrag);
   }
 
   function snapBack({ position, gripOffset }: ShiftDrag) {
@@ -63,11 +71,13 @@ export function useShiftDrag(options: ShiftDragOptions) {
   }
 
   function dropShift(point: Point | null) {
-    if (!drag) return setDrag(null);
+    // On a busy JavaScript thread the drop can arrive before `drag` has rendered.
+    const heldDrag = drag ?? findDragAt(startPoint.get());
+    if (!heldDrag) return;
     const item = point && findGridItemAt(rows, layout, point);
     const target = item?.row.isAssignable && { memberId: item.row.memberId, date: item.cell.date };
-    if (target && onMove(drag.shift, target)) setDrag(null);
-    else snapBack(drag);
+    if (target && onMove(heldDrag.shift, target)) setDrag(null);
+    else snapBack(heldDrag);
   }
 
   const gesture = Gesture.Pan()
@@ -76,7 +86,8 @@ export function useShiftDrag(options: ShiftDragOptions) {
     .activateAfterLongPress(LONG_PRESS_MS)
     .onStart(({ x, y }) => {
       pointer.set({ x, y });
-      scheduleOnRN(pickUpShift, { x, y: y + scrollOffset.get() });
+      startPoint.set({ x, y: y + scrollOffset.get() });
+      scheduleOnRN(pickUpShift, startPoint.get());
     })
     .onUpdate(({ x, y }) => pointer.set({ x, y }))
     .onEnd(({ x, y }, isCompleted) => {
