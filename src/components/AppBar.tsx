@@ -52,6 +52,8 @@ export function AppBar({
               role="heading"
               variant={isBackButtonShown ? 'heading' : 'title'}
               numberOfLines={1}
+              adjustsFontSizeToFit
+              minimumFontScale={0.8}
               maxFontSizeMultiplier={1.4}
             >
               {title}

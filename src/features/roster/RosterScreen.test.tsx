@@ -157,8 +157,8 @@ describe('reading the roster', () => {
     await pressControl('Filter by department');
     await pressControl('Front of house', 'radio');
 
-    expect(screen.getByText('Lucía')).toBeTruthy();
-    expect(screen.queryByText('Amara')).toBeNull();
+    expect(screen.getByText('Lucía Moreno')).toBeTruthy();
+    expect(screen.queryByText('Amara Okafor')).toBeNull();
   });
 
   it('jumps back to today', async () => {
@@ -200,7 +200,7 @@ describe('a week of 200 members and 1,000 shifts', () => {
       state.members.push({ ...getMemberByRole(state, 'staff'), id, displayName: `Cook${index}` });
       for (const date of [11, 12, 13, 14, 15].map((day) => `2027-01-${day}`)) {
         const interval = buildInterval(date, '09:00', '17:00', state.venue.timezone);
-        state.shifts.push({ ...template, ...interval, id: `${id} ${date}`, memberId: id, date });
+        state.shifts.push({ ...template, ...interval, id: `${id}-${date}`, memberId: id, date });
       }
     }
   }
@@ -244,10 +244,10 @@ describe('cover and absences', () => {
     await renderApp({ role: 'staff', path: '/roster?view=week' });
     await pressControl(WEDNESDAY_SHIFT);
 
-    await pressControl('Offer to others');
+    await pressControl('Offer shift');
     await pressControl('Take back offer');
 
-    expect(screen.getByRole('button', { name: 'Offer to others' })).toBeTruthy();
+    expect(screen.getByRole('button', { name: 'Offer shift' })).toBeTruthy();
   });
 
   it('requests time off', async () => {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { WeekCopyReport } from '@/api/generated';
 import { Screen } from '@/components/Screen';
-import { formatDate, formatDateRange } from '@/lib/dateFormat';
+import { formatDate } from '@/lib/dateFormat';
 
 import { DepartmentFilterSheet } from './DepartmentFilterSheet';
 import { AddShiftSheet } from './editing/AddShiftSheet';
@@ -15,6 +15,7 @@ import type { NewShift } from './editing/shiftForm';
 import { useCopyWeek } from './editing/useCopyWeek';
 import { RosterContent } from './RosterContent';
 import { RosterActions, RosterViewSwitch } from './RosterControls';
+import { formatWeekTitle } from './rosterFormat';
 import { RosterMenu } from './RosterMenu';
 import { useRosterLookups } from './useRosterLookups';
 import { useRosterSelection } from './useRosterSelection';
@@ -65,7 +66,7 @@ export function RosterScreen() {
 
   return (
     <Screen
-      title={view === 'day' ? formatDate(date) : formatDateRange(range)}
+      title={view === 'day' ? formatDate(date) : formatWeekTitle(range)}
       subtitle={query.data ? summary : t(query.error ? 'summary.notLoaded' : 'summary.loading')}
       actions={<RosterActions selection={selection} onOpenMenu={() => setSheet('menu')} />}
       accessory={<RosterViewSwitch selection={selection} />}

@@ -1,6 +1,6 @@
 import { i18n } from '@/i18n';
-import { formatDate, formatLocalTime, formatTime } from '@/lib/dateFormat';
-import { type LocalTime, toLocalDate } from '@/lib/dates';
+import { formatDate, formatDateRange, formatLocalTime, formatTime } from '@/lib/dateFormat';
+import { type DateRange, type LocalTime, toLocalDate } from '@/lib/dates';
 import { getLocale } from '@/lib/locale';
 import { formatNumber } from '@/lib/numbers';
 
@@ -9,6 +9,13 @@ import type { Interval } from './shiftRules';
 /** Returns "42.5 h". */
 export function formatPlannedHours(hours: number): string {
   return i18n.t('dates.hours', { hours: formatNumber(hours, 2) });
+}
+
+/** Leaves out the years of a week that spans New Year, which would not fit the title. */
+export function formatWeekTitle(range: DateRange): string {
+  const { startDate, endDate } = range;
+  if (startDate.slice(0, 4) === endDate.slice(0, 4)) return formatDateRange(range);
+  return `${formatDate(startDate, 'short')} – ${formatDate(endDate, 'short')}`;
 }
 
 export function formatLocalTimeRange(startTime: LocalTime, endTime: LocalTime): string {

@@ -38,6 +38,7 @@ function TimeOffRow({ period, onCancel }: { period: TimeOffRead; onCancel: () =>
   const { getMemberName } = useRosterLookups();
   const { memberId, reviewStatus, decisionNote } = period;
   const isManager = useHasRole('manager');
+  const isOwn = memberId === member.id;
   const dates = formatDateRange(period);
 
   function renderAction() {
@@ -64,10 +65,9 @@ function TimeOffRow({ period, onCancel }: { period: TimeOffRead; onCancel: () =>
 
   return (
     <ListRow
-      icon="airplane-outline"
-      iconTone={STATUS_TONES[reviewStatus]}
-      title={joinDetails(memberId !== member.id && getMemberName(memberId), dates)}
+      title={isOwn ? dates : getMemberName(memberId)}
       subtitle={joinDetails(
+        !isOwn && dates,
         t('timeOff.dayCount', { count: getDaysBetween(period.startDate, period.endDate) + 1 }),
         period.note,
         decisionNote && t('timeOff.decisionNote', { note: decisionNote }),

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
 
 import { createTimeOffMutation } from '@/api/generated/@tanstack/react-query.gen';
@@ -87,24 +86,20 @@ export function TimeOffSheet({ onClose }: { onClose: () => void }) {
           options={members.map(({ id, displayName }) => ({ value: id, label: displayName }))}
         />
       )}
-      <View className="flex-row gap-3">
-        <DateTimeField
-          mode="date"
-          label={t('timeOff.firstDay')}
-          value={startField.value}
-          minimumDate={isManager ? undefined : today}
-          onChange={changeStartDate}
-          className="flex-1"
-        />
-        <FormDateTimeField
-          control={control}
-          name="endDate"
-          mode="date"
-          label={t('timeOff.lastDay')}
-          minimumDate={startField.value}
-          className="flex-1"
-        />
-      </View>
+      <DateTimeField
+        mode="date"
+        label={t('timeOff.firstDay')}
+        value={startField.value}
+        minimumDate={isManager ? undefined : today}
+        onChange={changeStartDate}
+      />
+      <FormDateTimeField
+        control={control}
+        name="endDate"
+        mode="date"
+        label={t('timeOff.lastDay')}
+        minimumDate={startField.value}
+      />
       <FormTextField
         control={control}
         name="note"

@@ -71,7 +71,7 @@ export function DragLayer(props: DragLayerProps) {
   } as const;
   const fadeStyle = { height: SLOT_HEIGHT, backgroundColor: colors.surface, opacity: 0.75 };
   const raisedStyle = {
-    backgroundColor: colors.surface,
+    backgroundColor: colors.primary,
     boxShadow: `0 6px 16px -4px ${colors.scrim}`,
   };
   return (
