@@ -8,7 +8,12 @@ export const VAR_DIRECTORY = path.join(DEV_DIRECTORY, 'var');
 export const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
 
 export const DATABASE_URL = process.env.DATABASE_URL ?? 'postgresql://127.0.0.1:5432/shiftbell';
-export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+export const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  // Without a terminal nobody can open the debugger, which Expo would otherwise download.
+  ...(!process.stdout.isTTY && { EXPO_UNSTABLE_HEADLESS: '1' }),
+};
 export const PYTHON_ENVIRONMENT = {
   PYTHONPATH: [SERVER_DIRECTORY, DEV_DIRECTORY].join(path.delimiter),
   PYTHONUNBUFFERED: '1',
