@@ -47,10 +47,10 @@ test('dragging a step publishes a version in the new order', async ({ venue, ope
 test('a procedure opens offline', async ({ venue, openApp }) => {
   await createSop({ client: venue.owner.client, body: HANDWASHING });
   const page = await openApp(await venue.addMember('staff'), '/sops');
-  await expect(page.getByText('Handwashing')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Handwashing' })).toBeVisible();
 
   await goOffline(page);
-  await page.getByText('Handwashing').click();
+  await page.getByRole('button', { name: 'Handwashing' }).click();
 
   await expect(page.getByText('Use soap.')).toBeVisible();
 });

@@ -12,7 +12,7 @@ const ICON_NAMES = {
   info: 'information-circle',
 } as const;
 
-/** Taps pass through to the AppBar below, except on the Undo button. */
+/** Taps pass through to the screen below, except on the Undo button. */
 export function ToastCard({ kind, text, onUndo }: ToastMessage) {
   const { t } = useTranslation();
   return (

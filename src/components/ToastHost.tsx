@@ -7,6 +7,7 @@ import { create } from 'zustand';
 import { hideToast, type ToastMessage, useToastStore } from './toast';
 import { ToastCard } from './ToastCard';
 
+const APP_BAR_CLEARANCE = 76;
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
 
@@ -40,7 +41,7 @@ function ActiveToast({ toast }: { toast: ToastMessage }) {
     <Toast
       type="card"
       config={{ card: () => <ToastCard {...toast} /> }}
-      topOffset={insets.top + 8}
+      topOffset={insets.top + APP_BAR_CLEARANCE}
       swipeable={false}
     />
   );
