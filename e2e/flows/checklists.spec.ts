@@ -3,6 +3,8 @@ import type { Page } from '@playwright/test';
 import {
   type ChecklistItemInput,
   createChecklistTemplate,
+  createItem,
+  exportInspectionCsv,
   listChecklistRuns,
 } from '@/api/generated';
 
@@ -15,6 +17,7 @@ import {
   test,
   type TestVenue,
 } from '../support';
+import { enterPin, startKiosk } from '../support/kiosk';
 
 const FRIDGE: ChecklistItemInput = {
   kind: 'number',
@@ -156,4 +159,37 @@ test('a manager sets up a ready-made checklist', async ({ venue, openApp }) => {
   await pressButton(page, 'Save checklist');
 
   await expect(page.getByRole('button', { name: 'Fridge temperatures Due' })).toHaveCount(3);
+});
+
+test('waste logged from a reading on a kiosk reaches the inspection record', async ({
+  venue,
+  openApp,
+}) => {
+  const { client } = venue.owner;
+  await addFridgeCheck(venue, [FRIDGE]);
+  await createItem({
+    client,
+    body: { name: 'Cream', unit: 'l', costPerUnit: 4, par: 0, onHand: 10 },
+  });
+  await venue.addMember('staff', { pin: '1234' });
+  const page = await openApp(await venue.addMember('manager'), '/settings/kiosks');
+  await startKiosk(page);
+  await pressButton(page, 'Sam Stewart');
+  await enterPin(page, '1234');
+  await pressButton(page, 'Checklists');
+
+  await pressButton(page, 'Fridge check');
+  await page.getByRole('textbox', { name: 'Walk-in fridge' }).fill('8');
+  await pressButton(page, 'Log waste');
+  await page.getByRole('button', { name: 'Item', exact: true }).click();
+  await pressButton(page, 'Cream');
+  await page.getByRole('textbox', { name: 'How much?' }).fill('2');
+  await page.getByRole('radio', { name: 'Spoiled' }).click();
+  await pressButton(page, 'Save waste');
+  await pressButton(page, 'Submit');
+
+  await expect.poll(() => getRun(venue)).toMatchObject({ completedByName: 'Sam Stewart' });
+  const query = { startDate: '2027-01-12', endDate: '2027-01-12' };
+  const { data: csv } = await exportInspectionCsv({ client, query });
+  expect(csv).toContain('8,Yes,Threw food away,"Cream, 2 l",Sam Stewart');
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { enterText, pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
@@ -56,6 +56,18 @@ describe('a run', () => {
     await pressControl('Save reading');
 
     expect(screen.getByDisplayValue('3')).toBeOnTheScreen();
+  });
+
+  it('sends one submission for a double tap', async () => {
+    const { api } = await enterReading('3');
+    await pressControl('Save reading');
+    await pressControl('Door seals clean', 'checkbox');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Submit' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Submit' }));
+    await advanceTime(1000);
+
+    expect(api.getRequests('submitChecklistRun')).toHaveLength(1);
   });
 
   it('blocks Submit with the camera message when a required photo cannot be taken', async () => {

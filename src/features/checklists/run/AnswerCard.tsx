@@ -1,5 +1,6 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type TextInput, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
@@ -27,15 +28,23 @@ interface AnswerCardProps {
 function CorrectiveActionFields({ draft, editor }: AnswerCardProps) {
   const { t } = useTranslation('checklists');
   const setNote = (note: string) => editor.editDraft({ ...draft, note });
+  const inputRef = useRef<TextInput>(null);
+  const error = editor.errors.note;
+
+  // Focus scrolls the field and its error clear of the keyboard.
+  useEffect(() => {
+    if (error) inputRef.current?.focus();
+  }, [error]);
 
   return (
     <>
       <TextField
+        ref={inputRef}
         label={t('run.noteLabel')}
         placeholder={t('run.notePlaceholder')}
         isRequired
         value={draft.note}
-        error={editor.errors.note}
+        error={error}
         maxLength={TEXT_LIMITS.note}
         returnKeyType="done"
         onChangeText={setNote}

@@ -19,6 +19,7 @@ export function useRunWrites(run: Run, isUnstarted: boolean) {
   const { t } = useTranslation('checklists');
   const submitWrite = useQueuedWrite();
   const isStartQueuedRef = useRef(false);
+  const isSubmittingRef = useRef(false);
   const path = { run_id: run.id };
 
   function startRun() {
@@ -50,9 +51,11 @@ export function useRunWrites(run: Run, isUnstarted: boolean) {
   }
 
   /** Calls `onStored` once the submission is on the device. A refusal then goes to "Not saved". */
-  function submitRun(onStored: () => void) {
+  async function submitRun(onStored: () => void) {
+    if (isSubmittingRef.current) return;
+    isSubmittingRef.current = true;
     startRun();
-    void submitWrite(
+    await submitWrite(
       {
         operation: 'submitChecklistRun',
         path,
@@ -63,6 +66,7 @@ export function useRunWrites(run: Run, isUnstarted: boolean) {
       },
       { onStored },
     );
+    isSubmittingRef.current = false;
   }
 
   return { saveAnswer, submitRun };
