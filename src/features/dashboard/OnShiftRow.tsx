@@ -5,7 +5,6 @@ import type { OpenSession } from '@/api/generated';
 import { Badge } from '@/components/Badge';
 import { ListRow } from '@/components/ListRow';
 import { MemberAvatar } from '@/features/team/MemberAvatar';
-import { MemberAvatar } from '@/features/team/MemberAvatar';
 import { formatDuration } from '@/lib/dateFormat';
 import { getMinutesBetween } from '@/lib/dates';
 import { useNow } from '@/lib/useNow';
