@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -7,6 +6,7 @@ import { GUTTER } from '@/theme/tokens';
 
 import { SectionHeader } from './SectionHeader';
 import { useRefreshState } from './useRefreshState';
+import { VirtualList } from './VirtualList';
 
 export interface CardListSection<Item> {
   title?: string;
@@ -87,7 +87,7 @@ export function CardList<Item>({
   }
 
   return (
-    <FlashList
+    <VirtualList
       {...refreshState}
       data={flattenSections(sections, getKey)}
       keyExtractor={(entry) => entry.key}

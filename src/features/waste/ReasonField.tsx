@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -23,14 +24,19 @@ export function ReasonField({
       <View role="radiogroup" aria-label={t('form.reason')} className="gap-2">
         {REASON_ROWS.map((reasons) => (
           <View key={reasons[0]} className="flex-row gap-2">
-            {reasons.map((reason) => (
-              <ActionTile
+            {reasons.map((reason, index) => (
+              // The middle column has the longest label.
+              <View
                 key={reason}
-                icon={WASTE_REASON_ICONS[reason]}
-                label={getReasonLabel(reason)}
-                isSelected={reason === field.value}
-                onPress={() => field.onChange(reason)}
-              />
+                className={clsx('flex-1 flex-row', index === 1 && 'min-w-[104px]')}
+              >
+                <ActionTile
+                  icon={WASTE_REASON_ICONS[reason]}
+                  label={getReasonLabel(reason)}
+                  isSelected={reason === field.value}
+                  onPress={() => field.onChange(reason)}
+                />
+              </View>
             ))}
           </View>
         ))}

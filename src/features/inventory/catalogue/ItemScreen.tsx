@@ -31,14 +31,14 @@ function ItemActions({ itemId }: { itemId: string }) {
           icon="download-outline"
           label={t('actions.receive')}
           onPress={() => router.push({ pathname: '/deliveries/new', params })}
-          className="flex-1"
+          className="grow"
         />
       )}
       <Button
         icon="trash-outline"
         label={t('actions.logWaste')}
         onPress={() => router.push({ pathname: '/waste/new', params })}
-        className="flex-1"
+        className="grow"
       />
     </View>
   );

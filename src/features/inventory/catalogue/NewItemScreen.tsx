@@ -47,13 +47,13 @@ export function NewItemScreen() {
         label={t('form.saveAndAdd')}
         isDisabled={create.isPending}
         onPress={() => saveItem(startNextItem)}
-        className="flex-1"
+        className="grow"
       />
       <Button
         label={t('form.save')}
         isLoading={create.isPending}
         onPress={() => saveItem(closeScreen)}
-        className="flex-1"
+        className="grow"
       />
     </View>
   );

@@ -20,10 +20,10 @@ export function ShareRow({ label, detail, cost, maxCost = cost, onPress }: Share
   return (
     <Touchable onPress={onPress} contentClassName="min-h-11 justify-center gap-1.5 px-3.5 py-2">
       <View className="flex-row items-baseline gap-2">
-        <Text numberOfLines={1} className="shrink">
+        <Text numberOfLines={1} className="max-w-[65%] shrink">
           {label}
         </Text>
-        <Text variant="caption" className="shrink-0 grow">
+        <Text variant="caption" numberOfLines={1} className="flex-1">
           {detail}
         </Text>
         <Text variant="label" isTabular className="shrink-0">

@@ -99,7 +99,7 @@ export function WasteChart({ days }: { days: DayTotal[] }) {
               (day) =>
                 day && (
                   <Text key={day.date} variant="caption">
-                    {formatDate(day.date, 'short')}
+                    {formatDate(day.date, period === 'month' ? 'withYear' : 'short')}
                   </Text>
                 ),
             )}
