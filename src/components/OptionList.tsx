@@ -1,8 +1,8 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SelectList } from 'react-native-dropdown-select-list';
 
-import { matchesSearch } from '@/lib/search';
+import { createSearch } from '@/lib/search';
 import { useThemeColors } from '@/theme/useThemeColors';
 
 import { Icon } from './Icon';
@@ -55,7 +55,8 @@ export function OptionList<Value extends string>({
   const { t } = useTranslation();
   const colors = useThemeColors();
   const [searchText, setSearchText] = useState('');
-  const matches = options.filter((option) => matchesSearch(searchText, option.label));
+  const searchOptions = useMemo(() => createSearch(options, ({ label }) => label), [options]);
+  const matches = searchOptions(searchText);
   const hiddenCount = matches.length - MAX_VISIBLE_COUNT;
 
   return (

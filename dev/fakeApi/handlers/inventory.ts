@@ -81,7 +81,6 @@ export function createInventoryHandlers(state: FakeState): Handlers<'inventory'>
       return {
         ...item,
         hasMovements: listItemMovements(item.id).length > 0,
-        lastCountedAt: null,
         stockLevels: dates.map((date) => ({ date, onHand: item.onHand })),
       };
     },

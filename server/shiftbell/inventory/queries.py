@@ -88,7 +88,6 @@ async def get_item_detail(context: VenueContext, item_id: UUID) -> ItemDetail:
     return ItemDetail(
         **dict(ItemRead.model_validate(item)),
         has_movements=bool(await filter_ids_with_movements(context, [item.id])),
-        last_counted_at=item.last_counted_at,
         stock_levels=await list_stock_levels(context, item),
     )
 

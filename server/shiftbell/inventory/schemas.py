@@ -55,7 +55,6 @@ class DailyStockLevel(ApiModel):
 
 class ItemDetail(ItemRead):
     has_movements: bool
-    last_counted_at: datetime | None
     stock_levels: list[DailyStockLevel]
 
 

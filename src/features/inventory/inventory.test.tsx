@@ -41,6 +41,17 @@ describe('the stock list', () => {
     expect(screen.getByText('Thick crème fraîche')).toBeOnTheScreen();
   });
 
+  it('ignores the late layout event of a row that a search removed', async () => {
+    await renderApp({ path: '/stock' });
+    let cell = await screen.findByText('Lemons');
+    while (!cell.props.onLayout && cell.parent) cell = cell.parent;
+    const { onLayout } = cell.props;
+
+    await enterText('Search items', 'oil');
+
+    expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 58 } } })).not.toThrow();
+  });
+
   it('offers staff only waste', async () => {
     await renderApp({ role: 'staff', path: '/stock' });
 

@@ -89,6 +89,20 @@ describe('logging waste', () => {
     expect(screen.getByText('More than is in stock')).toBeOnTheScreen();
   });
 
+  it('sends the optional photo and note', async () => {
+    const { api } = await fillForm('staff', '2');
+    await pressControl('Add photo');
+    await pressControl('Choose photo');
+    await pressControl('Add note');
+    await enterText('Note', 'Left out overnight');
+
+    await pressControl('Save waste');
+
+    expect(api.getRequests('createMovement')).toMatchObject([
+      { body: { photoId: expect.any(String), note: 'Left out overnight' } },
+    ]);
+  });
+
   it('links the entry to a checklist answer', async () => {
     const path = `/waste/new?itemId=${LEMONS_ID}&answerId=answer-1`;
     const { api } = await renderApp({ role: 'staff', path });
