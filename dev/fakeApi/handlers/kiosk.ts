@@ -17,11 +17,19 @@ export function createKioskHandlers(state: FakeState): Handlers<'kiosk'> {
     { id: 'kiosk-bar', name: 'Bar tablet', createdAt: '2027-01-04T08:00:00Z' },
   ];
 
-  function describeMember({ id, displayName, hasPin, role }: MemberRead): KioskMember {
+  function describeMember({
+    id,
+    displayName,
+    departmentIds,
+    hasPin,
+    role,
+  }: MemberRead): KioskMember {
     const session = listWorkSessions(state, id).at(-1);
     return {
       id,
       displayName,
+      departmentColor:
+        state.departments.find((department) => department.id === departmentIds[0])?.color ?? null,
       hasPin,
       isManager: isRoleAtLeast(role, 'manager'),
       state: getClockState(session, Date.now()),

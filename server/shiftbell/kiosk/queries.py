@@ -7,7 +7,7 @@ from shiftbell.time_clock.queries import list_open_sessions
 from shiftbell.time_clock.schemas import OpenSession
 from shiftbell.time_clock.sequence import ClockState
 from shiftbell.venues.context import VenueContext
-from shiftbell.venues.models import Member, Role
+from shiftbell.venues.models import Department, Member, Role
 from shiftbell.venues.schemas import VenueRead
 
 
@@ -21,8 +21,10 @@ async def list_kiosks(context: VenueContext) -> list[Kiosk]:
 
 
 async def get_kiosk_status(context: KioskContext) -> KioskStatus:
-    members = await context.session.scalars(
-        select(Member)
+    rows = await context.session.execute(
+        select(Member, Department.color)
+        # PostgreSQL arrays start at index 1.
+        .outerjoin(Department, Department.id == Member.department_ids[1])
         .where(Member.venue_id == context.venue.id, Member.active)
         .order_by(func.lower(Member.display_name), Member.id)
     )
@@ -34,15 +36,19 @@ async def get_kiosk_status(context: KioskContext) -> KioskStatus:
     return KioskStatus(
         venue=VenueRead.model_validate(context.venue),
         members=[
-            describe_member(member, sessions_by_member_id.get(member.id)) for member in members
+            describe_member(member, color, sessions_by_member_id.get(member.id))
+            for member, color in rows
         ],
     )
 
 
-def describe_member(member: Member, open_session: OpenSession | None) -> KioskMember:
+def describe_member(
+    member: Member, department_color: str | None, open_session: OpenSession | None
+) -> KioskMember:
     return KioskMember(
         id=member.id,
         display_name=member.display_name,
+        department_color=department_color,
         has_pin=member.has_pin,
         is_manager=member.role.is_at_least(Role.MANAGER),
         state=open_session.state if open_session else ClockState.OFF,

@@ -27,6 +27,7 @@ class KioskMember(ApiModel):
 
     id: UUID
     display_name: str
+    department_color: str | None
     has_pin: bool
     is_manager: bool
     state: ClockState

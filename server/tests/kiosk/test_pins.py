@@ -30,6 +30,7 @@ async def test_name_list_shows_active_members_and_their_clock_state(venue, kiosk
     assert members[0] == {
         "id": cook.member_id,
         "displayName": "Casey Cook",
+        "departmentColor": "#ea580c",
         "hasPin": True,
         "isManager": False,
         "state": "on_shift",

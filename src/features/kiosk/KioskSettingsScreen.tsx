@@ -17,6 +17,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { ListSkeleton } from '@/components/Skeleton';
 import { useMembers } from '@/features/team/useMembers';
+import { formatDate } from '@/lib/dateFormat';
 import { useHasRole } from '@/store/activeVenue';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
@@ -24,7 +25,7 @@ import { EnrolmentSheet } from './EnrolmentSheet';
 
 function KioskList({ kiosks }: { kiosks: KioskRead[] }) {
   const { t } = useTranslation('kiosk');
-  const { formatDateTime } = useVenueFormat();
+  const { toLocalDate } = useVenueFormat();
   const [selectedKiosk, setSelectedKiosk] = useState<KioskRead | null>(null);
   const mutation = useApiMutation({
     ...revokeKioskMutation(),
@@ -49,7 +50,9 @@ function KioskList({ kiosks }: { kiosks: KioskRead[] }) {
           <ListRow
             key={kiosk.id}
             title={kiosk.name}
-            subtitle={t('settings.createdAt', { time: formatDateTime(kiosk.createdAt) })}
+            subtitle={t('settings.createdAt', {
+              date: formatDate(toLocalDate(kiosk.createdAt), 'withYear'),
+            })}
             icon="tablet-portrait-outline"
             actions={
               <Button

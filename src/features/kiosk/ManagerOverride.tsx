@@ -8,7 +8,7 @@ import { RowGroup } from '@/components/RowGroup';
 
 import { KioskPanel } from './KioskPanel';
 import { showMemberList } from './kioskStep';
-import { MemberAvatar } from './MemberAvatar';
+import { PanelAvatar } from './PanelAvatar';
 import { PinForm } from './PinForm';
 
 interface ManagerOverrideProps {
@@ -32,7 +32,7 @@ export function ManagerOverride({ member, managers, punchId, onApproved }: Manag
   if (manager) {
     return (
       <KioskPanel
-        figure={<MemberAvatar name={manager.displayName} />}
+        figure={<PanelAvatar member={manager} />}
         title={manager.displayName}
         message={t('override.prompt', { name: member.displayName })}
         link={link}
@@ -48,7 +48,7 @@ export function ManagerOverride({ member, managers, punchId, onApproved }: Manag
           <ListRow
             key={candidate.id}
             title={candidate.displayName}
-            leading={<Avatar name={candidate.displayName} />}
+            leading={<Avatar name={candidate.displayName} color={candidate.departmentColor} />}
             onPress={() => setManager(candidate)}
           />
         ))}

@@ -18,7 +18,7 @@ import { useSessionStore } from '@/store/session';
 
 import { KioskPanel } from './KioskPanel';
 import { setKioskStep, showMemberList, useKioskStep } from './kioskStep';
-import { MemberAvatar } from './MemberAvatar';
+import { PanelAvatar } from './PanelAvatar';
 
 /** Ordinary staff screens need a connection and a PIN that the server has verified. */
 function useHasStaffAccess(): boolean {
@@ -90,7 +90,7 @@ export function MemberActions({ member, pin, timezone }: MemberActionsProps) {
 
   return (
     <KioskPanel
-      figure={<MemberAvatar name={displayName} />}
+      figure={<PanelAvatar member={member} />}
       title={displayName}
       message={t(`actions.${state}`, { time: clockInAt ? formatTime(clockInAt, timezone) : '' })}
       link={{ label: t('backToNames'), onPress: showMemberList }}

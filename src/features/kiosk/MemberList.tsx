@@ -29,7 +29,7 @@ function MemberRow({ member }: { member: KioskMember }) {
   return (
     <ListRow
       title={displayName}
-      leading={<Avatar name={displayName} />}
+      leading={<Avatar name={displayName} color={member.departmentColor} />}
       trailing={stateBadge}
       accessibilityLabel={`${displayName}, ${t(`time_clock:states.${state}`)}`}
       onPress={() => setKioskStep({ name: 'pinEntry', memberId: id })}

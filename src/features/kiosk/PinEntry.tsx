@@ -6,7 +6,7 @@ import { unlockKiosk } from '@/store/session';
 
 import { KioskPanel } from './KioskPanel';
 import { setKioskStep, showMemberList, useKioskStep } from './kioskStep';
-import { MemberAvatar } from './MemberAvatar';
+import { PanelAvatar } from './PanelAvatar';
 import { PinForm } from './PinForm';
 
 // People queue at a kiosk, so a slow server is treated as an absent one.
@@ -36,7 +36,7 @@ export function PinEntry({ member }: { member: KioskMember }) {
 
   return (
     <KioskPanel
-      figure={<MemberAvatar name={member.displayName} />}
+      figure={<PanelAvatar member={member} />}
       title={member.displayName}
       message={t(member.hasPin ? 'pin.prompt' : 'pin.notSet')}
       link={{ label: t(member.hasPin ? 'pin.notYou' : 'backToNames'), onPress: showMemberList }}
