@@ -9,8 +9,6 @@ export const START_TIME = '2027-01-12T09:00:00Z';
 
 // Chromium logs every refused or dropped request, which the app is expected to handle.
 const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
-// react-native-web measures in a timer, so it can report a FlashList row that has been removed.
-const LATE_LAYOUT_MESSAGE = 'index out of bounds, not enough layouts';
 
 interface Devices {
   /** Opens a blank page on a new device, signed in as `user`. */
@@ -35,10 +33,7 @@ interface WorkerFixtures {
 }
 
 function collectErrors(context: BrowserContext, errors: string[]): void {
-  context.on('weberror', (webError) => {
-    const { message, stack } = webError.error();
-    if (message !== LATE_LAYOUT_MESSAGE) errors.push(String(stack));
-  });
+  context.on('weberror', (webError) => errors.push(String(webError.error().stack)));
   context.on('console', (message) => {
     if (message.type() === 'error' && !NETWORK_LOG_PATTERN.test(message.text())) {
       errors.push(message.text());
