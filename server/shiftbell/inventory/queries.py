@@ -43,7 +43,8 @@ ITEM_LIST_ADAPTER = TypeAdapter(list[ItemRead])
 
 
 async def fetch_items(context: VenueContext, *conditions: ColumnElement[bool]) -> list[ItemRead]:
-    result = await context.session.execute(
+    connection = await context.session.connection()
+    result = await connection.execute(
         ITEM_LIST_STATEMENT.where(Item.venue_id == context.venue.id, *conditions)
     )
     column_names = list(result.keys())

@@ -132,6 +132,7 @@ def test_unquoted_decimal_comma_is_not_read_as_two_values():
         pytest.param(b"x" * (5 * 1024 * 1024 + 1), "5 MB", id="file size"),
         pytest.param(b"Item,Unit\n" + b"Salt,kg\n" * 10_001, "10,000 rows", id="row count"),
         pytest.param(build_archive(bytes(21 * 1024 * 1024)), "20 MB", id="unzipped size"),
+        pytest.param(build_archive(b"<c/>" * 400_001), "too many cells", id="cell count"),
         pytest.param(build_archive(b"not XML"), "couldn't read", id="damaged workbook"),
     ],
 )

@@ -17,6 +17,8 @@ from shiftbell.inventory.importing.columns import Header, parse_header
 
 MAX_FILE_MEGABYTES = 5
 MAX_UNZIPPED_MEGABYTES = 20
+# openpyxl holds a whole row, or a whole style sheet, in memory at about 350 bytes an element.
+MAX_XML_ELEMENT_COUNT = 400_000
 MAX_ROW_COUNT = 10_000
 MAX_ROW_COUNT_WITH_BLANKS = 100_000
 MAX_COLUMN_COUNT = 100
@@ -87,7 +89,7 @@ def split_rows(text: str, delimiter: str) -> Iterator[list[str]]:
 def read_workbook(content: bytes) -> Table:
     """Read the first visible sheet that has a header row."""
     try:
-        require_unzipped_size(content)
+        require_workbook_size(content)
         workbook = load_workbook(io.BytesIO(content), read_only=True, data_only=True)
         for sheet in workbook.worksheets:
             # Some programs record a sheet's size wrongly, which would truncate it.
@@ -103,13 +105,20 @@ def read_workbook(content: bytes) -> Table:
     raise MissingHeaderError
 
 
-def require_unzipped_size(content: bytes) -> None:
+def require_workbook_size(content: bytes) -> None:
     with ZipFile(io.BytesIO(content)) as archive:
-        unzipped_bytes = sum(entry.file_size for entry in archive.infolist())
-    if unzipped_bytes > MAX_UNZIPPED_MEGABYTES * MEGABYTE:
-        raise TooLargeError(
-            f"That workbook holds more than {MAX_UNZIPPED_MEGABYTES} MB. Save the items as CSV."
-        )
+        entries = archive.infolist()
+        if sum(entry.file_size for entry in entries) > MAX_UNZIPPED_MEGABYTES * MEGABYTE:
+            raise TooLargeError(
+                f"That workbook holds more than {MAX_UNZIPPED_MEGABYTES} MB. Save the items as CSV."
+            )
+        element_count = 0
+        for entry in entries:
+            with archive.open(entry) as file:
+                part = file.read(entry.file_size)
+            element_count += part.count(b"<") - part.count(b"</")
+    if element_count > MAX_XML_ELEMENT_COUNT:
+        raise TooLargeError("That workbook has too many cells. Save the items as CSV.")
 
 
 def find_table(raw_rows: Iterable[Sequence[object]], delimiter: str | None) -> Table | None:
