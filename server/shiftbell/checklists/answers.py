@@ -12,7 +12,7 @@ from shiftbell.checklists.items import find_item, list_incomplete_items, parse_i
 from shiftbell.checklists.models import ChecklistAnswer, ChecklistRun, ChecklistSubmission
 from shiftbell.checklists.notices import notify_out_of_range
 from shiftbell.checklists.run_schemas import ChecklistAnswerCreate
-from shiftbell.checklists.runs import get_assigned_run, pin_sop_version
+from shiftbell.checklists.runs import pin_sop_version, require_assignment
 from shiftbell.core.events import Topic
 from shiftbell.core.queued_writes import QueuedWrite, compute_effective_at
 from shiftbell.photos.service import attach_photos
@@ -22,10 +22,11 @@ from shiftbell.venues.context import VenueContext
 async def record_answer(
     context: VenueContext, run_id: UUID, body: ChecklistAnswerCreate
 ) -> ChecklistRun:
-    run = await get_assigned_run(context, run_id, lock=True)
+    run = await context.get_record(ChecklistRun, run_id, lock=True)
     answers = await list_answers(context, run)
     if any(answer.id == body.id for answer in answers):
         return run
+    require_assignment(context, run.department_id)
     entry_columns = build_entry_columns(context, run, body, answers)
     require_unsubmitted(run, entry_columns["effective_at"])
     item = find_item(run.items, body.item_id)
@@ -58,10 +59,11 @@ async def record_answer(
 
 async def submit_run(context: VenueContext, run_id: UUID, body: QueuedWrite) -> ChecklistRun:
     """Complete the run. Of two submissions the earlier one counts, whichever arrives first."""
-    run = await get_assigned_run(context, run_id, lock=True)
+    run = await context.get_record(ChecklistRun, run_id, lock=True)
     stored_submission = await context.session.get(ChecklistSubmission, body.id)
     if stored_submission and stored_submission.run_id == run.id:
         return run
+    require_assignment(context, run.department_id)
     answers = await list_answers(context, run)
     submission = ChecklistSubmission(**build_entry_columns(context, run, body, answers))
     require_unsubmitted(run, submission.effective_at)

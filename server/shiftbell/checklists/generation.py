@@ -1,8 +1,8 @@
 """Creating runs from templates, and keeping future runs in step with an edited template."""
 
 from collections.abc import Sequence
-from datetime import date, timedelta
-from itertools import zip_longest
+from datetime import date, datetime, time, timedelta
+from itertools import product, zip_longest
 from typing import Any
 
 from sqlalchemy import ColumnElement, and_, select
@@ -89,17 +89,28 @@ async def refresh_runs(context: VenueContext, template: ChecklistTemplate) -> No
 def pair_runs(
     runs: Sequence[ChecklistRun], occurrences: list[Occurrence]
 ) -> list[tuple[ChecklistRun | None, Occurrence | None]]:
-    """Pair one day's runs with its occurrences: by equal due time, and the rest in order.
+    """Pair one day's runs with its occurrences, closest due times first.
 
     A changed due time thus moves a run and never adds one. The run keeps its id, which answers
     queued on an offline phone refer to.
     """
-    occurrences_by_time = {occurrence.due_time: occurrence for occurrence in occurrences}
-    moved_runs = [run for run in runs if run.due_time not in occurrences_by_time]
-    unmoved_pairs = [
-        (run, occurrences_by_time.pop(run.due_time)) for run in runs if run not in moved_runs
-    ]
-    return [*unmoved_pairs, *zip_longest(moved_runs, occurrences_by_time.values())]
+    unpaired_runs, unpaired_occurrences = list(runs), list(occurrences)
+    pairs = []
+    for run, occurrence in sorted(product(runs, occurrences), key=get_due_time_distance):
+        if run in unpaired_runs and occurrence in unpaired_occurrences:
+            unpaired_runs.remove(run)
+            unpaired_occurrences.remove(occurrence)
+            pairs.append((run, occurrence))
+    return [*pairs, *zip_longest(unpaired_runs, unpaired_occurrences)]
+
+
+def get_due_time_distance(pair: tuple[ChecklistRun, Occurrence]) -> timedelta:
+    """Compare local times, which a change of the venue's time zone leaves as they are."""
+    run, occurrence = pair
+    return abs(
+        datetime.combine(run.date, run.due_time or time.min)
+        - datetime.combine(occurrence.date, occurrence.due_time or time.min)
+    )
 
 
 async def refresh_run(

@@ -16,9 +16,10 @@ from shiftbell.checklists.run_schemas import (
 )
 from shiftbell.checklists.run_views import describe_runs, summarize_run
 from shiftbell.checklists.schedule import Occurrence
+from shiftbell.core.errors import DuplicateRecordError
 from shiftbell.core.events import Topic
 from shiftbell.core.local_time import get_local_date
-from shiftbell.core.queued_writes import compute_effective_at
+from shiftbell.core.queued_writes import compute_effective_at, is_synced_late
 from shiftbell.sops.models import SopVersion
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import Member
@@ -61,16 +62,9 @@ async def list_run_summaries(context: VenueContext, local_date: date) -> list[Ch
     return [summarize_run(context, run, completed_by_name) for run, completed_by_name in rows]
 
 
-async def get_assigned_run(
-    context: VenueContext, run_id: UUID, *, lock: bool = False
-) -> ChecklistRun:
-    run = await context.get_record(ChecklistRun, run_id, lock=lock)
-    require_assignment(context, run.department_id)
-    return run
-
-
 async def open_run(context: VenueContext, run_id: UUID) -> ChecklistRun:
-    run = await get_assigned_run(context, run_id, lock=True)
+    run = await context.get_record(ChecklistRun, run_id, lock=True)
+    require_assignment(context, run.department_id)
     await pin_sop_version(context, run, opened_at=context.now)
     return run
 
@@ -89,15 +83,18 @@ async def start_run(context: VenueContext, body: ChecklistRunStart) -> Checklist
     """Create an on-demand run, due `ON_DEMAND_DURATION` after it was started."""
     # The lock makes a concurrent retry wait, and then find the run.
     template = await context.get_record(ChecklistTemplate, body.template_id, lock=True)
-    if await context.session.get(ChecklistRun, body.id):
-        return await get_assigned_run(context, body.id)
+    if existing_run := await context.session.get(ChecklistRun, body.id):
+        if existing_run.template_id != template.id:
+            raise DuplicateRecordError
+        return existing_run
     require_assignment(context, template.department_id)
-    if not template.active or template.schedule_kind is not ScheduleKind.ON_DEMAND:
-        raise NotOnDemandError
-
     started_at = compute_effective_at(
         device_at=body.device_at, sent_at=body.sent_at, at=context.now
     )
+    # An offline device cannot know of a deactivation, and its queued answers need this run.
+    is_available = template.active or is_synced_late(effective_at=started_at, at=context.now)
+    if not is_available or template.schedule_kind is not ScheduleKind.ON_DEMAND:
+        raise NotOnDemandError
     local_date = get_local_date(started_at, context.venue.zone)
     occurrence = Occurrence(template, local_date, None, started_at + ON_DEMAND_DURATION)
     run = ChecklistRun(id=body.id, **build_run_columns(occurrence))

@@ -8,6 +8,7 @@ from tests.checklists.helpers import (
     add_template,
     build_write,
     complete_run,
+    edit_template,
     get_run,
     list_runs,
     post_answer,
@@ -113,3 +114,35 @@ async def test_summaries_take_two_queries(venue, open_member_context, record_que
 
     assert [summary.completed_by_name for summary in summaries] == ["Sam Staff", None]
     assert len(queries) == 2
+
+
+async def test_run_started_offline_survives_the_deactivation_of_its_template(venue, clock):
+    template = await add_template(venue, schedule=ON_DEMAND)
+    clock.advance_time(hours=1)
+    await edit_template(venue, template, active=False)
+
+    body = build_write("09:30", templateId=template["id"])
+    response = await venue.staff.post("/checklist-runs", json=body)
+
+    assert response.status_code == 201
+
+
+async def test_deactivated_template_cannot_be_started_online(venue):
+    template = await add_template(venue, schedule=ON_DEMAND, active=False)
+
+    body = build_write("09:00", templateId=template["id"])
+    response = await venue.staff.post("/checklist-runs", json=body)
+
+    assert response.json()["code"] == "NOT_ON_DEMAND"
+
+
+@pytest.mark.parametrize("action", ["answers", "submit"])
+async def test_retry_succeeds_after_the_member_left_the_department(venue, action):
+    run = await add_run(venue)
+    await post_answer(venue.staff, run, 3)
+    path = f"/checklist-runs/{run['id']}/{action}"
+    body = build_write("09:00", itemId=run["items"][0]["id"], value=4)
+    await venue.staff.post(path, json=body)
+    await venue.manager.patch(f"/members/{venue.staff.member_id}", json={"departmentIds": []})
+
+    assert (await venue.staff.post(path, json=body)).status_code == 200

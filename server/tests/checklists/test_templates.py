@@ -130,3 +130,21 @@ async def test_wider_range_leaves_yesterdays_reading_flagged(venue, clock):
 
     run = await get_run(venue.staff, run)
     assert (run["items"][0]["max"], run["answers"][0]["outOfRange"]) == (5, True)
+
+
+async def test_moving_the_later_due_time_keeps_the_id_of_its_run(venue):
+    template = await add_template(venue, dueTime="08:00", extraDueTimes=["15:00"])
+    (run,) = await list_runs(venue.staff)
+
+    await edit_template(venue, template, extraDueTimes=["16:00"])
+
+    assert (await get_run(venue.staff, run))["dueAt"] == "2027-01-12T16:00:00Z"
+
+
+async def test_removing_a_past_due_time_keeps_a_moved_later_run(venue, clock):
+    template = await add_template(venue, extraDueTimes=["15:00"])
+    clock.advance_time(hours=2)
+
+    await edit_template(venue, template, dueTime="16:00", extraDueTimes=[])
+
+    assert await list_due_times(venue.staff) == ["2027-01-12T10:00:00Z", "2027-01-12T16:00:00Z"]
