@@ -2,6 +2,7 @@
 
 from datetime import datetime
 from decimal import Decimal
+from uuid import UUID
 
 from sqlalchemy import bindparam, exists, or_, select
 
@@ -45,8 +46,6 @@ async def create_movement(context: VenueContext, write: MovementCreate) -> Movem
 
     if write.kind is not MovementKind.WASTE:
         require_stock_access(context)
-    if write.answer_id:
-        await context.get_record(ChecklistAnswer, write.answer_id)
     await attach_photos(context, [write.photo_id])
 
     movement = await price_movement(context, item, write)
@@ -73,11 +72,18 @@ async def price_movement(context: VenueContext, item: Item, write: MovementCreat
         reason=write.reason,
         note=write.note,
         photo_id=write.photo_id,
-        answer_id=write.answer_id,
+        answer_id=await resolve_answer_id(context, write.answer_id),
         device_id=write.device_id,
         device_at=write.device_at,
         effective_at=effective_at,
     )
+
+
+async def resolve_answer_id(context: VenueContext, answer_id: UUID | None) -> UUID | None:
+    """Return None for an answer that was refused earlier in the queue: the waste still happened."""
+    if answer_id is None or await context.session.get(ChecklistAnswer, answer_id) is None:
+        return None
+    return (await context.get_record(ChecklistAnswer, answer_id)).id
 
 
 async def resolve_effective_at(context: VenueContext, write: MovementCreate) -> datetime:
