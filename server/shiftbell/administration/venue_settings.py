@@ -8,7 +8,6 @@ from shiftbell.core.errors import RuleError
 from shiftbell.core.events import Topic
 from shiftbell.inventory.models import Item, StockMovement
 from shiftbell.team.models import MemberRate
-from shiftbell.time_clock.week_locks import has_approved_week
 from shiftbell.venues.context import VenueContext
 
 
@@ -31,7 +30,7 @@ async def update_venue(context: VenueContext, update: VenueUpdate) -> None:
 
     if "currency" in changes and await has_recorded_money(context):
         raise CurrencyFixedError
-    if "week_start_day" in changes and await has_approved_week(context):
+    if "week_start_day" in changes and venue.first_approval_at:
         raise WeekStartFixedError
 
     for name, value in changes.items():

@@ -22,9 +22,3 @@ async def is_any_date_locked(
     week_starts = [get_week_start(day, context.venue.week_start_day) for day in work_dates]
     parameters = {"member_id": member_id, "week_starts": week_starts}
     return bool(await context.session.scalar(IS_LOCKED_STATEMENT, parameters))
-
-
-async def has_approved_week(context: VenueContext) -> bool:
-    """Return True once the venue has a week lock, which fixes its week start day."""
-    statement = select(exists().where(ApprovedWeek.venue_id == context.venue.id))
-    return bool(await context.session.scalar(statement))

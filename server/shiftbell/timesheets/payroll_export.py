@@ -52,7 +52,8 @@ async def export_payroll(context: VenueContext, query: ExportQuery) -> bytes:
     )
     department_names = {department.id: department.name for department in departments}
     header = [
-        *["Payroll ID", "Name", "Department"],
+        *(["Payroll ID"] if context.is_manager else []),
+        *["Name", "Department"],
         *TIME_COLUMNS[query.group_by],
         *HOURS_COLUMNS,
         *(PAY_COLUMNS if context.is_manager else []),

@@ -71,6 +71,7 @@ async def approve_timesheets(context: VenueContext, body: TimesheetApproval) -> 
         )
         timesheet.status = TimesheetStatus.APPROVED
         timesheet.is_ready_to_approve = False
+    context.venue.first_approval_at = context.venue.first_approval_at or context.now
     context.publish_event(Topic.TIMESHEETS)
     return timesheets
 

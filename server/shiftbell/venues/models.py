@@ -48,6 +48,8 @@ class Venue(Record):
     week_start_day: Mapped[int] = mapped_column(default=0)
     overtime_threshold_hours: Mapped[Decimal | None] = mapped_column(Numeric(5, 2))
     staff_can_manage_stock: Mapped[bool] = mapped_column(default=False)
+    # The first approval of a timesheet fixes `week_start_day`, even if that week is reopened.
+    first_approval_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
 
     @property

@@ -48,6 +48,14 @@ async def test_week_start_is_fixed_after_the_first_approval(venue, driver):
     assert (await update_venue(venue, weekStartDay=6)).json()["code"] == "WEEK_START_FIXED"
 
 
+async def test_week_start_stays_fixed_after_the_week_is_reopened(venue, driver):
+    await driver.record_session("09:00", "17:00")
+    await driver.approve_week(8)
+    await driver.reopen_week()
+
+    assert (await update_venue(venue, weekStartDay=6)).status_code == 409
+
+
 async def test_time_zone_change_moves_no_work_session(venue, driver):
     await driver.record_session("20:00", "23:00")
 

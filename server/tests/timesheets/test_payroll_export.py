@@ -53,6 +53,11 @@ class TestWorkedWeek:
         assert header.endswith("Overtime hours,Status,Edit reason")
         assert row.endswith("8.00,8.00,0.00,Open,")
 
+    async def test_supervisor_export_has_no_payroll_id(self, venue):
+        _, row, _ = await export_lines(venue.supervisor)
+
+        assert row.startswith("Zoë,Kitchen,")
+
 
 async def test_unknown_hours_and_cost_stay_blank(driver, venue):
     await driver.send_punch("in", "2027-01-11T09:00")
