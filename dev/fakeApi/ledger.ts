@@ -26,6 +26,7 @@ export function addMovement(state: FakeState, member: MemberRead, fields: NewMov
     reason: null,
     note: '',
     photoId: null,
+    photoUri: null,
     answerId: null,
     countId: null,
     reversesId: null,

@@ -76,7 +76,7 @@ export function createFakeState(): FakeState {
     ],
     approvalRequests: [],
     punches: [],
-    items: createItems(),
+    items: createItems(VENUE_ID),
     movements: [],
     shifts: [],
     members: [

@@ -5,7 +5,7 @@ import type {
   ChecklistTemplateWrite,
 } from '@/api/generated';
 
-import { KITCHEN_ID } from '../state';
+import { KITCHEN_ID, VENUE_ID } from '../state';
 
 function buildItem(item: ChecklistItemInput, index: number): ChecklistItemOutput {
   return { id: `item-${index}`, min: null, max: null, unit: '', required: true, ...item };
@@ -16,6 +16,7 @@ export function buildTemplate(id: string, body: ChecklistTemplateWrite): Checkli
   return {
     sopId: null,
     dueTime: null,
+    venueId: VENUE_ID,
     extraDueTimes: [],
     active: true,
     ...body,

@@ -58,7 +58,11 @@ export function createInventoryHandlers(state: FakeState): Handlers<'inventory'>
         .filter((item) => item.archived === archived)
         .sort((left, right) => left.name.localeCompare(right.name)),
     createItem({ body: { onHand, ...fields }, member }) {
-      const item = buildItem({ ...fields, id: `item-${state.items.length + 1}` });
+      const item = buildItem({
+        ...fields,
+        venueId: state.venue.id,
+        id: `item-${state.items.length + 1}`,
+      });
       state.items.push(item);
       if (onHand) {
         addMovement(state, member, {
@@ -128,6 +132,7 @@ export function createInventoryHandlers(state: FakeState): Handlers<'inventory'>
         memberName: member.displayName,
         startedAt: now,
         completedAt: now,
+        venueId: state.venue.id,
         lineCount: lines.length,
         varianceCost: lines.reduce((total, line) => total + line.varianceCost, 0),
       });

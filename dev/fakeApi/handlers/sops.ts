@@ -59,6 +59,7 @@ export function createSopsHandlers(state: FakeState): Handlers<'sops'> {
         order: index + 1,
         text,
         photoId,
+        photoUri: null,
       })),
       changeNote: body.changeNote ?? '',
       version,

@@ -50,6 +50,7 @@ def upgrade() -> None:
         sa.Column("week_start_day", sa.Integer(), nullable=False),
         sa.Column("overtime_threshold_hours", sa.Numeric(precision=5, scale=2), nullable=True),
         sa.Column("staff_can_manage_stock", sa.Boolean(), nullable=False),
+        sa.Column("first_approval_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("week_start_day BETWEEN 0 AND 6", name=op.f("ck_venues_week_start_day")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_venues")),

@@ -7,6 +7,7 @@ from pydantic import StrictBool, StrictFloat
 from shiftbell.checklists.items import ChecklistItem
 from shiftbell.core.queued_writes import QueuedWrite
 from shiftbell.core.schemas import ApiModel, DateRange, Note, Number
+from shiftbell.photos.schemas import PhotoReference
 
 
 class ChecklistRunStatus(StrEnum):
@@ -31,11 +32,10 @@ class ChecklistAnswerCreate(QueuedWrite):
     photo_id: UUID | None = None
 
 
-class ChecklistAnswerRead(ApiModel):
+class ChecklistAnswerRead(PhotoReference):
     id: UUID
     item_id: UUID
     value: bool | Number | str | None
-    photo_id: UUID | None
     note: str
     out_of_range: bool
     member_id: UUID

@@ -63,6 +63,7 @@ class ChecklistTemplateWrite(ChecklistDefinition):
 
 class ChecklistTemplateRead(ChecklistTemplateWrite):
     id: UUID
+    venue_id: UUID
 
 
 class ChecklistPreset(ChecklistDefinition):

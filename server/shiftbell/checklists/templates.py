@@ -105,6 +105,7 @@ def describe_template(template: ChecklistTemplate) -> ChecklistTemplateRead:
     due_times = [due_time.strftime("%H:%M") for due_time in template.due_times]
     return ChecklistTemplateRead(
         id=template.id,
+        venue_id=template.venue_id,
         name=template.name,
         department_id=template.department_id,
         sop_id=template.sop_id,

@@ -35,6 +35,7 @@ async def summarize_counts(context: VenueContext, counts: list[StockCount]) -> l
     return [
         CountSummary(
             id=count.id,
+            venue_id=count.venue_id,
             area=count.area,
             member_name=names[count.member_id],
             started_at=count.started_at,

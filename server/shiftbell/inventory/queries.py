@@ -29,6 +29,7 @@ IS_LOW_STOCK = Item.on_hand < Item.par
 # A list has thousands of rows, so it reads plain columns rather than ORM objects and Decimals.
 ITEM_LIST_STATEMENT = select(
     Item.id,
+    Item.venue_id,
     Item.name,
     Item.unit,
     cast(Item.cost_per_unit, Float),

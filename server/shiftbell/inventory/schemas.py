@@ -8,6 +8,7 @@ from shiftbell.approvals.models import ReviewStatus
 from shiftbell.core.queued_writes import QueuedWrite
 from shiftbell.core.schemas import ApiModel, Instant, Name, Note, Number, Quantity, ShortText
 from shiftbell.inventory.models import MovementKind, Unit, WasteReason
+from shiftbell.photos.schemas import PhotoReference
 
 MAX_LINE_COUNT = 10_000
 
@@ -37,6 +38,7 @@ class ItemUpdate(ApiModel):
 
 class ItemRead(ApiModel):
     id: UUID
+    venue_id: UUID
     name: str
     unit: Unit
     cost_per_unit: float
@@ -89,7 +91,7 @@ class MovementCreate(QueuedWrite):
         return reason
 
 
-class MovementRead(ApiModel):
+class MovementRead(PhotoReference):
     id: UUID
     item_id: UUID
     member_id: UUID
@@ -99,7 +101,6 @@ class MovementRead(ApiModel):
     cost: Number
     reason: WasteReason | None
     note: str
-    photo_id: UUID | None
     answer_id: UUID | None
     count_id: UUID | None
     reverses_id: UUID | None
@@ -174,6 +175,7 @@ class CountLineRead(ApiModel):
 
 class CountSummary(ApiModel):
     id: UUID
+    venue_id: UUID
     area: str
     member_name: str
     started_at: datetime

@@ -56,7 +56,7 @@ async def decide_waste_request(
     )
     if request.status is ReviewStatus.APPROVED:
         columns = get_requested_movement(request).model_dump(
-            by_alias=False, exclude={"review_status", "is_synced_late"}
+            by_alias=False, exclude={"review_status", "is_synced_late", "photo_uri"}
         )
         movement = StockMovement(venue_id=context.venue.id, **columns)
         async with watch_stock_levels(context, [item]):

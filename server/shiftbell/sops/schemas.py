@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from shiftbell.core.schemas import ApiModel, LongText, Name, Note
+from shiftbell.photos.schemas import PhotoReference
 
 MAX_STEP_COUNT = 200
 
@@ -26,10 +27,9 @@ class SopArchiveUpdate(ApiModel):
     archived: bool
 
 
-class SopStepRead(ApiModel):
+class SopStepRead(PhotoReference):
     order: int
     text: str
-    photo_id: UUID | None
 
 
 class SopVersionSummary(ApiModel):

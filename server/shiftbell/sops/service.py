@@ -23,7 +23,9 @@ class SopArchivedError(RuleError):
 def serialize_steps(steps: list[SopStepWrite]) -> list[dict[str, Any]]:
     ordered_steps = sorted(steps, key=lambda step: step.order)
     return [
-        SopStepRead(order=order, text=step.text, photo_id=step.photo_id).model_dump(mode="json")
+        SopStepRead(order=order, text=step.text, photo_id=step.photo_id).model_dump(
+            mode="json", exclude={"photo_uri"}
+        )
         for order, step in enumerate(ordered_steps, start=1)
     ]
 

@@ -35,6 +35,7 @@ async def test_staff_list_items_in_name_order(venue):
 
     assert second_item["name"] == "tomatoes"
     assert first_item == {
+        "venueId": venue.id,
         "id": item_id,
         "name": "Basil",
         "unit": "kg",

@@ -6,6 +6,7 @@ from PIL import ExifTags, Image
 from shiftbell.photos.service import attach_photos, release_photos
 from shiftbell.photos.tasks import delete_unreferenced_photos
 from tests.photos.helpers import build_image, put_photo, upload_photo
+from tests.sops.factories import create_sop
 
 
 def build_exif(tag, value):
@@ -126,3 +127,12 @@ async def test_photo_is_kept_while_one_reference_remains(venue, open_context, op
         await release_photos(context, [photo_id])
 
     assert await get_status_after_clean_up(venue, open_context, photo_id) == 200
+
+
+async def test_photo_uri_of_a_record_serves_the_photo(venue):
+    steps = [{"text": "Stack like this.", "photoId": await upload_photo(venue.manager)}]
+    (step,) = (await create_sop(venue, steps=steps))["steps"]
+
+    response = await venue.staff.get(step["photoUri"])
+
+    assert response.headers["Content-Type"] == "image/jpeg"

@@ -17,7 +17,9 @@ async def test_staff_read_a_published_sop(venue):
         1,
         "Marco Manager",
     )
-    assert sop["steps"] == [{"order": 1, "text": "Portion into trays.", "photoId": None}]
+    assert sop["steps"] == [
+        {"order": 1, "text": "Portion into trays.", "photoId": None, "photoUri": None}
+    ]
 
 
 async def test_steps_are_sorted_by_order(venue):

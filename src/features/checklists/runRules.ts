@@ -73,6 +73,7 @@ export function applyAnswer(run: Run, body: ChecklistAnswerCreate, author: Autho
     itemId: item.id,
     value: body.value ?? null,
     photoId: body.photoId ?? null,
+    photoUri: null,
     note: body.note ?? '',
     outOfRange: typeof body.value === 'number' && isOutOfRange(item, body.value),
     memberId: author.id,

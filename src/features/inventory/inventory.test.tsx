@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 
 import { buildItem, CHICKEN_ID, LEMONS_ID } from '@dev/fakeApi/items';
+import { VENUE_ID } from '@dev/fakeApi/state';
 import { enterText, pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
@@ -31,9 +32,9 @@ describe('the stock list', () => {
 
   it('finds one of 5,000 items, ignoring case and accents', async () => {
     const items = Array.from({ length: 4999 }, (_, index) =>
-      buildItem({ id: `item-${index}`, name: `Item ${index}` }),
+      buildItem({ venueId: VENUE_ID, id: `item-${index}`, name: `Item ${index}` }),
     );
-    items.push(buildItem({ id: 'item-cream', name: 'Thick crème fraîche' }));
+    items.push(buildItem({ venueId: VENUE_ID, id: 'item-cream', name: 'Thick crème fraîche' }));
     await renderApp({ path: '/stock', arrange: ({ api }) => (api.state.items = items) });
 
     await enterText('Search items', 'FRAICHE creme');
