@@ -54,7 +54,7 @@ function listServerProcesses(python: string, ports: Ports): ProcessSpec[] {
   const commandsByName = {
     API: `uvicorn shiftbell.main:create_app --factory --host 0.0.0.0 --port ${ports.api} --reload --reload-dir shiftbell --log-level warning`,
     Worker: `${celery} worker --pool solo`,
-    Scheduler: `${celery} beat --schedule ../dev/var/celery-schedule`,
+    Scheduler: `${celery} beat`,
     'Stand-ins': `shiftbell_dev.stand_ins --smtp-port ${ports.smtp} --http-port ${ports.inbox}`,
   };
   const options: SpawnOptions = {

@@ -12,15 +12,18 @@ from shiftbell.auth.router import router as auth_router
 from shiftbell.checklists.router import router as checklists_router
 from shiftbell.core.body_limit import BodyLimitMiddleware
 from shiftbell.core.database import create_engine
-from shiftbell.core.error_handlers import ErrorBody, install_error_handlers
-from shiftbell.core.request_logging import RequestLoggingMiddleware, configure_logging
+from shiftbell.core.error_handlers import ERROR_RESPONSES, JsonErrorApi, install_error_handlers
+from shiftbell.core.json_logging import configure_logging
+from shiftbell.core.request_logging import RequestLoggingMiddleware
 from shiftbell.core.router import router as health_router
 from shiftbell.core.settings import Settings
 from shiftbell.core.time_provider import TimeProvider, get_system_time
 from shiftbell.dashboard.router import router as dashboard_router
+from shiftbell.inventory.importing.tables import MAX_FILE_MEGABYTES
 from shiftbell.inventory.router import router as inventory_router
 from shiftbell.kiosk.router import router as kiosk_router
 from shiftbell.notifications.router import router as notifications_router
+from shiftbell.photos.encoding import MAX_PHOTO_MEGABYTES
 from shiftbell.photos.router import router as photos_router
 from shiftbell.posts.router import router as posts_router
 from shiftbell.realtime.hub import EventHub
@@ -56,6 +59,10 @@ ROUTERS = (
     reports_router,
     administration_router,
 )
+UPLOAD_MEGABYTES_BY_ROUTE = {
+    "upload_photo": MAX_PHOTO_MEGABYTES,
+    "import_items": MAX_FILE_MEGABYTES,
+}
 
 
 @asynccontextmanager
@@ -69,15 +76,12 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
 
 def create_api() -> FastAPI:
     """Return the routes and error handlers alone, which is all that the OpenAPI export needs."""
-    app = FastAPI(
+    app = JsonErrorApi(
         title="Shiftbell",
         version="0.1.0",
         lifespan=lifespan,
         generate_unique_id_function=lambda route: route.name,
-        responses={
-            "4XX": {"model": ErrorBody, "description": "Refused"},
-            "5XX": {"model": ErrorBody, "description": "Failed; retry later"},
-        },
+        responses=ERROR_RESPONSES,
         # The interactive pages load scripts from a third party.
         docs=None,
     )
@@ -99,7 +103,7 @@ def create_app(
     app.state.engine = create_engine(settings)
     app.state.event_hub = EventHub(settings.database_url)
 
-    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(BodyLimitMiddleware, upload_megabytes_by_route=UPLOAD_MEGABYTES_BY_ROUTE)
     app.add_middleware(GZipMiddleware, minimum_size=4096, compresslevel=1)
     if settings.cors_origins:
         app.add_middleware(

@@ -8,7 +8,7 @@ from alembic import command
 from sqlalchemy import event, text
 
 from shiftbell.core.context import Context
-from shiftbell.core.database import open_transaction
+from shiftbell.core.database import create_engine, open_transaction
 from shiftbell.core.models import load_metadata
 from shiftbell.core.settings import Settings
 from shiftbell.main import create_app
@@ -123,3 +123,12 @@ def record_queries(app):
         event.remove(engine, "before_cursor_execute", append_statement)
 
     return record_statements
+
+
+@pytest.fixture
+def disconnect_database(app):
+    """After `disconnect_database()`, the app's connection attempts are refused."""
+    working_engine = app.state.engine
+    settings = app.state.settings.model_copy(update={"database_url": "postgresql://127.0.0.1:0/x"})
+    yield lambda: setattr(app.state, "engine", create_engine(settings))
+    app.state.engine = working_engine

@@ -3,16 +3,18 @@
 import logging
 from collections.abc import Mapping
 from http import HTTPStatus
+from itertools import product
 from typing import Any
 
-from asyncpg import CannotConnectNowError, ForeignKeyViolationError, UniqueViolationError
+from asyncpg import ForeignKeyViolationError, UniqueViolationError
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import DBAPIError, IntegrityError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from sqlalchemy.exc import IntegrityError
 from starlette.exceptions import HTTPException
+from starlette.middleware.exceptions import ExceptionMiddleware
 
+from shiftbell.core.database import is_transient_error
 from shiftbell.core.errors import (
     ApiError,
     DuplicateRecordError,
@@ -47,11 +49,31 @@ class ErrorBody(ApiModel):
     field_errors: dict[str, str] | None = None
 
 
+ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
+    "4XX": {"model": ErrorBody, "description": "Refused"},
+    "5XX": {"model": ErrorBody, "description": "Failed; retry later"},
+}
+
+
+class JsonErrorApi(FastAPI):
+    """FastAPI documents an error under its route's media type, such as CSV. Ours are JSON."""
+
+    def openapi(self) -> dict[str, Any]:
+        document = super().openapi()
+        for operations in document["paths"].values():
+            for operation, status in product(operations.values(), ERROR_RESPONSES):
+                response = operation["responses"][status]
+                [content] = response["content"].values()
+                response["content"] = {JSONResponse.media_type: content}
+        return document
+
+
 def install_error_handlers(app: FastAPI) -> None:
-    # Starlette logs and re-raises what reaches the `Exception` handler, so the rest are named.
-    handled_classes = (ApiError, RequestValidationError, HTTPException, IntegrityError, Exception)
-    for exception_class in handled_classes:
+    for exception_class in (ApiError, RequestValidationError, HTTPException):
         app.add_exception_handler(exception_class, handle_exception)
+    # An app-level `Exception` handler runs outside all middleware and re-raises: its reply would
+    # have no request id, and Uvicorn would log the exception's message.
+    app.add_middleware(ExceptionMiddleware, handlers={Exception: handle_exception})
 
 
 async def handle_exception(request: Request, exception: Exception) -> JSONResponse:
@@ -69,8 +91,10 @@ def convert_to_api_error(exception: Exception) -> ApiError:
         return convert_http_exception(exception)
     if isinstance(exception, IntegrityError):
         return convert_integrity_error(exception)
-    if is_database_unavailable(exception):
+    if is_transient_error(exception):
+        logger.warning("Database unavailable: %s", type(exception).__name__)
         return UnavailableError()
+    logger.error("Unhandled exception", exc_info=exception)
     return InternalError()
 
 
@@ -83,12 +107,6 @@ def convert_integrity_error(exception: IntegrityError) -> ApiError:
         return NotFoundError()
     logger.error("Unexpected constraint violation", exc_info=exception)
     return InternalError()
-
-
-def is_database_unavailable(exception: Exception) -> bool:
-    if isinstance(exception, DBAPIError):
-        return exception.connection_invalidated
-    return isinstance(exception, ConnectionError | CannotConnectNowError | PoolTimeoutError)
 
 
 def convert_http_exception(exception: HTTPException) -> ApiError:

@@ -1,41 +1,15 @@
 """One JSON log line per request. It holds the route template, never a URL, header or body."""
 
-import json
 import logging
 import time
-from contextvars import ContextVar
-from datetime import UTC, datetime
 from uuid import uuid4
 
 from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
+from shiftbell.core.json_logging import current_request_id
+
 logger = logging.getLogger(__name__)
-current_request_id: ContextVar[str | None] = ContextVar("current_request_id", default=None)
-
-
-class JsonFormatter(logging.Formatter):
-    def format(self, record: logging.LogRecord) -> str:
-        entry = {
-            "time": datetime.fromtimestamp(record.created, UTC).isoformat(timespec="milliseconds"),
-            "level": record.levelname,
-            "message": record.getMessage(),
-            "request_id": current_request_id.get(),
-            **getattr(record, "fields", {}),
-        }
-        if record.exc_info:
-            entry["exception"] = self.formatException(record.exc_info)
-        return json.dumps(entry)
-
-
-def configure_logging(log_level: str) -> None:
-    handler = logging.StreamHandler()
-    handler.setFormatter(JsonFormatter())
-    package_logger = logging.getLogger("shiftbell")
-    package_logger.handlers = [handler]
-    package_logger.setLevel(log_level)
-    # Uvicorn's access log records client addresses and query strings.
-    logging.getLogger("uvicorn.access").handlers.clear()
 
 
 class RequestLoggingMiddleware:

@@ -7,6 +7,7 @@ from PIL import Image, ImageOps
 
 from shiftbell.core.errors import InvalidInputError, TooLargeError
 
+MAX_PHOTO_MEGABYTES = 15
 MAX_MEGAPIXELS = 50
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 JPEG_QUALITY = 82

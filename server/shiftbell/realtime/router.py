@@ -2,10 +2,11 @@
 
 The client sends `{token, venueId}`, then `{"type": "ping"}` as a heartbeat. The server sends
 `{topic}`: "ready" once, "pong" for each ping, and a `Topic` whenever its data changes. A refusal
-closes the socket with 4000 plus the HTTP status.
+or a failure closes the socket with 4000 plus the HTTP status.
 """
 
 import asyncio
+from contextlib import suppress
 from uuid import UUID
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
@@ -14,7 +15,8 @@ from pydantic import ValidationError
 from shiftbell.auth.tokens import TokenKind, decode_token
 from shiftbell.core.context import Context
 from shiftbell.core.database import open_transaction
-from shiftbell.core.errors import ApiError, InvalidInputError
+from shiftbell.core.error_handlers import convert_to_api_error
+from shiftbell.core.errors import InvalidInputError
 from shiftbell.core.events import Topic
 from shiftbell.core.schemas import ApiModel
 from shiftbell.realtime.hub import Subscription
@@ -45,12 +47,12 @@ async def stream_events(socket: WebSocket) -> None:
             async with asyncio.TaskGroup() as tasks:
                 tasks.create_task(send_topics(socket, handshake, subscription))
                 tasks.create_task(answer_pings(socket))
-    except* ApiError as errors:
-        error = errors.exceptions[0]
-        assert isinstance(error, ApiError)
-        await socket.close(CLOSE_CODE_OFFSET + error.status_code, error.code)
     except* WebSocketDisconnect:
         pass
+    except* Exception as errors:
+        error = convert_to_api_error(errors.exceptions[0])
+        with suppress(WebSocketDisconnect):
+            await socket.close(CLOSE_CODE_OFFSET + error.status_code, error.code)
 
 
 async def receive_text(socket: WebSocket) -> str:

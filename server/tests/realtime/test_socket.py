@@ -126,3 +126,10 @@ async def test_listener_reconnect_makes_clients_refetch_every_topic(staff_socket
     topics = {(await receive_message(staff_socket))["topic"] for _ in Topic}
 
     assert topics == set(Topic)
+
+
+async def test_database_outage_closes_a_new_socket(socket_url, venue, disconnect_database):
+    disconnect_database()
+
+    async with open_socket(socket_url, venue.staff.token, venue.id) as connection:
+        assert await receive_close_code(connection) == 4503
