@@ -4,13 +4,13 @@ from uuid import UUID
 from pydantic import Field
 
 from shiftbell.auth.schemas import IdentityProof
-from shiftbell.core.schemas import ApiModel, Name, Number
+from shiftbell.core.schemas import ApiModel, EnteredNumber, Name
 from shiftbell.venues.locales import CurrencyCode, TimeZoneName
 from shiftbell.venues.models import VenueType
 
 HOURS_PER_WEEK = 168
 
-WeeklyHours = Annotated[Number, Field(gt=0, le=HOURS_PER_WEEK, decimal_places=2)]
+WeeklyHours = Annotated[EnteredNumber, Field(gt=0, le=HOURS_PER_WEEK, decimal_places=2)]
 
 
 class VenueUpdate(ApiModel):

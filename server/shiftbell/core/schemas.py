@@ -21,6 +21,7 @@ from pydantic.alias_generators import to_camel
 MIN_YEAR = 2000
 MAX_YEAR = 2099
 MAX_RANGE_DAYS = 366
+MAX_DECIMAL_EXPONENT = 100
 
 
 class ApiModel(BaseModel):
@@ -44,6 +45,13 @@ def reject_nul(value: str) -> str:
 def validate_year(value: date) -> date:
     if not MIN_YEAR <= value.year <= MAX_YEAR:
         raise ValueError(f"Choose a date between {MIN_YEAR} and {MAX_YEAR}.")
+    return value
+
+
+def reject_extreme_exponent(value: Decimal) -> Decimal:
+    """A value such as 0e-999999 passes every bound, yet PostgreSQL cannot store it."""
+    if abs(value.adjusted()) > MAX_DECIMAL_EXPONENT:
+        raise ValueError("Enter an ordinary number.")
     return value
 
 
@@ -77,11 +85,13 @@ LongText = Annotated[
 LocalDate = Annotated[date, AfterValidator(validate_year)]
 Instant = Annotated[AwareDatetime, AfterValidator(validate_year), AfterValidator(convert_to_utc)]
 
-# A Decimal in the server and a JSON number on the wire. Bound it with `Field` in a request.
+# A Decimal in the server and a JSON number on the wire.
 Number = Annotated[
     Decimal, PlainSerializer(float, when_used="json"), WithJsonSchema({"type": "number"})
 ]
-Quantity = Annotated[Number, Field(gt=-(10**9), lt=10**9, decimal_places=3)]
+# A number in a request. Bound it with `Field`.
+EnteredNumber = Annotated[Number, AfterValidator(reject_extreme_exponent)]
+Quantity = Annotated[EnteredNumber, Field(gt=-(10**9), lt=10**9, decimal_places=3)]
 
 
 class DateRange(ApiModel):

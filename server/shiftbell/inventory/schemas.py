@@ -6,14 +6,23 @@ from pydantic import Field, ValidationInfo, field_validator, model_validator
 
 from shiftbell.approvals.models import ReviewStatus
 from shiftbell.core.queued_writes import QueuedWrite
-from shiftbell.core.schemas import ApiModel, Instant, Name, Note, Number, Quantity, ShortText
+from shiftbell.core.schemas import (
+    ApiModel,
+    EnteredNumber,
+    Instant,
+    Name,
+    Note,
+    Number,
+    Quantity,
+    ShortText,
+)
 from shiftbell.inventory.models import MovementKind, Unit, WasteReason
 from shiftbell.photos.schemas import PhotoReference
 
 MAX_LINE_COUNT = 10_000
 
 StockLevel = Annotated[Quantity, Field(ge=0)]
-UnitCost = Annotated[Number, Field(ge=0, lt=10**9, decimal_places=6)]
+UnitCost = Annotated[EnteredNumber, Field(ge=0, lt=10**9, decimal_places=6)]
 
 
 class ItemCreate(ApiModel):

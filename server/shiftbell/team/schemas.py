@@ -5,7 +5,15 @@ from uuid import UUID
 
 from pydantic import AfterValidator, ConfigDict, Field, StringConstraints, model_validator
 
-from shiftbell.core.schemas import ApiModel, LocalDate, Name, Number, ShortText, reject_nul
+from shiftbell.core.schemas import (
+    ApiModel,
+    EnteredNumber,
+    LocalDate,
+    Name,
+    Number,
+    ShortText,
+    reject_nul,
+)
 from shiftbell.venues.models import Role
 from shiftbell.venues.schemas import MemberRead
 
@@ -23,7 +31,7 @@ def normalize_invite_code(value: str) -> str:
 
 
 Pin = Annotated[str, AfterValidator(validate_pin)]
-HourlyRate = Annotated[Number, Field(ge=0, lt=10**8, decimal_places=4)]
+HourlyRate = Annotated[EnteredNumber, Field(ge=0, lt=10**8, decimal_places=4)]
 DepartmentIds = Annotated[list[UUID], Field(max_length=200)]
 InviteCode = Annotated[
     str, StringConstraints(min_length=1, max_length=64), AfterValidator(normalize_invite_code)

@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from shiftbell.core.csv_export import CsvFormat
-from shiftbell.core.schemas import ApiModel, DateRange, LocalDate, Number
+from shiftbell.core.schemas import ApiModel, DateRange, EnteredNumber, LocalDate, Number
 from shiftbell.time_clock.schemas import PunchRead
 
 MAX_APPROVAL_COUNT = 1000
@@ -88,8 +88,8 @@ class ReviewedTotals(ApiModel):
     """The totals that the manager saw. `cost` is compared only if it is sent."""
 
     member_id: UUID
-    hours: Number = Field(ge=0, lt=1000)
-    cost: Number | None = Field(default=None, ge=0, lt=10**12)
+    hours: EnteredNumber = Field(ge=0, lt=1000)
+    cost: EnteredNumber | None = Field(default=None, ge=0, lt=10**12)
 
 
 class TimesheetApproval(ApiModel):

@@ -10,6 +10,7 @@ async def open_uncommitted_context(request: Request):
     state = request.app.state
     async with AsyncSession(state.engine) as session:
         yield Context(session=session, now=state.time_provider(), settings=state.settings)
+        await session.flush()
 
 
 @pytest.fixture

@@ -60,9 +60,14 @@ def list_id_locations(operation_id):
     }
 
 
-def find_uuid_fields(schema, location):
+def resolve_schema(schema):
     if "$ref" in schema:
-        schema = OPENAPI["components"]["schemas"][schema["$ref"].rpartition("/")[2]]
+        return OPENAPI["components"]["schemas"][schema["$ref"].rpartition("/")[2]]
+    return schema
+
+
+def find_uuid_fields(schema, location):
+    schema = resolve_schema(schema)
     if schema.get("format") == "uuid":
         yield location
     for variant in [*schema.get("anyOf", []), *filter(None, [schema.get("items")])]:
@@ -71,16 +76,25 @@ def find_uuid_fields(schema, location):
         yield from find_uuid_fields(property_schema, f"{location}/{name}")
 
 
-async def send_sample(client, operation_id, ids, *, ids_by_location=None):
+def build_sample(operation_id, ids, *, ids_by_location=None):
     def get_id(name, location):
         if ids_by_location and location in ids_by_location:
             return ids_by_location[location]
         return str(uuid4()) if name == "new" else ids[name]
 
-    operation = OPERATIONS[operation_id]
-    arguments = map_placeholders(get_sample(operation_id), get_id)
-    path = operation["path"].format(**arguments.pop("path"))
-    return await client.request(operation["method"], path, **arguments)
+    return map_placeholders(get_sample(operation_id), get_id)
+
+
+async def send_request(client, operation_id, arguments):
+    """`arguments` holds the path parameters under "path"; the rest are those of httpx."""
+    operation, options = OPERATIONS[operation_id], dict(arguments)
+    path = operation["path"].format(**options.pop("path"))
+    return await client.request(operation["method"], path, **options)
+
+
+async def send_sample(client, operation_id, ids, *, ids_by_location=None):
+    arguments = build_sample(operation_id, ids, ids_by_location=ids_by_location)
+    return await send_request(client, operation_id, arguments)
 
 
 async def send_samples(client, operation_ids, ids):

@@ -29,15 +29,20 @@ async def log_in(client, email=EMAIL, password=PASSWORD):
 
 
 class Mailbox:
-    def __init__(self, open_context):
+    def __init__(self, open_context, *, implicit_tls_context=None, **smtp_options):
         self.open_context = open_context
+        self.implicit_tls_context = implicit_tls_context
+        self.smtp_options = smtp_options
         self.messages = []
         self.refused_recipients = set()
 
     async def __aenter__(self):
         hooks = SimpleNamespace(handle_RCPT=self.check_recipient, handle_DATA=self.record_message)
         self.server = await asyncio.get_running_loop().create_server(
-            lambda: SMTP(hooks, hostname="localhost"), "127.0.0.1", 0
+            lambda: SMTP(hooks, hostname="localhost", **self.smtp_options),
+            host="127.0.0.1",
+            port=0,
+            ssl=self.implicit_tls_context,
         )
         return self
 
@@ -54,9 +59,10 @@ class Mailbox:
         envelope.rcpt_tos.append(address)
         return "250 OK"
 
-    async def deliver_mail(self, smtp_security="none"):
+    async def deliver_mail(self, **setting_overrides):
         smtp_port = self.server.sockets[0].getsockname()[1]
-        async with self.open_context(smtp_port=smtp_port, smtp_security=smtp_security) as context:
+        settings = {"smtp_port": smtp_port, "smtp_security": "none"} | setting_overrides
+        async with self.open_context(**settings) as context:
             await send_pending_mail(context)
 
     async def request_secrets(self, client, email=EMAIL, **fields):
