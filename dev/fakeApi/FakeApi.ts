@@ -17,6 +17,10 @@ import { type FakeRequest, type Fault, type Handler, Refusal } from './types';
 
 export const FAKE_API_URL = 'https://api.shiftbell.test';
 
+function sleep(durationMs: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, durationMs));
+}
+
 /** The API in memory, behind an axios adapter, with a network and a socket to match. */
 export class FakeApi {
   readonly state = createFakeState();
@@ -120,8 +124,13 @@ export class FakeApi {
       case 'loseReply':
         this.runHandler(request);
         throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+      case 'delayReply': {
+        const response = createSuccessResponse(config, this.runHandler(request));
+        await sleep(fault.durationMs);
+        return response;
+      }
       case 'delay':
-        await new Promise((resolve) => setTimeout(resolve, fault.durationMs));
+        await sleep(fault.durationMs);
     }
     return createSuccessResponse(config, this.runHandler(request));
   }

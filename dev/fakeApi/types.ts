@@ -28,6 +28,8 @@ export type Handlers<TTag extends string> = {
 
 export type Fault =
   | { kind: 'delay'; durationMs: number }
+  /** Handles the request at once, so the reply is out of date when it arrives. */
+  | { kind: 'delayReply'; durationMs: number }
   | { kind: 'fail'; status?: number }
   | { kind: 'refuse'; code: string; message: string; status?: number; fieldErrors?: FieldErrors }
   | { kind: 'timeout' }

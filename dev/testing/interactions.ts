@@ -11,6 +11,14 @@ export async function pressControl(name: string | RegExp, role = 'button'): Prom
   await advanceTime(SETTLE_DURATION_MS);
 }
 
+/** Presses a button twice before the app can render again, as taps do on a busy JavaScript thread. */
+export async function doublePressButton(name: string): Promise<void> {
+  const button = await screen.findByRole('button', { name });
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await advanceTime(SETTLE_DURATION_MS);
+}
+
 export async function enterText(label: string, text: string): Promise<void> {
   const inputs = await screen.findAllByLabelText(label);
   inputs.slice(-1).forEach((input) => fireEvent.changeText(input, text));

@@ -1,5 +1,6 @@
-import { useMutation, type UseMutationOptions } from '@tanstack/react-query';
+import { hashKey, useMutation, type UseMutationOptions } from '@tanstack/react-query';
 import type { AxiosError } from 'axios';
+import { useCallback, useRef } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 
 import { showErrorToast, showSuccessToast } from '@/components/toast';
@@ -36,7 +37,10 @@ function showFieldErrors<TFields extends FieldValues>(
   return matchedErrors.length > 0;
 }
 
-/** `useMutation` for a write that needs the server: it reports the result and refetches `topics`. */
+/**
+ * `useMutation` that reports the result and refetches `topics`. `mutate` ignores a repeat of the
+ * call in progress, since a second tap can arrive before `isPending` has disabled the button.
+ */
 export function useApiMutation<
   TData,
   TVariables = void,
@@ -48,7 +52,8 @@ export function useApiMutation<
   handledErrorCodes = [],
   ...options
 }: ApiMutationOptions<TData, TVariables, TFields>) {
-  return useMutation({
+  const pendingVariablesHashRef = useRef<string | null>(null);
+  const mutation = useMutation({
     ...options,
     onSuccess(data, ...rest) {
       void invalidateTopics(topics);
@@ -63,5 +68,24 @@ export function useApiMutation<
       if (!isShownInForm && !isHandled) showErrorToast(message);
       return options.onError?.(error, ...rest);
     },
+    onSettled(data, error, variables, ...rest) {
+      if (pendingVariablesHashRef.current === hashKey([variables])) {
+        pendingVariablesHashRef.current = null;
+      }
+      return options.onSettled?.(data, error, variables, ...rest);
+    },
   });
+
+  const { mutate } = mutation;
+  const mutateOnce = useCallback<typeof mutate>(
+    (...parameters) => {
+      const variablesHash = hashKey([parameters[0]]);
+      if (pendingVariablesHashRef.current === variablesHash) return;
+      pendingVariablesHashRef.current = variablesHash;
+      mutate(...parameters);
+    },
+    [mutate],
+  );
+
+  return { ...mutation, mutate: mutateOnce };
 }

@@ -2,11 +2,12 @@ import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
 
+import { navigateBack } from './AppBar';
 import { DiscardDialog } from './DiscardDialog';
 
 /**
- * Asks before the screen is left while `isDirty`. Render `discardDialog`, and call `allowLeave`
- * before navigating away after a save.
+ * Asks before the screen is left while `isDirty`. Render `discardDialog`, and call `leaveScreen`
+ * after a save.
  */
 export function useDiscardGuard(isDirty: boolean) {
   const navigation = useNavigation();
@@ -18,8 +19,10 @@ export function useDiscardGuard(isDirty: boolean) {
     else setBlockedAction(data.action);
   });
 
-  function allowLeave() {
+  /** A slow save can end after the user has left, and must not close the screen that they are on. */
+  function leaveScreen(navigate: () => void = navigateBack) {
     isLeaveAllowed.current = true;
+    if (navigation.isFocused()) navigate();
   }
 
   function discardChanges() {
@@ -34,5 +37,5 @@ export function useDiscardGuard(isDirty: boolean) {
       onCancel={() => setBlockedAction(null)}
     />
   );
-  return { discardDialog, allowLeave };
+  return { discardDialog, leaveScreen };
 }

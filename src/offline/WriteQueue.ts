@@ -48,11 +48,16 @@ export class WriteQueue {
 
   /** Resolves once the entry is stored. Rejects with a STORAGE_FULL error when it is not. */
   append(newEntry: NewEntry, onOutcome: OutcomeListener): Promise<void> {
-    const deviceAt = new Date().toISOString();
-    // Appends run in series, so the stored order is the order of the calls.
-    const append = this.lastAppend.then(() => this.storeEntry(newEntry, deviceAt, onOutcome));
-    this.lastAppend = append.catch(() => undefined);
-    return append.catch(() => Promise.reject(createClientError('STORAGE_FULL')));
+    return this.storeInOrder(
+      { ...newEntry, status: 'pending' },
+      new Date().toISOString(),
+      onOutcome,
+    );
+  }
+
+  /** Lists under "Not saved" a write that was sent outside the queue and refused. */
+  addRefusal(newEntry: NewEntry, deviceAt: string, refusalMessage: string): Promise<void> {
+    return this.storeInOrder({ ...newEntry, status: 'refused', refusalMessage }, deviceAt);
   }
 
   /** Resolves when every sendable entry has an answer, or an attempt fails. Never rejects. */
@@ -70,10 +75,17 @@ export class WriteQueue {
     await this.storage.deleteEntries(entries).catch(logStorageError);
   }
 
+  /** Appends run in series, so the stored order is the order of the calls. */
+  private storeInOrder(...parameters: Parameters<WriteQueue['storeEntry']>): Promise<void> {
+    const append = this.lastAppend.then(() => this.storeEntry(...parameters));
+    this.lastAppend = append.catch(() => undefined);
+    return append.catch(() => Promise.reject(createClientError('STORAGE_FULL')));
+  }
+
   private async storeEntry(
-    { pin, ...fields }: NewEntry,
+    { pin, ...fields }: NewEntry & Pick<QueueEntry, 'status' | 'refusalMessage'>,
     deviceAt: string,
-    onOutcome: OutcomeListener,
+    onOutcome?: OutcomeListener,
   ) {
     const id = fields.body.id ?? randomUUID();
     const entry: QueueEntry = {
@@ -83,10 +95,9 @@ export class WriteQueue {
       sequence: (useQueueStore.getState().entries.at(-1)?.sequence ?? 0) + 1,
       path: { ...fields.path },
       body: { ...fields.body, id, deviceAt, deviceId: await this.storage.getDeviceId() },
-      status: 'pending',
     };
     await this.storage.addEntry(entry, pin);
-    this.listenersByEntryId.set(id, onOutcome);
+    if (onOutcome) this.listenersByEntryId.set(id, onOutcome);
     updateEntries((entries) => [...entries.filter((known) => known.id !== id), entry]);
   }
 

@@ -179,6 +179,21 @@ describe('live updates', () => {
     expect(api.getRequests('listDepartments').length - initialCount).toBe(2);
   });
 
+  it('refetches for an event that arrives during the first load', async () => {
+    const { api } = await renderApp({
+      component: DepartmentList,
+      arrange: ({ api }) =>
+        api.injectFault('listDepartments', { kind: 'delayReply', durationMs: 1000 }),
+    });
+
+    api.state.departments = api.state.departments.slice(0, 1);
+    act(() => api.publishEvent('venues'));
+    await advanceTime(2000);
+
+    expect(screen.getByText('Kitchen')).toBeOnTheScreen();
+    expect(screen.queryByText('Front of house')).not.toBeOnTheScreen();
+  });
+
   it('does not refetch for another topic', async () => {
     const { api } = await renderDepartments();
     const initialCount = api.getRequests('listDepartments').length;

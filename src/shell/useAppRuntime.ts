@@ -28,7 +28,7 @@ function startBackgroundWork({ apiUrl, device, createSocket }: AppServices, queu
     startSessionPersistence(device.secureStorage),
     startCachePersistence(),
     startWriteQueue(queue),
-    startPhotoUploads(device),
+    startPhotoUploads(device, queue),
     startLiveUpdates(apiUrl, createSocket),
   ];
 }

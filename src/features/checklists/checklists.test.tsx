@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { enterText, pressControl } from '@dev/testing/interactions';
+import { doublePressButton, enterText, pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
 const FRIDGE_RUN_PATH = '/runs/fridges-2027-01-12';
@@ -63,9 +63,7 @@ describe('a run', () => {
     await pressControl('Save reading');
     await pressControl('Door seals clean', 'checkbox');
 
-    fireEvent.press(screen.getByRole('button', { name: 'Submit' }));
-    fireEvent.press(screen.getByRole('button', { name: 'Submit' }));
-    await advanceTime(1000);
+    await doublePressButton('Submit');
 
     expect(api.getRequests('submitChecklistRun')).toHaveLength(1);
   });

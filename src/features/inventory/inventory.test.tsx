@@ -76,6 +76,16 @@ describe('the catalogue', () => {
     ]);
   });
 
+  it('sends only the edited fields of an item', async () => {
+    const { api } = await renderApp({ path: `/items/${LEMONS_ID}` });
+
+    await pressControl('Edit item');
+    await enterText('Name', 'Limes');
+    await pressControl('Save item');
+
+    expect(api.getRequests('updateItem')[0]?.body).toEqual({ name: 'Limes' });
+  });
+
   it('restores an archived item', async () => {
     const { api } = await renderApp({ path: `/items/${LEMONS_ID}` });
     await pressControl('Edit item');

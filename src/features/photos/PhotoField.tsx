@@ -37,6 +37,7 @@ export function PhotoField({
 }: PhotoFieldProps) {
   const { t } = useTranslation('photos');
   const { takePhoto, choosePhoto, isCameraDenied, isSaving, cameraModal } = usePhotoCapture({
+    label: fieldProps.label,
     onPhoto: onChange,
   });
   const buttonProps = {

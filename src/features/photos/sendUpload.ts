@@ -1,10 +1,10 @@
 import { toApiError } from '@/api/ApiError';
 import { uploadPhoto } from '@/api/generated';
 import { createAuthHeaders } from '@/api/httpClient';
-import { showErrorToast } from '@/components/toast';
 import type { DeviceServices } from '@/device/DeviceServices';
 import { i18n } from '@/i18n';
 import { canSendEntry } from '@/offline/sendEntry';
+import type { WriteQueue } from '@/offline/WriteQueue';
 import { useSessionStore } from '@/store/session';
 
 import { deleteUpload, getUploadPin, type PhotoUpload, saveUpload } from './uploadStore';
@@ -12,9 +12,13 @@ import { deleteUpload, getUploadPin, type PhotoUpload, saveUpload } from './uplo
 // Android applies the timeout to the whole transfer.
 const UPLOAD_TIMEOUT_MS = 120_000;
 
-/** Rejects when the upload must be retried. A refusal is shown, and the upload is dropped. */
-export async function sendUpload(device: DeviceServices, upload: PhotoUpload): Promise<void> {
-  const { photoId, author } = upload;
+/** Rejects when the upload must be retried. A refused one moves to "Not saved". */
+export async function sendUpload(
+  device: DeviceServices,
+  queue: WriteQueue,
+  upload: PhotoUpload,
+): Promise<void> {
+  const { photoId, author, label, deviceAt } = upload;
   const session = useSessionStore.getState();
   if (!session.token || !canSendEntry(upload, session)) return;
   const file = device.photos.getPhoto(photoId);
@@ -39,7 +43,12 @@ export async function sendUpload(device: DeviceServices, upload: PhotoUpload): P
   } catch (cause) {
     const error = toApiError(cause);
     if (!error.isRefusal) throw error;
-    showErrorToast(i18n.t('photos:uploadRefused', { reason: error.message }));
+    const title = i18n.t('photos:queueTitle');
+    await queue.addRefusal(
+      { operation: 'uploadPhoto', body: { id: photoId }, topics: [], title, detail: label, author },
+      deviceAt,
+      error.message,
+    );
     return deleteUpload(device, photoId);
   }
   await saveUpload(device, { ...upload, uploadedAt: Date.now() });

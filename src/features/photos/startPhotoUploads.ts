@@ -4,6 +4,7 @@ import { Image } from 'expo-image';
 
 import { getBackoffDelay } from '@/api/backoff';
 import type { DeviceServices, Unsubscribe } from '@/device/DeviceServices';
+import type { WriteQueue } from '@/offline/WriteQueue';
 import { useSessionStore } from '@/store/session';
 
 import { sendUpload } from './sendUpload';
@@ -20,12 +21,12 @@ async function deleteLocalCopies(device: DeviceServices, uploadedBefore: number)
 }
 
 /** Attempts each pending upload once. Returns false if any must be retried. */
-async function sendPendingUploads(device: DeviceServices): Promise<boolean> {
+async function sendPendingUploads(device: DeviceServices, queue: WriteQueue): Promise<boolean> {
   let isComplete = true;
   for (const upload of useUploadStore.getState().uploads) {
     if (upload.uploadedAt !== undefined) continue;
     try {
-      await sendUpload(device, upload);
+      await sendUpload(device, queue, upload);
     } catch {
       isComplete = false;
     }
@@ -34,7 +35,7 @@ async function sendPendingUploads(device: DeviceServices): Promise<boolean> {
 }
 
 /** Uploads stored photos apart from the write queue, so that a stuck photo delays no other write. */
-export function startPhotoUploads(device: DeviceServices): Unsubscribe {
+export function startPhotoUploads(device: DeviceServices, queue: WriteQueue): Unsubscribe {
   let lastTask: Promise<unknown> = Promise.resolve();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
@@ -50,7 +51,7 @@ export function startPhotoUploads(device: DeviceServices): Unsubscribe {
     enqueueTask(async () => {
       clearTimeout(retryTimer);
       if (isStopped || !onlineManager.isOnline()) return;
-      failureCount = (await sendPendingUploads(device)) ? 0 : failureCount + 1;
+      failureCount = (await sendPendingUploads(device, queue)) ? 0 : failureCount + 1;
       if (failureCount > 0) retryTimer = setTimeout(flushUploads, getBackoffDelay(failureCount));
       await deleteLocalCopies(device, Date.now() - LOCAL_COPY_RETENTION_MS);
     });

@@ -12,6 +12,9 @@ const PIN_KEY_PREFIX = 'photoPin.';
 const uploadSchema = z.object({
   photoId: z.string(),
   author: queueEntrySchema.shape.author,
+  /** What the photo shows, for the "Not saved" list. */
+  label: z.string(),
+  deviceAt: z.string(),
   /** Absent while the upload is pending. */
   uploadedAt: z.number().optional(),
 });

@@ -10,8 +10,14 @@ import { CameraModal } from './CameraModal';
 import { saveUpload } from './uploadStore';
 import { useCameraPermission } from './useCameraPermission';
 
+interface PhotoCaptureOptions {
+  /** What the photo shows. */
+  label: string;
+  onPhoto: (photoId: string) => void;
+}
+
 /** `onPhoto` receives a new photo's id once it is stored and queued. Render `cameraModal`. */
-export function usePhotoCapture({ onPhoto }: { onPhoto: (photoId: string) => void }) {
+export function usePhotoCapture({ label, onPhoto }: PhotoCaptureOptions) {
   const { t } = useTranslation('photos');
   const device = useDeviceServices();
   const { isDenied, requestPermission } = useCameraPermission();
@@ -26,7 +32,7 @@ export function usePhotoCapture({ onPhoto }: { onPhoto: (photoId: string) => voi
       setIsSaving(true);
       const photoId = randomUUID();
       await device.photos.savePhoto(photoId, sourceUri);
-      await saveUpload(device, { photoId, author }, pin);
+      await saveUpload(device, { photoId, author, label, deviceAt: new Date().toISOString() }, pin);
       onPhoto(photoId);
     } catch {
       showErrorToast(t('saveFailed'));

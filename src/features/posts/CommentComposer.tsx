@@ -20,7 +20,9 @@ export function CommentComposer({ postId }: { postId: string }) {
     ...createPostCommentMutation(),
     topics: ['posts'],
     successMessage: t('comments.sent'),
-    onSuccess: () => setBody(''),
+    // The member may have typed on while the comment was being sent.
+    onSuccess: (_comment, { body: sent }) =>
+      setBody((text) => text.replace(sent.body, '').trimStart()),
   });
 
   return (

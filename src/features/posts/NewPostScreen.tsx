@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import type { PostKind } from '@/api/generated';
 import { createPostMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
-import { navigateBack } from '@/components/AppBar';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
@@ -43,17 +42,14 @@ export function NewPostScreen() {
   });
   const kind = useWatch({ control: form.control, name: 'kind' });
   const { title, body, photoId } = form.formState.dirtyFields;
-  const { discardDialog, allowLeave } = useDiscardGuard(Boolean(title || body || photoId));
+  const { discardDialog, leaveScreen } = useDiscardGuard(Boolean(title || body || photoId));
 
   const createPost = useApiMutation({
     ...createPostMutation(),
     topics: ['posts'],
     form,
     successMessage: t(`form.${kind}.success`),
-    onSuccess() {
-      allowLeave();
-      navigateBack();
-    },
+    onSuccess: () => leaveScreen(),
   });
   const submitForm = form.handleSubmit((values) =>
     createPost.mutate({ body: buildPostBody(values) }),

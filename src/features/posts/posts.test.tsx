@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildPost } from '@dev/fakeApi/handlers/posts';
 import { KITCHEN_ID } from '@dev/fakeApi/state';
-import { enterText, pressControl } from '@dev/testing/interactions';
+import { doublePressButton, enterText, pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
 import { HandoverNotes } from './HandoverNotes';
@@ -67,6 +67,29 @@ describe('the new post form', () => {
     ]);
   });
 
+  it('sends one post for a double tap', async () => {
+    const { api } = await renderApp({ path: '/noticeboard/new' });
+    await enterText('Title', 'Fire drill');
+
+    await doublePressButton('Post announcement');
+
+    expect(api.getRequests('createPost')).toHaveLength(1);
+  });
+
+  it('closes no other screen when a slow save ends after the form was left', async () => {
+    const { api, getPathname } = await renderApp({ path: '/noticeboard' });
+    api.injectFault('createPost', { kind: 'delay', durationMs: 5000 });
+    await pressControl('New post');
+    await enterText('Title', 'Fire drill');
+    await pressControl('Post announcement');
+    await pressControl('Back');
+    await pressControl(/^Discard/);
+
+    await advanceTime(5000);
+
+    expect(getPathname()).toBe('/noticeboard');
+  });
+
   it('keeps the text when saving fails', async () => {
     const { api } = await renderApp({ path: '/noticeboard/new' });
     api.injectFault('createPost', { kind: 'fail' });
@@ -93,6 +116,18 @@ describe('a post', () => {
     await pressControl('Send comment');
 
     expect(await screen.findByText('What time?')).toBeOnTheScreen();
+  });
+
+  it('keeps a second comment that is typed while the first is being sent', async () => {
+    const { api } = await renderApp({ role: 'staff', path: POST_PATH });
+    api.injectFault('createPostComment', { kind: 'delay', durationMs: 5000 });
+    await enterText('Write a comment', 'What time?');
+    await pressControl('Send comment');
+
+    await enterText('Write a comment', 'What time? And where?');
+    await advanceTime(5000);
+
+    expect(screen.getByLabelText('Write a comment')).toHaveDisplayValue('And where?');
   });
 
   it('shows a manager how many have read it', async () => {

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { updateVenueMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
-import { navigateBack } from '@/components/AppBar';
 import { Button } from '@/components/Button';
 import { FormDropdownField, FormNumberField } from '@/components/FormFields';
 import { NoPermissionView } from '@/components/NoPermissionView';
@@ -32,16 +31,13 @@ function VenueSettingsForm() {
   const { control, formState } = form;
   const { isDirty, dirtyFields } = formState;
   const { field: staffStockField } = useController({ control, name: 'staffCanManageStock' });
-  const { discardDialog, allowLeave } = useDiscardGuard(isDirty);
+  const { discardDialog, leaveScreen } = useDiscardGuard(isDirty);
   const update = useApiMutation({
     ...updateVenueMutation(),
     form,
     topics: ['venues', 'roster', 'timesheets', 'checklists'],
     successMessage: t('venue.saved'),
-    onSuccess() {
-      allowLeave();
-      navigateBack();
-    },
+    onSuccess: () => leaveScreen(),
   });
 
   return (

@@ -28,7 +28,7 @@ export function SopEditor({ sop }: { sop?: SopRead }) {
   const departments = useDepartments({ includeArchived: true }).data ?? [];
   const form = useForm({ resolver: zodResolver(sopFormSchema), defaultValues: getFormValues(sop) });
   const { control } = form;
-  const { discardDialog, allowLeave } = useDiscardGuard(form.formState.isDirty);
+  const { discardDialog, leaveScreen } = useDiscardGuard(form.formState.isDirty);
   const [title, steps] = useWatch({ control, name: ['title', 'steps'] });
   const isNewVersion = sop !== undefined && hasContentChanged(sop, title, steps);
 
@@ -40,9 +40,8 @@ export function SopEditor({ sop }: { sop?: SopRead }) {
       sop && !isNewVersion ? t('editor.saved') : t('editor.published', { version }),
     onSuccess(savedSop) {
       storeSop(savedSop);
-      allowLeave();
-      if (sop) router.dismissTo(`/sops/${savedSop.id}`);
-      else router.replace(`/sops/${savedSop.id}`);
+      const path = `/sops/${savedSop.id}`;
+      leaveScreen(() => (sop ? router.dismissTo(path) : router.replace(path)));
     },
   });
 

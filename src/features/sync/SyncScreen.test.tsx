@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useQuery } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import { getClockStatusOptions } from '@/api/generated/@tanstack/react-query.gen';
@@ -10,6 +10,7 @@ import { Text } from '@/components/Text';
 import { usePendingWrites } from '@/offline/usePendingWrites';
 import { useQueuedWrite } from '@/offline/useQueuedWrite';
 import type { FakeApi } from '@dev/fakeApi/FakeApi';
+import { pressControl } from '@dev/testing/interactions';
 import { recordPunches } from '@dev/testing/recordPunches';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
@@ -64,17 +65,12 @@ async function renderCounter() {
   return renderApp({ role: 'staff', component: PunchCounter, arrange: arrangeClock });
 }
 
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(10);
-}
-
 describe('a queued write', () => {
   it('is shown at once and reported as queued while the server is slow', async () => {
     const { api } = await renderCounter();
     api.injectFault('createPunch', { kind: 'delay', durationMs: 10_000 });
 
-    await pressButton('Punch');
+    await pressControl('Punch');
     expect(renderedCounts).toEqual([0, 1]);
     await advanceTime(2000);
 
@@ -85,7 +81,7 @@ describe('a queued write', () => {
     const { api } = await renderCounter();
     api.injectFault('getClockStatus', { kind: 'delay', durationMs: 3000 });
 
-    await pressButton('Punch');
+    await pressControl('Punch');
     expect(screen.getByText('Outcome: saved')).toBeOnTheScreen();
     await advanceTime(5000);
 
@@ -96,7 +92,7 @@ describe('a queued write', () => {
     const { api } = await renderCounter();
     api.injectFault('createPunch', { kind: 'loseReply' });
 
-    await pressButton('Punch');
+    await pressControl('Punch');
     act(() => api.publishEvent('time_clock'));
     await advanceTime(100);
     await advanceTime(5000);
@@ -108,7 +104,7 @@ describe('a queued write', () => {
     const { api, restartApp, setOnline } = await renderCounter();
     await advanceTime(2000);
     api.injectFault('getClockStatus', { kind: 'timeout' }, Infinity);
-    await pressButton('Punch');
+    await pressControl('Punch');
 
     await setOnline(false);
     await restartApp();
@@ -120,7 +116,7 @@ describe('a queued write', () => {
     const { api, restartApp } = await renderCounter();
     api.injectFault('createPunch', REFUSAL);
 
-    await pressButton('Punch');
+    await pressControl('Punch');
     expect(screen.getByText('Already clocked in')).toBeOnTheScreen();
 
     await restartApp('/sync');
@@ -132,7 +128,7 @@ describe('a queued write', () => {
     await advanceTime(2000);
     jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('SQLITE_FULL'));
 
-    await pressButton('Punch');
+    await pressControl('Punch');
 
     expect(screen.getByText(/^Not saved: this device is out of space/)).toBeOnTheScreen();
     expect(screen.getByText('Outcome: refused')).toBeOnTheScreen();
@@ -144,10 +140,10 @@ describe('the sync screen', () => {
   it('lists a write made offline until the connection returns', async () => {
     const { setOnline } = await renderCounter();
     await setOnline(false);
-    await pressButton('Punch');
+    await pressControl('Punch');
     expect(screen.getByText("You're offline. 1 change will sync later.")).toBeOnTheScreen();
 
-    await pressButton('View');
+    await pressControl('View');
     expect(await screen.findByText('Pending sync')).toBeOnTheScreen();
     await setOnline(true);
 
@@ -157,10 +153,10 @@ describe('the sync screen', () => {
   it('sends a failed write on request', async () => {
     const { api } = await renderCounter();
     api.injectFault('createPunch', { kind: 'fail' });
-    await pressButton('Punch');
+    await pressControl('Punch');
 
-    await pressButton('View');
-    await pressButton('Sync now');
+    await pressControl('View');
+    await pressControl('Sync now');
 
     expect(screen.getByText('Everything is synced')).toBeOnTheScreen();
   });
@@ -169,7 +165,7 @@ describe('the sync screen', () => {
     const { api, setOnline, restartApp } = await renderCounter();
     api.injectFault('createPunch', REFUSAL);
     await setOnline(false);
-    await pressButton('Punch');
+    await pressControl('Punch');
     await setOnline(true);
     expect(await screen.findByText("1 change wasn't saved.")).toBeOnTheScreen();
 
@@ -177,8 +173,8 @@ describe('the sync screen', () => {
     expect(await screen.findByText('Early shift Today, 09:00')).toBeOnTheScreen();
     expect(screen.getByText('Already clocked in')).toBeOnTheScreen();
 
-    await pressButton('Dismiss Clock in');
-    await pressButton('Dismiss');
+    await pressControl('Dismiss Clock in');
+    await pressControl('Dismiss');
     expect(screen.getByText('Everything is synced')).toBeOnTheScreen();
   });
 });

@@ -1,13 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { PunchType } from '@/api/generated';
 import type { FakeApi } from '@dev/fakeApi/FakeApi';
 import { addRequest } from '@dev/fakeApi/handlers/approvals';
 import { addPunch } from '@dev/fakeApi/handlers/time_clock';
 import { getMemberByRole } from '@dev/fakeApi/state';
-import { pressControl } from '@dev/testing/interactions';
+import { doublePressButton, pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
+import * as clockDialModule from './ClockDial';
 import { ClockHeroCard } from './ClockHeroCard';
 import { CompactClockCard } from './CompactClockCard';
 import { REPEAT_GUARD_MS } from './QuickPunchButtons';
@@ -36,6 +37,19 @@ describe('Clock screen', () => {
     expect(screen.getByText('worked · 30 min break')).toBeOnTheScreen();
   });
 
+  it('re-renders only the timer on each second', async () => {
+    const dialRenders = jest.spyOn(clockDialModule, 'ClockDial');
+    await renderClock(['in', '12T08:00']);
+    await advanceTime(2000);
+    const initialRenderCount = dialRenders.mock.calls.length;
+
+    await advanceTime(10_000);
+
+    expect(screen.getByText('1:00:12')).toBeOnTheScreen();
+    expect(initialRenderCount).toBeGreaterThan(0);
+    expect(dialRenders).toHaveBeenCalledTimes(initialRenderCount);
+  });
+
   it('says why a muted button does not apply, and sends nothing', async () => {
     const { api } = await renderClock(['in', '12T08:00']);
 
@@ -47,11 +61,8 @@ describe('Clock screen', () => {
 
   it('queues one punch for two taps in the same instant', async () => {
     const { api } = await renderClock();
-    const button = await screen.findByRole('button', { name: 'Clock In' });
 
-    fireEvent.press(button);
-    fireEvent.press(button);
-    await advanceTime(100);
+    await doublePressButton('Clock In');
 
     expect(listSentTypes(api)).toEqual(['in']);
   });
@@ -146,17 +157,17 @@ describe('Clock screen', () => {
 });
 
 describe('Home cards', () => {
-  it('counts down to the next shift and names the coworkers', async () => {
-    const shift = {
-      id: 'shift-1',
-      start: '2027-01-12T09:04:00Z',
-      end: '2027-01-12T17:00:00Z',
-      roleLabel: 'Sous chef',
-      departmentName: 'Kitchen',
-      coworkerNames: ['Ben Hartley', 'Mei Chen'],
-    };
-    const status = { state: 'off' as const, punches: [], shifts: [shift], weekHours: 0 };
+  const shift = {
+    id: 'shift-1',
+    start: '2027-01-12T09:04:00Z',
+    end: '2027-01-12T17:00:00Z',
+    roleLabel: 'Sous chef',
+    departmentName: 'Kitchen',
+    coworkerNames: ['Ben Hartley', 'Mei Chen'],
+  };
+  const status = { state: 'off' as const, punches: [], shifts: [shift], weekHours: 0 };
 
+  it('counts down to the next shift and names the coworkers', async () => {
     await renderApp({
       role: 'staff',
       component: ClockHeroCard,
@@ -165,6 +176,16 @@ describe('Home cards', () => {
 
     expect(await screen.findByText('Next shift · in 4 min')).toBeOnTheScreen();
     expect(screen.getByText('Sous chef · Kitchen · with Ben and Mei')).toBeOnTheScreen();
+  });
+
+  it('shows a shift as soon as it is published', async () => {
+    const { api } = await renderApp({ role: 'staff', component: ClockHeroCard });
+    await advanceTime(1000);
+    api.setHandler('getClockStatus', () => status);
+
+    api.publishEvent('roster');
+
+    expect(await screen.findByText('Next shift · in 4 min')).toBeOnTheScreen();
   });
 
   it.each([

@@ -30,7 +30,7 @@ export function CreateVenueScreen() {
     },
   });
   const creation = useApiMutation({ ...createVenueMutation(), form, onSuccess: selectVenue });
-  // A success dismisses this whole navigator, which the guard's `allowLeave` cannot replay.
+  // A success dismisses this whole navigator, which the guard's `leaveScreen` cannot replay.
   const isSubmitted = creation.isPending || creation.isSuccess;
   const hasName = Boolean(form.formState.dirtyFields.name);
   const { discardDialog } = useDiscardGuard(hasName && !isSubmitted);

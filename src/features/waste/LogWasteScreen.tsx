@@ -4,7 +4,6 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { ItemRead, Unit } from '@/api/generated';
-import { navigateBack } from '@/components/AppBar';
 import { Banner } from '@/components/Banner';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { Screen } from '@/components/Screen';
@@ -39,13 +38,10 @@ function WasteForm({ items }: { items: ItemRead[] }) {
   });
   const { field: itemField } = useController({ control, name: 'itemId' });
   const { field: qtyField } = useController({ control, name: 'qty' });
-  const { discardDialog, allowLeave } = useDiscardGuard(
+  const { discardDialog, leaveScreen } = useDiscardGuard(
     Object.keys(formState.dirtyFields).length > 0,
   );
-  const waste = useLogWaste(() => {
-    allowLeave();
-    navigateBack();
-  });
+  const waste = useLogWaste(leaveScreen);
 
   const item = items.find(({ id }) => id === itemField.value);
   const qty = Math.max(0, parseDecimal(qtyField.value) ?? 0);

@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ItemRead } from '@/api/generated';
+import { useApiMutation } from '@/api/useApiMutation';
 import { showSuccessToast } from '@/components/toast';
 import { getReasonLabel } from '@/features/inventory/movementLabels';
 import { exceedsStock } from '@/features/inventory/stockRules';
@@ -62,7 +62,7 @@ export function useLogWaste(onLogged: () => void) {
     onLogged();
   }
 
-  const { mutate: logWaste, isPending } = useMutation({ mutationFn: submitEntry });
+  const { mutate: logWaste, isPending } = useApiMutation({ mutationFn: submitEntry });
   const cancelEntry = () => setUnconfirmedEntry(undefined);
 
   function confirmEntry() {

@@ -5,7 +5,7 @@ import { listDates } from '@/lib/dates';
 import { CHICKEN_ID, LEMONS_ID } from '@dev/fakeApi/items';
 import { addMovement } from '@dev/fakeApi/ledger';
 import { getMemberByRole } from '@dev/fakeApi/state';
-import { enterText, pressControl } from '@dev/testing/interactions';
+import { doublePressButton, enterText, pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
 import { buildChartBars } from './report/chartBars';
@@ -46,6 +46,14 @@ describe('logging waste', () => {
     await pressControl('Save waste');
 
     expect(await screen.findByText('8 kg')).toBeOnTheScreen();
+  });
+
+  it('logs one entry for a double tap', async () => {
+    const { api } = await fillForm('staff', '2');
+
+    await doublePressButton('Save waste');
+
+    expect(api.getRequests('createMovement')).toHaveLength(1);
   });
 
   it('undoes an entry that has not synced yet', async () => {

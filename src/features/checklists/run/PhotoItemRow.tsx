@@ -18,7 +18,10 @@ interface PhotoItemRowProps extends Pick<ItemRowProps, 'run' | 'item'> {
 export function PhotoItemRow({ run, item, isReadOnly, onPhoto }: PhotoItemRowProps) {
   const { t } = useTranslation('photos');
   const { openSettings } = useDeviceServices();
-  const { takePhoto, isCameraDenied, cameraModal } = usePhotoCapture({ onPhoto });
+  const { takePhoto, isCameraDenied, cameraModal } = usePhotoCapture({
+    label: item.label,
+    onPhoto,
+  });
   const photoId = findAnswer(run, item.id)?.photoId;
   const action = isCameraDenied
     ? ({ icon: 'settings-outline', label: t('openSettings'), onPress: openSettings } as const)

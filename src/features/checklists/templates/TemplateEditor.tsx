@@ -10,7 +10,6 @@ import {
   updateChecklistTemplate,
 } from '@/api/generated';
 import { useApiMutation } from '@/api/useApiMutation';
-import { navigateBack } from '@/components/AppBar';
 import { Button } from '@/components/Button';
 import { FormDropdownField, FormTextField } from '@/components/FormFields';
 import { IconButton } from '@/components/IconButton';
@@ -44,7 +43,7 @@ export function TemplateEditor({ source }: { source: Partial<ChecklistTemplateRe
     control,
     name: 'active',
   }).field;
-  const { discardDialog, allowLeave } = useDiscardGuard(formState.isDirty);
+  const { discardDialog, leaveScreen } = useDiscardGuard(formState.isDirty);
 
   const mutation = useApiMutation({
     mutationFn: (body: ChecklistTemplateWrite) =>
@@ -54,10 +53,7 @@ export function TemplateEditor({ source }: { source: Partial<ChecklistTemplateRe
     topics: ['checklists'],
     form,
     successMessage: t('editor.saved'),
-    onSuccess() {
-      allowLeave();
-      navigateBack();
-    },
+    onSuccess: () => leaveScreen(),
   });
   const saveTemplate = handleSubmit(
     (fields) => mutation.mutate(toTemplateBody(fields)),

@@ -8,6 +8,7 @@ import { useApiMutation } from '@/api/useApiMutation';
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
+import { pickDirtyValues } from '@/lib/pickDirtyValues';
 
 import { ItemFields } from './ItemFields';
 import { getItemFormValues, itemSchema } from './itemSchema';
@@ -32,17 +33,15 @@ export function EditItemSheet({ item, onClose }: EditItemSheetProps) {
     successMessage: ({ name }) => t('form.saved', { name }),
     onSuccess: onClose,
   });
-  const submitForm = form.handleSubmit(({ name, unit, costPerUnit, par, area, supplier }) =>
-    update.mutate({
-      path: { item_id: item.id },
-      body: { name, unit, costPerUnit, par, area, supplier },
-    }),
+  const { isDirty, dirtyFields } = form.formState;
+  const submitForm = form.handleSubmit((values) =>
+    update.mutate({ path: { item_id: item.id }, body: pickDirtyValues(values, dirtyFields) }),
   );
 
   return (
     <BottomSheet
       title={t('form.editTitle')}
-      isDirty={form.formState.isDirty}
+      isDirty={isDirty}
       onClose={onClose}
       footer={<Button label={t('form.save')} isLoading={update.isPending} onPress={submitForm} />}
     >

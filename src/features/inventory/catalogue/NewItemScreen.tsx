@@ -5,7 +5,6 @@ import { View } from 'react-native';
 
 import { createItemMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
-import { navigateBack } from '@/components/AppBar';
 import { Button } from '@/components/Button';
 import { NoPermissionView } from '@/components/NoPermissionView';
 import { Screen } from '@/components/Screen';
@@ -19,18 +18,13 @@ export function NewItemScreen() {
   const { t } = useTranslation('inventory');
   const isManager = useHasRole('manager');
   const form = useForm({ resolver: zodResolver(itemSchema), defaultValues: getItemFormValues() });
-  const { discardDialog, allowLeave } = useDiscardGuard(form.formState.isDirty);
+  const { discardDialog, leaveScreen } = useDiscardGuard(form.formState.isDirty);
   const create = useApiMutation({
     ...createItemMutation(),
     form,
     topics: ['inventory'],
     successMessage: ({ name }) => t('form.added', { name }),
   });
-
-  function closeScreen() {
-    allowLeave();
-    navigateBack();
-  }
 
   function startNextItem({ area, supplier }: ItemValues) {
     form.reset({ ...getItemFormValues(), area, supplier });
@@ -52,7 +46,7 @@ export function NewItemScreen() {
       <Button
         label={t('form.save')}
         isLoading={create.isPending}
-        onPress={() => saveItem(closeScreen)}
+        onPress={() => saveItem(() => leaveScreen())}
         className="grow"
       />
     </View>

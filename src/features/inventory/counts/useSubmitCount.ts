@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { CountLineCreate } from '@/api/generated';
+import { useApiMutation } from '@/api/useApiMutation';
 import { navigateBack } from '@/components/AppBar';
 import { showSuccessToast } from '@/components/toast';
 import { useQueuedWrite } from '@/offline/useQueuedWrite';
@@ -13,8 +13,9 @@ import { deleteDraft } from './countDrafts';
 export function useSubmitCount(area: string, draftKey: string) {
   const { t } = useTranslation('inventory');
   const submitWrite = useQueuedWrite();
+  const navigation = useNavigation();
 
-  return useMutation({
+  return useApiMutation({
     mutationFn: (lines: CountLineCreate[]) =>
       submitWrite({
         operation: 'createStockCount',
@@ -27,6 +28,7 @@ export function useSubmitCount(area: string, draftKey: string) {
       if (outcome.status === 'refused') return;
       deleteDraft(draftKey);
       showSuccessToast(t(outcome.status === 'saved' ? 'count.saved' : 'count.queued'));
+      if (!navigation.isFocused()) return;
       if (outcome.status === 'saved') router.replace(`/stock-counts/${outcome.data.id}`);
       else navigateBack();
     },

@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import type { ItemRead } from '@/api/generated';
 import { receiveDeliveryMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
-import { navigateBack } from '@/components/AppBar';
 import { EmptyView } from '@/components/EmptyView';
 import { FormTextField } from '@/components/FormFields';
 import { Screen } from '@/components/Screen';
@@ -41,16 +40,13 @@ function DeliveryForm({ items }: { items: ItemRead[] }) {
   const { control, formState } = form;
   const { fields, append, remove } = useFieldArray({ control, name: 'lines' });
   const lines = useWatch({ control, name: 'lines' });
-  const { discardDialog, allowLeave } = useDiscardGuard(formState.isDirty);
+  const { discardDialog, leaveScreen } = useDiscardGuard(formState.isDirty);
   const receive = useApiMutation({
     ...receiveDeliveryMutation(),
     form,
     topics: ['inventory'],
     successMessage: (movements) => t('delivery.received', { count: movements.length }),
-    onSuccess() {
-      allowLeave();
-      navigateBack();
-    },
+    onSuccess: () => leaveScreen(),
   });
 
   const findItem = (line?: { itemId: string }) => items.find(({ id }) => id === line?.itemId);

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { ImportResult } from '@/api/generated';
 import { useApiMutation } from '@/api/useApiMutation';
-import { navigateBack } from '@/components/AppBar';
 import { Button } from '@/components/Button';
 import { FormError } from '@/components/FormFields';
 import { NoPermissionView } from '@/components/NoPermissionView';
@@ -32,11 +31,8 @@ export function ImportScreen() {
   const { files } = useDeviceServices();
   const [text, setText] = useState('');
   const [preview, setPreview] = useState<{ source: ImportSource; result: ImportResult }>();
-  const { discardDialog, allowLeave } = useDiscardGuard(text !== '');
-  const request = useImport(() => {
-    allowLeave();
-    navigateBack();
-  });
+  const { discardDialog, leaveScreen } = useDiscardGuard(text !== '');
+  const request = useImport(leaveScreen);
 
   function sendSource(source: ImportSource, { dryRun }: { dryRun: boolean }) {
     request.mutate({ source, dryRun }, { onSuccess: (result) => setPreview({ source, result }) });

@@ -100,6 +100,8 @@ function OrderList({ lowItems }: { lowItems: ItemRead[] }) {
         }
         renderItem={(item) => (
           <QuantityRow
+            // A recycled field would keep the focus and type into another item.
+            key={item.id}
             item={item}
             caption={t('order.line', {
               onHand: formatStock(item.onHand, item.unit),
