@@ -23,10 +23,10 @@ async def lock_confirmed_owner(context: VenueContext, proof: IdentityProof) -> M
     return owner
 
 
-async def transfer_ownership(context: VenueContext, transfer: OwnershipTransfer) -> None:
+async def transfer_ownership(context: VenueContext, body: OwnershipTransfer) -> None:
     """Make the member the owner. The previous owner becomes a manager."""
-    owner = await lock_confirmed_owner(context, transfer)
-    successor = await lock_current_member(context, transfer.member_id)
+    owner = await lock_confirmed_owner(context, body)
+    successor = await lock_current_member(context, body.member_id)
     if successor is owner or not successor.active or successor.user_id is None:
         raise InvalidFieldError("memberId", "Choose another active member who has an account.")
 

@@ -1,8 +1,6 @@
-from collections.abc import Iterator
 from uuid import UUID
 
-from fastapi import APIRouter, BackgroundTasks
-from fastapi.responses import StreamingResponse
+from fastapi import APIRouter, BackgroundTasks, status
 
 from shiftbell.administration import ownership, removal, venue_settings
 from shiftbell.administration.export_archive import list_photo_paths, write_archive
@@ -10,19 +8,12 @@ from shiftbell.administration.export_tables import build_user_filters, build_ven
 from shiftbell.administration.schemas import OwnershipTransfer, VenueUpdate
 from shiftbell.auth.access import SignedInContext
 from shiftbell.auth.schemas import IdentityProof
+from shiftbell.core.downloads import ZipResponse
 from shiftbell.photos.storage import delete_venue_directory
 from shiftbell.venues.access import ManagerContext, OwnerContext
 from shiftbell.venues.schemas import VenueRead
 
 router = APIRouter(tags=["administration"])
-
-
-class ZipResponse(StreamingResponse):
-    media_type = "application/zip"
-
-    def __init__(self, content: Iterator[bytes], *, file_name: str, status_code: int = 200) -> None:
-        headers = {"Content-Disposition": f'attachment; filename="{file_name}"'}
-        super().__init__(content, status_code, headers)
 
 
 @router.patch("/venue")
@@ -31,7 +22,7 @@ async def update_venue(context: ManagerContext, body: VenueUpdate) -> VenueRead:
     return VenueRead.model_validate(context.venue)
 
 
-@router.post("/venue/transfer", status_code=204)
+@router.post("/venue/transfer", status_code=status.HTTP_204_NO_CONTENT)
 async def transfer_ownership(context: OwnerContext, body: OwnershipTransfer) -> None:
     await ownership.transfer_ownership(context, body)
 
@@ -43,7 +34,7 @@ async def export_venue(context: OwnerContext) -> ZipResponse:
     return ZipResponse(content, file_name=f"shiftbell-venue-{context.today}.zip")
 
 
-@router.post("/venue/deletion", status_code=204)
+@router.post("/venue/deletion", status_code=status.HTTP_204_NO_CONTENT)
 async def delete_venue(
     context: OwnerContext, body: IdentityProof, background_tasks: BackgroundTasks
 ) -> None:
@@ -51,7 +42,7 @@ async def delete_venue(
     background_tasks.add_task(delete_venue_directory, context.settings, context.venue.id)
 
 
-@router.delete("/members/{member_id}", status_code=204)
+@router.delete("/members/{member_id}", status_code=status.HTTP_204_NO_CONTENT)
 async def remove_member(context: ManagerContext, member_id: UUID) -> None:
     await removal.remove_member(context, member_id)
 
@@ -62,6 +53,6 @@ async def export_my_data(context: SignedInContext) -> ZipResponse:
     return ZipResponse(content, file_name="shiftbell-my-data.zip")
 
 
-@router.delete("/me", status_code=204)
+@router.delete("/me", status_code=status.HTTP_204_NO_CONTENT)
 async def delete_account(context: SignedInContext) -> None:
     await removal.delete_account(context)

@@ -21,11 +21,11 @@ class WeekStartFixedError(RuleError):
     message = "The first day of the week can't change once a timesheet has been approved."
 
 
-async def update_venue(context: VenueContext, update: VenueUpdate) -> None:
+async def update_venue(context: VenueContext, body: VenueUpdate) -> None:
     venue = context.venue
-    values = update.model_dump(by_alias=False, exclude_none=True)
-    if "overtime_threshold_hours" in update.model_fields_set:
-        values["overtime_threshold_hours"] = update.overtime_threshold_hours
+    values = body.model_dump(by_alias=False, exclude_none=True)
+    if "overtime_threshold_hours" in body.model_fields_set:
+        values["overtime_threshold_hours"] = body.overtime_threshold_hours
     changes = {name: value for name, value in values.items() if value != getattr(venue, name)}
 
     if "currency" in changes and await has_recorded_money(context):

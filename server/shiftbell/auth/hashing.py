@@ -1,8 +1,8 @@
 """Hashes of secrets. Password hashing is slow by design, so it runs off the event loop."""
 
-import asyncio
 import hmac
 
+from anyio import to_thread
 from passlib.context import CryptContext
 
 from shiftbell.core.settings import Settings
@@ -19,7 +19,7 @@ def create_crypt_context(settings: Settings) -> CryptContext:
 
 
 async def hash_password(settings: Settings, password: str) -> str:
-    return await asyncio.to_thread(create_crypt_context(settings).hash, password)
+    return await to_thread.run_sync(create_crypt_context(settings).hash, password)
 
 
 async def verify_password(settings: Settings, password: str, password_hash: str | None) -> bool:
@@ -27,4 +27,4 @@ async def verify_password(settings: Settings, password: str, password_hash: str 
         # The same work as a real check, so the response time does not reveal an unknown address.
         await hash_password(settings, password)
         return False
-    return await asyncio.to_thread(create_crypt_context(settings).verify, password, password_hash)
+    return await to_thread.run_sync(create_crypt_context(settings).verify, password, password_hash)

@@ -32,12 +32,12 @@ class WrongCodeError(ForbiddenError):
     commits_transaction = True
 
 
-async def issue_magic_link(context: Context, request: MagicLinkRequest) -> None:
+async def issue_magic_link(context: Context, body: MagicLinkRequest) -> None:
     """Replace the user's link and queue its mail. An unknown address raises no error."""
-    await MAIL_THROTTLE.count_attempt(context, request.email)
-    if request.display_name:
-        await insert_user(context, email=request.email, display_name=request.display_name)
-    user = await find_user(context, request.email)
+    await MAIL_THROTTLE.count_attempt(context, body.email)
+    if body.display_name:
+        await insert_user(context, email=body.email, display_name=body.display_name)
+    user = await find_user(context, body.email)
     if user is None:
         return
 
@@ -61,11 +61,11 @@ async def issue_magic_link(context: Context, request: MagicLinkRequest) -> None:
     )
 
 
-async def redeem_magic_link(context: Context, redemption: MagicLinkRedemption) -> SessionRead:
-    if redemption.token:
-        user = await consume_token(context, redemption.token)
+async def redeem_magic_link(context: Context, body: MagicLinkRedemption) -> SessionRead:
+    if body.token:
+        user = await consume_token(context, body.token)
     else:
-        user = await consume_code(context, redemption.email or "", redemption.code or "")
+        user = await consume_code(context, body.email or "", body.code or "")
 
     if user.email_verified_at is None:
         # Whoever signed up may not own the address, so their password and sessions end here.

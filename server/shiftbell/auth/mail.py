@@ -1,6 +1,5 @@
 """Sends the outbox's sign-in mail by SMTP."""
 
-import asyncio
 import logging
 import smtplib
 import ssl
@@ -9,6 +8,8 @@ from email.utils import format_datetime, make_msgid, parseaddr
 from html import escape
 from pathlib import Path
 from string import Template
+
+from anyio import to_thread
 
 from shiftbell.core.context import Context
 from shiftbell.core.outbox import claim_due_messages, schedule_retry
@@ -26,7 +27,7 @@ async def send_pending_mail(context: Context) -> None:
     for message in await claim_due_messages(context, kind=OutboxKind.MAIL, limit=BATCH_SIZE):
         mail = build_sign_in_mail(context, **message.payload)
         try:
-            await asyncio.to_thread(send_mail, context.settings, mail)
+            await to_thread.run_sync(send_mail, context.settings, mail)
         except OSError as error:
             # The error's text can contain the recipient's address.
             logger.warning(

@@ -33,25 +33,25 @@ class WrongPasswordError(ForbiddenError):
     commits_transaction = True
 
 
-async def sign_up(context: Context, request: SignupRequest) -> SessionRead:
-    password_hash = await hash_password(context.settings, request.password)
+async def sign_up(context: Context, body: SignupRequest) -> SessionRead:
+    password_hash = await hash_password(context.settings, body.password)
     user = await insert_user(
-        context, email=request.email, display_name=request.display_name, password_hash=password_hash
+        context, email=body.email, display_name=body.display_name, password_hash=password_hash
     )
     if user is None:
         raise EmailTakenError
     return open_session(context, user)
 
 
-async def log_in(context: Context, request: LoginRequest) -> SessionRead:
+async def log_in(context: Context, body: LoginRequest) -> SessionRead:
     async with LOGIN_SEMAPHORE:
-        await PASSWORD_THROTTLE.count_attempt(context, request.email)
-        user = await find_user(context, request.email)
+        await PASSWORD_THROTTLE.count_attempt(context, body.email)
+        user = await find_user(context, body.email)
         password_hash = user.password_hash if user else None
-        is_match = await verify_password(context.settings, request.password, password_hash)
+        is_match = await verify_password(context.settings, body.password, password_hash)
     if user is None or not is_match:
         raise InvalidCredentialsError
-    await PASSWORD_THROTTLE.clear_attempts(context, request.email)
+    await PASSWORD_THROTTLE.clear_attempts(context, body.email)
     return open_session(context, user)
 
 
@@ -62,19 +62,19 @@ async def confirm_password(context: Context, user: User, password: str) -> None:
     await PASSWORD_THROTTLE.clear_attempts(context, user.email)
 
 
-async def update_password(context: UserContext, update: PasswordUpdate) -> None:
+async def update_password(context: UserContext, body: PasswordUpdate) -> None:
     """Set the password and revoke the user's other sessions."""
     user = context.user
     auth_session = await context.session.get_one(AuthSession, context.auth_session_id)
     reset_expires_at = auth_session.password_reset_expires_at
     is_reset_open = reset_expires_at is not None and context.now < reset_expires_at
-    if update.current_password:
-        await confirm_password(context, user, update.current_password)
+    if body.current_password:
+        await confirm_password(context, user, body.current_password)
     elif not (is_reset_open or user.must_set_password):
         raise InvalidFieldError(
             "currentPassword", "Enter your current password, or sign in with a new link."
         )
 
-    user.password_hash = await hash_password(context.settings, update.new_password)
+    user.password_hash = await hash_password(context.settings, body.new_password)
     auth_session.password_reset_expires_at = None
     await revoke_user_sessions(context, user.id, kept_session_id=auth_session.id)

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, status
 
 from shiftbell.checklists import answers, history, presets, readings, runs, templates
 from shiftbell.checklists.run_schemas import (
@@ -38,7 +38,7 @@ async def list_checklist_templates(context: StaffContext) -> list[ChecklistTempl
     return await templates.list_templates(context)
 
 
-@router.post("/checklist-templates", status_code=201)
+@router.post("/checklist-templates", status_code=status.HTTP_201_CREATED)
 async def create_checklist_template(
     context: ManagerContext, body: ChecklistTemplateWrite
 ) -> ChecklistTemplateRead:
@@ -54,10 +54,10 @@ async def update_checklist_template(
 
 @router.get("/checklist-templates/{template_id}/items/{item_id}/readings")
 async def list_checklist_readings(
-    context: ManagerContext, template_id: UUID, item_id: UUID, date_range: DateRangeQuery
+    context: ManagerContext, template_id: UUID, item_id: UUID, query: DateRangeQuery
 ) -> list[ChecklistReading]:
     return await readings.list_item_readings(
-        context, template_id=template_id, item_id=item_id, date_range=date_range
+        context, template_id=template_id, item_id=item_id, date_range=query
     )
 
 
@@ -69,7 +69,7 @@ async def list_checklist_runs(
     return await runs.list_runs(context, date or context.today)
 
 
-@router.post("/checklist-runs", status_code=201)
+@router.post("/checklist-runs", status_code=status.HTTP_201_CREATED)
 async def start_checklist_run(context: StaffContext, body: ChecklistRunStart) -> ChecklistRunRead:
     return await describe_run(context, await runs.start_run(context, body))
 

@@ -7,8 +7,6 @@ from datetime import date
 from decimal import Decimal
 from enum import StrEnum
 
-from fastapi import Response
-
 CsvValue = str | int | Decimal | date | None
 
 FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r")
@@ -18,14 +16,6 @@ class CsvFormat(StrEnum):
     COMMA = "comma"
     # For locales whose decimal separator is a comma.
     SEMICOLON = "semicolon"
-
-
-class CsvResponse(Response):
-    media_type = "text/csv"
-
-    def __init__(self, content: bytes, *, file_name: str, status_code: int = 200) -> None:
-        headers = {"Content-Disposition": f'attachment; filename="{file_name}"'}
-        super().__init__(content, status_code, headers)
 
 
 def encode_csv(

@@ -94,26 +94,26 @@ def apply_changes(context: VenueContext, item: Item, changes: ItemUpdate) -> Non
         change_unit_cost(context, item, changes.cost_per_unit)
 
 
-async def create_item(context: VenueContext, values: ItemCreate) -> Item:
+async def create_item(context: VenueContext, body: ItemCreate) -> Item:
     await lock_catalogue(context)
-    await require_unused_name(context, values.name)
-    item = build_item(context, values)
+    await require_unused_name(context, body.name)
+    item = build_item(context, body)
     context.session.add(item)
     await context.session.flush()
-    if values.on_hand:
-        record_opening_stock(context, item, values.on_hand)
+    if body.on_hand:
+        record_opening_stock(context, item, body.on_hand)
     context.publish_event(Topic.INVENTORY)
     return item
 
 
-async def update_item(context: VenueContext, item_id: UUID, changes: ItemUpdate) -> Item:
+async def update_item(context: VenueContext, item_id: UUID, body: ItemUpdate) -> Item:
     await lock_catalogue(context)
     item = await lock_item(context, item_id)
-    if changes.name and get_name_key(changes.name) != item.name_key:
-        await require_unused_name(context, changes.name)
-    is_unit_changed = changes.unit not in (None, item.unit)
+    if body.name and get_name_key(body.name) != item.name_key:
+        await require_unused_name(context, body.name)
+    is_unit_changed = body.unit not in (None, item.unit)
     if is_unit_changed and await filter_ids_with_movements(context, [item.id]):
         raise UnitFixedError
-    apply_changes(context, item, changes)
+    apply_changes(context, item, body)
     context.publish_event(Topic.INVENTORY, Topic.WASTE)
     return item

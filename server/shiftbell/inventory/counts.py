@@ -12,40 +12,40 @@ from shiftbell.inventory.schemas import CountCreate, CountLineCreate
 from shiftbell.venues.context import VenueContext
 
 
-async def create_count(context: VenueContext, write: CountCreate) -> None:
-    """Store the count and adjust each counted item. A repeated `write.id` changes nothing."""
-    items = await ledger.lock_items(context, {line.item_id for line in write.lines})
-    if await context.session.get(StockCount, write.id):
+async def create_count(context: VenueContext, body: CountCreate) -> None:
+    """Store the count and adjust each counted item. A repeated `body.id` changes nothing."""
+    items = await ledger.lock_items(context, {line.item_id for line in body.lines})
+    if await context.session.get(StockCount, body.id):
         return
     require_stock_access(context)
 
-    line_times = [correct_time(context, write, line.device_at) for line in write.lines]
+    line_times = [correct_time(context, body, line.device_at) for line in body.lines]
     count = StockCount(
-        id=write.id,
+        id=body.id,
         venue_id=context.venue.id,
-        area=write.area,
+        area=body.area,
         member_id=context.member.id,
         started_at=min(line_times),
-        completed_at=max(*line_times, correct_time(context, write, write.device_at or context.now)),
+        completed_at=max(*line_times, correct_time(context, body, body.device_at or context.now)),
     )
     context.session.add(count)
     await context.session.flush()
 
     later_movements = await ledger.list_movements_after(context, list(items), count.started_at)
     async with watch_stock_levels(context, items.values()):
-        for line in write.lines:
+        for line in body.lines:
             item_id = line.item_id
-            await record_line(context, write, line, items[item_id], later_movements[item_id])
+            await record_line(context, body, line, items[item_id], later_movements[item_id])
     context.publish_event(Topic.INVENTORY)
 
 
-def correct_time(context: VenueContext, write: CountCreate, device_at: datetime) -> datetime:
-    return compute_effective_at(device_at=device_at, sent_at=write.sent_at, at=context.now)
+def correct_time(context: VenueContext, body: CountCreate, device_at: datetime) -> datetime:
+    return compute_effective_at(device_at=device_at, sent_at=body.sent_at, at=context.now)
 
 
 async def record_line(
     context: VenueContext,
-    write: CountCreate,
+    body: CountCreate,
     line: CountLineCreate,
     item: Item,
     later_movements: list[StockMovement],
@@ -53,9 +53,9 @@ async def record_line(
     if line.counted is None:
         return
     counted_at = ledger.keep_device_order(
-        correct_time(context, write, line.device_at),
+        correct_time(context, body, line.device_at),
         later_movements,
-        device_id=write.device_id,
+        device_id=body.device_id,
         device_at=line.device_at,
     )
     expected = item.on_hand - sum(
@@ -64,7 +64,7 @@ async def record_line(
     cost_at_time = await ledger.get_unit_cost(context, item, counted_at)
     context.session.add(
         StockCountLine(
-            count_id=write.id,
+            count_id=body.id,
             item_id=item.id,
             expected=expected,
             counted=line.counted,
@@ -79,8 +79,8 @@ async def record_line(
             kind=MovementKind.COUNT_ADJUST,
             qty=line.counted - expected,
             cost_at_time=cost_at_time,
-            count_id=write.id,
-            device_id=write.device_id,
+            count_id=body.id,
+            device_id=body.device_id,
             device_at=line.device_at,
             effective_at=counted_at,
         )

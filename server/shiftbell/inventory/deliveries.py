@@ -7,17 +7,17 @@ from shiftbell.inventory.schemas import DeliveryCreate
 from shiftbell.venues.context import VenueContext
 
 
-async def receive_delivery(context: VenueContext, delivery: DeliveryCreate) -> list[StockMovement]:
+async def receive_delivery(context: VenueContext, body: DeliveryCreate) -> list[StockMovement]:
     """Return one movement for each line. A line that was received before is not added again."""
-    items = await ledger.lock_items(context, {line.item_id for line in delivery.lines})
+    items = await ledger.lock_items(context, {line.item_id for line in body.lines})
     received_movements = await context.session.scalars(
-        select(StockMovement).where(StockMovement.id.in_([line.id for line in delivery.lines]))
+        select(StockMovement).where(StockMovement.id.in_([line.id for line in body.lines]))
     )
     movements = {movement.id: movement for movement in received_movements}
     if any(movement.item_id not in items for movement in movements.values()):
         raise DuplicateRecordError
 
-    for line in delivery.lines:
+    for line in body.lines:
         if line.id in movements:
             continue
         item = items[line.item_id]
@@ -32,7 +32,7 @@ async def receive_delivery(context: VenueContext, delivery: DeliveryCreate) -> l
             kind=MovementKind.RECEIVE,
             qty=line.qty,
             cost_at_time=item.cost_per_unit,
-            note=delivery.note,
+            note=body.note,
         )
         await ledger.record_movement(context, item, movements[line.id])
-    return [movements[line.id] for line in delivery.lines]
+    return [movements[line.id] for line in body.lines]

@@ -38,18 +38,18 @@ class WasteExceedsStockError(RuleError):
         super().__init__(f"That's more than the {on_hand} in stock. Confirm to log it anyway.")
 
 
-async def create_movement(context: VenueContext, write: MovementCreate) -> MovementRead:
+async def create_movement(context: VenueContext, body: MovementCreate) -> MovementRead:
     # The lock comes first, so that a concurrent retry waits and then sees the first result.
-    item = await ledger.lock_item(context, write.item_id)
-    if await context.session.scalar(IS_ID_USED_STATEMENT, {"id": write.id}):
-        return await find_movement(context, write.id)
+    item = await ledger.lock_item(context, body.item_id)
+    if await context.session.scalar(IS_ID_USED_STATEMENT, {"id": body.id}):
+        return await find_movement(context, body.id)
 
-    if write.kind is not MovementKind.WASTE:
+    if body.kind is not MovementKind.WASTE:
         require_stock_access(context)
-    await attach_photos(context, [write.photo_id])
+    await attach_photos(context, [body.photo_id])
 
-    movement = await price_movement(context, item, write)
-    if exceeds_stock(item, movement) and not (context.is_manager and write.is_confirmed):
+    movement = await price_movement(context, item, body)
+    if exceeds_stock(item, movement) and not (context.is_manager and body.is_confirmed):
         # A late entry's author is no longer at the screen to confirm it.
         if context.is_manager and not movement.is_synced_late:
             raise WasteExceedsStockError(item)
@@ -60,21 +60,21 @@ async def create_movement(context: VenueContext, write: MovementCreate) -> Movem
     return MovementRead.model_validate(movement)
 
 
-async def price_movement(context: VenueContext, item: Item, write: MovementCreate) -> StockMovement:
-    effective_at = await resolve_effective_at(context, write)
+async def price_movement(context: VenueContext, item: Item, body: MovementCreate) -> StockMovement:
+    effective_at = await resolve_effective_at(context, body)
     return ledger.build_movement(
         context,
         item,
-        id=write.id,
-        kind=write.kind,
-        qty=-write.qty if write.kind is MovementKind.WASTE else write.qty,
+        id=body.id,
+        kind=body.kind,
+        qty=-body.qty if body.kind is MovementKind.WASTE else body.qty,
         cost_at_time=await ledger.get_unit_cost(context, item, effective_at),
-        reason=write.reason,
-        note=write.note,
-        photo_id=write.photo_id,
-        answer_id=await resolve_answer_id(context, write.answer_id),
-        device_id=write.device_id,
-        device_at=write.device_at,
+        reason=body.reason,
+        note=body.note,
+        photo_id=body.photo_id,
+        answer_id=await resolve_answer_id(context, body.answer_id),
+        device_id=body.device_id,
+        device_at=body.device_at,
         effective_at=effective_at,
     )
 
@@ -86,18 +86,18 @@ async def resolve_answer_id(context: VenueContext, answer_id: UUID | None) -> UU
     return (await context.get_record(ChecklistAnswer, answer_id)).id
 
 
-async def resolve_effective_at(context: VenueContext, write: MovementCreate) -> datetime:
+async def resolve_effective_at(context: VenueContext, body: MovementCreate) -> datetime:
     effective_at = compute_effective_at(
-        device_at=write.device_at, sent_at=write.sent_at, at=context.now
+        device_at=body.device_at, sent_at=body.sent_at, at=context.now
     )
-    if write.device_id is None or effective_at == write.device_at:
+    if body.device_id is None or effective_at == body.device_at:
         return effective_at
-    later_movements = await ledger.list_movements_after(context, [write.item_id], effective_at)
+    later_movements = await ledger.list_movements_after(context, [body.item_id], effective_at)
     return ledger.keep_device_order(
         effective_at,
-        later_movements[write.item_id],
-        device_id=write.device_id,
-        device_at=write.device_at,
+        later_movements[body.item_id],
+        device_id=body.device_id,
+        device_at=body.device_at,
     )
 
 

@@ -34,12 +34,12 @@ def can_reverse(context: VenueContext, movement: StockMovement) -> bool:
 
 
 async def reverse_movement(
-    context: VenueContext, movement_id: UUID, write: QueuedWrite
+    context: VenueContext, movement_id: UUID, body: QueuedWrite
 ) -> MovementRead:
     """Return the reversal, or the withdrawn movement if it was still waiting for approval."""
     target = await find_movement(context, movement_id)
     item = await ledger.lock_item(context, target.item_id)
-    if reversal := await context.session.get(StockMovement, write.id):
+    if reversal := await context.session.get(StockMovement, body.id):
         if reversal.reverses_id != movement_id:
             raise DuplicateRecordError
         return MovementRead.model_validate(reversal)
@@ -49,7 +49,7 @@ async def reverse_movement(
     original = await context.session.get(StockMovement, movement_id, populate_existing=True)
     if original is None:
         return await withdraw_request(context, movement_id)
-    return MovementRead.model_validate(await record_reversal(context, item, original, write))
+    return MovementRead.model_validate(await record_reversal(context, item, original, body))
 
 
 async def withdraw_request(context: VenueContext, request_id: UUID) -> MovementRead:
@@ -60,7 +60,7 @@ async def withdraw_request(context: VenueContext, request_id: UUID) -> MovementR
 
 
 async def record_reversal(
-    context: VenueContext, item: Item, original: StockMovement, write: QueuedWrite
+    context: VenueContext, item: Item, original: StockMovement, body: QueuedWrite
 ) -> StockMovement:
     if original.is_reversed:
         raise AlreadyReversedError
@@ -71,14 +71,14 @@ async def record_reversal(
     reversal = ledger.build_movement(
         context,
         item,
-        id=write.id,
+        id=body.id,
         kind=original.kind,
         qty=-original.qty,
         cost_at_time=original.cost_at_time,
         reason=original.reason,
         reverses_id=original.id,
         is_reversed=True,
-        device_at=write.device_at,
+        device_at=body.device_at,
         effective_at=original.effective_at,
     )
     async with watch_stock_levels(context, [item]):

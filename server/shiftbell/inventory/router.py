@@ -1,11 +1,12 @@
 from functools import partial
-from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, Response, UploadFile
+from fastapi import APIRouter, Query, Response, UploadFile, status
 
-from shiftbell.core.csv_export import CsvFormat, CsvResponse
+from shiftbell.approvals.responses import describe_pending_response, set_pending_status_code
+from shiftbell.core.csv_export import CsvFormat
+from shiftbell.core.downloads import CsvResponse
 from shiftbell.core.pagination import Page
 from shiftbell.core.queued_writes import QueuedWrite
 from shiftbell.inventory import (
@@ -44,23 +45,22 @@ DryRun = Annotated[bool, Query(alias="dryRun")]
 
 @router.post(
     "/movements",
-    status_code=HTTPStatus.CREATED,
-    responses={HTTPStatus.ACCEPTED.value: {"model": MovementRead}},
+    status_code=status.HTTP_201_CREATED,
+    responses=describe_pending_response(MovementRead),
 )
 async def create_movement(
-    context: StaffContext, write: MovementCreate, response: Response
+    context: StaffContext, body: MovementCreate, response: Response
 ) -> MovementRead:
-    movement = await movements.create_movement(context, write)
-    if movement.review_status:
-        response.status_code = HTTPStatus.ACCEPTED
+    movement = await movements.create_movement(context, body)
+    set_pending_status_code(response, movement.review_status)
     return movement
 
 
-@router.post("/movements/{movement_id}/reversal", status_code=HTTPStatus.CREATED)
+@router.post("/movements/{movement_id}/reversal", status_code=status.HTTP_201_CREATED)
 async def reverse_movement(
-    context: StaffContext, movement_id: UUID, write: QueuedWrite
+    context: StaffContext, movement_id: UUID, body: QueuedWrite
 ) -> MovementRead:
-    return await reversals.reverse_movement(context, movement_id, write)
+    return await reversals.reverse_movement(context, movement_id, body)
 
 
 @router.get("/items")
@@ -68,9 +68,9 @@ async def list_items(context: StaffContext, archived: bool = False) -> list[Item
     return await queries.list_items(context, archived=archived)
 
 
-@router.post("/items", status_code=HTTPStatus.CREATED)
-async def create_item(context: ManagerContext, values: ItemCreate) -> ItemRead:
-    return ItemRead.model_validate(await catalogue.create_item(context, values))
+@router.post("/items", status_code=status.HTTP_201_CREATED)
+async def create_item(context: ManagerContext, body: ItemCreate) -> ItemRead:
+    return ItemRead.model_validate(await catalogue.create_item(context, body))
 
 
 @router.post("/items/import")
@@ -83,9 +83,9 @@ async def import_items(
 
 @router.post("/items/import/pasted")
 async def import_pasted_items(
-    context: ManagerContext, rows: PastedRows, dry_run: DryRun = False
+    context: ManagerContext, body: PastedRows, dry_run: DryRun = False
 ) -> ImportResult:
-    return await importing.import_items(context, partial(read_text, rows.text), dry_run=dry_run)
+    return await importing.import_items(context, partial(read_text, body.text), dry_run=dry_run)
 
 
 @router.get("/items/export", response_class=CsvResponse)
@@ -102,8 +102,8 @@ async def get_item(context: StaffContext, item_id: UUID) -> ItemDetail:
 
 
 @router.patch("/items/{item_id}")
-async def update_item(context: ManagerContext, item_id: UUID, changes: ItemUpdate) -> ItemRead:
-    return ItemRead.model_validate(await catalogue.update_item(context, item_id, changes))
+async def update_item(context: ManagerContext, item_id: UUID, body: ItemUpdate) -> ItemRead:
+    return ItemRead.model_validate(await catalogue.update_item(context, item_id, body))
 
 
 @router.get("/items/{item_id}/movements")
@@ -113,16 +113,16 @@ async def list_item_movements(
     return await queries.list_item_movements(context, item_id, cursor)
 
 
-@router.post("/deliveries", status_code=HTTPStatus.CREATED)
-async def receive_delivery(context: StockContext, delivery: DeliveryCreate) -> list[MovementRead]:
-    received_movements = await deliveries.receive_delivery(context, delivery)
+@router.post("/deliveries", status_code=status.HTTP_201_CREATED)
+async def receive_delivery(context: StockContext, body: DeliveryCreate) -> list[MovementRead]:
+    received_movements = await deliveries.receive_delivery(context, body)
     return [MovementRead.model_validate(movement) for movement in received_movements]
 
 
-@router.post("/stock-counts", status_code=HTTPStatus.CREATED)
-async def create_stock_count(context: StaffContext, write: CountCreate) -> CountRead:
-    await counts.create_count(context, write)
-    return await count_queries.get_count(context, write.id)
+@router.post("/stock-counts", status_code=status.HTTP_201_CREATED)
+async def create_stock_count(context: StaffContext, body: CountCreate) -> CountRead:
+    await counts.create_count(context, body)
+    return await count_queries.get_count(context, body.id)
 
 
 @router.get("/stock-counts")

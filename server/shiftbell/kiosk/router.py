@@ -1,7 +1,6 @@
-from http import HTTPStatus
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, status
 
 from shiftbell.auth.access import SignedInContext
 from shiftbell.auth.schemas import LoginRequest
@@ -26,14 +25,14 @@ async def list_kiosks(context: ManagerContext) -> list[KioskRead]:
     return [KioskRead.model_validate(kiosk) for kiosk in await queries.list_kiosks(context)]
 
 
-@router.post("/kiosks", status_code=HTTPStatus.CREATED)
+@router.post("/kiosks", status_code=status.HTTP_201_CREATED)
 async def enrol_kiosk(
     context: ManagerContext, user_context: SignedInContext, body: KioskCreate
 ) -> KioskEnrolment:
     return await service.enrol_kiosk(context, user_context, body.name)
 
 
-@router.delete("/kiosks/{kiosk_id}", status_code=HTTPStatus.NO_CONTENT)
+@router.delete("/kiosks/{kiosk_id}", status_code=status.HTTP_204_NO_CONTENT)
 async def revoke_kiosk(context: ManagerContext, kiosk_id: UUID) -> None:
     await service.revoke_kiosk(context, kiosk_id)
 
@@ -49,7 +48,7 @@ async def verify_kiosk_pin(context: PinContext) -> MemberRead:
     return MemberRead.model_validate(context.member)
 
 
-@router.post("/kiosk/overrides", status_code=HTTPStatus.NO_CONTENT)
+@router.post("/kiosk/overrides", status_code=status.HTTP_204_NO_CONTENT)
 async def override_early_clock_in(context: PinContext, body: KioskOverride) -> None:
     """Approve an early clock-in. The member and PIN headers are the manager's."""
     await service.override_early_clock_in(context, body.punch_id)

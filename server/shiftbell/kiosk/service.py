@@ -43,10 +43,10 @@ async def revoke_kiosk(context: VenueContext, kiosk_id: UUID) -> None:
     context.publish_event(Topic.KIOSK)
 
 
-async def exit_kiosk(context: KioskContext, credentials: LoginRequest) -> KioskExit:
+async def exit_kiosk(context: KioskContext, body: LoginRequest) -> KioskExit:
     """Exchange the kiosk token for the session of a manager of its venue."""
     try:
-        auth_session = await log_in(context, credentials)
+        auth_session = await log_in(context, body)
     except InvalidCredentialsError as error:
         # A 401 would tell the device that its kiosk token has been revoked.
         raise WrongPasswordError("That email and password don't match.") from error

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from fastapi import APIRouter, UploadFile
+from fastapi import APIRouter, UploadFile, status
 from fastapi.responses import FileResponse
 
 from shiftbell.photos import service
@@ -14,7 +14,7 @@ class JpegResponse(FileResponse):
     media_type = "image/jpeg"
 
 
-@router.put("/photos/{photo_id}", status_code=204)
+@router.put("/photos/{photo_id}", status_code=status.HTTP_204_NO_CONTENT)
 async def upload_photo(context: StaffContext, photo_id: UUID, file: UploadFile) -> None:
     await service.store_photo(context, photo_id, await file.read())
 

@@ -17,7 +17,7 @@ from shiftbell.venues.context import VenueContext
 UNREFERENCED_RETENTION = timedelta(days=30)
 
 # A decoded image can take 200 MB, so a process decodes one at a time.
-encoding_limiter = CapacityLimiter(1)
+ENCODING_LIMITER = CapacityLimiter(1)
 
 
 async def register_photos(context: VenueContext, photo_ids: set[UUID]) -> dict[UUID, Photo]:
@@ -56,7 +56,7 @@ async def release_photos(context: Context, photo_ids: Iterable[UUID | None]) -> 
 
 async def store_photo(context: VenueContext, photo_id: UUID, content: bytes) -> None:
     """Store the first upload for `photo_id`. Photos are evidence: a later one is ignored."""
-    files = await to_thread.run_sync(encode_photo, content, limiter=encoding_limiter)
+    files = await to_thread.run_sync(encode_photo, content, limiter=ENCODING_LIMITER)
     await register_photos(context, {photo_id})
     photo = await context.get_record(Photo, photo_id, lock=True)
     if not photo.is_uploaded:

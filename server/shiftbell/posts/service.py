@@ -17,35 +17,35 @@ from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import Department
 
 
-def validate_content(fields: PostCreate) -> None:
-    if fields.kind is PostKind.HANDOVER:
-        if fields.department_id is None:
+def validate_content(body: PostCreate) -> None:
+    if body.kind is PostKind.HANDOVER:
+        if body.department_id is None:
             raise InvalidFieldError("departmentId", "Choose the department that takes over.")
-        if not fields.body:
+        if not body.body:
             raise InvalidFieldError("body", "Write what the next shift should know.")
-    elif not fields.title:
+    elif not body.title:
         raise InvalidFieldError("title", "Add a short title.")
-    if fields.is_pinned and fields.kind is not PostKind.ANNOUNCEMENT:
+    if body.is_pinned and body.kind is not PostKind.ANNOUNCEMENT:
         raise InvalidFieldError("isPinned", "Only announcements can be pinned.")
 
 
-def require_posting_right(context: VenueContext, fields: PostCreate) -> None:
-    if fields.kind is PostKind.ANNOUNCEMENT and not context.is_supervisor_or_above:
+def require_posting_right(context: VenueContext, body: PostCreate) -> None:
+    if body.kind is PostKind.ANNOUNCEMENT and not context.is_supervisor_or_above:
         raise ForbiddenError("Only supervisors and managers can post announcements.")
-    is_other_department = fields.department_id not in (None, *context.member.department_ids)
-    if is_other_department and fields.kind is not PostKind.FAULT and not context.is_manager:
+    is_other_department = body.department_id not in (None, *context.member.department_ids)
+    if is_other_department and body.kind is not PostKind.FAULT and not context.is_manager:
         raise ForbiddenError("You can only post that to your own departments.")
 
 
-async def create_post(context: VenueContext, fields: PostCreate) -> Post:
-    if fields.department_id:
-        await context.get_record(Department, fields.department_id)
-    require_posting_right(context, fields)
-    validate_content(fields)
-    await attach_photos(context, [fields.photo_id])
+async def create_post(context: VenueContext, body: PostCreate) -> Post:
+    if body.department_id:
+        await context.get_record(Department, body.department_id)
+    require_posting_right(context, body)
+    validate_content(body)
+    await attach_photos(context, [body.photo_id])
 
     post = Post(
-        **fields.model_dump(by_alias=False),
+        **body.model_dump(by_alias=False),
         venue_id=context.venue.id,
         author_id=context.member.id,
         created_at=context.now,
@@ -57,14 +57,14 @@ async def create_post(context: VenueContext, fields: PostCreate) -> Post:
     return post
 
 
-async def update_post(context: VenueContext, post_id: UUID, changes: PostUpdate) -> Post:
+async def update_post(context: VenueContext, post_id: UUID, body: PostUpdate) -> Post:
     post = await get_visible_post(context, post_id, lock=True)
-    if changes.is_pinned is not None:
+    if body.is_pinned is not None:
         if not can_manage(context, post):
             raise ForbiddenError("You can't pin or unpin this post.")
-        post.is_pinned = changes.is_pinned
-    if changes.is_fixed is not None:
-        await set_fault_state(context, post, is_fixed=changes.is_fixed)
+        post.is_pinned = body.is_pinned
+    if body.is_fixed is not None:
+        await set_fault_state(context, post, is_fixed=body.is_fixed)
     context.publish_event(Topic.POSTS)
     return post
 

@@ -10,6 +10,6 @@ router = APIRouter()
 
 @router.get("/reports/roster-warnings")
 async def list_roster_warnings(
-    context: SupervisorContext, roster_range: RosterRangeQuery
+    context: SupervisorContext, query: RosterRangeQuery
 ) -> list[RosterWarning]:
-    return await roster_warnings.list_roster_warnings(context, roster_range)
+    return await roster_warnings.list_roster_warnings(context, query)

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Response, status
 
-from shiftbell.approvals.models import ReviewStatus
+from shiftbell.approvals.responses import describe_pending_response, set_pending_status_code
 from shiftbell.core.schemas import DateRangeQuery
 from shiftbell.roster import time_off, unavailability
 from shiftbell.roster.schemas import (
@@ -17,8 +17,8 @@ router = APIRouter()
 
 
 @router.get("/time-off")
-async def list_time_off(context: StaffContext, date_range: DateRangeQuery) -> list[TimeOffRead]:
-    periods = await time_off.list_time_off(context, date_range.start_date, date_range.end_date)
+async def list_time_off(context: StaffContext, query: DateRangeQuery) -> list[TimeOffRead]:
+    periods = await time_off.list_time_off(context, query.start_date, query.end_date)
     return [time_off.describe_time_off(context, period) for period in periods]
 
 
@@ -31,14 +31,13 @@ async def list_upcoming_time_off(context: StaffContext) -> list[TimeOffRead]:
 @router.post(
     "/time-off",
     status_code=status.HTTP_201_CREATED,
-    responses={202: {"model": TimeOffRead, "description": "Waiting for a manager"}},
+    responses=describe_pending_response(TimeOffRead),
 )
 async def create_time_off(
     context: StaffContext, body: TimeOffCreate, response: Response
 ) -> TimeOffRead:
     period = await time_off.create_time_off(context, body)
-    if period.request.status is ReviewStatus.PENDING:
-        response.status_code = status.HTTP_202_ACCEPTED
+    set_pending_status_code(response, period.request.status)
     return time_off.describe_time_off(context, period)
 
 

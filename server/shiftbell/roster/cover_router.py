@@ -39,7 +39,7 @@ async def withdraw_shift_claim(context: StaffContext, shift_id: UUID) -> None:
 
 @router.post("/roster-requests/{request_id}/decision")
 async def decide_roster_request(
-    context: SupervisorContext, request_id: UUID, decision: ApprovalDecision
+    context: SupervisorContext, request_id: UUID, body: ApprovalDecision
 ) -> ApprovalRequestRead:
-    request = await claims.decide_roster_request(context, request_id, decision)
+    request = await claims.decide_roster_request(context, request_id, body)
     return await describe_request(context, request)

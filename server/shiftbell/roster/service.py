@@ -52,17 +52,17 @@ async def get_editable_shift(context: VenueContext, shift_id: UUID) -> Shift:
     return shift
 
 
-async def update_shift(context: VenueContext, shift_id: UUID, update: ShiftUpdate) -> Shift:
+async def update_shift(context: VenueContext, shift_id: UUID, body: ShiftUpdate) -> Shift:
     shift = await get_editable_shift(context, shift_id)
     changes = {
         name: value
-        for name, value in update.model_dump(exclude_unset=True, by_alias=False).items()
+        for name, value in body.model_dump(exclude_unset=True, by_alias=False).items()
         if value != getattr(shift, name) and (value is not None or name == "member_id")
     }
     if not changes:
         return shift
 
-    interval = Interval(update.start or shift.start, update.end or shift.end)
+    interval = Interval(body.start or shift.start, body.end or shift.end)
     validate_duration(interval)
     if "department_id" in changes:
         await validate_department(context, changes["department_id"])

@@ -21,32 +21,32 @@ router = APIRouter()
 
 
 @router.get("/shifts")
-async def list_shifts(context: StaffContext, roster_range: RosterRangeQuery) -> list[ShiftRead]:
-    shifts = await queries.list_shifts(context, roster_range)
+async def list_shifts(context: StaffContext, query: RosterRangeQuery) -> list[ShiftRead]:
+    shifts = await queries.list_shifts(context, query)
     return queries.describe_shifts(shifts, context.venue.zone)
 
 
 @router.post("/shifts", status_code=status.HTTP_201_CREATED)
-async def create_shift(context: SupervisorContext, draft: ShiftCreate) -> ShiftRead:
-    (shift,) = await service.create_shifts(context, [draft])
+async def create_shift(context: SupervisorContext, body: ShiftCreate) -> ShiftRead:
+    (shift,) = await service.create_shifts(context, [body])
     return queries.describe_shift(shift, context.venue.zone)
 
 
 @router.post("/shifts/batch", status_code=status.HTTP_201_CREATED)
-async def create_shifts(context: SupervisorContext, batch: ShiftBatchCreate) -> list[ShiftRead]:
-    shifts = await service.create_shifts(context, batch.shifts)
+async def create_shifts(context: SupervisorContext, body: ShiftBatchCreate) -> list[ShiftRead]:
+    shifts = await service.create_shifts(context, body.shifts)
     return queries.describe_shifts(shifts, context.venue.zone)
 
 
 @router.post("/shifts/publish")
-async def publish_shifts(context: SupervisorContext, roster_range: RosterRange) -> list[ShiftRead]:
-    shifts = await service.publish_shifts(context, roster_range)
+async def publish_shifts(context: SupervisorContext, body: RosterRange) -> list[ShiftRead]:
+    shifts = await service.publish_shifts(context, body)
     return queries.describe_shifts(shifts, context.venue.zone)
 
 
 @router.delete("/roster/drafts", status_code=status.HTTP_204_NO_CONTENT)
-async def delete_draft_shifts(context: SupervisorContext, roster_range: RosterRangeQuery) -> None:
-    await service.delete_drafts(context, roster_range)
+async def delete_draft_shifts(context: SupervisorContext, query: RosterRangeQuery) -> None:
+    await service.delete_drafts(context, query)
 
 
 @router.post("/roster/copy")
@@ -55,8 +55,8 @@ async def copy_week(context: SupervisorContext, body: WeekCopy) -> WeekCopyRepor
 
 
 @router.get("/roster/cost")
-async def get_planned_cost(context: ManagerContext, roster_range: RosterRangeQuery) -> PlannedCost:
-    return await planned_cost.get_planned_cost(context, roster_range)
+async def get_planned_cost(context: ManagerContext, query: RosterRangeQuery) -> PlannedCost:
+    return await planned_cost.get_planned_cost(context, query)
 
 
 @router.get("/roster/presets")
@@ -71,10 +71,8 @@ async def get_shift(context: StaffContext, shift_id: UUID) -> ShiftRead:
 
 
 @router.patch("/shifts/{shift_id}")
-async def update_shift(
-    context: SupervisorContext, shift_id: UUID, update: ShiftUpdate
-) -> ShiftRead:
-    shift = await service.update_shift(context, shift_id, update)
+async def update_shift(context: SupervisorContext, shift_id: UUID, body: ShiftUpdate) -> ShiftRead:
+    shift = await service.update_shift(context, shift_id, body)
     return queries.describe_shift(shift, context.venue.zone)
 
 

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter, Path, status
 
 from shiftbell.sops import queries, service
 from shiftbell.sops.schemas import (
@@ -24,7 +24,7 @@ async def list_sops(context: StaffContext) -> list[SopRead]:
     return await queries.list_sops(context)
 
 
-@router.post("/sops", status_code=201)
+@router.post("/sops", status_code=status.HTTP_201_CREATED)
 async def create_sop(context: ManagerContext, body: SopWrite) -> SopRead:
     sop = await service.create_sop(context, body)
     return await queries.get_sop(context, sop.id)

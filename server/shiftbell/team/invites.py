@@ -37,12 +37,10 @@ class InviteUsedError(RuleError):
     message = "That code has already been used."
 
 
-async def create_invites(
-    context: VenueContext, request: InviteCreate, *, count: int
-) -> list[Invite]:
-    require_grantable_role(context, request.role)
-    department_ids = await validate_department_ids(context, request.department_ids)
-    return [add_invite(context, request.role, department_ids) for _ in range(count)]
+async def create_invites(context: VenueContext, body: InviteCreate, *, count: int) -> list[Invite]:
+    require_grantable_role(context, body.role)
+    department_ids = await validate_department_ids(context, body.department_ids)
+    return [add_invite(context, body.role, department_ids) for _ in range(count)]
 
 
 async def create_member_invite(context: VenueContext, member_id: UUID) -> Invite:

@@ -22,49 +22,45 @@ from shiftbell.venues.pins import set_pin
 SELF_SERVICE_FIELDS = {"pin", "department_ids"}
 
 
-async def create_member(context: VenueContext, request: MemberCreate) -> Member:
-    require_grantable_role(context, request.role)
+async def create_member(context: VenueContext, body: MemberCreate) -> Member:
+    require_grantable_role(context, body.role)
     member = Member(
         venue_id=context.venue.id,
-        display_name=request.display_name,
-        role=request.role,
-        department_ids=await validate_department_ids(context, request.department_ids),
-        payroll_id=request.payroll_id or None,
+        display_name=body.display_name,
+        role=body.role,
+        department_ids=await validate_department_ids(context, body.department_ids),
+        payroll_id=body.payroll_id or None,
         created_at=context.now,
     )
     context.session.add(member)
     await context.session.flush()
-    set_pin(context.settings, member, request.pin)
-    if request.hourly_rate is not None:
-        await set_rate(
-            context, member, hourly_rate=request.hourly_rate, effective_date=context.today
-        )
+    set_pin(context.settings, member, body.pin)
+    if body.hourly_rate is not None:
+        await set_rate(context, member, hourly_rate=body.hourly_rate, effective_date=context.today)
     publish_member_change(context, context.venue.id)
     return member
 
 
-async def update_member(context: VenueContext, member_id: UUID, update: MemberUpdate) -> None:
+async def update_member(context: VenueContext, member_id: UUID, body: MemberUpdate) -> None:
     member = await lock_current_member(context, member_id)
-    if member.id != context.member.id or not update.model_fields_set <= SELF_SERVICE_FIELDS:
+    if member.id != context.member.id or not body.model_fields_set <= SELF_SERVICE_FIELDS:
         require_authority(context, member.role)
 
-    if update.display_name and update.display_name != member.display_name:
-        rename_member(member, update.display_name)
-    if update.role and update.role is not member.role:
-        await change_role(context, member, update.role)
-    if update.active is not None and update.active != member.active:
-        await set_active(context, member, is_active=update.active)
-    if update.department_ids is not None:
-        member.department_ids = await validate_department_ids(context, update.department_ids)
-    if update.hourly_rate is not None:
-        effective_date = update.rate_effective_date or context.today
-        await set_rate(
-            context, member, hourly_rate=update.hourly_rate, effective_date=effective_date
-        )
-    if "payroll_id" in update.model_fields_set:
-        member.payroll_id = update.payroll_id or None
-    if "pin" in update.model_fields_set:
-        set_pin(context.settings, member, update.pin)
+    if body.display_name and body.display_name != member.display_name:
+        rename_member(member, body.display_name)
+    if body.role and body.role is not member.role:
+        await change_role(context, member, body.role)
+    if body.active is not None and body.active != member.active:
+        await set_active(context, member, is_active=body.active)
+    if body.department_ids is not None:
+        member.department_ids = await validate_department_ids(context, body.department_ids)
+    if body.hourly_rate is not None:
+        effective_date = body.rate_effective_date or context.today
+        await set_rate(context, member, hourly_rate=body.hourly_rate, effective_date=effective_date)
+    if "payroll_id" in body.model_fields_set:
+        member.payroll_id = body.payroll_id or None
+    if "pin" in body.model_fields_set:
+        set_pin(context.settings, member, body.pin)
     publish_member_change(context, context.venue.id)
 
 

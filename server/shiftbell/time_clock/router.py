@@ -1,12 +1,11 @@
-from http import HTTPStatus
 from uuid import UUID
 
-from fastapi import APIRouter, Response
+from fastapi import APIRouter, Response, status
 
 from shiftbell.approvals.queries import describe_request
+from shiftbell.approvals.responses import describe_pending_response, set_pending_status_code
 from shiftbell.approvals.schemas import ApprovalDecision, ApprovalRequestRead
 from shiftbell.time_clock import corrections, decisions, queries, service
-from shiftbell.time_clock.models import Punch
 from shiftbell.time_clock.schemas import (
     ClockStatus,
     PunchCorrection,
@@ -21,32 +20,30 @@ from shiftbell.venues.access import (
 
 router = APIRouter(tags=["time_clock"])
 
-PENDING_DESCRIPTION = "Stored, and waiting for a manager"
-
 
 @router.post(
     "/punches",
-    status_code=HTTPStatus.CREATED,
-    responses={202: {"model": PunchRead, "description": PENDING_DESCRIPTION}},
+    status_code=status.HTTP_201_CREATED,
+    responses=describe_pending_response(PunchRead),
 )
 async def create_punch(
     context: UnverifiedContext, body: PunchCreate, response: Response
 ) -> PunchRead:
     punch = await service.record_punch(context, body)
-    set_review_status_code(response, punch)
+    set_pending_status_code(response, punch.review_status)
     return PunchRead.model_validate(punch)
 
 
 @router.post(
     "/punch-corrections",
-    status_code=HTTPStatus.CREATED,
-    responses={202: {"model": list[PunchRead], "description": PENDING_DESCRIPTION}},
+    status_code=status.HTTP_201_CREATED,
+    responses=describe_pending_response(list[PunchRead]),
 )
 async def correct_punches(
     context: StaffContext, body: PunchCorrection, response: Response
 ) -> list[PunchRead]:
     edits = await corrections.correct_punches(context, body)
-    set_review_status_code(response, edits[0])
+    set_pending_status_code(response, edits[0].review_status)
     return [PunchRead.model_validate(edit) for edit in edits]
 
 
@@ -61,8 +58,3 @@ async def decide_punch_request(
 @router.get("/clock")
 async def get_clock_status(context: StaffContext) -> ClockStatus:
     return await queries.get_clock_status(context)
-
-
-def set_review_status_code(response: Response, punch: Punch) -> None:
-    if punch.is_pending:
-        response.status_code = HTTPStatus.ACCEPTED

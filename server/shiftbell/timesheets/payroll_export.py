@@ -1,6 +1,5 @@
 """The payroll CSV, by work session or by member."""
 
-import asyncio
 from collections.abc import Iterator, Mapping, Sequence
 from datetime import datetime
 from decimal import Decimal
@@ -8,6 +7,7 @@ from typing import NamedTuple
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from anyio import to_thread
 from sqlalchemy import select
 
 from shiftbell.core.csv_export import CsvValue, encode_csv
@@ -17,7 +17,7 @@ from shiftbell.timesheets.calculation import ZERO, build_timesheet
 from shiftbell.timesheets.records import MemberRow, TimesheetRecords, load_records
 from shiftbell.timesheets.schemas import (
     ExportGrouping,
-    ExportQuery,
+    TimesheetExportQuery,
     TimesheetFlag,
     TimesheetStatus,
     WorkSessionRead,
@@ -45,7 +45,7 @@ class ExportedSession(NamedTuple):
     week_status: TimesheetStatus
 
 
-async def export_payroll(context: VenueContext, query: ExportQuery) -> bytes:
+async def export_payroll(context: VenueContext, query: TimesheetExportQuery) -> bytes:
     records = await load_records(context, query.start_date, query.end_date)
     departments = await context.session.execute(
         select(Department.id, Department.name).where(Department.venue_id == context.venue.id)
@@ -62,12 +62,12 @@ async def export_payroll(context: VenueContext, query: ExportQuery) -> bytes:
     rows = generate_rows(context, query, records, department_names)
     cells = ([row[column] for column in header] for row in rows)
     # A year of rows takes seconds, so a thread keeps the event loop answering other requests.
-    return await asyncio.to_thread(encode_csv, header, cells, query.csv_format)
+    return await to_thread.run_sync(encode_csv, header, cells, query.csv_format)
 
 
 def generate_rows(
     context: VenueContext,
-    query: ExportQuery,
+    query: TimesheetExportQuery,
     records: TimesheetRecords,
     department_names: Mapping[UUID, str],
 ) -> Iterator[CsvRow]:
@@ -92,7 +92,7 @@ def generate_rows(
 
 
 def list_member_sessions(
-    context: VenueContext, query: ExportQuery, records: TimesheetRecords, member: MemberRow
+    context: VenueContext, query: TimesheetExportQuery, records: TimesheetRecords, member: MemberRow
 ) -> list[ExportedSession]:
     """Whole weeks are calculated, so that overtime is right when the range splits a week."""
     first_week_start = get_week_start(query.start_date, context.venue.week_start_day)

@@ -1,17 +1,16 @@
-from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, status
 
-from shiftbell.core.csv_export import CsvResponse
+from shiftbell.core.downloads import CsvResponse, build_file_name
 from shiftbell.core.schemas import LocalDate
 from shiftbell.timesheets import queries, service
 from shiftbell.timesheets.payroll_export import export_payroll
 from shiftbell.timesheets.schemas import (
-    ExportQuery,
     MemberTimesheet,
     TimesheetApproval,
+    TimesheetExportQuery,
     TimesheetReopening,
     TimesheetWeek,
 )
@@ -31,9 +30,9 @@ async def list_timesheets(
 
 @router.get("/timesheets/export", response_class=CsvResponse)
 async def export_timesheets(
-    context: SupervisorContext, query: Annotated[ExportQuery, Query()]
+    context: SupervisorContext, query: Annotated[TimesheetExportQuery, Query()]
 ) -> CsvResponse:
-    file_name = f"timesheets-{query.start_date}-to-{query.end_date}.csv"
+    file_name = build_file_name("timesheets", query, "csv")
     return CsvResponse(await export_payroll(context, query), file_name=file_name)
 
 
@@ -44,7 +43,7 @@ async def approve_timesheets(
     return await service.approve_timesheets(context, body)
 
 
-@router.post("/timesheets/reopen", status_code=HTTPStatus.NO_CONTENT)
+@router.post("/timesheets/reopen", status_code=status.HTTP_204_NO_CONTENT)
 async def reopen_timesheet(context: ManagerContext, body: TimesheetReopening) -> None:
     await service.reopen_timesheet(context, body)
 

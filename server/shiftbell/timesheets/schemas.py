@@ -107,6 +107,6 @@ class ExportGrouping(StrEnum):
     MEMBER = "member"
 
 
-class ExportQuery(DateRange):
+class TimesheetExportQuery(DateRange):
     group_by: ExportGrouping = ExportGrouping.WORK_SESSION
     csv_format: CsvFormat = CsvFormat.COMMA

@@ -25,19 +25,17 @@ async def list_departments(context: VenueContext) -> list[Department]:
     return list(departments)
 
 
-async def create_department(context: VenueContext, request: DepartmentCreate) -> Department:
-    department = Department(
-        id=uuid4(), venue_id=context.venue.id, name=request.name, color=request.color
-    )
+async def create_department(context: VenueContext, body: DepartmentCreate) -> Department:
+    department = Department(id=uuid4(), venue_id=context.venue.id, name=body.name, color=body.color)
     await save_department(context, department)
     return department
 
 
 async def update_department(
-    context: VenueContext, department_id: UUID, update: DepartmentUpdate
+    context: VenueContext, department_id: UUID, body: DepartmentUpdate
 ) -> Department:
     department = await context.get_record(Department, department_id)
-    for field_name, value in update.model_dump(by_alias=False, exclude_none=True).items():
+    for field_name, value in body.model_dump(by_alias=False, exclude_none=True).items():
         setattr(department, field_name, value)
     await save_department(context, department)
     return department

@@ -19,8 +19,8 @@ async def list_memberships(context: UserContext) -> list[MembershipRead]:
     return [build_membership(venue, member) for venue, member in rows]
 
 
-async def create_venue(context: UserContext, request: VenueCreate) -> MembershipRead:
-    venue = Venue(**request.model_dump(by_alias=False), created_at=context.now)
+async def create_venue(context: UserContext, body: VenueCreate) -> MembershipRead:
+    venue = Venue(**body.model_dump(by_alias=False), created_at=context.now)
     context.session.add(venue)
     await context.session.flush()
     return build_membership(venue, await add_user_to_venue(context, venue, role=Role.OWNER))

@@ -13,7 +13,7 @@ from shiftbell.inventory.queries import fetch_movement_page
 from shiftbell.inventory.schemas import MovementEntry
 from shiftbell.venues.context import VenueContext
 from shiftbell.waste.report import build_range_filter, build_waste_filter
-from shiftbell.waste.schemas import WasteEntryFilter, WasteExportOptions
+from shiftbell.waste.schemas import WasteEntryQuery, WasteExportQuery
 
 RECENT_ENTRY_COUNT = 100
 RECENT_ITEM_COUNT = 8
@@ -30,19 +30,19 @@ async def list_recent_item_ids(context: VenueContext) -> list[UUID]:
     return list(dict.fromkeys(item_ids))[:RECENT_ITEM_COUNT]
 
 
-async def list_entries(context: VenueContext, filters: WasteEntryFilter) -> Page[MovementEntry]:
+async def list_entries(context: VenueContext, query: WasteEntryQuery) -> Page[MovementEntry]:
     statement = select(StockMovement).where(
-        build_range_filter(context, filters.start_date, filters.end_date)
+        build_range_filter(context, query.start_date, query.end_date)
     )
-    if filters.reason:
-        statement = statement.where(StockMovement.reason == filters.reason)
-    if filters.item_id:
-        item = await context.get_record(Item, filters.item_id)
+    if query.reason:
+        statement = statement.where(StockMovement.reason == query.reason)
+    if query.item_id:
+        item = await context.get_record(Item, query.item_id)
         statement = statement.where(StockMovement.item_id == item.id)
-    return await fetch_movement_page(context, statement, filters.cursor)
+    return await fetch_movement_page(context, statement, query.cursor)
 
 
-async def export_entries(context: VenueContext, options: WasteExportOptions) -> bytes:
+async def export_entries(context: VenueContext, query: WasteExportQuery) -> bytes:
     entries = await context.session.execute(
         select(
             StockMovement.effective_at,
@@ -55,7 +55,7 @@ async def export_entries(context: VenueContext, options: WasteExportOptions) -> 
             StockMovement.note,
         )
         .join(Item)
-        .where(build_range_filter(context, options.start_date, options.end_date))
+        .where(build_range_filter(context, query.start_date, query.end_date))
         .order_by(StockMovement.effective_at)
     )
 
@@ -74,4 +74,4 @@ async def export_entries(context: VenueContext, options: WasteExportOptions) -> 
                 entry.note,
             )
 
-    return await to_thread.run_sync(encode_csv, CSV_HEADER, iterate_rows(), options.csv_format)
+    return await to_thread.run_sync(encode_csv, CSV_HEADER, iterate_rows(), query.csv_format)

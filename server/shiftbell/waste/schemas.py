@@ -35,11 +35,11 @@ class WasteReport(ApiModel):
     by_item: list[ItemTotal] = Field(description="By descending cost.")
 
 
-class WasteEntryFilter(DateRange):
+class WasteEntryQuery(DateRange):
     reason: WasteReason | None = None
     item_id: UUID | None = None
     cursor: str | None = None
 
 
-class WasteExportOptions(DateRange):
+class WasteExportQuery(DateRange):
     csv_format: CsvFormat = CsvFormat.COMMA

@@ -20,7 +20,7 @@ from shiftbell.venues.context import VenueContext
 # Other requests are served between batches.
 BATCH_SIZE = 500
 
-parsing_limiter = CapacityLimiter(1)
+PARSING_LIMITER = CapacityLimiter(1)
 
 
 @dataclass(frozen=True)
@@ -33,7 +33,7 @@ class PlannedRow:
 async def import_items(
     context: VenueContext, read_table: Callable[[], Table], *, dry_run: bool
 ) -> ImportResult:
-    parsed = await to_thread.run_sync(lambda: parse_table(read_table()), limiter=parsing_limiter)
+    parsed = await to_thread.run_sync(lambda: parse_table(read_table()), limiter=PARSING_LIMITER)
     if not parsed.rows_by_name_key and not parsed.errors:
         raise InvalidInputError("There are no items below the column headings.")
 
