@@ -10,7 +10,7 @@ from sqlalchemy import insert, select
 from shiftbell.checklists.generation import generate_runs
 from shiftbell.checklists.items import ChecklistItem, ChecklistItemKind, parse_items
 from shiftbell.checklists.models import ChecklistAnswer, ChecklistRun
-from shiftbell.checklists.notices import notify_out_of_range, notify_overdue
+from shiftbell.checklists.notifications import notify_out_of_range, notify_overdue
 from shiftbell.sops.models import Sop
 from shiftbell.venues.models import Member
 from shiftbell_dev.demo.checklist_templates import ASSIGNMENTS, FRIDGE_CHECK, create_templates

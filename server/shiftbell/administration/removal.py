@@ -4,28 +4,20 @@ from uuid import UUID
 
 from sqlalchemy import delete, select, update
 
+from shiftbell.administration.errors import OwnsVenueError
 from shiftbell.approvals.models import ApprovalRequest
 from shiftbell.auth.access import UserContext
 from shiftbell.auth.models import User
-from shiftbell.core.errors import RuleError
 from shiftbell.core.events import Topic
 from shiftbell.notifications.service import delete_member_notifications
 from shiftbell.posts.service import delete_member_content
 from shiftbell.roster.removal import remove_member_from_roster
+from shiftbell.team.errors import OwnerRoleError
 from shiftbell.team.invites import revoke_member_invites
-from shiftbell.team.permissions import OwnerRoleError, lock_current_member, require_authority
+from shiftbell.team.permissions import lock_current_member, require_authority
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import FORMER_MEMBER_NAME, Member, Role, Venue
 from shiftbell.venues.pins import set_pin
-
-
-class OwnsVenueError(RuleError):
-    code = "OWNS_VENUE"
-
-    def __init__(self, venue_names: list[str]) -> None:
-        super().__init__(
-            f"You own {', '.join(venue_names)}. Transfer ownership or delete the venue first."
-        )
 
 
 async def remove_member(context: VenueContext, member_id: UUID) -> None:

@@ -2,23 +2,13 @@
 
 from sqlalchemy import exists, or_, select
 
+from shiftbell.administration.errors import CurrencyFixedError, WeekStartFixedError
 from shiftbell.administration.schemas import VenueUpdate
 from shiftbell.checklists.templates import reschedule_runs
-from shiftbell.core.errors import RuleError
 from shiftbell.core.events import Topic
 from shiftbell.inventory.models import Item, StockMovement
 from shiftbell.team.models import MemberRate
 from shiftbell.venues.context import VenueContext
-
-
-class CurrencyFixedError(RuleError):
-    code = "CURRENCY_FIXED"
-    message = "The currency can't change, because pay rates or stock costs are recorded in it."
-
-
-class WeekStartFixedError(RuleError):
-    code = "WEEK_START_FIXED"
-    message = "The first day of the week can't change once a timesheet has been approved."
 
 
 async def update_venue(context: VenueContext, body: VenueUpdate) -> None:

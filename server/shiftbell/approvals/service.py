@@ -3,9 +3,10 @@
 from collections.abc import Collection
 from uuid import UUID
 
+from shiftbell.approvals.errors import AlreadyDecidedError
 from shiftbell.approvals.models import ApprovalKind, ApprovalRequest, ReviewStatus
 from shiftbell.approvals.schemas import ApprovalDecision
-from shiftbell.core.errors import ForbiddenError, NotFoundError, RuleError
+from shiftbell.core.errors import ForbiddenError, NotFoundError
 from shiftbell.core.events import Topic
 from shiftbell.notifications.models import NotificationKind
 from shiftbell.notifications.service import notify_members
@@ -21,11 +22,6 @@ KIND_LABELS = {
     ApprovalKind.SHIFT_CLAIM: "Shift claim",
     ApprovalKind.SHIFT_SWAP: "Shift swap",
 }
-
-
-class AlreadyDecidedError(RuleError):
-    code = "ALREADY_DECIDED"
-    message = "This request has already been decided."
 
 
 async def submit_request(context: VenueContext, request: ApprovalRequest) -> None:

@@ -8,10 +8,11 @@ from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy import select
 
+from shiftbell.auth.errors import SharedDeviceError
 from shiftbell.auth.models import AuthSession, User
 from shiftbell.auth.tokens import TokenClaims, TokenKind, decode_token
 from shiftbell.core.context import Context, PublicContext
-from shiftbell.core.errors import ForbiddenError, UnauthenticatedError
+from shiftbell.core.errors import UnauthenticatedError
 
 BearerCredentials = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
@@ -35,7 +36,7 @@ async def resolve_user_context(
 ) -> UserContext:
     claims = get_token_claims(context, credentials)
     if claims.kind is not TokenKind.SESSION:
-        raise ForbiddenError("This can't be done on a shared device.")
+        raise SharedDeviceError
     user = await context.session.scalar(
         select(User).join(AuthSession).where(AuthSession.id == claims.record_id)
     )

@@ -5,6 +5,7 @@ from datetime import timedelta
 
 from sqlalchemy import ColumnElement, delete
 
+from shiftbell.auth.errors import InvalidLinkError, WrongCodeError
 from shiftbell.auth.hashing import compute_keyed_hash
 from shiftbell.auth.models import MagicLink, User
 from shiftbell.auth.schemas import MagicLinkRedemption, MagicLinkRequest, SessionRead
@@ -12,24 +13,12 @@ from shiftbell.auth.sessions import open_session, revoke_user_sessions
 from shiftbell.auth.throttle import CODE_THROTTLE, MAIL_THROTTLE, PASSWORD_THROTTLE
 from shiftbell.auth.users import find_user, insert_user
 from shiftbell.core.context import Context
-from shiftbell.core.errors import ForbiddenError
 from shiftbell.core.outbox import enqueue_message
 from shiftbell.core.outbox_models import OutboxKind
 
 MAGIC_LINK_LIFETIME = timedelta(minutes=10)
 PASSWORD_RESET_WINDOW = timedelta(minutes=10)
 CODE_LENGTH = 6
-
-
-class InvalidLinkError(ForbiddenError):
-    code = "INVALID_LINK"
-    message = "This link has expired or has already been used. Ask for a new one."
-
-
-class WrongCodeError(ForbiddenError):
-    code = "WRONG_CODE"
-    message = "That code isn't right, or it has expired. Check the newest email."
-    commits_transaction = True
 
 
 async def issue_magic_link(context: Context, body: MagicLinkRequest) -> None:

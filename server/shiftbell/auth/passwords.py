@@ -3,6 +3,7 @@
 import asyncio
 
 from shiftbell.auth.access import UserContext
+from shiftbell.auth.errors import EmailTakenError, InvalidCredentialsError, WrongPasswordError
 from shiftbell.auth.hashing import hash_password, verify_password
 from shiftbell.auth.models import AuthSession, User
 from shiftbell.auth.schemas import LoginRequest, PasswordUpdate, SessionRead, SignupRequest
@@ -10,27 +11,10 @@ from shiftbell.auth.sessions import open_session, revoke_user_sessions
 from shiftbell.auth.throttle import PASSWORD_THROTTLE
 from shiftbell.auth.users import find_user, insert_user
 from shiftbell.core.context import Context
-from shiftbell.core.errors import ForbiddenError, InvalidFieldError, RuleError, UnauthenticatedError
+from shiftbell.core.errors import InvalidFieldError
 
 # A login holds a database connection while it hashes, so a burst must not drain the pool.
 LOGIN_SEMAPHORE = asyncio.Semaphore(4)
-
-
-class EmailTakenError(RuleError):
-    code = "EMAIL_TAKEN"
-    message = "There's already an account with this email. Sign in instead."
-
-
-class InvalidCredentialsError(UnauthenticatedError):
-    code = "INVALID_CREDENTIALS"
-    message = "That email and password don't match. Try again, or get a sign-in link."
-    commits_transaction = True
-
-
-class WrongPasswordError(ForbiddenError):
-    code = "WRONG_PASSWORD"
-    message = "That password isn't right."
-    commits_transaction = True
 
 
 async def sign_up(context: Context, body: SignupRequest) -> SessionRead:

@@ -47,7 +47,7 @@ async def revoke_user_sessions(
 
 
 async def publish_access_change(context: Context, user_id: UUID) -> None:
-    """Publish the team topic, on which the open sockets of the user's venues are re-authorised."""
+    """Publish the team topic, on which the open sockets of the user's venues are re-authorized."""
     venue_ids = await context.session.scalars(
         select(MEMBERS_TABLE.c.venue_id).where(MEMBERS_TABLE.c.user_id == user_id)
     )

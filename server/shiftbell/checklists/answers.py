@@ -10,7 +10,7 @@ from shiftbell.checklists.answer_values import build_value_columns
 from shiftbell.checklists.errors import RunIncompleteError, RunSubmittedError, UnknownItemError
 from shiftbell.checklists.items import find_item, list_incomplete_items, parse_items
 from shiftbell.checklists.models import ChecklistAnswer, ChecklistRun, ChecklistSubmission
-from shiftbell.checklists.notices import notify_out_of_range
+from shiftbell.checklists.notifications import notify_out_of_range
 from shiftbell.checklists.run_schemas import ChecklistAnswerCreate
 from shiftbell.checklists.runs import pin_sop_version, require_assignment
 from shiftbell.core.events import Topic

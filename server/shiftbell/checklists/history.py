@@ -5,6 +5,7 @@ from sqlalchemy.orm import defer
 
 from shiftbell.checklists.generation import generate_runs
 from shiftbell.checklists.models import ChecklistRun, ChecklistTemplate
+from shiftbell.checklists.run_responses import summarize_run
 from shiftbell.checklists.run_schemas import (
     ChecklistHistoryQuery,
     ChecklistHistoryRange,
@@ -12,7 +13,6 @@ from shiftbell.checklists.run_schemas import (
     ChecklistOutcome,
     ChecklistRunSummary,
 )
-from shiftbell.checklists.run_views import summarize_run
 from shiftbell.core.pagination import Page, fetch_page
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.members import get_member_names

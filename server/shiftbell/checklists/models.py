@@ -58,7 +58,7 @@ class ChecklistRun(VenueRecord):
         Index(None, "venue_id", "date"),
         Index(None, "venue_id", "due_at"),
         Index(
-            "ix_checklist_runs_awaiting_notice",
+            "ix_checklist_runs_unnotified",
             "due_at",
             postgresql_where=text("completed_at IS NULL AND NOT is_overdue_notified"),
         ),

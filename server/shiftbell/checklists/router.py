@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query, status
 
 from shiftbell.checklists import answers, history, presets, readings, runs, templates
+from shiftbell.checklists.run_responses import describe_run
 from shiftbell.checklists.run_schemas import (
     ChecklistAnswerCreate,
     ChecklistHistoryQuery,
@@ -14,7 +15,6 @@ from shiftbell.checklists.run_schemas import (
     ChecklistRunStart,
     ChecklistRunSummary,
 )
-from shiftbell.checklists.run_views import describe_run
 from shiftbell.checklists.template_schemas import (
     ChecklistPreset,
     ChecklistTemplateRead,

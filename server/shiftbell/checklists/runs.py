@@ -9,12 +9,12 @@ from sqlalchemy.orm import defer
 from shiftbell.checklists.errors import NotAssignedError, NotOnDemandError
 from shiftbell.checklists.generation import ONE_DAY, build_run_columns, generate_runs
 from shiftbell.checklists.models import ChecklistRun, ChecklistTemplate, ScheduleKind
+from shiftbell.checklists.run_responses import describe_runs, summarize_run
 from shiftbell.checklists.run_schemas import (
     ChecklistRunRead,
     ChecklistRunStart,
     ChecklistRunSummary,
 )
-from shiftbell.checklists.run_views import describe_runs, summarize_run
 from shiftbell.checklists.schedule import Occurrence
 from shiftbell.core.errors import DuplicateRecordError
 from shiftbell.core.events import Topic

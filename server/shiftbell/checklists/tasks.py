@@ -5,7 +5,7 @@ from sqlalchemy import select
 
 from shiftbell.checklists.generation import ONE_DAY, build_generation_condition, generate_runs
 from shiftbell.checklists.models import ChecklistRun, ChecklistTemplate
-from shiftbell.checklists.notices import notify_overdue
+from shiftbell.checklists.notifications import notify_overdue
 from shiftbell.core.context import Context
 from shiftbell.core.events import Topic, publish_event
 from shiftbell.core.local_time import get_local_date
@@ -13,7 +13,7 @@ from shiftbell.core.periodic_tasks import PeriodicTask
 from shiftbell.venues.models import Venue
 
 # After an outage, runs overdue for longer than this go to the history without a notification.
-MAX_NOTICE_DELAY = timedelta(hours=12)
+MAX_NOTIFICATION_DELAY = timedelta(hours=12)
 
 
 async def generate_due_runs(context: Context) -> None:
@@ -40,7 +40,7 @@ async def notify_overdue_runs(context: Context) -> None:
     for run in runs:
         run.is_overdue_notified = True
         publish_event(context.session, run.venue_id, Topic.CHECKLISTS)
-        if context.now - run.due_at <= MAX_NOTICE_DELAY:
+        if context.now - run.due_at <= MAX_NOTIFICATION_DELAY:
             await notify_overdue(context, run)
 
 

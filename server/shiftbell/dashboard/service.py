@@ -4,8 +4,8 @@ from shiftbell.approvals.queries import list_pending_requests
 from shiftbell.checklists.readings import list_out_of_range_readings
 from shiftbell.checklists.run_schemas import ChecklistRunStatus, ChecklistRunSummary
 from shiftbell.checklists.runs import list_run_summaries
-from shiftbell.dashboard.figures import get_figures
 from shiftbell.dashboard.labour import get_labour
+from shiftbell.dashboard.metrics import get_metrics
 from shiftbell.dashboard.schemas import (
     Attention,
     ChecklistProgress,
@@ -43,7 +43,7 @@ async def get_updates(context: VenueContext) -> Updates:
 
 async def get_overview(context: VenueContext) -> Overview:
     scope = await load_scope(context)
-    setup, stock = await get_figures(context)
+    setup, stock = await get_metrics(context)
     shifts = await list_current_shifts(context)
     open_sessions = [
         session

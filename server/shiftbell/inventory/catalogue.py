@@ -7,8 +7,8 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import exists, select
 
-from shiftbell.core.errors import RuleError
 from shiftbell.core.events import Topic
+from shiftbell.inventory.errors import DuplicateItemError, UnitFixedError
 from shiftbell.inventory.ledger import append_movement, build_movement, change_unit_cost, lock_item
 from shiftbell.inventory.models import Item, MovementKind, StockMovement
 from shiftbell.inventory.schemas import ItemCreate, ItemUpdate
@@ -18,23 +18,6 @@ from shiftbell.venues.models import Venue
 PLAIN_PUNCTUATION = str.maketrans("\u2018’“”–—", "''\"\"--")
 
 
-class DuplicateItemError(RuleError):
-    code = "DUPLICATE_ITEM"
-
-    def __init__(self, item: Item) -> None:
-        message = (
-            f"{item.name} is archived. Restore it, or use another name."
-            if item.archived
-            else f"There's already an item called {item.name}."
-        )
-        super().__init__(message, field_errors={"name": message})
-
-
-class UnitFixedError(RuleError):
-    code = "UNIT_FIXED"
-    message = "The unit can't change, because this item's stock history is recorded in it."
-
-
 def get_name_key(name: str) -> str:
     """Ignore case, spacing and the punctuation that keyboards substitute automatically."""
     folded_name = unicodedata.normalize("NFKC", name).casefold().translate(PLAIN_PUNCTUATION)
@@ -42,7 +25,7 @@ def get_name_key(name: str) -> str:
 
 
 async def lock_catalogue(context: VenueContext) -> None:
-    """Serialise the venue's catalogue edits, so that a name check holds until the commit."""
+    """Serialize the venue's catalogue edits, so that a name check holds until the commit."""
     await context.session.execute(
         select(Venue.id).where(Venue.id == context.venue.id).with_for_update(key_share=True)
     )

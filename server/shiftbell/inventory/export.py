@@ -6,7 +6,7 @@ from shiftbell.inventory.queries import list_items
 from shiftbell.venues.context import VenueContext
 
 
-def format_number(value: float) -> Decimal:
+def disambiguate_number(value: float) -> Decimal:
     """Avoid exactly 3 decimal places, which an import could not tell from a thousands group."""
     number = Decimal(str(value)).normalize()
     return number.quantize(Decimal("0.0001")) if number.as_tuple().exponent == -3 else number
@@ -17,9 +17,9 @@ async def export_items(context: VenueContext, csv_format: CsvFormat) -> bytes:
         (
             item.name,
             item.unit,
-            format_number(item.cost_per_unit),
-            format_number(item.par),
-            format_number(item.on_hand),
+            disambiguate_number(item.cost_per_unit),
+            disambiguate_number(item.par),
+            disambiguate_number(item.on_hand),
             item.area,
             item.supplier,
         )

@@ -8,13 +8,12 @@ from sqlalchemy import bindparam, exists, or_, select
 
 from shiftbell.approvals.models import ApprovalRequest
 from shiftbell.checklists.models import ChecklistAnswer
-from shiftbell.core.errors import RuleError
 from shiftbell.core.queued_writes import compute_effective_at
 from shiftbell.inventory import ledger
 from shiftbell.inventory.access import require_stock_access
+from shiftbell.inventory.errors import WasteExceedsStockError
 from shiftbell.inventory.low_stock import watch_stock_levels
 from shiftbell.inventory.models import Item, MovementKind, StockMovement
-from shiftbell.inventory.quantities import format_quantity
 from shiftbell.inventory.schemas import MovementCreate, MovementRead
 from shiftbell.inventory.waste_requests import find_movement, request_waste_approval
 from shiftbell.photos.service import attach_photos
@@ -28,14 +27,6 @@ IS_ID_USED_STATEMENT = select(
         exists().where(ApprovalRequest.id == bindparam("id")),
     )
 )
-
-
-class WasteExceedsStockError(RuleError):
-    code = "WASTE_EXCEEDS_STOCK"
-
-    def __init__(self, item: Item) -> None:
-        on_hand = format_quantity(item.on_hand, item.unit)
-        super().__init__(f"That's more than the {on_hand} in stock. Confirm to log it anyway.")
 
 
 async def create_movement(context: VenueContext, body: MovementCreate) -> MovementRead:

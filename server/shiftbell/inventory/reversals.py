@@ -4,24 +4,15 @@ from uuid import UUID
 
 from shiftbell.approvals.models import ApprovalRequest, ReviewStatus
 from shiftbell.approvals.service import close_request
-from shiftbell.core.errors import DuplicateRecordError, ForbiddenError, RuleError
+from shiftbell.core.errors import DuplicateRecordError, ForbiddenError
 from shiftbell.core.queued_writes import QueuedWrite
 from shiftbell.inventory import ledger
+from shiftbell.inventory.errors import AlreadyReversedError, CountNotReversibleError
 from shiftbell.inventory.low_stock import watch_stock_levels
 from shiftbell.inventory.models import Item, StockMovement
 from shiftbell.inventory.schemas import MovementRead
 from shiftbell.inventory.waste_requests import find_movement, get_requested_movement
 from shiftbell.venues.context import VenueContext
-
-
-class AlreadyReversedError(RuleError):
-    code = "ALREADY_REVERSED"
-    message = "That has already been undone."
-
-
-class CountNotReversibleError(RuleError):
-    code = "COUNT_NOT_REVERSIBLE"
-    message = "A count can't be undone. Count the item again instead."
 
 
 def has_reversal_rights(context: VenueContext, member_id: UUID) -> bool:

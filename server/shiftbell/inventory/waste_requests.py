@@ -7,9 +7,9 @@ from shiftbell.approvals.schemas import ApprovalDecision
 from shiftbell.approvals.service import decide_request, submit_request
 from shiftbell.core.errors import NotFoundError
 from shiftbell.inventory import ledger
+from shiftbell.inventory.formatting import format_quantity
 from shiftbell.inventory.low_stock import watch_stock_levels
 from shiftbell.inventory.models import Item, StockMovement
-from shiftbell.inventory.quantities import format_quantity
 from shiftbell.inventory.schemas import MovementRead
 from shiftbell.venues.context import VenueContext
 

@@ -9,15 +9,10 @@ from fastapi import Depends
 from shiftbell.auth.access import BearerCredentials, get_token_claims
 from shiftbell.auth.tokens import TokenKind
 from shiftbell.core.context import Context, PublicContext
-from shiftbell.core.errors import ForbiddenError
+from shiftbell.kiosk.errors import NotAKioskError
 from shiftbell.venues.access import StaffContext, get_kiosk_venue
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import Venue
-
-
-class NotAKioskError(ForbiddenError):
-    code = "NOT_A_KIOSK"
-    message = "This can only be done on a kiosk."
 
 
 @dataclass(frozen=True, kw_only=True)

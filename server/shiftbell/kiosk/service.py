@@ -3,24 +3,20 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 
 from shiftbell.auth.access import UserContext
+from shiftbell.auth.errors import InvalidCredentialsError, WrongPasswordError
 from shiftbell.auth.models import Kiosk
-from shiftbell.auth.passwords import InvalidCredentialsError, WrongPasswordError, log_in
+from shiftbell.auth.passwords import log_in
 from shiftbell.auth.schemas import LoginRequest
 from shiftbell.auth.sessions import revoke_current_session
 from shiftbell.auth.tokens import TokenKind, encode_token
-from shiftbell.core.errors import ForbiddenError
 from shiftbell.core.events import Topic
 from shiftbell.kiosk.access import KioskContext
+from shiftbell.kiosk.errors import ManagerRequiredError
 from shiftbell.kiosk.schemas import KioskEnrolment, KioskExit, KioskRead
 from shiftbell.time_clock.decisions import approve_early_clock_in
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import Member, Role
 from shiftbell.venues.service import build_membership
-
-
-class ManagerRequiredError(ForbiddenError):
-    code = "MANAGER_REQUIRED"
-    message = "Only a manager of this venue can do that."
 
 
 async def enrol_kiosk(

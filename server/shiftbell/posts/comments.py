@@ -5,7 +5,7 @@ from sqlalchemy import select
 from shiftbell.core.errors import ForbiddenError
 from shiftbell.core.events import Topic
 from shiftbell.posts.models import PostComment
-from shiftbell.posts.notices import notify_new_comment
+from shiftbell.posts.notifications import notify_new_comment
 from shiftbell.posts.permissions import can_delete, get_visible_post
 from shiftbell.posts.schemas import PostCommentRead
 from shiftbell.venues.context import VenueContext

@@ -9,7 +9,7 @@ from shiftbell.core.errors import ForbiddenError, InvalidFieldError
 from shiftbell.core.events import Topic
 from shiftbell.notifications.service import delete_path_notifications
 from shiftbell.photos.service import attach_photos, release_photos
-from shiftbell.posts import notices
+from shiftbell.posts import notifications
 from shiftbell.posts.models import Post, PostComment, PostKind, PostReadReceipt
 from shiftbell.posts.permissions import can_delete, can_manage, get_visible_post
 from shiftbell.posts.schemas import PostCreate, PostUpdate
@@ -52,7 +52,7 @@ async def create_post(context: VenueContext, body: PostCreate) -> Post:
     )
     context.session.add(post)
     await context.session.flush()
-    await notices.notify_new_post(context, post)
+    await notifications.notify_new_post(context, post)
     context.publish_event(Topic.POSTS)
     return post
 
@@ -77,7 +77,7 @@ async def set_fault_state(context: VenueContext, post: Post, *, is_fixed: bool) 
         post.fixed_at = post.fixed_by = None
     elif post.fixed_at is None:
         post.fixed_at, post.fixed_by = context.now, context.member.id
-        await notices.notify_fixed_fault(context, post)
+        await notifications.notify_fixed_fault(context, post)
 
 
 async def delete_post(context: VenueContext, post_id: UUID) -> None:

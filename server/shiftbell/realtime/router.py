@@ -20,7 +20,8 @@ from shiftbell.core.errors import InvalidInputError
 from shiftbell.core.events import Topic
 from shiftbell.core.schemas import ApiModel
 from shiftbell.realtime.hub import Subscription
-from shiftbell.venues.access import NotAMemberError, get_kiosk_venue, resolve_session_member
+from shiftbell.venues.access import get_kiosk_venue, resolve_session_member
+from shiftbell.venues.errors import NotAMemberError
 
 router = APIRouter(tags=["realtime"])
 

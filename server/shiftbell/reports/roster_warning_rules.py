@@ -4,7 +4,6 @@ from collections import defaultdict
 from collections.abc import Iterator, Sequence
 from datetime import date, datetime, timedelta
 from decimal import Decimal
-from enum import StrEnum
 from itertools import pairwise
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -13,35 +12,12 @@ from shiftbell.approvals.models import ReviewStatus
 from shiftbell.checklists.schedule import Occurrence
 from shiftbell.core.local_time import get_local_date, get_week_start
 from shiftbell.core.money import round_hours
-from shiftbell.core.schemas import ApiModel, Number
+from shiftbell.reports.schemas import RosterWarning, RosterWarningKind
 from shiftbell.roster.intervals import has_time_off_overlap, has_unavailability_overlap
 from shiftbell.roster.models import Shift, TimeOff, Unavailability
 from shiftbell.venues.models import Venue
 
 MIN_REST = timedelta(hours=11)
-
-
-class RosterWarningKind(StrEnum):
-    """Declared in descending order of importance."""
-
-    TIME_OFF = "time_off"
-    TIME_OFF_REQUESTED = "time_off_requested"
-    UNAVAILABLE = "unavailable"
-    SHORT_REST = "short_rest"
-    OVERTIME = "overtime"
-    UNSTAFFED_CHECKLIST = "unstaffed_checklist"
-
-
-class RosterWarning(ApiModel):
-    kind: RosterWarningKind
-    # The start of the shift concerned, or the checklist's due time.
-    at: datetime
-    department_id: UUID
-    member_id: UUID | None = None
-    shift_id: UUID | None = None
-    # The rest before the shift, or the week's total.
-    hours: Number | None = None
-    checklist_name: str | None = None
 
 
 def build_warning(

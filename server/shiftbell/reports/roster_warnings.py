@@ -8,7 +8,7 @@ from uuid import UUID
 from shiftbell.checklists.templates import list_venue_occurrences
 from shiftbell.core.local_time import get_range_bounds, get_week_start
 from shiftbell.reports import roster_warning_rules as rules
-from shiftbell.reports.roster_warning_rules import RosterWarning, RosterWarningKind
+from shiftbell.reports.schemas import RosterWarning, RosterWarningKind
 from shiftbell.roster.models import Shift
 from shiftbell.roster.queries import build_visibility_filter, select_shifts_between
 from shiftbell.roster.schemas import RosterRange

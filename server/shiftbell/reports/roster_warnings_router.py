@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from shiftbell.reports import roster_warnings
-from shiftbell.reports.roster_warning_rules import RosterWarning
+from shiftbell.reports.schemas import RosterWarning
 from shiftbell.roster.schemas import RosterRangeQuery
 from shiftbell.venues.access import SupervisorContext
 

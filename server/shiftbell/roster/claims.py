@@ -11,9 +11,9 @@ from shiftbell.notifications.models import NotificationKind
 from shiftbell.roster.cover_cleanup import COVER_KINDS, select_pending_claims, withdraw_cover
 from shiftbell.roster.cover_queries import is_offered_to_caller
 from shiftbell.roster.errors import AlreadyClaimedError, ShiftUnavailableError
-from shiftbell.roster.labels import format_shift_time
+from shiftbell.roster.formatting import format_shift_time
 from shiftbell.roster.models import Shift
-from shiftbell.roster.notices import notify_about_shift
+from shiftbell.roster.notifications import notify_about_shift
 from shiftbell.roster.offers import (
     find_offer,
     find_swap_shift,

@@ -13,9 +13,9 @@ from shiftbell.roster.errors import (
     OutsideDepartmentError,
     ShiftUnavailableError,
 )
-from shiftbell.roster.labels import format_shift_time
+from shiftbell.roster.formatting import format_shift_time
 from shiftbell.roster.models import Shift, ShiftOffer, ShiftStatus
-from shiftbell.roster.notices import list_department_member_ids, notify_about_shift
+from shiftbell.roster.notifications import list_department_member_ids, notify_about_shift
 from shiftbell.roster.queries import get_visible_shift
 from shiftbell.roster.validation import get_active_member, lock_roster, validate_no_overlap
 from shiftbell.venues.context import VenueContext
@@ -40,25 +40,25 @@ async def find_swap_shift(context: VenueContext, offer: ShiftOffer | None) -> Sh
     return await context.get_record(Shift, offer.swap_shift_id)
 
 
-async def validate_taker(
-    context: VenueContext, member_id: UUID, shift: Shift, given_up_shift: Shift | None
+async def validate_assignee(
+    context: VenueContext, member_id: UUID, shift: Shift, released_shift: Shift | None
 ) -> None:
     member = await get_active_member(context, member_id)
     if shift.department_id not in member.department_ids:
         subject = "You aren't" if member is context.member else f"{member.display_name} isn't"
         raise OutsideDepartmentError(f"{subject} in that shift's department.")
-    ignored_shift_ids = [given_up_shift.id] if given_up_shift else []
+    ignored_shift_ids = [released_shift.id] if released_shift else []
     await validate_no_overlap(context, member, shift, ignored_shift_ids=ignored_shift_ids)
 
 
 async def validate_transfer(
-    context: VenueContext, taker_id: UUID, shift: Shift, swap_shift: Shift | None
+    context: VenueContext, assignee_id: UUID, shift: Shift, swap_shift: Shift | None
 ) -> None:
-    """Check that `taker_id` can work `shift`, and that its member can work `swap_shift`."""
-    await validate_taker(context, taker_id, shift, swap_shift)
+    """Check that `assignee_id` can work `shift`, and that its member can work `swap_shift`."""
+    await validate_assignee(context, assignee_id, shift, swap_shift)
     if swap_shift and shift.member_id:
         await get_upcoming_shift(context, swap_shift.id)
-        await validate_taker(context, shift.member_id, swap_shift, shift)
+        await validate_assignee(context, shift.member_id, swap_shift, shift)
 
 
 async def validate_not_offered(context: VenueContext, shift_ids: list[UUID]) -> None:

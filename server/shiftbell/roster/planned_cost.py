@@ -13,9 +13,7 @@ from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import Venue
 
 
-def calculate_planned_cost(
-    shifts: Iterable[Shift], rates: RateHistory, venue: Venue
-) -> PlannedCost:
+def compute_planned_cost(shifts: Iterable[Shift], rates: RateHistory, venue: Venue) -> PlannedCost:
     """Price each assigned shift at its member's rate on the day that it starts."""
     costs_by_date = defaultdict[date, Decimal](Decimal)
     member_ids_without_rate = set()
@@ -38,4 +36,4 @@ def calculate_planned_cost(
 
 async def get_planned_cost(context: VenueContext, roster_range: RosterRange) -> PlannedCost:
     shifts = await list_shifts(context, roster_range)
-    return calculate_planned_cost(shifts, await load_rate_history(context), context.venue)
+    return compute_planned_cost(shifts, await load_rate_history(context), context.venue)

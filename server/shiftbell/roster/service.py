@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import delete
 
 from shiftbell.core.events import Topic
-from shiftbell.roster import notices, queries
+from shiftbell.roster import notifications, queries
 from shiftbell.roster.cover_cleanup import withdraw_cover
 from shiftbell.roster.errors import ShiftCancelledError
 from shiftbell.roster.intervals import Interval
@@ -77,7 +77,7 @@ async def update_shift(context: VenueContext, shift_id: UUID, body: ShiftUpdate)
         if AGREED_FIELDS & changes.keys():
             shift.reminded_at = None
             await withdraw_cover(context, [shift.id])
-        await notices.notify_shift_edited(context, shift, previous_member_id, previous_time)
+        await notifications.notify_shift_edited(context, shift, previous_member_id, previous_time)
     context.publish_event(Topic.ROSTER)
     return shift
 
@@ -90,7 +90,7 @@ async def cancel_shift(context: VenueContext, shift_id: UUID) -> None:
     else:
         shift.status = ShiftStatus.CANCELLED
         await withdraw_cover(context, [shift.id])
-        await notices.notify_about_shift(
+        await notifications.notify_about_shift(
             context, shift, [shift.member_id], title="Your shift has been cancelled"
         )
     context.publish_event(Topic.ROSTER)
@@ -106,7 +106,7 @@ async def publish_shifts(context: VenueContext, roster_range: RosterRange) -> Se
     for shift in shifts:
         shift.status = ShiftStatus.PUBLISHED
     if shifts:
-        await notices.notify_shifts_published(context, shifts)
+        await notifications.notify_shifts_published(context, shifts)
         context.publish_event(Topic.ROSTER)
     return shifts
 

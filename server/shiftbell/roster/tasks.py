@@ -6,7 +6,7 @@ from shiftbell.core.context import Context
 from shiftbell.core.periodic_tasks import PeriodicTask
 from shiftbell.notifications.models import NotificationKind
 from shiftbell.notifications.service import notify_members
-from shiftbell.roster.labels import format_shift_time
+from shiftbell.roster.formatting import format_shift_time
 from shiftbell.roster.models import Shift, ShiftStatus
 from shiftbell.venues.models import Member, Venue
 

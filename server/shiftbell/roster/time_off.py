@@ -14,7 +14,7 @@ from shiftbell.core.events import Topic
 from shiftbell.notifications.models import NotificationKind
 from shiftbell.notifications.service import notify_members
 from shiftbell.roster.errors import TimeOffClosedError, TimeOffOverlapError
-from shiftbell.roster.labels import format_day_range
+from shiftbell.roster.formatting import format_day_range
 from shiftbell.roster.models import TimeOff
 from shiftbell.roster.schemas import TimeOffCreate, TimeOffRead
 from shiftbell.roster.validation import get_active_member, lock_roster

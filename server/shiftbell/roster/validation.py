@@ -12,8 +12,8 @@ from shiftbell.roster.errors import (
     InactiveMemberError,
     ShiftOverlapError,
 )
+from shiftbell.roster.formatting import format_shift_time
 from shiftbell.roster.intervals import HasInterval
-from shiftbell.roster.labels import format_shift_time
 from shiftbell.roster.models import MAX_SHIFT_DURATION, Shift
 from shiftbell.roster.queries import build_overlap_filter, can_see_shift, select_active_shifts
 from shiftbell.venues.context import VenueContext
@@ -21,7 +21,7 @@ from shiftbell.venues.models import Department, Member
 
 
 async def lock_roster(context: VenueContext) -> None:
-    """Serialise the venue's roster writes until the commit. Call it before reading what to change.
+    """Serialize the venue's roster writes until the commit. Call it before reading what to change.
 
     A copy or a swap spans several members, shifts and requests; one lock cannot deadlock.
     """

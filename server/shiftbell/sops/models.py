@@ -33,7 +33,7 @@ class SopVersion(Record):
     sop_id: Mapped[UUID] = mapped_column(ForeignKey("sops.id", ondelete="CASCADE"))
     version: Mapped[int]
     title: Mapped[str]
-    # Serialised `SopStepRead` objects, in order.
+    # Serialized `SopStepRead` objects, in order.
     steps: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
     change_note: Mapped[str] = mapped_column(default="")
     published_by: Mapped[UUID] = mapped_column(ForeignKey("members.id", ondelete="CASCADE"))

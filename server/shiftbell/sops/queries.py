@@ -18,7 +18,7 @@ SUMMARY_COLUMNS = (
 )
 
 
-async def find_sops(context: VenueContext, *conditions: ColumnElement[bool]) -> list[SopRead]:
+async def fetch_sops(context: VenueContext, *conditions: ColumnElement[bool]) -> list[SopRead]:
     rows = await context.session.execute(
         select(
             Sop.id,
@@ -47,12 +47,12 @@ async def find_sops(context: VenueContext, *conditions: ColumnElement[bool]) -> 
 
 
 async def list_sops(context: VenueContext) -> list[SopRead]:
-    return await find_sops(context, SopVersion.version == Sop.version)
+    return await fetch_sops(context, SopVersion.version == Sop.version)
 
 
 async def list_unread_sops(context: VenueContext) -> list[SopRead]:
     """Return the SOPs that apply to the caller and whose current version they have not read."""
-    return await find_sops(
+    return await fetch_sops(
         context,
         SopVersion.version == Sop.version,
         ~Sop.archived,
@@ -63,7 +63,7 @@ async def list_unread_sops(context: VenueContext) -> list[SopRead]:
 
 async def get_sop(context: VenueContext, sop_id: UUID, version: int | None = None) -> SopRead:
     """Return the SOP at `version`, or at its current version if that is None."""
-    sops = await find_sops(
+    sops = await fetch_sops(
         context, Sop.id == sop_id, SopVersion.version == (version or Sop.version)
     )
     if not sops:

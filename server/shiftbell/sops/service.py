@@ -3,21 +3,16 @@ from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
 
-from shiftbell.core.errors import RuleError
 from shiftbell.core.events import Topic
 from shiftbell.notifications.models import NotificationKind
 from shiftbell.notifications.service import notify_members
 from shiftbell.photos.service import attach_photos
+from shiftbell.sops.errors import SopArchivedError
 from shiftbell.sops.models import Sop, SopAcknowledgement, SopVersion
 from shiftbell.sops.queries import get_version_record, list_readers
 from shiftbell.sops.schemas import SopStepRead, SopStepWrite, SopWrite
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import Department
-
-
-class SopArchivedError(RuleError):
-    code = "SOP_ARCHIVED"
-    message = "This procedure is archived. Restore it before editing."
 
 
 def serialize_steps(steps: list[SopStepWrite]) -> list[dict[str, Any]]:
@@ -30,7 +25,7 @@ def serialize_steps(steps: list[SopStepWrite]) -> list[dict[str, Any]]:
     ]
 
 
-async def check_department(context: VenueContext, department_id: UUID | None) -> None:
+async def validate_department(context: VenueContext, department_id: UUID | None) -> None:
     if department_id:
         await context.get_record(Department, department_id)
 
@@ -78,7 +73,7 @@ async def publish_version(context: VenueContext, sop: Sop, body: SopWrite) -> No
 
 
 async def create_sop(context: VenueContext, body: SopWrite) -> Sop:
-    await check_department(context, body.department_id)
+    await validate_department(context, body.department_id)
     sop = Sop(venue_id=context.venue.id, department_id=body.department_id, version=1)
     context.session.add(sop)
     await context.session.flush()
@@ -91,7 +86,7 @@ async def update_sop(context: VenueContext, sop_id: UUID, body: SopWrite) -> Non
     sop = await context.get_record(Sop, sop_id, lock=True)
     if sop.archived:
         raise SopArchivedError
-    await check_department(context, body.department_id)
+    await validate_department(context, body.department_id)
     sop.department_id = body.department_id
     current_version = await get_version_record(context, sop, sop.version)
     if (current_version.title, current_version.steps) != (body.title, serialize_steps(body.steps)):

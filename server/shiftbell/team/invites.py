@@ -7,8 +7,8 @@ from uuid import UUID, uuid4
 from sqlalchemy import delete, or_, select
 
 from shiftbell.core.context import Context
-from shiftbell.core.errors import RuleError
 from shiftbell.core.events import Topic
+from shiftbell.team.errors import InviteUsedError, MemberNotInvitableError
 from shiftbell.team.models import Invite
 from shiftbell.team.permissions import (
     can_manage_role,
@@ -25,16 +25,6 @@ from shiftbell.venues.models import Role
 CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
 CODE_LENGTH = 8
 INVITE_LIFETIME = timedelta(days=7)
-
-
-class MemberNotInvitableError(RuleError):
-    code = "MEMBER_NOT_INVITABLE"
-    message = "Only an active member who has no account yet can be invited."
-
-
-class InviteUsedError(RuleError):
-    code = "INVITE_USED"
-    message = "That code has already been used."
 
 
 async def create_invites(context: VenueContext, body: InviteCreate, *, count: int) -> list[Invite]:

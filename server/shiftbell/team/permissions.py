@@ -2,14 +2,10 @@
 
 from uuid import UUID
 
-from shiftbell.core.errors import ForbiddenError, NotFoundError, RuleError
+from shiftbell.core.errors import ForbiddenError, NotFoundError
+from shiftbell.team.errors import OwnerRoleError
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import Member, Role
-
-
-class OwnerRoleError(RuleError):
-    code = "OWNER_ROLE_FIXED"
-    message = "A venue has one owner. To change who it is, transfer ownership in Settings."
 
 
 def can_manage_role(context: VenueContext, role: Role) -> bool:

@@ -3,7 +3,7 @@
 from sqlalchemy import update
 
 from shiftbell.auth.access import UserContext
-from shiftbell.core.errors import ForbiddenError
+from shiftbell.auth.errors import SharedDeviceError
 from shiftbell.team.events import publish_member_change
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import Member
@@ -24,6 +24,6 @@ async def rename_user(context: UserContext, display_name: str) -> None:
 
 def set_own_pin(context: VenueContext, pin: str | None) -> None:
     if context.kiosk_id:
-        raise ForbiddenError("This can't be done on a shared device.")
+        raise SharedDeviceError
     set_pin(context.settings, context.member, pin)
     publish_member_change(context, context.venue.id)

@@ -4,30 +4,18 @@ from sqlalchemy import select
 
 from shiftbell.auth.access import UserContext
 from shiftbell.auth.throttle import INVITE_THROTTLE
-from shiftbell.core.errors import NotFoundError, RuleError
+from shiftbell.team.errors import (
+    AlreadyAMemberError,
+    InviteExpiredError,
+    InviteUsedError,
+    UnknownInviteError,
+)
 from shiftbell.team.events import publish_member_change
-from shiftbell.team.invites import InviteUsedError
 from shiftbell.team.models import Invite
-from shiftbell.venues.access import MemberDeactivatedError
+from shiftbell.venues.errors import MemberDeactivatedError
 from shiftbell.venues.models import Member, Venue
 from shiftbell.venues.schemas import MembershipRead
 from shiftbell.venues.service import add_user_to_venue, build_membership
-
-
-class UnknownInviteError(NotFoundError):
-    code = "UNKNOWN_INVITE"
-    message = "We don't recognise that code. Check it, or ask your manager for a new one."
-    commits_transaction = True
-
-
-class InviteExpiredError(RuleError):
-    code = "INVITE_EXPIRED"
-    message = "That code has expired. Ask your manager for a new one."
-
-
-class AlreadyAMemberError(RuleError):
-    code = "ALREADY_A_MEMBER"
-    message = "You're already a member of this venue."
 
 
 async def redeem_invite(context: UserContext, code: str) -> MembershipRead:

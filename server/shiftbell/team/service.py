@@ -3,10 +3,10 @@
 from uuid import UUID
 
 from shiftbell.core.errors import InvalidFieldError
+from shiftbell.team.errors import OwnerRoleError
 from shiftbell.team.events import publish_member_change
 from shiftbell.team.invites import revoke_member_invites
 from shiftbell.team.permissions import (
-    OwnerRoleError,
     lock_current_member,
     require_authority,
     require_grantable_role,

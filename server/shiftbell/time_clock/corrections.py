@@ -7,8 +7,8 @@ from uuid import UUID, uuid4
 from shiftbell.approvals.models import ApprovalKind, ApprovalRequest, ReviewStatus
 from shiftbell.approvals.service import close_request, submit_request
 from shiftbell.core.errors import InvalidFieldError, NotFoundError
-from shiftbell.time_clock.descriptions import describe_punches, describe_sequence_error
 from shiftbell.time_clock.errors import InvalidSequenceError, PunchChangedError, WeekApprovedError
+from shiftbell.time_clock.formatting import describe_punches, describe_sequence_error
 from shiftbell.time_clock.models import Punch, PunchSource, PunchType
 from shiftbell.time_clock.review_requests import add_pending_punches
 from shiftbell.time_clock.schemas import PunchCorrection

@@ -39,7 +39,7 @@ async def decide_punch_request(
     await lock_member(context, member_id)
     request = await decide_request(context, request_id, decision, kinds=PUNCH_REQUEST_KINDS)
 
-    statement = select(Punch).where(Punch.request_id == request.id).order_by(Punch.arrival_order)
+    statement = select(Punch).where(Punch.request_id == request.id).order_by(Punch.arrival_index)
     punches = (
         await context.session.scalars(statement.execution_options(populate_existing=True))
     ).all()

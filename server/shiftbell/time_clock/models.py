@@ -59,7 +59,7 @@ class Punch(QueuedWriteColumns, VenueRecord):
     type: Mapped[PunchType]
     source: Mapped[PunchSource]
     # Orders punches with equal `effective_at`.
-    arrival_order: Mapped[int] = mapped_column(BigInteger, Identity())
+    arrival_index: Mapped[int] = mapped_column(BigInteger, Identity())
     # The local date of the clock-in. It is stored so that a change of time zone moves nothing.
     work_date: Mapped[date]
     # Set on a clock-in only.

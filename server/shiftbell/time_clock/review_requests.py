@@ -6,7 +6,7 @@ from shiftbell.approvals.models import ApprovalKind, ApprovalRequest, ReviewStat
 from shiftbell.approvals.service import submit_request
 from shiftbell.core.events import Topic
 from shiftbell.time_clock.admission import HoldReason
-from shiftbell.time_clock.descriptions import describe_early_clock_in, describe_punches
+from shiftbell.time_clock.formatting import describe_early_clock_in, describe_punches
 from shiftbell.time_clock.models import Punch
 from shiftbell.time_clock.sequence import CLOCK_OUT_TIMEOUT
 from shiftbell.time_clock.shift_matching import ShiftMatch

@@ -51,7 +51,7 @@ TIMELINE_STATEMENT = (
         Punch.id
         == func.any(func.array(union_all(COUNTED_PUNCH_IDS, HELD_PUNCH_IDS).scalar_subquery()))
     )
-    .order_by(Punch.arrival_order)
+    .order_by(Punch.arrival_index)
 )
 SESSION_INSERT = insert(WorkSession)
 UPSERT_STATEMENT = SESSION_INSERT.on_conflict_do_update(

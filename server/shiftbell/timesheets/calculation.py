@@ -80,9 +80,9 @@ def build_sessions(
     context: VenueContext, rows: list[SessionRow], terms: PayTerms, week_start: date
 ) -> list[WorkSessionRead]:
     sessions = []
-    hours_so_far = ZERO
+    cumulative_hours = ZERO
     for row in rows:
-        hours_so_far += row.hours or ZERO
+        cumulative_hours += row.hours or ZERO
         rate = terms.hourly_rates[(row.work_date - week_start).days] if terms.hourly_rates else None
         cost = None
         if rate is not None and row.hours is not None:
@@ -91,7 +91,7 @@ def build_sessions(
             WorkSessionRead(
                 **row._asdict(),
                 overtime_hours=compute_overtime_hours(
-                    row.hours or ZERO, hours_so_far, terms.overtime_threshold_hours
+                    row.hours or ZERO, cumulative_hours, terms.overtime_threshold_hours
                 ),
                 hourly_rate=rate,
                 cost=cost,
@@ -102,12 +102,12 @@ def build_sessions(
 
 
 def compute_overtime_hours(
-    session_hours: Decimal, hours_so_far: Decimal, threshold_hours: Decimal | None
+    session_hours: Decimal, cumulative_hours: Decimal, threshold_hours: Decimal | None
 ) -> Decimal:
-    """Return the part of `session_hours` past the threshold. `hours_so_far` includes them."""
+    """Return the part of `session_hours` past the threshold. `cumulative_hours` includes them."""
     if threshold_hours is None:
         return ZERO
-    return min(session_hours, max(hours_so_far - threshold_hours, ZERO))
+    return min(session_hours, max(cumulative_hours - threshold_hours, ZERO))
 
 
 def list_session_flags(row: SessionRow, now: datetime) -> list[TimesheetFlag]:

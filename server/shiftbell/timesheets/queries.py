@@ -71,7 +71,7 @@ async def list_punch_history(
     punches = await context.session.scalars(
         select(Punch)
         .where(or_(is_in_week, Punch.id.in_(session_ids_by_punch_id)))
-        .order_by(Punch.arrival_order)
+        .order_by(Punch.arrival_index)
     )
     names = await get_member_names(context, context.venue.id)
     entries_by_id = {}

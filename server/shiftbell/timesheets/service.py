@@ -2,11 +2,12 @@
 
 from sqlalchemy import delete, select
 
-from shiftbell.core.errors import NotFoundError, RuleError
+from shiftbell.core.errors import NotFoundError
 from shiftbell.core.events import Topic
 from shiftbell.core.local_time import get_week_start
 from shiftbell.time_clock.models import ApprovedWeek
 from shiftbell.timesheets.calculation import build_timesheet, get_pay_terms
+from shiftbell.timesheets.errors import TimesheetChangedError, TimesheetIncompleteError
 from shiftbell.timesheets.records import load_records
 from shiftbell.timesheets.schemas import (
     ReviewedTotals,
@@ -24,14 +25,6 @@ BLOCKER_PHRASES = {
     TimesheetFlag.PENDING_REQUEST: "has a request waiting. Decide it first.",
     TimesheetFlag.ON_SHIFT: "is still clocked in. Approve the week after they clock out.",
 }
-
-
-class TimesheetIncompleteError(RuleError):
-    code = "TIMESHEET_INCOMPLETE"
-
-
-class TimesheetChangedError(RuleError):
-    code = "TIMESHEET_CHANGED"
 
 
 async def approve_timesheets(context: VenueContext, body: TimesheetApproval) -> list[TimesheetWeek]:

@@ -17,6 +17,7 @@ from shiftbell.auth.tokens import TokenKind
 from shiftbell.core.context import Context, PublicContext
 from shiftbell.core.errors import ForbiddenError, InvalidFieldError, UnauthenticatedError
 from shiftbell.venues.context import VenueContext
+from shiftbell.venues.errors import MemberDeactivatedError, NotAMemberError
 from shiftbell.venues.models import Member, Role, Venue
 from shiftbell.venues.pins import check_pin
 
@@ -31,16 +32,6 @@ MEMBERSHIP_STATEMENT = (
     .outerjoin(Venue, Venue.id == Member.venue_id)
     .where(AuthSession.id == bindparam("auth_session_id"))
 )
-
-
-class NotAMemberError(ForbiddenError):
-    code = "NOT_A_MEMBER"
-    message = "You're not a member of this venue."
-
-
-class MemberDeactivatedError(ForbiddenError):
-    code = "MEMBER_DEACTIVATED"
-    message = "Your access to this venue has been turned off. Ask a manager."
 
 
 async def resolve_session_member(

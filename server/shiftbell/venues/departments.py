@@ -4,16 +4,11 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import exists, func, select
 
-from shiftbell.core.errors import RuleError
 from shiftbell.core.events import Topic
 from shiftbell.venues.context import VenueContext
+from shiftbell.venues.errors import DuplicateDepartmentError
 from shiftbell.venues.models import Department
 from shiftbell.venues.schemas import DepartmentCreate, DepartmentUpdate
-
-
-class DuplicateDepartmentError(RuleError):
-    code = "DUPLICATE_DEPARTMENT"
-    message = "You already have a department with that name."
 
 
 async def list_departments(context: VenueContext) -> list[Department]:
@@ -42,7 +37,7 @@ async def update_department(
 
 
 async def save_department(context: VenueContext, department: Department) -> None:
-    # The venue lock serialises the name check between concurrent saves.
+    # The venue lock serializes the name check between concurrent saves.
     await context.session.refresh(context.venue, with_for_update={"key_share": True})
     if not department.archived and await is_name_taken(context, department):
         raise DuplicateDepartmentError

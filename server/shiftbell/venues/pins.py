@@ -7,27 +7,11 @@ from shiftbell.auth.hashing import compute_keyed_hash
 from shiftbell.core.context import Context
 from shiftbell.core.errors import ForbiddenError
 from shiftbell.core.settings import Settings
+from shiftbell.venues.errors import PinLockedError, PinNotSetError, WrongPinError
 from shiftbell.venues.models import Member
 
 MAX_PIN_FAILURES = 5
 PIN_LOCK_DURATION = timedelta(minutes=15)
-
-
-class WrongPinError(ForbiddenError):
-    code = "WRONG_PIN"
-    message = "That PIN isn't right. Try again."
-    commits_transaction = True
-
-
-class PinLockedError(ForbiddenError):
-    code = "PIN_LOCKED"
-    message = "Too many wrong PINs. Wait 15 minutes, or ask a manager to reset it."
-    commits_transaction = True
-
-
-class PinNotSetError(ForbiddenError):
-    code = "PIN_NOT_SET"
-    message = "You don't have a PIN yet. Ask a manager to set one."
 
 
 def hash_pin(settings: Settings, member: Member, pin: str) -> str:

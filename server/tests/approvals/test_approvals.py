@@ -2,9 +2,10 @@ from uuid import UUID, uuid4
 
 import pytest
 
+from shiftbell.approvals.errors import AlreadyDecidedError
 from shiftbell.approvals.models import ApprovalKind, ApprovalRequest
 from shiftbell.approvals.schemas import ApprovalDecision
-from shiftbell.approvals.service import AlreadyDecidedError, decide_request, submit_request
+from shiftbell.approvals.service import decide_request, submit_request
 
 
 @pytest.fixture

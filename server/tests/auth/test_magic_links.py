@@ -2,9 +2,8 @@ from uuid import UUID
 
 import pytest
 
+from shiftbell.auth.errors import WrongCodeError, WrongPasswordError
 from shiftbell.auth.identity import confirm_identity
-from shiftbell.auth.magic_links import WrongCodeError
-from shiftbell.auth.passwords import WrongPasswordError
 from shiftbell.auth.schemas import IdentityProof
 from shiftbell.core.errors import InvalidFieldError
 from tests.auth.accounts import EMAIL, PASSWORD, create_client, log_in, sign_up

@@ -1,4 +1,4 @@
-"""Recognising the header row of a catalogue."""
+"""Recognizing the header row of a catalogue."""
 
 import re
 import unicodedata

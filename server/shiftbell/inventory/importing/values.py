@@ -57,38 +57,42 @@ def split_number(text: str) -> tuple[str, str | None]:
     return GROUPING_PATTERN.sub("", number_text), unit_match[1] if unit_match else None
 
 
-def list_readings(number_text: str) -> dict[str, Decimal]:
+def list_interpretations(number_text: str) -> dict[str, Decimal]:
     """Return the value of `number_text` under each decimal separator that makes it valid."""
     sign = -1 if number_text.startswith("-") else 1
     unsigned_text = number_text[1:].strip() if number_text.startswith(("-", "+")) else number_text
     if not re.match(r"[.,]?\d", unsigned_text):
         return {}
-    readings = {}
+    interpretations = {}
     for decimal_separator, group_separator in ((".", ","), (",", ".")):
         if NUMBER_PATTERNS[decimal_separator].fullmatch(unsigned_text):
             plain_text = unsigned_text.replace(group_separator, "").replace(decimal_separator, ".")
-            readings[decimal_separator] = sign * Decimal(plain_text)
-    return readings
+            interpretations[decimal_separator] = sign * Decimal(plain_text)
+    return interpretations
 
 
 def find_decimal_separators(texts: Iterable[str]) -> set[str]:
     """Return the decimal separators of those `texts` that can be read in only one way."""
-    all_readings = (list_readings(split_number(text)[0]) for text in texts)
-    return {next(iter(readings)) for readings in all_readings if len(readings) == 1}
+    all_interpretations = (list_interpretations(split_number(text)[0]) for text in texts)
+    return {
+        next(iter(interpretations))
+        for interpretations in all_interpretations
+        if len(interpretations) == 1
+    }
 
 
 def parse_number(text: str, *, decimal_separator: str | None, unit: Unit | None) -> Decimal:
     """Read `text`. Only a value such as "1,250" depends on the file's `decimal_separator`."""
     number_text, unit_text = split_number(text)
-    readings = list_readings(number_text)
-    if not readings or len(text) > MAX_NUMBER_LENGTH:
+    interpretations = list_interpretations(number_text)
+    if not interpretations or len(text) > MAX_NUMBER_LENGTH:
         raise CellError("isn't a number.")
     if unit_text and (unit is None or UNITS_BY_SPELLING.get(unit_text.casefold()) is not unit):
         raise CellError("isn't in the item's unit. Enter just the number.")
-    values = sorted(set(readings.values()))
+    values = sorted(set(interpretations.values()))
     if len(values) == 1:
         return values[0]
     if decimal_separator is None:
         fraction, whole = sorted(values, key=abs)
         raise CellError(f"could mean {fraction} or {whole}. Write {fraction}0 or {whole}.")
-    return readings[decimal_separator]
+    return interpretations[decimal_separator]

@@ -4,8 +4,8 @@ from zoneinfo import ZoneInfo
 
 from shiftbell.checklists.run_schemas import ChecklistRunRead
 from shiftbell.core.csv_export import CsvFormat, CsvValue, encode_csv
+from shiftbell.reports.inspection.formatting import describe_outcome, describe_value
 from shiftbell.reports.inspection.record import InspectionLine, InspectionRecord, list_lines
-from shiftbell.reports.inspection.wording import describe_outcome, describe_value
 
 RUN_HEADER = ("Date", "Checklist", "Due", "Status", "Submitted by", "Submitted at")
 ITEM_HEADER = ("Item", "Lowest allowed", "Highest allowed", "Unit", "Answer")

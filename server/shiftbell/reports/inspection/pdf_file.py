@@ -10,8 +10,8 @@ from shiftbell.reports.inspection.document import (
     Cell,
     Document,
 )
+from shiftbell.reports.inspection.formatting import describe_outcome, describe_range, describe_value
 from shiftbell.reports.inspection.record import InspectionLine, InspectionRecord, list_lines
-from shiftbell.reports.inspection.wording import describe_outcome, describe_range, describe_value
 
 # A run of at most this many lines moves to the next page whole.
 MAX_UNSPLIT_LINE_COUNT = 12

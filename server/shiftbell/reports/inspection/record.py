@@ -11,14 +11,14 @@ from sqlalchemy import ColumnElement, select
 from shiftbell.checklists.history import prepare_history
 from shiftbell.checklists.items import ChecklistItem
 from shiftbell.checklists.models import ChecklistAnswer, ChecklistRun, ChecklistTemplate
+from shiftbell.checklists.run_responses import describe_runs
 from shiftbell.checklists.run_schemas import (
     ChecklistAnswerRead,
     ChecklistHistoryRange,
     ChecklistRunRead,
 )
-from shiftbell.checklists.run_views import describe_runs
 from shiftbell.inventory.models import Item, StockMovement
-from shiftbell.reports.inspection.wording import format_number
+from shiftbell.reports.inspection.formatting import format_number
 from shiftbell.venues.context import VenueContext
 
 

@@ -4,18 +4,14 @@ from anyio import to_thread
 from fastapi import APIRouter, Query
 
 from shiftbell.checklists.run_schemas import ChecklistHistoryRange
-from shiftbell.core.csv_export import CsvFormat
 from shiftbell.core.downloads import CsvResponse, PdfResponse, build_file_name
 from shiftbell.reports.inspection.csv_file import render_csv
 from shiftbell.reports.inspection.pdf_file import render_pdf
 from shiftbell.reports.inspection.record import load_inspection_record
+from shiftbell.reports.schemas import InspectionCsvQuery
 from shiftbell.venues.access import ManagerContext
 
 router = APIRouter()
-
-
-class InspectionCsvQuery(ChecklistHistoryRange):
-    csv_format: CsvFormat = CsvFormat.COMMA
 
 
 @router.get("/reports/inspection.pdf", response_class=PdfResponse)

@@ -1,4 +1,4 @@
-"""The set-up state and the stock figures, read together in one statement."""
+"""The set-up state and the stock metrics, read together in one statement."""
 
 from datetime import time
 from decimal import Decimal
@@ -34,7 +34,7 @@ def select_waste_cost(start_parameter: str) -> ScalarSelect[Decimal]:
     )
 
 
-FIGURES_STATEMENT = select(
+METRICS_STATEMENT = select(
     exists().where(Department.venue_id == VENUE_ID).label("has_departments"),
     or_(
         exists().where(Member.venue_id == VENUE_ID, Member.role != Role.OWNER),
@@ -56,7 +56,7 @@ FIGURES_STATEMENT = select(
 )
 
 
-async def get_figures(context: VenueContext) -> tuple[SetupProgress, StockSummary]:
+async def get_metrics(context: VenueContext) -> tuple[SetupProgress, StockSummary]:
     venue = context.venue
     week_start = get_week_start(context.today, venue.week_start_day)
     parameters = {
@@ -64,5 +64,5 @@ async def get_figures(context: VenueContext) -> tuple[SetupProgress, StockSummar
         "day_start": get_instant(context.today, time.min, venue.zone),
         "week_start": get_instant(week_start, time.min, venue.zone),
     }
-    row = (await context.session.execute(FIGURES_STATEMENT, parameters)).one()
+    row = (await context.session.execute(METRICS_STATEMENT, parameters)).one()
     return SetupProgress.model_validate(row), StockSummary.model_validate(row)

@@ -8,8 +8,8 @@ from sqlalchemy import select
 from shiftbell.core.local_time import get_local_date
 from shiftbell.notifications.models import NotificationKind
 from shiftbell.notifications.service import notify_members
+from shiftbell.roster.formatting import format_day_range, format_shift_time
 from shiftbell.roster.intervals import Interval
-from shiftbell.roster.labels import format_day_range, format_shift_time
 from shiftbell.roster.models import Shift
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import Member

@@ -1,0 +1,38 @@
+from shiftbell.core.errors import RuleError
+from shiftbell.inventory.formatting import format_quantity
+from shiftbell.inventory.models import Item
+
+
+class WasteExceedsStockError(RuleError):
+    code = "WASTE_EXCEEDS_STOCK"
+
+    def __init__(self, item: Item) -> None:
+        on_hand = format_quantity(item.on_hand, item.unit)
+        super().__init__(f"That's more than the {on_hand} in stock. Confirm to log it anyway.")
+
+
+class AlreadyReversedError(RuleError):
+    code = "ALREADY_REVERSED"
+    message = "That has already been undone."
+
+
+class CountNotReversibleError(RuleError):
+    code = "COUNT_NOT_REVERSIBLE"
+    message = "A count can't be undone. Count the item again instead."
+
+
+class DuplicateItemError(RuleError):
+    code = "DUPLICATE_ITEM"
+
+    def __init__(self, item: Item) -> None:
+        message = (
+            f"{item.name} is archived. Restore it, or use another name."
+            if item.archived
+            else f"There's already an item called {item.name}."
+        )
+        super().__init__(message, field_errors={"name": message})
+
+
+class UnitFixedError(RuleError):
+    code = "UNIT_FIXED"
+    message = "The unit can't change, because this item's stock history is recorded in it."
