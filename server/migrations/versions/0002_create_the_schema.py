@@ -861,7 +861,7 @@ def upgrade() -> None:
             sa.Enum("self", "kiosk", "edit", name="punchsource", native_enum=False, length=40),
             nullable=False,
         ),
-        sa.Column("arrival_order", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("arrival_index", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("work_date", sa.Date(), nullable=False),
         sa.Column("shift_id", sa.Uuid(), nullable=True),
         sa.Column("is_early", sa.Boolean(), nullable=False),
@@ -1269,7 +1269,7 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
-        "ix_checklist_runs_awaiting_notice",
+        "ix_checklist_runs_unnotified",
         "checklist_runs",
         ["due_at"],
         unique=False,
@@ -1416,7 +1416,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_checklist_runs_venue_id_due_at"), table_name="checklist_runs")
     op.drop_index(op.f("ix_checklist_runs_venue_id_date"), table_name="checklist_runs")
     op.drop_index(
-        "ix_checklist_runs_awaiting_notice",
+        "ix_checklist_runs_unnotified",
         table_name="checklist_runs",
         postgresql_where=sa.text("completed_at IS NULL AND NOT is_overdue_notified"),
     )

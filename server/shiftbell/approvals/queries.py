@@ -8,6 +8,7 @@ from shiftbell.approvals.models import ApprovalRequest, ReviewStatus
 from shiftbell.approvals.schemas import ApprovalRequestRead
 from shiftbell.approvals.service import can_decide
 from shiftbell.core.pagination import Page, fetch_page
+from shiftbell.notifications.inbox import NAME_PLACEHOLDER
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.members import get_member_names
 
@@ -65,7 +66,7 @@ async def describe_requests(
             subject_id=request.subject_id,
             work_date=request.work_date,
             summary=(
-                request.summary.replace("{name}", names[request.other_member_id])
+                request.summary.replace(NAME_PLACEHOLDER, names[request.other_member_id])
                 if request.other_member_id
                 else request.summary
             ),

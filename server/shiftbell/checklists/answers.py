@@ -14,7 +14,7 @@ from shiftbell.checklists.notifications import notify_out_of_range
 from shiftbell.checklists.run_schemas import ChecklistAnswerCreate
 from shiftbell.checklists.runs import pin_sop_version, require_assignment
 from shiftbell.core.events import Topic
-from shiftbell.core.queued_writes import QueuedWrite, compute_effective_at
+from shiftbell.core.queued_writes import QueuedWrite
 from shiftbell.photos.service import attach_photos
 from shiftbell.venues.context import VenueContext
 
@@ -107,10 +107,7 @@ def build_entry_columns(
         "at": context.now,
         "device_at": body.device_at,
         "device_id": body.device_id,
-        "effective_at": compute_effective_at(
-            device_at=body.device_at,
-            sent_at=body.sent_at,
-            at=context.now,
-            not_before=max(device_times, default=None),
+        "effective_at": body.get_effective_at(
+            context.now, not_before=max(device_times, default=None)
         ),
     }

@@ -12,11 +12,9 @@ from shiftbell.checklists.models import ChecklistRun, ChecklistTemplate
 from shiftbell.checklists.schedule import Occurrence, list_occurrences
 from shiftbell.core.context import Context
 from shiftbell.core.events import Topic, publish_event
-from shiftbell.core.local_time import get_local_date, list_dates
+from shiftbell.core.local_time import ONE_DAY, get_local_date, list_dates
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import Venue
-
-ONE_DAY = timedelta(days=1)
 
 
 def build_generation_condition(tomorrow: date) -> ColumnElement[bool]:

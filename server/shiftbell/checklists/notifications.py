@@ -2,8 +2,6 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
-
 from shiftbell.checklists.items import ChecklistItem
 from shiftbell.checklists.models import ChecklistRun
 from shiftbell.core.context import Context
@@ -11,8 +9,7 @@ from shiftbell.notifications.models import NotificationKind
 from shiftbell.notifications.service import notify_members
 from shiftbell.time_clock.queries import list_open_sessions
 from shiftbell.venues.context import VenueContext
-from shiftbell.venues.members import list_manager_ids
-from shiftbell.venues.models import Member
+from shiftbell.venues.members import list_department_member_ids, list_manager_ids
 
 
 async def notify_out_of_range(
@@ -41,17 +38,12 @@ async def notify_overdue(context: Context, run: ChecklistRun) -> None:
     )
 
 
-async def list_clocked_in_member_ids(context: Context, run: ChecklistRun) -> list[UUID]:
+async def list_clocked_in_member_ids(context: Context, run: ChecklistRun) -> set[UUID]:
     """Return the members of the department of `run` who are on shift or on a break."""
-    work_sessions = await list_open_sessions(context, run.venue_id)
-    clocked_in_ids = [
+    clocked_in_ids = {
         work_session.member_id
-        for work_session in work_sessions
+        for work_session in await list_open_sessions(context, run.venue_id)
         if not work_session.is_missing_clock_out
-    ]
-    member_ids = await context.session.scalars(
-        select(Member.id).where(
-            Member.id.in_(clocked_in_ids), Member.department_ids.contains([run.department_id])
-        )
-    )
-    return list(member_ids)
+    }
+    member_ids = await list_department_member_ids(context, run.venue_id, run.department_id)
+    return clocked_in_ids & member_ids

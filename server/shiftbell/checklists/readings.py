@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, func, literal_column, select
 from sqlalchemy.dialects.postgresql import JSONB
 
-from shiftbell.checklists.items import ChecklistItem
+from shiftbell.checklists.items import ChecklistItem, find_item
 from shiftbell.checklists.models import ChecklistAnswer, ChecklistRun, ChecklistTemplate
 from shiftbell.checklists.run_schemas import ChecklistReading
 from shiftbell.core.errors import NotFoundError
@@ -46,7 +46,7 @@ async def list_item_readings(
         ChecklistAnswer.number.is_not(None),
     )
     # An item that was since removed from the template still has its readings.
-    if not readings and all(item["id"] != str(item_id) for item in template.items):
+    if not readings and find_item(template.items, item_id) is None:
         raise NotFoundError
     return readings
 

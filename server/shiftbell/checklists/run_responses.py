@@ -7,7 +7,6 @@ from uuid import UUID
 from sqlalchemy import Uuid, any_, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
-from shiftbell.checklists.generation import ONE_DAY
 from shiftbell.checklists.items import get_current_answers, parse_items, sort_answers
 from shiftbell.checklists.models import ChecklistAnswer, ChecklistRun
 from shiftbell.checklists.run_schemas import (
@@ -16,6 +15,7 @@ from shiftbell.checklists.run_schemas import (
     ChecklistRunStatus,
     ChecklistRunSummary,
 )
+from shiftbell.core.local_time import ONE_DAY
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.members import get_member_names
 

@@ -7,7 +7,7 @@ from sqlalchemy import Select, and_, func, or_, select
 from sqlalchemy.orm import defer
 
 from shiftbell.checklists.errors import NotAssignedError, NotOnDemandError
-from shiftbell.checklists.generation import ONE_DAY, build_run_columns, generate_runs
+from shiftbell.checklists.generation import build_run_columns, generate_runs
 from shiftbell.checklists.models import ChecklistRun, ChecklistTemplate, ScheduleKind
 from shiftbell.checklists.run_responses import describe_runs, summarize_run
 from shiftbell.checklists.run_schemas import (
@@ -18,8 +18,8 @@ from shiftbell.checklists.run_schemas import (
 from shiftbell.checklists.schedule import Occurrence
 from shiftbell.core.errors import DuplicateRecordError
 from shiftbell.core.events import Topic
-from shiftbell.core.local_time import get_local_date
-from shiftbell.core.queued_writes import compute_effective_at, is_synced_late
+from shiftbell.core.local_time import ONE_DAY, get_local_date
+from shiftbell.core.queued_writes import is_synced_late
 from shiftbell.sops.models import SopVersion
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import Member
@@ -88,9 +88,7 @@ async def start_run(context: VenueContext, body: ChecklistRunStart) -> Checklist
             raise DuplicateRecordError
         return existing_run
     require_assignment(context, template.department_id)
-    started_at = compute_effective_at(
-        device_at=body.device_at, sent_at=body.sent_at, at=context.now
-    )
+    started_at = body.get_effective_at(context.now)
     # An offline device cannot know of a deactivation, and its queued answers need this run.
     is_available = template.active or is_synced_late(effective_at=started_at, at=context.now)
     if not is_available or template.schedule_kind is not ScheduleKind.ON_DEMAND:

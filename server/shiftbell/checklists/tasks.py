@@ -3,12 +3,12 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 
-from shiftbell.checklists.generation import ONE_DAY, build_generation_condition, generate_runs
+from shiftbell.checklists.generation import build_generation_condition, generate_runs
 from shiftbell.checklists.models import ChecklistRun, ChecklistTemplate
 from shiftbell.checklists.notifications import notify_overdue
 from shiftbell.core.context import Context
 from shiftbell.core.events import Topic, publish_event
-from shiftbell.core.local_time import get_local_date
+from shiftbell.core.local_time import ONE_DAY, get_local_date
 from shiftbell.core.periodic_tasks import PeriodicTask
 from shiftbell.venues.models import Venue
 

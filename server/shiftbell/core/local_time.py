@@ -3,6 +3,8 @@
 from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
+ONE_DAY = timedelta(days=1)
+
 
 def get_local_date(instant: datetime, zone: ZoneInfo) -> date:
     return instant.astimezone(zone).date()
@@ -24,6 +26,10 @@ def get_range_bounds(start_date: date, end_date: date, zone: ZoneInfo) -> tuple[
 def get_week_start(local_date: date, week_start_day: int) -> date:
     """Return the first date of the week of `local_date`; `week_start_day` 0 is Monday."""
     return local_date - timedelta(days=(local_date.weekday() - week_start_day) % 7)
+
+
+def get_week_end(week_start: date) -> date:
+    return week_start + timedelta(days=6)
 
 
 def list_dates(start_date: date, end_date: date) -> list[date]:

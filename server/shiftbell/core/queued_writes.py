@@ -19,6 +19,11 @@ class QueuedWrite(ApiModel):
     sent_at: Instant | None = None
     device_id: UUID | None = None
 
+    def get_effective_at(self, at: datetime, *, not_before: datetime | None = None) -> datetime:
+        return compute_effective_at(
+            device_at=self.device_at, sent_at=self.sent_at, at=at, not_before=not_before
+        )
+
 
 class QueuedWriteColumns:
     """`at` is the server's time of receipt. Calculations use `effective_at`."""

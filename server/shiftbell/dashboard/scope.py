@@ -1,10 +1,8 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select
-
 from shiftbell.venues.context import VenueContext
-from shiftbell.venues.models import Member
+from shiftbell.venues.members import list_department_member_ids
 
 
 @dataclass(frozen=True)
@@ -25,10 +23,7 @@ class Scope:
 async def load_scope(context: VenueContext) -> Scope:
     if context.is_manager:
         return Scope(context, frozenset())
-    member_ids = await context.session.scalars(
-        select(Member.id).where(
-            Member.venue_id == context.venue.id,
-            Member.department_ids.overlap(context.member.department_ids),
-        )
+    member_ids = await list_department_member_ids(
+        context, context.venue.id, *context.member.department_ids
     )
     return Scope(context, frozenset(member_ids))

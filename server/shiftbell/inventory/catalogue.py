@@ -13,7 +13,6 @@ from shiftbell.inventory.ledger import append_movement, build_movement, change_u
 from shiftbell.inventory.models import Item, MovementKind, StockMovement
 from shiftbell.inventory.schemas import ItemCreate, ItemUpdate
 from shiftbell.venues.context import VenueContext
-from shiftbell.venues.models import Venue
 
 PLAIN_PUNCTUATION = str.maketrans("\u2018’“”–—", "''\"\"--")
 
@@ -22,13 +21,6 @@ def get_name_key(name: str) -> str:
     """Ignore case, spacing and the punctuation that keyboards substitute automatically."""
     folded_name = unicodedata.normalize("NFKC", name).casefold().translate(PLAIN_PUNCTUATION)
     return " ".join(folded_name.split())
-
-
-async def lock_catalogue(context: VenueContext) -> None:
-    """Serialize the venue's catalogue edits, so that a name check holds until the commit."""
-    await context.session.execute(
-        select(Venue.id).where(Venue.id == context.venue.id).with_for_update(key_share=True)
-    )
 
 
 async def require_unused_name(context: VenueContext, name: str) -> None:
@@ -78,7 +70,7 @@ def apply_changes(context: VenueContext, item: Item, changes: ItemUpdate) -> Non
 
 
 async def create_item(context: VenueContext, body: ItemCreate) -> Item:
-    await lock_catalogue(context)
+    await context.lock_venue()
     await require_unused_name(context, body.name)
     item = build_item(context, body)
     context.session.add(item)
@@ -90,7 +82,7 @@ async def create_item(context: VenueContext, body: ItemCreate) -> Item:
 
 
 async def update_item(context: VenueContext, item_id: UUID, body: ItemUpdate) -> Item:
-    await lock_catalogue(context)
+    await context.lock_venue()
     item = await lock_item(context, item_id)
     if body.name and get_name_key(body.name) != item.name_key:
         await require_unused_name(context, body.name)

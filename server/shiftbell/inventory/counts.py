@@ -19,7 +19,7 @@ async def create_count(context: VenueContext, body: CountCreate) -> None:
         return
     require_stock_access(context)
 
-    line_times = [compute_line_time(context, body, line.device_at) for line in body.lines]
+    line_times = [correct_device_time(context, body, line.device_at) for line in body.lines]
     count = StockCount(
         id=body.id,
         venue_id=context.venue.id,
@@ -27,7 +27,7 @@ async def create_count(context: VenueContext, body: CountCreate) -> None:
         member_id=context.member.id,
         started_at=min(line_times),
         completed_at=max(
-            *line_times, compute_line_time(context, body, body.device_at or context.now)
+            *line_times, correct_device_time(context, body, body.device_at or context.now)
         ),
     )
     context.session.add(count)
@@ -41,7 +41,7 @@ async def create_count(context: VenueContext, body: CountCreate) -> None:
     context.publish_event(Topic.INVENTORY)
 
 
-def compute_line_time(context: VenueContext, body: CountCreate, device_at: datetime) -> datetime:
+def correct_device_time(context: VenueContext, body: CountCreate, device_at: datetime) -> datetime:
     return compute_effective_at(device_at=device_at, sent_at=body.sent_at, at=context.now)
 
 
@@ -55,7 +55,7 @@ async def record_line(
     if line.counted is None:
         return
     counted_at = ledger.keep_device_order(
-        compute_line_time(context, body, line.device_at),
+        correct_device_time(context, body, line.device_at),
         later_movements,
         device_id=body.device_id,
         device_at=line.device_at,

@@ -8,7 +8,6 @@ from sqlalchemy import bindparam, exists, or_, select
 
 from shiftbell.approvals.models import ApprovalRequest
 from shiftbell.checklists.models import ChecklistAnswer
-from shiftbell.core.queued_writes import compute_effective_at
 from shiftbell.inventory import ledger
 from shiftbell.inventory.access import require_stock_access
 from shiftbell.inventory.errors import WasteExceedsStockError
@@ -78,9 +77,7 @@ async def resolve_answer_id(context: VenueContext, answer_id: UUID | None) -> UU
 
 
 async def resolve_effective_at(context: VenueContext, body: MovementCreate) -> datetime:
-    effective_at = compute_effective_at(
-        device_at=body.device_at, sent_at=body.sent_at, at=context.now
-    )
+    effective_at = body.get_effective_at(context.now)
     if body.device_id is None or effective_at == body.device_at:
         return effective_at
     later_movements = await ledger.list_movements_after(context, [body.item_id], effective_at)

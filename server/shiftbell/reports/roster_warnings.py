@@ -2,11 +2,10 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
-from datetime import timedelta
 from uuid import UUID
 
 from shiftbell.checklists.templates import list_venue_occurrences
-from shiftbell.core.local_time import get_range_bounds, get_week_start
+from shiftbell.core.local_time import ONE_DAY, get_range_bounds, get_week_end, get_week_start
 from shiftbell.reports import roster_warning_rules as rules
 from shiftbell.reports.schemas import RosterWarning, RosterWarningKind
 from shiftbell.roster.models import Shift
@@ -17,8 +16,6 @@ from shiftbell.roster.unavailability import list_unavailability
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import Department
 
-ONE_DAY = timedelta(days=1)
-
 
 async def list_surrounding_shifts(
     context: VenueContext, roster_range: RosterRange
@@ -27,7 +24,7 @@ async def list_surrounding_shifts(
     first_week_start = get_week_start(roster_range.start_date, context.venue.week_start_day)
     last_week_start = get_week_start(roster_range.end_date, context.venue.week_start_day)
     statement = select_shifts_between(
-        context, first_week_start - 2 * ONE_DAY, last_week_start + 6 * ONE_DAY
+        context, first_week_start - 2 * ONE_DAY, get_week_end(last_week_start)
     )
     shifts = await context.session.scalars(
         statement.where(Shift.member_id.is_not(None), build_visibility_filter(context))

@@ -3,25 +3,15 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import select
-
+from shiftbell.core.formatting import format_day_range
 from shiftbell.core.local_time import get_local_date
 from shiftbell.notifications.models import NotificationKind
 from shiftbell.notifications.service import notify_members
-from shiftbell.roster.formatting import format_day_range, format_shift_time
+from shiftbell.roster.formatting import format_shift_time
 from shiftbell.roster.intervals import Interval
 from shiftbell.roster.models import Shift
 from shiftbell.venues.context import VenueContext
-from shiftbell.venues.models import Member
-
-
-async def list_department_member_ids(context: VenueContext, *department_ids: UUID) -> set[UUID]:
-    member_ids = await context.session.scalars(
-        select(Member.id).where(
-            Member.venue_id == context.venue.id, Member.department_ids.overlap(department_ids)
-        )
-    )
-    return set(member_ids)
+from shiftbell.venues.members import list_department_member_ids
 
 
 async def notify_about_shift(
@@ -62,7 +52,9 @@ async def notify_shift_edited(
     if shift.member_id:
         await notify_about_shift(context, shift, [shift.member_id], title="You have a new shift")
     elif shift.start > context.now:
-        member_ids = await list_department_member_ids(context, shift.department_id)
+        member_ids = await list_department_member_ids(
+            context, context.venue.id, shift.department_id
+        )
         await notify_about_shift(
             context,
             shift,
@@ -89,7 +81,7 @@ async def notify_shifts_published(context: VenueContext, shifts: Sequence[Shift]
     department_ids = {
         shift.department_id for shift in shifts if not shift.member_id and shift.start > context.now
     }
-    eligible_ids = await list_department_member_ids(context, *department_ids)
+    eligible_ids = await list_department_member_ids(context, context.venue.id, *department_ids)
     await notify_members(
         context,
         member_ids=eligible_ids - rostered_ids - {context.member.id},

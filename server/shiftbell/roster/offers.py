@@ -15,10 +15,11 @@ from shiftbell.roster.errors import (
 )
 from shiftbell.roster.formatting import format_shift_time
 from shiftbell.roster.models import Shift, ShiftOffer, ShiftStatus
-from shiftbell.roster.notifications import list_department_member_ids, notify_about_shift
+from shiftbell.roster.notifications import notify_about_shift
 from shiftbell.roster.queries import get_visible_shift
 from shiftbell.roster.validation import get_active_member, lock_roster, validate_no_overlap
 from shiftbell.venues.context import VenueContext
+from shiftbell.venues.members import list_department_member_ids
 
 
 async def get_upcoming_shift(context: VenueContext, shift_id: UUID) -> Shift:
@@ -86,7 +87,9 @@ async def offer_shift(context: VenueContext, shift_id: UUID, swap_shift_id: UUID
         title = "{name} would like to swap"
         body = f"Their {shift_time} for your {format_shift_time(swap_shift, context.venue.zone)}"
     else:
-        recipient_ids = await list_department_member_ids(context, shift.department_id)
+        recipient_ids = await list_department_member_ids(
+            context, context.venue.id, shift.department_id
+        )
         title, body = "{name} is offering a shift", shift_time
 
     context.session.add(

@@ -11,15 +11,15 @@ from shiftbell.approvals.models import ApprovalKind, ApprovalRequest, ReviewStat
 from shiftbell.approvals.service import close_request, submit_request
 from shiftbell.core.errors import ForbiddenError, InvalidFieldError, NotFoundError
 from shiftbell.core.events import Topic
+from shiftbell.core.formatting import format_day_range
 from shiftbell.notifications.models import NotificationKind
 from shiftbell.notifications.service import notify_members
 from shiftbell.roster.errors import TimeOffClosedError, TimeOffOverlapError
-from shiftbell.roster.formatting import format_day_range
 from shiftbell.roster.models import TimeOff
 from shiftbell.roster.schemas import TimeOffCreate, TimeOffRead
 from shiftbell.roster.validation import get_active_member, lock_roster
 from shiftbell.venues.context import VenueContext
-from shiftbell.venues.models import Member
+from shiftbell.venues.members import select_department_member_ids
 
 ACTIVE_STATUSES = (ReviewStatus.PENDING, ReviewStatus.APPROVED)
 
@@ -33,10 +33,7 @@ def build_absence_filter(
     is_caller = member_id_column == context.member.id
     if not context.is_supervisor_or_above:
         return is_caller
-    supervised_ids = select(Member.id).where(
-        Member.venue_id == context.venue.id,
-        Member.department_ids.overlap(context.member.department_ids),
-    )
+    supervised_ids = select_department_member_ids(context.venue.id, *context.member.department_ids)
     return or_(is_caller, member_id_column.in_(supervised_ids))
 
 

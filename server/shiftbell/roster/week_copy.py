@@ -12,6 +12,7 @@ from sqlalchemy import select
 from shiftbell.approvals.models import ReviewStatus
 from shiftbell.core.errors import InvalidFieldError
 from shiftbell.core.events import Topic
+from shiftbell.core.local_time import get_week_end
 from shiftbell.roster import queries
 from shiftbell.roster.intervals import has_overlap, has_time_off_overlap, move_interval
 from shiftbell.roster.models import Shift, TimeOff
@@ -109,7 +110,7 @@ async def copy_week(context: VenueContext, body: WeekCopy) -> WeekCopyReport:
     await lock_roster(context)
     source_range = RosterRange.model_construct(
         start_date=body.source_week_start,
-        end_date=body.source_week_start + timedelta(days=6),
+        end_date=get_week_end(body.source_week_start),
         department_id=body.department_id,
     )
     sources = await queries.list_shifts(

@@ -43,7 +43,7 @@ async def load_members(
             hourly_rate=rate_history.get_rate(member.id, context.today),
             payroll_id=member.payroll_id,
             email=email,
-            is_pin_locked=bool(member.pin_locked_until and member.pin_locked_until > context.now),
+            is_pin_locked=member.is_pin_locked(context.now),
         )
         for member, email in rows
     ]

@@ -5,6 +5,8 @@ from datetime import datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from shiftbell.core.formatting import format_day, format_time
+from shiftbell.core.local_time import get_local_date
 from shiftbell.time_clock.models import Punch, PunchType
 from shiftbell.time_clock.sequence import ClockState, SequenceError, sort_punches
 
@@ -21,15 +23,6 @@ STATE_PHRASES = {
 }
 
 
-def format_time(instant: datetime, zone: ZoneInfo) -> str:
-    return f"{instant.astimezone(zone):%H:%M}"
-
-
-def format_day(instant: datetime, zone: ZoneInfo) -> str:
-    local_time = instant.astimezone(zone)
-    return f"{local_time:%a} {local_time.day} {local_time:%b}"
-
-
 def describe_early_clock_in(clock_in: Punch, shift_start: datetime, zone: ZoneInfo) -> str:
     return f"{describe_punches([clock_in], zone)} for a shift at {format_time(shift_start, zone)}"
 
@@ -40,7 +33,8 @@ def describe_punches(
     """Return, for example, "Tue 12 Jan: clock-in 09:00, clock-out 17:00 → 16:00"."""
     phrases_by_day: dict[str, list[str]] = {}
     for punch in sort_punches(punches):
-        phrases = phrases_by_day.setdefault(format_day(punch.effective_at, zone), [])
+        day = format_day(get_local_date(punch.effective_at, zone))
+        phrases = phrases_by_day.setdefault(day, [])
         phrases.append(describe_punch(punch, zone, replaced_punches or {}))
     return "; ".join(f"{day}: {', '.join(phrases)}" for day, phrases in phrases_by_day.items())
 
@@ -57,6 +51,7 @@ def describe_punch(punch: Punch, zone: ZoneInfo, replaced_punches: Mapping[UUID,
 
 def describe_sequence_error(error: SequenceError, zone: ZoneInfo) -> str:
     instant = error.punch.effective_at
+    day = format_day(get_local_date(instant, zone))
     problem = STATE_PHRASES[error.state]
     if error.is_too_late:
         problem = "makes the shift longer than 24 hours"
@@ -64,5 +59,5 @@ def describe_sequence_error(error: SequenceError, zone: ZoneInfo) -> str:
         problem = "has no break start before it"
     return (
         f"The {PUNCH_LABELS[error.punch.type]} at {format_time(instant, zone)} "
-        f"on {format_day(instant, zone)} {problem}. Check the times on the timesheet."
+        f"on {day} {problem}. Check the times on the timesheet."
     )

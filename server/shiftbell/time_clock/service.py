@@ -1,12 +1,10 @@
 """Records the punches that members make."""
 
-from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
 
 from shiftbell.core.errors import DuplicateRecordError
-from shiftbell.core.queued_writes import compute_effective_at
 from shiftbell.time_clock.admission import (
     HoldReason,
     build_refusal,
@@ -36,7 +34,7 @@ async def record_punch(context: VenueContext, body: PunchCreate) -> Punch:
     if existing_punch := await find_existing_punch(context, body.id):
         return existing_punch
 
-    timeline = await load_timeline(context, context.member.id, [get_effective_at(context, body)])
+    timeline = await load_timeline(context, context.member.id, [body.get_effective_at(context.now)])
     source = PunchSource.KIOSK if context.kiosk_id else PunchSource.SELF
     punch = build_punch(context, body, timeline, source)
 
@@ -76,14 +74,6 @@ async def find_existing_punch(context: VenueContext, punch_id: UUID) -> Punch | 
     return punch
 
 
-def get_effective_at(
-    context: VenueContext, body: PunchCreate, not_before: datetime | None = None
-) -> datetime:
-    return compute_effective_at(
-        device_at=body.device_at, sent_at=body.sent_at, at=context.now, not_before=not_before
-    )
-
-
 def build_punch(
     context: VenueContext, body: PunchCreate, timeline: Timeline, source: PunchSource
 ) -> Punch:
@@ -102,7 +92,9 @@ def build_punch(
         at=context.now,
         device_at=body.device_at,
         device_id=body.device_id,
-        effective_at=get_effective_at(context, body, max(earlier_times_on_device, default=None)),
+        effective_at=body.get_effective_at(
+            context.now, not_before=max(earlier_times_on_device, default=None)
+        ),
         is_early=False,
         is_void=False,
     )

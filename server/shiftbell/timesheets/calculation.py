@@ -4,7 +4,7 @@ from datetime import date, datetime, timedelta
 from decimal import Decimal
 from uuid import UUID, uuid5
 
-from shiftbell.core.local_time import list_dates
+from shiftbell.core.local_time import get_week_end, list_dates
 from shiftbell.core.money import round_hours, round_money
 from shiftbell.time_clock.sequence import has_timed_out
 from shiftbell.timesheets.records import MemberRow, PayTerms, SessionRow, TimesheetRecords
@@ -17,7 +17,6 @@ from shiftbell.timesheets.schemas import (
 from shiftbell.venues.context import VenueContext
 
 ZERO = Decimal("0.00")
-LAST_DAY_OFFSET = timedelta(days=6)
 FLAGS_BY_URGENCY = list(TimesheetFlag)
 BLOCKING_FLAGS = {
     TimesheetFlag.MISSING_CLOCK_OUT,
@@ -35,7 +34,7 @@ def build_timesheet(
     sessions = build_sessions(context, rows, terms, week_start)
 
     flags = {flag for session in sessions for flag in session.flags}
-    if any(week_start <= day <= week_start + LAST_DAY_OFFSET for day in member.pending_dates):
+    if any(week_start <= day <= get_week_end(week_start) for day in member.pending_dates):
         flags.add(TimesheetFlag.PENDING_REQUEST)
     if sessions and not terms.hourly_rates and context.is_manager:
         flags.add(TimesheetFlag.RATE_MISSING)
@@ -71,7 +70,7 @@ def get_pay_terms(
         return terms._replace(hourly_rates=[])
     if approved_terms:
         return approved_terms
-    dates = list_dates(week_start, week_start + LAST_DAY_OFFSET)
+    dates = list_dates(week_start, get_week_end(week_start))
     rates = [records.rate_history.get_rate(member_id, day) for day in dates]
     return terms._replace(hourly_rates=[rate for rate in rates if rate is not None])
 

@@ -1,16 +1,15 @@
 """The payroll CSV, by work session or by member."""
 
 from collections.abc import Iterator, Mapping, Sequence
-from datetime import datetime
 from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from anyio import to_thread
 from sqlalchemy import select
 
 from shiftbell.core.csv_export import CsvValue, encode_csv
+from shiftbell.core.formatting import format_time
 from shiftbell.core.local_time import get_week_start, list_dates
 from shiftbell.core.money import round_money
 from shiftbell.timesheets.calculation import ZERO, build_timesheet
@@ -71,6 +70,7 @@ def generate_rows(
     records: TimesheetRecords,
     department_names: Mapping[UUID, str],
 ) -> Iterator[CsvRow]:
+    zone = context.venue.zone
     for member in records.members:
         entries = list_member_sessions(context, query, records, member)
         is_by_member = query.group_by is ExportGrouping.MEMBER
@@ -83,8 +83,10 @@ def generate_rows(
                 "Name": member.display_name,
                 "Department": join_distinct([department_names.get(key) for key in department_ids]),
                 "Date": session.work_date,
-                "Clock in": format_local_time(session.clock_in_at, context.venue.zone),
-                "Clock out": format_local_time(session.clock_out_at, context.venue.zone),
+                "Clock in": format_time(session.clock_in_at, zone),
+                "Clock out": format_time(session.clock_out_at, zone)
+                if session.clock_out_at
+                else None,
                 "From": query.start_date,
                 "To": query.end_date,
                 **sum_sessions(context, group),
@@ -142,10 +144,6 @@ def trim_rate(rate: Decimal | None, context: VenueContext) -> Decimal | None:
         return None
     rounded_rate = round_money(rate, context.venue.currency)
     return rounded_rate if rounded_rate == rate else rate.normalize()
-
-
-def format_local_time(instant: datetime | None, zone: ZoneInfo) -> str | None:
-    return f"{instant.astimezone(zone):%H:%M}" if instant else None
 
 
 def join_distinct(texts: Sequence[str | None]) -> str:

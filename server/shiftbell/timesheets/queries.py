@@ -4,11 +4,15 @@ from uuid import UUID
 from sqlalchemy import exists, or_, select
 
 from shiftbell.core.errors import ForbiddenError
-from shiftbell.core.local_time import get_range_bounds, get_week_start
+from shiftbell.core.local_time import (
+    get_range_bounds,
+    get_week_end,
+    get_week_start,
+)
 from shiftbell.roster.models import Shift, ShiftStatus
 from shiftbell.time_clock.corrections import can_correct_punches
 from shiftbell.time_clock.models import Punch, WorkSession
-from shiftbell.timesheets.calculation import BLOCKING_FLAGS, LAST_DAY_OFFSET, build_timesheet
+from shiftbell.timesheets.calculation import BLOCKING_FLAGS, build_timesheet
 from shiftbell.timesheets.records import can_read_timesheet, load_records
 from shiftbell.timesheets.schemas import (
     MemberTimesheet,
@@ -64,7 +68,7 @@ async def list_punch_history(
     session_ids_by_punch_id = {
         punch_id: session_id for session_id, punch_ids in sessions for punch_id in punch_ids
     }
-    week_end = timesheet.week_start + LAST_DAY_OFFSET
+    week_end = get_week_end(timesheet.week_start)
     is_in_week = (Punch.member_id == timesheet.member_id) & Punch.work_date.between(
         timesheet.week_start, week_end
     )
@@ -86,7 +90,7 @@ async def list_punch_history(
 async def list_missed_shifts(
     context: VenueContext, timesheet: TimesheetWeek
 ) -> list[RosteredShift]:
-    week_end = timesheet.week_start + LAST_DAY_OFFSET
+    week_end = get_week_end(timesheet.week_start)
     start, end = get_range_bounds(timesheet.week_start, week_end, context.venue.zone)
     shifts = await context.session.scalars(
         select(Shift)

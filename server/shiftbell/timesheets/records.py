@@ -10,7 +10,7 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, func, select, true
 
-from shiftbell.core.local_time import get_range_bounds, get_week_start
+from shiftbell.core.local_time import get_range_bounds, get_week_end, get_week_start
 from shiftbell.roster.models import Shift, ShiftStatus
 from shiftbell.team.rates import RateHistory, load_rate_history
 from shiftbell.time_clock.models import IS_PENDING, ApprovedWeek, Punch, WorkSession
@@ -143,7 +143,7 @@ async def load_records(
         sessions_statement = sessions_statement.where(WorkSession.member_id == member_id)
     week_start_day = context.venue.week_start_day
     start_date = get_week_start(start_date, week_start_day)
-    end_date = get_week_start(end_date, week_start_day) + timedelta(days=6)
+    end_date = get_week_end(get_week_start(end_date, week_start_day))
     start, end = get_range_bounds(start_date, end_date, context.venue.zone)
     venue_parameters = {"venue_id": context.venue.id}
     date_parameters = venue_parameters | {"start_date": start_date, "end_date": end_date}

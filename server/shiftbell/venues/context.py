@@ -58,6 +58,12 @@ class VenueContext(Context):
     def publish_event(self, *topics: Topic) -> None:
         publish_event(self.session, self.venue.id, *topics)
 
+    async def lock_venue(self) -> None:
+        """Serialize the edits that check a name for uniqueness in the venue, until the commit."""
+        await self.session.execute(
+            select(Venue.id).where(Venue.id == self.venue.id).with_for_update(key_share=True)
+        )
+
     async def get_record(
         self, model: type[RecordT], record_id: UUID, *, lock: bool = False
     ) -> RecordT:

@@ -37,8 +37,7 @@ async def update_department(
 
 
 async def save_department(context: VenueContext, department: Department) -> None:
-    # The venue lock serializes the name check between concurrent saves.
-    await context.session.refresh(context.venue, with_for_update={"key_share": True})
+    await context.lock_venue()
     if not department.archived and await is_name_taken(context, department):
         raise DuplicateDepartmentError
     context.session.add(department)

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import and_, or_, select
+from sqlalchemy import Select, and_, or_, select
 
 from shiftbell.core.context import Context
 from shiftbell.venues.models import Member, Role
@@ -31,3 +31,16 @@ async def list_manager_ids(
         )
     )
     return list(member_ids)
+
+
+def select_department_member_ids(venue_id: UUID, *department_ids: UUID) -> Select[UUID]:
+    return select(Member.id).where(
+        Member.venue_id == venue_id, Member.department_ids.overlap(department_ids)
+    )
+
+
+async def list_department_member_ids(
+    context: Context, venue_id: UUID, *department_ids: UUID
+) -> set[UUID]:
+    statement = select_department_member_ids(venue_id, *department_ids)
+    return set(await context.session.scalars(statement))

@@ -92,3 +92,6 @@ class Member(VenueRecord):
     @property
     def has_pin(self) -> bool:
         return self.pin_hash is not None
+
+    def is_pin_locked(self, now: datetime) -> bool:
+        return self.pin_locked_until is not None and self.pin_locked_until > now

@@ -28,7 +28,7 @@ def check_pin(context: Context, member: Member, pin: str) -> ForbiddenError | No
     """Count the attempt on the locked row `member`, and return the refusal if there is one."""
     if member.pin_hash is None:
         return PinNotSetError()
-    if member.pin_locked_until and member.pin_locked_until > context.now:
+    if member.is_pin_locked(context.now):
         return PinLockedError()
     if hmac.compare_digest(member.pin_hash, hash_pin(context.settings, member, pin)):
         member.pin_failure_count = 0

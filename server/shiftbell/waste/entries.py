@@ -7,6 +7,8 @@ from anyio import to_thread
 from sqlalchemy import select
 
 from shiftbell.core.csv_export import CsvValue, encode_csv
+from shiftbell.core.formatting import format_time
+from shiftbell.core.local_time import get_local_date
 from shiftbell.core.pagination import Page
 from shiftbell.inventory.models import Item, StockMovement
 from shiftbell.inventory.queries import fetch_movement_page
@@ -61,10 +63,9 @@ async def export_entries(context: VenueContext, query: WasteExportQuery) -> byte
 
     def iterate_rows() -> Iterator[tuple[CsvValue, ...]]:
         for entry in entries:
-            local_time = entry.effective_at.astimezone(context.venue.zone)
             yield (
-                local_time.date(),
-                f"{local_time:%H:%M}",
+                get_local_date(entry.effective_at, context.venue.zone),
+                format_time(entry.effective_at, context.venue.zone),
                 entry.name,
                 -entry.qty.normalize(),
                 entry.unit,

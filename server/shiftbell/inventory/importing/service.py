@@ -10,6 +10,7 @@ from sqlalchemy import select
 from shiftbell.core.errors import InvalidInputError
 from shiftbell.core.events import Topic
 from shiftbell.inventory import catalogue
+from shiftbell.inventory.errors import UnitFixedError
 from shiftbell.inventory.importing.rows import InvalidRowError, ParsedRow, parse_table
 from shiftbell.inventory.importing.schemas import ImportAction, ImportedRow, ImportResult, RowError
 from shiftbell.inventory.importing.tables import Table
@@ -65,7 +66,7 @@ async def plan_rows(
         Item.venue_id == context.venue.id, Item.name_key.in_(rows_by_name_key)
     )
     if lock:
-        await catalogue.lock_catalogue(context)
+        await context.lock_venue()
         statement = statement.order_by(Item.id).with_for_update(key_share=True)
     items = {item.name_key: item for item in await context.session.scalars(statement)}
     ids_with_movements = await catalogue.filter_ids_with_movements(
@@ -87,7 +88,7 @@ def plan_row(row: ParsedRow, item: Item | None, *, has_movements: bool) -> Impor
     if item is None and row.values.unit is None:
         raise InvalidRowError(f"{row.name} needs a unit: kg, g, l, ml, each or case.")
     if item and has_movements and row.values.unit not in (None, item.unit):
-        raise InvalidRowError(f"{item.name} is kept in {item.unit}. {catalogue.UnitFixedError()}")
+        raise InvalidRowError(f"{item.name} is kept in {item.unit}. {UnitFixedError.message}")
     # Stock that is already tracked changes by a count, never by an import.
     is_tracked = has_movements or (item is not None and item.last_counted_at is not None)
     opening_stock = None if is_tracked else row.on_hand or None

@@ -1,6 +1,8 @@
 from datetime import date, datetime
 
 from shiftbell.checklists.run_schemas import ChecklistRunRead
+from shiftbell.core.formatting import format_day, format_time
+from shiftbell.core.local_time import get_local_date
 from shiftbell.reports.inspection.document import (
     CONTENT_WIDTH,
     DANGER_COLOR,
@@ -91,7 +93,7 @@ def add_out_of_range_readings(document: Document, record: InspectionRecord) -> N
 def add_run(document: Document, record: InspectionRecord, run: ChecklistRunRead) -> None:
     outcome = describe_outcome(run)
     if run.completed_at:
-        outcome += f" by {run.completed_by_name}, {format_time(record, run, run.completed_at)}"
+        outcome += f" by {run.completed_by_name}, {format_run_time(record, run, run.completed_at)}"
     is_on_time = run.completed_at is not None and not run.is_completed_late
     lines = list_lines(run)
     document.ln(3)
@@ -121,7 +123,7 @@ def build_line_cells(
         value += ", out of range"
     if line.is_replaced:
         value += " (replaced later)"
-    author = f"{answer.member_name}, {format_time(record, run, answer.effective_at)}"
+    author = f"{answer.member_name}, {format_run_time(record, run, answer.effective_at)}"
     if answer.is_synced_late:
         author += " (synced late)"
     value_color = DANGER_COLOR if answer.out_of_range else TEXT_COLOR
@@ -144,13 +146,12 @@ def format_date(local_date: date) -> str:
 
 
 def format_instant(record: InspectionRecord, instant: datetime) -> str:
-    local_time = instant.astimezone(record.zone)
-    return f"{local_time:%a} {local_time.day} {local_time:%b %Y, %H:%M}"
+    local_date = get_local_date(instant, record.zone)
+    return f"{format_day(local_date)} {local_date.year}, {format_time(instant, record.zone)}"
 
 
-def format_time(record: InspectionRecord, run: ChecklistRunRead, instant: datetime) -> str:
+def format_run_time(record: InspectionRecord, run: ChecklistRunRead, instant: datetime) -> str:
     """Return the time alone if `instant` is on the date of `run`, and with its date otherwise."""
-    local_time = instant.astimezone(record.zone)
-    return (
-        f"{local_time:%H:%M}" if local_time.date() == run.date else format_instant(record, instant)
-    )
+    if get_local_date(instant, record.zone) == run.date:
+        return format_time(instant, record.zone)
+    return format_instant(record, instant)

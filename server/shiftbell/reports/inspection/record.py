@@ -17,8 +17,8 @@ from shiftbell.checklists.run_schemas import (
     ChecklistHistoryRange,
     ChecklistRunRead,
 )
+from shiftbell.inventory.formatting import format_quantity
 from shiftbell.inventory.models import Item, StockMovement
-from shiftbell.reports.inspection.formatting import format_number
 from shiftbell.venues.context import VenueContext
 
 
@@ -82,7 +82,7 @@ async def load_linked_waste(
     )
     waste_by_answer_id = defaultdict(list)
     for answer_id, qty, unit, item_name in rows:
-        waste_by_answer_id[answer_id].append(f"{item_name}, {format_number(-qty)} {unit}")
+        waste_by_answer_id[answer_id].append(f"{item_name}, {format_quantity(-qty, unit)}")
     return waste_by_answer_id
 
 
