@@ -24,10 +24,11 @@ const AGGREGATE_TAGS = ['dashboard', 'reports', 'kiosk'];
 
 /** The other topics that change a tag's replies: the clock, for one, lists the member's shifts. */
 const DEPENDENCIES_BY_TAG: Record<string, Topic[] | undefined> = {
-  checklists: ['team'],
+  checklists: ['sops', 'team'],
   posts: ['team'],
+  sops: ['team'],
   time_clock: ['roster'],
-  timesheets: ['roster'],
+  timesheets: ['roster', 'venues'],
 };
 
 export function getQueryTags({ queryKey }: Pick<Query, 'queryKey'>): string[] {

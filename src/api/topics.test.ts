@@ -1,0 +1,12 @@
+import { isQueryAffected } from './topics';
+
+test.each([
+  { tag: 'roster', topic: 'roster', isAffected: true },
+  { tag: 'dashboard', topic: 'waste', isAffected: true },
+  { tag: 'time_clock', topic: 'roster', isAffected: true },
+  { tag: 'timesheets', topic: 'roster', isAffected: true },
+  { tag: 'checklists', topic: 'team', isAffected: true },
+  { tag: 'roster', topic: 'time_clock', isAffected: false },
+])('the $topic topic affects a $tag query: $isAffected', ({ tag, topic, isAffected }) => {
+  expect(isQueryAffected({ queryKey: [{ tags: [tag] }] }, [topic])).toBe(isAffected);
+});
