@@ -5,8 +5,9 @@ import type { Role } from '@/api/generated';
 
 import { saveContactSheets } from './contactSheet';
 import { test } from './fixtures';
+import { applyFontScale } from './fontScale';
 import { goOffline, isApiUrl } from './page';
-import { getScreenshotPath, THEMES } from './screens';
+import { getScreenshotPath, SCREEN, THEMES } from './screens';
 import type { TestServer } from './server';
 import { createEmptyVenue, createTestVenue, signInToDemo, type TestMember } from './venue';
 
@@ -97,6 +98,7 @@ export function defineScenes(feature: string, scenes: Scene[]): void {
       const member = await signIn(server, scene);
       const page = await devices.createPage(member);
       await openScene(page, await resolvePath(scene, member), scene, { server, setTime });
+      if (SCREEN.fontScale) await applyFontScale(page, SCREEN.fontScale);
       for (const theme of THEMES) {
         await page.emulateMedia({ colorScheme: theme });
         await setTimeout(IDLE_DURATION_MS / 2);

@@ -6,12 +6,19 @@ const SCREENS = [
   { name: 'phone', viewport: { width: 390, height: 844 }, sheetColumnCount: 5 },
   { name: 'small', viewport: { width: 320, height: 568 }, sheetColumnCount: 5 },
   { name: 'tablet', viewport: { width: 820, height: 1180 }, sheetColumnCount: 3 },
+  {
+    name: 'large-text',
+    viewport: { width: 390, height: 844 },
+    sheetColumnCount: 5,
+    fontScale: 1.3,
+  },
 ];
 
 function getScreen(name: string) {
   const screen = SCREENS.find((candidate) => candidate.name === name);
-  if (!screen) throw new Error(`SCREEN must be phone, small or tablet, not "${name}".`);
-  return screen;
+  if (screen) return screen;
+  const screenNames = SCREENS.map((candidate) => candidate.name).join(', ');
+  throw new Error(`SCREEN must be one of ${screenNames}, not "${name}".`);
 }
 
 export const SCREEN = getScreen(process.env.SCREEN ?? 'phone');
