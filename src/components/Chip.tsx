@@ -1,6 +1,8 @@
 import { clsx } from 'clsx';
-import { Pressable } from 'react-native';
+import { use, useEffect, useState } from 'react';
+import { type LayoutRectangle, Pressable } from 'react-native';
 
+import { CenterChipContext } from './ChipRow';
 import { DepartmentDot } from './DepartmentDot';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -26,12 +28,20 @@ export function Chip({
 }: ChipProps) {
   const color = isSelected ? 'primary' : 'text';
   const iconName = role === 'checkbox' && isSelected ? 'checkmark' : icon;
+  const centerChip = use(CenterChipContext);
+  const [layout, setLayout] = useState<LayoutRectangle>();
+
+  useEffect(() => {
+    if (isSelected && role === 'radio' && layout) centerChip?.(layout);
+  }, [centerChip, isSelected, layout, role]);
+
   return (
     <Pressable
       role={role}
       aria-label={label}
       aria-checked={role === 'button' ? undefined : isSelected}
       hitSlop={4}
+      onLayout={(event) => setLayout(event.nativeEvent.layout)}
       onPress={() => onPress()}
       className={clsx(
         'min-h-9 max-w-[280px] flex-row items-center gap-1.5 rounded-chip border px-3 py-1.5 active:opacity-60',

@@ -1,21 +1,35 @@
-import type { PropsWithChildren } from 'react';
-import { ScrollView, View } from 'react-native';
+import { createContext, type PropsWithChildren, useCallback, useRef, useState } from 'react';
+import { type LayoutRectangle, ScrollView, View } from 'react-native';
+
+/** Scrolls the enclosing row so that the chip with this layout is centred. */
+export const CenterChipContext = createContext<((layout: LayoutRectangle) => void) | null>(null);
 
 /** Lays out chips: scrolling to the screen's edges, or on several lines with `isWrapped`. */
 export function ChipRow({
   isWrapped = false,
   children,
 }: PropsWithChildren<{ isWrapped?: boolean }>) {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [rowWidth, setRowWidth] = useState(0);
+  const centerChip = useCallback(
+    ({ x, width }: LayoutRectangle) => {
+      if (rowWidth > 0)
+        scrollViewRef.current?.scrollTo({ x: Math.max(0, x + (width - rowWidth) / 2) });
+    },
+    [rowWidth],
+  );
+
   if (isWrapped) return <View className="flex-row flex-wrap gap-2">{children}</View>;
   return (
-    <View className="-mx-4 -my-1">
+    <View className="-mx-4 -my-1" onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-2 px-4 py-1"
       >
-        {children}
+        <CenterChipContext value={centerChip}>{children}</CenterChipContext>
       </ScrollView>
     </View>
   );

@@ -38,7 +38,7 @@ export function EmptyView({
           </Text>
         ) : null}
       </View>
-      {action && <Button className="min-w-[148px]" {...action} />}
+      {action && <Button className="mt-1 min-w-[168px] max-w-full" {...action} />}
       {children}
     </Card>
   );

@@ -70,11 +70,14 @@ export function PinKeypad({ value, onChange, error, isDisabled }: PinKeypadProps
           />
         ))}
       </View>
-      {error ? (
-        <Text role="alert" variant="captionStrong" color="danger" className="text-center">
-          {error}
-        </Text>
-      ) : null}
+      {/* The line is reserved, so that an error does not move the keys under a finger. */}
+      <View className="-my-2 min-h-5 justify-center">
+        {error ? (
+          <Text role="alert" variant="captionStrong" color="danger" className="text-center">
+            {error}
+          </Text>
+        ) : null}
+      </View>
       {DIGIT_ROWS.map((digits) => (
         <View key={digits.join('')} className="flex-row gap-6">
           {digits.map(renderDigit)}

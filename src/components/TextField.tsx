@@ -10,6 +10,8 @@ import { useInputStyle } from './useInputStyle';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
   ref?: Ref<TextInput>;
+  /** A currency symbol, drawn at the start of the box. */
+  prefix?: string;
   /** A unit, drawn at the end of the box. */
   suffix?: string | null;
   /** A control drawn before the box. */
@@ -25,6 +27,7 @@ export function TextField({
   hint,
   error,
   className,
+  prefix,
   suffix,
   leading,
   secureTextEntry,
@@ -49,6 +52,11 @@ export function TextField({
             inputProps.editable === false && 'opacity-60',
           )}
         >
+          {prefix ? (
+            <Text color="textMuted" className="-mr-2.5 pl-3.5">
+              {prefix}
+            </Text>
+          ) : null}
           <TextInput
             aria-label={label}
             {...inputStyle}

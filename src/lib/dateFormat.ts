@@ -14,6 +14,11 @@ import { getLocale } from './locale';
 import { memoize } from './memoize';
 
 const REFERENCE_MONDAY = '2024-01-01';
+const RELATIVE_DAY_KEYS: Record<number, 'yesterday' | 'today' | 'tomorrow'> = {
+  [-1]: 'yesterday',
+  0: 'today',
+  1: 'tomorrow',
+};
 
 const DATE_STYLES = {
   /** 12 Jan */
@@ -74,10 +79,15 @@ export function formatDateRange({ startDate, endDate }: DateRange, locale = getL
 /** Returns "Today", "Tomorrow", "Yesterday" or the date. */
 export function formatRelativeDay(date: LocalDate, today: LocalDate, locale = getLocale()): string {
   const dayOffset = getDaysBetween(today, date);
-  if (dayOffset === 0) return i18n.t('dates.today');
-  if (dayOffset === 1) return i18n.t('dates.tomorrow');
-  if (dayOffset === -1) return i18n.t('dates.yesterday');
+  const dayKey = RELATIVE_DAY_KEYS[dayOffset];
+  if (dayKey) return i18n.t(`dates.${dayKey}`);
   return formatDate(date, Math.abs(dayOffset) > 180 ? 'withYear' : 'medium', locale);
+}
+
+/** As `formatRelativeDay`, for the middle of a sentence: "due yesterday". */
+export function formatInlineDay(date: LocalDate, today: LocalDate): string {
+  const dayKey = RELATIVE_DAY_KEYS[getDaysBetween(today, date)];
+  return dayKey ? i18n.t(`dates.inline.${dayKey}`) : formatRelativeDay(date, today);
 }
 
 export function formatLocalTime(time: LocalTime, locale = getLocale()): string {

@@ -2,6 +2,7 @@ import {
   formatDate,
   formatDateRange,
   formatDuration,
+  formatInlineDay,
   formatRelativeDay,
   formatTime,
   formatTimer,
@@ -12,7 +13,9 @@ import { decimalSchema, optionalDecimalSchema } from './fieldSchemas';
 import {
   formatDecimalInput,
   formatMoney,
+  formatMoneyInput,
   formatQuantity,
+  getCurrencySymbol,
   parseDecimal,
   roundDecimal,
 } from './numbers';
@@ -97,6 +100,10 @@ describe('date formats', () => {
     expect(formatRelativeDay('2027-01-01', '2026-12-31')).toBe('Tomorrow');
   });
 
+  it('writes a relative day in lower case inside a sentence', () => {
+    expect(formatInlineDay('2026-12-30', '2026-12-31')).toBe('yesterday');
+  });
+
   it.each([
     [45, '45 min'],
     [180, '3h'],
@@ -147,6 +154,21 @@ describe('numbers', () => {
     [0.0045, 'GBP', 'unitCost', '£0.0045'],
   ] as const)('writes %d %s at %s precision as %s', (amount, currency, precision, expected) => {
     expect(formatMoney(amount, currency, precision)).toBe(expected);
+  });
+
+  it.each([
+    [20.8, '20.80'],
+    [800, '800'],
+    [0.0045, '0.0045'],
+  ])('fills a money field with %d as %s', (amount, expected) => {
+    expect(formatMoneyInput(amount)).toBe(expected);
+  });
+
+  it.each([
+    ['GBP', '£'],
+    ['CHF', 'CHF'],
+  ])('gives %s the symbol %s', (currency, expected) => {
+    expect(getCurrencySymbol(currency)).toBe(expected);
   });
 
   it('writes a quantity that rounds to zero without a sign', () => {

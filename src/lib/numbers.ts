@@ -21,6 +21,11 @@ export function formatDecimalInput(value: number | null | undefined): string {
   return getFormatter('en', { maximumFractionDigits: 6, useGrouping: false }).format(value);
 }
 
+/** As `formatDecimalInput`, with 20.8 written as "20.80". */
+export function formatMoneyInput(amount: number | null | undefined): string {
+  return formatDecimalInput(amount).replace(/\.\d$/, '$&0');
+}
+
 /** Rounds half away from zero, as the server does. `toPrecision` removes binary rounding error. */
 export function roundDecimal(value: number, fractionDigits: number): number {
   const scale = 10 ** fractionDigits;
@@ -52,6 +57,11 @@ export function formatHours(hours: number, locale = getLocale()): string {
   return i18n.t('dates.hours', { hours: formatter.format(hours) });
 }
 
+/** Returns "42.5 h". Unlike paid hours, rostered hours are not padded to two decimals. */
+export function formatPlannedHours(hours: number): string {
+  return i18n.t('dates.hours', { hours: formatNumber(hours, 2) });
+}
+
 /** Formats `ratio` 0.6 as "60%". */
 export function formatPercent(ratio: number, locale = getLocale()): string {
   return getFormatter(locale, { style: 'percent' }).format(ratio);
@@ -80,6 +90,11 @@ export function formatMoney(
     ...MONEY_PRECISIONS[precision],
   });
   return formatter.format(roundDecimal(amount, 9) || 0).replace('-', '−');
+}
+
+/** Returns "£" for GBP. Hermes on iOS has no `NumberFormat.formatToParts`. */
+export function getCurrencySymbol(currency: string): string {
+  return formatMoney(0, currency, 'whole').replace(formatNumber(0), '').trim();
 }
 
 /** Spreadsheets in such a locale expect semicolons between the columns of a CSV file. */

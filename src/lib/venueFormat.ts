@@ -1,4 +1,4 @@
-import { formatRelativeDay, formatTime } from './dateFormat';
+import { formatInlineDay, formatRelativeDay, formatTime } from './dateFormat';
 import {
   type Instant,
   type LocalDate,
@@ -7,7 +7,7 @@ import {
   toLocalDate,
   toLocalTime,
 } from './dates';
-import { formatMoney, type MoneyPrecision } from './numbers';
+import { formatMoney, getCurrencySymbol, type MoneyPrecision } from './numbers';
 
 interface VenueSettings {
   timezone: string;
@@ -21,13 +21,11 @@ export function createVenueFormat(
   { timezone, currency, weekStartDay }: VenueSettings,
   today: LocalDate,
 ) {
-  const formatDateTime = (instant: Instant) =>
-    `${formatRelativeDay(toLocalDate(instant, timezone), today)}, ${formatTime(instant, timezone)}`;
-
   return {
     today,
     timezone,
     currency,
+    currencySymbol: getCurrencySymbol(currency),
     weekStartDay,
     toLocalDate: (instant: Instant) => toLocalDate(instant, timezone),
     toLocalTime: (instant: Instant) => toLocalTime(instant, timezone),
@@ -38,12 +36,14 @@ export function createVenueFormat(
     formatTimeRange: (start: Instant, end: Instant) =>
       `${formatTime(start, timezone)} – ${formatTime(end, timezone)}`,
     /** "Today, 09:12". */
-    formatDateTime,
-    /** "09:12" today, and "Yesterday, 09:12" on another day. */
-    formatTimeOrDateTime: (instant: Instant) =>
-      toLocalDate(instant, timezone) === today
-        ? formatTime(instant, timezone)
-        : formatDateTime(instant),
+    formatDateTime: (instant: Instant) =>
+      `${formatRelativeDay(toLocalDate(instant, timezone), today)}, ${formatTime(instant, timezone)}`,
+    /** For the middle of a sentence: "09:12" on `contextDate`, otherwise "yesterday, 09:12". */
+    formatTimeOrDateTime: (instant: Instant, contextDate: LocalDate = today) => {
+      const date = toLocalDate(instant, timezone);
+      const time = formatTime(instant, timezone);
+      return date === contextDate ? time : `${formatInlineDay(date, today)}, ${time}`;
+    },
     formatMoney: (amount: number, precision?: MoneyPrecision) =>
       formatMoney(amount, currency, precision),
   };

@@ -15,10 +15,9 @@ export const STATUS_INTERVAL_MS = 10_000;
  */
 export function useRunStatus(run: ChecklistRunSummary, contextDate?: string) {
   const { t } = useTranslation('checklists');
-  const { today, formatTime, formatDateTime, toLocalDate } = useVenueFormat();
+  const { formatTimeOrDateTime } = useVenueFormat();
   const status = getRunStatus(run, useNow(STATUS_INTERVAL_MS));
-  const formatInstant = (instant: string) =>
-    toLocalDate(instant) === (contextDate ?? today) ? formatTime(instant) : formatDateTime(instant);
+  const formatInstant = (instant: string) => formatTimeOrDateTime(instant, contextDate);
 
   const progress =
     run.completedItemCount > 0

@@ -7,7 +7,7 @@ import { Card } from '@/components/Card';
 import { ProgressBar } from '@/components/ProgressBar';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
-import { formatHours } from '@/lib/numbers';
+import { formatPlannedHours } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 interface ComparisonProps {
@@ -54,7 +54,7 @@ export function LabourCard({ labour: { workedHours, rosteredHours, cost } }: { l
             label={t('labour.hours')}
             worked={workedHours}
             rostered={rosteredHours}
-            formatValue={formatHours}
+            formatValue={formatPlannedHours}
           />
           {cost && (
             <Comparison

@@ -1,15 +1,8 @@
-import { i18n } from '@/i18n';
 import { formatDate, formatDateRange, formatLocalTime, formatTime } from '@/lib/dateFormat';
 import { type DateRange, type LocalTime, toLocalDate } from '@/lib/dates';
 import { getLocale } from '@/lib/locale';
-import { formatNumber } from '@/lib/numbers';
 
 import type { Interval } from './shiftRules';
-
-/** Returns "42.5 h". */
-export function formatPlannedHours(hours: number): string {
-  return i18n.t('dates.hours', { hours: formatNumber(hours, 2) });
-}
 
 /** Leaves out the years of a week that spans New Year, which would not fit the title. */
 export function formatWeekTitle(range: DateRange): string {

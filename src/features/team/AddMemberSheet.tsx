@@ -7,7 +7,7 @@ import { useApiMutation } from '@/api/useApiMutation';
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { FormNumberField, FormTextField } from '@/components/FormFields';
-import { useActiveVenue } from '@/store/activeVenue';
+import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { DepartmentsField } from './AssignmentFields';
 import { PinField } from './PinField';
@@ -15,7 +15,7 @@ import { newMemberSchema } from './schemas';
 
 export function AddMemberSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('team');
-  const { currency } = useActiveVenue().venue;
+  const { currencySymbol } = useVenueFormat();
   const form = useForm({
     resolver: zodResolver(newMemberSchema),
     defaultValues: { displayName: '', departmentIds: [], hourlyRate: '', pin: '' },
@@ -57,7 +57,7 @@ export function AddMemberSheet({ onClose }: { onClose: () => void }) {
           name="hourlyRate"
           label={t('fields.rate')}
           hint={t('fields.rateHint')}
-          suffix={currency}
+          prefix={currencySymbol}
         />
       </FormProvider>
     </BottomSheet>

@@ -6,7 +6,6 @@ import type { TeamMemberRead } from '@/api/generated';
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { FormDateTimeField, FormNumberField } from '@/components/FormFields';
-import { useActiveVenue } from '@/store/activeVenue';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { rateChangeSchema } from './schemas';
@@ -14,8 +13,7 @@ import { useMemberUpdate } from './useMemberUpdate';
 
 export function RateSheet({ member, onClose }: { member: TeamMemberRead; onClose: () => void }) {
   const { t } = useTranslation(['team', 'common']);
-  const { currency } = useActiveVenue().venue;
-  const { today } = useVenueFormat();
+  const { currencySymbol, today } = useVenueFormat();
   const isFirstRate = member.hourlyRate === null;
   const form = useForm({
     resolver: zodResolver(rateChangeSchema),
@@ -47,7 +45,7 @@ export function RateSheet({ member, onClose }: { member: TeamMemberRead; onClose
         name="hourlyRate"
         label={t('fields.rate')}
         hint={t(isFirstRate ? 'rate.firstHint' : 'fields.rateHint')}
-        suffix={currency}
+        prefix={currencySymbol}
       />
       {!isFirstRate && (
         <FormDateTimeField

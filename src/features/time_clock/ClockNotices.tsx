@@ -12,7 +12,7 @@ import type { Clock, ClockPunch } from './useClock';
 function MissingClockOutNotice({ clockIn }: { clockIn: ClockPunch }) {
   const { t } = useTranslation('time_clock');
   const { member } = useActiveVenue();
-  const { formatDateTime, toLocalDate } = useVenueFormat();
+  const { formatTimeOrDateTime, toLocalDate } = useVenueFormat();
   const { data: requests = [] } = useQuery(listPendingRequestsOptions());
   const date = clockIn.workDate ?? toLocalDate(clockIn.effectiveAt);
   const isCorrectionRequested = requests.some(
@@ -25,7 +25,7 @@ function MissingClockOutNotice({ clockIn }: { clockIn: ClockPunch }) {
     <Banner
       isInline
       icon="alert-circle-outline"
-      message={t('missingClockOut', { time: formatDateTime(clockIn.effectiveAt) })}
+      message={t('missingClockOut', { time: formatTimeOrDateTime(clockIn.effectiveAt) })}
       action={{
         label: t('fixMissingClockOut'),
         onPress: () => router.push(`/my-hours?date=${date}`),

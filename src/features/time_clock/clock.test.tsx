@@ -124,7 +124,7 @@ describe('Clock screen', () => {
   it('goes off the clock after 16 hours and asks for the missing time', async () => {
     await renderClock(['in', '11T17:00']);
 
-    expect(await screen.findByText(/No clock-out .*Yesterday, 17:00/)).toBeOnTheScreen();
+    expect(await screen.findByText(/No clock-out .*yesterday, 17:00/)).toBeOnTheScreen();
     expect(screen.getByText('Off')).toBeOnTheScreen();
   });
 

@@ -5,7 +5,8 @@ import type { TimesheetWeek } from '@/api/generated';
 import { Badge } from '@/components/Badge';
 import { ListRow } from '@/components/ListRow';
 import { MemberAvatar } from '@/features/team/MemberAvatar';
-import { formatHours } from '@/lib/numbers';
+import { formatDuration } from '@/lib/dateFormat';
+import { formatHours, formatPlannedHours } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { FlagBadge } from './FlagBadge';
@@ -17,7 +18,7 @@ export function TimesheetRow({ timesheet }: { timesheet: TimesheetWeek }) {
   const flags = timesheet.flags.filter((flag) => flag !== 'on_shift');
   const details = [
     t('shiftCount', { count: workSessions.length }),
-    breakMinutes > 0 && t('breakMinutes', { count: breakMinutes }),
+    breakMinutes > 0 && t('break', { duration: formatDuration(breakMinutes) }),
     overtimeHours > 0 && t('overtime', { hours: formatHours(overtimeHours) }),
   ];
   const badges =
@@ -34,7 +35,7 @@ export function TimesheetRow({ timesheet }: { timesheet: TimesheetWeek }) {
       subtitle={
         workSessions.length > 0
           ? details.filter(Boolean).join(' · ')
-          : t('rostered', { time: formatHours(timesheet.rosteredHours) })
+          : t('rostered', { time: formatPlannedHours(timesheet.rosteredHours) })
       }
       value={formatHours(timesheet.hours)}
       valueCaption={cost === null ? undefined : formatMoney(cost)}

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import type { TimesheetWeek } from '@/api/generated';
 import { ListSkeleton, Skeleton } from '@/components/Skeleton';
 import { StatTile } from '@/components/StatTile';
-import { formatHours, formatNumber } from '@/lib/numbers';
+import { formatDuration } from '@/lib/dateFormat';
+import { formatHours, formatNumber, formatPlannedHours } from '@/lib/numbers';
 import { useHasRole } from '@/store/activeVenue';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
@@ -28,7 +29,7 @@ export function WeekTiles({ timesheets, caption }: WeekTilesProps) {
   const rosterCaption =
     hours > rosteredHours
       ? t('tiles.overRoster', { hours: formatHours(hours - rosteredHours) })
-      : t('tiles.ofRoster', { hours: formatHours(rosteredHours) });
+      : t('tiles.ofRoster', { hours: formatPlannedHours(rosteredHours) });
 
   return (
     <View className="flex-row gap-3">
@@ -49,7 +50,7 @@ export function WeekTiles({ timesheets, caption }: WeekTilesProps) {
       ) : (
         <StatTile
           label={t('tiles.breaks')}
-          value={t('minutes', { count: breakMinutes })}
+          value={formatDuration(breakMinutes)}
           caption={caption}
         />
       )}

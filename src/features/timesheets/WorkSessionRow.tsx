@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { WorkSessionRead } from '@/api/generated';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
-import { formatDate } from '@/lib/dateFormat';
+import { formatDate, formatDuration } from '@/lib/dateFormat';
 import type { LocalDate } from '@/lib/dates';
 import { formatHours } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
@@ -35,7 +35,7 @@ export function WorkSessionRow({ session, onPress }: WorkSessionRowProps) {
   const { clockInAt, clockOutAt, shiftStart, shiftEnd, breakMinutes, hours, cost, flags } = session;
   const details = [
     shiftStart && shiftEnd && t('rostered', { time: formatTimeRange(shiftStart, shiftEnd) }),
-    breakMinutes > 0 && t('breakMinutes', { count: breakMinutes }),
+    breakMinutes > 0 && t('break', { duration: formatDuration(breakMinutes) }),
   ];
   return (
     <ListRow

@@ -8,11 +8,10 @@ import type { Run } from '../runRules';
 /** Returns a function that gives "Amara Okafor, 09:08", naming any day but the run's own. */
 export function useAnswerAuthor(run: Run) {
   const { t } = useTranslation('checklists');
-  const { formatTime, formatDateTime, toLocalDate } = useVenueFormat();
+  const { formatTimeOrDateTime } = useVenueFormat();
 
   return function describeAuthor({ memberName, effectiveAt, isSyncedLate }: ChecklistAnswerRead) {
-    const format = toLocalDate(effectiveAt) === run.date ? formatTime : formatDateTime;
     const key = isSyncedLate ? 'answer.authorSyncedLate' : 'answer.author';
-    return t(key, { name: memberName, time: format(effectiveAt) });
+    return t(key, { name: memberName, time: formatTimeOrDateTime(effectiveAt, run.date) });
   };
 }

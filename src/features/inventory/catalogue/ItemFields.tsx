@@ -7,7 +7,7 @@ import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
 import { Field } from '@/components/Field';
 import { FormNumberField, FormTextField } from '@/components/FormFields';
-import { useActiveVenue } from '@/store/activeVenue';
+import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { getUnitLabel, UNITS } from '../units';
 import { GroupNameField } from './GroupNameField';
@@ -21,7 +21,7 @@ interface ItemFieldsProps {
 
 export function ItemFields({ control, item }: ItemFieldsProps) {
   const { t } = useTranslation('inventory');
-  const { currency } = useActiveVenue().venue;
+  const { currencySymbol } = useVenueFormat();
   const { field: unitField } = useController({ control, name: 'unit' });
   const unitLabel = getUnitLabel(unitField.value);
   const units = item?.hasMovements ? [item.unit] : UNITS;
@@ -46,7 +46,7 @@ export function ItemFields({ control, item }: ItemFieldsProps) {
           control={control}
           name="costPerUnit"
           label={t('form.cost')}
-          suffix={currency}
+          prefix={currencySymbol}
           className="flex-1"
         />
         <FormNumberField

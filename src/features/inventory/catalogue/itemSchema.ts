@@ -9,7 +9,7 @@ import {
   optionalDecimalSchema,
   TEXT_LIMITS,
 } from '@/lib/fieldSchemas';
-import { formatDecimalInput } from '@/lib/numbers';
+import { formatDecimalInput, formatMoneyInput } from '@/lib/numbers';
 
 import { stockLevelSchema, unitCostSchema, UNITS } from '../units';
 
@@ -34,7 +34,7 @@ export function getItemFormValues(item?: ItemRead): ItemFormValues {
   return {
     name: item?.name ?? '',
     unit: item?.unit ?? 'kg',
-    costPerUnit: formatDecimalInput(item?.costPerUnit),
+    costPerUnit: formatMoneyInput(item?.costPerUnit),
     par: formatDecimalInput(item?.par),
     onHand: '',
     area: item?.area ?? '',

@@ -4,9 +4,9 @@ import type { RosterWarning, RosterWarningKind } from '@/api/generated';
 import type { IconName } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { formatDate } from '@/lib/dateFormat';
+import { formatPlannedHours } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
-import { formatPlannedHours } from '../rosterFormat';
 import { useRosterLookups } from '../useRosterLookups';
 
 const ICONS: Record<RosterWarningKind, IconName> = {

@@ -7,9 +7,9 @@ import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { formatDate } from '@/lib/dateFormat';
 import { type DateRange, listDates, type LocalDate } from '@/lib/dates';
+import { formatPlannedHours } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
-import { formatPlannedHours } from '../rosterFormat';
 import { sumHours } from '../shiftRules';
 import { getNameWidth, TRAILING_PADDING } from './gridLayout';
 import { GRID_TEXT_PROPS } from './ShiftBlock';

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
+import { formatPlannedHours } from '@/lib/numbers';
 import { useActiveVenue } from '@/store/activeVenue';
 
-import { formatPlannedHours } from '../rosterFormat';
 import { SLOT_HEIGHT } from './gridLayout';
 import type { MemberRow } from './gridRows';
 import { GRID_TEXT_PROPS } from './ShiftBlock';

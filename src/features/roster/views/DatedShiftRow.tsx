@@ -4,6 +4,7 @@ import type { ShiftCover, ShiftRead } from '@/api/generated';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { formatDate } from '@/lib/dateFormat';
+import { formatPlannedHours } from '@/lib/numbers';
 import { useActiveVenue } from '@/store/activeVenue';
 import { useVenueFormat } from '@/store/useVenueFormat';
 import { useDepartmentShades } from '@/theme/departmentColors';
@@ -11,7 +12,7 @@ import { useThemeColors } from '@/theme/useThemeColors';
 
 import { GRID_TEXT_PROPS } from '../grid/ShiftBlock';
 import { openShiftDetail } from '../openShiftDetail';
-import { formatPlannedHours, joinDetails } from '../rosterFormat';
+import { joinDetails } from '../rosterFormat';
 import { useRosterLookups } from '../useRosterLookups';
 import { ShiftBadge } from './ShiftBadge';
 

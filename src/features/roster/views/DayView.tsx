@@ -6,8 +6,9 @@ import { Button, type ButtonProps } from '@/components/Button';
 import { CardList } from '@/components/CardList';
 import { EmptyView } from '@/components/EmptyView';
 import type { LocalDate } from '@/lib/dates';
+import { formatPlannedHours } from '@/lib/numbers';
 
-import { formatPlannedHours, joinDetails } from '../rosterFormat';
+import { joinDetails } from '../rosterFormat';
 import { type Interval, isOnTimeOff, sumHours } from '../shiftRules';
 import { useRosterLookups } from '../useRosterLookups';
 import type { RosterWeek } from '../useRosterWeek';

@@ -44,7 +44,7 @@ export function TotalCard({ report }: { report: WasteReport }) {
           {t('report.previous', { count: byDay.length, cost: formatMoney(previousTotalCost) })}
         </Text>
       </View>
-      {totalCost > 0 && <WasteChart days={byDay} />}
+      {totalCost > 0 && byDay.length > 1 && <WasteChart days={byDay} />}
     </Card>
   );
 }
