@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyView } from './EmptyView';
 
-export function NoPermissionView({ message }: { message?: string }) {
+export function NoPermissionView() {
   const { t } = useTranslation();
   return (
     <EmptyView
       icon="lock-closed-outline"
       tone="neutral"
       title={t('states.noPermissionTitle')}
-      message={message ?? t('states.noPermissionMessage')}
+      message={t('states.noPermissionMessage')}
     />
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { ItemRead } from '@/api/generated';
-import { NoPermissionView } from '@/components/NoPermissionView';
+import { PermissionGate } from '@/components/PermissionGate';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 
@@ -17,14 +17,15 @@ interface ItemsGateProps {
 /** Renders the screen in `children` once there are items, and until then a screen that says why not. */
 export function ItemsGate({ title, isAllowed = true, children }: ItemsGateProps) {
   const query = useItems();
-  if (isAllowed && query.data?.length) return children(query.data);
   return (
-    <Screen title={title}>
-      {isAllowed ? (
-        <QueryView query={query}>{() => <NoItemsView />}</QueryView>
+    <PermissionGate title={title} isAllowed={isAllowed}>
+      {query.data?.length ? (
+        children(query.data)
       ) : (
-        <NoPermissionView />
+        <Screen title={title}>
+          <QueryView query={query}>{() => <NoItemsView />}</QueryView>
+        </Screen>
       )}
-    </Screen>
+    </PermissionGate>
   );
 }

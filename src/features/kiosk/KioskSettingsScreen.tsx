@@ -11,7 +11,7 @@ import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { EmptyView } from '@/components/EmptyView';
 import { ListRow } from '@/components/ListRow';
-import { NoPermissionView } from '@/components/NoPermissionView';
+import { PermissionGate } from '@/components/PermissionGate';
 import { QueryView } from '@/components/QueryView';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
@@ -98,19 +98,11 @@ function MissingPinsBanner() {
   );
 }
 
-export function KioskSettingsScreen() {
+function KioskSettings() {
   const { t } = useTranslation('kiosk');
-  const isManager = useHasRole('manager');
-  const query = useQuery({ ...listKiosksOptions(), enabled: isManager });
+  const query = useQuery(listKiosksOptions());
   const [isEnrolling, setIsEnrolling] = useState(false);
 
-  if (!isManager) {
-    return (
-      <Screen title={t('settings.title')}>
-        <NoPermissionView />
-      </Screen>
-    );
-  }
   return (
     <Screen
       title={t('settings.title')}
@@ -124,5 +116,14 @@ export function KioskSettingsScreen() {
       <MissingPinsBanner />
       {isEnrolling && <EnrolmentSheet onClose={() => setIsEnrolling(false)} />}
     </Screen>
+  );
+}
+
+export function KioskSettingsScreen() {
+  const { t } = useTranslation('kiosk');
+  return (
+    <PermissionGate title={t('settings.title')} isAllowed={useHasRole('manager')}>
+      <KioskSettings />
+    </PermissionGate>
   );
 }

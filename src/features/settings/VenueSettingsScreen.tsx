@@ -6,7 +6,7 @@ import { updateVenueMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
 import { Button } from '@/components/Button';
 import { FormDropdownField, FormNumberField } from '@/components/FormFields';
-import { NoPermissionView } from '@/components/NoPermissionView';
+import { PermissionGate } from '@/components/PermissionGate';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
@@ -89,10 +89,9 @@ function VenueSettingsForm() {
 
 export function VenueSettingsScreen() {
   const { t } = useTranslation('settings');
-  if (useHasRole('manager')) return <VenueSettingsForm />;
   return (
-    <Screen title={t('venue.title')}>
-      <NoPermissionView />
-    </Screen>
+    <PermissionGate title={t('venue.title')} isAllowed={useHasRole('manager')}>
+      <VenueSettingsForm />
+    </PermissionGate>
   );
 }

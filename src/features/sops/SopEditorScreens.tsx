@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { NoPermissionView } from '@/components/NoPermissionView';
+import { PermissionGate } from '@/components/PermissionGate';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { useHasRole } from '@/store/activeVenue';
@@ -11,23 +11,30 @@ import { useSop } from './sopQueries';
 
 export function NewSopScreen() {
   const { t } = useTranslation('sops');
-  if (useHasRole('manager')) return <SopEditor />;
   return (
-    <Screen title={t('editor.newTitle')}>
-      <NoPermissionView />
+    <PermissionGate title={t('editor.newTitle')} isAllowed={useHasRole('manager')}>
+      <SopEditor />
+    </PermissionGate>
+  );
+}
+
+function SopLoader() {
+  const { t } = useTranslation('sops');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useSop(id);
+  if (query.data) return <SopEditor sop={query.data} />;
+  return (
+    <Screen title={t('editor.editTitle')}>
+      <QueryView query={query}>{() => null}</QueryView>
     </Screen>
   );
 }
 
 export function EditSopScreen() {
   const { t } = useTranslation('sops');
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const isManager = useHasRole('manager');
-  const query = useSop(id);
-  if (isManager && query.data) return <SopEditor sop={query.data} />;
   return (
-    <Screen title={t('editor.editTitle')}>
-      {isManager ? <QueryView query={query}>{() => null}</QueryView> : <NoPermissionView />}
-    </Screen>
+    <PermissionGate title={t('editor.editTitle')} isAllowed={useHasRole('manager')}>
+      <SopLoader />
+    </PermissionGate>
   );
 }

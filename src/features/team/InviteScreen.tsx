@@ -11,7 +11,7 @@ import {
 import { useApiMutation } from '@/api/useApiMutation';
 import { Button } from '@/components/Button';
 import { ListRow } from '@/components/ListRow';
-import { NoPermissionView } from '@/components/NoPermissionView';
+import { PermissionGate } from '@/components/PermissionGate';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
@@ -105,10 +105,9 @@ function InviteTabs() {
 
 export function InviteScreen() {
   const { t } = useTranslation('team');
-  if (useHasRole('manager')) return <InviteTabs />;
   return (
-    <Screen title={t('invite.title')}>
-      <NoPermissionView />
-    </Screen>
+    <PermissionGate title={t('invite.title')} isAllowed={useHasRole('manager')}>
+      <InviteTabs />
+    </PermissionGate>
   );
 }

@@ -7,7 +7,7 @@ import { listTimesheetsOptions } from '@/api/generated/@tanstack/react-query.gen
 import { CardList } from '@/components/CardList';
 import { EmptyView } from '@/components/EmptyView';
 import { IconButton } from '@/components/IconButton';
-import { NoPermissionView } from '@/components/NoPermissionView';
+import { PermissionGate } from '@/components/PermissionGate';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { useHasRole } from '@/store/activeVenue';
@@ -97,10 +97,9 @@ function TeamTimesheetsScreen() {
 
 export function TimesheetsScreen() {
   const { t } = useTranslation('timesheets');
-  if (useHasRole('supervisor')) return <TeamTimesheetsScreen />;
   return (
-    <Screen title={t('title')}>
-      <NoPermissionView />
-    </Screen>
+    <PermissionGate title={t('title')} isAllowed={useHasRole('supervisor')}>
+      <TeamTimesheetsScreen />
+    </PermissionGate>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DropdownField } from '@/components/DropdownField';
 import { EmptyView } from '@/components/EmptyView';
-import { NoPermissionView } from '@/components/NoPermissionView';
+import { PermissionGate } from '@/components/PermissionGate';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { useHasRole } from '@/store/activeVenue';
@@ -12,11 +12,9 @@ import { useHasRole } from '@/store/activeVenue';
 import { useTemplates } from '../useTemplates';
 import { ItemTrend } from './ItemTrend';
 
-/** The readings of a number item. `?templateId=` and `?itemId=` choose the first one shown. */
-export function TrendScreen() {
+function TrendView() {
   const { t } = useTranslation('checklists');
   const { templateId, itemId } = useLocalSearchParams<{ templateId?: string; itemId?: string }>();
-  const isManager = useHasRole('manager');
   const query = useTemplates();
   const [pickedValue, setPickedValue] = useState(`${templateId}/${itemId}`);
 
@@ -36,7 +34,7 @@ export function TrendScreen() {
     options.find((candidate) => candidate.templateId === templateId) ??
     options[0];
 
-  if (isManager && option) {
+  if (option) {
     const itemPicker = (
       <DropdownField
         label={t('trend.item')}
@@ -63,7 +61,17 @@ export function TrendScreen() {
   );
   return (
     <Screen title={t('trend.title')}>
-      {isManager ? <QueryView query={query}>{() => emptyView}</QueryView> : <NoPermissionView />}
+      <QueryView query={query}>{() => emptyView}</QueryView>
     </Screen>
+  );
+}
+
+/** The readings of a number item. `?templateId=` and `?itemId=` choose the first one shown. */
+export function TrendScreen() {
+  const { t } = useTranslation('checklists');
+  return (
+    <PermissionGate title={t('trend.title')} isAllowed={useHasRole('manager')}>
+      <TrendView />
+    </PermissionGate>
   );
 }

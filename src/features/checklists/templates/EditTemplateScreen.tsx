@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyView } from '@/components/EmptyView';
-import { NoPermissionView } from '@/components/NoPermissionView';
+import { PermissionGate } from '@/components/PermissionGate';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { useHasRole } from '@/store/activeVenue';
@@ -10,23 +10,27 @@ import { useHasRole } from '@/store/activeVenue';
 import { useTemplates } from '../useTemplates';
 import { TemplateEditor } from './TemplateEditor';
 
-export function EditTemplateScreen() {
+function TemplateLoader() {
   const { t } = useTranslation('checklists');
   const params = useLocalSearchParams<{ id: string }>();
-  const isManager = useHasRole('manager');
   const query = useTemplates();
   const template = query.data?.find(({ id }) => id === params.id);
 
-  if (isManager && template) return <TemplateEditor source={template} />;
+  if (template) return <TemplateEditor source={template} />;
   return (
     <Screen title={t('editor.title')}>
-      {isManager ? (
-        <QueryView query={query}>
-          {() => <EmptyView icon="search-outline" tone="neutral" title={t('editor.notFound')} />}
-        </QueryView>
-      ) : (
-        <NoPermissionView />
-      )}
+      <QueryView query={query}>
+        {() => <EmptyView icon="search-outline" tone="neutral" title={t('editor.notFound')} />}
+      </QueryView>
     </Screen>
+  );
+}
+
+export function EditTemplateScreen() {
+  const { t } = useTranslation('checklists');
+  return (
+    <PermissionGate title={t('editor.title')} isAllowed={useHasRole('manager')}>
+      <TemplateLoader />
+    </PermissionGate>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ChecklistPreset } from '@/api/generated';
 import { EmptyView } from '@/components/EmptyView';
-import { NoPermissionView } from '@/components/NoPermissionView';
+import { PermissionGate } from '@/components/PermissionGate';
 import { Screen } from '@/components/Screen';
 import { useDepartments } from '@/features/venues/useDepartments';
 import { useHasRole } from '@/store/activeVenue';
@@ -13,16 +13,14 @@ import { useTemplates } from '../useTemplates';
 import { PresetPicker } from './PresetPicker';
 import { TemplateEditor } from './TemplateEditor';
 
-/** Starts from a blank or ready-made template, or from a copy of the template `?copyOf=`. */
-export function NewTemplateScreen() {
+function NewTemplateSteps() {
   const { t } = useTranslation('checklists');
   const { copyOf } = useLocalSearchParams<{ copyOf?: string }>();
-  const isManager = useHasRole('manager');
   const { data: departments } = useDepartments();
   const original = useTemplates().data?.find(({ id }) => id === copyOf);
   const [preset, setPreset] = useState<Partial<ChecklistPreset>>();
 
-  if (isManager && original) {
+  if (original) {
     const name = t('editor.copyName', { name: original.name });
     return <TemplateEditor source={{ ...original, id: undefined, name, active: true }} />;
   }
@@ -42,5 +40,15 @@ export function NewTemplateScreen() {
     ) : (
       <PresetPicker onPick={setPreset} />
     );
-  return <Screen title={t('templates.new')}>{isManager ? content : <NoPermissionView />}</Screen>;
+  return <Screen title={t('templates.new')}>{content}</Screen>;
+}
+
+/** Starts from a blank or ready-made template, or from a copy of the template `?copyOf=`. */
+export function NewTemplateScreen() {
+  const { t } = useTranslation('checklists');
+  return (
+    <PermissionGate title={t('templates.new')} isAllowed={useHasRole('manager')}>
+      <NewTemplateSteps />
+    </PermissionGate>
+  );
 }

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { createItemMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
 import { Button } from '@/components/Button';
-import { NoPermissionView } from '@/components/NoPermissionView';
+import { PermissionGate } from '@/components/PermissionGate';
 import { Screen } from '@/components/Screen';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
 import { useHasRole } from '@/store/activeVenue';
@@ -14,9 +14,8 @@ import { useHasRole } from '@/store/activeVenue';
 import { ItemFields } from './ItemFields';
 import { getItemFormValues, itemSchema, type ItemValues } from './itemSchema';
 
-export function NewItemScreen() {
+function NewItemForm() {
   const { t } = useTranslation('inventory');
-  const isManager = useHasRole('manager');
   const form = useForm({ resolver: zodResolver(itemSchema), defaultValues: getItemFormValues() });
   const { discardDialog, leaveScreen } = useDiscardGuard(form.formState.isDirty);
   const create = useApiMutation({
@@ -53,9 +52,18 @@ export function NewItemScreen() {
   );
 
   return (
-    <Screen title={t('form.newTitle')} footer={isManager && footer}>
-      {isManager ? <ItemFields control={form.control} /> : <NoPermissionView />}
+    <Screen title={t('form.newTitle')} footer={footer}>
+      <ItemFields control={form.control} />
       {discardDialog}
     </Screen>
+  );
+}
+
+export function NewItemScreen() {
+  const { t } = useTranslation('inventory');
+  return (
+    <PermissionGate title={t('form.newTitle')} isAllowed={useHasRole('manager')}>
+      <NewItemForm />
+    </PermissionGate>
   );
 }

@@ -5,7 +5,7 @@ import type { ImportResult } from '@/api/generated';
 import { useApiMutation } from '@/api/useApiMutation';
 import { Button } from '@/components/Button';
 import { FormError } from '@/components/FormFields';
-import { NoPermissionView } from '@/components/NoPermissionView';
+import { PermissionGate } from '@/components/PermissionGate';
 import { Screen } from '@/components/Screen';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
 import { useDeviceServices } from '@/device/useDeviceServices';
@@ -25,9 +25,8 @@ const FILE_TYPES = [
   'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 ];
 
-export function ImportScreen() {
+function ImportSteps() {
   const { t } = useTranslation('inventory');
-  const isManager = useHasRole('manager');
   const { files } = useDeviceServices();
   const [text, setText] = useState('');
   const [preview, setPreview] = useState<{ source: ImportSource; result: ImportResult }>();
@@ -46,14 +45,6 @@ export function ImportScreen() {
   function closePreview() {
     request.reset();
     setPreview(undefined);
-  }
-
-  if (!isManager) {
-    return (
-      <Screen title={t('import.title')}>
-        <NoPermissionView />
-      </Screen>
-    );
   }
 
   if (!preview) {
@@ -104,5 +95,14 @@ export function ImportScreen() {
       <ImportPreview preview={result} />
       {discardDialog}
     </Screen>
+  );
+}
+
+export function ImportScreen() {
+  const { t } = useTranslation('inventory');
+  return (
+    <PermissionGate title={t('import.title')} isAllowed={useHasRole('manager')}>
+      <ImportSteps />
+    </PermissionGate>
   );
 }

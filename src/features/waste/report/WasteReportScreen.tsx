@@ -9,7 +9,7 @@ import { getCsvFormat, useShareExport } from '@/api/useShareExport';
 import { DateRangeChips } from '@/components/DateRangeChips';
 import { EmptyView } from '@/components/EmptyView';
 import { IconButton } from '@/components/IconButton';
-import { NoPermissionView } from '@/components/NoPermissionView';
+import { PermissionGate } from '@/components/PermissionGate';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ListSkeleton, Skeleton } from '@/components/Skeleton';
@@ -89,10 +89,9 @@ function Report() {
 
 export function WasteReportScreen() {
   const { t } = useTranslation('waste');
-  if (useHasRole('supervisor')) return <Report />;
   return (
-    <Screen title={t('report.title')}>
-      <NoPermissionView />
-    </Screen>
+    <PermissionGate title={t('report.title')} isAllowed={useHasRole('supervisor')}>
+      <Report />
+    </PermissionGate>
   );
 }
