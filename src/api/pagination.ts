@@ -1,4 +1,4 @@
-import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { InfiniteData } from '@tanstack/react-query';
 
 export function listPageItems<Item>({ pages }: InfiniteData<{ items: Item[] }>): Item[] {
   return pages.flatMap(({ items }) => items);
@@ -10,7 +10,3 @@ export const CURSOR_PAGINATION = {
   initialPageParam: {},
   getNextPageParam: ({ nextCursor }: { nextCursor: string | null }) => nextCursor,
 };
-
-export function loadNextPage(query: UseInfiniteQueryResult<unknown, unknown>): void {
-  if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-}

@@ -1,10 +1,13 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { GUTTER } from '@/theme/tokens';
 
+import { ScreenPaddingContext } from './screenContexts';
 import { SectionHeader } from './SectionHeader';
+import { ListSkeleton } from './Skeleton';
 import { useRefreshState } from './useRefreshState';
 import { VirtualList } from './VirtualList';
 
@@ -24,7 +27,8 @@ interface CardListProps<Item> {
   /** Drawn when no section has items. */
   empty?: ReactNode;
   onRefresh?: () => unknown;
-  onEndReached?: () => void;
+  /** The infinite query behind `sections`. Its next page loads at the end of the list. */
+  pagedQuery?: UseInfiniteQueryResult<unknown, unknown>;
 }
 
 type ListEntry<Item> =
@@ -59,9 +63,15 @@ export function CardList<Item>({
   footer,
   empty,
   onRefresh,
-  onEndReached,
+  pagedQuery,
 }: CardListProps<Item>) {
   const refreshState = useRefreshState(onRefresh);
+
+  const footerContent = pagedQuery?.isFetchingNextPage ? <ListSkeleton rowCount={2} /> : footer;
+
+  function loadNextPage() {
+    if (pagedQuery?.hasNextPage && !pagedQuery.isFetching) void pagedQuery.fetchNextPage();
+  }
 
   function renderEntry({ item: entry }: { item: ListEntry<Item> }) {
     if (entry.kind === 'title') {
@@ -94,9 +104,13 @@ export function CardList<Item>({
       getItemType={(entry) => entry.kind}
       renderItem={renderEntry}
       ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
-      ListFooterComponent={footer ? <View className="gap-3">{footer}</View> : null}
-      ListEmptyComponent={<View className="gap-3 pb-3">{empty}</View>}
-      onEndReached={onEndReached}
+      ListFooterComponent={footerContent ? <View className="gap-3">{footerContent}</View> : null}
+      ListEmptyComponent={
+        <View className="gap-3 pb-3">
+          <ScreenPaddingContext value>{empty}</ScreenPaddingContext>
+        </View>
+      }
+      onEndReached={loadNextPage}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ padding: GUTTER }}

@@ -6,7 +6,7 @@ export function useRefreshState(refresh: (() => unknown) | undefined) {
   const [refreshing, setRefreshing] = useState(false);
 
   async function handleRefresh() {
-    // A refetch while offline stays pending until the connection returns.
+    // Offline a refetch can only fail, and the banner already says why.
     if (!onlineManager.isOnline()) return;
     setRefreshing(true);
     try {

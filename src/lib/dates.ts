@@ -89,6 +89,10 @@ export function getWeekday(date: LocalDate): number {
   return (parseWallClock(date).getUTCDay() + 6) % 7;
 }
 
+export function listWeekdays(weekStartDay: number): number[] {
+  return Array.from({ length: 7 }, (_, index) => (weekStartDay + index) % 7);
+}
+
 export function getWeekStart(date: LocalDate, weekStartDay: number): LocalDate {
   return addDays(date, -((getWeekday(date) - weekStartDay + 7) % 7));
 }

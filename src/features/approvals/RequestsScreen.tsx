@@ -7,13 +7,12 @@ import {
   listClosedRequestsInfiniteOptions,
   listPendingRequestsOptions,
 } from '@/api/generated/@tanstack/react-query.gen';
-import { CURSOR_PAGINATION, listPageItems, loadNextPage } from '@/api/pagination';
+import { CURSOR_PAGINATION, listPageItems } from '@/api/pagination';
 import { CardList } from '@/components/CardList';
 import { EmptyView } from '@/components/EmptyView';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { ListSkeleton } from '@/components/Skeleton';
 
 import { RequestRow } from './RequestRow';
 
@@ -65,8 +64,7 @@ function ClosedRequests() {
           getKey={getKey}
           renderItem={renderRequest}
           onRefresh={query.refetch}
-          onEndReached={() => loadNextPage(query)}
-          footer={query.isFetchingNextPage && <ListSkeleton rowCount={2} />}
+          pagedQuery={query}
           empty={
             <EmptyView
               icon="file-tray-outline"

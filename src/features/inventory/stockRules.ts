@@ -1,4 +1,5 @@
 import type { ItemRead } from '@/api/generated';
+import { groupBy } from '@/lib/collections';
 import { roundDecimal } from '@/lib/numbers';
 
 import { QUANTITY_DIGITS } from './units';
@@ -32,15 +33,10 @@ export interface ItemGroup {
 
 /** Returns groups in name order, with the unnamed group last. */
 export function groupItems(items: readonly ItemRead[], field: 'area' | 'supplier'): ItemGroup[] {
-  const groupsByName = new Map<string, ItemGroup>();
-  for (const item of items) {
-    const name = item[field];
-    const group = groupsByName.get(name) ?? { name, items: [] };
-    group.items.push(item);
-    groupsByName.set(name, group);
-  }
-  return [...groupsByName.values()].sort(
-    (left, right) =>
-      Number(!left.name) - Number(!right.name) || left.name.localeCompare(right.name),
-  );
+  return [...groupBy(items, (item) => item[field])]
+    .map(([name, group]) => ({ name, items: group }))
+    .sort(
+      (left, right) =>
+        Number(!left.name) - Number(!right.name) || left.name.localeCompare(right.name),
+    );
 }

@@ -2,12 +2,11 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import type { NotificationRead } from '@/api/generated';
 import {
   listNotificationsInfiniteOptions,
   markAllNotificationsReadMutation,
 } from '@/api/generated/@tanstack/react-query.gen';
-import { CURSOR_PAGINATION, listPageItems, loadNextPage } from '@/api/pagination';
+import { CURSOR_PAGINATION, listPageItems } from '@/api/pagination';
 import { invalidateTopics } from '@/api/topics';
 import { useApiMutation } from '@/api/useApiMutation';
 import { CardList } from '@/components/CardList';
@@ -15,6 +14,7 @@ import { EmptyView } from '@/components/EmptyView';
 import { IconButton } from '@/components/IconButton';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
+import { buildDaySections } from '@/lib/daySections';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { NotificationRow } from './NotificationRow';
@@ -23,7 +23,7 @@ import { useUnreadCount } from './useUnreadCount';
 
 export function InboxScreen() {
   const { t } = useTranslation('notifications');
-  const { formatDay, toLocalDate } = useVenueFormat();
+  const { today, toLocalDate } = useVenueFormat();
   const unreadCount = useUnreadCount();
   const query = useInfiniteQuery({
     ...listNotificationsInfiniteOptions(),
@@ -34,15 +34,6 @@ export function InboxScreen() {
     ...markAllNotificationsReadMutation(),
     topics: ['notifications'],
   });
-
-  function groupByDay(notifications: NotificationRead[]) {
-    const itemsByDate = new Map<string, NotificationRead[]>();
-    for (const notification of notifications) {
-      const date = toLocalDate(notification.createdAt);
-      itemsByDate.set(date, [...(itemsByDate.get(date) ?? []), notification]);
-    }
-    return [...itemsByDate].map(([date, items]) => ({ title: formatDay(date), items }));
-  }
 
   return (
     <Screen
@@ -71,11 +62,15 @@ export function InboxScreen() {
       <QueryView query={query}>
         {(notifications) => (
           <CardList
-            sections={groupByDay(notifications)}
+            sections={buildDaySections(
+              notifications,
+              ({ createdAt }) => toLocalDate(createdAt),
+              today,
+            )}
             getKey={({ id }) => id}
             renderItem={(notification) => <NotificationRow notification={notification} />}
             onRefresh={() => invalidateTopics(['notifications'])}
-            onEndReached={() => loadNextPage(query)}
+            pagedQuery={query}
             empty={
               <EmptyView
                 icon="notifications-outline"

@@ -8,7 +8,7 @@ import {
   listFeaturedPostsOptions,
   listPostsInfiniteOptions,
 } from '@/api/generated/@tanstack/react-query.gen';
-import { CURSOR_PAGINATION, listPageItems, loadNextPage } from '@/api/pagination';
+import { CURSOR_PAGINATION, listPageItems } from '@/api/pagination';
 import { invalidateTopics } from '@/api/topics';
 import { Button } from '@/components/Button';
 import { CardList } from '@/components/CardList';
@@ -79,7 +79,7 @@ export function NoticeboardScreen() {
             getKey={({ id }) => id}
             renderItem={(post) => <PostRow post={post} />}
             onRefresh={() => invalidateTopics(['posts'])}
-            onEndReached={() => loadNextPage(feedQuery)}
+            pagedQuery={feedQuery}
             empty={
               <EmptyView
                 icon={KIND_APPEARANCES[kind ?? 'announcement'].icon}

@@ -14,12 +14,11 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
 import { VenueFields } from '@/features/venues/VenueFields';
 import { formatWeekday } from '@/lib/dateFormat';
+import { listWeekdays } from '@/lib/dates';
 import { pickDirtyValues } from '@/lib/pickDirtyValues';
 import { useActiveVenue, useHasRole } from '@/store/activeVenue';
 
 import { toVenueSettingsInput, venueSettingsSchema } from './venueSettingsSchema';
-
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
 function VenueSettingsForm() {
   const { t } = useTranslation(['settings', 'common']);
@@ -62,7 +61,7 @@ function VenueSettingsForm() {
         name="weekStartDay"
         label={t('venue.weekStart')}
         hint={t('venue.weekStartHint')}
-        options={WEEKDAYS.map((day) => ({
+        options={listWeekdays(0).map((day) => ({
           value: String(day),
           label: formatWeekday(day, 'weekday'),
         }))}

@@ -7,6 +7,7 @@ import { ChipRow } from '@/components/ChipRow';
 import { Field } from '@/components/Field';
 import { RowGroup } from '@/components/RowGroup';
 import { useDepartments } from '@/features/venues/useDepartments';
+import { toggleValue } from '@/lib/collections';
 import { useActiveVenue } from '@/store/activeVenue';
 
 import { getAssignableRoles } from './permissions';
@@ -44,11 +45,6 @@ export function DepartmentsField() {
   const { field } = useController({ control, name: 'departmentIds' });
   const { data: departments = [] } = useDepartments();
 
-  function toggleDepartment(departmentId: string) {
-    const otherIds = field.value.filter((id) => id !== departmentId);
-    field.onChange(field.value.includes(departmentId) ? otherIds : [...otherIds, departmentId]);
-  }
-
   if (departments.length === 0) return null;
   return (
     <Field label={t('fields.departments')} hint={t('fields.departmentsHint')}>
@@ -60,7 +56,7 @@ export function DepartmentsField() {
             label={name}
             dotColor={color}
             isSelected={field.value.includes(id)}
-            onPress={() => toggleDepartment(id)}
+            onPress={() => field.onChange(toggleValue(field.value, id))}
           />
         ))}
       </ChipRow>

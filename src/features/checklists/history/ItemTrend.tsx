@@ -10,7 +10,6 @@ import { DateRangeChips } from '@/components/DateRangeChips';
 import { EmptyView } from '@/components/EmptyView';
 import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
-import { ScreenPaddingContext } from '@/components/screenContexts';
 import { Skeleton } from '@/components/Skeleton';
 import { getPresetRange } from '@/lib/dateRanges';
 import { formatQuantity } from '@/lib/numbers';
@@ -80,17 +79,15 @@ export function ItemTrend({ templateId, item, itemPicker }: ItemTrendProps) {
         </>
       }
       empty={
-        <ScreenPaddingContext value>
-          <QueryView query={query} skeleton={<Skeleton height={320} />}>
-            {() => (
-              <EmptyView
-                icon="pulse-outline"
-                title={t('trend.emptyTitle')}
-                message={t('trend.emptyMessage')}
-              />
-            )}
-          </QueryView>
-        </ScreenPaddingContext>
+        <QueryView query={query} skeleton={<Skeleton height={320} />}>
+          {() => (
+            <EmptyView
+              icon="pulse-outline"
+              title={t('trend.emptyTitle')}
+              message={t('trend.emptyMessage')}
+            />
+          )}
+        </QueryView>
       }
       onRefresh={query.refetch}
     />

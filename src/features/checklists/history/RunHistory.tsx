@@ -9,7 +9,7 @@ import {
   getChecklistHistoryTotalsOptions,
   listChecklistHistoryInfiniteOptions,
 } from '@/api/generated/@tanstack/react-query.gen';
-import { CURSOR_PAGINATION, listPageItems, loadNextPage } from '@/api/pagination';
+import { CURSOR_PAGINATION, listPageItems } from '@/api/pagination';
 import { Button } from '@/components/Button';
 import { CardList } from '@/components/CardList';
 import { Chip } from '@/components/Chip';
@@ -18,9 +18,8 @@ import { DateRangeChips } from '@/components/DateRangeChips';
 import { DropdownField } from '@/components/DropdownField';
 import { EmptyView } from '@/components/EmptyView';
 import { QueryView } from '@/components/QueryView';
-import { ScreenPaddingContext } from '@/components/screenContexts';
-import { ListSkeleton } from '@/components/Skeleton';
 import { getPresetRange } from '@/lib/dateRanges';
+import { buildDaySections } from '@/lib/daySections';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { RunRow } from '../RunRow';
@@ -34,7 +33,7 @@ const OUTCOMES = [undefined, 'flagged', 'not_done', 'late', 'done'] as const;
 
 export function RunHistory() {
   const { t } = useTranslation('checklists');
-  const { today, weekStartDay, formatDay } = useVenueFormat();
+  const { today, weekStartDay } = useVenueFormat();
   const { data: templates = [] } = useTemplates();
   const [range, setRange] = useState(() => getPresetRange('last7Days', today, weekStartDay));
   const [templateOption, setTemplateOption] = useState(ALL_TEMPLATES);
@@ -52,8 +51,6 @@ export function RunHistory() {
     initialPageParam: { query: scope },
     select: listPageItems,
   });
-  const runs = query.data ?? [];
-  const dates = [...new Set(runs.map((run) => run.date))];
 
   const header = (
     <>
@@ -101,29 +98,23 @@ export function RunHistory() {
 
   return (
     <CardList
-      sections={dates.map((date) => ({
-        title: formatDay(date),
-        items: runs.filter((run) => run.date === date),
-      }))}
+      sections={buildDaySections(query.data ?? [], ({ date }) => date, today)}
       getKey={(run) => run.id}
       renderItem={(run) => <RunRow run={run} contextDate={run.date} />}
       header={header}
-      footer={query.isFetchingNextPage && <ListSkeleton rowCount={2} />}
       empty={
-        <ScreenPaddingContext value>
-          <QueryView query={query}>
-            {() => (
-              <EmptyView
-                icon="time-outline"
-                title={t('history.emptyTitle')}
-                message={t('history.emptyMessage')}
-              />
-            )}
-          </QueryView>
-        </ScreenPaddingContext>
+        <QueryView query={query}>
+          {() => (
+            <EmptyView
+              icon="time-outline"
+              title={t('history.emptyTitle')}
+              message={t('history.emptyMessage')}
+            />
+          )}
+        </QueryView>
       }
       onRefresh={() => Promise.all([query.refetch(), totalsQuery.refetch()])}
-      onEndReached={() => loadNextPage(query)}
+      pagedQuery={query}
     />
   );
 }

@@ -10,7 +10,9 @@ import { Field } from '@/components/Field';
 import { FormDateTimeField, FormTimeField } from '@/components/FormFields';
 import { IconButton } from '@/components/IconButton';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { toggleValue } from '@/lib/collections';
 import { formatWeekday } from '@/lib/dateFormat';
+import { listWeekdays } from '@/lib/dates';
 import { useNow } from '@/lib/useNow';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
@@ -26,22 +28,17 @@ function WeekdayField({ control }: ControlProps) {
   const { weekStartDay } = useVenueFormat();
   const { field, fieldState } = useController({ control, name: 'days' });
   const { value: days, onChange } = field;
-  const weekdays = Array.from({ length: 7 }, (_, index) => (weekStartDay + index) % 7);
-
-  function toggleDay(day: number) {
-    onChange(days.includes(day) ? days.filter((other) => other !== day) : [...days, day]);
-  }
 
   return (
     <Field label={t('editor.days')} error={fieldState.error?.message}>
       <ChipRow isWrapped>
-        {weekdays.map((day) => (
+        {listWeekdays(weekStartDay).map((day) => (
           <Chip
             key={day}
             role="checkbox"
             label={formatWeekday(day)}
             isSelected={days.includes(day)}
-            onPress={() => toggleDay(day)}
+            onPress={() => onChange(toggleValue(days, day))}
           />
         ))}
       </ChipRow>

@@ -10,6 +10,7 @@ import { QueryView } from '@/components/QueryView';
 import { SearchField } from '@/components/SearchField';
 import { useDepartments } from '@/features/venues/useDepartments';
 import { i18n } from '@/i18n';
+import { groupBy } from '@/lib/collections';
 import { matchesSearch } from '@/lib/search';
 
 import { describeSchedule, getChecklistIcon } from '../descriptions';
@@ -23,12 +24,14 @@ export function TemplateList() {
 
   function buildSections(templates: ChecklistTemplateRead[]) {
     const matches = templates.filter(({ name }) => matchesSearch(searchText, name));
-    const activeMatches = matches.filter(({ active }) => active);
-    const departmentIds = new Set(activeMatches.map(({ departmentId }) => departmentId));
+    const activeGroups = groupBy(
+      matches.filter(({ active }) => active),
+      ({ departmentId }) => departmentId,
+    );
     return [
-      ...[...departmentIds].map((departmentId) => ({
+      ...[...activeGroups].map(([departmentId, items]) => ({
         title: departments.find(({ id }) => id === departmentId)?.name,
-        items: activeMatches.filter((template) => template.departmentId === departmentId),
+        items,
       })),
       { title: t('templates.inactive'), items: matches.filter(({ active }) => !active) },
     ];

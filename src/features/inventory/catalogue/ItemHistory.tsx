@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { MovementEntry } from '@/api/generated';
 import { listItemMovementsInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
-import { CURSOR_PAGINATION, listPageItems, loadNextPage } from '@/api/pagination';
+import { CURSOR_PAGINATION, listPageItems } from '@/api/pagination';
 import { invalidateTopics } from '@/api/topics';
 import { Badge } from '@/components/Badge';
 import { CardList } from '@/components/CardList';
 import { EmptyView } from '@/components/EmptyView';
 import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
-import { ScreenPaddingContext } from '@/components/screenContexts';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { getMovementTitle, MOVEMENT_APPEARANCES } from '../movementLabels';
@@ -44,19 +43,17 @@ export function ItemHistory({ itemId, header }: ItemHistoryProps) {
         sectionTitleVariant="heading"
         getKey={(movement) => movement.id}
         onRefresh={() => invalidateTopics(['inventory'])}
-        onEndReached={() => loadNextPage(query)}
+        pagedQuery={query}
         empty={
-          <ScreenPaddingContext value>
-            <QueryView query={query}>
-              {() => (
-                <EmptyView
-                  icon="time-outline"
-                  title={t('detail.noHistory')}
-                  message={t('detail.noHistoryMessage')}
-                />
-              )}
-            </QueryView>
-          </ScreenPaddingContext>
+          <QueryView query={query}>
+            {() => (
+              <EmptyView
+                icon="time-outline"
+                title={t('detail.noHistory')}
+                message={t('detail.noHistoryMessage')}
+              />
+            )}
+          </QueryView>
         }
         renderItem={(movement) => (
           <ListRow

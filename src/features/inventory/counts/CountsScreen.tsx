@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { ItemRead } from '@/api/generated';
 import { listStockCountsInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
-import { CURSOR_PAGINATION, listPageItems, loadNextPage } from '@/api/pagination';
+import { CURSOR_PAGINATION, listPageItems } from '@/api/pagination';
 import { CardList } from '@/components/CardList';
 import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
-import { ScreenPaddingContext } from '@/components/screenContexts';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import { useVenueFormat } from '@/store/useVenueFormat';
@@ -39,13 +38,11 @@ function CountList({ items }: { items: ItemRead[] }) {
         sections={[{ items: query.data ?? [] }]}
         getKey={(count) => count.id}
         onRefresh={query.refetch}
-        onEndReached={() => loadNextPage(query)}
+        pagedQuery={query}
         empty={
-          <ScreenPaddingContext value>
-            <QueryView query={query}>
-              {() => <Text color="textMuted">{t('count.noPast')}</Text>}
-            </QueryView>
-          </ScreenPaddingContext>
+          <QueryView query={query}>
+            {() => <Text color="textMuted">{t('count.noPast')}</Text>}
+          </QueryView>
         }
         renderItem={(count) => (
           <ListRow

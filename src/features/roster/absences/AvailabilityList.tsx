@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
 import { Text } from '@/components/Text';
 import { formatWeekday } from '@/lib/dateFormat';
+import { listWeekdays } from '@/lib/dates';
 import { useActiveVenue } from '@/store/activeVenue';
 
 import { AvailabilitySheet } from './AvailabilitySheet';
@@ -19,7 +20,6 @@ export function AvailabilityList() {
   const query = useQuery(listUnavailabilityOptions());
   const [editedWeekday, setEditedWeekday] = useState<number | null>(null);
   const periods = query.data?.filter(({ memberId }) => memberId === member.id) ?? [];
-  const weekdays = Array.from({ length: 7 }, (_, index) => (venue.weekStartDay + index) % 7);
 
   function renderWeekday(weekday: number) {
     const text = periods
@@ -42,7 +42,7 @@ export function AvailabilityList() {
       <QueryView query={query}>
         {() => (
           <CardList
-            sections={[{ items: weekdays }]}
+            sections={[{ items: listWeekdays(venue.weekStartDay) }]}
             getKey={String}
             renderItem={renderWeekday}
             header={<Text variant="caption">{t('availability.explanation')}</Text>}

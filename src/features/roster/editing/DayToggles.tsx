@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { Field } from '@/components/Field';
 import { Text } from '@/components/Text';
+import { toggleValue } from '@/lib/collections';
 import { formatDate } from '@/lib/dateFormat';
 import { type DateRange, listDates, type LocalDate } from '@/lib/dates';
 
@@ -19,14 +20,13 @@ interface DayTogglesProps {
 export function DayToggles({ label, range, value, error, onChange }: DayTogglesProps) {
   function renderToggle(date: LocalDate) {
     const isSelected = value.includes(date);
-    const toggledDates = isSelected ? value.filter((other) => other !== date) : [...value, date];
     return (
       <Pressable
         key={date}
         role="checkbox"
         aria-checked={isSelected}
         aria-label={formatDate(date, 'long')}
-        onPress={() => onChange(toggledDates.sort())}
+        onPress={() => onChange(toggleValue(value, date).sort())}
         className={clsx(
           'h-12 flex-1 items-center justify-center rounded-chip active:opacity-60',
           isSelected ? 'bg-primary' : 'bg-surface-muted',

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +7,7 @@ import { useSharedValue } from 'react-native-reanimated';
 
 import { Text } from '@/components/Text';
 import { useRefreshState } from '@/components/useRefreshState';
+import { VirtualList } from '@/components/VirtualList';
 import { useActiveVenue } from '@/store/activeVenue';
 
 import type { NewShift } from '../editing/shiftForm';
@@ -60,7 +61,7 @@ export function WeekGrid({ week, rows, onAddShift, onRefresh }: WeekGridProps) {
         className="flex-1"
         onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
       >
-        <FlashList
+        <VirtualList
           {...refreshState}
           ref={listRef}
           data={rows}

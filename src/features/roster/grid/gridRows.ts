@@ -1,5 +1,6 @@
 import type { DepartmentRead, MemberRead, ShiftRead } from '@/api/generated';
 import { i18n } from '@/i18n';
+import { groupBy } from '@/lib/collections';
 import { getWeekday, listDates, type LocalDate } from '@/lib/dates';
 
 import { isOnTimeOff, sumHours } from '../shiftRules';
@@ -46,14 +47,6 @@ interface GridOptions {
   departmentId: string | undefined;
   /** Keeps members who have no shifts, so that they can be given some. */
   includesIdleMembers: boolean;
-}
-
-function groupShiftsByMember(shifts: ShiftRead[]): Map<string | null, ShiftRead[]> {
-  const groups = new Map<string | null, ShiftRead[]>();
-  for (const shift of shifts) {
-    groups.set(shift.memberId, [...(groups.get(shift.memberId) ?? []), shift]);
-  }
-  return groups;
 }
 
 /** A removed member has left the team list, while their past shifts remain. */
@@ -129,7 +122,7 @@ function buildSection(
 /** Lists each member once, under the first of their departments or under the chosen one. */
 export function buildGridRows(week: RosterWeek, options: GridOptions): GridRow[] {
   const { departmentId, includesIdleMembers } = options;
-  const shiftsByMember = groupShiftsByMember(week.shifts);
+  const shiftsByMember = groupBy(week.shifts, ({ memberId }) => memberId);
   const members = [...week.members, ...listFormerMembers(week, shiftsByMember)].filter(
     ({ id, active }) => shiftsByMember.has(id) || (includesIdleMembers && active),
   );

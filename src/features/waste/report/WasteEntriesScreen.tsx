@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { MovementEntry } from '@/api/generated';
 import { listWasteEntriesInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
-import { CURSOR_PAGINATION, listPageItems, loadNextPage } from '@/api/pagination';
+import { CURSOR_PAGINATION, listPageItems } from '@/api/pagination';
 import { CardList } from '@/components/CardList';
 import { EmptyView } from '@/components/EmptyView';
 import { Icon } from '@/components/Icon';
@@ -16,6 +16,7 @@ import { getReasonLabel, WASTE_REASON_ICONS } from '@/features/inventory/movemen
 import { MovementSheet } from '@/features/inventory/MovementSheet';
 import { formatStock } from '@/features/inventory/units';
 import { formatDateRange } from '@/lib/dateFormat';
+import { buildDaySections } from '@/lib/daySections';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import type { EntryFilter } from './openEntries';
@@ -41,7 +42,7 @@ function EntryRow({ entry, onPress }: { entry: MovementEntry; onPress: () => voi
 
 export function WasteEntriesScreen() {
   const { t } = useTranslation('waste');
-  const { today, formatDay, toLocalDate } = useVenueFormat();
+  const { today, toLocalDate } = useVenueFormat();
   const {
     startDate = today,
     endDate = today,
@@ -58,11 +59,6 @@ export function WasteEntriesScreen() {
   });
 
   const entries = query.data ?? [];
-  const entriesByDate = new Map<string, MovementEntry[]>();
-  for (const entry of entries) {
-    const date = toLocalDate(entry.effectiveAt);
-    entriesByDate.set(date, [...(entriesByDate.get(date) ?? []), entry]);
-  }
   const filterLabels = [
     formatDateRange({ startDate, endDate }),
     reason && getReasonLabel(reason),
@@ -78,15 +74,16 @@ export function WasteEntriesScreen() {
       <QueryView query={query}>
         {() => (
           <CardList
-            sections={[...entriesByDate].map(([date, items]) => ({
-              title: formatDay(date),
-              items,
-            }))}
+            sections={buildDaySections(
+              entries,
+              ({ effectiveAt }) => toLocalDate(effectiveAt),
+              today,
+            )}
             getKey={(entry) => entry.id}
             renderItem={(entry) => <EntryRow entry={entry} onPress={() => setOpenEntry(entry)} />}
             empty={<EmptyView icon="leaf-outline" tone="success" title={t('report.emptyTitle')} />}
             onRefresh={query.refetch}
-            onEndReached={() => loadNextPage(query)}
+            pagedQuery={query}
           />
         )}
       </QueryView>
