@@ -6,10 +6,9 @@ import { createSearch } from '@/lib/search';
 import { useThemeColors } from '@/theme/useThemeColors';
 
 import { Icon } from './Icon';
-import { SearchField } from './SearchField';
+import { MIN_SEARCHABLE_COUNT, SearchField } from './SearchField';
 import { Text } from './Text';
 
-const MIN_SEARCHABLE_COUNT = 9;
 // SelectList is not virtualised.
 const MAX_VISIBLE_COUNT = 50;
 

@@ -7,6 +7,9 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { useInputStyle } from './useInputStyle';
 
+/** A shorter list is quicker to read than to search. */
+export const MIN_SEARCHABLE_COUNT = 9;
+
 interface SearchFieldProps {
   /** The placeholder and the accessible name. */
   label: string;

@@ -9,7 +9,7 @@ import { Button } from '@/components/Button';
 import { CheckRow } from '@/components/CheckRow';
 import { FormError } from '@/components/FormFields';
 import { RowGroup } from '@/components/RowGroup';
-import { useUnsyncedCount } from '@/features/auth/useUnsyncedCount';
+import { useUnsyncedEntries } from '@/offline/useUnsyncedEntries';
 import { useWriteQueue } from '@/offline/useWriteQueue';
 import { signOut, useSessionStore } from '@/store/session';
 
@@ -20,7 +20,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
   const memberships = useSessionStore((state) => state.memberships);
   const userId = useSessionStore((state) => state.user?.id);
   const queue = useWriteQueue();
-  const unsyncedCount = useUnsyncedCount();
+  const unsyncedCount = useUnsyncedEntries().pendingEntries.length;
   const [isConfirmed, setIsConfirmed] = useState(false);
   const deletion = useApiMutation({
     ...deleteAccountMutation(),

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { useUnsyncedEntries } from '@/offline/useUnsyncedEntries';
 
 import { useSignOut } from './useSignOut';
-import { useUnsyncedCount } from './useUnsyncedCount';
 
 export function SignOutButton() {
   const { t } = useTranslation('auth');
   const [isConfirming, setIsConfirming] = useState(false);
   const signOut = useSignOut();
-  const unsyncedCount = useUnsyncedCount();
+  const unsyncedCount = useUnsyncedEntries().pendingEntries.length;
 
   return (
     <>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ChecklistRunSummary } from '@/api/generated';
 import { Badge } from '@/components/Badge';
 import { ListRow } from '@/components/ListRow';
+import { PendingSyncBadge } from '@/components/PendingSyncBadge';
 import type { LocalDate } from '@/lib/dates';
 
 import { getChecklistIcon } from './descriptions';
@@ -46,9 +47,7 @@ export function RunRow({ run, contextDate }: RunRowProps) {
           {run.hasOutOfRangeAnswer && (
             <Badge label={t('status.outOfRange')} tone="danger" icon="warning" />
           )}
-          {run.isPendingSync && (
-            <Badge label={t('status.pendingSync')} tone="warning" icon="cloud-upload-outline" />
-          )}
+          {run.isPendingSync && <PendingSyncBadge />}
         </>
       )}
     </ListRow>

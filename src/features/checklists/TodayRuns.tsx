@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { ChecklistTemplateRead } from '@/api/generated';
 import { CardList, type CardListSection } from '@/components/CardList';
-import { Chip } from '@/components/Chip';
-import { ChipRow } from '@/components/ChipRow';
 import { EmptyView } from '@/components/EmptyView';
 import { QueryView } from '@/components/QueryView';
+import { DepartmentChips } from '@/features/venues/DepartmentChips';
 import { useDepartments } from '@/features/venues/useDepartments';
 import { useNow } from '@/lib/useNow';
 import { useActiveVenue, useHasRole } from '@/store/activeVenue';
@@ -68,22 +67,12 @@ export function TodayRuns() {
   }
 
   const departmentFilter = departments.length > 1 && (
-    <ChipRow>
-      <Chip
-        label={t('all')}
-        isSelected={!departmentId}
-        onPress={() => setDepartmentId(undefined)}
-      />
-      {departments.map(({ id, name, color }) => (
-        <Chip
-          key={id}
-          label={name}
-          dotColor={color}
-          isSelected={id === departmentId}
-          onPress={() => setDepartmentId(id)}
-        />
-      ))}
-    </ChipRow>
+    <DepartmentChips
+      departments={departments}
+      allLabel={t('all')}
+      value={departmentId}
+      onChange={setDepartmentId}
+    />
   );
 
   return (

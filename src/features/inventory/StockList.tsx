@@ -7,6 +7,7 @@ import { CardList } from '@/components/CardList';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
 import { EmptyView } from '@/components/EmptyView';
+import { NoMatchesView } from '@/components/NoMatchesView';
 import { SearchField } from '@/components/SearchField';
 
 import { ItemRow } from './ItemRow';
@@ -29,7 +30,7 @@ interface StockListProps {
 }
 
 export function StockList({ items, onRefresh }: StockListProps) {
-  const { t } = useTranslation(['inventory', 'common']);
+  const { t } = useTranslation('inventory');
   const { filter = '' } = useLocalSearchParams<{ filter?: string }>();
   const [searchText, setSearchText] = useState('');
   const foundItems = useItemSearch(items, searchText);
@@ -61,7 +62,7 @@ export function StockList({ items, onRefresh }: StockListProps) {
     if (filter === LOW_STOCK_FILTER && !searchText) {
       return <EmptyView icon="checkmark" tone="success" title={t('stock.nothingLow')} />;
     }
-    return <EmptyView icon="search-outline" tone="neutral" title={t('common:states.noMatches')} />;
+    return <NoMatchesView />;
   }
 
   return (

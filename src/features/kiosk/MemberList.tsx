@@ -5,17 +5,15 @@ import type { KioskMember } from '@/api/generated';
 import { Avatar } from '@/components/Avatar';
 import { Badge } from '@/components/Badge';
 import { CardList } from '@/components/CardList';
-import { EmptyView } from '@/components/EmptyView';
 import { ListRow } from '@/components/ListRow';
-import { SearchField } from '@/components/SearchField';
+import { NoMatchesView } from '@/components/NoMatchesView';
+import { MIN_SEARCHABLE_COUNT, SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';
 import { STATE_TONES } from '@/features/time_clock/punchStyles';
 import { matchesSearch } from '@/lib/search';
 import { useUnsyncedEntries } from '@/offline/useUnsyncedEntries';
 
 import { setKioskStep } from './kioskStep';
-
-const MIN_SEARCHABLE_COUNT = 9;
 
 function MemberRow({ member }: { member: KioskMember }) {
   const { t } = useTranslation(['kiosk', 'time_clock']);
@@ -45,7 +43,7 @@ interface MemberListProps {
 }
 
 export function MemberList({ members, onRefresh }: MemberListProps) {
-  const { t } = useTranslation(['kiosk', 'common']);
+  const { t } = useTranslation('kiosk');
   const [searchText, setSearchText] = useState('');
   const matches = members.filter(({ displayName }) => matchesSearch(searchText, displayName));
 
@@ -65,7 +63,7 @@ export function MemberList({ members, onRefresh }: MemberListProps) {
           )}
         </>
       }
-      empty={<EmptyView icon="search-outline" title={t('common:states.noMatches')} />}
+      empty={<NoMatchesView />}
     />
   );
 }

@@ -64,8 +64,10 @@ describe('building the roster', () => {
     await pressControl('15:00 – 23:00', 'radio');
     await pressControl('Add 2 shifts');
 
-    expect(screen.getByLabelText('Amara Okafor, Fri 15 Jan, 15:00 – 23:00, draft')).toBeTruthy();
-    expect(screen.getByText('2 draft shifts')).toBeTruthy();
+    expect(
+      screen.getByLabelText('Amara Okafor, Fri 15 Jan, 15:00 – 23:00, draft'),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('2 draft shifts')).toBeOnTheScreen();
   });
 
   it('keeps the form and shows the reason when the server refuses a shift', async () => {
@@ -76,8 +78,8 @@ describe('building the roster', () => {
     await enterText('Note', 'Delivery at ten');
     await pressControl('Add 2 shifts');
 
-    expect(screen.getByText('They already have a shift at that time.')).toBeTruthy();
-    expect(screen.getByDisplayValue('Delivery at ten')).toBeTruthy();
+    expect(screen.getByText('They already have a shift at that time.')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Delivery at ten')).toBeOnTheScreen();
   });
 
   it('publishes despite a warning', async () => {
@@ -100,7 +102,7 @@ describe('building the roster', () => {
     });
 
     await pressControl('Publish');
-    expect(screen.getByText('Gets only 8 h of rest before 09:00 on Fri 15 Jan')).toBeTruthy();
+    expect(screen.getByText('Gets only 8 h of rest before 09:00 on Fri 15 Jan')).toBeOnTheScreen();
     await pressControl('Publish 1 shift');
 
     expect(api.state.shifts.at(-1)?.status).toBe('published');
@@ -115,8 +117,8 @@ describe('building the roster', () => {
     await pressControl('More actions');
     await pressControl(/^Copy last week/);
 
-    expect(screen.getByText('11 shifts copied')).toBeTruthy();
-    expect(screen.getByText(/Already has another shift then/)).toBeTruthy();
+    expect(screen.getByText('11 shifts copied')).toBeOnTheScreen();
+    expect(screen.getByText(/Already has another shift then/)).toBeOnTheScreen();
   });
 
   it('shows a drag at once and takes it back when the server refuses it', async () => {
@@ -127,11 +129,11 @@ describe('building the roster', () => {
     api.injectFault('updateShift', { kind: 'delay', durationMs: 500 });
 
     await dragShift(getCellCenter(1, 2), getCellCenter(1, 5));
-    expect(screen.getByLabelText('Amara Okafor, Sat 16 Jan, 09:00 – 17:00')).toBeTruthy();
+    expect(screen.getByLabelText('Amara Okafor, Sat 16 Jan, 09:00 – 17:00')).toBeOnTheScreen();
     await advanceTime(500);
 
-    expect(screen.getByLabelText(WEDNESDAY_SHIFT)).toBeTruthy();
-    expect(screen.getByText('Amara Okafor is no longer on the team.')).toBeTruthy();
+    expect(screen.getByLabelText(WEDNESDAY_SHIFT)).toBeOnTheScreen();
+    expect(screen.getByText('Amara Okafor is no longer on the team.')).toBeOnTheScreen();
   });
 
   it('moves a shift to another member without dragging', async () => {
@@ -157,7 +159,7 @@ describe('reading the roster', () => {
     await pressControl('Filter by department');
     await pressControl('Front of house', 'radio');
 
-    expect(screen.getByText('Lucía Moreno')).toBeTruthy();
+    expect(screen.getByText('Lucía Moreno')).toBeOnTheScreen();
     expect(screen.queryByText('Amara Okafor')).toBeNull();
   });
 
@@ -166,13 +168,13 @@ describe('reading the roster', () => {
 
     await pressControl('Today');
 
-    expect(screen.getByText('11 – 17 Jan')).toBeTruthy();
+    expect(screen.getByText('11 – 17 Jan')).toBeOnTheScreen();
   });
 
   it('never asks for the planned cost on behalf of a supervisor', async () => {
     const { api } = await renderApp({ role: 'supervisor', path: '/roster' });
 
-    expect(await screen.findByText('94 h · 3 people')).toBeTruthy();
+    expect(await screen.findByText('94 h · 3 people')).toBeOnTheScreen();
     expect(api.getRequests('getPlannedCost')).toEqual([]);
   });
 
@@ -184,7 +186,7 @@ describe('reading the roster', () => {
     await restartApp('/roster?view=week');
     await pressControl(WEDNESDAY_SHIFT);
 
-    expect(screen.getByText('Wednesday 13 January')).toBeTruthy();
+    expect(screen.getByText('Wednesday 13 January')).toBeOnTheScreen();
   });
 });
 
@@ -237,7 +239,9 @@ describe('cover and absences', () => {
     await pressControl(/Open shift/);
     await pressControl('Claim this shift');
 
-    expect(screen.getByText('Your request is waiting for a supervisor or manager.')).toBeTruthy();
+    expect(
+      screen.getByText('Your request is waiting for a supervisor or manager.'),
+    ).toBeOnTheScreen();
   });
 
   it('offers a shift and takes the offer back', async () => {
@@ -247,7 +251,7 @@ describe('cover and absences', () => {
     await pressControl('Offer shift');
     await pressControl('Take back offer');
 
-    expect(screen.getByRole('button', { name: 'Offer shift' })).toBeTruthy();
+    expect(screen.getByRole('button', { name: 'Offer shift' })).toBeOnTheScreen();
   });
 
   it('requests time off', async () => {
@@ -256,8 +260,8 @@ describe('cover and absences', () => {
     await pressControl('Request time off');
     await pressControl('Send request');
 
-    expect(screen.getByText('13 Jan')).toBeTruthy();
-    expect(screen.getByText('Waiting for approval')).toBeTruthy();
+    expect(screen.getByText('13 Jan')).toBeOnTheScreen();
+    expect(screen.getByText('Waiting')).toBeOnTheScreen();
   });
 
   it('saves weekly unavailability', async () => {
@@ -269,6 +273,6 @@ describe('cover and absences', () => {
     await enterText('Until', '1300');
     await pressControl('Save');
 
-    expect(screen.getByText('Not available 09:00 – 13:00')).toBeTruthy();
+    expect(screen.getByText('Not available 09:00 – 13:00')).toBeOnTheScreen();
   });
 });

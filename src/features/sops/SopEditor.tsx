@@ -9,7 +9,7 @@ import { Button } from '@/components/Button';
 import { FormDropdownField, FormTextField } from '@/components/FormFields';
 import { Screen } from '@/components/Screen';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
-import { useDepartments } from '@/features/venues/useDepartments';
+import { useDepartmentOptions } from '@/features/venues/useDepartments';
 
 import { getFormValues, hasContentChanged, sopFormSchema, WHOLE_VENUE } from './sopForm';
 import { storeSop } from './sopQueries';
@@ -25,7 +25,7 @@ async function saveSop(sopId: string | undefined, body: SopWrite): Promise<SopRe
 /** Edits `sop`, or writes a new SOP when it is absent. */
 export function SopEditor({ sop }: { sop?: SopRead }) {
   const { t } = useTranslation('sops');
-  const departments = useDepartments({ includeArchived: true }).data ?? [];
+  const departmentOptions = useDepartmentOptions(sop?.departmentId);
   const form = useForm({ resolver: zodResolver(sopFormSchema), defaultValues: getFormValues(sop) });
   const { control } = form;
   const { discardDialog, leaveScreen } = useDiscardGuard(form.formState.isDirty);
@@ -51,10 +51,6 @@ export function SopEditor({ sop }: { sop?: SopRead }) {
       ? t('editor.publishVersion', { version: sop.version + 1 })
       : t('editor.saveChanges');
   }
-
-  const departmentOptions = departments
-    .filter(({ id, archived }) => !archived || id === sop?.departmentId)
-    .map(({ id, name }) => ({ value: id, label: name }));
 
   return (
     <Screen

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/Badge';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
+import { PendingSyncBadge } from '@/components/PendingSyncBadge';
 import { Text } from '@/components/Text';
 import type { QueueEntry } from '@/offline/queueEntry';
 import { useVenueFormat } from '@/store/useVenueFormat';
@@ -21,7 +21,7 @@ export function QueueEntryRow({ entry, onDismiss }: QueueEntryRowProps) {
   if (entry.status === 'pending') {
     return (
       <ListRow title={title} subtitle={subtitle} icon="cloud-upload-outline" iconTone="warning">
-        <Badge label={t('pendingBadge')} tone="warning" />
+        <PendingSyncBadge />
       </ListRow>
     );
   }

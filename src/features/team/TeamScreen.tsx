@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import type { TeamMemberRead } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { CardList } from '@/components/CardList';
-import { Chip } from '@/components/Chip';
-import { ChipRow } from '@/components/ChipRow';
 import { EmptyView } from '@/components/EmptyView';
+import { NoMatchesView } from '@/components/NoMatchesView';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
+import { DepartmentChips } from '@/features/venues/DepartmentChips';
 import { useDepartments } from '@/features/venues/useDepartments';
 import { matchesSearch } from '@/lib/search';
 import { useHasRole } from '@/store/activeVenue';
@@ -20,18 +20,18 @@ import { MemberRow } from './MemberRow';
 import { useMembers } from './useMembers';
 
 export function TeamScreen() {
-  const { t } = useTranslation(['team', 'common']);
+  const { t } = useTranslation('team');
   const isManager = useHasRole('manager');
   const query = useMembers({ includeInactive: isManager });
   const { data: departments = [] } = useDepartments();
   const [searchText, setSearchText] = useState('');
-  const [departmentId, setDepartmentId] = useState<string | null>(null);
+  const [departmentId, setDepartmentId] = useState<string>();
   const activeCount = query.data?.filter(({ active }) => active).length;
 
   function matchesFilters(member: TeamMemberRead) {
     const assignment = describeAssignment(member, departments);
     return (
-      (departmentId === null || member.departmentIds.includes(departmentId)) &&
+      (departmentId === undefined || member.departmentIds.includes(departmentId)) &&
       matchesSearch(searchText, member.displayName, assignment, member.email, member.payrollId)
     );
   }
@@ -40,22 +40,12 @@ export function TeamScreen() {
     <>
       <SearchField label={t('search')} value={searchText} onChangeText={setSearchText} />
       {departments.length > 1 && (
-        <ChipRow>
-          <Chip
-            label={t('allDepartments')}
-            isSelected={departmentId === null}
-            onPress={() => setDepartmentId(null)}
-          />
-          {departments.map(({ id, name, color }) => (
-            <Chip
-              key={id}
-              label={name}
-              dotColor={color}
-              isSelected={id === departmentId}
-              onPress={() => setDepartmentId(id)}
-            />
-          ))}
-        </ChipRow>
+        <DepartmentChips
+          departments={departments}
+          allLabel={t('allDepartments')}
+          value={departmentId}
+          onChange={setDepartmentId}
+        />
       )}
     </>
   );
@@ -89,13 +79,7 @@ export function TeamScreen() {
               getKey={({ id }) => id}
               renderItem={(member) => <MemberRow member={member} departments={departments} />}
               onRefresh={query.refetch}
-              empty={
-                <EmptyView
-                  icon="search-outline"
-                  title={t('common:states.noMatches')}
-                  message={t('noMatchesMessage')}
-                />
-              }
+              empty={<NoMatchesView message={t('noMatchesMessage')} />}
               footer={
                 isAlone && (
                   <EmptyView

@@ -86,7 +86,7 @@ export function ClockHeroCard() {
           />
           {clock.isPendingSync && (
             <Text variant="caption" color="onBrandMuted">
-              {t('marks.pendingSync')}
+              {t('states.pendingSync', { ns: 'common' })}
             </Text>
           )}
         </View>

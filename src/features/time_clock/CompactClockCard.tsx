@@ -33,7 +33,7 @@ export function CompactClockCard() {
           icon="time-outline"
           iconTone={STATE_TONES[state]}
           title={t(`compact.${state}`)}
-          subtitle={clock.isPendingSync ? t('marks.pendingSync') : detail}
+          subtitle={clock.isPendingSync ? t('states.pendingSync', { ns: 'common' }) : detail}
           trailing={
             session && (
               <Text role="timer" variant="heading" isTabular>

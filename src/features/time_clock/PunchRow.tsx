@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/Badge';
 import { ListRow } from '@/components/ListRow';
+import { PendingSyncBadge } from '@/components/PendingSyncBadge';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { PUNCH_STYLES } from './punchStyles';
@@ -10,7 +11,7 @@ import type { ClockPunch } from './useClock';
 function SyncBadge({ punch }: { punch: ClockPunch }) {
   const { t } = useTranslation('time_clock');
   if (punch.isPendingSync) {
-    return <Badge label={t('marks.pendingSync')} tone="warning" icon="cloud-upload-outline" />;
+    return <PendingSyncBadge />;
   }
   if (punch.reviewStatus === 'pending') {
     return <Badge label={t('marks.pendingReview')} tone="primary" icon="hourglass-outline" />;

@@ -13,3 +13,11 @@ export function useDepartments({ includeArchived = false } = {}) {
     select: includeArchived ? undefined : selectUnarchived,
   });
 }
+
+/** The options of a department field. An archived department is offered only as `currentId`. */
+export function useDepartmentOptions(currentId: string | null | undefined) {
+  const { data: departments = [] } = useDepartments({ includeArchived: true });
+  return departments
+    .filter(({ id, archived }) => !archived || id === currentId)
+    .map(({ id, name }) => ({ value: id, label: name }));
+}

@@ -20,7 +20,7 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { showErrorToast } from '@/components/toast';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
 import { useSops } from '@/features/sops/sopQueries';
-import { useDepartments } from '@/features/venues/useDepartments';
+import { useDepartmentOptions } from '@/features/venues/useDepartments';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { ItemFields } from './ItemFields';
@@ -32,7 +32,7 @@ export function TemplateEditor({ source }: { source: Partial<ChecklistTemplateRe
   const { t } = useTranslation('checklists');
   const { id: templateId } = source;
   const { today } = useVenueFormat();
-  const { data: departments = [] } = useDepartments({ includeArchived: true });
+  const departmentOptions = useDepartmentOptions(source.departmentId);
   const { data: sops = [] } = useSops();
   const form = useForm({
     resolver: zodResolver(templateSchema),
@@ -60,9 +60,6 @@ export function TemplateEditor({ source }: { source: Partial<ChecklistTemplateRe
     () => showErrorToast(t('editor.invalid')),
   );
 
-  const departmentOptions = departments
-    .filter(({ id, archived }) => !archived || id === source.departmentId)
-    .map(({ id, name }) => ({ value: id, label: name }));
   const sopOptions = sops
     .filter(({ id, archived }) => !archived || id === source.sopId)
     .map(({ id, title }) => ({ value: id, label: title }));

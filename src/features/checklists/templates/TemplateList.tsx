@@ -6,10 +6,10 @@ import type { ChecklistTemplateRead } from '@/api/generated';
 import { CardList } from '@/components/CardList';
 import { EmptyView } from '@/components/EmptyView';
 import { ListRow } from '@/components/ListRow';
+import { NoMatchesView } from '@/components/NoMatchesView';
 import { QueryView } from '@/components/QueryView';
 import { SearchField } from '@/components/SearchField';
 import { useDepartments } from '@/features/venues/useDepartments';
-import { i18n } from '@/i18n';
 import { groupBy } from '@/lib/collections';
 import { matchesSearch } from '@/lib/search';
 
@@ -38,7 +38,7 @@ export function TemplateList() {
   }
 
   const emptyView = searchText ? (
-    <EmptyView icon="search-outline" tone="neutral" title={i18n.t('states.noMatches')} />
+    <NoMatchesView />
   ) : (
     <EmptyView
       icon="checkbox-outline"

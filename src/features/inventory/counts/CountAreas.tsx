@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ItemRead } from '@/api/generated';
 import { Badge } from '@/components/Badge';
 import { ListRow } from '@/components/ListRow';
+import { PendingSyncBadge } from '@/components/PendingSyncBadge';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
 import { usePendingWrites } from '@/offline/usePendingWrites';
@@ -38,7 +39,7 @@ export function CountAreas({ items }: { items: ItemRead[] }) {
                 count > 0 ? (
                   <Badge tone="primary" label={t('count.inProgress')} />
                 ) : (
-                  isUnsynced && <Badge tone="warning" label={t('count.pendingSync')} />
+                  isUnsynced && <PendingSyncBadge />
                 )
               }
               hasChevron

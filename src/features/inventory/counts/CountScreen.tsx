@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import type { ItemRead } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { EmptyView } from '@/components/EmptyView';
 import { IconButton } from '@/components/IconButton';
+import { NoMatchesView } from '@/components/NoMatchesView';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Screen } from '@/components/Screen';
-import { SearchField } from '@/components/SearchField';
+import { MIN_SEARCHABLE_COUNT, SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';
 import { showErrorToast } from '@/components/toast';
 import { useActiveVenue } from '@/store/activeVenue';
@@ -21,10 +21,8 @@ import { deleteDraft, getDraftKey, parseDraft, useCountDrafts } from './countDra
 import { CountLines } from './CountLines';
 import { useSubmitCount } from './useSubmitCount';
 
-const MIN_SEARCHABLE_COUNT = 12;
-
 function CountForm({ allItems }: { allItems: ItemRead[] }) {
-  const { t } = useTranslation(['inventory', 'common']);
+  const { t } = useTranslation('inventory');
   const { area = '' } = useLocalSearchParams<{ area?: string }>();
   const items = useMemo(() => allItems.filter((item) => item.area === area), [allItems, area]);
   const draftKey = getDraftKey(useActiveVenue().member.id, area);
@@ -81,9 +79,7 @@ function CountForm({ allItems }: { allItems: ItemRead[] }) {
         draft={draft}
         errorsByItemId={areErrorsShown ? errorsByItemId : undefined}
       />
-      {foundItems.length === 0 && (
-        <EmptyView icon="search-outline" tone="neutral" title={t('common:states.noMatches')} />
-      )}
+      {foundItems.length === 0 && <NoMatchesView />}
       <ConfirmDialog
         isVisible={openDialog === 'partial'}
         title={t('count.partialTitle', { count: items.length - lines.length })}

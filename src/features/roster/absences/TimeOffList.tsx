@@ -3,13 +3,12 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ReviewStatus, TimeOffRead } from '@/api/generated';
+import type { TimeOffRead } from '@/api/generated';
 import {
   cancelTimeOffMutation,
   listUpcomingTimeOffOptions,
 } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
-import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { CardList } from '@/components/CardList';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
@@ -17,20 +16,13 @@ import { EmptyView } from '@/components/EmptyView';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
+import { ReviewBadge } from '@/features/approvals/ReviewBadge';
 import { formatDateRange } from '@/lib/dateFormat';
 import { getDaysBetween } from '@/lib/dates';
 import { useActiveVenue, useHasRole } from '@/store/activeVenue';
-import type { Tone } from '@/theme/tones';
 
 import { joinDetails } from '../rosterFormat';
 import { useRosterLookups } from '../useRosterLookups';
-
-const STATUS_TONES: Record<ReviewStatus, Tone> = {
-  pending: 'warning',
-  approved: 'success',
-  declined: 'danger',
-  withdrawn: 'neutral',
-};
 
 function TimeOffRow({ period, onCancel }: { period: TimeOffRead; onCancel: () => void }) {
   const { t } = useTranslation('roster');
@@ -74,7 +66,7 @@ function TimeOffRow({ period, onCancel }: { period: TimeOffRead; onCancel: () =>
       )}
       actions={renderAction()}
     >
-      <Badge tone={STATUS_TONES[reviewStatus]} label={t(`timeOff.status.${reviewStatus}`)} />
+      <ReviewBadge status={reviewStatus} />
     </ListRow>
   );
 }
