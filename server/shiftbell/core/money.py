@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 from decimal import ROUND_HALF_UP, Decimal
+from functools import cache
 
 from babel.numbers import get_currency_precision
 
@@ -10,9 +11,14 @@ def round_half_up(value: Decimal, decimal_places: int) -> Decimal:
     return value.quantize(Decimal(1).scaleb(-decimal_places), ROUND_HALF_UP)
 
 
+@cache
+def get_minor_unit(currency: str) -> Decimal:
+    return Decimal(1).scaleb(-get_currency_precision(currency))
+
+
 def round_money(amount: Decimal, currency: str) -> Decimal:
     """Round `amount` to the minor unit of the ISO 4217 code `currency`."""
-    return round_half_up(amount, get_currency_precision(currency))
+    return amount.quantize(get_minor_unit(currency), ROUND_HALF_UP)
 
 
 def round_hours(duration: timedelta) -> Decimal:

@@ -6,11 +6,12 @@ from datetime import date, datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import Select, Uuid, any_, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from shiftbell.checklists.history import prepare_history
 from shiftbell.checklists.items import ChecklistItem
-from shiftbell.checklists.models import ChecklistAnswer, ChecklistRun, ChecklistTemplate
+from shiftbell.checklists.models import ChecklistRun, ChecklistTemplate
 from shiftbell.checklists.run_responses import describe_runs
 from shiftbell.checklists.run_schemas import (
     ChecklistAnswerRead,
@@ -20,6 +21,8 @@ from shiftbell.checklists.run_schemas import (
 from shiftbell.inventory.formatting import format_quantity
 from shiftbell.inventory.models import Item, StockMovement
 from shiftbell.venues.context import VenueContext
+
+RUN_BATCH_SIZE = 100
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -51,8 +54,9 @@ async def load_inspection_record(
     context: VenueContext, query: ChecklistHistoryRange
 ) -> InspectionRecord:
     conditions = await prepare_history(context, query)
-    runs = await context.session.scalars(
-        select(ChecklistRun).where(*conditions).order_by(ChecklistRun.due_at, ChecklistRun.name)
+    runs = await describe_runs_in_batches(
+        context,
+        select(ChecklistRun).where(*conditions).order_by(ChecklistRun.due_at, ChecklistRun.name),
     )
     template_name = None
     if query.template_id:
@@ -64,25 +68,39 @@ async def load_inspection_record(
         start_date=query.start_date,
         end_date=query.end_date,
         created_at=context.now,
-        runs=await describe_runs(context, runs.all()),
-        waste_by_answer_id=await load_linked_waste(context, conditions),
+        runs=runs,
+        waste_by_answer_id=await load_linked_waste(context, runs),
     )
+
+
+async def describe_runs_in_batches(
+    context: VenueContext, statement: Select[ChecklistRun]
+) -> list[ChecklistRunRead]:
+    """Each batch awaits a query, which lets the event loop serve other requests."""
+    runs: list[ChecklistRunRead] = []
+    async for batch in (await context.session.stream_scalars(statement)).partitions(RUN_BATCH_SIZE):
+        runs += await describe_runs(context, batch)
+    return runs
 
 
 async def load_linked_waste(
-    context: VenueContext, run_conditions: list[ColumnElement[bool]]
+    context: VenueContext, runs: list[ChecklistRunRead]
 ) -> dict[UUID, list[str]]:
+    answer_ids = [answer.id for run in runs for answer in (*run.answers, *run.earlier_answers)]
     rows = await context.session.execute(
-        select(ChecklistAnswer.id, StockMovement.qty, Item.unit, Item.name)
-        .join(ChecklistRun, ChecklistRun.id == ChecklistAnswer.run_id)
-        .join(StockMovement, StockMovement.answer_id == ChecklistAnswer.id)
+        select(StockMovement.answer_id, StockMovement.qty, Item.unit, Item.name)
         .join(Item, Item.id == StockMovement.item_id)
-        .where(*run_conditions, Item.venue_id == context.venue.id, ~StockMovement.is_reversed)
+        .where(
+            StockMovement.answer_id == any_(literal(answer_ids, ARRAY(Uuid))),
+            ~StockMovement.is_reversed,
+        )
         .order_by(StockMovement.effective_at, Item.name)
     )
     waste_by_answer_id = defaultdict(list)
-    for answer_id, qty, unit, item_name in rows:
-        waste_by_answer_id[answer_id].append(f"{item_name}, {format_quantity(-qty, unit)}")
+    for row in rows:
+        waste_by_answer_id[row.answer_id].append(
+            f"{row.name}, {format_quantity(-row.qty, row.unit)}"
+        )
     return waste_by_answer_id
 
 
