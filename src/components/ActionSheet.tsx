@@ -3,9 +3,6 @@ import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 import { RowGroup } from './RowGroup';
 
-// iOS dismisses a picker or share sheet along with the modal that presented it.
-const DISMISS_DELAY_MS = 40;
-
 export interface SheetAction {
   label: string;
   description?: string;
@@ -38,7 +35,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
             hasChevron={false}
             onPress={() => {
               sheetProps.onClose();
-              setTimeout(action.onPress, DISMISS_DELAY_MS);
+              action.onPress();
             }}
           />
         ))}

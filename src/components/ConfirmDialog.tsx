@@ -20,7 +20,6 @@ interface ConfirmDialogProps {
   onCancel: () => void;
 }
 
-/** To open it over a BottomSheet, render it among the sheet's children: iOS stacks only nested modals. */
 export function ConfirmDialog(props: PropsWithChildren<ConfirmDialogProps>) {
   const { t } = useTranslation();
   const { title, message, onCancel } = props;

@@ -1,40 +1,67 @@
-import type { PropsWithChildren } from 'react';
-import { Modal, StyleSheet } from 'react-native';
+import { type PropsWithChildren, useLayoutEffect } from 'react';
+import { Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import { ThemeScope } from '@/theme/ThemeScope';
 
 import { ScreenPaddingContext } from './screenContexts';
 import { ToastHost } from './ToastHost';
 
-interface ModalLayerProps {
+type ModalLayerProps = PropsWithChildren<{
   /** The accessible name. */
   label: string;
-  /** Called by Android's back button. */
+  /** Called by Android's back button and by VoiceOver's escape gesture. */
   onRequestClose: () => void;
+}>;
+
+/**
+ * On iOS a Modal is a view controller: it is not presented while a sibling is open, and stays on
+ * screen, blocking all input, when it unmounts together with a nested one. An overlay is a view.
+ */
+function OverlayWindow({ label, onRequestClose, children }: ModalLayerProps) {
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  return (
+    <FullWindowOverlay>
+      <View
+        aria-label={label}
+        style={StyleSheet.absoluteFill}
+        onAccessibilityEscape={onRequestClose}
+        // Otherwise a touch bubbles to the Pressable that renders this overlay.
+        onStartShouldSetResponder={() => true}
+      >
+        {children}
+      </View>
+    </FullWindowOverlay>
+  );
 }
 
-/** A transparent native window above the screen, shown while mounted. */
-export function ModalLayer({
-  label,
-  onRequestClose,
-  children,
-}: PropsWithChildren<ModalLayerProps>) {
+function DialogWindow({ label, onRequestClose, children }: ModalLayerProps) {
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
       onRequestClose={onRequestClose}
     >
+      {children}
+    </Modal>
+  );
+}
+
+const NativeWindow = Platform.OS === 'ios' ? OverlayWindow : DialogWindow;
+
+/** A transparent native window above the screen, shown while mounted. */
+export function ModalLayer({ children, ...windowProps }: ModalLayerProps) {
+  return (
+    <NativeWindow {...windowProps}>
       <GestureHandlerRootView style={StyleSheet.absoluteFill}>
         <ThemeScope>
           <ScreenPaddingContext value>{children}</ScreenPaddingContext>
           <ToastHost isInModal />
         </ThemeScope>
       </GestureHandlerRootView>
-    </Modal>
+    </NativeWindow>
   );
 }

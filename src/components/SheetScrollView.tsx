@@ -1,5 +1,6 @@
 import { type PropsWithChildren, useEffect, useRef } from 'react';
-import { Keyboard, ScrollView, TextInput, View } from 'react-native';
+import { ScrollView, TextInput, View } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 
 /** Leaves room above the focused input for its label. */
 const LABEL_CLEARANCE = 48;
@@ -10,7 +11,8 @@ export function SheetScrollView({ children }: PropsWithChildren) {
   const contentRef = useRef<View>(null);
 
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+    // React Native's Keyboard observes the activity's window on Android, and a sheet has its own.
+    const subscription = KeyboardEvents.addListener('keyboardDidShow', () => {
       if (!contentRef.current) return;
       TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_left, top) =>
         scrollRef.current?.scrollTo({ y: Math.max(0, top - LABEL_CLEARANCE) }),

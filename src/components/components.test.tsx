@@ -10,6 +10,7 @@ import { Button } from './Button';
 import { DateRangeChips } from './DateRangeChips';
 import { DateTimeField } from './DateTimeField';
 import { DropdownField } from './DropdownField';
+import { ModalLayer } from './ModalLayer';
 import { NumberField } from './NumberField';
 import { PinKeypad } from './PinKeypad';
 import { Stepper } from './Stepper';
@@ -158,12 +159,22 @@ describe('bottom sheet', () => {
     expect(screen.getByText('New shift')).toBeOnTheScreen();
   });
 
+  it('stacks its discard dialog without a Modal on iOS', async () => {
+    await renderSheet(true);
+
+    await pressControl('Close');
+
+    expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 0 : 2);
+  });
+
   it('draws a toast in its own window', async () => {
     await renderSheet(false);
 
     await act(async () => showErrorToast('That overlaps.'));
 
-    expect(within(screen.UNSAFE_getByType(Modal)).getByText('That overlaps.')).toBeOnTheScreen();
+    expect(
+      within(screen.UNSAFE_getByType(ModalLayer)).getByText('That overlaps.'),
+    ).toBeOnTheScreen();
   });
 
   it('leaves its toast on the screen when it closes', async () => {
