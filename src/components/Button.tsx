@@ -55,15 +55,13 @@ export function Button({
       isDisabled={isDisabled || isLoading}
       aria-label={accessibilityLabel ?? label}
       aria-busy={isLoading}
-      className={clsx(
-        'rounded-control',
-        isSmall ? 'min-h-11' : 'min-h-[52px]',
-        variantClassName,
-        className,
-      )}
+      isContentSized
+      className={clsx('justify-center rounded-control', variantClassName, className)}
       contentClassName={clsx(
         'flex-row items-center justify-center gap-2 py-2',
-        isSmall ? 'px-3' : 'px-4',
+        isSmall ? 'min-h-11 px-3' : 'min-h-[52px] px-4',
+        // An outlined button is as high as a filled one.
+        variantClassName.includes('border') && '-my-px',
       )}
     >
       {isLoading && <ActivityIndicator size={18} color={colors[color]} aria-hidden />}

@@ -12,6 +12,11 @@ export interface TouchableProps extends AccessibilityProps {
   className?: string;
   /** Padding and layout of the children. */
   contentClassName?: string;
+  /**
+   * Stops the content from growing to fill the shape. Required where a column does not stretch the
+   * shape's width, as with `items-center`: Yoga then grows it to the column's available height.
+   */
+  isContentSized?: boolean;
   testID?: string;
 }
 
@@ -23,10 +28,13 @@ export function Touchable({
   isDisabled,
   className,
   contentClassName,
+  isContentSized = false,
   children,
   ...pressableProps
 }: PropsWithChildren<TouchableProps>) {
-  const content = <View className={clsx('grow', contentClassName)}>{children}</View>;
+  const content = (
+    <View className={clsx(!isContentSized && 'grow', contentClassName)}>{children}</View>
+  );
   return (
     <View
       className={clsx('overflow-hidden', className)}
@@ -38,7 +46,7 @@ export function Touchable({
           {...pressableProps}
           disabled={isDisabled}
           onPress={() => onPress()}
-          style={styles.ripple}
+          style={isContentSized ? undefined : styles.ripple}
         >
           {content}
         </TouchableRipple>
