@@ -20,9 +20,15 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    // A debug build loads its bundle over HTTP from the local network.
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APPLICATION_ID,
+    // Without Firebase's configuration, Android issues no push token.
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     // A restored backup would replay another device's write queue.
     allowBackup: false,
     adaptiveIcon: {
@@ -40,7 +46,8 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-font',
-    'expo-localization',
+    // The text is English, and the roster's drag coordinates assume a left-to-right grid.
+    ['expo-localization', { supportsRTL: false }],
     '@react-native-community/datetimepicker',
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: PRIMARY_COLOR }],

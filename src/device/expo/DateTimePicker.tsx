@@ -1,16 +1,40 @@
-import NativeDateTimePicker from '@react-native-community/datetimepicker';
+import NativeDateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform } from 'react-native';
 
 import type { DateTimePickerProps } from '../DeviceServices';
 
 const IOS_DISPLAY_BY_MODE = { date: 'inline', time: 'spinner' } as const;
 
-export function DateTimePicker({ onValueChange, ...props }: DateTimePickerProps) {
+function InlinePicker({ onValueChange, ...props }: DateTimePickerProps) {
   return (
     <NativeDateTimePicker
       {...props}
-      display={Platform.OS === 'ios' ? IOS_DISPLAY_BY_MODE[props.mode] : 'default'}
+      display={IOS_DISPLAY_BY_MODE[props.mode]}
+      style={{ alignSelf: 'center' }}
       onValueChange={(_event, value) => onValueChange(value)}
     />
   );
 }
+
+/** The library's component reopens the dialog on each render, which resets the user's selection. */
+function DialogPicker({ onValueChange, onDismiss, ...props }: DateTimePickerProps) {
+  const [initialProps] = useState(props);
+  const handleValueChange = useEffectEvent(onValueChange);
+  const handleDismiss = useEffectEvent(onDismiss);
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      ...initialProps,
+      onValueChange: (_event, value) => handleValueChange(value),
+      onDismiss: () => handleDismiss(),
+    });
+    return () => void DateTimePickerAndroid.dismiss(initialProps.mode);
+  }, [initialProps]);
+
+  return null;
+}
+
+export const DateTimePicker = Platform.OS === 'ios' ? InlinePicker : DialogPicker;

@@ -1,4 +1,6 @@
-import NativeDateTimePicker from '@react-native-community/datetimepicker';
+import NativeDateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { render } from '@testing-library/react-native';
 import Constants from 'expo-constants';
@@ -7,15 +9,22 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { createExpoDeviceServices } from './createExpoDeviceServices';
+import { createNotificationService } from './notifications';
 
-jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
-jest.mock('expo-constants', () => ({ expoConfig: {}, expoGoConfig: null }));
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+// A release build exposes its embedded manifest as `expoGoConfig`.
+jest.mock('expo-constants', () => ({ expoConfig: {}, expoGoConfig: {} }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
@@ -26,6 +35,11 @@ jest.mock('expo-notifications', () => ({
   clearLastNotificationResponse: jest.fn(),
   getExpoPushTokenAsync: jest.fn(async () => ({ data: 'ExponentPushToken[abc]' })),
   getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(async () => ({
+    granted: false,
+    status: 'denied',
+    canAskAgain: true,
+  })),
   requestPermissionsAsync: jest.fn(async () => ({ granted: false, status: 'denied' })),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
@@ -80,6 +94,15 @@ it.each([
   },
 );
 
+it('refreshes the network state on return to the foreground', () => {
+  device.network.subscribe(jest.fn());
+
+  const [, reportAppState] = jest.mocked(AppState.addEventListener).mock.lastCall ?? [];
+  reportAppState?.('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
+});
+
 it('writes a file before it opens the share sheet', async () => {
   const content = new TextEncoder().encode('Name,Hours');
 
@@ -125,6 +148,18 @@ it('creates a notification channel on Android only, when it asks for permission'
   );
 });
 
+it('reports a notification permission that was never requested as undetermined', async () => {
+  expect(await createNotificationService().getPermission()).toBe('undetermined');
+});
+
+it('reports the notification permission as denied after a refused request', async () => {
+  const notifications = createNotificationService();
+
+  await notifications.requestPermission();
+
+  expect(await notifications.getPermission()).toBe('denied');
+});
+
 it.each([
   [undefined, null],
   ['project-1', 'ExponentPushToken[abc]'],
@@ -144,21 +179,37 @@ it('reports the notification that launched the app', () => {
   expect(listener).toHaveBeenCalledWith({ path: '/roster' });
 });
 
-it('reports the date chosen in the native picker', () => {
-  const onValueChange = jest.fn();
-  const date = new Date('2027-01-13T00:00:00Z');
-  render(
-    <device.DateTimePicker
-      mode="date"
-      value={new Date()}
-      accessibilityLabel="Date"
-      onValueChange={onValueChange}
-      onDismiss={jest.fn()}
-    />,
-  );
+describe('the date picker', () => {
+  const nativePicker = Platform.OS === 'ios' ? NativeDateTimePicker : DateTimePickerAndroid.open;
 
-  const [props] = jest.mocked(NativeDateTimePicker).mock.lastCall ?? [];
-  props?.onValueChange?.({ nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } }, date);
+  function createPicker(onValueChange = jest.fn()) {
+    return (
+      <device.DateTimePicker
+        mode="date"
+        value={new Date('2027-01-12T12:00:00Z')}
+        accessibilityLabel="Date"
+        onValueChange={onValueChange}
+        onDismiss={jest.fn()}
+      />
+    );
+  }
 
-  expect(onValueChange).toHaveBeenCalledWith(date);
+  it('reports the chosen date to the latest callback', () => {
+    const onValueChange = jest.fn();
+    const date = new Date('2027-01-13T00:00:00Z');
+    render(createPicker()).rerender(createPicker(onValueChange));
+
+    const [props] = (nativePicker as jest.Mock).mock.lastCall;
+    props.onValueChange({ nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } }, date);
+
+    expect(onValueChange).toHaveBeenCalledWith(date);
+  });
+
+  it('opens a dialog on Android only, and not again on a render', () => {
+    jest.mocked(DateTimePickerAndroid.open).mockClear();
+
+    render(createPicker()).rerender(createPicker());
+
+    expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
+  });
 });

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import type { NetworkService } from '../DeviceServices';
 
@@ -12,10 +13,19 @@ export function createNetworkService(apiUrl: string): NetworkService {
   });
 
   return {
-    // A value is null until the first probe completes; requests are attempted meanwhile.
-    subscribe: (listener) =>
-      NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
+    subscribe(listener) {
+      // A value is null until the first probe completes; requests are attempted meanwhile.
+      const unsubscribe = NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
         listener(isConnected !== false && isInternetReachable !== false),
-      ),
+      );
+      // iOS reports no network change that happens while the app is in the background.
+      const subscription = AppState.addEventListener('change', (state) => {
+        if (state === 'active') void NetInfo.refresh();
+      });
+      return () => {
+        unsubscribe();
+        subscription.remove();
+      };
+    },
   };
 }

@@ -1,3 +1,4 @@
+import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
@@ -24,17 +25,25 @@ export function createNotificationService(): NotificationService {
     }),
   });
 
+  let hasRequestedPermission = false;
+
   return {
-    getPermission: async () => toPermissionStatus(await Notifications.getPermissionsAsync()),
+    async getPermission() {
+      const response = await Notifications.getPermissionsAsync();
+      // Android 13 and later report `denied` before the first prompt.
+      const canPrompt = !response.granted && response.canAskAgain && !hasRequestedPermission;
+      return canPrompt ? 'undetermined' : toPermissionStatus(response);
+    },
 
     async requestPermission() {
+      hasRequestedPermission = true;
       await createAndroidChannel();
       return toPermissionStatus(await Notifications.requestPermissionsAsync());
     },
 
     async getPushToken() {
       const projectId: unknown = Constants.expoConfig?.extra?.eas?.projectId;
-      const isAndroidExpoGo = Platform.OS === 'android' && Constants.expoGoConfig !== null;
+      const isAndroidExpoGo = Platform.OS === 'android' && isRunningInExpoGo();
       if (typeof projectId !== 'string' || isAndroidExpoGo) return null;
       await createAndroidChannel();
       const { data: pushToken } = await Notifications.getExpoPushTokenAsync({ projectId });
