@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 import { configureHttpClient } from '@/api/httpClient';
 import { startLiveUpdates } from '@/api/realtime/startLiveUpdates';
 import type { Unsubscribe } from '@/device/DeviceServices';
+import { startSessionRevocation } from '@/features/auth/sessionRevocation';
 import { startPhotoUploads } from '@/features/photos/startPhotoUploads';
 import { startCachePersistence } from '@/offline/cachePersistence';
 import { QueueStorage } from '@/offline/QueueStorage';
@@ -26,6 +27,7 @@ function startBackgroundWork({ apiUrl, device, createSocket }: AppServices, queu
     device.network.subscribe((isOnline) => onlineManager.setOnline(isOnline)),
     startFocusTracking(),
     startSessionPersistence(device.secureStorage),
+    startSessionRevocation(device.secureStorage),
     startCachePersistence(),
     startWriteQueue(queue),
     startPhotoUploads(device, queue),

@@ -1,14 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { logOut } from '@/api/generated';
-import { signOut } from '@/store/session';
+import { useDeviceServices } from '@/device/useDeviceServices';
+import { signOut, useSessionStore } from '@/store/session';
 
-const LOGOUT_TIMEOUT_MS = 5000;
+import { queueRevocation } from './sessionRevocation';
 
-/** Revokes the session, and forgets it on this device even if the server cannot be reached. */
+/** Forgets the session on this device, and revokes it as soon as the server can be reached. */
 export function useSignOut() {
+  const { secureStorage } = useDeviceServices();
   return useMutation({
-    mutationFn: () => logOut({ timeout: LOGOUT_TIMEOUT_MS }),
+    async mutationFn() {
+      const { token } = useSessionStore.getState();
+      if (token) await queueRevocation(secureStorage, token);
+    },
     onSettled: () => signOut(),
   });
 }

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { MemberRead, Role } from '@/api/generated';
 import { useSessionStore } from '@/store/session';
 import { enterText, pressControl } from '@dev/testing/interactions';
-import { renderApp } from '@dev/testing/renderApp';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
 const renderSettings = (role: Role) => renderApp({ role, path: '/settings' });
 
@@ -48,6 +48,38 @@ describe('account', () => {
     await pressControl('Sign out');
 
     expect(getPathname()).toBe('/sign-in');
+  });
+
+  it('revokes a session that was signed out offline after a restart and a reconnect', async () => {
+    const { api, restartApp, setOnline } = await renderSettings('staff');
+    await setOnline(false);
+    await pressControl('Sign out');
+    await pressControl('Sign out');
+    await restartApp();
+
+    await setOnline(true);
+
+    expect(api.getRequests('logOut')).toMatchObject([
+      { headers: { Authorization: 'Bearer token-member-staff' } },
+    ]);
+  });
+
+  it.each([
+    ['a server failure', { kind: 'fail' }, 2],
+    [
+      'an expired session',
+      { kind: 'refuse', code: 'UNAUTHENTICATED', message: '', status: 401 },
+      1,
+    ],
+  ] as const)('retries a revocation only when needed: %s', async (_, fault, expectedCount) => {
+    const { api } = await renderSettings('staff');
+    api.injectFault('logOut', fault, 1);
+    await pressControl('Sign out');
+    await pressControl('Sign out');
+
+    await advanceTime(5000);
+
+    expect(api.getRequests('logOut')).toHaveLength(expectedCount);
   });
 });
 

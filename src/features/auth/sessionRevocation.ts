@@ -1,0 +1,68 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { z } from 'zod';
+
+import { toApiError } from '@/api/ApiError';
+import { getBackoffDelay } from '@/api/backoff';
+import { logOut } from '@/api/generated';
+import { createAuthHeaders } from '@/api/httpClient';
+import type { SecureStorage, Unsubscribe } from '@/device/DeviceServices';
+import { parseJson } from '@/lib/parseJson';
+import { useSessionStore } from '@/store/session';
+
+const TOKENS_KEY = 'tokensToRevoke';
+
+async function loadTokens(secureStorage: SecureStorage): Promise<string[]> {
+  return parseJson(await secureStorage.getItem(TOKENS_KEY), z.array(z.string())) ?? [];
+}
+
+/** Stores `token` until the server has revoked its session, and the push token with it. */
+export async function queueRevocation(secureStorage: SecureStorage, token: string): Promise<void> {
+  const tokens = await loadTokens(secureStorage);
+  await secureStorage.setItem(TOKENS_KEY, JSON.stringify([...tokens, token]));
+}
+
+/** Rejects at the first token whose revocation must be retried. */
+async function revokeQueuedTokens(secureStorage: SecureStorage): Promise<void> {
+  for (const token of await loadTokens(secureStorage)) {
+    await logOut({ headers: createAuthHeaders({ token }) }).catch((error: unknown) => {
+      if (toApiError(error).code !== 'UNAUTHENTICATED') throw error;
+    });
+    const remainingTokens = (await loadTokens(secureStorage)).filter((other) => other !== token);
+    await secureStorage.setItem(TOKENS_KEY, JSON.stringify(remainingTokens));
+  }
+}
+
+/** Revokes the queued tokens now, and on every sign-out, reconnect and return to the foreground. */
+export function startSessionRevocation(secureStorage: SecureStorage): Unsubscribe {
+  let lastFlush = Promise.resolve();
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let failureCount = 0;
+  let isStopped = false;
+
+  function flushTokens() {
+    lastFlush = lastFlush.then(async () => {
+      clearTimeout(retryTimer);
+      if (isStopped || !onlineManager.isOnline()) return;
+      try {
+        await revokeQueuedTokens(secureStorage);
+        failureCount = 0;
+      } catch {
+        failureCount += 1;
+        retryTimer = setTimeout(flushTokens, getBackoffDelay(failureCount));
+      }
+    });
+  }
+
+  const subscriptions = [
+    onlineManager.subscribe(flushTokens),
+    focusManager.subscribe(flushTokens),
+    useSessionStore.subscribe(({ token }) => token === null && flushTokens()),
+  ];
+  flushTokens();
+
+  return () => {
+    isStopped = true;
+    clearTimeout(retryTimer);
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+  };
+}
