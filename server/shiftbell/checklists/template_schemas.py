@@ -17,7 +17,7 @@ Weekday = Annotated[int, Field(ge=0, le=6, description="0 is Monday.")]
 
 class ChecklistSchedule(ApiModel):
     kind: ScheduleKind
-    days: list[Weekday] = Field(default_factory=list)
+    days: list[Weekday] = Field(default_factory=list, max_length=7)
     date: LocalDate | None = None
 
     @model_validator(mode="after")

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.access.operations import OPERATIONS, resolve_schema
 from tests.checklists.helpers import FRIDGE, TICK, add_run, add_template, post_answer
 from tests.inventory.helpers import add_item, post_waste
 from tests.photos.helpers import build_image, put_photo
@@ -87,3 +88,25 @@ async def test_year_9999_is_refused_with_the_range(venue):
     response = await venue.manager.get("/timesheets", params={"weekStart": "9999-12-27"})
 
     assert response.json()["message"] == "Choose a date between 2000 and 2099."
+
+
+def find_unbounded_arrays(schema, location):
+    schema = resolve_schema(schema)
+    if schema.get("type") == "array" and "maxItems" not in schema:
+        yield location
+    for child in [*schema.get("anyOf", []), *filter(None, [schema.get("items")])]:
+        yield from find_unbounded_arrays(child, location)
+    for name, property_schema in schema.get("properties", {}).items():
+        yield from find_unbounded_arrays(property_schema, f"{location}/{name}")
+
+
+def test_every_array_in_a_request_has_a_maximum_length():
+    # Otherwise 1 MB of invalid entries makes 300,000 validation errors, which take 400 MB.
+    locations = [
+        location
+        for operation_id, operation in OPERATIONS.items()
+        for content in operation.get("requestBody", {}).get("content", {}).values()
+        for location in find_unbounded_arrays(content["schema"], operation_id)
+    ]
+
+    assert locations == []
