@@ -9,7 +9,8 @@ from shiftbell.core.errors import InvalidInputError, TooLargeError
 
 MAX_PHOTO_MEGABYTES = 15
 MAX_MEGAPIXELS = 50
-ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
+# Not WebP: a file of a few kilobytes takes 1 GB to decode at the pixel limit.
+ACCEPTED_FORMATS = ("JPEG", "PNG")
 JPEG_QUALITY = 82
 
 
@@ -23,7 +24,7 @@ MAX_EDGE_PIXELS = {PhotoSize.FULL: 2048, PhotoSize.THUMBNAIL: 480}
 
 class NotAnImageError(InvalidInputError):
     code = "NOT_AN_IMAGE"
-    message = "That file isn't a photo we can read. Use a JPEG, PNG or WebP picture."
+    message = "That file isn't a photo we can read. Use a JPEG or PNG picture."
 
 
 class TooManyPixelsError(TooLargeError):

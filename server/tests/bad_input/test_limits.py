@@ -31,6 +31,12 @@ async def test_photo_of_15_megabytes_is_accepted(venue):
     assert response.status_code == 204
 
 
+async def test_webp_is_refused_without_decoding(venue):
+    response = await put_photo(venue.staff, build_image(image_format="WEBP"))
+
+    assert response.json()["code"] == "NOT_AN_IMAGE"
+
+
 async def test_import_above_5_megabytes_is_refused_before_the_access_check(anonymous):
     files = {"file": ("items.csv", bytes(6 * MEGABYTE))}
 
