@@ -38,6 +38,8 @@ class PushStandIn:
     receipts_by_id: dict[str, JsonObject] = field(default_factory=dict)
     ticket_errors_by_token: dict[str, str] = field(default_factory=dict)
     receipt_errors_by_token: dict[str, str] = field(default_factory=dict)
+    # A request that holds one of these tokens fails as a whole.
+    rejected_tokens: set[str] = field(default_factory=set)
     # When set, every request fails with this HTTP status.
     failure_status_code: int | None = None
     arrival_times: deque[float] = field(default_factory=deque)
@@ -53,6 +55,8 @@ class PushStandIn:
             return refuse_request(self.failure_status_code, "INJECTED_FAILURE")
         if len(messages) > MAX_MESSAGES_PER_REQUEST:
             return refuse_request(400, "PUSH_TOO_MANY_NOTIFICATIONS")
+        if any(message.get("to") in self.rejected_tokens for message in messages):
+            return refuse_request(400, "PUSH_TOO_MANY_EXPERIENCE_IDS")
         if not self.reserve_capacity(len(messages)):
             return refuse_request(429, "TOO_MANY_REQUESTS")
         return JSONResponse({"data": [self.create_ticket(message) for message in messages]})

@@ -25,6 +25,10 @@ class ExpoRejectedError(Exception):
     """Any other failed request: repeating it would not help."""
 
 
+class ExpoBadRequestError(ExpoRejectedError):
+    """A 400: nothing was sent, and a single message may be the cause."""
+
+
 class ResultDetails(BaseModel):
     error: str | None = None
 
@@ -72,6 +76,8 @@ async def post_request(
 
     if response.status_code == httpx.codes.TOO_MANY_REQUESTS or response.is_server_error:
         raise ExpoUnavailableError(f"status {response.status_code}")
+    if response.status_code == httpx.codes.BAD_REQUEST:
+        raise ExpoBadRequestError(f"status {response.status_code}")
     try:
         return data_adapter.validate_python(response.json()["data"])
     except (ValueError, KeyError, TypeError) as error:

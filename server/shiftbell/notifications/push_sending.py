@@ -103,6 +103,11 @@ async def send_batch(context: Context, pushes: list[Push]) -> None:
     try:
         tickets = await expo_client.send_messages(context.settings, expo_messages)
     except expo_client.ExpoRejectedError as error:
+        if isinstance(error, expo_client.ExpoBadRequestError) and len(pushes) > 1:
+            # One token, such as another Expo project's, fails the request: bisect to isolate it.
+            await send_batch(context, pushes[: len(pushes) // 2])
+            await send_batch(context, pushes[len(pushes) // 2 :])
+            return
         logger.error("Expo rejected a batch of %d pushes: %s", len(pushes), error)
         for push in pushes:
             await context.session.delete(push.outbox_message)

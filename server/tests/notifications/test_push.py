@@ -150,6 +150,20 @@ async def test_network_error_keeps_the_push_queued(venue, notify, open_context, 
     assert await count_rows(OutboxMessage) == 1
 
 
+async def test_token_that_fails_a_request_loses_only_its_own_push(
+    venue, notify, run_task, expo, count_rows
+):
+    await venue.manager.put("/me/push-token", json={"token": "ExponentPushToken[foreign]"})
+    await venue.owner.put("/me/push-token", json={"token": "ExponentPushToken[tablet]"})
+    expo.rejected_tokens.add("ExponentPushToken[foreign]")
+    await notify(venue.staff, venue.manager, venue.owner)
+
+    await run_task(send_pending_pushes)
+
+    assert sorted(push["to"] for push in expo.messages) == [TOKEN, "ExponentPushToken[tablet]"]
+    assert await count_rows(OutboxMessage) == 0
+
+
 async def test_rejected_request_is_not_retried(send_push, expo, count_rows):
     expo.failure_status_code = 401
 
