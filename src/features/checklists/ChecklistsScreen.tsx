@@ -6,10 +6,10 @@ import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SopLibrary } from '@/features/sops/SopLibrary';
 import { formatDate } from '@/lib/dateFormat';
+import { joinDetails } from '@/lib/joinDetails';
 import { useHasRole } from '@/store/activeVenue';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
-import { joinParts } from './descriptions';
 import { RunHistory } from './history/RunHistory';
 import { TemplateList } from './templates/TemplateList';
 import { TodayRuns } from './TodayRuns';
@@ -40,7 +40,7 @@ export function ChecklistsScreen() {
   return (
     <Screen
       title={t('title')}
-      subtitle={joinParts(
+      subtitle={joinDetails(
         formatDate(today, 'long'),
         runs.length > 0 && t('progress', { done: doneCount, total: runs.length }),
       )}

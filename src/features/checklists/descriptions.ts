@@ -10,10 +10,6 @@ const t = i18n.getFixedT(null, 'checklists');
 
 type ChecklistTiming = Pick<ChecklistPreset, 'schedule' | 'dueTime' | 'extraDueTimes'>;
 
-export function joinParts(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 export function getChecklistIcon(items: readonly ChecklistItem[] = []): IconName {
   const temperatureCount = items.filter(({ unit }) => unit.includes('°')).length;
   return temperatureCount > 1 ? 'thermometer-outline' : 'checkbox-outline';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ChecklistRunSummary } from '@/api/generated';
+import { joinDetails } from '@/lib/joinDetails';
 import { useNow } from '@/lib/useNow';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
-import { joinParts } from './descriptions';
 import { getRunStatus } from './runRules';
 
 export const STATUS_INTERVAL_MS = 10_000;
@@ -25,6 +25,6 @@ export function useRunStatus(run: ChecklistRunSummary, contextDate?: string) {
       : t('itemCount', { count: run.itemCount });
   const statusLine = run.completedAt
     ? t('doneBy', { time: formatInstant(run.completedAt), name: run.completedByName })
-    : joinParts(t('due', { time: formatInstant(run.dueAt) }), progress);
+    : joinDetails(t('due', { time: formatInstant(run.dueAt) }), progress);
   return { status, statusLine };
 }

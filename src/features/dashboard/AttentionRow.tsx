@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ListRow';
 import { RequestRow } from '@/features/approvals/RequestRow';
+import { joinDetails } from '@/lib/joinDetails';
 import { formatQuantity } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
@@ -20,7 +21,7 @@ export function AttentionRow({ entry }: { entry: AttentionEntry }) {
           icon="thermometer-outline"
           iconTone="danger"
           title={t('attention.reading', { label, value: formatQuantity(value, unit) })}
-          subtitle={`${memberName}, ${formatTimeOrDateTime(effectiveAt)} · ${note}`}
+          subtitle={joinDetails(`${memberName}, ${formatTimeOrDateTime(effectiveAt)}`, note)}
           onPress={() => router.push(`/runs/${runId}`)}
         />
       );

@@ -8,6 +8,7 @@ import { Badge } from '@/components/Badge';
 import { ListRow } from '@/components/ListRow';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
+import { joinDetails } from '@/lib/joinDetails';
 import { formatMoney } from '@/lib/numbers';
 import { useActiveVenue } from '@/store/activeVenue';
 
@@ -23,7 +24,7 @@ export const ItemRow = memo(function ItemRow({ item }: { item: ItemRead }) {
     <ListRow
       title={item.name}
       titleAccessory={isLowStock && <Badge tone="warning" label={t('low')} />}
-      subtitle={par > 0 ? `${t('par', { quantity: formatStock(par, unit) })} · ${cost}` : cost}
+      subtitle={joinDetails(par > 0 && t('par', { quantity: formatStock(par, unit) }), cost)}
       onPress={() => router.push(`/items/${item.id}`)}
       trailing={
         <View className="min-w-[72px] items-end gap-1.5">

@@ -1,6 +1,7 @@
 import type { MovementEntry, MovementKind, WasteReason } from '@/api/generated';
 import type { IconName } from '@/components/Icon';
 import { i18n } from '@/i18n';
+import { joinDetails } from '@/lib/joinDetails';
 import type { Tone } from '@/theme/tones';
 
 export const WASTE_REASON_ICONS: Record<WasteReason, IconName> = {
@@ -27,5 +28,5 @@ export function getMovementTitle(movement: MovementEntry): string {
   if (movement.reversesId) return i18n.t(`inventory:movement.reversals.${kind}`);
   if (movement.isOpeningStock) return i18n.t('inventory:movement.openingStock');
   const title = i18n.t(`inventory:movement.kinds.${kind}`);
-  return reason ? `${title} · ${getReasonLabel(reason)}` : title;
+  return joinDetails(title, reason && getReasonLabel(reason));
 }

@@ -28,7 +28,3 @@ export function formatCompactTime(time: LocalTime, locale = getLocale()): string
   if (!period) return time;
   return `${hour}${minute === '00' ? '' : `:${minute}`}${period.toLowerCase()}`;
 }
-
-export function joinDetails(...details: (string | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
-}

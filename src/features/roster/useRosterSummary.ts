@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { ShiftRead } from '@/api/generated';
 import { getPlannedCostOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { joinDetails } from '@/lib/joinDetails';
 import { formatPlannedHours } from '@/lib/numbers';
 import { useActiveVenue, useHasRole } from '@/store/activeVenue';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
-import { joinDetails } from './rosterFormat';
 import { countMembers, sumHours } from './shiftRules';
 import type { RosterSelection } from './useRosterSelection';
 

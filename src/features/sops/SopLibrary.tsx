@@ -12,6 +12,7 @@ import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
 import { SearchField } from '@/components/SearchField';
 import { useDepartments } from '@/features/venues/useDepartments';
+import { joinDetails } from '@/lib/joinDetails';
 import { useActiveVenue, useHasRole } from '@/store/activeVenue';
 
 import { SopFilterChips } from './SopFilterChips';
@@ -27,7 +28,10 @@ function SopRow({ sop, isMarkedUnread }: { sop: SopRead; isMarkedUnread: boolean
       icon={sop.archived ? 'archive-outline' : 'book-outline'}
       iconTone={sop.archived ? 'neutral' : 'primary'}
       title={sop.title}
-      subtitle={`${t('stepCount', { count: sop.steps.length })} · ${t('version', { version: sop.version })}`}
+      subtitle={joinDetails(
+        t('stepCount', { count: sop.steps.length }),
+        t('version', { version: sop.version }),
+      )}
       trailing={isMarkedUnread && <Badge tone="warning" label={t('library.unread')} />}
       onPress={() => router.push(`/sops/${sop.id}`)}
     />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { useDepartments } from '@/features/venues/useDepartments';
+import { joinDetails } from '@/lib/joinDetails';
 
 import { SopAcknowledgement } from './SopAcknowledgement';
 import { SopActions } from './SopActions';
@@ -24,9 +25,7 @@ export function SopReaderScreen() {
   return (
     <Screen
       title={t('reader.title')}
-      subtitle={
-        sop && [departmentName, t('version', { version: sop.version })].filter(Boolean).join(' · ')
-      }
+      subtitle={sop && joinDetails(departmentName, t('version', { version: sop.version }))}
       actions={sop && <SopActions sop={sop} />}
       footer={isInForce && <SopAcknowledgement sop={sop} />}
       isScrollable={false}

@@ -9,6 +9,7 @@ import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { joinDetails } from '@/lib/joinDetails';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 export function SopVersionsScreen() {
@@ -34,7 +35,7 @@ export function SopVersionsScreen() {
                     <Badge tone="success" label={t('versions.current')} />
                   )
                 }
-                subtitle={`${updatedByName} · ${formatDateTime(updatedAt)}`}
+                subtitle={joinDetails(updatedByName, formatDateTime(updatedAt))}
                 onPress={() => router.push(`/sops/${id}?version=${version}`)}
               >
                 {changeNote && (

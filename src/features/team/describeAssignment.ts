@@ -1,5 +1,6 @@
 import type { DepartmentRead } from '@/api/generated';
 import { i18n } from '@/i18n';
+import { joinDetails } from '@/lib/joinDetails';
 
 import type { AssignmentValues } from './schemas';
 
@@ -13,5 +14,5 @@ export function describeAssignment(
   departments: DepartmentRead[],
 ): string {
   const names = filterDepartments(departments, departmentIds).map(({ name }) => name);
-  return [i18n.t(`roles.${role}`), names.join(', ')].filter(Boolean).join(' · ');
+  return joinDetails(i18n.t(`roles.${role}`), names.join(', '));
 }

@@ -9,6 +9,7 @@ import { Text } from '@/components/Text';
 import { TextLink } from '@/components/TextLink';
 import { formatDuration } from '@/lib/dateFormat';
 import { getMinutesBetween } from '@/lib/dates';
+import { joinDetails } from '@/lib/joinDetails';
 import { useVenueFormat } from '@/store/useVenueFormat';
 import { radii } from '@/theme/tokens';
 
@@ -48,7 +49,7 @@ function useHeroText({ query, session, state, shift, nextShift, nowMs }: Clock) 
       }),
       title: <RunningTimer session={session} />,
       subtitle: shift
-        ? `${shift.roleLabel} · ${formatTimeRange(shift.start, shift.end)}`
+        ? joinDetails(shift.roleLabel, formatTimeRange(shift.start, shift.end))
         : t('unscheduledShift'),
     };
   }
@@ -57,7 +58,7 @@ function useHeroText({ query, session, state, shift, nextShift, nowMs }: Clock) 
     return {
       overline: describeStart(nextShift),
       title: formatTimeRange(nextShift.start, nextShift.end),
-      subtitle: details.filter(Boolean).join(' · '),
+      subtitle: joinDetails(...details),
     };
   }
   return {

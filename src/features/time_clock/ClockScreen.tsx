@@ -11,6 +11,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { ListSkeleton, Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { TextLink } from '@/components/TextLink';
+import { joinDetails } from '@/lib/joinDetails';
 import { formatHours } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
@@ -91,7 +92,7 @@ export function ClockScreen() {
   return (
     <Screen
       title={t('title')}
-      subtitle={shift && `${shift.roleLabel} · ${formatTimeRange(shift.start, shift.end)}`}
+      subtitle={shift && joinDetails(shift.roleLabel, formatTimeRange(shift.start, shift.end))}
       footer={<ClockButtons clock={clock} />}
       onRefresh={clock.query.refetch}
     >

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/Badge';
 import { ListRow } from '@/components/ListRow';
 import { PendingSyncBadge } from '@/components/PendingSyncBadge';
+import { joinDetails } from '@/lib/joinDetails';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { PUNCH_STYLES } from './punchStyles';
@@ -31,7 +32,7 @@ export function PunchRow({ punch }: { punch: ClockPunch }) {
   return (
     <ListRow
       title={t(`punches.${type}`)}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(...details)}
       icon={PUNCH_STYLES[type].icon}
       iconTone={PUNCH_STYLES[type].tone}
       trailing={<SyncBadge punch={punch} />}

@@ -10,6 +10,7 @@ import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { formatDateRange } from '@/lib/dateFormat';
 import type { DateRange } from '@/lib/dates';
+import { joinDetails } from '@/lib/joinDetails';
 import { formatHours } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
@@ -34,7 +35,7 @@ export function ApproveButton({ label, week, timesheets }: ApproveButtonProps) {
     onSettled: () => setReviewed([]),
   });
   const { hours, cost, missingRateCount } = sumTimesheets(reviewed);
-  const totals = [formatHours(hours), cost !== null && formatMoney(cost)].filter(Boolean);
+  const totals = joinDetails(formatHours(hours), cost !== null && formatMoney(cost));
   const isWeekOver = week.endDate < today;
 
   function approveReviewed() {
@@ -52,7 +53,7 @@ export function ApproveButton({ label, week, timesheets }: ApproveButtonProps) {
       <ConfirmDialog
         isVisible={reviewed.length > 0}
         title={t('approve.title', { count: reviewed.length })}
-        message={t('approve.message', { totals: totals.join(' · '), dates: formatDateRange(week) })}
+        message={t('approve.message', { totals, dates: formatDateRange(week) })}
         confirmLabel={t('approve.confirm')}
         isLoading={mutation.isPending}
         onConfirm={approveReviewed}

@@ -10,6 +10,7 @@ import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { FormError, FormTextField } from '@/components/FormFields';
+import { joinDetails } from '@/lib/joinDetails';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import {
@@ -63,7 +64,7 @@ export function SessionSheet({ timesheet, draft, onClose }: SessionSheetProps) {
   return (
     <BottomSheet
       title={isNew ? t('addHours') : editTitle}
-      subtitle={[timesheet.displayName, rosteredTime].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(timesheet.displayName, rosteredTime)}
       isDirty={isDirty}
       onClose={onClose}
       footer={

@@ -6,6 +6,7 @@ import { Badge } from '@/components/Badge';
 import { ListRow } from '@/components/ListRow';
 import { MemberAvatar } from '@/features/team/MemberAvatar';
 import { formatDuration } from '@/lib/dateFormat';
+import { joinDetails } from '@/lib/joinDetails';
 import { formatHours, formatPlannedHours } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
@@ -34,7 +35,7 @@ export function TimesheetRow({ timesheet }: { timesheet: TimesheetWeek }) {
       title={displayName}
       subtitle={
         workSessions.length > 0
-          ? details.filter(Boolean).join(' · ')
+          ? joinDetails(...details)
           : t('rostered', { time: formatPlannedHours(timesheet.rosteredHours) })
       }
       value={formatHours(timesheet.hours)}

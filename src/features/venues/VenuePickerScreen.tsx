@@ -17,6 +17,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { ListSkeleton } from '@/components/Skeleton';
 import { AccountDataRows } from '@/features/administration/AccountDataRows';
 import { SignOutButton } from '@/features/auth/SignOutButton';
+import { joinDetails } from '@/lib/joinDetails';
 import { getMembership, selectVenue, useSessionStore } from '@/store/session';
 
 import { VENUE_TYPE_ICONS } from './venueSchema';
@@ -28,7 +29,7 @@ function VenueRow({ membership, isCurrent }: { membership: MembershipRead; isCur
     <ListRow
       icon={VENUE_TYPE_ICONS[venue.type]}
       title={venue.name}
-      subtitle={`${t(`types.${venue.type}`)} · ${t(`common:roles.${member.role}`)}`}
+      subtitle={joinDetails(t(`types.${venue.type}`), t(`common:roles.${member.role}`))}
       trailing={isCurrent && <Badge label={t('picker.current')} tone="success" />}
       onPress={isCurrent ? navigateBack : () => selectVenue(membership)}
     />

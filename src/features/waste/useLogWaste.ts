@@ -9,6 +9,7 @@ import { getReasonLabel } from '@/features/inventory/movementLabels';
 import { exceedsStock } from '@/features/inventory/stockRules';
 import { formatStock } from '@/features/inventory/units';
 import { useReverseMovement } from '@/features/inventory/useReverseMovement';
+import { joinDetails } from '@/lib/joinDetails';
 import { useQueuedWrite } from '@/offline/useQueuedWrite';
 import { useHasRole } from '@/store/activeVenue';
 
@@ -44,9 +45,7 @@ export function useLogWaste(onLogged: () => void) {
         body: { ...values, id, kind: 'waste' },
         topics: ['inventory', 'waste', 'approvals'],
         title: t('form.queueTitle'),
-        detail: [description, getReasonLabel(values.reason), values.note]
-          .filter(Boolean)
-          .join(' · '),
+        detail: joinDetails(description, getReasonLabel(values.reason), values.note),
       },
       { handledErrorCodes: [EXCEEDS_STOCK_CODE] },
     );

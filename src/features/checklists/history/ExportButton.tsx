@@ -7,8 +7,7 @@ import { ActionSheet } from '@/components/ActionSheet';
 import { Button } from '@/components/Button';
 import { formatDateRange } from '@/lib/dateFormat';
 import type { DateRange } from '@/lib/dates';
-
-import { joinParts } from '../descriptions';
+import { joinDetails } from '@/lib/joinDetails';
 
 interface ExportButtonProps {
   query: DateRange & { templateId?: string };
@@ -36,7 +35,7 @@ export function ExportButton({ query, templateName }: ExportButtonProps) {
       <ActionSheet
         isVisible={isSheetOpen}
         title={t('export.title')}
-        subtitle={joinParts(formatDateRange(query), templateName ?? t('history.allTemplates'))}
+        subtitle={joinDetails(formatDateRange(query), templateName ?? t('history.allTemplates'))}
         actions={[
           {
             icon: 'document-text-outline',

@@ -12,10 +12,10 @@ import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
 import { Skeleton } from '@/components/Skeleton';
 import { getPresetRange } from '@/lib/dateRanges';
+import { joinDetails } from '@/lib/joinDetails';
 import { formatQuantity } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
-import { joinParts } from '../descriptions';
 import type { ChecklistItem } from '../itemRules';
 import { TrendCard } from './TrendCard';
 
@@ -26,7 +26,7 @@ function ReadingRow({ reading }: { reading: ChecklistReading }) {
   return (
     <ListRow
       title={formatDateTime(reading.effectiveAt)}
-      subtitle={joinParts(reading.memberName, reading.note)}
+      subtitle={joinDetails(reading.memberName, reading.note)}
       icon={reading.outOfRange ? 'warning-outline' : undefined}
       iconTone="danger"
       value={formatQuantity(reading.value, reading.unit)}

@@ -5,9 +5,10 @@ import type { ChecklistReading } from '@/api/generated';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
+import { joinDetails } from '@/lib/joinDetails';
 import { formatQuantity, roundDecimal } from '@/lib/numbers';
 
-import { describeRange, joinParts } from '../descriptions';
+import { describeRange } from '../descriptions';
 import type { ChecklistItem } from '../itemRules';
 import { TrendChart } from './TrendChart';
 
@@ -23,7 +24,7 @@ export function TrendCard({
   const average = values.reduce((sum, value) => sum + value, 0) / values.length;
   const outOfRangeCount = readings.filter(({ outOfRange }) => outOfRange).length;
   const allowedRange = describeRange(item);
-  const summary = joinParts(
+  const summary = joinDetails(
     t('trend.extremes', {
       lowest: formatQuantity(Math.min(...values), item.unit),
       highest: formatQuantity(Math.max(...values), item.unit),
@@ -49,7 +50,7 @@ export function TrendCard({
         </View>
         <Text variant="caption">{summary}</Text>
       </View>
-      <TrendChart readings={readings} range={item} label={joinParts(item.label, summary)} />
+      <TrendChart readings={readings} range={item} label={joinDetails(item.label, summary)} />
       {allowedRange && (
         <View className="flex-row items-center gap-2">
           <View className="h-3 w-5 rounded-sm bg-success-soft" />

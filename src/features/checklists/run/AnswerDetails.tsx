@@ -4,8 +4,9 @@ import { View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Text } from '@/components/Text';
 import { TextLink } from '@/components/TextLink';
+import { joinDetails } from '@/lib/joinDetails';
 
-import { describeAnswer, joinParts } from '../descriptions';
+import { describeAnswer } from '../descriptions';
 import { type ChecklistItem, findAnswer } from '../itemRules';
 import type { Run } from '../runRules';
 import { useAnswerAuthor } from './useAnswerAuthor';
@@ -33,7 +34,7 @@ export function AnswerDetails({ run, item }: { run: Run; item: ChecklistItem }) 
       )}
       {earlierAnswers.map((earlier) => (
         <Text key={earlier.id} variant="caption" color={earlier.outOfRange ? 'danger' : undefined}>
-          {joinParts(
+          {joinDetails(
             t('answer.earlier', { value: describeAnswer(item, earlier) }),
             earlier.outOfRange && t('status.outOfRange'),
             earlier.note,

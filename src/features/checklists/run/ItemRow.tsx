@@ -6,8 +6,9 @@ import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { joinDetails } from '@/lib/joinDetails';
 
-import { describeAnswer, describeRange, joinParts } from '../descriptions';
+import { describeAnswer, describeRange } from '../descriptions';
 import { type ChecklistItem, findAnswer, isItemComplete, isTypedItem } from '../itemRules';
 import { isRunClosed, type Run } from '../runRules';
 import { AnswerDetails } from './AnswerDetails';
@@ -32,7 +33,7 @@ export function ItemRow({ run, item, onPress, warning, actions }: ItemRowProps) 
   const range = describeRange(item);
   const caption = answer
     ? describeAuthor(answer)
-    : joinParts(range, t(item.required ? 'required' : 'optional'));
+    : joinDetails(range, t(item.required ? 'required' : 'optional'));
 
   return (
     <View>

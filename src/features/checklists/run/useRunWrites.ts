@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { ChecklistAnswerCreate } from '@/api/generated';
 import { playHaptic } from '@/lib/haptics';
+import { joinDetails } from '@/lib/joinDetails';
 import { formatQuantity } from '@/lib/numbers';
 import { useQueuedWrite } from '@/offline/useQueuedWrite';
 
-import { joinParts } from '../descriptions';
 import type { ChecklistItem } from '../itemRules';
 import type { Run } from '../runRules';
 
@@ -45,7 +45,7 @@ export function useRunWrites(run: Run, isUnstarted: boolean) {
       body: { itemId: item.id, ...input },
       topics: ['checklists'],
       title: run.name,
-      detail: joinParts(item.label, typeof text === 'string' && text, note),
+      detail: joinDetails(item.label, typeof text === 'string' && text, note),
     });
     return outcome.status !== 'refused';
   }

@@ -10,8 +10,9 @@ import { IconButton } from '@/components/IconButton';
 import { ReorderList } from '@/components/ReorderList';
 import { Text } from '@/components/Text';
 import { showSuccessToast } from '@/components/toast';
+import { joinDetails } from '@/lib/joinDetails';
 
-import { describeRange, joinParts } from '../descriptions';
+import { describeRange } from '../descriptions';
 import type { ChecklistItem } from '../itemRules';
 import { ItemSheet } from './ItemSheet';
 import { MAX_ITEM_COUNT, type TemplateFields } from './templateForm';
@@ -57,7 +58,7 @@ export function ItemFields({ control }: { control: Control<TemplateFields> }) {
         renderItem={(item, index) => (
           <View className="-mb-2 -mr-2 -mt-2 flex-row items-center gap-1 pl-[34px]">
             <Text variant="caption" className="flex-1">
-              {joinParts(
+              {joinDetails(
                 t(`item.kinds.${item.kind}`),
                 describeRange(item),
                 !item.required && t('optional'),

@@ -10,6 +10,7 @@ import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
+import { joinDetails } from '@/lib/joinDetails';
 import { useHasRole } from '@/store/activeVenue';
 
 import { useCanManageStock } from '../useCanManageStock';
@@ -61,7 +62,7 @@ export function ItemScreen() {
   return (
     <Screen
       title={item?.name ?? t('detail.title')}
-      subtitle={[item?.area, item?.supplier].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(item?.area, item?.supplier)}
       isScrollable={false}
       actions={
         isManager &&

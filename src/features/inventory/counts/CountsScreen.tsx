@@ -11,6 +11,7 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
+import { joinDetails } from '@/lib/joinDetails';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { ItemsGate } from '../ItemsGate';
@@ -47,7 +48,7 @@ function CountList({ items }: { items: ItemRead[] }) {
         renderItem={(count) => (
           <ListRow
             title={count.area || t('noArea')}
-            subtitle={`${formatDateTime(count.completedAt)} · ${count.memberName}`}
+            subtitle={joinDetails(formatDateTime(count.completedAt), count.memberName)}
             value={formatMoney(count.varianceCost)}
             valueCaption={t('itemCount', { count: count.lineCount })}
             onPress={() => router.push(`/stock-counts/${count.id}`)}

@@ -10,6 +10,7 @@ import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { StatTile } from '@/components/StatTile';
+import { joinDetails } from '@/lib/joinDetails';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { formatStock, formatStockChange } from '../units';
@@ -79,7 +80,7 @@ export function VarianceScreen() {
   return (
     <Screen
       title={data?.area ? t('variance.title', { area: data.area }) : t('count.title')}
-      subtitle={data && `${formatDateTime(data.completedAt)} · ${data.memberName}`}
+      subtitle={data && joinDetails(formatDateTime(data.completedAt), data.memberName)}
       isScrollable={false}
     >
       <QueryView query={query}>

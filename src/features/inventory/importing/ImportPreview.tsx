@@ -9,6 +9,7 @@ import { FormError } from '@/components/FormFields';
 import { ListRow } from '@/components/ListRow';
 import { StatTile } from '@/components/StatTile';
 import { Text } from '@/components/Text';
+import { joinDetails } from '@/lib/joinDetails';
 import { formatNumber } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
@@ -44,7 +45,7 @@ function PreviewRow({ row }: { row: ImportedRow }) {
     <ListRow
       title={row.name}
       titleAccessory={row.costPerUnit === 0 && <Badge tone="warning" label={t('import.noCost')} />}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(...details)}
       value={openingStock === null ? undefined : formatStock(openingStock, unit)}
       valueCaption={t('import.openingStock')}
     />

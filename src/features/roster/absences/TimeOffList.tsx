@@ -19,9 +19,9 @@ import { QueryView } from '@/components/QueryView';
 import { ReviewBadge } from '@/features/approvals/ReviewBadge';
 import { formatDateRange } from '@/lib/dateFormat';
 import { getDaysBetween } from '@/lib/dates';
+import { joinDetails } from '@/lib/joinDetails';
 import { useActiveVenue, useHasRole } from '@/store/activeVenue';
 
-import { joinDetails } from '../rosterFormat';
 import { useRosterLookups } from '../useRosterLookups';
 
 function TimeOffRow({ period, onCancel }: { period: TimeOffRead; onCancel: () => void }) {

@@ -6,9 +6,9 @@ import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
 import { getWeekRange } from '@/lib/dates';
+import { joinDetails } from '@/lib/joinDetails';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
-import { joinDetails } from '../rosterFormat';
 import { hasOverlap } from '../shiftRules';
 import { useRosterLookups } from '../useRosterLookups';
 import { useWeekShifts } from '../useRosterWeek';

@@ -9,11 +9,11 @@ import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { Text } from '@/components/Text';
 import { formatDate } from '@/lib/dateFormat';
+import { joinDetails } from '@/lib/joinDetails';
 import { formatPlannedHours } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
 import type { Tone } from '@/theme/tones';
 
-import { joinDetails } from '../rosterFormat';
 import { useRosterLookups } from '../useRosterLookups';
 
 const STATUS_TONES: Record<ShiftStatus, Tone> = {

@@ -4,6 +4,7 @@ import type { ShiftCover, ShiftRead } from '@/api/generated';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { formatDate } from '@/lib/dateFormat';
+import { joinDetails } from '@/lib/joinDetails';
 import { formatPlannedHours } from '@/lib/numbers';
 import { useActiveVenue } from '@/store/activeVenue';
 import { useVenueFormat } from '@/store/useVenueFormat';
@@ -12,7 +13,6 @@ import { useThemeColors } from '@/theme/useThemeColors';
 
 import { GRID_TEXT_PROPS } from '../grid/ShiftBlock';
 import { openShiftDetail } from '../openShiftDetail';
-import { joinDetails } from '../rosterFormat';
 import { useRosterLookups } from '../useRosterLookups';
 import { ShiftBadge } from './ShiftBadge';
 

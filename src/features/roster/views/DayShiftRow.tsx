@@ -6,12 +6,12 @@ import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { getMinutesBetween } from '@/lib/dates';
+import { joinDetails } from '@/lib/joinDetails';
 import { formatPlannedHours } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
 import { useDepartmentShades } from '@/theme/departmentColors';
 
 import { openShiftDetail } from '../openShiftDetail';
-import { joinDetails } from '../rosterFormat';
 import type { Interval } from '../shiftRules';
 import { useRosterLookups } from '../useRosterLookups';
 import { ShiftBadge } from './ShiftBadge';

@@ -6,9 +6,9 @@ import { Button, type ButtonProps } from '@/components/Button';
 import { CardList } from '@/components/CardList';
 import { EmptyView } from '@/components/EmptyView';
 import type { LocalDate } from '@/lib/dates';
+import { joinDetails } from '@/lib/joinDetails';
 import { formatPlannedHours } from '@/lib/numbers';
 
-import { joinDetails } from '../rosterFormat';
 import { type Interval, isOnTimeOff, sumHours } from '../shiftRules';
 import { useRosterLookups } from '../useRosterLookups';
 import type { RosterWeek } from '../useRosterWeek';

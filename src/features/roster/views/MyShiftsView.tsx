@@ -8,10 +8,10 @@ import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { formatDateRange } from '@/lib/dateFormat';
 import type { DateRange } from '@/lib/dates';
+import { joinDetails } from '@/lib/joinDetails';
 import { formatPlannedHours } from '@/lib/numbers';
 import { useActiveVenue } from '@/store/activeVenue';
 
-import { joinDetails } from '../rosterFormat';
 import { sumHours } from '../shiftRules';
 import { addWeeks, type RosterWeek, useWeekShifts } from '../useRosterWeek';
 import { findCover, useShiftCover } from '../useShiftCover';

@@ -17,6 +17,7 @@ import { MovementSheet } from '@/features/inventory/MovementSheet';
 import { formatStock } from '@/features/inventory/units';
 import { formatDateRange } from '@/lib/dateFormat';
 import { buildDaySections } from '@/lib/daySections';
+import { joinDetails } from '@/lib/joinDetails';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import type { EntryFilter } from './openEntries';
@@ -32,7 +33,7 @@ function EntryRow({ entry, onPress }: { entry: MovementEntry; onPress: () => voi
       titleAccessory={
         entry.photoId !== null && <Icon name="image-outline" size={16} color="textMuted" />
       }
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(...details)}
       value={formatMoney(entry.cost)}
       valueCaption={formatStock(-entry.qty, entry.unit)}
       onPress={onPress}
@@ -66,11 +67,7 @@ export function WasteEntriesScreen() {
   ];
 
   return (
-    <Screen
-      title={t('entries.title')}
-      subtitle={filterLabels.filter(Boolean).join(' · ')}
-      isScrollable={false}
-    >
+    <Screen title={t('entries.title')} subtitle={joinDetails(...filterLabels)} isScrollable={false}>
       <QueryView query={query}>
         {() => (
           <CardList
