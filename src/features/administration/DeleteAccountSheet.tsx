@@ -4,10 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { deleteAccountMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
 import { Banner } from '@/components/Banner';
-import { BottomSheet } from '@/components/BottomSheet';
-import { Button } from '@/components/Button';
 import { CheckRow } from '@/components/CheckRow';
-import { FormError } from '@/components/FormFields';
+import { FormSheet } from '@/components/FormSheet';
 import { RowGroup } from '@/components/RowGroup';
 import { useUnsyncedEntries } from '@/offline/useUnsyncedEntries';
 import { useWriteQueue } from '@/offline/useWriteQueue';
@@ -37,22 +35,18 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
   const isOwner = ownedVenueNames.length > 0;
 
   return (
-    <BottomSheet
+    <FormSheet
       title={t('deleteAccount.title')}
       subtitle={t('deleteAccount.subtitle')}
       onClose={onClose}
-      footer={
-        <>
-          <FormError message={deletion.error?.message} />
-          <Button
-            label={t('deleteAccount.submit')}
-            variant="danger"
-            isDisabled={!isConfirmed}
-            isLoading={deletion.isPending}
-            onPress={() => deletion.mutate({})}
-          />
-        </>
-      }
+      error={deletion.error?.message}
+      submit={{
+        label: t('deleteAccount.submit'),
+        variant: 'danger',
+        isDisabled: !isConfirmed,
+        isLoading: deletion.isPending,
+        onPress: () => deletion.mutate({}),
+      }}
     >
       {isOwner && (
         <Banner
@@ -73,6 +67,6 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
           />
         </RowGroup>
       )}
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -4,8 +4,8 @@ import { exportVenue } from '@/api/generated';
 import { deleteVenueMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
 import { useShareExport } from '@/api/useShareExport';
-import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
+import { FormSheet } from '@/components/FormSheet';
 import { useActiveVenue } from '@/store/activeVenue';
 import { forgetVenue } from '@/store/session';
 
@@ -31,18 +31,16 @@ export function DeleteVenueSheet({ onClose }: { onClose: () => void }) {
   }
 
   return (
-    <BottomSheet
+    <FormSheet
       title={t('deleteVenue.title')}
       subtitle={t('deleteVenue.subtitle', { name: venue.name })}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('deleteVenue.submit')}
-          variant="danger"
-          isLoading={deletion.isPending}
-          onPress={submitDeletion}
-        />
-      }
+      submit={{
+        label: t('deleteVenue.submit'),
+        variant: 'danger',
+        isLoading: deletion.isPending,
+        onPress: submitDeletion,
+      }}
     >
       <Consequences erased={t('deleteVenue.erased')} kept={t('deleteVenue.kept')} />
       <Button
@@ -53,6 +51,6 @@ export function DeleteVenueSheet({ onClose }: { onClose: () => void }) {
         onPress={() => shareExport.mutate(exportVenue)}
       />
       {proofFields}
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { transferOwnershipMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
-import { BottomSheet } from '@/components/BottomSheet';
-import { Button } from '@/components/Button';
 import { DropdownField } from '@/components/DropdownField';
+import { FormSheet } from '@/components/FormSheet';
 import { Text } from '@/components/Text';
 import { useMembers } from '@/features/team/useMembers';
 
@@ -40,16 +39,14 @@ export function TransferOwnershipSheet({ onClose }: { onClose: () => void }) {
   }
 
   return (
-    <BottomSheet
+    <FormSheet
       title={t('transfer.title')}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('transfer.title')}
-          isLoading={transfer.isPending}
-          onPress={submitTransfer}
-        />
-      }
+      submit={{
+        label: t('transfer.title'),
+        isLoading: transfer.isPending,
+        onPress: submitTransfer,
+      }}
     >
       <Text color="textMuted">{t('transfer.explanation')}</Text>
       <DropdownField
@@ -61,6 +58,6 @@ export function TransferOwnershipSheet({ onClose }: { onClose: () => void }) {
         onChange={setMemberId}
       />
       {proofFields}
-    </BottomSheet>
+    </FormSheet>
   );
 }

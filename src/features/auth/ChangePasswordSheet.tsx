@@ -5,9 +5,9 @@ import { z } from 'zod';
 
 import { updatePasswordMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
-import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormFields';
+import { FormSheet } from '@/components/FormSheet';
 
 import { NEW_PASSWORD_INPUT_PROPS, PASSWORD_INPUT_PROPS } from './inputProps';
 import { useMailRequest } from './magicLink';
@@ -37,18 +37,16 @@ export function ChangePasswordSheet({ email, onClose }: { email: string; onClose
   });
 
   return (
-    <BottomSheet
+    <FormSheet
       title={t('changePassword.title')}
       subtitle={t('changePassword.subtitle')}
       isDirty={form.formState.isDirty}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('newPassword.submit')}
-          isLoading={update.isPending}
-          onPress={form.handleSubmit((body) => update.mutate({ body }))}
-        />
-      }
+      submit={{
+        label: t('newPassword.submit'),
+        isLoading: update.isPending,
+        onPress: form.handleSubmit((body) => update.mutate({ body })),
+      }}
     >
       <FormTextField
         {...PASSWORD_INPUT_PROPS}
@@ -69,6 +67,6 @@ export function ChangePasswordSheet({ email, onClose }: { email: string; onClose
         isLoading={mailRequest.isPending}
         onPress={() => mailRequest.mutate({ email, isPasswordReset: true }, { onSuccess: onClose })}
       />
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -6,9 +6,8 @@ import { z } from 'zod';
 import { enrolKioskMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
 import { Banner } from '@/components/Banner';
-import { BottomSheet } from '@/components/BottomSheet';
-import { Button } from '@/components/Button';
-import { FormError, FormTextField } from '@/components/FormFields';
+import { FormTextField } from '@/components/FormFields';
+import { FormSheet } from '@/components/FormSheet';
 import { createRequiredTextSchema, TEXT_LIMITS } from '@/lib/fieldSchemas';
 import { useUnsyncedEntries } from '@/offline/useUnsyncedEntries';
 import { useActiveVenue } from '@/store/activeVenue';
@@ -32,12 +31,15 @@ export function EnrolmentSheet({ onClose }: { onClose: () => void }) {
   const submitForm = form.handleSubmit((body) => mutation.mutate({ body }));
 
   return (
-    <BottomSheet
+    <FormSheet
       title={t('enrolment.title')}
       onClose={onClose}
-      footer={
-        <Button label={t('enrolment.submit')} isLoading={mutation.isPending} onPress={submitForm} />
-      }
+      error={mutation.error?.message}
+      submit={{
+        label: t('enrolment.submit'),
+        isLoading: mutation.isPending,
+        onPress: submitForm,
+      }}
     >
       <FormTextField
         control={form.control}
@@ -55,7 +57,6 @@ export function EnrolmentSheet({ onClose }: { onClose: () => void }) {
       {pendingCount > 0 && (
         <Banner isInline message={t('enrolment.pending', { count: pendingCount })} />
       )}
-      <FormError message={mutation.error?.message} />
-    </BottomSheet>
+    </FormSheet>
   );
 }

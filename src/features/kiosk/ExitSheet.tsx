@@ -5,9 +5,8 @@ import { z } from 'zod';
 
 import { exitKioskMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
-import { BottomSheet } from '@/components/BottomSheet';
-import { Button } from '@/components/Button';
-import { FormError, FormTextField } from '@/components/FormFields';
+import { FormTextField } from '@/components/FormFields';
+import { FormSheet } from '@/components/FormSheet';
 import { EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from '@/features/auth/inputProps';
 import { emailSchema, enteredPasswordSchema } from '@/features/auth/schemas';
 import { signIn } from '@/store/session';
@@ -28,13 +27,16 @@ export function ExitSheet({ onClose }: { onClose: () => void }) {
   const submitForm = form.handleSubmit((body) => mutation.mutate({ body }));
 
   return (
-    <BottomSheet
+    <FormSheet
       title={t('exit.title')}
       subtitle={t('exit.subtitle')}
       onClose={onClose}
-      footer={
-        <Button label={t('exit.submit')} isLoading={mutation.isPending} onPress={submitForm} />
-      }
+      error={mutation.error?.message}
+      submit={{
+        label: t('exit.submit'),
+        isLoading: mutation.isPending,
+        onPress: submitForm,
+      }}
     >
       <FormTextField
         {...EMAIL_INPUT_PROPS}
@@ -49,7 +51,6 @@ export function ExitSheet({ onClose }: { onClose: () => void }) {
         label={t('exit.password')}
         onSubmitEditing={submitForm}
       />
-      <FormError message={mutation.error?.message} />
-    </BottomSheet>
+    </FormSheet>
   );
 }

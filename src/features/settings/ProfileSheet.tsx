@@ -5,9 +5,8 @@ import { z } from 'zod';
 
 import { updateProfileMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
-import { BottomSheet } from '@/components/BottomSheet';
-import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormFields';
+import { FormSheet } from '@/components/FormSheet';
 import { NAME_INPUT_PROPS } from '@/features/auth/inputProps';
 import { displayNameSchema } from '@/features/auth/schemas';
 import { updateUser } from '@/store/session';
@@ -34,17 +33,15 @@ export function ProfileSheet({ displayName, onClose }: ProfileSheetProps) {
   });
 
   return (
-    <BottomSheet
+    <FormSheet
       title={t('profile.edit')}
       isDirty={form.formState.isDirty}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('common:actions.save')}
-          isLoading={update.isPending}
-          onPress={form.handleSubmit((body) => update.mutate({ body }))}
-        />
-      }
+      submit={{
+        label: t('common:actions.save'),
+        isLoading: update.isPending,
+        onPress: form.handleSubmit((body) => update.mutate({ body })),
+      }}
     >
       <FormTextField
         {...NAME_INPUT_PROPS}
@@ -54,6 +51,6 @@ export function ProfileSheet({ displayName, onClose }: ProfileSheetProps) {
         label={t('auth:fields.name')}
         hint={t('profile.nameHint')}
       />
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { createMemberMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
-import { BottomSheet } from '@/components/BottomSheet';
-import { Button } from '@/components/Button';
 import { FormNumberField, FormTextField } from '@/components/FormFields';
+import { FormSheet } from '@/components/FormSheet';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { DepartmentsField } from './AssignmentFields';
@@ -29,18 +28,16 @@ export function AddMemberSheet({ onClose }: { onClose: () => void }) {
   });
 
   return (
-    <BottomSheet
+    <FormSheet
       title={t('add.action')}
       subtitle={t('add.subtitle')}
       isDirty={form.formState.isDirty}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('add.submit')}
-          isLoading={creation.isPending}
-          onPress={form.handleSubmit((body) => creation.mutate({ body }))}
-        />
-      }
+      submit={{
+        label: t('add.submit'),
+        isLoading: creation.isPending,
+        onPress: form.handleSubmit((body) => creation.mutate({ body })),
+      }}
     >
       <FormProvider {...form}>
         <FormTextField
@@ -60,6 +57,6 @@ export function AddMemberSheet({ onClose }: { onClose: () => void }) {
           prefix={currencySymbol}
         />
       </FormProvider>
-    </BottomSheet>
+    </FormSheet>
   );
 }

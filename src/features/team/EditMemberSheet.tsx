@@ -3,9 +3,8 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { TeamMemberRead } from '@/api/generated';
-import { BottomSheet } from '@/components/BottomSheet';
-import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormFields';
+import { FormSheet } from '@/components/FormSheet';
 import { pickDirtyValues } from '@/lib/pickDirtyValues';
 import { useActiveVenue } from '@/store/activeVenue';
 
@@ -35,20 +34,16 @@ export function EditMemberSheet({ member, onClose }: EditMemberSheetProps) {
   });
 
   return (
-    <BottomSheet
+    <FormSheet
       title={t('member.edit')}
       subtitle={displayName}
       isDirty={isDirty}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('common:actions.save')}
-          isLoading={update.isPending}
-          onPress={form.handleSubmit((values) =>
-            update.mutate(pickDirtyValues(values, dirtyFields)),
-          )}
-        />
-      }
+      submit={{
+        label: t('common:actions.save'),
+        isLoading: update.isPending,
+        onPress: form.handleSubmit((values) => update.mutate(pickDirtyValues(values, dirtyFields))),
+      }}
     >
       {!member.userId && (
         <FormTextField
@@ -72,6 +67,6 @@ export function EditMemberSheet({ member, onClose }: EditMemberSheetProps) {
           autoCorrect={false}
         />
       )}
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { type TeamMemberRead, updateMember, updateOwnPin } from '@/api/generated';
 import { useApiMutation } from '@/api/useApiMutation';
-import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
+import { FormSheet } from '@/components/FormSheet';
 import { ListRow } from '@/components/ListRow';
 import { showSuccessToast } from '@/components/toast';
 import { useActiveVenue } from '@/store/activeVenue';
@@ -31,17 +31,15 @@ function PinSheet({ member, onClose }: { member: TeamMemberRead; onClose: () => 
   });
 
   return (
-    <BottomSheet
+    <FormSheet
       title={t('fields.pin')}
       subtitle={member.displayName}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('pin.save')}
-          isLoading={update.isPending}
-          onPress={form.handleSubmit((body) => update.mutate(body))}
-        />
-      }
+      submit={{
+        label: t('pin.save'),
+        isLoading: update.isPending,
+        onPress: form.handleSubmit((body) => update.mutate(body)),
+      }}
     >
       <FormProvider {...form}>
         <PinField label={t('pin.newPin')} autoFocus />
@@ -55,7 +53,7 @@ function PinSheet({ member, onClose }: { member: TeamMemberRead; onClose: () => 
           onPress={() => update.mutate({ pin: null })}
         />
       )}
-    </BottomSheet>
+    </FormSheet>
   );
 }
 

@@ -3,9 +3,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { TeamMemberRead } from '@/api/generated';
-import { BottomSheet } from '@/components/BottomSheet';
-import { Button } from '@/components/Button';
 import { FormDateTimeField, FormNumberField } from '@/components/FormFields';
+import { FormSheet } from '@/components/FormSheet';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { rateChangeSchema } from './schemas';
@@ -26,18 +25,16 @@ export function RateSheet({ member, onClose }: { member: TeamMemberRead; onClose
   });
 
   return (
-    <BottomSheet
+    <FormSheet
       title={t(isFirstRate ? 'rate.set' : 'rate.change')}
       subtitle={member.displayName}
       isDirty={form.formState.isDirty}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('common:actions.save')}
-          isLoading={update.isPending}
-          onPress={form.handleSubmit((values) => update.mutate(values))}
-        />
-      }
+      submit={{
+        label: t('common:actions.save'),
+        isLoading: update.isPending,
+        onPress: form.handleSubmit((values) => update.mutate(values)),
+      }}
     >
       <FormNumberField
         autoFocus
@@ -56,6 +53,6 @@ export function RateSheet({ member, onClose }: { member: TeamMemberRead; onClose
           hint={t('rate.effectiveDateHint')}
         />
       )}
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { type ExportGrouping, exportTimesheets } from '@/api/generated';
 import { useShareExport } from '@/api/useShareExport';
-import { BottomSheet } from '@/components/BottomSheet';
-import { Button } from '@/components/Button';
 import { DateRangeChips } from '@/components/DateRangeChips';
 import { Field } from '@/components/Field';
+import { FormSheet } from '@/components/FormSheet';
 import { RowGroup } from '@/components/RowGroup';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SwitchRow } from '@/components/SwitchRow';
@@ -38,18 +37,16 @@ export function ExportSheet({ initialRange, onClose }: ExportSheetProps) {
   }
 
   return (
-    <BottomSheet
+    <FormSheet
       title={t('export.title')}
       subtitle={formatDateRange(range)}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('export.share')}
-          icon="share-outline"
-          isLoading={shareExport.isPending}
-          onPress={shareCsv}
-        />
-      }
+      submit={{
+        label: t('export.share'),
+        icon: 'share-outline',
+        isLoading: shareExport.isPending,
+        onPress: shareCsv,
+      }}
     >
       <Field label={t('ranges.label', { ns: 'common' })}>
         <DateRangeChips
@@ -75,6 +72,6 @@ export function ExportSheet({ initialRange, onClose }: ExportSheetProps) {
           onChange={setUsesSemicolons}
         />
       </RowGroup>
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import type { MemberTimesheet, PunchChange } from '@/api/generated';
 import { correctPunchesMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
-import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { FormError, FormTextField } from '@/components/FormFields';
+import { FormTextField } from '@/components/FormFields';
+import { FormSheet } from '@/components/FormSheet';
 import { joinDetails } from '@/lib/joinDetails';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
@@ -62,23 +62,17 @@ export function SessionSheet({ timesheet, draft, onClose }: SessionSheetProps) {
   }
 
   return (
-    <BottomSheet
+    <FormSheet
       title={isNew ? t('addHours') : editTitle}
       subtitle={joinDetails(timesheet.displayName, rosteredTime)}
       isDirty={isDirty}
       onClose={onClose}
-      footer={
-        <>
-          <FormError message={errors.root?.message ?? mutation.error?.message} />
-          <Button
-            label={t(canCorrect ? 'editor.save' : 'editor.send')}
-            isLoading={mutation.isPending}
-            onPress={form.handleSubmit((values) =>
-              sendChanges(listChanges(values, draft, timezone)),
-            )}
-          />
-        </>
-      }
+      error={errors.root?.message ?? mutation.error?.message}
+      submit={{
+        label: t(canCorrect ? 'editor.save' : 'editor.send'),
+        isLoading: mutation.isPending,
+        onPress: form.handleSubmit((values) => sendChanges(listChanges(values, draft, timezone))),
+      }}
     >
       <SessionTimeFields form={form} draft={draft} />
       <FormTextField
@@ -101,6 +95,6 @@ export function SessionSheet({ timesheet, draft, onClose }: SessionSheetProps) {
         onConfirm={() => sendChanges(listVoidChanges(draft.punches))}
         onCancel={() => setIsConfirmingRemoval(false)}
       />
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -11,12 +11,12 @@ import {
   updateDepartment,
 } from '@/api/generated';
 import { useApiMutation } from '@/api/useApiMutation';
-import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
 import { Field } from '@/components/Field';
 import { FormTextField } from '@/components/FormFields';
+import { FormSheet } from '@/components/FormSheet';
 import { Text } from '@/components/Text';
 import { i18n } from '@/i18n';
 import { createRequiredTextSchema, TEXT_LIMITS } from '@/lib/fieldSchemas';
@@ -54,17 +54,15 @@ export function DepartmentSheet({ department, defaultColor, onClose }: Departmen
   });
 
   return (
-    <BottomSheet
+    <FormSheet
       title={t(department ? 'departments.edit' : 'departments.add')}
       isDirty={form.formState.isDirty}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('common:actions.save')}
-          isLoading={save.isPending}
-          onPress={form.handleSubmit((values) => save.mutate(values))}
-        />
-      }
+      submit={{
+        label: t('common:actions.save'),
+        isLoading: save.isPending,
+        onPress: form.handleSubmit((values) => save.mutate(values)),
+      }}
     >
       <FormTextField
         control={form.control}
@@ -100,6 +98,6 @@ export function DepartmentSheet({ department, defaultColor, onClose }: Departmen
           <Text variant="caption">{t('departments.archiveHint')}</Text>
         </>
       )}
-    </BottomSheet>
+    </FormSheet>
   );
 }

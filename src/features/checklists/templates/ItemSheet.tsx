@@ -3,12 +3,11 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { BottomSheet } from '@/components/BottomSheet';
-import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
 import { Field } from '@/components/Field';
 import { FormNumberField, FormTextField } from '@/components/FormFields';
+import { FormSheet } from '@/components/FormSheet';
 import { RowGroup } from '@/components/RowGroup';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SwitchRow } from '@/components/SwitchRow';
@@ -40,11 +39,14 @@ export function ItemSheet({ item, isNew, onSave, onClose }: ItemSheetProps) {
   const saveItem = handleSubmit((fields) => onSave({ id: item.id, ...fields }));
 
   return (
-    <BottomSheet
+    <FormSheet
       title={t(isNew ? 'item.newTitle' : 'item.editTitle')}
       isDirty={formState.isDirty}
       onClose={onClose}
-      footer={<Button label={t(isNew ? 'item.add' : 'item.save')} onPress={saveItem} />}
+      submit={{
+        label: t(isNew ? 'item.add' : 'item.save'),
+        onPress: saveItem,
+      }}
     >
       <FormTextField
         control={control}
@@ -100,6 +102,6 @@ export function ItemSheet({ item, isNew, onSave, onClose }: ItemSheetProps) {
           onChange={setIsRequired}
         />
       </RowGroup>
-    </BottomSheet>
+    </FormSheet>
   );
 }

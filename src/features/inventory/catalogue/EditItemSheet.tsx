@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import type { ItemDetail } from '@/api/generated';
 import { updateItemMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
-import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
+import { FormSheet } from '@/components/FormSheet';
 import { Text } from '@/components/Text';
 import { pickDirtyValues } from '@/lib/pickDirtyValues';
 
@@ -39,11 +39,15 @@ export function EditItemSheet({ item, onClose }: EditItemSheetProps) {
   );
 
   return (
-    <BottomSheet
+    <FormSheet
       title={t('form.editTitle')}
       isDirty={isDirty}
       onClose={onClose}
-      footer={<Button label={t('form.save')} isLoading={update.isPending} onPress={submitForm} />}
+      submit={{
+        label: t('form.save'),
+        isLoading: update.isPending,
+        onPress: submitForm,
+      }}
     >
       <ItemFields control={form.control} item={item} />
       {!item.archived && (
@@ -61,6 +65,6 @@ export function EditItemSheet({ item, onClose }: EditItemSheetProps) {
           <Text variant="caption">{t('archive.hint')}</Text>
         </>
       )}
-    </BottomSheet>
+    </FormSheet>
   );
 }

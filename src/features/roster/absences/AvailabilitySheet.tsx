@@ -7,10 +7,9 @@ import { z } from 'zod';
 import type { UnavailablePeriod } from '@/api/generated';
 import { replaceUnavailabilityMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
-import { BottomSheet } from '@/components/BottomSheet';
-import { Button } from '@/components/Button';
 import { CheckRow } from '@/components/CheckRow';
-import { FormError, FormTimeField } from '@/components/FormFields';
+import { FormTimeField } from '@/components/FormFields';
+import { FormSheet } from '@/components/FormSheet';
 import { RowGroup } from '@/components/RowGroup';
 import { formatWeekday } from '@/lib/dateFormat';
 import { localTimeSchema } from '@/lib/fieldSchemas';
@@ -63,20 +62,16 @@ export function AvailabilitySheet({ weekday, periods, onClose }: AvailabilityShe
   });
 
   return (
-    <BottomSheet
+    <FormSheet
       title={t('availability.sheetTitle', { weekday: formatWeekday(weekday, 'weekday') })}
       isDirty={formState.isDirty}
       onClose={onClose}
-      footer={
-        <>
-          <FormError message={savePeriods.error?.message} />
-          <Button
-            label={t('common:actions.save')}
-            isLoading={savePeriods.isPending}
-            onPress={submitForm}
-          />
-        </>
-      }
+      error={savePeriods.error?.message}
+      submit={{
+        label: t('common:actions.save'),
+        isLoading: savePeriods.isPending,
+        onPress: submitForm,
+      }}
     >
       <RowGroup>
         {MODES.map((mode) => (
@@ -105,6 +100,6 @@ export function AvailabilitySheet({ weekday, periods, onClose }: AvailabilityShe
           />
         </View>
       )}
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -5,15 +5,9 @@ import { z } from 'zod';
 
 import { createTimeOffMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
-import { BottomSheet } from '@/components/BottomSheet';
-import { Button } from '@/components/Button';
 import { DateTimeField } from '@/components/DateTimeField';
-import {
-  FormDateTimeField,
-  FormDropdownField,
-  FormError,
-  FormTextField,
-} from '@/components/FormFields';
+import { FormDateTimeField, FormDropdownField, FormTextField } from '@/components/FormFields';
+import { FormSheet } from '@/components/FormSheet';
 import { useMembers } from '@/features/team/useMembers';
 import { i18n } from '@/i18n';
 import { addDays, type LocalDate } from '@/lib/dates';
@@ -62,21 +56,17 @@ export function TimeOffSheet({ onClose }: { onClose: () => void }) {
   }
 
   return (
-    <BottomSheet
+    <FormSheet
       title={t(`timeOff.${kind}.title`)}
       subtitle={t(`timeOff.${kind}.subtitle`)}
       isDirty={form.formState.isDirty}
       onClose={onClose}
-      footer={
-        <>
-          <FormError message={createTimeOff.error?.message} />
-          <Button
-            label={t(`timeOff.${kind}.submit`)}
-            isLoading={createTimeOff.isPending}
-            onPress={form.handleSubmit((body) => createTimeOff.mutate({ body }))}
-          />
-        </>
-      }
+      error={createTimeOff.error?.message}
+      submit={{
+        label: t(`timeOff.${kind}.submit`),
+        isLoading: createTimeOff.isPending,
+        onPress: form.handleSubmit((body) => createTimeOff.mutate({ body })),
+      }}
     >
       {isManager && (
         <FormDropdownField
@@ -106,6 +96,6 @@ export function TimeOffSheet({ onClose }: { onClose: () => void }) {
         label={t('timeOff.reason')}
         hint={t('timeOff.reasonHint')}
       />
-    </BottomSheet>
+    </FormSheet>
   );
 }

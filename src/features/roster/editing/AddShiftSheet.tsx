@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { createShiftsMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
-import { BottomSheet } from '@/components/BottomSheet';
-import { Button } from '@/components/Button';
-import { FormError } from '@/components/FormFields';
+import { FormSheet } from '@/components/FormSheet';
 import { getWeekRange } from '@/lib/dates';
 import { useActiveVenue } from '@/store/activeVenue';
 
@@ -39,21 +37,17 @@ export function AddShiftSheet({ newShift, onClose }: { newShift: NewShift; onClo
   });
 
   return (
-    <BottomSheet
+    <FormSheet
       title={t('form.addTitle')}
       subtitle={t('form.addSubtitle')}
       isDirty={form.formState.isDirty}
       onClose={onClose}
-      footer={
-        <>
-          <FormError message={createShifts.error?.message} />
-          <Button
-            label={t('form.add', { count: Math.max(datesField.value.length, 1) })}
-            isLoading={createShifts.isPending}
-            onPress={submitForm}
-          />
-        </>
-      }
+      error={createShifts.error?.message}
+      submit={{
+        label: t('form.add', { count: Math.max(datesField.value.length, 1) }),
+        isLoading: createShifts.isPending,
+        onPress: submitForm,
+      }}
     >
       <ShiftFields
         form={form}
@@ -67,6 +61,6 @@ export function AddShiftSheet({ newShift, onClose }: { newShift: NewShift; onClo
           />
         }
       />
-    </BottomSheet>
+    </FormSheet>
   );
 }

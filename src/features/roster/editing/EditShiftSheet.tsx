@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { ShiftRead } from '@/api/generated';
 import { updateShiftMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
-import { BottomSheet } from '@/components/BottomSheet';
-import { Button } from '@/components/Button';
-import { FormDateTimeField, FormError } from '@/components/FormFields';
+import { FormDateTimeField } from '@/components/FormFields';
+import { FormSheet } from '@/components/FormSheet';
 import { useActiveVenue } from '@/store/activeVenue';
 
 import { ShiftFields } from './ShiftFields';
@@ -33,17 +32,17 @@ export function EditShiftSheet({ shift, onClose }: { shift: ShiftRead; onClose: 
   });
 
   return (
-    <BottomSheet
+    <FormSheet
       title={t('form.editTitle')}
       subtitle={shift.status === 'published' ? t('form.publishedSubtitle') : undefined}
       isDirty={form.formState.isDirty}
       onClose={onClose}
-      footer={
-        <>
-          <FormError message={updateShift.error?.message} />
-          <Button label={t('form.save')} isLoading={updateShift.isPending} onPress={submitForm} />
-        </>
-      }
+      error={updateShift.error?.message}
+      submit={{
+        label: t('form.save'),
+        isLoading: updateShift.isPending,
+        onPress: submitForm,
+      }}
     >
       <ShiftFields
         form={form}
@@ -56,6 +55,6 @@ export function EditShiftSheet({ shift, onClose }: { shift: ShiftRead; onClose: 
           />
         }
       />
-    </BottomSheet>
+    </FormSheet>
   );
 }

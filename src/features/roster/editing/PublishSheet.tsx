@@ -10,9 +10,8 @@ import {
 } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
 import { Banner } from '@/components/Banner';
-import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
-import { FormError } from '@/components/FormFields';
+import { FormSheet } from '@/components/FormSheet';
 import { QueryView } from '@/components/QueryView';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
@@ -79,24 +78,20 @@ export function PublishSheet({ scope, drafts, onClose }: PublishSheetProps) {
   });
 
   return (
-    <BottomSheet
+    <FormSheet
       title={t('publish.title', { dates: formatDateRange(scope) })}
       subtitle={useDraftAudience(drafts)}
       onClose={onClose}
-      footer={
-        <>
-          <FormError message={publishShifts.error?.message} />
-          <Button
-            label={t('publish.confirm', { count: drafts.length })}
-            isLoading={publishShifts.isPending}
-            onPress={() => publishShifts.mutate({ body: scope })}
-          />
-        </>
-      }
+      error={publishShifts.error?.message}
+      submit={{
+        label: t('publish.confirm', { count: drafts.length }),
+        isLoading: publishShifts.isPending,
+        onPress: () => publishShifts.mutate({ body: scope }),
+      }}
     >
       <QueryView query={warningsQuery} skeleton={<ListSkeleton rowCount={1} />}>
         {(warnings) => <WarningList warnings={warnings} onClose={onClose} />}
       </QueryView>
-    </BottomSheet>
+    </FormSheet>
   );
 }
