@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type DateRangePreset, getPresetRange } from '@/lib/dateRanges';
+import { type RangePreset, resolveRangePreset } from '@/lib/dateRanges';
 import type { DateRange, LocalDate } from '@/lib/dates';
 
 import { Chip } from './Chip';
@@ -9,7 +9,7 @@ import { ChipRow } from './ChipRow';
 import { DateRangeSheet } from './DateRangeSheet';
 
 interface DateRangeChipsProps {
-  presets: readonly DateRangePreset[];
+  presets: readonly RangePreset[];
   today: LocalDate;
   weekStartDay: number;
   value: DateRange;
@@ -25,18 +25,18 @@ export function DateRangeChips({
 }: DateRangeChipsProps) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const [lastPreset, setLastPreset] = useState<DateRangePreset>();
+  const [lastPreset, setLastPreset] = useState<RangePreset>();
   const matchingPresets = presets.filter((preset) => {
-    const { startDate, endDate } = getPresetRange(preset, today, weekStartDay);
+    const { startDate, endDate } = resolveRangePreset(preset, today, weekStartDay);
     return startDate === value.startDate && endDate === value.endDate;
   });
   // On the week's last day, "This week" and "7 days" are the same range.
   const selectedPreset =
     matchingPresets.find((preset) => preset === lastPreset) ?? matchingPresets[0];
 
-  function selectPreset(preset: DateRangePreset) {
+  function selectPreset(preset: RangePreset) {
     setLastPreset(preset);
-    onChange(getPresetRange(preset, today, weekStartDay));
+    onChange(resolveRangePreset(preset, today, weekStartDay));
   }
 
   function applyCustomRange(range: DateRange) {

@@ -5,7 +5,7 @@ import { TextInput, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { useInputStyle } from './useInputStyle';
+import { useInputAppearance } from './useInputAppearance';
 
 /** A shorter list is quicker to read than to search. */
 export const MIN_SEARCHABLE_COUNT = 9;
@@ -19,7 +19,7 @@ interface SearchFieldProps {
 
 export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
   const { t } = useTranslation();
-  const inputStyle = useInputStyle();
+  const inputStyle = useInputAppearance();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View

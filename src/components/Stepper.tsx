@@ -9,7 +9,7 @@ import { Field, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
 import { NUMBER_KEYBOARD_TYPE } from './NumberField';
 import { Text } from './Text';
-import { useInputStyle } from './useInputStyle';
+import { useInputAppearance } from './useInputAppearance';
 
 const FIGURE_FONT_SIZE = 36;
 const DIGIT_WIDTH = 24;
@@ -42,7 +42,7 @@ export function Stepper({
   ...fieldProps
 }: StepperProps) {
   const { t } = useTranslation();
-  const inputStyle = useInputStyle();
+  const inputStyle = useInputAppearance();
   const currentValue = parseDecimal(value) ?? 0;
   const changeValue = (delta: number) =>
     onChangeText(formatDecimalInput(Math.max(min, currentValue + delta)));

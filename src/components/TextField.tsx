@@ -6,7 +6,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import { Field, type FieldProps, getInputBoxClassName } from './Field';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { useInputStyle } from './useInputStyle';
+import { useInputAppearance } from './useInputAppearance';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
   ref?: Ref<TextInput>;
@@ -37,7 +37,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const { t } = useTranslation();
-  const inputStyle = useInputStyle();
+  const inputStyle = useInputAppearance();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
 

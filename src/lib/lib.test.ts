@@ -7,7 +7,7 @@ import {
   formatTime,
   formatTimer,
 } from './dateFormat';
-import { getPresetRange } from './dateRanges';
+import { resolveRangePreset } from './dateRanges';
 import { addDays, getMinutesBetween, getWeekStart, toInstant, toLocalDate } from './dates';
 import { decimalSchema, optionalDecimalSchema } from './fieldSchemas';
 import {
@@ -71,7 +71,7 @@ describe('dates', () => {
   });
 
   it('includes today in the last 30 days', () => {
-    expect(getPresetRange('last30Days', '2027-01-30', 0)).toEqual({
+    expect(resolveRangePreset('last30Days', '2027-01-30', 0)).toEqual({
       startDate: '2027-01-01',
       endDate: '2027-01-30',
     });

@@ -1,6 +1,6 @@
+import { getAxisTicks } from '@/lib/chartScale';
 import { buildTemplate } from '@dev/fakeApi/handlers/checklistFixtures';
 
-import { getAxisTicks } from './history/trendScale';
 import type { ChecklistItem } from './itemRules';
 import { parseDraft } from './run/answerDraft';
 import { applyAnswer, buildOnDemandRun } from './runRules';

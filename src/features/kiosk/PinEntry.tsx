@@ -13,7 +13,7 @@ import { PinForm } from './PinForm';
 const VERIFICATION_TIMEOUT_MS = 4000;
 
 /** Resolves to null when the server gives no answer; it then verifies the PIN at sync. */
-async function verifyPin(headers: Record<string, string>): Promise<MemberRead | null> {
+async function requestPinVerification(headers: Record<string, string>): Promise<MemberRead | null> {
   try {
     return (await verifyKioskPin({ headers, timeout: VERIFICATION_TIMEOUT_MS })).data;
   } catch (error) {
@@ -27,7 +27,7 @@ export function PinEntry({ member }: { member: KioskMember }) {
   const step = useKioskStep();
 
   async function submitPin(pin: string, headers: Record<string, string>) {
-    const verifiedMember = await verifyPin(headers);
+    const verifiedMember = await requestPinVerification(headers);
     // The member may have walked away while the request was in flight.
     if (useKioskStep.getState() !== step) return;
     if (verifiedMember) unlockKiosk(verifiedMember, pin);

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import type { PunchHistoryEntry } from '@/api/generated';
+import { DateTile } from '@/components/DateTile';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { ReviewBadge } from '@/features/approvals/ReviewBadge';
 import { useVenueFormat } from '@/store/useVenueFormat';
-
-import { DateTile } from './WorkSessionRow';
 
 interface HistoryRowProps {
   /** An edit, or a punch that a manager reviewed. */

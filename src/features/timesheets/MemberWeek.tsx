@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { MemberTimesheet, WorkSessionRead } from '@/api/generated';
 import { listPendingRequestsOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { Banner } from '@/components/Banner';
+import { DateTile } from '@/components/DateTile';
 import { EmptyView } from '@/components/EmptyView';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
@@ -17,7 +18,7 @@ import { useVenueFormat } from '@/store/useVenueFormat';
 import { HistoryRow } from './HistoryRow';
 import type { SessionDraft } from './sessionForm';
 import { WeekTiles } from './WeekTiles';
-import { DateTile, WorkSessionRow } from './WorkSessionRow';
+import { WorkSessionRow } from './WorkSessionRow';
 
 interface MemberWeekProps {
   timesheet: MemberTimesheet;

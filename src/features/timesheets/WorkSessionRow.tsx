@@ -1,28 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { WorkSessionRead } from '@/api/generated';
+import { DateTile } from '@/components/DateTile';
 import { ListRow } from '@/components/ListRow';
-import { Text } from '@/components/Text';
-import { formatDate, formatDuration } from '@/lib/dateFormat';
-import type { LocalDate } from '@/lib/dates';
+import { formatDuration } from '@/lib/dateFormat';
 import { formatHours } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { FlagBadge } from './FlagBadge';
-
-export function DateTile({ date }: { date: LocalDate }) {
-  return (
-    <View className="h-11 w-10 items-center justify-center rounded-control bg-surface-muted">
-      <Text variant="micro" color="textMuted" maxFontSizeMultiplier={1.1}>
-        {formatDate(date, 'weekdayShort')}
-      </Text>
-      <Text variant="label" maxFontSizeMultiplier={1.1}>
-        {formatDate(date, 'day')}
-      </Text>
-    </View>
-  );
-}
 
 interface WorkSessionRowProps {
   session: WorkSessionRead;

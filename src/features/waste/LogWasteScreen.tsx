@@ -24,7 +24,14 @@ import { useLogWaste } from './useLogWaste';
 import { useRecentItems } from './useRecentItems';
 import { wasteSchema } from './wasteSchema';
 
-const STEPS: Record<Unit, number> = { kg: 0.5, g: 50, l: 0.5, ml: 50, each: 1, case: 1 };
+const QTY_STEPS_BY_UNIT: Record<Unit, number> = {
+  kg: 0.5,
+  g: 50,
+  l: 0.5,
+  ml: 50,
+  each: 1,
+  case: 1,
+};
 
 function WasteForm({ items }: { items: ItemRead[] }) {
   const { t } = useTranslation(['waste', 'inventory']);
@@ -84,7 +91,7 @@ function WasteForm({ items }: { items: ItemRead[] }) {
         value={qtyField.value}
         onChangeText={qtyField.onChange}
         unit={item && getUnitLabel(item.unit, qty)}
-        step={item && STEPS[item.unit]}
+        step={item && QTY_STEPS_BY_UNIT[item.unit]}
       />
       {isAboveStock && (
         <Banner

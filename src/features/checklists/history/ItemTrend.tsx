@@ -11,7 +11,7 @@ import { EmptyView } from '@/components/EmptyView';
 import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
 import { Skeleton } from '@/components/Skeleton';
-import { getPresetRange } from '@/lib/dateRanges';
+import { resolveRangePreset } from '@/lib/dateRanges';
 import { joinDetails } from '@/lib/joinDetails';
 import { formatQuantity } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
@@ -44,7 +44,7 @@ interface ItemTrendProps {
 export function ItemTrend({ templateId, item, itemPicker }: ItemTrendProps) {
   const { t } = useTranslation('checklists');
   const { today, weekStartDay } = useVenueFormat();
-  const [range, setRange] = useState(() => getPresetRange('last30Days', today, weekStartDay));
+  const [range, setRange] = useState(() => resolveRangePreset('last30Days', today, weekStartDay));
   const query = useQuery(
     listChecklistReadingsOptions({
       path: { template_id: templateId, item_id: item.id },

@@ -18,7 +18,7 @@ import { DateRangeChips } from '@/components/DateRangeChips';
 import { DropdownField } from '@/components/DropdownField';
 import { EmptyView } from '@/components/EmptyView';
 import { QueryView } from '@/components/QueryView';
-import { getPresetRange } from '@/lib/dateRanges';
+import { resolveRangePreset } from '@/lib/dateRanges';
 import { buildDaySections } from '@/lib/daySections';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
@@ -35,7 +35,7 @@ export function RunHistory() {
   const { t } = useTranslation('checklists');
   const { today, weekStartDay } = useVenueFormat();
   const { data: templates = [] } = useTemplates();
-  const [range, setRange] = useState(() => getPresetRange('last7Days', today, weekStartDay));
+  const [range, setRange] = useState(() => resolveRangePreset('last7Days', today, weekStartDay));
   const [templateOption, setTemplateOption] = useState(ALL_TEMPLATES);
   const [outcome, setOutcome] = useState<ChecklistOutcome>();
 

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Svg, { Circle, G, Line, Polyline, Rect, Text as SvgText } from 'react-native-svg';
 
 import type { ChecklistReading } from '@/api/generated';
+import { createScale, getAxisTicks } from '@/lib/chartScale';
 import { formatDate } from '@/lib/dateFormat';
 import { formatNumber } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
@@ -10,7 +11,6 @@ import { typography } from '@/theme/tokens';
 import { useThemeColors } from '@/theme/useThemeColors';
 
 import type { Range } from '../itemRules';
-import { createScale, getAxisTicks } from './trendScale';
 
 const HEIGHT = 190;
 const INSETS = { top: 8, right: 8, bottom: 24, left: 34 };

@@ -5,6 +5,7 @@ import Svg, { Line, Path } from 'react-native-svg';
 import type { ItemDetail } from '@/api/generated';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
+import { createScale } from '@/lib/chartScale';
 import { formatDate } from '@/lib/dateFormat';
 import { useThemeColors } from '@/theme/useThemeColors';
 
@@ -21,9 +22,8 @@ export function StockChart({ item }: { item: ItemDetail }) {
   const quantities = stockLevels.map(({ onHand }) => onHand);
   const [minQty, maxQty] = [Math.min(...quantities), Math.max(...quantities)];
   const bottomQty = Math.min(0, minQty);
-  const qtyRange = Math.max(maxQty, par) - bottomQty || 1;
-  const getY = (qty: number) =>
-    HEIGHT - PADDING - ((qty - bottomQty) / qtyRange) * (HEIGHT - 2 * PADDING);
+  const topQty = Math.max(maxQty, par) || 1;
+  const getY = createScale([bottomQty, topQty], [HEIGHT - PADDING, PADDING]);
   const steps = quantities.map((qty, index) => `V${getY(qty)} H${index + 1}`).join(' ');
   const range = t('detail.chartRange', {
     min: formatStock(minQty, unit),

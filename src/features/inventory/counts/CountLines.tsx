@@ -12,7 +12,7 @@ import { type CountDraft, setDraftLine } from './countDrafts';
 // A virtualised list would recycle the focused field, so long areas are drawn a page at a time.
 const PAGE_SIZE = 50;
 
-interface CountLineProps {
+interface CountFieldProps {
   item: ItemRead;
   index: number;
   draftKey: string;
@@ -22,7 +22,7 @@ interface CountLineProps {
   onSubmit: (index: number) => void;
 }
 
-const CountLine = memo(function CountLine(props: CountLineProps) {
+const CountField = memo(function CountField(props: CountFieldProps) {
   const { item, index, draftKey, text, error, onInputChange, onSubmit } = props;
   return (
     <QuantityRow
@@ -66,7 +66,7 @@ export function CountLines({ items, draftKey, draft, errorsByItemId }: CountLine
     <>
       <RowGroup>
         {items.slice(0, visibleCount).map((item, index) => (
-          <CountLine
+          <CountField
             key={item.id}
             item={item}
             index={index}

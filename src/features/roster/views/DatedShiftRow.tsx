@@ -1,8 +1,6 @@
-import { View } from 'react-native';
-
 import type { ShiftCover, ShiftRead } from '@/api/generated';
+import { DateTile } from '@/components/DateTile';
 import { ListRow } from '@/components/ListRow';
-import { Text } from '@/components/Text';
 import { formatDate } from '@/lib/dateFormat';
 import { joinDetails } from '@/lib/joinDetails';
 import { formatPlannedHours } from '@/lib/numbers';
@@ -11,33 +9,18 @@ import { useVenueFormat } from '@/store/useVenueFormat';
 import { useDepartmentShades } from '@/theme/departmentColors';
 import { useThemeColors } from '@/theme/useThemeColors';
 
-import { GRID_TEXT_PROPS } from '../grid/ShiftBlock';
 import { openShiftDetail } from '../openShiftDetail';
 import { useRosterLookups } from '../useRosterLookups';
 import { ShiftBadge } from './ShiftBadge';
 
 /** Today is filled, a past day is muted, and a later day has its department's colour. */
-function DateTile({ date, color }: { date: string; color: string | undefined }) {
+function ShiftDateTile({ date, color }: { date: string; color: string | undefined }) {
   const { today } = useVenueFormat();
   const colors = useThemeColors();
   const departmentShades = useDepartmentShades(color);
   const todayShades = { soft: colors.primary, strong: colors.onPrimary };
-  const pastShades = { soft: colors.surfaceMuted, strong: colors.textMuted };
-  const otherDayShades = date < today ? pastShades : departmentShades;
-  const { soft, strong } = date === today ? todayShades : otherDayShades;
-  return (
-    <View
-      className="h-11 w-11 items-center justify-center rounded-control"
-      style={{ backgroundColor: soft }}
-    >
-      <Text {...GRID_TEXT_PROPS} variant="micro" style={{ color: strong }}>
-        {formatDate(date, 'weekdayShort')}
-      </Text>
-      <Text {...GRID_TEXT_PROPS} variant="label" style={{ color: strong }}>
-        {formatDate(date, 'day')}
-      </Text>
-    </View>
-  );
+  const otherDayShades = date < today ? undefined : departmentShades;
+  return <DateTile date={date} shades={date === today ? todayShades : otherDayShades} />;
 }
 
 export function DatedShiftRow({ shift, cover }: { shift: ShiftRead; cover?: ShiftCover }) {
@@ -48,7 +31,7 @@ export function DatedShiftRow({ shift, cover }: { shift: ShiftRead; cover?: Shif
   const isOwn = shift.memberId === member.id;
   return (
     <ListRow
-      leading={<DateTile date={shift.date} color={department?.color} />}
+      leading={<ShiftDateTile date={shift.date} color={department?.color} />}
       title={formatTimeRange(shift.start, shift.end)}
       subtitle={
         isOwn

@@ -14,14 +14,14 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ListSkeleton, Skeleton } from '@/components/Skeleton';
 import { formatDateRange } from '@/lib/dateFormat';
-import { type DateRangePreset, getPresetRange } from '@/lib/dateRanges';
+import { type RangePreset, resolveRangePreset } from '@/lib/dateRanges';
 import { useHasRole } from '@/store/activeVenue';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { Breakdowns } from './Breakdowns';
 import { TotalCard } from './TotalCard';
 
-const PRESETS: DateRangePreset[] = ['today', 'last7Days', 'thisWeek', 'lastWeek', 'last30Days'];
+const PRESETS: RangePreset[] = ['today', 'last7Days', 'thisWeek', 'lastWeek', 'last30Days'];
 
 const SKELETON = (
   <>
@@ -35,7 +35,7 @@ function Report() {
   const { today, weekStartDay } = useVenueFormat();
   const params = useLocalSearchParams<{ range?: string }>();
   const initialPreset = PRESETS.find((preset) => preset === params.range) ?? 'last7Days';
-  const [range, setRange] = useState(() => getPresetRange(initialPreset, today, weekStartDay));
+  const [range, setRange] = useState(() => resolveRangePreset(initialPreset, today, weekStartDay));
   const query = useQuery(getWasteReportOptions({ query: range }));
   const shareExport = useShareExport();
 

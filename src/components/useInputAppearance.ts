@@ -4,7 +4,7 @@ import { fontFamilies } from '@/theme/tokens';
 import { useThemeColors } from '@/theme/useThemeColors';
 
 /** Returns the theme's appearance props for a TextInput that sits in a bordered box. */
-export function useInputStyle() {
+export function useInputAppearance() {
   const colors = useThemeColors();
   return {
     placeholderTextColor: colors.textMuted,
