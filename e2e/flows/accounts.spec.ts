@@ -3,12 +3,18 @@ import { randomUUID } from 'node:crypto';
 
 import { createPunch } from '@/api/generated';
 
-import { expect, expectAccessible, generateEmail, PASSWORD, START_TIME, test } from '../support';
+import {
+  expect,
+  expectAccessible,
+  generateEmail,
+  getButton,
+  getInput,
+  PASSWORD,
+  START_TIME,
+  test,
+} from '../support';
 import type { TestServer } from '../support/server';
 
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-const getInput = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const getHomeTab = (page: Page) => page.getByRole('tab', { name: 'Home' });
 
 async function signIn(page: Page, email: string, password = PASSWORD) {
@@ -23,68 +29,73 @@ async function receiveMail(server: TestServer, email: string) {
   return { code: /\d{6}/.exec(text)?.[0] ?? '', token: /#token=(\S+)/.exec(text)?.[1] };
 }
 
-test('acceptance 2: a redeemed invite adds the user to Team as staff', async ({
-  venue,
-  openApp,
-}) => {
-  const managerPage = await openApp(await venue.addMember('manager'), '/team');
-  await getButton(managerPage, 'Invite people').click();
-  await getButton(managerPage, 'Create invite code').click();
-  const code = await managerPage.getByTestId('invite-code').innerText();
-  await getButton(managerPage, 'Close').click();
-  await getButton(managerPage, 'Back').click();
+test(
+  'a redeemed invite adds the user to Team as staff',
+  { tag: '@acceptance' },
+  async ({ venue, openApp }) => {
+    const managerPage = await openApp(await venue.addMember('manager'), '/team');
+    await getButton(managerPage, 'Invite people').click();
+    await getButton(managerPage, 'Create invite code').click();
+    const code = await managerPage.getByTestId('invite-code').innerText();
+    await getButton(managerPage, 'Close').click();
+    await getButton(managerPage, 'Back').click();
 
-  const page = await openApp(null, '/sign-up');
-  await getInput(page, 'Your name').fill('Nadia Rahman');
-  await getInput(page, 'Email').fill(generateEmail());
-  await getInput(page, 'Password').fill(PASSWORD);
-  await getButton(page, 'Create account').click();
-  await getButton(page, /Join with a code/).click();
-  await getInput(page, 'Invite code').fill(code.toLowerCase());
-  await getButton(page, 'Join').click();
+    const page = await openApp(null, '/sign-up');
+    await getInput(page, 'Your name').fill('Nadia Rahman');
+    await getInput(page, 'Email').fill(generateEmail());
+    await getInput(page, 'Password').fill(PASSWORD);
+    await getButton(page, 'Create account').click();
+    await getButton(page, /Join with a code/).click();
+    await getInput(page, 'Invite code').fill(code.toLowerCase());
+    await getButton(page, 'Join').click();
 
-  await expect(getHomeTab(page)).toBeVisible();
-  await expect(getButton(managerPage, /Nadia Rahman/)).toContainText('Staff');
-  await expectAccessible(managerPage);
-});
+    await expect(getHomeTab(page)).toBeVisible();
+    await expect(getButton(managerPage, /Nadia Rahman/)).toContainText('Staff');
+    await expectAccessible(managerPage);
+  },
+);
 
-test("acceptance 11: staff see no hourly rate on a colleague's profile", async ({
-  venue,
-  openApp,
-}) => {
-  const colleague = await venue.addMember('staff', { displayName: 'Mei Chen', hourlyRate: 17.35 });
-  const ownerPage = await openApp(venue.owner, `/team/${colleague.member.id}`);
-  await expect(ownerPage.getByText('£17.35 an hour')).toBeVisible();
+test(
+  "staff see no hourly rate on a colleague's profile",
+  { tag: '@acceptance' },
+  async ({ venue, openApp }) => {
+    const colleague = await venue.addMember('staff', {
+      displayName: 'Mei Chen',
+      hourlyRate: 17.35,
+    });
+    const ownerPage = await openApp(venue.owner, `/team/${colleague.member.id}`);
+    await expect(ownerPage.getByText('£17.35 an hour')).toBeVisible();
 
-  const page = await openApp(await venue.addMember('staff'), '/team');
-  await getButton(page, /Mei Chen/).click();
+    const page = await openApp(await venue.addMember('staff'), '/team');
+    await getButton(page, /Mei Chen/).click();
 
-  await expect(page.getByRole('heading', { name: 'Mei Chen' })).toBeVisible();
-  await expect(page.getByText(/17\.35|an hour|rate/i)).toHaveCount(0);
-});
+    await expect(page.getByRole('heading', { name: 'Mei Chen' })).toBeVisible();
+    await expect(page.getByText(/17\.35|an hour|rate/i)).toHaveCount(0);
+  },
+);
 
-test('acceptance 12: deleting my data ends the account and leaves "Former member"', async ({
-  venue,
-  openApp,
-  setTime,
-}) => {
-  const { client, ...staff } = await venue.addMember('staff');
-  const endTime = '2027-01-12T17:00:00Z';
-  await createPunch({ client, body: { id: randomUUID(), type: 'in', deviceAt: START_TIME } });
-  await setTime(endTime);
-  await createPunch({ client, body: { id: randomUUID(), type: 'out', deviceAt: endTime } });
-  const page = await openApp({ client, ...staff }, '/settings');
+test(
+  'deleting my data ends the account and leaves "Former member"',
+  { tag: '@acceptance' },
+  async ({ venue, openApp, setTime }) => {
+    const { client, ...staff } = await venue.addMember('staff');
+    const endTime = '2027-01-12T17:00:00Z';
+    await createPunch({ client, body: { id: randomUUID(), type: 'in', deviceAt: START_TIME } });
+    await setTime(endTime);
+    await createPunch({ client, body: { id: randomUUID(), type: 'out', deviceAt: endTime } });
+    const page = await openApp({ client, ...staff }, '/settings');
 
-  await getButton(page, /Delete my data/).click();
-  await page.getByRole('checkbox', { name: /permanent/ }).click();
-  await getButton(page, 'Delete my account').click();
+    await getButton(page, /Delete my data/).click();
+    await page.getByRole('checkbox', { name: /permanent/ }).click();
+    await getButton(page, 'Delete my account').click();
 
-  await signIn(page, staff.user.email);
-  await expect(page.getByText(/email and password don't match/)).toBeVisible();
-  const ownerPage = await openApp(venue.owner, `/timesheets/${staff.member.id}`);
-  await expect(ownerPage.getByText('Former member').first()).toBeVisible();
-  await expect(ownerPage.getByText('8.00 h').first()).toBeVisible();
-});
+    await signIn(page, staff.user.email);
+    await expect(page.getByText(/email and password don't match/)).toBeVisible();
+    const ownerPage = await openApp(venue.owner, `/timesheets/${staff.member.id}`);
+    await expect(ownerPage.getByText('Former member').first()).toBeVisible();
+    await expect(ownerPage.getByText('8.00 h').first()).toBeVisible();
+  },
+);
 
 test('a mailed link signs in once and asks for a new password', async ({
   venue,

@@ -47,63 +47,63 @@ async function getRun({ owner }: TestVenue) {
   return (await listChecklistRuns({ client: owner.client })).data[0];
 }
 
-function pressButton(page: Page, name: string) {
+function pressButtonContaining(page: Page, name: string) {
   return page.getByRole('button', { name }).click();
 }
 
-test('an out-of-range reading needs a note, and the run is done and flagged', async ({
-  venue,
-  openApp,
-}) => {
-  await addFridgeCheck(venue, [FRIDGE]);
-  const page = await openApp(await venue.addMember('staff'), '/checklists');
-  await pressButton(page, 'Fridge check');
+test(
+  'an out-of-range reading needs a note, and the run is done and flagged',
+  { tag: '@acceptance' },
+  async ({ venue, openApp }) => {
+    await addFridgeCheck(venue, [FRIDGE]);
+    const page = await openApp(await venue.addMember('staff'), '/checklists');
+    await pressButtonContaining(page, 'Fridge check');
 
-  await page.getByRole('textbox', { name: 'Walk-in fridge' }).fill('8');
-  await pressButton(page, '1 required item left');
-  await expect(page.getByText('Say what you did about this reading')).toBeVisible();
-  await expectAccessible(page);
-  await pressButton(page, 'Moved food');
-  await pressButton(page, 'Save reading');
-  await pressButton(page, 'Submit');
+    await page.getByRole('textbox', { name: 'Walk-in fridge' }).fill('8');
+    await pressButtonContaining(page, '1 required item left');
+    await expect(page.getByText('Say what you did about this reading')).toBeVisible();
+    await expectAccessible(page);
+    await pressButtonContaining(page, 'Moved food');
+    await pressButtonContaining(page, 'Save reading');
+    await pressButtonContaining(page, 'Submit');
 
-  await expect(
-    page.getByRole('button', { name: /Fridge check Done .* Out of range/ }),
-  ).toBeVisible();
-  await expect
-    .poll(() => getRun(venue))
-    .toMatchObject({
-      status: 'done',
-      hasOutOfRangeAnswer: true,
-      answers: [{ value: 8, note: 'Moved food' }],
-    });
-});
+    await expect(
+      page.getByRole('button', { name: /Fridge check Done .* Out of range/ }),
+    ).toBeVisible();
+    await expect
+      .poll(() => getRun(venue))
+      .toMatchObject({
+        status: 'done',
+        hasOutOfRangeAnswer: true,
+        answers: [{ value: 8, note: 'Moved food' }],
+      });
+  },
+);
 
-test('an unfinished run becomes overdue on the manager dashboard at its due time', async ({
-  venue,
-  openApp,
-  setTime,
-  server,
-}) => {
-  await addFridgeCheck(venue, [FRIDGE]);
-  const page = await openApp(venue.owner);
-  await expect(page.getByText('0%')).toBeVisible();
-  await expect(page.getByText('Fridge check is overdue')).toBeHidden();
+test(
+  'an unfinished run becomes overdue on the manager dashboard at its due time',
+  { tag: '@acceptance' },
+  async ({ venue, openApp, setTime, server }) => {
+    await addFridgeCheck(venue, [FRIDGE]);
+    const page = await openApp(venue.owner);
+    await expect(page.getByText('0%')).toBeVisible();
+    await expect(page.getByText('Fridge check is overdue')).toBeHidden();
 
-  await setTime('2027-01-12T10:00:00Z');
-  await server.runTasks();
+    await setTime('2027-01-12T10:00:00Z');
+    await server.runTasks();
 
-  await expect(page.getByText('Fridge check is overdue')).toBeVisible();
-});
+    await expect(page.getByText('Fridge check is overdue')).toBeVisible();
+  },
+);
 
 test('a checklist of 3 ticks takes 5 taps from Home', async ({ venue, openApp }) => {
   await addFridgeCheck(venue, TICKS);
   const page = await openApp(await venue.addMember('staff'));
 
   const tapCount = await countTaps(page, async () => {
-    await pressButton(page, 'Fridge check');
+    await pressButtonContaining(page, 'Fridge check');
     for (const name of TICK_LABELS) await page.getByRole('checkbox', { name }).click();
-    await pressButton(page, 'Submit');
+    await pressButtonContaining(page, 'Submit');
   });
 
   expect(tapCount).toBe(5);
@@ -131,14 +131,14 @@ test('a run with a photo is completed offline and syncs on reconnect', async ({
   await expect(page.getByText('Fridge check')).toBeVisible();
   await goOffline(page);
 
-  await pressButton(page, 'Fridge check');
+  await pressButtonContaining(page, 'Fridge check');
   await page.getByRole('textbox', { name: 'Walk-in fridge' }).fill('3,5');
-  await pressButton(page, 'Save reading');
-  await pressButton(page, 'Take photo');
+  await pressButtonContaining(page, 'Save reading');
+  await pressButtonContaining(page, 'Take photo');
   // A browser reports its camera ready before the first frame has arrived.
   await expect(page.locator('video')).toHaveJSProperty('readyState', HAVE_ENOUGH_DATA);
-  await pressButton(page, 'Capture');
-  await pressButton(page, 'Submit');
+  await pressButtonContaining(page, 'Capture');
+  await pressButtonContaining(page, 'Submit');
   await expect(page.getByRole('button', { name: /Fridge check .* Pending sync/ })).toBeVisible();
   await goOnline(page);
 
@@ -153,10 +153,10 @@ test('a run with a photo is completed offline and syncs on reconnect', async ({
 test('a manager sets up a ready-made checklist', async ({ venue, openApp }) => {
   const page = await openApp(venue.owner, '/checklists');
 
-  await pressButton(page, 'Create checklist');
-  await pressButton(page, 'Fridge temperatures');
+  await pressButtonContaining(page, 'Create checklist');
+  await pressButtonContaining(page, 'Fridge temperatures');
   await expectAccessible(page);
-  await pressButton(page, 'Save checklist');
+  await pressButtonContaining(page, 'Save checklist');
 
   await expect(page.getByRole('button', { name: 'Fridge temperatures Due' })).toHaveCount(3);
 });
@@ -174,19 +174,19 @@ test('waste logged from a reading on a kiosk reaches the inspection record', asy
   await venue.addMember('staff', { pin: '1234' });
   const page = await openApp(await venue.addMember('manager'), '/settings/kiosks');
   await startKiosk(page);
-  await pressButton(page, 'Sam Stewart');
+  await pressButtonContaining(page, 'Sam Stewart');
   await enterPin(page, '1234');
-  await pressButton(page, 'Checklists');
+  await pressButtonContaining(page, 'Checklists');
 
-  await pressButton(page, 'Fridge check');
+  await pressButtonContaining(page, 'Fridge check');
   await page.getByRole('textbox', { name: 'Walk-in fridge' }).fill('8');
-  await pressButton(page, 'Log waste');
+  await pressButtonContaining(page, 'Log waste');
   await page.getByRole('button', { name: 'Item', exact: true }).click();
-  await pressButton(page, 'Cream');
+  await pressButtonContaining(page, 'Cream');
   await page.getByRole('textbox', { name: 'How much?' }).fill('2');
   await page.getByRole('radio', { name: 'Spoiled' }).click();
-  await pressButton(page, 'Save waste');
-  await pressButton(page, 'Submit');
+  await pressButtonContaining(page, 'Save waste');
+  await pressButtonContaining(page, 'Submit');
 
   await expect.poll(() => getRun(venue)).toMatchObject({ completedByName: 'Sam Stewart' });
   const query = { startDate: '2027-01-12', endDate: '2027-01-12' };

@@ -6,6 +6,7 @@ import {
   countTaps,
   expect,
   expectAccessible,
+  getButton,
   goOffline,
   test,
   type TestMember,
@@ -16,11 +17,6 @@ import { holdAndDrag } from '../support/holdAndDrag';
 const THIS_WEEK = { startDate: '2027-01-11', endDate: '2027-01-17' };
 const NEXT_WEEK = { startDate: '2027-01-18', endDate: '2027-01-24' };
 const SAM_WEDNESDAY = 'Sam Stewart, Wed 13 Jan, 09:00 – 17:00';
-
-function getButton(page: Page, name: string | RegExp) {
-  // The last match is the one in an open sheet.
-  return page.getByRole('button', { name, exact: true }).last();
-}
 
 async function addPublishedShift(
   { owner, department }: TestVenue,
@@ -39,32 +35,33 @@ async function dragShift(page: Page, sourceName: string, targetName: string) {
   await page.mouse.up();
 }
 
-test('a published shift reaches its member, and an overlapping one is rejected', async ({
-  venue,
-  openApp,
-}) => {
-  const staff = await venue.addMember('staff');
-  const managerPage = await openApp(venue.owner, '/roster');
-  await getButton(managerPage, 'Add shift: Sam Stewart, Wed 13 Jan').click();
-  await getButton(managerPage, 'Add shift').click();
-  await expect(getButton(managerPage, `${SAM_WEDNESDAY}, draft`)).toBeVisible();
-  const staffPage = await openApp(staff, '/roster');
-  await expect(staffPage.getByText('No shifts for you yet')).toBeVisible();
+test(
+  'a published shift reaches its member, and an overlapping one is rejected',
+  { tag: '@acceptance' },
+  async ({ venue, openApp }) => {
+    const staff = await venue.addMember('staff');
+    const managerPage = await openApp(venue.owner, '/roster');
+    await getButton(managerPage, 'Add shift: Sam Stewart, Wed 13 Jan').click();
+    await getButton(managerPage, 'Add shift').click();
+    await expect(getButton(managerPage, `${SAM_WEDNESDAY}, draft`)).toBeVisible();
+    const staffPage = await openApp(staff, '/roster');
+    await expect(staffPage.getByText('No shifts for you yet')).toBeVisible();
 
-  await getButton(managerPage, 'Publish').click();
-  await getButton(managerPage, 'Publish 1 shift').click();
-  await expect(staffPage.getByText('09:00 – 17:00')).toBeVisible();
+    await getButton(managerPage, 'Publish').click();
+    await getButton(managerPage, 'Publish 1 shift').click();
+    await expect(staffPage.getByText('09:00 – 17:00')).toBeVisible();
 
-  await getButton(managerPage, 'Add shift: Sam Stewart, Thu 14 Jan').click();
-  await managerPage.getByRole('checkbox', { name: 'Thursday 14 January' }).click();
-  await managerPage.getByRole('checkbox', { name: 'Wednesday 13 January' }).click();
-  await managerPage.getByLabel('Start', { exact: true }).fill('16:00');
-  await managerPage.getByLabel('End', { exact: true }).fill('20:00');
-  await getButton(managerPage, 'Add shift').click();
-  await expect(
-    managerPage.getByText('Sam Stewart already has a shift on Wed 13 Jan, 09:00–17:00.'),
-  ).toBeVisible();
-});
+    await getButton(managerPage, 'Add shift: Sam Stewart, Thu 14 Jan').click();
+    await managerPage.getByRole('checkbox', { name: 'Thursday 14 January' }).click();
+    await managerPage.getByRole('checkbox', { name: 'Wednesday 13 January' }).click();
+    await managerPage.getByLabel('Start', { exact: true }).fill('16:00');
+    await managerPage.getByLabel('End', { exact: true }).fill('20:00');
+    await getButton(managerPage, 'Add shift').click();
+    await expect(
+      managerPage.getByText('Sam Stewart already has a shift on Wed 13 Jan, 09:00–17:00.'),
+    ).toBeVisible();
+  },
+);
 
 test('dragging moves a shift to another day and member', async ({ venue, openApp }) => {
   const staff = await venue.addMember('staff');

@@ -27,57 +27,61 @@ async function addChicken(venue: TestVenue, fields: Partial<ItemCreate>) {
   return (await createItem({ client: venue.owner.client, body: { ...body, ...fields } })).data;
 }
 
-test('waste logged in 4 taps lowers the stock and reaches the report', async ({
-  venue,
-  openApp,
-}) => {
-  await addChicken(venue, { onHand: 10 });
-  const managerPage = await openApp(venue.owner, '/stock');
-  const page = await openApp(await venue.addMember('staff'));
-  await page.getByRole('button', { name: 'Log waste' }).waitFor();
+test(
+  'waste logged in 4 taps lowers the stock and reaches the report',
+  { tag: '@acceptance' },
+  async ({ venue, openApp }) => {
+    await addChicken(venue, { onHand: 10 });
+    const managerPage = await openApp(venue.owner, '/stock');
+    const page = await openApp(await venue.addMember('staff'));
+    await page.getByRole('button', { name: 'Log waste' }).waitFor();
 
-  const tapCount = await countTaps(page, async () => {
-    await page.getByRole('button', { name: 'Log waste' }).click();
-    await page.getByRole('radio', { name: 'Chicken breast' }).click();
-    await page.getByRole('textbox', { name: 'How much?' }).fill('2');
-    await page.getByRole('radio', { name: 'Spoiled' }).click();
+    const tapCount = await countTaps(page, async () => {
+      await page.getByRole('button', { name: 'Log waste' }).click();
+      await page.getByRole('radio', { name: 'Chicken breast' }).click();
+      await page.getByRole('textbox', { name: 'How much?' }).fill('2');
+      await page.getByRole('radio', { name: 'Spoiled' }).click();
+      await expectAccessible(page);
+      await page.getByRole('button', { name: 'Save waste' }).click();
+    });
+
+    expect(tapCount).toBe(4);
+    await expect(managerPage.getByRole('button', { name: /^Chicken breast/ })).toContainText(
+      '8 kg',
+    );
+    await managerPage.getByRole('button', { name: 'Wastage report' }).click();
+    await managerPage.getByRole('radio', { name: 'Today' }).click();
+    await expect(managerPage.getByRole('button', { name: '12 Jan, £8.00' })).toBeVisible();
+    await expect(managerPage.getByRole('button', { name: /^Spoiled/ })).toContainText('£8.00');
+    await expectAccessible(managerPage);
+  },
+);
+
+test(
+  'a count of 7 against 8 records an adjustment and shows low stock',
+  { tag: '@acceptance' },
+  async ({ venue, openApp }) => {
+    const item = await addChicken(venue, { onHand: 8 });
+    const page = await openApp(await venue.addMember('supervisor'), '/stock');
+
+    await page.getByRole('button', { name: 'Count' }).click();
+    await page.getByRole('button', { name: /^Walk-in/ }).click();
+    await page.getByRole('textbox', { name: 'Chicken breast' }).fill('7');
+    await page.getByRole('button', { name: 'Finish count' }).click();
+
+    await expect(page.getByRole('button', { name: /Expected 8 kg/ })).toContainText('−1 kg');
+    const { data } = await listItemMovements({
+      client: venue.owner.client,
+      path: { item_id: item.id },
+    });
+    expect(data.items[0]).toMatchObject({ kind: 'count_adjust', qty: -1 });
+    await page.getByRole('button', { name: 'Back' }).click();
+    await page.getByRole('button', { name: 'Back' }).click();
+    await page.getByRole('radio', { name: 'Low stock · 1' }).click();
+    await expect(page.getByRole('button', { name: /^Chicken breast Low/ })).toContainText('7 kg');
     await expectAccessible(page);
-    await page.getByRole('button', { name: 'Save waste' }).click();
-  });
-
-  expect(tapCount).toBe(4);
-  await expect(managerPage.getByRole('button', { name: /^Chicken breast/ })).toContainText('8 kg');
-  await managerPage.getByRole('button', { name: 'Wastage report' }).click();
-  await managerPage.getByRole('radio', { name: 'Today' }).click();
-  await expect(managerPage.getByRole('button', { name: '12 Jan, £8.00' })).toBeVisible();
-  await expect(managerPage.getByRole('button', { name: /^Spoiled/ })).toContainText('£8.00');
-  await expectAccessible(managerPage);
-});
-
-test('a count of 7 against 8 records an adjustment and shows low stock', async ({
-  venue,
-  openApp,
-}) => {
-  const item = await addChicken(venue, { onHand: 8 });
-  const page = await openApp(await venue.addMember('supervisor'), '/stock');
-
-  await page.getByRole('button', { name: 'Count' }).click();
-  await page.getByRole('button', { name: /^Walk-in/ }).click();
-  await page.getByRole('textbox', { name: 'Chicken breast' }).fill('7');
-  await page.getByRole('button', { name: 'Finish count' }).click();
-
-  await expect(page.getByRole('button', { name: /Expected 8 kg/ })).toContainText('−1 kg');
-  const { data } = await listItemMovements({
-    client: venue.owner.client,
-    path: { item_id: item.id },
-  });
-  expect(data.items[0]).toMatchObject({ kind: 'count_adjust', qty: -1 });
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('radio', { name: 'Low stock · 1' }).click();
-  await expect(page.getByRole('button', { name: /^Chicken breast Low/ })).toContainText('7 kg');
-  await expectAccessible(page);
-});
+  },
+);
 
 test('a count survives a restart with no signal and syncs afterwards', async ({
   venue,

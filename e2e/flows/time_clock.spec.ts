@@ -17,67 +17,72 @@ async function recordPunch({ client }: TestMember, type: PunchType, deviceAt: st
   await createPunch({ client, body: { id: randomUUID(), type, deviceAt } });
 }
 
-test('clock flow: 8.5 hours with a 30-minute break give 8.00 h', async ({
-  venue,
-  openApp,
-  setTime,
-}) => {
-  const page = await openApp(await venue.addMember('staff', { hourlyRate: 15 }));
-  const steps = [
-    { time: '09:00', buttons: ['Clock In'], result: 'Clocked in at 09:00' },
-    { time: '12:00', buttons: ['Start break'], result: 'Break started at 12:00' },
-    { time: '12:30', buttons: ['End break'], result: 'Break ended at 12:30' },
-    { time: '17:30', buttons: ['Clock Out', 'Clock Out'], result: 'Clocked out at 17:30' },
-  ];
+test(
+  '8.5 hours with a 30-minute break give 8.00 h',
+  { tag: '@acceptance' },
+  async ({ venue, openApp, setTime }) => {
+    const page = await openApp(await venue.addMember('staff', { hourlyRate: 15 }));
+    const steps = [
+      { time: '09:00', buttons: ['Clock In'], result: 'Clocked in at 09:00' },
+      { time: '12:00', buttons: ['Start break'], result: 'Break started at 12:00' },
+      { time: '12:30', buttons: ['End break'], result: 'Break ended at 12:30' },
+      { time: '17:30', buttons: ['Clock Out', 'Clock Out'], result: 'Clocked out at 17:30' },
+    ];
 
-  const tapCounts = [];
-  for (const { time, buttons, result } of steps) {
-    await page.getByRole('button', { name: buttons[0] }).waitFor();
-    await setTime(`2027-01-12T${time}:00Z`);
-    const tapCount = await countTaps(page, async () => {
-      for (const name of buttons) await pressButton(page, name);
-    });
-    tapCounts.push(tapCount);
-    await expect(page.getByText(result, { exact: true })).toBeVisible();
-  }
+    const tapCounts = [];
+    for (const { time, buttons, result } of steps) {
+      await page.getByRole('button', { name: buttons[0] }).waitFor();
+      await setTime(`2027-01-12T${time}:00Z`);
+      const tapCount = await countTaps(page, async () => {
+        for (const name of buttons) await pressButton(page, name);
+      });
+      tapCounts.push(tapCount);
+      await expect(page.getByText(result, { exact: true })).toBeVisible();
+    }
 
-  expect(tapCounts).toEqual([1, 1, 1, 2]);
-  const timesheets = await openApp(venue.owner, '/timesheets');
-  await expect(timesheets.getByRole('button', { name: /Sam Stewart/ })).toContainText(
-    /30 min break.*8\.00 h.*£120\.00/,
-  );
-  await expectAccessible(timesheets);
-});
+    expect(tapCounts).toEqual([1, 1, 1, 2]);
+    const timesheets = await openApp(venue.owner, '/timesheets');
+    await expect(timesheets.getByRole('button', { name: /Sam Stewart/ })).toContainText(
+      /30 min break.*8\.00 h.*£120\.00/,
+    );
+    await expectAccessible(timesheets);
+  },
+);
 
-test('duplicate punch: a second Clock In is refused', async ({ venue, openApp }) => {
-  const staff = await venue.addMember('staff');
-  const page = await openApp(staff, '/clock');
-  await pressButton(page, 'Clock In');
-  await expect(page.getByText('Synced')).toBeVisible();
+test(
+  'a second Clock In is refused and adds no punch',
+  { tag: '@acceptance' },
+  async ({ venue, openApp }) => {
+    const staff = await venue.addMember('staff');
+    const page = await openApp(staff, '/clock');
+    await pressButton(page, 'Clock In');
+    await expect(page.getByText('Synced')).toBeVisible();
 
-  await pressButton(page, 'Clock In');
+    await pressButton(page, 'Clock In');
 
-  await expect(page.getByText('Already clocked in')).toBeVisible();
-  expect((await getClockStatus({ client: staff.client })).data.punches).toHaveLength(1);
-  await expectAccessible(page);
-});
+    await expect(page.getByText('Already clocked in')).toBeVisible();
+    expect((await getClockStatus({ client: staff.client })).data.punches).toHaveLength(1);
+    await expectAccessible(page);
+  },
+);
 
-test('offline clock: the punch is pending, then synced and on the dashboard', async ({
-  venue,
-  openApp,
-}) => {
-  const page = await openApp(await venue.addMember('staff'), '/clock');
-  const dashboard = await openApp(venue.owner, '/');
-  await expect(page.getByText("You haven't clocked in today")).toBeVisible();
-  await goOffline(page);
+test(
+  'an offline clock-in is pending, then synced and on the dashboard',
+  { tag: '@acceptance' },
+  async ({ venue, openApp }) => {
+    const page = await openApp(await venue.addMember('staff'), '/clock');
+    const dashboard = await openApp(venue.owner, '/');
+    await expect(page.getByText("You haven't clocked in today")).toBeVisible();
+    await goOffline(page);
 
-  await pressButton(page, 'Clock In');
-  await expect(page.getByText('Pending sync', { exact: true }).last()).toBeVisible();
-  await goOnline(page);
+    await pressButton(page, 'Clock In');
+    await expect(page.getByText('Pending sync', { exact: true }).last()).toBeVisible();
+    await goOnline(page);
 
-  await expect(page.getByText('Synced')).toBeVisible();
-  await expect(dashboard.getByText('Sam Stewart')).toBeVisible();
-});
+    await expect(page.getByText('Synced')).toBeVisible();
+    await expect(dashboard.getByText('Sam Stewart')).toBeVisible();
+  },
+);
 
 test("a member's correction is decided in 2 taps from Home", async ({ venue, openApp }) => {
   const staff = await venue.addMember('staff');

@@ -1,13 +1,20 @@
 import type { Page } from '@playwright/test';
 
-import { expect, expectAccessible, generateEmail, PASSWORD, pressButton, test } from '../support';
+import {
+  expect,
+  expectAccessible,
+  generateEmail,
+  getButton,
+  getInput,
+  PASSWORD,
+  pressButton,
+  test,
+} from '../support';
 
 const SETUP_TITLES = ['Add departments', 'Invite team', 'Add items', 'Create first checklist'];
 
-const getButton = (page: Page, name: RegExp) => page.getByRole('button', { name });
 const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
-const enterText = (page: Page, name: string, text: string) =>
-  page.getByRole('textbox', { name, exact: true }).fill(text);
+const enterText = (page: Page, name: string, text: string) => getInput(page, name).fill(text);
 
 async function signUp(page: Page, name: string) {
   await pressButton(page, 'Create an account');
@@ -97,17 +104,21 @@ async function logSpoiledChicken(page: Page) {
   await pressButton(page, 'Save waste');
 }
 
-test('a new venue shows the set-up cards and no data', async ({ openApp }) => {
-  const page = await openApp(null);
+test(
+  'a new venue shows the set-up cards and no data',
+  { tag: '@acceptance' },
+  async ({ openApp }) => {
+    const page = await openApp(null);
 
-  await createVenue(page);
+    await createVenue(page);
 
-  await expect(page.getByText('Set up · 0 of 4 done')).toBeVisible();
-  for (const title of SETUP_TITLES) await expect(page.getByText(title)).toBeVisible();
-  await expect(page.getByText('No shifts yet')).toBeVisible();
-  await expect(page.getByText(/On shift|Below par|Waste today/)).toHaveCount(0);
-  await expectAccessible(page);
-});
+    await expect(page.getByText('Set up · 0 of 4 done')).toBeVisible();
+    for (const title of SETUP_TITLES) await expect(page.getByText(title)).toBeVisible();
+    await expect(page.getByText('No shifts yet')).toBeVisible();
+    await expect(page.getByText(/On shift|Below par|Waste today/)).toHaveCount(0);
+    await expectAccessible(page);
+  },
+);
 
 test("two users work a day in a new venue, and the manager's Home follows it live", async ({
   openApp,

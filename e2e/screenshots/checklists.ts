@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { listChecklistRuns, listChecklistTemplates } from '@/api/generated';
 
-import { defineScenes, type TestMember } from '../support';
+import { defineScenes, pressButtons, type TestMember } from '../support';
 
 const FRIDGE_CHECK = 'Fridge temperatures';
 
@@ -38,8 +38,6 @@ async function enterWarmReading(page: Page) {
   await page.getByRole('textbox', { name: 'Walk-in fridge' }).fill('8');
 }
 
-const pressButton = (name: string) => (page: Page) => page.getByRole('button', { name }).click();
-
 defineScenes('checklists', [
   { name: 'today-staff', role: 'staff', path: '/checklists' },
   { name: 'today-manager', role: 'manager', path: '/checklists' },
@@ -57,14 +55,14 @@ defineScenes('checklists', [
     role: 'staff',
     path: '/checklists',
     state: 'offline',
-    prepare: pressButton('Delivery check'),
+    prepare: pressButtons('Delivery check'),
   },
   { name: 'history', role: 'manager', path: '/checklists?segment=history' },
   {
     name: 'export',
     role: 'manager',
     path: '/checklists?segment=history',
-    prepare: pressButton('Export'),
+    prepare: pressButtons('Export'),
   },
   { name: 'trend', role: 'manager', path: getTrendPath },
   { name: 'templates', role: 'manager', path: '/checklists?segment=templates' },
@@ -80,7 +78,7 @@ defineScenes('checklists', [
     name: 'item-sheet',
     role: 'manager',
     path: getEditorPath,
-    prepare: pressButton('Edit Freezer'),
+    prepare: pressButtons('Edit Freezer'),
   },
   { name: 'today-empty', role: 'owner', path: '/checklists', state: 'empty' },
   { name: 'history-empty', role: 'owner', path: '/checklists?segment=history', state: 'empty' },

@@ -2,19 +2,13 @@ import type { Page } from '@playwright/test';
 
 import { listShiftCover, listShifts } from '@/api/generated';
 
-import { defineScenes, type TestMember } from '../support';
+import { defineScenes, pressButtons, type TestMember } from '../support';
 import { holdAndDrag } from '../support/holdAndDrag';
 
 const THURSDAY = { startDate: '2027-01-14', endDate: '2027-01-14' };
 
 function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name }).last();
-}
-
-function pressButtons(...names: (string | RegExp)[]) {
-  return async (page: Page) => {
-    for (const name of names) await getButton(page, name).click();
-  };
 }
 
 async function getOwnShiftPath({ client, member }: TestMember): Promise<string> {

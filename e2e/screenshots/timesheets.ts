@@ -1,16 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { listMembers } from '@/api/generated';
 
-import { defineScenes, pressButton } from '../support';
+import { defineScenes, pressButtons } from '../support';
 
 const LAST_WEEK_PATH = '/timesheets?date=2027-01-04';
-
-function pressButtons(...names: (string | RegExp)[]) {
-  return async (page: Page) => {
-    for (const name of names) await pressButton(page, name);
-  };
-}
 
 defineScenes('timesheets', [
   { name: 'last-week', role: 'manager', path: LAST_WEEK_PATH },

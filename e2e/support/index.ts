@@ -1,8 +1,16 @@
 export { expect } from '@playwright/test';
 
 export { START_TIME, test } from './fixtures';
-export { countTaps, expectAccessible, goOffline, goOnline, pressButton } from './page';
-export { defineScenes } from './scenes';
+export {
+  countTaps,
+  expectAccessible,
+  getButton,
+  getInput,
+  goOffline,
+  goOnline,
+  pressButton,
+} from './page';
+export { defineScenes, pressButtons } from './scenes';
 export {
   createEmptyVenue,
   createTestUser,

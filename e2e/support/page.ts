@@ -1,5 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 
@@ -11,9 +11,17 @@ function isAppFileUrl(url: URL): boolean {
   return url.protocol === 'http:' && !isApiUrl(url);
 }
 
-/** Presses the last button with this name, which is the topmost when a dialog is open. */
+/** Finds the last button with this name, which is the topmost when a dialog is open. */
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true }).last();
+}
+
 export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).last().click();
+  await getButton(page, name).click();
+}
+
+export function getInput(page: Page, name: string): Locator {
+  return page.getByRole('textbox', { name, exact: true });
 }
 
 /** Airplane mode. The app's own files stay available, so `page.reload()` is an offline start. */

@@ -89,6 +89,13 @@ async function openScene(page: Page, path: string, scene: Scene, tools: SceneToo
   if (scene.prepare || scene.state === 'offline') await waitForIdle();
 }
 
+/** Returns a `prepare` function that presses, in turn, the last button containing each name. */
+export function pressButtons(...names: (string | RegExp)[]) {
+  return async (page: Page) => {
+    for (const name of names) await page.getByRole('button', { name }).last().click();
+  };
+}
+
 /** Registers one screenshot per scene and theme, and the contact sheets of `feature`. */
 export function defineScenes(feature: string, scenes: Scene[]): void {
   test.use({ demoTime: DEMO_TIME });
