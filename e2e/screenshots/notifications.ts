@@ -12,7 +12,7 @@ defineScenes('notifications', [
     async prepare(page) {
       await page.evaluate(() => localStorage.setItem('notificationPermission', 'denied'));
       await page.reload();
-      await page.getByText('Notifications are off.').waitFor();
+      await page.getByRole('status').getByText('Notifications are off.').waitFor();
     },
   },
 ]);

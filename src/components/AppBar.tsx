@@ -20,6 +20,8 @@ export interface AppBarProps {
   /** Defaults to true outside the tabs. */
   hasBackButton?: boolean;
   onBack?: () => void;
+  /** Fills a tablet's width, as a grid needs to. */
+  isFullWidth?: boolean;
 }
 
 /** Goes back, or to Home when the screen was opened by a link and has no history. */
@@ -35,6 +37,7 @@ export function AppBar({
   accessory,
   hasBackButton,
   onBack = navigateBack,
+  isFullWidth,
 }: AppBarProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -42,7 +45,7 @@ export function AppBar({
   const isBackButtonShown = hasBackButton ?? !isInTabs;
   return (
     <View className="border-b border-border bg-surface" style={{ paddingTop: insets.top }}>
-      <ContentColumn className="gap-2.5 px-4 py-3">
+      <ContentColumn isFullWidth={isFullWidth} className="gap-2.5 px-4 py-3">
         <View className="min-h-11 flex-row items-center gap-3">
           {isBackButtonShown && (
             <IconButton icon="chevron-back" label={t('actions.back')} onPress={onBack} />

@@ -48,7 +48,7 @@ export function ListRow(props: PropsWithChildren<ListRowProps>) {
         {props.leading ?? (icon && <IconTile icon={icon} tone={props.iconTone} />)}
         <View className="flex-1 gap-px">
           <View className="flex-row items-center gap-2">
-            <Text variant="label" color={props.titleColor} numberOfLines={2} className="shrink">
+            <Text variant="label" color={props.titleColor} numberOfLines={3} className="shrink">
               {title}
             </Text>
             {props.titleAccessory}

@@ -71,7 +71,7 @@ export function PinKeypad({ value, onChange, error, isDisabled }: PinKeypadProps
         ))}
       </View>
       {/* The line is reserved, so that an error does not move the keys under a finger. */}
-      <View className="-my-2 min-h-5 justify-center">
+      <View className="-mt-2 min-h-5 justify-center">
         {error ? (
           <Text role="alert" variant="captionStrong" color="danger" className="text-center">
             {error}

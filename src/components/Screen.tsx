@@ -33,6 +33,7 @@ export function Screen({
   children,
   ...appBarProps
 }: PropsWithChildren<ScreenProps>) {
+  const { isFullWidth } = appBarProps;
   const insets = useSafeAreaInsets();
   const tabBarHeight = use(TabBarHeightContext);
   const sharedBanner = use(ScreenBannerContext);
@@ -58,7 +59,9 @@ export function Screen({
             style={{ flex: 1 }}
             contentContainerStyle={{ flexGrow: 1, paddingBottom: contentInset }}
           >
-            <ContentColumn className="grow gap-3 p-4">{children}</ContentColumn>
+            <ContentColumn isFullWidth={isFullWidth} className="grow gap-3 p-4">
+              {children}
+            </ContentColumn>
           </KeyboardAwareScrollView>
         ) : (
           <KeyboardAvoidingView
@@ -66,7 +69,11 @@ export function Screen({
             keyboardVerticalOffset={footer ? footerHeight : 0}
             style={{ flex: 1 }}
           >
-            <ContentColumn className="flex-1" style={{ paddingBottom: contentInset }}>
+            <ContentColumn
+              isFullWidth={isFullWidth}
+              className="flex-1"
+              style={{ paddingBottom: contentInset }}
+            >
               {children}
             </ContentColumn>
           </KeyboardAvoidingView>
@@ -79,6 +86,7 @@ export function Screen({
             style={{ paddingBottom: bottomInset }}
           >
             <ContentColumn
+              isFullWidth={isFullWidth}
               className="gap-2 px-4 py-3"
               onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             >

@@ -36,7 +36,7 @@ export function StatTile({
         {value}
       </Text>
       {caption ? (
-        <Text variant="caption" color={captionColor} numberOfLines={2}>
+        <Text variant="caption" color={captionColor} numberOfLines={3}>
           {caption}
         </Text>
       ) : null}

@@ -33,6 +33,7 @@ function VenueClock({ venue }: { venue: VenueRead }) {
         variant={isCompact ? 'caption' : 'body'}
         color="onBrandMuted"
         numberOfLines={2}
+        maxFontSizeMultiplier={1.15}
         className="text-center"
       >
         {venue.name} · {formatDate(toLocalDate(now, venue.timezone), isCompact ? 'medium' : 'long')}

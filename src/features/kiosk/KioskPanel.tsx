@@ -1,8 +1,11 @@
+import { clsx } from 'clsx';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { TextLink } from '@/components/TextLink';
+
+const TALL_WINDOW_HEIGHT = 1000;
 
 interface KioskPanelProps {
   /** An Avatar or an IconTile. */
@@ -20,8 +23,14 @@ export function KioskPanel({
   link,
   children,
 }: PropsWithChildren<KioskPanelProps>) {
+  const isTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
   return (
-    <ScrollView contentContainerClassName="w-full max-w-[440px] gap-3 self-center p-4">
+    <ScrollView
+      contentContainerClassName={clsx(
+        'w-full max-w-[440px] gap-3 self-center px-4 pb-4',
+        isTall ? 'pt-32' : 'pt-4',
+      )}
+    >
       <View className="items-center gap-1">
         {figure ? <View className="py-1">{figure}</View> : null}
         <Text role="heading" variant="heading" numberOfLines={2} className="text-center">

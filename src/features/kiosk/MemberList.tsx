@@ -1,5 +1,7 @@
+import { clsx } from 'clsx';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { KioskMember } from '@/api/generated';
 import { Avatar } from '@/components/Avatar';
@@ -14,6 +16,15 @@ import { matchesSearch } from '@/lib/search';
 import { useUnsyncedEntries } from '@/offline/useUnsyncedEntries';
 
 import { setKioskStep } from './kioskStep';
+
+const TWO_COLUMN_MIN_WIDTH = 700;
+
+/** Returns rows of `columnCount` cells; the last row is padded with undefined. */
+function splitIntoRows(members: KioskMember[], columnCount: number) {
+  return Array.from({ length: Math.ceil(members.length / columnCount) }, (_row, rowIndex) =>
+    Array.from({ length: columnCount }, (_cell, index) => members[rowIndex * columnCount + index]),
+  );
+}
 
 function MemberRow({ member }: { member: KioskMember }) {
   const { t } = useTranslation(['kiosk', 'time_clock']);
@@ -45,13 +56,25 @@ interface MemberListProps {
 export function MemberList({ members, onRefresh }: MemberListProps) {
   const { t } = useTranslation('kiosk');
   const [searchText, setSearchText] = useState('');
+  const columnCount = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH ? 2 : 1;
   const matches = members.filter(({ displayName }) => matchesSearch(searchText, displayName));
 
   return (
     <CardList
-      sections={[{ items: matches }]}
-      getKey={({ id }) => id}
-      renderItem={(member) => <MemberRow member={member} />}
+      sections={[{ items: splitIntoRows(matches, columnCount) }]}
+      getKey={(row) => row.map((member) => member?.id).join()}
+      renderItem={(row) => (
+        <View className="flex-row">
+          {row.map((member, index) => (
+            <View
+              key={index}
+              className={clsx('flex-1 justify-center border-border', index > 0 && 'border-l')}
+            >
+              {member && <MemberRow member={member} />}
+            </View>
+          ))}
+        </View>
+      )}
       onRefresh={onRefresh}
       header={
         <>

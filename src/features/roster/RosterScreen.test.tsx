@@ -4,7 +4,6 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import type { ShiftRead } from '@/api/generated';
-import { MAX_CONTENT_WIDTH } from '@/theme/tokens';
 import type { FakeApi } from '@dev/fakeApi/FakeApi';
 import { addShift } from '@dev/fakeApi/handlers/roster';
 import { getMemberByRole, KITCHEN_ID } from '@dev/fakeApi/state';
@@ -36,10 +35,7 @@ function addDayShift({ state }: FakeApi, date: string, fields: Partial<ShiftRead
 
 /** Takes indexes of the first department's member rows, which each hold one shift a day. */
 function getCellCenter(rowIndex: number, dayIndex: number) {
-  const { nameWidth, dayWidth } = buildGridLayout(
-    [],
-    Math.min(Dimensions.get('window').width, MAX_CONTENT_WIDTH),
-  );
+  const { nameWidth, dayWidth } = buildGridLayout([], Dimensions.get('window').width);
   return {
     x: nameWidth + (dayIndex + 0.5) * dayWidth,
     y: HEADING_HEIGHT + (rowIndex + 0.5) * (SLOT_HEIGHT + 2 * ROW_PADDING),

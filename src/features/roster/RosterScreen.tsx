@@ -72,6 +72,7 @@ export function RosterScreen() {
       accessory={<RosterViewSwitch selection={selection} />}
       footer={renderFooter()}
       isScrollable={false}
+      isFullWidth
     >
       <RosterContent
         selection={selection}

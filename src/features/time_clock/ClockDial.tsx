@@ -49,7 +49,7 @@ export function ClockDial({ clock }: { clock: Clock }) {
 
   return (
     <View
-      className="items-center justify-center gap-1 self-center px-7"
+      className="my-1 items-center justify-center gap-1 self-center px-7"
       style={{ width: DIAL_SIZE, height: DIAL_SIZE }}
     >
       <View aria-hidden className="absolute inset-0 -rotate-90">

@@ -17,14 +17,14 @@ import { useClock } from './useClock';
 /** The clock for a manager's Home, where the venue's figures come first. */
 export function CompactClockCard() {
   const { t } = useTranslation('time_clock');
-  const { formatDateTime, formatTime } = useVenueFormat();
+  const { formatTime, formatTimeOrDateTime } = useVenueFormat();
   const clock = useClock();
   const { session, state, nextShift } = clock;
   if (clock.isLoading) return <ListSkeleton rowCount={2} />;
 
   const detail = session
     ? t('compact.since', { time: formatTime(session.clockIn.effectiveAt) })
-    : nextShift && t('compact.nextShift', { time: formatDateTime(nextShift.start) });
+    : nextShift && t('compact.nextShift', { time: formatTimeOrDateTime(nextShift.start) });
 
   return (
     <>
@@ -32,7 +32,7 @@ export function CompactClockCard() {
         <ListRow
           icon="time-outline"
           iconTone={STATE_TONES[state]}
-          title={t(`compact.${state}`)}
+          title={t(session || clock.query.data ? `compact.${state}` : 'hero.unknownTitle')}
           subtitle={clock.isPendingSync ? t('states.pendingSync', { ns: 'common' }) : detail}
           trailing={
             session && (
@@ -41,7 +41,6 @@ export function CompactClockCard() {
               </Text>
             )
           }
-          hasChevron
           onPress={() => router.push('/clock')}
         />
         <View className="px-3.5 pb-3.5">

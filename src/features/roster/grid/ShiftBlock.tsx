@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { toLocalTime } from '@/lib/dates';
@@ -13,9 +13,13 @@ export const GRID_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.1 };
 
 export const BLOCK_CLASS_NAME = 'mx-[1.5px] my-0.5 h-11 items-center justify-center rounded-badge';
 
+const NARROW_WINDOW_WIDTH = 360;
+const NARROW_TEXT_STYLE = { fontSize: 10, letterSpacing: -0.4 };
+
 /** A draft is outlined with dashes, and a published shift is filled. */
 export function ShiftBlock({ shift, color, timezone }: GridShift & { timezone: string }) {
   const { soft, strong } = useDepartmentShades(color);
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const isDraft = shift.status === 'draft';
   return (
     <View
@@ -27,7 +31,8 @@ export function ShiftBlock({ shift, color, timezone }: GridShift & { timezone: s
           {...GRID_TEXT_PROPS}
           key={index}
           variant="micro"
-          style={{ color: strong, letterSpacing: -0.2 }}
+          allowFontScaling={!isNarrow}
+          style={[{ color: strong, letterSpacing: -0.2 }, isNarrow && NARROW_TEXT_STYLE]}
         >
           {formatCompactTime(toLocalTime(instant, timezone))}
         </Text>

@@ -28,7 +28,7 @@ export interface GridLayout {
 }
 
 export function getNameWidth(gridWidth: number): number {
-  return Math.round(Math.min(Math.max(gridWidth * 0.18, 56), 140));
+  return Math.round(Math.min(Math.max(gridWidth * 0.18, 56), 200));
 }
 
 export function getRowHeight(row: GridRow): number {
