@@ -16,6 +16,7 @@ from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import Member, Venue
 from tests.database import build_alembic_config, create_temporary_database
 from tests.factories import ApiClient, SettableClock, VenueFixture
+from tests.time_clock.helpers import TimeClockDriver
 
 TABLES = load_metadata().sorted_tables
 
@@ -77,6 +78,11 @@ async def venue(app):
 @pytest.fixture
 async def other_venue(app):
     return await VenueFixture.create(app, name="Other Hotel")
+
+
+@pytest.fixture
+def driver(venue, clock):
+    return TimeClockDriver(venue, clock)
 
 
 @pytest.fixture

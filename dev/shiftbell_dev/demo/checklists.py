@@ -17,7 +17,7 @@ from shiftbell_dev.demo.checklist_templates import ASSIGNMENTS, FRIDGE_CHECK, cr
 from shiftbell_dev.demo.hotel import DemoHotel
 from shiftbell_dev.demo.people import PEOPLE
 
-WARM_ITEM_LABEL = "Walk-in fridge"
+OUT_OF_RANGE_ITEM_LABEL = "Walk-in fridge"
 # How long before or after its due time a run is answered.
 MAX_OFFSET = timedelta(minutes=25)
 MISSED_RATE = 0.015
@@ -60,22 +60,26 @@ async def seed_checklists(hotel: DemoHotel) -> None:
         is_old = (context.today - run.date).days > 1
         if is_old and hotel.random.random() < MISSED_RATE:
             continue
-        is_warm = run is warm_run or (is_old and hotel.random.random() < OUT_OF_RANGE_RATE)
+        is_out_of_range = run is warm_run or (is_old and hotel.random.random() < OUT_OF_RANGE_RATE)
         run.sop_version = sop_versions[run.sop_id] if run.sop_id else None
-        answer_rows += answer_run(hotel, run, is_warm=is_warm, is_finished=run is not overdue_run)
+        answer_rows += answer_run(
+            hotel, run, is_out_of_range=is_out_of_range, is_finished=run is not overdue_run
+        )
     await context.session.execute(
         insert(ChecklistAnswer).execution_options(render_nulls=True), answer_rows
     )
 
     await notify_overdue(context, overdue_run)
-    warm_item = next(item for item in parse_items(warm_run.items) if item.label == WARM_ITEM_LABEL)
+    warm_item = next(
+        item for item in parse_items(warm_run.items) if item.label == OUT_OF_RANGE_ITEM_LABEL
+    )
     await notify_out_of_range(
         hotel.create_context(choose_member(hotel, warm_run), context.now), warm_run, warm_item
     )
 
 
 def answer_run(
-    hotel: DemoHotel, run: ChecklistRun, *, is_warm: bool, is_finished: bool
+    hotel: DemoHotel, run: ChecklistRun, *, is_out_of_range: bool, is_finished: bool
 ) -> list[dict[str, Any]]:
     """Record the progress on `run`, and return the rows of its answers."""
     member, answered_at = choose_member(hotel, run), choose_time(hotel, run)
@@ -88,7 +92,11 @@ def answer_run(
             "member_id": member.id,
             "item_id": item.id,
             **dict.fromkeys(("at", "device_at", "effective_at"), answered_at),
-            **choose_value(hotel, item, is_warm=is_warm and item.label == WARM_ITEM_LABEL),
+            **choose_value(
+                hotel,
+                item,
+                is_out_of_range=is_out_of_range and item.label == OUT_OF_RANGE_ITEM_LABEL,
+            ),
         }
         for item in (items if is_finished else items[: len(items) // 2])
     ]
@@ -121,10 +129,16 @@ def choose_time(hotel: DemoHotel, run: ChecklistRun) -> datetime:
     return max(min(answered_at, now - offset), hotel.get_instant(run.date, time.min))
 
 
-def choose_value(hotel: DemoHotel, item: ChecklistItem, *, is_warm: bool) -> dict[str, Any]:
+def choose_value(hotel: DemoHotel, item: ChecklistItem, *, is_out_of_range: bool) -> dict[str, Any]:
     # Rows with the same keys are inserted in one batch.
-    columns = {"is_ticked": None, "number": None, "text": None, "note": "", "out_of_range": is_warm}
-    if is_warm:
+    columns = {
+        "is_ticked": None,
+        "number": None,
+        "text": None,
+        "note": "",
+        "out_of_range": is_out_of_range,
+    }
+    if is_out_of_range:
         note = hotel.random.choice(CORRECTIVE_ACTIONS)
         return columns | {"number": hotel.random.choice([7, 8, 9]), "note": note}
     if item.kind is ChecklistItemKind.TICK:

@@ -23,15 +23,15 @@ CORRECTED_NAME = "Lucía Moreno"
 
 
 def plan_punch_times(hotel: DemoHotel, shift: Shift) -> dict[PunchType, datetime]:
-    def pick_offset(minimum_minutes: int, maximum_minutes: int) -> timedelta:
+    def choose_offset(minimum_minutes: int, maximum_minutes: int) -> timedelta:
         return timedelta(minutes=hotel.random.randint(minimum_minutes, maximum_minutes))
 
-    break_start = shift.start + pick_offset(180, 270)
+    break_start = shift.start + choose_offset(180, 270)
     return {
-        PunchType.IN: shift.start + pick_offset(-9, 2),
+        PunchType.IN: shift.start + choose_offset(-9, 2),
         PunchType.BREAK_START: break_start,
-        PunchType.BREAK_END: break_start + pick_offset(25, 35),
-        PunchType.OUT: shift.end + pick_offset(0, 18),
+        PunchType.BREAK_END: break_start + choose_offset(25, 35),
+        PunchType.OUT: shift.end + choose_offset(0, 18),
     }
 
 

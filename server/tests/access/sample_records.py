@@ -8,9 +8,9 @@ from tests.access.sample_requests import OWNER_PROOF
 from tests.checklists.helpers import FRIDGE, PHOTO, add_run, add_template, complete_run, post_answer
 from tests.inventory.helpers import add_item, post_count, post_waste
 from tests.photos.helpers import upload_photo
-from tests.posts.factories import create_comment, create_post
+from tests.posts.helpers import add_comment, add_post
 from tests.roster.helpers import add_published_shift
-from tests.sops.factories import create_sop
+from tests.sops.helpers import add_sop
 from tests.time_clock.helpers import TimeClockDriver, build_replacement
 
 HOURLY_RATE = "17.77"
@@ -65,7 +65,7 @@ async def create_time_records(venue, clock):
     clock_in, clock_out = await driver.record_session("2027-01-11T09:00", "2027-01-11T17:00")
     await driver.record_session("2027-01-11T17:00", "01:00", client=venue.supervisor)
     await add_published_shift(venue, "12T15:00", "12T23:00")
-    early_clock_in = (await driver.send_punch("in", "09:00")).json()
+    early_clock_in = (await driver.post_punch("in", "09:00")).json()
     await driver.correct_punches(
         build_replacement(clock_out, "2027-01-11T17:30"), client=venue.staff
     )
@@ -96,7 +96,7 @@ async def create_checklist_records(venue):
     await complete_run(venue.staff, await add_run(venue))
     on_demand = await add_template(venue, schedule={"kind": "on_demand"}, dueTime=None)
     return {
-        "sop_id": (await create_sop(venue))["id"],
+        "sop_id": (await add_sop(venue))["id"],
         "template_id": run["templateId"],
         "on_demand_template_id": on_demand["id"],
         "run_id": run["id"],
@@ -118,11 +118,11 @@ async def create_stock_records(venue):
 
 
 async def create_post_records(venue):
-    post = await create_post(venue.staff, kind="fault", departmentId=venue.department_id)
-    announcement = await create_post(venue.supervisor, departmentId=venue.department_id)
+    post = await add_post(venue.staff, kind="fault", departmentId=venue.department_id)
+    announcement = await add_post(venue.supervisor, departmentId=venue.department_id)
     return {
         "announcement_id": announcement["id"],
         "post_id": post["id"],
-        "comment_id": (await create_comment(venue.staff, post))["id"],
+        "comment_id": (await add_comment(venue.staff, post))["id"],
         "photo_id": await upload_photo(venue.staff),
     }

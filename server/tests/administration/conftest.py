@@ -1,12 +1,5 @@
 import pytest
 
-from tests.time_clock.helpers import TimeClockDriver
-
-
-@pytest.fixture
-def driver(venue, clock):
-    return TimeClockDriver(venue, clock)
-
 
 @pytest.fixture
 async def owner_proof(venue):

@@ -7,7 +7,7 @@ from shiftbell.administration.export_tables import build_venue_filters
 from shiftbell.core.models import load_metadata
 from tests.inventory.helpers import add_item
 from tests.photos.helpers import upload_photo
-from tests.posts.factories import create_post
+from tests.posts.helpers import add_post
 from tests.roster.helpers import add_draft
 
 
@@ -53,7 +53,7 @@ async def test_venue_export_holds_only_that_venue(venue, other_venue):
 
 async def test_venue_export_holds_referenced_photos(venue):
     photo_id = await upload_photo(venue.staff)
-    await create_post(venue.manager, photoId=photo_id)
+    await add_post(venue.manager, photoId=photo_id)
 
     archive = await download_archive(venue.owner, "/venue/export")
 
@@ -74,7 +74,7 @@ async def test_venue_export_holds_no_hashes(venue):
 
 async def test_personal_export_holds_only_own_punches(venue, driver):
     await driver.record_session("09:00", "17:00")
-    await driver.send_punch("in", "17:00", client=venue.supervisor)
+    await driver.post_punch("in", "17:00", client=venue.supervisor)
 
     archive = await download_archive(venue.staff, "/me/export")
 

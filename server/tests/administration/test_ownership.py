@@ -6,7 +6,7 @@ from tests.inventory.helpers import add_item, post_waste
 from tests.photos.helpers import upload_photo
 
 
-async def transfer_to(venue, client, proof):
+async def post_transfer(venue, client, proof):
     return await venue.owner.post("/venue/transfer", json=proof | {"memberId": client.member_id})
 
 
@@ -15,14 +15,14 @@ async def get_role(client):
 
 
 async def test_transfer_makes_the_previous_owner_a_manager(venue, owner_proof):
-    await transfer_to(venue, venue.staff, owner_proof)
+    await post_transfer(venue, venue.staff, owner_proof)
 
     assert (await get_role(venue.staff), await get_role(venue.owner)) == ("owner", "manager")
 
 
 @pytest.mark.usefixtures("owner_proof")
 async def test_transfer_with_a_wrong_password_changes_nothing(venue):
-    await transfer_to(venue, venue.staff, {"password": "wrong-password"})
+    await post_transfer(venue, venue.staff, {"password": "wrong-password"})
 
     assert await get_role(venue.owner) == "owner"
 
@@ -30,7 +30,7 @@ async def test_transfer_with_a_wrong_password_changes_nothing(venue):
 async def test_transfer_to_a_deactivated_member_is_refused(venue, owner_proof):
     await venue.update_record(Member, venue.staff.member_id, active=False)
 
-    assert (await transfer_to(venue, venue.staff, owner_proof)).status_code == 422
+    assert (await post_transfer(venue, venue.staff, owner_proof)).status_code == 422
 
 
 async def test_deleting_a_venue_with_records_ends_its_memberships(venue, driver, owner_proof):

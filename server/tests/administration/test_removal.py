@@ -9,7 +9,7 @@ from shiftbell.venues.models import Member, Role
 from tests.checklists.helpers import add_run, complete_run
 from tests.factories import START_TIME
 from tests.inventory.helpers import add_item, get_report, post_waste
-from tests.posts.factories import create_comment, create_post
+from tests.posts.helpers import add_comment, add_post
 from tests.roster.helpers import add_published_shift, get_assignee_id
 
 
@@ -54,13 +54,13 @@ async def test_database_holds_no_personal_data_of_a_deleted_user(venue, driver, 
         await cook.post("/auth/magic", json={"email": "zebulon@example.com"}),
         await cook.post(f"/shifts/{shift['id']}/offer", json={}),
         await cook.post("/time-off", json=time_off),
-        await driver.send_punch("in", "09:00", client=cook),
+        await driver.post_punch("in", "09:00", client=cook),
         await post_waste(cook, await add_item(venue), 50),
     ]
     assert all(response.is_success for response in responses)
     await complete_run(cook, await add_run(venue), value=8, note="Moved food")
-    await create_post(cook, kind="fault", title="Zebulon's locker is stuck")
-    await create_comment(cook, await create_post(venue.manager), "Thanks, Zebulon here")
+    await add_post(cook, kind="fault", title="Zebulon's locker is stuck")
+    await add_comment(cook, await add_post(venue.manager), "Thanks, Zebulon here")
 
     await cook.delete("/me")
 

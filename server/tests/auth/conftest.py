@@ -1,6 +1,6 @@
 import pytest
 
-from tests.auth.accounts import Mailbox, sign_up
+from tests.auth.helpers import Mailbox, sign_up
 
 
 @pytest.fixture

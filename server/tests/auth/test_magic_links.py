@@ -6,7 +6,7 @@ from shiftbell.auth.errors import WrongCodeError, WrongPasswordError
 from shiftbell.auth.identity import confirm_identity
 from shiftbell.auth.schemas import IdentityProof
 from shiftbell.core.errors import InvalidFieldError
-from tests.auth.accounts import EMAIL, PASSWORD, create_client, log_in, sign_up
+from tests.auth.helpers import EMAIL, PASSWORD, create_client, log_in, sign_up
 
 
 async def redeem_link(client, **body):

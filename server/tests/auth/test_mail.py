@@ -2,7 +2,7 @@ from sqlalchemy import select
 
 from shiftbell.auth.mail import send_pending_mail
 from shiftbell.core.outbox_models import OutboxMessage
-from tests.auth.accounts import EMAIL, sign_up
+from tests.auth.helpers import EMAIL, sign_up
 
 
 async def test_mail_carries_the_link_and_the_code(account, mailbox):

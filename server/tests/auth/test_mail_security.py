@@ -4,7 +4,7 @@ import pytest
 import trustme
 from aiosmtpd.smtp import AuthResult
 
-from tests.auth.accounts import EMAIL, Mailbox
+from tests.auth.helpers import EMAIL, Mailbox
 
 LOGIN = {"smtp_username": "shiftbell", "smtp_password": "smtp-password"}
 

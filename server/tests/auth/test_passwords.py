@@ -5,7 +5,7 @@ from sqlalchemy import select
 
 from shiftbell.auth.models import ThrottleCounter
 from shiftbell.auth.throttle import delete_expired_counters
-from tests.auth.accounts import EMAIL, PASSWORD, create_client, log_in, sign_up
+from tests.auth.helpers import EMAIL, PASSWORD, create_client, log_in, sign_up
 
 SIGNUP = {"email": EMAIL, "password": PASSWORD, "displayName": "Ana Silva"}
 

@@ -4,7 +4,7 @@ from tests.access.operations import OPERATIONS, resolve_schema
 from tests.checklists.helpers import FRIDGE, TICK, add_run, add_template, post_answer
 from tests.inventory.helpers import add_item, post_waste
 from tests.photos.helpers import build_image, put_photo
-from tests.sops.factories import create_sop
+from tests.sops.helpers import add_sop
 
 MEGABYTE = 1024 * 1024
 
@@ -70,7 +70,7 @@ async def test_checklist_of_200_items_is_complete(venue):
 
 
 async def test_sop_of_200_steps_of_5000_characters_is_complete(venue):
-    sop = await create_sop(venue, steps=[{"text": "x" * 5000}] * 200)
+    sop = await add_sop(venue, steps=[{"text": "x" * 5000}] * 200)
 
     assert [len(step["text"]) for step in sop["steps"]] == [5000] * 200
 

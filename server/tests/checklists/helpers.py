@@ -1,8 +1,4 @@
-from uuid import uuid4
-
-from sqlalchemy import select
-
-from shiftbell.notifications.models import Notification
+from tests.helpers import build_queued_write
 
 FRIDGE = {"label": "Walk-in fridge", "kind": "number", "min": 0, "max": 5, "unit": "°C"}
 TICK = {"label": "Door seals clean", "kind": "tick"}
@@ -49,28 +45,17 @@ async def get_run(client, run):
     return (await client.get(f"/checklist-runs/{run['id']}")).raise_for_status().json()
 
 
-def build_write(time, **fields):
-    """Return a queued write made at `time`, an HH:MM on the day that tests start."""
-    return {"id": str(uuid4()), "deviceAt": f"2027-01-12T{time}:00Z", **fields}
-
-
 async def post_answer(client, run, value, *, time="09:00", item_index=0, **fields):
-    body = build_write(time, itemId=run["items"][item_index]["id"], value=value) | fields
+    body = build_queued_write(time, itemId=run["items"][item_index]["id"], value=value) | fields
     return await client.post(f"/checklist-runs/{run['id']}/answers", json=body)
 
 
 async def post_submission(client, run, *, time="09:00", **fields):
     return await client.post(
-        f"/checklist-runs/{run['id']}/submit", json=build_write(time, **fields)
+        f"/checklist-runs/{run['id']}/submit", json=build_queued_write(time, **fields)
     )
 
 
 async def complete_run(client, run, *, value=3, note=None, time="09:00"):
     (await post_answer(client, run, value, note=note, time=time)).raise_for_status()
     return (await post_submission(client, run, time=time)).raise_for_status().json()
-
-
-async def list_notifications(open_context, kind):
-    async with open_context() as context:
-        statement = select(Notification).where(Notification.kind == kind)
-        return list(await context.session.scalars(statement))

@@ -15,7 +15,7 @@ JANUARY = {"startDate": "2027-01-01", "endDate": "2027-01-31"}
 
 
 @pytest.fixture
-async def mixed_day(venue, clock):
+async def runs_of_each_outcome(venue, clock):
     """Runs done at 10:00, late and flagged at 11:00, not done at 12:00 and not yet due at 20:00."""
     await add_template(venue, extraDueTimes=["11:00", "12:00", "20:00"])
     runs = await list_runs(venue.staff)
@@ -28,7 +28,7 @@ async def get_history(venue, **query):
     return (await venue.manager.get("/checklist-history", params=JANUARY | query)).json()
 
 
-@pytest.mark.usefixtures("mixed_day")
+@pytest.mark.usefixtures("runs_of_each_outcome")
 @pytest.mark.parametrize(
     ("query", "expected_times"),
     [
@@ -45,7 +45,7 @@ async def test_history_filters_by_outcome(venue, query, expected_times):
     assert [run["dueAt"][11:16] for run in page["items"]] == expected_times
 
 
-@pytest.mark.usefixtures("mixed_day")
+@pytest.mark.usefixtures("runs_of_each_outcome")
 async def test_totals_count_each_outcome(venue):
     totals = (await venue.manager.get("/checklist-history/totals", params=JANUARY)).json()
 

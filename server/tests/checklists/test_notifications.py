@@ -1,18 +1,22 @@
+from sqlalchemy import select
+
 from shiftbell.checklists.tasks import notify_overdue_runs
-from tests.checklists.helpers import (
-    add_run,
-    build_write,
-    complete_run,
-    list_notifications,
-    post_answer,
-)
+from shiftbell.notifications.models import Notification
+from tests.checklists.helpers import add_run, complete_run, post_answer
+from tests.helpers import build_queued_write
+
+
+async def list_stored_notifications(open_context, kind):
+    async with open_context() as context:
+        statement = select(Notification).where(Notification.kind == kind)
+        return list(await context.session.scalars(statement))
 
 
 async def run_overdue_task(open_context):
     """Return the recipient of every overdue notification so far."""
     async with open_context() as context:
         await notify_overdue_runs(context)
-    notifications = await list_notifications(open_context, "checklist_overdue")
+    notifications = await list_stored_notifications(open_context, "checklist_overdue")
     return sorted(str(notification.member_id) for notification in notifications)
 
 
@@ -26,7 +30,7 @@ async def test_overdue_run_notifies_managers_and_the_clocked_in_department_once(
     await add_run(venue)
     bartender = await venue.add_member(department_ids=[await venue.add_department("Bar")])
     for client in (venue.staff, bartender):
-        await client.post("/punches", json=build_write("09:00", type="in"))
+        await client.post("/punches", json=build_queued_write("09:00", type="in"))
     clock.set_time("2027-01-12T10:00Z")
 
     await run_overdue_task(open_context)
@@ -61,7 +65,7 @@ async def test_out_of_range_item_notifies_managers_once_without_the_reading(venu
     await post_answer(venue.staff, run, 8, note="Moved food")
     await post_answer(venue.staff, run, 9, note="Called the engineer")
 
-    notifications = await list_notifications(open_context, "reading_out_of_range")
+    notifications = await list_stored_notifications(open_context, "reading_out_of_range")
     recipient_ids = sorted(str(notification.member_id) for notification in notifications)
     assert recipient_ids == list_member_ids(venue.owner, venue.manager)
     assert (notifications[0].title, notifications[0].body) == (

@@ -6,13 +6,13 @@ from shiftbell.checklists.runs import list_run_summaries
 from tests.checklists.helpers import (
     add_run,
     add_template,
-    build_write,
     complete_run,
     edit_template,
     get_run,
     list_runs,
     post_answer,
 )
+from tests.helpers import build_queued_write
 
 ONCE = {"kind": "once", "date": "2027-01-12"}
 ON_DEMAND = {"kind": "on_demand"}
@@ -81,7 +81,7 @@ async def test_kiosk_completes_a_run_as_the_member_under_the_pin(venue):
 
 async def test_on_demand_run_takes_its_id_from_the_app_and_starts_once(venue):
     template = await add_template(venue, schedule=ON_DEMAND)
-    body = build_write("09:00", templateId=template["id"])
+    body = build_queued_write("09:00", templateId=template["id"])
 
     await venue.staff.post("/checklist-runs", json=body)
     retry = await venue.staff.post("/checklist-runs", json=body)
@@ -91,7 +91,7 @@ async def test_on_demand_run_takes_its_id_from_the_app_and_starts_once(venue):
 
 
 async def test_scheduled_template_cannot_be_started_on_demand(venue):
-    body = build_write("09:00", templateId=(await add_template(venue))["id"])
+    body = build_queued_write("09:00", templateId=(await add_template(venue))["id"])
 
     assert (await venue.staff.post("/checklist-runs", json=body)).json()["code"] == "NOT_ON_DEMAND"
 
@@ -121,7 +121,7 @@ async def test_run_started_offline_survives_the_deactivation_of_its_template(ven
     clock.advance_time(hours=1)
     await edit_template(venue, template, active=False)
 
-    body = build_write("09:30", templateId=template["id"])
+    body = build_queued_write("09:30", templateId=template["id"])
     response = await venue.staff.post("/checklist-runs", json=body)
 
     assert response.status_code == 201
@@ -130,7 +130,7 @@ async def test_run_started_offline_survives_the_deactivation_of_its_template(ven
 async def test_deactivated_template_cannot_be_started_online(venue):
     template = await add_template(venue, schedule=ON_DEMAND, active=False)
 
-    body = build_write("09:00", templateId=template["id"])
+    body = build_queued_write("09:00", templateId=template["id"])
     response = await venue.staff.post("/checklist-runs", json=body)
 
     assert response.json()["code"] == "NOT_ON_DEMAND"
@@ -141,7 +141,7 @@ async def test_retry_succeeds_after_the_member_left_the_department(venue, action
     run = await add_run(venue)
     await post_answer(venue.staff, run, 3)
     path = f"/checklist-runs/{run['id']}/{action}"
-    body = build_write("09:00", itemId=run["items"][0]["id"], value=4)
+    body = build_queued_write("09:00", itemId=run["items"][0]["id"], value=4)
     await venue.staff.post(path, json=body)
     await venue.manager.patch(f"/members/{venue.staff.member_id}", json={"departmentIds": []})
 

@@ -1,19 +1,17 @@
 import pytest
 
 from tests.checklists.helpers import add_run, get_run, post_answer, post_template
-
-
-def build_sop(step_text):
-    return {"title": "Checking fridges", "steps": [{"text": step_text}]}
+from tests.sops.helpers import add_sop, build_sop_body
 
 
 @pytest.fixture
 async def sop_id(venue):
-    return (await venue.manager.post("/sops", json=build_sop("Read the display"))).json()["id"]
+    return (await add_sop(venue))["id"]
 
 
 async def publish_second_version(venue, sop_id):
-    (await venue.manager.put(f"/sops/{sop_id}", json=build_sop("Use the probe"))).raise_for_status()
+    body = build_sop_body(steps=[{"text": "Use the probe"}])
+    (await venue.manager.put(f"/sops/{sop_id}", json=body)).raise_for_status()
 
 
 async def test_run_keeps_the_version_that_it_was_opened_with(venue, sop_id):

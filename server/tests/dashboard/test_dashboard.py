@@ -2,15 +2,9 @@ import pytest
 
 from tests.checklists.helpers import add_run, complete_run
 from tests.inventory.helpers import add_item, post_reversal, post_waste
-from tests.posts.factories import create_post
+from tests.posts.helpers import add_post
 from tests.roster.helpers import add_published_shift
-from tests.sops.factories import create_sop
-from tests.time_clock.helpers import TimeClockDriver
-
-
-@pytest.fixture
-def driver(venue, clock):
-    return TimeClockDriver(venue, clock)
+from tests.sops.helpers import add_sop
 
 
 async def get_dashboard(client):
@@ -43,7 +37,7 @@ async def test_setup_reports_what_the_venue_has(venue):
 
 async def test_clocked_in_member_is_on_shift(venue, driver):
     await driver.add_shift("09:00", "17:00")
-    await driver.send_punch("in", "09:00")
+    await driver.post_punch("in", "09:00")
 
     (session,) = (await get_overview(venue.manager))["onShift"]
 
@@ -51,7 +45,7 @@ async def test_clocked_in_member_is_on_shift(venue, driver):
 
 
 async def test_member_moves_from_on_shift_to_missing_clock_out_after_16_hours(venue, driver):
-    await driver.send_punch("in", "09:00")
+    await driver.post_punch("in", "09:00")
     driver.set_time("2027-01-13T01:01")
 
     assert (await get_overview(venue.manager))["onShift"] == []
@@ -70,7 +64,7 @@ async def test_member_is_late_from_5_minutes_in_until_the_end(venue, driver, tim
 
 async def test_member_who_clocked_in_is_not_late(venue, driver):
     await driver.add_shift("09:00", "17:00")
-    await driver.send_punch("in", "09:20")
+    await driver.post_punch("in", "09:20")
 
     assert await list_attention(venue.manager, "lateShifts", "displayName") == []
 
@@ -78,9 +72,9 @@ async def test_member_who_clocked_in_is_not_late(venue, driver):
 async def test_labour_counts_an_open_session_without_its_break(venue, driver):
     await venue.add_rate(venue.staff, "15")
     await driver.add_shift("09:00", "17:00")
-    await driver.send_punch("in", "09:00")
-    await driver.send_punch("break_start", "11:00")
-    await driver.send_punch("break_end", "11:30")
+    await driver.post_punch("in", "09:00")
+    await driver.post_punch("break_start", "11:00")
+    await driver.post_punch("break_end", "11:30")
     driver.set_time("13:30")
 
     assert (await get_overview(venue.manager))["labour"] == {
@@ -107,7 +101,7 @@ async def test_supervisor_gets_hours_without_cost(venue, driver):
 
 async def test_supervisor_does_not_see_another_department_on_shift(venue, driver):
     bartender = await venue.add_member(department_ids=[await venue.add_department("Bar")])
-    await driver.send_punch("in", "09:00", client=bartender)
+    await driver.post_punch("in", "09:00", client=bartender)
 
     assert (await get_overview(venue.supervisor))["onShift"] == []
 
@@ -141,7 +135,7 @@ async def test_out_of_range_reading_needs_attention(venue):
 
 
 async def test_open_fault_needs_attention(venue):
-    await create_post(venue.staff, kind="fault", title="Leaking tap")
+    await add_post(venue.staff, kind="fault", title="Leaking tap")
 
     assert await list_attention(venue.manager, "openFaults", "title") == ["Leaking tap"]
 
@@ -175,8 +169,8 @@ async def test_undone_waste_leaves_the_waste_cost(venue):
 
 
 async def test_staff_see_unread_procedures_of_their_department(venue):
-    await create_sop(venue, title="Cooling")
-    await create_sop(venue, title="Cocktails", departmentId=await venue.add_department("Bar"))
+    await add_sop(venue, title="Cooling")
+    await add_sop(venue, title="Cocktails", departmentId=await venue.add_department("Bar"))
 
     sops = (await get_dashboard(venue.staff))["updates"]["unreadSops"]
 
@@ -194,9 +188,9 @@ async def test_staff_see_open_shifts(venue):
 async def test_manager_dashboard_runs_a_fixed_number_of_queries(venue, driver, record_queries):
     for _ in range(3):
         member = await venue.add_member()
-        await driver.send_punch("in", "09:00", client=member)
+        await driver.post_punch("in", "09:00", client=member)
         await complete_run(member, await add_run(venue), value=8, note="Moved food")
-        await create_post(member, kind="fault")
+        await add_post(member, kind="fault")
 
     with record_queries() as queries:
         await get_dashboard(venue.manager)

@@ -1,9 +1,6 @@
 from uuid import uuid4
 
-
-def get_instant(time):
-    """Return `time`, "HH:MM" on the test day or a full "YYYY-MM-DDTHH:MM", as a UTC instant."""
-    return f"{time}:00+00:00" if "T" in time else f"2027-01-12T{time}:00+00:00"
+from tests.helpers import build_queued_write, format_instant
 
 
 async def post_item(client, **fields):
@@ -14,13 +11,12 @@ async def post_item(client, **fields):
 async def add_item(venue, **fields):
     """Create an item, by default 10 kg at 4.00, and return its id."""
     response = await post_item(venue.manager, **{"onHand": 10} | fields)
-    assert response.status_code == 201
-    return response.json()["id"]
+    return response.raise_for_status().json()["id"]
 
 
 async def post_movement(client, item_id, kind, qty, *, time="09:00", **fields):
-    body = {"id": str(uuid4()), "itemId": item_id, "kind": kind, "qty": qty}
-    return await client.post("/movements", json=body | {"deviceAt": get_instant(time)} | fields)
+    body = build_queued_write(time, itemId=item_id, kind=kind, qty=qty)
+    return await client.post("/movements", json=body | fields)
 
 
 async def post_waste(client, item_id, qty, **fields):
@@ -28,13 +24,13 @@ async def post_waste(client, item_id, qty, **fields):
 
 
 async def post_reversal(client, movement_id, **fields):
-    body = {"id": str(uuid4()), "deviceAt": get_instant("09:00")}
+    body = build_queued_write("09:00")
     return await client.post(f"/movements/{movement_id}/reversal", json=body | fields)
 
 
 async def post_count(client, counted_by_item_id, *, time="09:00", **fields):
     lines = [
-        {"itemId": item_id, "counted": counted, "deviceAt": get_instant(time)}
+        {"itemId": item_id, "counted": counted, "deviceAt": format_instant(time)}
         for item_id, counted in counted_by_item_id.items()
     ]
     body = {"id": str(uuid4()), "area": "Walk-in", "lines": lines}
@@ -61,7 +57,3 @@ async def list_movements(venue, item_id):
 async def get_report(venue, start_date="2027-01-12", end_date="2027-01-12"):
     parameters = {"startDate": start_date, "endDate": end_date}
     return (await venue.manager.get("/reports/waste", params=parameters)).json()
-
-
-def get_refusal(response):
-    return response.status_code, response.json()["code"]

@@ -2,12 +2,11 @@ from uuid import uuid4
 
 import pytest
 
+from tests.helpers import format_instant, get_refusal
 from tests.inventory.helpers import (
     add_item,
-    get_instant,
     get_item,
     get_on_hand,
-    get_refusal,
     get_report,
     list_movements,
     post_count,
@@ -20,7 +19,7 @@ from tests.inventory.helpers import (
 async def item_id(venue, clock):
     """10 kg at 4.00 since 09:00. The time is then 15:00."""
     item_id = await add_item(venue, par=7.5)
-    clock.set_time(get_instant("15:00"))
+    clock.set_time(format_instant("15:00"))
     return item_id
 
 

@@ -1,14 +1,11 @@
 import asyncio
 
 import pytest
-from sqlalchemy import select
 
-from shiftbell.notifications.models import Notification
+from tests.helpers import format_instant, get_refusal, list_notifications
 from tests.inventory.helpers import (
     add_item,
-    get_instant,
     get_item,
-    get_refusal,
     list_movements,
     post_count,
     post_item,
@@ -17,14 +14,8 @@ from tests.inventory.helpers import (
 )
 
 
-@pytest.fixture
-def list_alerts(open_context, venue):
-    async def list_manager_notification_bodies():
-        async with open_context() as context:
-            statement = select(Notification.body).filter_by(member_id=venue.manager.member_id)
-            return list(await context.session.scalars(statement))
-
-    return list_manager_notification_bodies
+async def list_notification_bodies(client):
+    return [notification["body"] for notification in await list_notifications(client)]
 
 
 async def test_staff_list_items_in_name_order(venue):
@@ -119,7 +110,7 @@ async def test_item_of_another_venue_is_not_found(venue, other_venue, path_suffi
 
 async def test_detail_has_the_closing_stock_of_each_day(venue, clock):
     item_id = await add_item(venue)
-    clock.set_time(get_instant("2027-01-14T09:00"))
+    clock.set_time(format_instant("2027-01-14T09:00"))
     await post_waste(venue.staff, item_id, 3, time="2027-01-14T09:00")
 
     levels = (await get_item(venue, item_id))["stockLevels"]
@@ -127,7 +118,7 @@ async def test_detail_has_the_closing_stock_of_each_day(venue, clock):
     assert [level["onHand"] for level in levels[-4:]] == [0, 10, 10, 7]
 
 
-async def test_managers_are_notified_once_per_fall_below_par(venue, list_alerts):
+async def test_managers_are_notified_once_per_fall_below_par(venue):
     item_id = await add_item(venue, par=9)
 
     await post_waste(venue.staff, item_id, 2)
@@ -135,15 +126,15 @@ async def test_managers_are_notified_once_per_fall_below_par(venue, list_alerts)
     await post_movement(venue.manager, item_id, "receive", 4)
     await post_waste(venue.staff, item_id, 2)
 
-    assert await list_alerts() == ["Tomatoes is below par."] * 2
+    assert await list_notification_bodies(venue.manager) == ["Tomatoes is below par."] * 2
 
 
-async def test_count_sends_one_notification_for_all_low_items(venue, list_alerts):
+async def test_count_sends_one_notification_for_all_low_items(venue):
     item_ids = [await add_item(venue, name=name, par=9) for name in ("Basil", "Mint")]
 
     await post_count(venue.supervisor, dict.fromkeys(item_ids, 1))
 
-    assert await list_alerts() == ["2 items are below par."]
+    assert await list_notification_bodies(venue.manager) == ["2 items are below par."]
 
 
 @pytest.mark.parametrize(

@@ -5,9 +5,9 @@ import pytest
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
+from tests.helpers import format_instant
 from tests.inventory.helpers import (
     add_item,
-    get_instant,
     get_on_hand,
     list_movements,
     post_count,
@@ -26,7 +26,7 @@ PROPERTY_SETTINGS = settings(
 
 @pytest.fixture(autouse=True)
 def set_sync_time(clock):
-    clock.set_time(get_instant("12:00"))
+    clock.set_time(format_instant("12:00"))
 
 
 async def apply_operation(venue, item_id, operation, qty, time):

@@ -4,12 +4,11 @@ from uuid import uuid4
 import pytest
 
 from shiftbell.venues.models import Venue
+from tests.helpers import format_instant, get_refusal
 from tests.inventory.helpers import (
     add_item,
-    get_instant,
     get_item,
     get_on_hand,
-    get_refusal,
     get_report,
     post_count,
     post_movement,
@@ -101,7 +100,7 @@ async def test_adjustment_keeps_its_sign(venue):
 async def test_offline_waste_is_priced_at_the_cost_when_it_was_logged(venue, clock):
     item_id = await add_item(venue)
     for time, cost in (("11:00", 4.5), ("12:00", 5)):
-        clock.set_time(get_instant(time))
+        clock.set_time(format_instant(time))
         await venue.manager.patch(f"/items/{item_id}", json={"costPerUnit": cost})
 
     movement = (await post_waste(venue.staff, item_id, 2, time="10:00")).json()
@@ -111,20 +110,20 @@ async def test_offline_waste_is_priced_at_the_cost_when_it_was_logged(venue, clo
 
 async def test_device_clock_error_is_corrected(venue, clock):
     item_id = await add_item(venue)
-    clock.set_time(get_instant("09:20"))
+    clock.set_time(format_instant("09:20"))
 
-    response = await post_waste(venue.staff, item_id, 1, sentAt=get_instant("09:00"))
+    response = await post_waste(venue.staff, item_id, 1, sentAt=format_instant("09:00"))
 
     assert response.json()["effectiveAt"] == "2027-01-12T09:20:00Z"
 
 
 async def test_clock_correction_keeps_the_order_of_one_device(venue, clock):
     item_id, device_id = await add_item(venue), str(uuid4())
-    clock.set_time(get_instant("12:00"))
-    await post_waste(venue.staff, item_id, 1, deviceId=device_id, sentAt=get_instant("11:00"))
+    clock.set_time(format_instant("12:00"))
+    await post_waste(venue.staff, item_id, 1, deviceId=device_id, sentAt=format_instant("11:00"))
 
     response = await post_waste(
-        venue.staff, item_id, 1, time="09:01", deviceId=device_id, sentAt=get_instant("11:02")
+        venue.staff, item_id, 1, time="09:01", deviceId=device_id, sentAt=format_instant("11:02")
     )
 
     assert response.json()["effectiveAt"] == "2027-01-12T10:00:00Z"

@@ -1,12 +1,6 @@
 import pytest
 
 from tests.factories import ApiClient
-from tests.time_clock.helpers import TimeClockDriver
-
-
-@pytest.fixture
-def driver(venue, clock):
-    return TimeClockDriver(venue, clock)
 
 
 @pytest.fixture

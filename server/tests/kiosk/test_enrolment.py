@@ -1,7 +1,7 @@
 import pytest
 
 from tests.factories import ApiClient
-from tests.time_clock.helpers import get_refusal
+from tests.helpers import get_refusal
 
 PASSWORD = "correct horse"
 

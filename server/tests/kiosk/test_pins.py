@@ -1,5 +1,6 @@
 from shiftbell.venues.models import Member
-from tests.time_clock.helpers import build_punch_body, get_refusal
+from tests.helpers import get_refusal
+from tests.time_clock.helpers import build_punch_body
 
 
 def build_pin_headers(member, pin="1234"):
@@ -10,14 +11,14 @@ async def verify_pin(kiosk, member, pin="1234"):
     return await kiosk.post("/kiosk/pin-check", headers=build_pin_headers(member, pin))
 
 
-async def send_clock_in(kiosk, member, time="09:00"):
+async def post_clock_in(kiosk, member, time="09:00"):
     body = build_punch_body("in", time)
     return await kiosk.post("/punches", json=body, headers=build_pin_headers(member))
 
 
 async def test_name_list_shows_active_members_and_their_clock_state(venue, kiosk, cook):
     await venue.update_record(Member, venue.supervisor.member_id, active=False)
-    await send_clock_in(kiosk, cook)
+    await post_clock_in(kiosk, cook)
 
     members = (await kiosk.get("/kiosk")).json()["members"]
 
@@ -87,7 +88,7 @@ async def test_managers_pin_grants_staff_rights_only(venue, kiosk):
 async def test_managers_pin_approves_an_early_clock_in(venue, kiosk, cook, driver):
     manager = await venue.add_member("manager", "Morgan Manager", pin="1234")
     await driver.add_shift("11:00", "17:00", client=cook)
-    punch = (await send_clock_in(kiosk, cook)).json()
+    punch = (await post_clock_in(kiosk, cook)).json()
 
     await kiosk.post(
         "/kiosk/overrides", json={"punchId": punch["id"]}, headers=build_pin_headers(manager)
@@ -100,7 +101,7 @@ async def test_managers_pin_approves_an_early_clock_in(venue, kiosk, cook, drive
 
 async def test_staff_pin_cannot_approve_an_early_clock_in(kiosk, cook, driver):
     await driver.add_shift("11:00", "17:00", client=cook)
-    punch = (await send_clock_in(kiosk, cook)).json()
+    punch = (await post_clock_in(kiosk, cook)).json()
 
     response = await kiosk.post(
         "/kiosk/overrides", json={"punchId": punch["id"]}, headers=build_pin_headers(cook)

@@ -20,7 +20,7 @@ async def test_punches_left_on_a_kiosk_count_after_one_approval(venue, cook, dri
         await venue.manager.post("/punches", json=body, headers=headers | {"X-Member-Pin": pin})
     hours_before = (await driver.get_timesheet(member=cook))["hours"]
 
-    await driver.decide_request()
+    await driver.post_decision()
 
     timesheet = await driver.get_timesheet(member=cook)
     assert (hours_before, timesheet["hours"]) == (0, 8.0)

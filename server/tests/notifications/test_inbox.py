@@ -2,10 +2,7 @@ from uuid import UUID
 
 from shiftbell.notifications.service import delete_expired_notifications
 from shiftbell.venues.models import Member
-
-
-async def list_notifications(client):
-    return (await client.get("/notifications")).json()["items"]
+from tests.helpers import list_notifications
 
 
 async def count_unread(client):

@@ -15,7 +15,7 @@ PREFERENCE_PATH = "/me/notification-preferences/roster_change"
 
 
 @pytest.fixture(autouse=True)
-async def register_phone(venue):
+async def register_push_token(venue):
     await venue.staff.put("/me/push-token", json={"token": TOKEN})
 
 

@@ -6,7 +6,7 @@ from PIL import ExifTags, Image
 from shiftbell.photos.service import attach_photos, release_photos
 from shiftbell.photos.tasks import delete_unreferenced_photos
 from tests.photos.helpers import build_image, put_photo, upload_photo
-from tests.sops.factories import create_sop
+from tests.sops.helpers import add_sop
 
 
 def build_exif(tag, value):
@@ -131,7 +131,7 @@ async def test_photo_is_kept_while_one_reference_remains(venue, open_context, op
 
 async def test_photo_uri_of_a_record_serves_the_photo(venue):
     steps = [{"text": "Stack like this.", "photoId": await upload_photo(venue.manager)}]
-    (step,) = (await create_sop(venue, steps=steps))["steps"]
+    (step,) = (await add_sop(venue, steps=steps))["steps"]
 
     response = await venue.staff.get(step["photoUri"])
 

@@ -1,13 +1,14 @@
 import pytest
 
-from tests.posts.factories import create_comment, create_post, list_notification_titles
+from tests.helpers import list_notification_titles
+from tests.posts.helpers import add_comment, add_post
 
 
 async def test_comments_are_listed_oldest_first(venue, clock):
-    post = await create_post(venue.manager)
-    await create_comment(venue.staff, post, "What time?")
+    post = await add_post(venue.manager)
+    await add_comment(venue.staff, post, "What time?")
     clock.advance_time(minutes=1)
-    await create_comment(venue.manager, post, "At two")
+    await add_comment(venue.manager, post, "At two")
 
     comments = (await venue.staff.get(f"/posts/{post['id']}/comments")).json()
 
@@ -19,10 +20,10 @@ async def test_comments_are_listed_oldest_first(venue, clock):
 
 async def test_comment_notifies_the_author_and_earlier_commenters(venue):
     colleague = await venue.add_member()
-    post = await create_post(venue.staff, kind="fault")
-    await create_comment(colleague, post)
+    post = await add_post(venue.staff, kind="fault")
+    await add_comment(colleague, post)
 
-    await create_comment(venue.supervisor, post)
+    await add_comment(venue.supervisor, post)
 
     assert await list_notification_titles(venue.staff) == ["New comment", "New comment"]
     assert await list_notification_titles(colleague) == ["New comment"]
@@ -30,7 +31,7 @@ async def test_comment_notifies_the_author_and_earlier_commenters(venue):
 
 
 async def test_comment_on_a_hidden_post_is_not_found(venue):
-    post = await create_post(venue.manager, departmentId=await venue.add_department("Bar"))
+    post = await add_post(venue.manager, departmentId=await venue.add_department("Bar"))
 
     response = await venue.staff.post(f"/posts/{post['id']}/comments", json={"body": "Hello"})
 
@@ -41,7 +42,7 @@ async def test_comment_on_a_hidden_post_is_not_found(venue):
     ("role", "status_code"), [("staff", 204), ("supervisor", 403), ("manager", 204)]
 )
 async def test_only_the_author_or_a_manager_deletes_a_comment(venue, role, status_code):
-    comment = await create_comment(venue.staff, await create_post(venue.supervisor))
+    comment = await add_comment(venue.staff, await add_post(venue.supervisor))
 
     response = await getattr(venue, role).delete(f"/post-comments/{comment['id']}")
 

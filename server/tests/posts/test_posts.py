@@ -5,27 +5,24 @@ import pytest
 from shiftbell.photos.models import Photo
 from shiftbell.posts.queries import list_open_faults
 from shiftbell.posts.service import delete_member_content
-from tests.posts.factories import (
-    create_comment,
-    create_post,
-    list_notification_titles,
-    list_titles,
-    send_post,
-)
+from tests.helpers import list_notification_titles
+from tests.posts.helpers import add_comment, add_post, list_titles, post_to_noticeboard
 
 
 async def test_staff_cannot_post_an_announcement(venue):
-    assert (await send_post(venue.staff)).status_code == 403
+    assert (await post_to_noticeboard(venue.staff)).status_code == 403
 
 
 async def test_supervisor_cannot_announce_to_another_department(venue):
-    response = await send_post(venue.supervisor, departmentId=await venue.add_department("Bar"))
+    response = await post_to_noticeboard(
+        venue.supervisor, departmentId=await venue.add_department("Bar")
+    )
 
     assert response.status_code == 403
 
 
 async def test_post_to_another_venues_department_is_not_found(venue, other_venue):
-    response = await send_post(venue.manager, departmentId=other_venue.department_id)
+    response = await post_to_noticeboard(venue.manager, departmentId=other_venue.department_id)
 
     assert response.status_code == 404
 
@@ -40,34 +37,34 @@ async def test_post_to_another_venues_department_is_not_found(venue, other_venue
     ],
 )
 async def test_invalid_post_names_the_field(venue, fields, field_name):
-    response = await send_post(venue.manager, **fields)
+    response = await post_to_noticeboard(venue.manager, **fields)
 
     assert list(response.json()["fieldErrors"]) == [field_name]
 
 
 async def test_department_post_is_hidden_from_other_departments(venue):
-    post = await create_post(venue.manager, departmentId=await venue.add_department("Bar"))
+    post = await add_post(venue.manager, departmentId=await venue.add_department("Bar"))
 
     assert await list_titles(venue.staff) == []
     assert (await venue.staff.get(f"/posts/{post['id']}")).status_code == 404
 
 
 async def test_manager_sees_every_departments_posts(venue):
-    await create_post(venue.owner, departmentId=await venue.add_department("Bar"))
+    await add_post(venue.owner, departmentId=await venue.add_department("Bar"))
 
     assert await list_titles(venue.manager) == ["Wedding"]
 
 
 async def test_author_sees_a_fault_reported_to_another_department(venue):
     department_id = await venue.add_department("Maintenance")
-    await create_post(venue.staff, kind="fault", title="Leak", departmentId=department_id)
+    await add_post(venue.staff, kind="fault", title="Leak", departmentId=department_id)
 
     assert await list_titles(venue.staff) == ["Leak"]
 
 
 async def test_list_filters_by_kind(venue):
-    await create_post(venue.manager)
-    await create_post(venue.staff, kind="fault", title="Leak")
+    await add_post(venue.manager)
+    await add_post(venue.staff, kind="fault", title="Leak")
 
     assert await list_titles(venue.staff, kind="fault") == ["Leak"]
 
@@ -75,7 +72,7 @@ async def test_list_filters_by_kind(venue):
 async def test_announcement_notifies_only_its_department(venue):
     outsider = await venue.add_member(department_ids=[])
 
-    await create_post(venue.manager, departmentId=venue.department_id)
+    await add_post(venue.manager, departmentId=venue.department_id)
 
     assert await list_notification_titles(venue.staff) == ["New announcement"]
     assert await list_notification_titles(outsider) == []
@@ -83,18 +80,18 @@ async def test_announcement_notifies_only_its_department(venue):
 
 
 async def test_fault_notifies_managers_and_not_staff(venue):
-    await create_post(venue.supervisor, kind="fault")
+    await add_post(venue.supervisor, kind="fault")
 
     assert await list_notification_titles(venue.manager) == ["New fault"]
     assert await list_notification_titles(venue.staff) == []
 
 
 async def test_featured_posts_are_pinned_announcements_then_open_faults(venue, clock):
-    pinned_post = await create_post(venue.manager, title="Pinned")
+    pinned_post = await add_post(venue.manager, title="Pinned")
     await venue.manager.patch(f"/posts/{pinned_post['id']}", json={"isPinned": True})
     clock.advance_time(minutes=1)
-    await create_post(venue.manager, title="Not pinned")
-    await create_post(venue.staff, kind="fault", title="Leak")
+    await add_post(venue.manager, title="Not pinned")
+    await add_post(venue.staff, kind="fault", title="Leak")
 
     posts = (await venue.staff.get("/posts/featured")).json()
 
@@ -102,7 +99,7 @@ async def test_featured_posts_are_pinned_announcements_then_open_faults(venue, c
 
 
 async def test_supervisor_cannot_unpin_a_managers_venue_announcement(venue):
-    post = await create_post(venue.manager, isPinned=True)
+    post = await add_post(venue.manager, isPinned=True)
 
     response = await venue.supervisor.patch(f"/posts/{post['id']}", json={"isPinned": False})
 
@@ -111,7 +108,7 @@ async def test_supervisor_cannot_unpin_a_managers_venue_announcement(venue):
 
 @pytest.mark.parametrize(("states", "open_count"), [([], 1), ([True], 0), ([True, False], 1)])
 async def test_fault_is_open_unless_marked_fixed(venue, open_member_context, states, open_count):
-    post = await create_post(venue.staff, kind="fault")
+    post = await add_post(venue.staff, kind="fault")
     for is_fixed in states:
         await venue.staff.patch(f"/posts/{post['id']}", json={"isFixed": is_fixed})
 
@@ -120,7 +117,7 @@ async def test_fault_is_open_unless_marked_fixed(venue, open_member_context, sta
 
 
 async def test_first_fix_is_kept_and_notifies_the_reporter_once(venue):
-    post = await create_post(venue.staff, kind="fault")
+    post = await add_post(venue.staff, kind="fault")
     await venue.supervisor.patch(f"/posts/{post['id']}", json={"isFixed": True})
 
     response = await venue.manager.patch(f"/posts/{post['id']}", json={"isFixed": True})
@@ -130,7 +127,7 @@ async def test_first_fix_is_kept_and_notifies_the_reporter_once(venue):
 
 
 async def test_announcement_cannot_be_marked_fixed(venue):
-    post = await create_post(venue.manager)
+    post = await add_post(venue.manager)
 
     response = await venue.manager.patch(f"/posts/{post['id']}", json={"isFixed": True})
 
@@ -141,7 +138,7 @@ async def test_announcement_cannot_be_marked_fixed(venue):
     ("role", "status_code"), [("staff", 204), ("supervisor", 403), ("manager", 204)]
 )
 async def test_only_the_author_or_a_manager_deletes_a_post(venue, role, status_code):
-    post = await create_post(venue.staff, kind="fault")
+    post = await add_post(venue.staff, kind="fault")
 
     response = await getattr(venue, role).delete(f"/posts/{post['id']}")
 
@@ -149,7 +146,7 @@ async def test_only_the_author_or_a_manager_deletes_a_post(venue, role, status_c
 
 
 async def test_deleting_a_post_removes_its_notifications(venue):
-    post = await create_post(venue.manager)
+    post = await add_post(venue.manager)
 
     await venue.manager.delete(f"/posts/{post['id']}")
 
@@ -158,7 +155,7 @@ async def test_deleting_a_post_removes_its_notifications(venue):
 
 async def test_deleting_a_post_releases_its_photo(venue, open_context):
     photo_id = uuid4()
-    post = await create_post(venue.manager, photoId=str(photo_id))
+    post = await add_post(venue.manager, photoId=str(photo_id))
 
     await venue.manager.delete(f"/posts/{post['id']}")
 
@@ -167,8 +164,8 @@ async def test_deleting_a_post_releases_its_photo(venue, open_context):
 
 
 async def test_deleting_a_members_content_keeps_other_posts(venue, open_member_context):
-    await create_post(venue.staff, kind="fault", title="Leak")
-    await create_comment(venue.staff, await create_post(venue.manager))
+    await add_post(venue.staff, kind="fault", title="Leak")
+    await add_comment(venue.staff, await add_post(venue.manager))
 
     async with open_member_context(venue.staff) as context:
         await delete_member_content(context, UUID(venue.staff.member_id))
@@ -179,7 +176,7 @@ async def test_deleting_a_members_content_keeps_other_posts(venue, open_member_c
 
 async def test_list_runs_three_queries(venue, record_queries):
     for client in (venue.owner, venue.manager, venue.supervisor):
-        await create_comment(venue.staff, await create_post(client))
+        await add_comment(venue.staff, await add_post(client))
 
     with record_queries() as queries:
         await list_titles(venue.staff)

@@ -1,7 +1,7 @@
 import pytest
 
 from shiftbell.posts.queries import list_unread_posts
-from tests.posts.factories import create_post
+from tests.posts.helpers import add_post
 
 
 @pytest.fixture
@@ -15,7 +15,7 @@ def list_unread_titles(open_member_context):
 
 @pytest.fixture
 async def handover_note(venue):
-    return await create_post(
+    return await add_post(
         venue.supervisor, kind="handover", departmentId=venue.department_id, body="Soup is on"
     )
 
@@ -25,7 +25,7 @@ async def list_handover_bodies(client):
 
 
 async def test_post_is_unread_until_opened(venue, list_unread_titles):
-    post = await create_post(venue.manager)
+    post = await add_post(venue.manager)
 
     await venue.staff.post(f"/posts/{post['id']}/read")
 
@@ -34,14 +34,14 @@ async def test_post_is_unread_until_opened(venue, list_unread_titles):
 
 
 async def test_own_post_is_not_unread(venue, list_unread_titles):
-    await create_post(venue.manager)
+    await add_post(venue.manager)
 
     assert await list_unread_titles(venue.manager) == []
 
 
 async def test_only_pinned_posts_stay_unread_after_14_days(venue, clock, list_unread_titles):
-    await create_post(venue.manager, title="Pinned", isPinned=True)
-    await create_post(venue.manager, title="Not pinned")
+    await add_post(venue.manager, title="Pinned", isPinned=True)
+    await add_post(venue.manager, title="Not pinned")
 
     clock.advance_time(days=14)
 
@@ -49,7 +49,7 @@ async def test_only_pinned_posts_stay_unread_after_14_days(venue, clock, list_un
 
 
 async def test_opening_a_post_reads_its_notification(venue):
-    post = await create_post(venue.manager)
+    post = await add_post(venue.manager)
 
     await venue.staff.post(f"/posts/{post['id']}/read")
 
@@ -58,7 +58,7 @@ async def test_opening_a_post_reads_its_notification(venue):
 
 async def test_readers_list_the_audience_with_first_read_times(venue, clock):
     await venue.add_member(name="Other Department", department_ids=[])
-    post = await create_post(venue.supervisor, departmentId=venue.department_id)
+    post = await add_post(venue.supervisor, departmentId=venue.department_id)
     await venue.manager.post(f"/posts/{post['id']}/read")
     clock.advance_time(hours=1)
     await venue.manager.post(f"/posts/{post['id']}/read")

@@ -5,14 +5,8 @@ from uuid import uuid4
 import pytest
 from pypdf import PdfReader
 
-from tests.checklists.helpers import (
-    FRIDGE,
-    TEXT,
-    add_run,
-    build_write,
-    complete_run,
-    post_answer,
-)
+from tests.checklists.helpers import FRIDGE, TEXT, add_run, complete_run, post_answer
+from tests.helpers import build_queued_write
 
 JANUARY = {"startDate": "2027-01-01", "endDate": "2027-01-31"}
 
@@ -29,18 +23,18 @@ async def export_pdf_text(venue, **query):
 
 
 @pytest.fixture
-async def warm_fridge(venue):
+async def out_of_range_run(venue):
     """A reading of 8, with its corrective action and 2 kg of chicken wasted because of it."""
     run = await complete_run(venue.staff, await add_run(venue), value=8, note="Moved food")
     item_body = {"name": "Chicken", "unit": "kg", "costPerUnit": 4, "par": 0, "area": "Walk-in"}
     item_id = (await venue.manager.post("/items", json=item_body)).json()["id"]
-    receipt = build_write("09:00", itemId=item_id, kind="receive", qty=10)
-    waste = build_write("09:00", itemId=item_id, kind="waste", qty=2, reason="spoiled")
+    receipt = build_queued_write("09:00", itemId=item_id, kind="receive", qty=10)
+    waste = build_queued_write("09:00", itemId=item_id, kind="waste", qty=2, reason="spoiled")
     for movement in (receipt, waste | {"answerId": run["answers"][0]["id"]}):
         (await venue.manager.post("/movements", json=movement)).raise_for_status()
 
 
-@pytest.mark.usefixtures("warm_fridge")
+@pytest.mark.usefixtures("out_of_range_run")
 async def test_csv_shows_a_reading_with_its_action_and_waste(venue):
     (row,) = await export_csv_rows(venue)
 
@@ -48,7 +42,7 @@ async def test_csv_shows_a_reading_with_its_action_and_waste(venue):
     assert (row["Action or note"], row["Waste logged"]) == ("Moved food", "Chicken, 2 kg")
 
 
-@pytest.mark.usefixtures("warm_fridge")
+@pytest.mark.usefixtures("out_of_range_run")
 async def test_pdf_shows_a_reading_with_its_action_and_waste(venue):
     text = await export_pdf_text(venue)
 

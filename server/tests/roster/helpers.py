@@ -16,8 +16,7 @@ def build_shift(venue, start="13T09:00", end="13T17:00", **fields):
 
 async def add_draft(venue, *times, **fields):
     response = await venue.manager.post("/shifts", json=build_shift(venue, *times, **fields))
-    assert response.status_code == 201, response.text
-    return response.json()
+    return response.raise_for_status().json()
 
 
 async def add_published_shift(venue, *times, **fields):
@@ -35,7 +34,7 @@ async def get_assignee_id(venue, shift):
     return (await venue.manager.get(f"/shifts/{shift['id']}")).json()["memberId"]
 
 
-async def decide_request(client, request_id, *, is_approved=True):
+async def post_decision(client, request_id, *, is_approved=True):
     path = f"/roster-requests/{request_id}/decision"
     return await client.post(path, json={"isApproved": is_approved})
 

@@ -1,12 +1,13 @@
 import asyncio
 
-from tests.roster.helpers import WEEK, add_time_off, decide_request
+from tests.helpers import list_notification_titles
+from tests.roster.helpers import WEEK, add_time_off, post_decision
 
 DAYS_OFF = {"startDate": "2027-01-14", "endDate": "2027-01-15", "note": "Hospital visit"}
 MONDAY_MORNING = {"weekday": 0, "startTime": "06:00", "endTime": "12:00"}
 
 
-async def request_time_off(venue):
+async def post_time_off(venue):
     await venue.staff.post("/time-off", json=DAYS_OFF)
     (request,) = (await venue.manager.get("/approval-requests")).json()
     return request
@@ -23,41 +24,41 @@ async def test_time_off_request_waits_for_a_manager(venue):
 
 
 async def test_approved_time_off_shows_on_the_roster(venue):
-    request = await request_time_off(venue)
+    request = await post_time_off(venue)
 
-    await decide_request(venue.manager, request["id"])
+    await post_decision(venue.manager, request["id"])
 
     assert request["summary"] == "Thu 14 Jan – Fri 15 Jan"
     assert [period["reviewStatus"] for period in await list_time_off(venue.manager)] == ["approved"]
 
 
 async def test_declined_time_off_leaves_the_roster_and_stays_in_the_members_list(venue):
-    request = await request_time_off(venue)
+    request = await post_time_off(venue)
 
-    await decide_request(venue.manager, request["id"], is_approved=False)
+    await post_decision(venue.manager, request["id"], is_approved=False)
 
     assert await list_time_off(venue.manager) == []
     assert (await venue.staff.get("/time-off/upcoming")).json()[0]["reviewStatus"] == "declined"
 
 
 async def test_first_of_two_simultaneous_decisions_wins(venue):
-    request = await request_time_off(venue)
+    request = await post_time_off(venue)
 
     responses = await asyncio.gather(
-        decide_request(venue.manager, request["id"]),
-        decide_request(venue.owner, request["id"], is_approved=False),
+        post_decision(venue.manager, request["id"]),
+        post_decision(venue.owner, request["id"], is_approved=False),
     )
 
     assert sorted(response.status_code for response in responses) == [200, 409]
 
 
 async def test_supervisor_cannot_decide_time_off(venue):
-    request = await request_time_off(venue)
+    request = await post_time_off(venue)
 
-    assert (await decide_request(venue.supervisor, request["id"])).status_code == 403
+    assert (await post_decision(venue.supervisor, request["id"])).status_code == 403
 
 
-async def test_time_off_that_a_manager_adds_is_approved(venue, list_notification_titles):
+async def test_time_off_that_a_manager_adds_is_approved(venue):
     time_off = await add_time_off(venue, "2027-01-11", "2027-01-12")
 
     assert time_off["reviewStatus"] == "approved"
@@ -83,7 +84,7 @@ async def test_overlapping_time_off_is_refused(venue):
 
 
 async def test_cancelling_time_off_withdraws_its_request(venue):
-    request = await request_time_off(venue)
+    request = await post_time_off(venue)
 
     await venue.staff.delete(f"/time-off/{request['subjectId']}")
 
@@ -92,14 +93,14 @@ async def test_cancelling_time_off_withdraws_its_request(venue):
 
 
 async def test_colleague_can_neither_see_nor_cancel_time_off(venue, colleague):
-    request = await request_time_off(venue)
+    request = await post_time_off(venue)
 
     assert await list_time_off(colleague) == []
     assert (await colleague.delete(f"/time-off/{request['subjectId']}")).status_code == 404
 
 
 async def test_supervisor_sees_time_off_without_its_note(venue):
-    await request_time_off(venue)
+    await post_time_off(venue)
 
     assert [period["note"] for period in await list_time_off(venue.supervisor)] == [""]
 

@@ -2,7 +2,8 @@ import asyncio
 
 import pytest
 
-from tests.roster.helpers import add_draft, add_published_shift, decide_request, get_assignee_id
+from tests.helpers import list_notification_titles
+from tests.roster.helpers import add_draft, add_published_shift, get_assignee_id, post_decision
 
 
 @pytest.fixture
@@ -45,7 +46,7 @@ async def test_claim_assigns_nothing_until_it_is_approved(venue, open_shift):
 
 
 async def test_supervisor_approval_assigns_an_open_shift(venue, open_shift):
-    await decide_request(venue.supervisor, await submit_claim(venue.staff, open_shift))
+    await post_decision(venue.supervisor, await submit_claim(venue.staff, open_shift))
 
     assert await get_assignee_id(venue, open_shift) == venue.staff.member_id
     assert await list_cover(venue.staff) == []
@@ -69,7 +70,7 @@ async def test_repeated_claim_returns_the_first_request(venue, open_shift):
 async def test_declined_claim_reopens_the_shift(venue, colleague, open_shift):
     request_id = await submit_claim(venue.staff, open_shift)
 
-    await decide_request(venue.manager, request_id, is_approved=False)
+    await post_decision(venue.manager, request_id, is_approved=False)
 
     assert [cover["canClaim"] for cover in await list_cover(colleague)] == [True]
 
@@ -100,7 +101,7 @@ async def test_approval_checks_overlap_again_and_leaves_the_request_pending(venu
     request_id = await submit_claim(venue.staff, open_shift)
     await add_draft(venue, "13T16:00", "13T20:00")
 
-    response = await decide_request(venue.manager, request_id)
+    response = await post_decision(venue.manager, request_id)
 
     assert response.json()["code"] == "SHIFT_OVERLAP"
     assert len((await venue.manager.get("/approval-requests")).json()) == 1
@@ -118,7 +119,7 @@ async def test_assigned_shift_cannot_be_claimed_unless_it_is_offered(venue, coll
     assert (await claim_shift(colleague, shift)).json()["code"] == "SHIFT_UNAVAILABLE"
 
 
-async def test_changing_the_time_withdraws_a_claim(venue, open_shift, list_notification_titles):
+async def test_changing_the_time_withdraws_a_claim(venue, open_shift):
     await claim_shift(venue.staff, open_shift)
 
     await venue.manager.patch(f"/shifts/{open_shift['id']}", json={"end": "2027-01-13T23:00:00Z"})
@@ -127,11 +128,11 @@ async def test_changing_the_time_withdraws_a_claim(venue, open_shift, list_notif
     assert "Shift request closed" in await list_notification_titles(venue.staff)
 
 
-async def test_offered_shift_moves_to_the_claimant(venue, colleague, list_notification_titles):
+async def test_offered_shift_moves_to_the_claimant(venue, colleague):
     shift = await add_published_shift(venue)
     await offer_shift(venue.staff, shift)
 
-    await decide_request(venue.manager, await submit_claim(colleague, shift))
+    await post_decision(venue.manager, await submit_claim(colleague, shift))
 
     assert await get_assignee_id(venue, shift) == colleague.member_id
     assert "Your shift is covered" in await list_notification_titles(venue.staff)
@@ -167,23 +168,23 @@ async def test_swap_reaches_managers_only_after_the_colleague_accepts(venue, col
 async def test_approved_swap_exchanges_two_overlapping_shifts(venue, colleague, swap):
     shift, swap_shift = swap
 
-    await decide_request(venue.supervisor, await submit_claim(colleague, shift))
+    await post_decision(venue.supervisor, await submit_claim(colleague, shift))
 
     assert await get_assignee_id(venue, shift) == colleague.member_id
     assert await get_assignee_id(venue, swap_shift) == venue.staff.member_id
 
 
 async def test_declined_swap_ends_the_proposal(venue, colleague, swap):
-    await decide_request(venue.manager, await submit_claim(colleague, swap[0]), is_approved=False)
+    await post_decision(venue.manager, await submit_claim(colleague, swap[0]), is_approved=False)
 
     assert await list_cover(venue.staff) == []
 
 
-async def test_colleague_can_turn_a_swap_down(venue, colleague, swap, list_notification_titles):
+async def test_colleague_can_turn_a_swap_down(venue, colleague, swap):
     await colleague.delete(f"/shifts/{swap[0]['id']}/offer")
 
     assert await list_cover(venue.staff) == []
-    assert "{name} can't swap with you" in await list_notification_titles(venue.staff)
+    assert "Casey Cook can't swap with you" in await list_notification_titles(venue.staff)
 
 
 async def test_only_the_named_colleague_can_accept_a_swap(venue, swap):

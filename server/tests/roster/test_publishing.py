@@ -1,5 +1,6 @@
 import asyncio
 
+from tests.helpers import list_notification_titles
 from tests.roster.helpers import WEEK, add_draft, add_published_shift, build_shift, list_shifts
 
 
@@ -24,7 +25,7 @@ async def test_publishing_leaves_drafts_outside_the_range(venue):
     assert (await venue.manager.post("/shifts/publish", json=WEEK)).json() == []
 
 
-async def test_publishing_notifies_each_member_once(venue, colleague, list_notification_titles):
+async def test_publishing_notifies_each_member_once(venue, colleague):
     await add_draft(venue, "13T09:00", "13T17:00")
     await add_draft(venue, "14T09:00", "14T17:00")
     await add_draft(venue, memberId=None)
@@ -35,7 +36,7 @@ async def test_publishing_notifies_each_member_once(venue, colleague, list_notif
     assert await list_notification_titles(colleague) == ["Open shifts available"]
 
 
-async def test_editing_a_draft_notifies_nobody(venue, list_notification_titles):
+async def test_editing_a_draft_notifies_nobody(venue):
     shift = await add_draft(venue)
 
     await venue.manager.patch(f"/shifts/{shift['id']}", json={"roleLabel": "Porter"})
@@ -43,9 +44,7 @@ async def test_editing_a_draft_notifies_nobody(venue, list_notification_titles):
     assert await list_notification_titles(venue.staff) == []
 
 
-async def test_saving_a_published_shift_twice_notifies_of_one_change(
-    venue, list_notification_titles
-):
+async def test_saving_a_published_shift_twice_notifies_of_one_change(venue):
     shift = await add_published_shift(venue)
 
     for _ in range(2):
@@ -57,9 +56,7 @@ async def test_saving_a_published_shift_twice_notifies_of_one_change(
     ]
 
 
-async def test_moving_a_published_shift_notifies_both_members(
-    venue, colleague, list_notification_titles
-):
+async def test_moving_a_published_shift_notifies_both_members(venue, colleague):
     shift = await add_published_shift(venue)
 
     await venue.manager.patch(f"/shifts/{shift['id']}", json={"memberId": colleague.member_id})
@@ -68,7 +65,7 @@ async def test_moving_a_published_shift_notifies_both_members(
     assert await list_notification_titles(colleague) == ["You have a new shift"]
 
 
-async def test_cancelling_a_published_shift_notifies_its_member(venue, list_notification_titles):
+async def test_cancelling_a_published_shift_notifies_its_member(venue):
     shift = await add_published_shift(venue)
 
     await venue.manager.delete(f"/shifts/{shift['id']}")

@@ -1,5 +1,5 @@
 from shiftbell.venues.models import Member
-from tests.sops.factories import create_sop, update_sop
+from tests.sops.helpers import add_sop, put_sop
 
 
 async def acknowledge_sop(client, sop, version=1):
@@ -12,7 +12,7 @@ async def list_unread_names(venue, sop):
 
 
 async def test_manager_sees_who_has_not_read(venue):
-    sop = await create_sop(venue)
+    sop = await add_sop(venue)
 
     await acknowledge_sop(venue.staff, sop)
 
@@ -20,7 +20,7 @@ async def test_manager_sees_who_has_not_read(venue):
 
 
 async def test_repeated_acknowledgement_keeps_the_first_time(venue, clock):
-    sop = await create_sop(venue)
+    sop = await add_sop(venue)
     await acknowledge_sop(venue.staff, sop)
     clock.advance_time(hours=1)
 
@@ -30,31 +30,31 @@ async def test_repeated_acknowledgement_keeps_the_first_time(venue, clock):
 
 
 async def test_new_version_must_be_read_again(venue):
-    sop = await create_sop(venue)
+    sop = await add_sop(venue)
     await acknowledge_sop(venue.staff, sop)
 
-    await update_sop(venue, sop, title="Chilling")
+    await put_sop(venue, sop, title="Chilling")
 
     assert "Sam Staff" in await list_unread_names(venue, sop)
 
 
 async def test_readers_exclude_other_departments(venue):
     await venue.add_member(name="Bea Bartender", department_ids=[])
-    sop = await create_sop(venue)
+    sop = await add_sop(venue)
 
     assert "Bea Bartender" not in await list_unread_names(venue, sop)
 
 
 async def test_venue_wide_sop_applies_to_every_department(venue):
     await venue.add_member(name="Bea Bartender", department_ids=[])
-    sop = await create_sop(venue, departmentId=None)
+    sop = await add_sop(venue, departmentId=None)
 
     assert "Bea Bartender" in await list_unread_names(venue, sop)
 
 
 async def test_readers_exclude_deactivated_members(venue):
     await venue.update_record(Member, venue.staff.member_id, active=False)
-    sop = await create_sop(venue)
+    sop = await add_sop(venue)
 
     assert "Sam Staff" not in await list_unread_names(venue, sop)
 
@@ -62,7 +62,7 @@ async def test_readers_exclude_deactivated_members(venue):
 async def test_member_acknowledges_under_a_kiosk_pin(venue):
     cook = await venue.add_member(name="Casey Cook", pin="1234")
     kiosk = await venue.add_kiosk(member_id=cook.member_id, pin="1234")
-    sop = await create_sop(venue)
+    sop = await add_sop(venue)
 
     await acknowledge_sop(kiosk, sop)
 
@@ -70,22 +70,22 @@ async def test_member_acknowledges_under_a_kiosk_pin(venue):
 
 
 async def test_unpublished_version_cannot_be_acknowledged(venue):
-    sop = await create_sop(venue)
+    sop = await add_sop(venue)
 
     assert (await acknowledge_sop(venue.staff, sop, version=2)).status_code == 404
 
 
 async def test_staff_cannot_list_readers(venue):
-    sop = await create_sop(venue)
+    sop = await add_sop(venue)
 
     assert (await venue.staff.get(f"/sops/{sop['id']}/readers")).status_code == 403
 
 
 async def test_each_version_notifies_its_readers(venue, clock):
-    sop = await create_sop(venue)
+    sop = await add_sop(venue)
     clock.advance_time(hours=1)
 
-    await update_sop(venue, sop, title="Chilling")
+    await put_sop(venue, sop, title="Chilling")
 
     notifications = (await venue.staff.get("/notifications")).json()["items"]
     assert [(row["title"], row["body"]) for row in notifications] == [
@@ -95,6 +95,6 @@ async def test_each_version_notifies_its_readers(venue, clock):
 
 
 async def test_publishing_does_not_notify_the_author(venue):
-    await create_sop(venue)
+    await add_sop(venue)
 
     assert (await venue.manager.get("/notifications")).json()["items"] == []

@@ -4,11 +4,11 @@ from uuid import UUID, uuid4
 import pytest
 
 from shiftbell.photos.models import Photo
-from tests.sops.factories import build_sop_body, create_sop, update_sop
+from tests.sops.helpers import add_sop, build_sop_body, put_sop
 
 
 async def test_staff_read_a_published_sop(venue):
-    await create_sop(venue)
+    await add_sop(venue)
 
     [sop] = (await venue.staff.get("/sops")).json()
 
@@ -23,23 +23,23 @@ async def test_staff_read_a_published_sop(venue):
 
 
 async def test_steps_are_sorted_by_order(venue):
-    sop = await create_sop(venue, steps=[{"order": 9, "text": "Dry"}, {"order": 3, "text": "Wash"}])
+    sop = await add_sop(venue, steps=[{"order": 9, "text": "Dry"}, {"order": 3, "text": "Wash"}])
 
     assert [(step["order"], step["text"]) for step in sop["steps"]] == [(1, "Wash"), (2, "Dry")]
 
 
 async def test_edit_publishes_the_next_version(venue):
-    sop = await create_sop(venue)
+    sop = await add_sop(venue)
 
-    await update_sop(venue, sop, steps=[{"text": "Use the blast chiller."}])
+    await put_sop(venue, sop, steps=[{"text": "Use the blast chiller."}])
 
     [current] = (await venue.staff.get("/sops")).json()
     assert (current["version"], current["steps"][0]["text"]) == (2, "Use the blast chiller.")
 
 
 async def test_edit_leaves_the_earlier_version_unchanged(venue):
-    sop = await create_sop(venue)
-    await update_sop(venue, sop, title="Chilling", steps=[{"text": "Use the blast chiller."}])
+    sop = await add_sop(venue)
+    await put_sop(venue, sop, title="Chilling", steps=[{"text": "Use the blast chiller."}])
 
     first_version = (await venue.staff.get(f"/sops/{sop['id']}/versions/1")).json()
 
@@ -49,26 +49,26 @@ async def test_edit_leaves_the_earlier_version_unchanged(venue):
 
 
 async def test_department_change_keeps_the_version(venue):
-    sop = await create_sop(venue)
+    sop = await add_sop(venue)
 
-    updated = (await update_sop(venue, sop, departmentId=None)).json()
+    updated = (await put_sop(venue, sop, departmentId=None)).json()
 
     assert (updated["departmentId"], updated["version"]) == (None, 1)
 
 
 async def test_concurrent_edits_get_separate_versions(venue):
-    sop = await create_sop(venue)
+    sop = await add_sop(venue)
 
     responses = await asyncio.gather(
-        update_sop(venue, sop, title="First"), update_sop(venue, sop, title="Second")
+        put_sop(venue, sop, title="First"), put_sop(venue, sop, title="Second")
     )
 
     assert sorted(response.json()["version"] for response in responses) == [2, 3]
 
 
 async def test_history_lists_the_newest_version_first(venue):
-    sop = await create_sop(venue)
-    await update_sop(venue, sop, title="Chilling", changeNote="New chiller")
+    sop = await add_sop(venue)
+    await put_sop(venue, sop, title="Chilling", changeNote="New chiller")
 
     versions = (await venue.staff.get(f"/sops/{sop['id']}/versions")).json()
 
@@ -80,16 +80,16 @@ async def test_history_lists_the_newest_version_first(venue):
 
 async def test_photo_removed_from_a_step_stays_referenced_by_its_version(venue, open_context):
     photo_id = str(uuid4())
-    sop = await create_sop(venue, steps=[{"text": "Like this", "photoId": photo_id}])
+    sop = await add_sop(venue, steps=[{"text": "Like this", "photoId": photo_id}])
 
-    await update_sop(venue, sop, steps=[{"text": "Like this"}])
+    await put_sop(venue, sop, steps=[{"text": "Like this"}])
 
     async with open_context() as context:
         assert (await context.session.get_one(Photo, UUID(photo_id))).reference_count == 1
 
 
 async def test_archived_sop_stays_readable(venue):
-    sop = await create_sop(venue)
+    sop = await add_sop(venue)
 
     await venue.manager.patch(f"/sops/{sop['id']}", json={"archived": True})
 
@@ -97,10 +97,10 @@ async def test_archived_sop_stays_readable(venue):
 
 
 async def test_archived_sop_rejects_an_edit(venue):
-    sop = await create_sop(venue)
+    sop = await add_sop(venue)
     await venue.manager.patch(f"/sops/{sop['id']}", json={"archived": True})
 
-    response = await update_sop(venue, sop, title="Chilling")
+    response = await put_sop(venue, sop, title="Chilling")
 
     assert (response.status_code, response.json()["code"]) == (409, "SOP_ARCHIVED")
 
@@ -133,14 +133,14 @@ async def test_create_rejects_another_venues_department(venue, other_venue):
 
 @pytest.mark.parametrize("suffix", ["", "/versions", "/versions/1", "/readers"])
 async def test_another_venues_sop_is_not_found(venue, other_venue, suffix):
-    sop = await create_sop(other_venue)
+    sop = await add_sop(other_venue)
 
     assert (await venue.manager.get(f"/sops/{sop['id']}{suffix}")).status_code == 404
 
 
 async def test_list_runs_two_queries(venue, record_queries):
-    await create_sop(venue)
-    await create_sop(venue, title="Handwashing")
+    await add_sop(venue)
+    await add_sop(venue, title="Handwashing")
 
     with record_queries() as queries:
         await venue.staff.get("/sops")

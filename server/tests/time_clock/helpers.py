@@ -1,21 +1,15 @@
-"""Drives the clock through the API. A time is "HH:MM[:SS]" on Tuesday 12 January, or ISO 8601."""
+"""Drives the clock through the API."""
 
-from datetime import UTC, datetime
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from shiftbell.roster.models import Shift, ShiftStatus
+from tests.helpers import build_queued_write, format_instant, parse_time
 
 WEEK_START = "2027-01-11"
 
 
-def parse_time(time):
-    instant = datetime.fromisoformat(time if "T" in time else f"2027-01-12T{time}")
-    return instant if instant.tzinfo else instant.replace(tzinfo=UTC)
-
-
 def build_punch_body(punch_type, device_time, **fields):
-    device_at = parse_time(device_time).isoformat()
-    return {"id": str(uuid4()), "type": punch_type, "deviceAt": device_at, **fields}
+    return build_queued_write(device_time, type=punch_type, **fields)
 
 
 class TimeClockDriver:
@@ -28,15 +22,15 @@ class TimeClockDriver:
     def set_time(self, time):
         self.clock.now = parse_time(time)
 
-    async def send_punch(self, punch_type, time, *, synced=None, client=None, **fields):
+    async def post_punch(self, punch_type, time, *, synced=None, client=None, **fields):
         self.set_time(synced or time)
         fields.setdefault("sentAt", self.clock.now.isoformat())
         body = build_punch_body(punch_type, time, **fields)
         return await (client or self.venue.staff).post("/punches", json=body)
 
     async def record_session(self, start, end, *, client=None):
-        clock_in = await self.send_punch("in", start, client=client)
-        clock_out = await self.send_punch("out", end, client=client)
+        clock_in = await self.post_punch("in", start, client=client)
+        clock_out = await self.post_punch("out", end, client=client)
         return clock_in.json(), clock_out.json()
 
     async def add_shift(self, start, end, *, client=None, status=ShiftStatus.PUBLISHED):
@@ -60,7 +54,7 @@ class TimeClockDriver:
     async def list_requests(self):
         return (await self.venue.manager.get("/approval-requests")).json()
 
-    async def decide_request(self, *, is_approved=True, client=None):
+    async def post_decision(self, *, is_approved=True, client=None):
         """Decide the only pending request."""
         (request,) = await self.list_requests()
         return await (client or self.venue.manager).post(
@@ -86,7 +80,7 @@ class TimeClockDriver:
 
 
 def build_insertion(punch_type, time):
-    return {"type": punch_type, "effectiveAt": parse_time(time).isoformat()}
+    return {"type": punch_type, "effectiveAt": format_instant(time)}
 
 
 def build_replacement(punch, time):
@@ -95,7 +89,3 @@ def build_replacement(punch, time):
 
 def build_void(punch):
     return {"type": punch["type"], "punchId": punch["id"]}
-
-
-def get_refusal(response):
-    return response.status_code, response.json()["code"]

@@ -1,6 +1,7 @@
 import pytest
 
-from tests.time_clock.helpers import build_insertion, build_replacement, build_void, get_refusal
+from tests.helpers import get_refusal
+from tests.time_clock.helpers import build_insertion, build_replacement, build_void
 
 
 @pytest.fixture
@@ -125,7 +126,7 @@ async def test_supervisor_cannot_correct_or_approve_their_own_punch(driver, venu
     )
 
     assert response.status_code == 202
-    assert (await driver.decide_request(client=supervisor)).status_code == 403
+    assert (await driver.post_decision(client=supervisor)).status_code == 403
 
 
 async def test_own_correction_waits_as_a_request(driver, venue, earlier_clock_out):
@@ -144,6 +145,6 @@ async def test_supervisor_decides_a_correction(
 ):
     await driver.correct_punches(earlier_clock_out, client=venue.staff)
 
-    await driver.decide_request(is_approved=is_approved, client=venue.supervisor)
+    await driver.post_decision(is_approved=is_approved, client=venue.supervisor)
 
     assert (await driver.get_timesheet())["hours"] == expected_hours

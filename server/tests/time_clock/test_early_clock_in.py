@@ -6,7 +6,8 @@ import pytest
 from shiftbell.roster.models import ShiftStatus
 from shiftbell.time_clock.decisions import approve_early_clock_in
 from shiftbell.venues.models import Member
-from tests.time_clock.helpers import build_replacement, get_refusal
+from tests.helpers import get_refusal
+from tests.time_clock.helpers import build_replacement
 
 
 @pytest.fixture
@@ -28,7 +29,7 @@ async def shift_id(driver):
 async def test_clock_in_is_matched_to_the_shift(
     driver, shift_id, time, expected_status_code, is_scheduled
 ):
-    response = await driver.send_punch("in", time)
+    response = await driver.post_punch("in", time)
 
     assert response.status_code == expected_status_code
     assert response.json()["shiftId"] == (shift_id if is_scheduled else None)
@@ -38,7 +39,7 @@ async def test_clock_in_is_matched_to_the_shift(
 async def test_shift_just_after_midnight_needs_an_override(driver):
     await driver.add_shift("01:00", "09:00")
 
-    response = await driver.send_punch("in", "2027-01-11T22:00")
+    response = await driver.post_punch("in", "2027-01-11T22:00")
 
     assert response.json()["reviewStatus"] == "pending"
 
@@ -46,19 +47,19 @@ async def test_shift_just_after_midnight_needs_an_override(driver):
 async def test_draft_shift_is_ignored(driver):
     await driver.add_shift("09:00", "17:00", status=ShiftStatus.DRAFT)
 
-    assert (await driver.send_punch("in", "07:00")).json()["isUnscheduled"]
+    assert (await driver.post_punch("in", "07:00")).json()["isUnscheduled"]
 
 
 async def test_manager_needs_no_override(driver, venue):
     await driver.add_shift("09:00", "17:00", client=venue.manager)
 
-    assert (await driver.send_punch("in", "07:00", client=venue.manager)).status_code == 201
+    assert (await driver.post_punch("in", "07:00", client=venue.manager)).status_code == 201
 
 
 @pytest.mark.usefixtures("shift_id")
 class TestOverride:
     async def test_request_names_both_times(self, driver):
-        await driver.send_punch("in", "07:00")
+        await driver.post_punch("in", "07:00")
 
         (request,) = await driver.list_requests()
 
@@ -75,49 +76,49 @@ class TestOverride:
     async def test_decision_sets_the_start(self, driver, is_approved, expected_hours):
         await driver.record_session("07:00", "17:00")
 
-        await driver.decide_request(is_approved=is_approved)
+        await driver.post_decision(is_approved=is_approved)
 
         assert (await driver.get_timesheet())["hours"] == expected_hours
 
     async def test_declining_clips_a_break_to_the_shift(self, driver):
         punches = [("in", "07:00"), ("break_start", "08:45"), ("break_end", "09:15")]
         for punch_type, time in [*punches, ("out", "17:00")]:
-            await driver.send_punch(punch_type, time)
+            await driver.post_punch(punch_type, time)
 
-        await driver.decide_request(is_approved=False)
+        await driver.post_decision(is_approved=False)
 
         assert (await driver.get_timesheet())["hours"] == 7.75
 
     async def test_declining_voids_a_session_that_ended_before_the_shift(self, driver):
         await driver.record_session("06:00", "07:00")
 
-        await driver.decide_request(is_approved=False)
+        await driver.post_decision(is_approved=False)
 
         assert (await driver.get_timesheet())["workSessions"] == []
 
     async def test_declining_before_the_shift_starts_keeps_the_member_clocked_in(self, driver):
-        await driver.send_punch("in", "07:00")
-        await driver.decide_request(is_approved=False)
+        await driver.post_punch("in", "07:00")
+        await driver.post_decision(is_approved=False)
 
-        await driver.send_punch("out", "17:00")
+        await driver.post_punch("out", "17:00")
 
         assert (await driver.get_timesheet())["hours"] == 8.0
 
     async def test_punch_between_the_decline_and_the_shift_says_why_it_is_refused(self, driver):
-        await driver.send_punch("in", "07:00")
-        await driver.decide_request(is_approved=False)
+        await driver.post_punch("in", "07:00")
+        await driver.post_decision(is_approved=False)
 
-        response = await driver.send_punch("break_start", "08:00")
+        response = await driver.post_punch("break_start", "08:00")
 
         assert get_refusal(response) == (409, "SHIFT_NOT_STARTED")
 
     async def test_supervisor_cannot_override(self, driver, venue):
-        await driver.send_punch("in", "07:00")
+        await driver.post_punch("in", "07:00")
 
-        assert (await driver.decide_request(client=venue.supervisor)).status_code == 403
+        assert (await driver.post_decision(client=venue.supervisor)).status_code == 403
 
     async def test_first_of_two_concurrent_decisions_wins(self, driver, venue):
-        request_id = (await driver.send_punch("in", "07:00")).json()["requestId"]
+        request_id = (await driver.post_punch("in", "07:00")).json()["requestId"]
         path = f"/punch-requests/{request_id}/decision"
 
         responses = await asyncio.gather(

@@ -17,9 +17,9 @@ def list_states(venue, open_context):
 
 async def test_open_sessions_show_who_is_on_shift_and_on_a_break(driver, venue, list_states):
     await driver.record_session("06:00", "07:00", client=venue.manager)
-    await driver.send_punch("in", "08:00", client=venue.supervisor)
-    await driver.send_punch("in", "09:00")
-    await driver.send_punch("break_start", "10:00")
+    await driver.post_punch("in", "08:00", client=venue.supervisor)
+    await driver.post_punch("in", "09:00")
+    await driver.post_punch("break_start", "10:00")
 
     assert await list_states() == [
         ("Sofia Supervisor", "on_shift", False),
@@ -28,7 +28,7 @@ async def test_open_sessions_show_who_is_on_shift_and_on_a_break(driver, venue, 
 
 
 async def test_member_leaves_the_shift_after_sixteen_hours(driver, venue, list_states):
-    await driver.send_punch("in", "06:00")
+    await driver.post_punch("in", "06:00")
 
     driver.set_time("22:00")
 
@@ -37,8 +37,8 @@ async def test_member_leaves_the_shift_after_sixteen_hours(driver, venue, list_s
 
 
 async def test_member_with_a_held_clock_out_is_not_on_shift(driver, venue, list_states):
-    await driver.send_punch("out", "17:00", clockedInElsewhere=True)
-    await driver.send_punch("in", "09:00", synced="18:00")
+    await driver.post_punch("out", "17:00", clockedInElsewhere=True)
+    await driver.post_punch("in", "09:00", synced="18:00")
 
     assert await list_states() == []
     assert (await venue.staff.get("/clock")).json()["state"] == "off"
@@ -47,7 +47,7 @@ async def test_member_with_a_held_clock_out_is_not_on_shift(driver, venue, list_
 async def test_status_has_the_recent_punches_and_the_weeks_hours(driver, venue):
     await driver.record_session("2027-01-04T09:00", "2027-01-04T17:00")
     await driver.record_session("2027-01-11T06:00", "2027-01-11T08:30")
-    await driver.send_punch("in", "09:00")
+    await driver.post_punch("in", "09:00")
 
     status = (await venue.staff.get("/clock")).json()
 

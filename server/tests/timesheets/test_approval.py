@@ -4,7 +4,8 @@ from decimal import Decimal
 import pytest
 
 from shiftbell.venues.models import Venue
-from tests.time_clock.helpers import WEEK_START, build_replacement, get_refusal
+from tests.helpers import get_refusal
+from tests.time_clock.helpers import WEEK_START, build_replacement
 
 
 @pytest.fixture
@@ -54,7 +55,7 @@ async def test_supervisor_can_neither_approve_nor_reopen(driver, venue):
 
 @pytest.mark.parametrize("time", ["19:00", "2027-01-14T09:00"])
 async def test_open_session_blocks_approval(driver, time):
-    await driver.send_punch("in", "18:00")
+    await driver.post_punch("in", "18:00")
     driver.set_time(time)
 
     assert get_refusal(await driver.approve_week(8)) == (409, "TIMESHEET_INCOMPLETE")

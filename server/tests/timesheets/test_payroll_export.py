@@ -60,7 +60,7 @@ class TestWorkedWeek:
 
 
 async def test_unknown_hours_and_cost_stay_blank(driver, venue):
-    await driver.send_punch("in", "2027-01-11T09:00")
+    await driver.post_punch("in", "2027-01-11T09:00")
     await driver.record_session("09:00", "17:00")
 
     assert (await export_lines(venue.manager))[1:] == [

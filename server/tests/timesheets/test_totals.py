@@ -95,10 +95,10 @@ async def test_week_starts_on_the_venues_day(driver, venue):
 
 
 async def test_change_of_time_zone_moves_no_session(driver, venue):
-    await driver.send_punch("in", "2027-01-11T01:00")
+    await driver.post_punch("in", "2027-01-11T01:00")
 
     await venue.update_record(Venue, venue.id, timezone="America/New_York")
-    await driver.send_punch("out", "2027-01-11T09:00")
+    await driver.post_punch("out", "2027-01-11T09:00")
 
     assert (await driver.get_timesheet())["workSessions"][0]["workDate"] == "2027-01-11"
 
@@ -117,7 +117,7 @@ async def test_overtime_splits_the_hours_and_leaves_the_cost(driver, venue):
 
 async def test_list_puts_problems_first_and_includes_rostered_members(driver, venue):
     await driver.add_shift("09:00", "16:30", client=venue.manager)
-    await driver.send_punch("in", "09:00", client=venue.supervisor)
+    await driver.post_punch("in", "09:00", client=venue.supervisor)
 
     timesheets = await list_timesheets(venue.manager)
 

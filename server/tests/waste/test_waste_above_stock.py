@@ -2,11 +2,10 @@ import asyncio
 
 import pytest
 
+from tests.helpers import format_instant, get_refusal
 from tests.inventory.helpers import (
     add_item,
-    get_instant,
     get_on_hand,
-    get_refusal,
     get_report,
     post_decision,
     post_movement,
@@ -96,7 +95,7 @@ async def test_manager_confirmation_records_the_waste(venue, item_id):
 
 
 async def test_unconfirmed_manager_waste_that_syncs_late_waits(venue, clock, item_id):
-    clock.set_time(get_instant("12:00"))
+    clock.set_time(format_instant("12:00"))
 
     assert (await post_waste(venue.manager, item_id, 3, time="10:00")).status_code == 202
 
