@@ -1,6 +1,5 @@
 """Creating and editing items."""
 
-import unicodedata
 from collections.abc import Collection
 from decimal import Decimal
 from uuid import UUID, uuid4
@@ -11,16 +10,9 @@ from shiftbell.core.events import Topic
 from shiftbell.inventory.errors import DuplicateItemError, UnitFixedError
 from shiftbell.inventory.ledger import append_movement, build_movement, change_unit_cost, lock_item
 from shiftbell.inventory.models import Item, MovementKind, StockMovement
+from shiftbell.inventory.names import get_name_key, unify_spellings
 from shiftbell.inventory.schemas import ItemCreate, ItemUpdate
 from shiftbell.venues.context import VenueContext
-
-PLAIN_PUNCTUATION = str.maketrans("\u2018’“”–—", "''\"\"--")
-
-
-def get_name_key(name: str) -> str:
-    """Ignore case, spacing and the punctuation that keyboards substitute automatically."""
-    folded_name = unicodedata.normalize("NFKC", name).casefold().translate(PLAIN_PUNCTUATION)
-    return " ".join(folded_name.split())
 
 
 async def require_unused_name(context: VenueContext, name: str) -> None:
@@ -72,6 +64,7 @@ def apply_changes(context: VenueContext, item: Item, changes: ItemUpdate) -> Non
 async def create_item(context: VenueContext, body: ItemCreate) -> Item:
     await context.lock_venue()
     await require_unused_name(context, body.name)
+    await unify_spellings(context, [body])
     item = build_item(context, body)
     context.session.add(item)
     await context.session.flush()
@@ -89,6 +82,7 @@ async def update_item(context: VenueContext, item_id: UUID, body: ItemUpdate) ->
     is_unit_changed = body.unit not in (None, item.unit)
     if is_unit_changed and await filter_ids_with_movements(context, [item.id]):
         raise UnitFixedError
+    await unify_spellings(context, [body], excluded_item_id=item.id)
     apply_changes(context, item, body)
     context.publish_event(Topic.INVENTORY, Topic.WASTE)
     return item

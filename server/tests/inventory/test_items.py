@@ -150,3 +150,28 @@ async def test_reads_use_a_fixed_number_of_queries(venue, record_queries, path, 
         await venue.manager.get(path.format(item_ids[0]))
 
     assert len(queries) <= max_query_count
+
+
+async def test_new_item_takes_the_existing_spelling_of_its_area_and_supplier(venue):
+    await add_item(venue, area="Walk-in", supplier="Coastal")
+
+    item = (await post_item(venue.manager, name="Leeks", area="walk-in", supplier="COASTAL")).json()
+
+    assert (item["area"], item["supplier"]) == ("Walk-in", "Coastal")
+
+
+async def test_edit_takes_the_existing_spelling_of_an_area(venue):
+    await add_item(venue, area="Walk-in")
+    item_id = await add_item(venue, name="Rice", area="Dry store")
+
+    response = await venue.manager.patch(f"/items/{item_id}", json={"area": "walk-in"})
+
+    assert response.json()["area"] == "Walk-in"
+
+
+async def test_only_item_of_an_area_can_change_its_spelling(venue):
+    item_id = await add_item(venue, area="walk-in")
+
+    response = await venue.manager.patch(f"/items/{item_id}", json={"area": "Walk-in"})
+
+    assert response.json()["area"] == "Walk-in"

@@ -5,7 +5,6 @@ from decimal import Decimal
 
 from shiftbell.core.csv_export import FORMULA_PREFIXES
 from shiftbell.core.money import round_half_up
-from shiftbell.inventory.catalogue import get_name_key
 from shiftbell.inventory.importing.columns import Column
 from shiftbell.inventory.importing.schemas import RowError
 from shiftbell.inventory.importing.tables import Cell, Table
@@ -16,6 +15,7 @@ from shiftbell.inventory.importing.values import (
     parse_unit,
 )
 from shiftbell.inventory.models import Unit
+from shiftbell.inventory.names import get_name_key
 from shiftbell.inventory.schemas import ItemUpdate
 
 MAX_TEXT_LENGTH = 120

@@ -15,6 +15,7 @@ from shiftbell.inventory.importing.rows import InvalidRowError, ParsedRow, parse
 from shiftbell.inventory.importing.schemas import ImportAction, ImportedRow, ImportResult, RowError
 from shiftbell.inventory.importing.tables import Table
 from shiftbell.inventory.models import Item
+from shiftbell.inventory.names import unify_spellings
 from shiftbell.inventory.schemas import ItemCreate, ItemUpdate
 from shiftbell.venues.context import VenueContext
 
@@ -68,6 +69,7 @@ async def plan_rows(
     if lock:
         await context.lock_venue()
         statement = statement.order_by(Item.id).with_for_update(key_share=True)
+    await unify_spellings(context, [row.values for row in rows_by_name_key.values()])
     items = {item.name_key: item for item in await context.session.scalars(statement)}
     ids_with_movements = await catalogue.filter_ids_with_movements(
         context, [item.id for item in items.values()]
