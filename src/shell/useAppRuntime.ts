@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 
 import { configureHttpClient } from '@/api/httpClient';
 import { startLiveUpdates } from '@/api/realtime/startLiveUpdates';
+import { hideToast, useToastStore } from '@/components/toast';
 import type { Unsubscribe } from '@/device/DeviceServices';
 import { startSessionRevocation } from '@/features/auth/sessionRevocation';
 import { startPhotoUploads } from '@/features/photos/startPhotoUploads';
@@ -11,6 +12,8 @@ import { startCachePersistence } from '@/offline/cachePersistence';
 import { QueueStorage } from '@/offline/QueueStorage';
 import { startWriteQueue } from '@/offline/startWriteQueue';
 import { WriteQueue } from '@/offline/WriteQueue';
+import { getActiveVenue } from '@/store/activeVenue';
+import { useSessionStore } from '@/store/session';
 import { restoreSession, startSessionPersistence } from '@/store/sessionPersistence';
 
 import type { AppServices } from './AppServices';
@@ -22,6 +25,15 @@ function startFocusTracking(): Unsubscribe {
   return () => subscription.remove();
 }
 
+/** An Undo acts as the active member, so it ends when a kiosk locks or the venue changes. */
+function startUndoExpiry(): Unsubscribe {
+  return useSessionStore.subscribe((state, previousState) => {
+    const isSameMember =
+      getActiveVenue(state)?.member.id === getActiveVenue(previousState)?.member.id;
+    if (!isSameMember && useToastStore.getState().toast?.onUndo) hideToast();
+  });
+}
+
 function startBackgroundWork({ apiUrl, device, createSocket }: AppServices, queue: WriteQueue) {
   return [
     device.network.subscribe((isOnline) => onlineManager.setOnline(isOnline)),
@@ -29,6 +41,7 @@ function startBackgroundWork({ apiUrl, device, createSocket }: AppServices, queu
     startSessionPersistence(device.secureStorage),
     startSessionRevocation(device.secureStorage),
     startCachePersistence(),
+    startUndoExpiry(),
     startWriteQueue(queue),
     startPhotoUploads(device, queue),
     startLiveUpdates(apiUrl, createSocket),

@@ -7,6 +7,8 @@ import { Banner } from '@/components/Banner';
 import { CheckRow } from '@/components/CheckRow';
 import { FormSheet } from '@/components/FormSheet';
 import { RowGroup } from '@/components/RowGroup';
+import { useDeviceServices } from '@/device/useDeviceServices';
+import { deleteUploads } from '@/features/photos/uploadStore';
 import { useUnsyncedEntries } from '@/offline/useUnsyncedEntries';
 import { useWriteQueue } from '@/offline/useWriteQueue';
 import { signOut, useSessionStore } from '@/store/session';
@@ -17,6 +19,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('administration');
   const memberships = useSessionStore((state) => state.memberships);
   const userId = useSessionStore((state) => state.user?.id);
+  const device = useDeviceServices();
   const queue = useWriteQueue();
   const unsyncedCount = useUnsyncedEntries().pendingEntries.length;
   const [isConfirmed, setIsConfirmed] = useState(false);
@@ -26,6 +29,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
     handledErrorCodes: 'all',
     onSuccess() {
       void queue.deleteEntries(({ author }) => author.ownerId === userId);
+      void deleteUploads(device, ({ author }) => author.ownerId === userId);
       signOut();
     },
   });

@@ -165,6 +165,21 @@ describe('a count', () => {
     expect(api.getRequests('createStockCount')).toEqual([]);
   });
 
+  it('lists its lines under "Not saved" when it is refused at sync', async () => {
+    const { api, setOnline } = await renderApp({ role: 'supervisor', path: COUNT_PATH });
+    api.injectFault('createStockCount', { kind: 'refuse', code: 'FORBIDDEN', message: 'Refused' });
+    await enterText('Chicken breast', '7');
+    await enterText('Lemons', '12');
+    await setOnline(false);
+    await pressControl('Finish count');
+
+    await setOnline(true);
+    await screen.findByText("1 change wasn't saved.");
+    await pressControl('View');
+
+    expect(screen.getByText('Walk-in · Chicken breast, 7 kg · Lemons, 12')).toBeOnTheScreen();
+  });
+
   it('keeps its lines across a restart with no signal', async () => {
     const { restartApp, setOnline } = await renderApp({ role: 'supervisor', path: COUNT_PATH });
     await enterText('Chicken breast', '7');

@@ -100,6 +100,20 @@ describe('a kiosk', () => {
     expect(api.state.punches).toMatchObject([{ memberId: 'member-staff', type: 'in' }]);
   });
 
+  it("does not offer one member's Undo to the next", async () => {
+    await renderKiosk();
+    await unlockAsAmara();
+    await pressControl('Log waste');
+    await pressControl('Chicken breast', 'radio');
+    await pressControl('Spoiled', 'radio');
+    await pressControl('Save waste');
+    await screen.findByRole('button', { name: 'Undo' });
+
+    await pressControl('Back to names');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
   it('asks again after a wrong PIN', async () => {
     await renderKiosk();
     await pressControl(/^Amara Okafor/);

@@ -8,16 +8,13 @@ import type { WriteQueue } from '@/offline/WriteQueue';
 import { useSessionStore } from '@/store/session';
 
 import { sendUpload } from './sendUpload';
-import { deleteUpload, loadUploads, useUploadStore } from './uploadStore';
+import { deleteUploads, loadUploads, useUploadStore } from './uploadStore';
 
 /** An uploaded photo stays on the device this long, so that its author sees it offline. */
 const LOCAL_COPY_RETENTION_MS = 2 * millisecondsInDay;
 
-async function deleteLocalCopies(device: DeviceServices, uploadedBefore: number): Promise<void> {
-  for (const { photoId, uploadedAt } of useUploadStore.getState().uploads) {
-    if (uploadedAt !== undefined && uploadedAt < uploadedBefore)
-      await deleteUpload(device, photoId);
-  }
+function deleteLocalCopies(device: DeviceServices, uploadedBefore: number): Promise<void> {
+  return deleteUploads(device, ({ uploadedAt = Infinity }) => uploadedAt < uploadedBefore);
 }
 
 /** Attempts each pending upload once. Returns false if any must be retried. */

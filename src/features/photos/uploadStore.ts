@@ -65,6 +65,15 @@ export async function deleteUpload(
   await AsyncStorage.removeItem(UPLOAD_KEY_PREFIX + photoId);
 }
 
+export async function deleteUploads(
+  device: DeviceServices,
+  predicate: (upload: PhotoUpload) => boolean,
+): Promise<void> {
+  for (const { photoId } of useUploadStore.getState().uploads.filter(predicate)) {
+    await deleteUpload(device, photoId);
+  }
+}
+
 export function useUpload(photoId: string): PhotoUpload | undefined {
   return useUploadStore(({ uploads }) => uploads.find((upload) => upload.photoId === photoId));
 }

@@ -16,11 +16,16 @@ export function QueueEntryRow({ entry, onDismiss }: QueueEntryRowProps) {
   const { t } = useTranslation('sync');
   const { formatDateTime } = useVenueFormat();
   const { title, detail, body, refusalMessage } = entry;
-  const subtitle = [detail, formatDateTime(body.deviceAt)].filter(Boolean).join('\n');
+  const time = formatDateTime(body.deviceAt);
 
   if (entry.status === 'pending') {
     return (
-      <ListRow title={title} subtitle={subtitle} icon="cloud-upload-outline" iconTone="warning">
+      <ListRow
+        title={title}
+        subtitle={[time, detail].filter(Boolean).join('\n')}
+        icon="cloud-upload-outline"
+        iconTone="warning"
+      >
         <PendingSyncBadge />
       </ListRow>
     );
@@ -28,11 +33,16 @@ export function QueueEntryRow({ entry, onDismiss }: QueueEntryRowProps) {
   return (
     <ListRow
       title={title}
-      subtitle={subtitle}
+      subtitle={time}
       icon="alert-circle-outline"
       iconTone="danger"
       actions={<IconButton icon="close" label={t('dismiss', { title })} onPress={onDismiss} />}
     >
+      {detail ? (
+        <Text selectable variant="caption" color="text" className="w-full">
+          {detail}
+        </Text>
+      ) : null}
       <Text variant="captionStrong" color="danger" className="shrink">
         {refusalMessage}
       </Text>

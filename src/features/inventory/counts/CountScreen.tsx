@@ -31,7 +31,7 @@ function CountForm({ allItems }: { allItems: ItemRead[] }) {
   const [areErrorsShown, setAreErrorsShown] = useState(false);
   const [openDialog, setOpenDialog] = useState<'partial' | 'clear'>();
   const foundItems = useItemSearch(items, searchText);
-  const submitCount = useSubmitCount(area, draftKey);
+  const submitCount = useSubmitCount(area, draftKey, items);
 
   const { lines, errorsByItemId } = parseDraft(draft, items);
   const progress = t('count.progress', { count: lines.length, total: items.length });

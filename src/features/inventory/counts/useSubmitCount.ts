@@ -1,19 +1,27 @@
 import { router, useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import type { CountLineCreate } from '@/api/generated';
+import type { CountLineCreate, ItemRead } from '@/api/generated';
 import { useApiMutation } from '@/api/useApiMutation';
 import { navigateBack } from '@/components/AppBar';
 import { showSuccessToast } from '@/components/toast';
+import { joinDetails } from '@/lib/joinDetails';
 import { useQueuedWrite } from '@/offline/useQueuedWrite';
 
 import { deleteDraft } from './countDrafts';
+import { formatStock } from '../units';
 
 /** Queues the count and then shows its variance. A refusal keeps the draft. */
-export function useSubmitCount(area: string, draftKey: string) {
+export function useSubmitCount(area: string, draftKey: string, items: readonly ItemRead[]) {
   const { t } = useTranslation('inventory');
   const submitWrite = useQueuedWrite();
   const navigation = useNavigation();
+
+  function describeLine({ itemId, counted }: CountLineCreate): string | undefined {
+    const item = items.find(({ id }) => id === itemId);
+    if (!item || typeof counted !== 'number') return undefined;
+    return t('itemQuantity', { name: item.name, quantity: formatStock(counted, item.unit) });
+  }
 
   return useApiMutation({
     mutationFn: (lines: CountLineCreate[]) =>
@@ -22,7 +30,7 @@ export function useSubmitCount(area: string, draftKey: string) {
         body: { area, lines },
         topics: ['inventory'],
         title: t('count.title'),
-        detail: `${area || t('noArea')}, ${t('itemCount', { count: lines.length })}`,
+        detail: joinDetails(area || t('noArea'), ...lines.map(describeLine)),
       }),
     onSuccess(outcome) {
       if (outcome.status === 'refused') return;
