@@ -44,10 +44,6 @@ export class FakeApi {
     this.faultsByOperation.set(operation, [...faults, { fault, count }]);
   }
 
-  clearFaults(): void {
-    this.faultsByOperation.clear();
-  }
-
   /** Returns every request made for `operation`, including those that met a fault. */
   getRequests<TName extends OperationName>(operation: TName) {
     const requests: unknown = this.requests.filter((request) => request.operation === operation);

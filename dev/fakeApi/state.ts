@@ -28,7 +28,7 @@ export interface FakeState {
 }
 
 export const FAKE_PASSWORD = 'password';
-export const FAKE_PIN = '1234';
+const FAKE_PIN = '1234';
 export const VENUE_ID = 'venue-harbour';
 export const KITCHEN_ID = 'department-kitchen';
 export const FRONT_OF_HOUSE_ID = 'department-front-of-house';

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
-export const DEV_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev');
+const DEV_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev');
 export const VAR_DIRECTORY = path.join(DEV_DIRECTORY, 'var');
 export const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
 

@@ -13,8 +13,6 @@ export {
 export { defineScenes, pressButtons } from './scenes';
 export {
   createEmptyVenue,
-  createTestUser,
-  createTestVenue,
   generateEmail,
   PASSWORD,
   type TestMember,

@@ -19,7 +19,7 @@ const UNAVAILABLE_ERROR = {
   message: 'Shiftbell is busy right now. Try again in a moment.',
 };
 
-export interface Scene {
+interface Scene {
   /** The file name, in kebab case. */
   name: string;
   /** Who is signed in; null is signed out. */

@@ -14,13 +14,13 @@ import {
 
 import { WEB_DIRECTORY } from './exportApp';
 
-export interface Mail {
+interface Mail {
   recipient: string;
   subject: string;
   text: string;
 }
 
-export interface Push {
+interface Push {
   to: string;
   title: string;
   body: string;

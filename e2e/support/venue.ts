@@ -68,7 +68,7 @@ export function generateEmail(): string {
 }
 
 /** Signs up an account that belongs to no venue. */
-export async function createTestUser(server: TestServer, displayName: string): Promise<TestUser> {
+async function createTestUser(server: TestServer, displayName: string): Promise<TestUser> {
   const body = { email: generateEmail(), password: PASSWORD, displayName };
   const { data: session } = await signUp({ client: createApiClient(server), body });
   return buildUser(server, session);

@@ -16,7 +16,7 @@ import { client } from './generated/client.gen';
 const REQUEST_TIMEOUT_MS = 15_000;
 
 /** The identity that a request acts under. */
-export interface Credentials {
+interface Credentials {
   token: string;
   venueId?: string | null;
   /** With a manager's token: the retired kiosk that the request was recorded on. */

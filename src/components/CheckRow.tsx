@@ -10,7 +10,6 @@ interface CheckRowProps {
   isChecked: boolean;
   onPress: () => void;
   role?: 'checkbox' | 'radio';
-  checkedColor?: 'primary' | 'success';
   isDisabled?: boolean;
 }
 
@@ -19,7 +18,6 @@ export function CheckRow({
   subtitle,
   isChecked,
   role = 'checkbox',
-  checkedColor = 'primary',
   ...touchableProps
 }: CheckRowProps) {
   return (
@@ -32,7 +30,7 @@ export function CheckRow({
       <Icon
         name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
         size={28}
-        color={isChecked ? checkedColor : 'inputBorder'}
+        color={isChecked ? 'primary' : 'inputBorder'}
       />
       <View className="flex-1 gap-px">
         <Text variant="label">{title}</Text>

@@ -7,7 +7,7 @@ import { DepartmentDot } from './DepartmentDot';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-export interface ChipProps {
+interface ChipProps {
   label: string;
   onPress: () => void;
   isSelected?: boolean;

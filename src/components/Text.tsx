@@ -7,9 +7,9 @@ import {
 import { type ColorName, typography } from '@/theme/tokens';
 import { useThemeColors } from '@/theme/useThemeColors';
 
-export type TextVariant = keyof typeof typography;
+type TextVariant = keyof typeof typography;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   /** Defaults to `textMuted` for captions and overlines, otherwise `text`. */
   color?: ColorName;

@@ -3,10 +3,9 @@ import type { PropsWithChildren } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
-export interface TouchableProps extends AccessibilityProps {
+interface TouchableProps extends AccessibilityProps {
   /** Without it the content is drawn as a plain view. */
   onPress?: () => void;
-  onLongPress?: () => void;
   isDisabled?: boolean;
   /** Shape, background and position. */
   className?: string;

@@ -37,7 +37,7 @@ const DATE_STYLES = {
   day: { day: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export type DateStyle = keyof typeof DATE_STYLES;
+type DateStyle = keyof typeof DATE_STYLES;
 
 // Values are converted to wall-clock time first, so Intl only receives the UTC zone.
 const getFormatter = memoize(

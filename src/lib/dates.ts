@@ -35,7 +35,7 @@ function getOffsetMs(timestamp: number, timezone: string): number {
 }
 
 /** Returns a Date whose UTC fields are the wall clock of `timezone` at `instant`. */
-export function toWallClock(instant: Instant, timezone: string): Date {
+function toWallClock(instant: Instant, timezone: string): Date {
   const timestamp = new Date(instant).getTime();
   return new Date(timestamp + getOffsetMs(timestamp, timezone));
 }

@@ -13,7 +13,7 @@ import type { ServerOutcome } from './WriteQueue';
 /** How long a caller waits for the server before the write is reported as `queued`. */
 const OUTCOME_TIMEOUT_MS = 2000;
 
-export type WriteOutcome<TOperation extends QueuedOperation> =
+type WriteOutcome<TOperation extends QueuedOperation> =
   ServerOutcome<OperationTypes[TOperation]['response']> | { status: 'queued' };
 
 interface SubmitOptions {

@@ -57,7 +57,7 @@ export const departmentPalette = [
   },
 ] as const;
 
-export type DepartmentColor = (typeof departmentPalette)[number];
+type DepartmentColor = (typeof departmentPalette)[number];
 
 export function parseColorChannels(color: string): number[] {
   return [1, 3, 5].map((offset) => parseInt(color.slice(offset, offset + 2), 16));

@@ -2,7 +2,7 @@ import { useColorScheme } from 'react-native';
 
 import { darkColors, lightColors, type ThemeColors } from './tokens';
 
-export type ThemeName = 'light' | 'dark';
+type ThemeName = 'light' | 'dark';
 
 export function useThemeName(): ThemeName {
   return useColorScheme() === 'dark' ? 'dark' : 'light';

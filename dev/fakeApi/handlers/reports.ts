@@ -1,7 +1,6 @@
-import type { FakeState } from '../state';
 import type { Handlers } from '../types';
 
-export function createReportsHandlers(state: FakeState): Handlers<'reports'> {
+export function createReportsHandlers(): Handlers<'reports'> {
   return {
     listRosterWarnings: () => [],
     exportInspectionPdf: () => new Blob(['%PDF-1.3']),

@@ -23,7 +23,7 @@ function listWaste(state: FakeState, range?: DateRange): MovementEntry[] {
   });
 }
 
-export function buildWasteReport(state: FakeState, range: DateRange): WasteReport {
+function buildWasteReport(state: FakeState, range: DateRange): WasteReport {
   const entries = listWaste(state, range);
   const dates = listDates(range);
   const getCost = (startDate: string, endDate: string) =>

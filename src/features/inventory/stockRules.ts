@@ -25,7 +25,7 @@ export function getOrderQty({ par, onHand, unit }: ItemRead): number {
   return unit === 'each' || unit === 'case' ? Math.ceil(shortfall) : shortfall;
 }
 
-export interface ItemGroup {
+interface ItemGroup {
   /** Empty for the items that have no area, or no supplier. */
   name: string;
   items: ItemRead[];

@@ -11,7 +11,7 @@ export interface PunchResult {
   earlyPunchId?: string;
 }
 
-export type KioskStep =
+type KioskStep =
   | { name: 'memberList' }
   | { name: 'exit' }
   | { name: 'pinEntry'; memberId: string }

@@ -14,8 +14,6 @@ import { usePhotoCapture } from './usePhotoCapture';
 interface PhotoFieldProps extends FieldProps {
   value: string | null | undefined;
   onChange: (photoId: string | null) => void;
-  /** For evidence: the photo must be taken now, and can be retaken but not removed. */
-  isCameraOnly?: boolean;
 }
 
 function UploadBadge({ photoId }: { photoId: string }) {
@@ -29,12 +27,7 @@ function UploadBadge({ photoId }: { photoId: string }) {
   );
 }
 
-export function PhotoField({
-  value,
-  onChange,
-  isCameraOnly = false,
-  ...fieldProps
-}: PhotoFieldProps) {
+export function PhotoField({ value, onChange, ...fieldProps }: PhotoFieldProps) {
   const { t } = useTranslation('photos');
   const { takePhoto, choosePhoto, isCameraDenied, isSaving, cameraModal } = usePhotoCapture({
     label: fieldProps.label,
@@ -55,15 +48,12 @@ export function PhotoField({
           <View className="flex-1">
             <UploadBadge photoId={value} />
           </View>
-          {isCameraOnly ? (
-            <IconButton icon="camera-outline" label={t('retakePhoto')} onPress={takePhoto} />
-          ) : (
-            <IconButton
-              icon="trash-outline"
-              label={t('removePhoto')}
-              onPress={() => onChange(null)}
-            />
-          )}
+
+          <IconButton
+            icon="trash-outline"
+            label={t('removePhoto')}
+            onPress={() => onChange(null)}
+          />
         </View>
       ) : (
         <View className="flex-row flex-wrap gap-2">
@@ -73,17 +63,16 @@ export function PhotoField({
             label={t('takePhoto')}
             onPress={takePhoto}
           />
-          {!isCameraOnly && (
-            <Button
-              {...buttonProps}
-              icon="images-outline"
-              label={t('choosePhoto')}
-              onPress={choosePhoto}
-            />
-          )}
+
+          <Button
+            {...buttonProps}
+            icon="images-outline"
+            label={t('choosePhoto')}
+            onPress={choosePhoto}
+          />
         </View>
       )}
-      {isCameraDenied && (!value || isCameraOnly) && <CameraOffBanner />}
+      {isCameraDenied && !value && <CameraOffBanner />}
       {cameraModal}
     </Field>
   );

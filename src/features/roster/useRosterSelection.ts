@@ -8,7 +8,7 @@ import { useHasRole } from '@/store/activeVenue';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 export const ROSTER_VIEWS = ['week', 'day', 'mine'] as const;
-export type RosterView = (typeof ROSTER_VIEWS)[number];
+type RosterView = (typeof ROSTER_VIEWS)[number];
 
 const parametersSchema = z.object({
   view: z.enum(ROSTER_VIEWS).optional().catch(undefined),

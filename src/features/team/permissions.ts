@@ -1,6 +1,6 @@
 import type { Role } from '@/api/generated';
 
-export type AssignableRole = Exclude<Role, 'owner'>;
+type AssignableRole = Exclude<Role, 'owner'>;
 
 /** Only the owner grants the manager role. Ownership itself moves by transfer. */
 export function getAssignableRoles(actorRole: Role): AssignableRole[] {

@@ -1,7 +1,7 @@
 import { type ComponentType, createContext } from 'react';
 
 /** Content from features that the clock must not import. The main layout provides it. */
-export interface ClockSlots {
+interface ClockSlots {
   /** Drawn in the clock-out confirmation. */
   ClockOutReminders?: ComponentType;
   /** Drawn on the Clock screen while the member is on the clock. */

@@ -4,9 +4,9 @@ import { type DateRange, getWeekStart, type LocalDate } from '@/lib/dates';
 const MAX_DAILY_DAY_COUNT = 31;
 const MAX_WEEKLY_DAY_COUNT = 140;
 
-export type BarPeriod = 'day' | 'week' | 'month';
+type BarPeriod = 'day' | 'week' | 'month';
 
-export interface ChartBar extends DateRange {
+interface ChartBar extends DateRange {
   cost: number;
 }
 
