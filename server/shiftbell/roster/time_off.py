@@ -15,7 +15,8 @@ from shiftbell.core.formatting import format_day_range
 from shiftbell.notifications.models import NotificationKind
 from shiftbell.notifications.service import notify_members
 from shiftbell.roster.errors import TimeOffClosedError, TimeOffOverlapError
-from shiftbell.roster.models import TimeOff
+from shiftbell.roster.models import Shift, ShiftStatus, TimeOff
+from shiftbell.roster.queries import select_shifts_between
 from shiftbell.roster.schemas import TimeOffCreate, TimeOffRead
 from shiftbell.roster.validation import get_active_member, lock_roster
 from shiftbell.venues.context import VenueContext
@@ -104,6 +105,18 @@ async def validate_time_off(context: VenueContext, member_id: UUID, body: TimeOf
         raise TimeOffOverlapError(f"That overlaps time off already booked for {days}.")
 
 
+async def summarize_time_off(context: VenueContext, time_off: TimeOff) -> str:
+    """Return the days, and the number of published shifts that an approval leaves uncovered."""
+    days = format_day_range(time_off.start_date, time_off.end_date)
+    statement = select_shifts_between(context, time_off.start_date, time_off.end_date).where(
+        Shift.member_id == time_off.member_id, Shift.status == ShiftStatus.PUBLISHED
+    )
+    shift_count = len((await context.session.scalars(statement)).all())
+    if shift_count == 0:
+        return days
+    return f"{days}, with {shift_count} {'shift' if shift_count == 1 else 'shifts'} to cover"
+
+
 async def create_time_off(context: VenueContext, body: TimeOffCreate) -> TimeOff:
     """A manager's entry is approved at once; anyone else's waits for a manager."""
     member_id = body.member_id or context.member.id
@@ -122,7 +135,7 @@ async def create_time_off(context: VenueContext, body: TimeOffCreate) -> TimeOff
         kind=ApprovalKind.TIME_OFF,
         member_id=member_id,
         subject_id=time_off.id,
-        summary=format_day_range(body.start_date, body.end_date),
+        summary=await summarize_time_off(context, time_off),
         note=body.note,
         created_at=context.now,
     )

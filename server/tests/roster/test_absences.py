@@ -1,7 +1,7 @@
 import asyncio
 
 from tests.helpers import list_notification_titles
-from tests.roster.helpers import WEEK, add_time_off, post_decision
+from tests.roster.helpers import WEEK, add_draft, add_published_shift, add_time_off, post_decision
 
 DAYS_OFF = {"startDate": "2027-01-14", "endDate": "2027-01-15", "note": "Hospital visit"}
 MONDAY_MORNING = {"weekday": 0, "startTime": "06:00", "endTime": "12:00"}
@@ -30,6 +30,15 @@ async def test_approved_time_off_shows_on_the_roster(venue):
 
     assert request["summary"] == "Thu 14 Jan – Fri 15 Jan"
     assert [period["reviewStatus"] for period in await list_time_off(venue.manager)] == ["approved"]
+
+
+async def test_time_off_request_counts_the_published_shifts_to_cover(venue):
+    await add_published_shift(venue, "14T09:00", "14T17:00")
+    await add_draft(venue, "15T09:00", "15T17:00")
+
+    request = await post_time_off(venue)
+
+    assert request["summary"] == "Thu 14 Jan – Fri 15 Jan, with 1 shift to cover"
 
 
 async def test_declined_time_off_leaves_the_roster_and_stays_in_the_members_list(venue):
