@@ -34,6 +34,17 @@ describe('a run', () => {
     ]);
   });
 
+  it('saves a typed reading when another item is ticked', async () => {
+    const { api } = await enterReading('3');
+
+    await pressControl('Door seals clean', 'checkbox');
+
+    expect(api.getRequests('createChecklistAnswer')).toMatchObject([
+      { body: { value: 3 } },
+      { body: { value: true } },
+    ]);
+  });
+
   it('saves the reading before it opens the waste form', async () => {
     const { api, getPathname } = await enterReading('8');
 

@@ -9,18 +9,16 @@ import { AnswerCard } from './AnswerCard';
 import { ItemRow } from './ItemRow';
 import { PhotoItemRow } from './PhotoItemRow';
 import type { AnswerEditor } from './useAnswerEditor';
-import type { SaveAnswer } from './useRunWrites';
 
 interface RunItemsProps {
   run: Run;
   editor: AnswerEditor;
-  saveAnswer: SaveAnswer;
 }
 
 /** The items in order: rows, around the card of the one that is open for typing. */
-export function RunItems({ run, editor, saveAnswer }: RunItemsProps) {
+export function RunItems({ run, editor }: RunItemsProps) {
   const isManager = useHasRole('manager');
-  const { draft, isReadOnly } = editor;
+  const { draft, isReadOnly, saveUntypedAnswer } = editor;
   const openIndex = run.items.findIndex(({ id }) => id === draft?.item.id);
 
   function getPressHandler(item: ChecklistItem) {
@@ -29,7 +27,7 @@ export function RunItems({ run, editor, saveAnswer }: RunItemsProps) {
       return isManager && item.kind === 'number' ? () => router.push(trendPath) : undefined;
     }
     if (item.kind !== 'tick') return () => editor.moveToItem(item);
-    return () => saveAnswer(item, { value: !isItemComplete(run, item) });
+    return () => saveUntypedAnswer(item, { value: !isItemComplete(run, item) });
   }
 
   function renderRow(item: ChecklistItem) {
@@ -39,7 +37,7 @@ export function RunItems({ run, editor, saveAnswer }: RunItemsProps) {
         run={run}
         item={item}
         isReadOnly={isReadOnly}
-        onPhoto={(photoId) => saveAnswer(item, { photoId })}
+        onPhoto={(photoId) => saveUntypedAnswer(item, { photoId })}
       />
     ) : (
       <ItemRow key={item.id} run={run} item={item} onPress={getPressHandler(item)} />

@@ -63,7 +63,7 @@ function RunView({ run, isUnstarted, onRefresh }: RunViewProps) {
       }
       onRefresh={isUnstarted ? undefined : onRefresh}
     >
-      <RunItems run={run} editor={editor} saveAnswer={saveAnswer} />
+      <RunItems run={run} editor={editor} />
       {discardDialog}
     </Screen>
   );

@@ -68,6 +68,12 @@ export function useAnswerEditor(run: Run, saveAnswer: SaveAnswer) {
     moveToItem(run.items.slice(index + 1).find((item) => incompleteItems.includes(item)));
   }
 
+  /** Saves the answer to a tick or photo item, and with it a valid edit that is still open. */
+  function saveUntypedAnswer(...args: Parameters<SaveAnswer>) {
+    if (isDirty && isValid) moveToItem(undefined);
+    return saveAnswer(...args);
+  }
+
   function saveAndLogWaste(wasteDraft: AnswerDraft) {
     const answerId = randomUUID();
     const note = appendSentence(wasteDraft.note, t('run.wasteNote'));
@@ -88,6 +94,7 @@ export function useAnswerEditor(run: Run, saveAnswer: SaveAnswer) {
     editDraft,
     moveToItem,
     moveToNextItem,
+    saveUntypedAnswer,
     saveAndLogWaste,
   };
 }
