@@ -104,6 +104,31 @@ describe('building the roster', () => {
     expect(api.state.shifts.at(-1)?.status).toBe('published');
   });
 
+  it('shows one warning for a checklist that is unstaffed several times', async () => {
+    await renderApp({
+      path: '/roster',
+      arrange({ api }) {
+        const { departmentId } = addDayShift(api, '2027-01-15');
+        api.setHandler('listRosterWarnings', () =>
+          ['13', '14', '15'].map((day) => ({
+            kind: 'unstaffed_checklist' as const,
+            at: `2027-01-${day}T21:00:00Z`,
+            shiftId: null,
+            memberId: null,
+            departmentId,
+            hours: null,
+            checklistName: 'Closing',
+          })),
+        );
+      },
+    });
+
+    await pressControl('Publish');
+
+    expect(screen.getByText('1 thing to check')).toBeTruthy();
+    expect(screen.getByText(/^Due Wed 13 Jan at 21:00 and 2 more times/)).toBeTruthy();
+  });
+
   it('reports the shifts that a copy skipped', async () => {
     await renderApp({
       path: '/roster?date=2027-01-18',

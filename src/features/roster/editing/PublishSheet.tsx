@@ -19,6 +19,7 @@ import { ListSkeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { formatDateRange } from '@/lib/dateFormat';
 
+import { groupWarnings } from './groupWarnings';
 import { useDraftAudience } from './useDraftAudience';
 import { WarningRow } from './WarningRow';
 
@@ -33,27 +34,28 @@ interface PublishSheetProps {
 function WarningList({ warnings, onClose }: { warnings: RosterWarning[]; onClose: () => void }) {
   const { t } = useTranslation('roster');
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const groups = groupWarnings(warnings);
 
   function openShift(shiftId: string) {
     onClose();
     router.push(`/shifts/${shiftId}`);
   }
 
-  if (warnings.length === 0) {
+  if (groups.length === 0) {
     return <Banner isInline tone="success" icon="checkmark-circle" message={t('publish.clear')} />;
   }
   return (
     <>
       <SectionHeader
-        title={t('publish.warningCount', { count: warnings.length })}
+        title={t('publish.warningCount', { count: groups.length })}
         variant="overline"
       />
       <RowGroup>
-        {warnings.slice(0, visibleCount).map((warning, index) => (
-          <WarningRow key={index} warning={warning} onOpenShift={openShift} />
+        {groups.slice(0, visibleCount).map((group, index) => (
+          <WarningRow key={index} {...group} onOpenShift={openShift} />
         ))}
       </RowGroup>
-      {warnings.length > visibleCount && (
+      {groups.length > visibleCount && (
         <Button
           variant="text"
           label={t('publish.showMore')}

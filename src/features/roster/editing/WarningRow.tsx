@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { RosterWarning, RosterWarningKind } from '@/api/generated';
+import type { RosterWarningKind } from '@/api/generated';
 import type { IconName } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { formatDate } from '@/lib/dateFormat';
@@ -8,6 +8,7 @@ import { formatPlannedHours } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { useRosterLookups } from '../useRosterLookups';
+import type { WarningGroup } from './groupWarnings';
 
 const ICONS: Record<RosterWarningKind, IconName> = {
   time_off: 'airplane-outline',
@@ -18,12 +19,11 @@ const ICONS: Record<RosterWarningKind, IconName> = {
   unstaffed_checklist: 'checkbox-outline',
 };
 
-interface WarningRowProps {
-  warning: RosterWarning;
+interface WarningRowProps extends WarningGroup {
   onOpenShift: (shiftId: string) => void;
 }
 
-export function WarningRow({ warning, onOpenShift }: WarningRowProps) {
+export function WarningRow({ warning, laterCount, onOpenShift }: WarningRowProps) {
   const { t } = useTranslation('roster');
   const { formatTime, toLocalDate } = useVenueFormat();
   const { getMemberName, getDepartment } = useRosterLookups();
@@ -34,6 +34,7 @@ export function WarningRow({ warning, onOpenShift }: WarningRowProps) {
       iconTone="warning"
       title={warning.checklistName ?? getMemberName(warning.memberId)}
       subtitle={t(`warnings.${kind}`, {
+        count: laterCount,
         date: formatDate(toLocalDate(warning.at)),
         time: formatTime(warning.at),
         hours: formatPlannedHours(warning.hours ?? 0),
