@@ -10,7 +10,7 @@ import { useSessionStore } from '@/store/session';
 import { showMemberList, useKioskStep } from './kioskStep';
 
 const IDLE_TIMEOUT_MS = 60_000;
-const KIOSK_PATH_PATTERN = /^\/(kiosk|runs\/|sops|waste\/new|noticeboard\/new|sync)/;
+const KIOSK_PATH_PATTERN = /^\/(kiosk|runs\/|sops|waste\/new|noticeboard|shifts\/|sync)/;
 
 /** Returns to the name list after `IDLE_TIMEOUT_MS` without a call to the returned function. */
 function useIdleTimeout(isEnabled: boolean): () => void {

@@ -20,6 +20,18 @@ import { KioskPanel } from './KioskPanel';
 import { setKioskStep, showMemberList, useKioskStep } from './kioskStep';
 import { PanelAvatar } from './PanelAvatar';
 
+const SHORTCUT_ROWS = [
+  [
+    { name: 'checklists', icon: 'checkbox-outline', path: '/kiosk/checklists' },
+    { name: 'procedures', icon: 'book-outline', path: '/sops' },
+    { name: 'logWaste', icon: 'trash-outline', path: '/waste/new' },
+  ],
+  [
+    { name: 'shifts', icon: 'calendar-outline', path: '/kiosk/shifts' },
+    { name: 'noticeboard', icon: 'megaphone-outline', path: '/noticeboard' },
+  ],
+] as const;
+
 /** Ordinary staff screens need a connection and a PIN that the server has verified. */
 function useHasStaffAccess(): boolean {
   const isUnlocked = useSessionStore(({ kioskUnlock }) => kioskUnlock !== null);
@@ -38,22 +50,19 @@ function StaffShortcuts() {
     );
   }
   return (
-    <View className="flex-row gap-2 pt-2">
-      <ActionTile
-        icon="checkbox-outline"
-        label={t('actions.checklists')}
-        onPress={() => router.push('/kiosk/checklists')}
-      />
-      <ActionTile
-        icon="book-outline"
-        label={t('actions.procedures')}
-        onPress={() => router.push('/sops')}
-      />
-      <ActionTile
-        icon="trash-outline"
-        label={t('actions.logWaste')}
-        onPress={() => router.push('/waste/new')}
-      />
+    <View className="gap-2 pt-2">
+      {SHORTCUT_ROWS.map((shortcuts, index) => (
+        <View key={index} className="flex-row gap-2">
+          {shortcuts.map(({ name, icon, path }) => (
+            <ActionTile
+              key={name}
+              icon={icon}
+              label={t(`actions.${name}`)}
+              onPress={() => router.push(path)}
+            />
+          ))}
+        </View>
+      ))}
     </View>
   );
 }

@@ -72,6 +72,27 @@ describe('a kiosk', () => {
     expect(await screen.findByText('Out of lemons')).toBeOnTheScreen();
   });
 
+  it("lists the member's next shifts", async () => {
+    await renderKiosk();
+    await unlockAsAmara();
+
+    await pressControl('My shifts');
+
+    expect(await screen.findByText('Tomorrow')).toBeOnTheScreen();
+  });
+
+  it('takes a fault report on the noticeboard', async () => {
+    const { api } = await renderKiosk();
+    await unlockAsAmara();
+
+    await pressControl('Noticeboard');
+    await pressControl('New post');
+    await enterText("What's wrong?", 'Tap is leaking');
+    await pressControl('Report fault');
+
+    expect(api.getRequests('createPost')).toMatchObject([{ body: { kind: 'fault' } }]);
+  });
+
   it('takes a handover note at clock-out and returns to the confirmation', async () => {
     const { api } = await renderKiosk();
     await unlockAsAmara();

@@ -1,0 +1,1 @@
+export { KioskShiftsScreen as default } from '@/features/kiosk/KioskShiftsScreen';
