@@ -89,7 +89,7 @@ export function MemberWeek({ timesheet, onEdit, onAdd }: MemberWeekProps) {
           <WorkSessionRow key={session.id} session={session} onPress={() => editSession(session)} />
         ))}
       </Section>
-      {!timesheet.canCorrect && workSessions.length > 0 && (
+      {!timesheet.canCorrect && timesheet.status !== 'approved' && workSessions.length > 0 && (
         <Text variant="caption" className="px-1">
           {t('correctionHint')}
         </Text>

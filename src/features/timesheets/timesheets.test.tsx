@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { Role } from '@/api/generated';
 import type { FakeApi } from '@dev/fakeApi/FakeApi';
 import { addPunch } from '@dev/fakeApi/handlers/time_clock';
+import { createTimesheetsHandlers } from '@dev/fakeApi/handlers/timesheets';
 import { enterText, pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
@@ -108,6 +109,24 @@ it('locks an approved week until it is reopened', async () => {
   await pressControl('Reopen');
   await pressControl(/09:00 – 17:00/);
   expect(screen.getByText('Edit hours')).toBeOnTheScreen();
+});
+
+it('offers a member no correction of an approved week', async () => {
+  await renderApp({
+    role: 'staff',
+    path: `/my-hours${LAST_WEEK}`,
+    arrange({ api }) {
+      arrangeLastWeek({ api });
+      const { getMemberTimesheet } = createTimesheetsHandlers(api.state);
+      api.setHandler('getMemberTimesheet', (request) => ({
+        ...getMemberTimesheet(request),
+        status: 'approved',
+      }));
+    },
+  });
+
+  expect(await screen.findByText('This week is approved and locked.')).toBeOnTheScreen();
+  expect(screen.queryByText(/ask for a correction/)).toBeNull();
 });
 
 it("turns a member's own correction into a waiting request", async () => {
