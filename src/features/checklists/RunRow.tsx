@@ -6,8 +6,9 @@ import { Badge } from '@/components/Badge';
 import { ListRow } from '@/components/ListRow';
 import { PendingSyncBadge } from '@/components/PendingSyncBadge';
 import type { LocalDate } from '@/lib/dates';
+import { joinDetails } from '@/lib/joinDetails';
 
-import { getChecklistIcon } from './descriptions';
+import { getChecklistIcon, getRunSubject } from './descriptions';
 import type { Run } from './runRules';
 import { useRunStatus } from './useRunStatus';
 
@@ -35,7 +36,7 @@ export function RunRow({ run, contextDate }: RunRowProps) {
 
   return (
     <ListRow
-      title={run.name}
+      title={joinDetails(run.name, getRunSubject(run))}
       subtitle={statusLine}
       icon={style?.icon ?? getChecklistIcon(run.items)}
       iconTone={style?.tone}

@@ -144,6 +144,17 @@ describe('Today', () => {
     expect(screen.queryByText('Pending sync')).toBeNull();
   });
 
+  it('names a run after the answer to its leading text item', async () => {
+    await renderApp({ role: 'staff', path: '/checklists' });
+    await pressControl(/Delivery check/);
+    await enterText('Supplier', 'Harbour Fish');
+    await pressControl('Save answer');
+
+    await pressControl('Submit');
+
+    expect(await screen.findByText('Delivery check · Harbour Fish')).toBeOnTheScreen();
+  });
+
   it('leaves no record of an on-demand run that was only opened', async () => {
     const { api } = await renderApp({ role: 'staff', path: '/checklists' });
 

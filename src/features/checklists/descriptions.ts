@@ -1,10 +1,10 @@
-import type { ChecklistAnswerRead, ChecklistPreset } from '@/api/generated';
+import type { ChecklistAnswerRead, ChecklistPreset, ChecklistRunRead } from '@/api/generated';
 import type { IconName } from '@/components/Icon';
 import { i18n } from '@/i18n';
 import { formatDate, formatLocalTime, formatWeekday } from '@/lib/dateFormat';
 import { formatNumber, formatQuantity } from '@/lib/numbers';
 
-import type { ChecklistItem, Range } from './itemRules';
+import { type ChecklistItem, findAnswer, type Range } from './itemRules';
 
 const t = i18n.getFixedT(null, 'checklists');
 
@@ -13,6 +13,13 @@ type ChecklistTiming = Pick<ChecklistPreset, 'schedule' | 'dueTime' | 'extraDueT
 export function getChecklistIcon(items: readonly ChecklistItem[] = []): IconName {
   const temperatureCount = items.filter(({ unit }) => unit.includes('°')).length;
   return temperatureCount > 1 ? 'thermometer-outline' : 'checkbox-outline';
+}
+
+/** Returns the answer to a leading text item, such as a room number, which identifies the run. */
+export function getRunSubject({ items = [], answers = [] }: Partial<ChecklistRunRead>): string {
+  const [item] = items;
+  const value = item && findAnswer({ items, answers }, item.id)?.value;
+  return typeof value === 'string' ? value : '';
 }
 
 /** Returns "0 to 5 °C", or null when neither bound is set. */
