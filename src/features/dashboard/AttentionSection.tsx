@@ -9,12 +9,12 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { listAttentionEntries, selectLeadingEntries } from './attentionEntries';
 import { AttentionRow } from './AttentionRow';
 
-const LEADING_ENTRY_COUNT = 3;
+const MIN_LEADING_ENTRY_COUNT = 3;
 
 export function AttentionSection({ attention }: { attention: Attention }) {
   const { t } = useTranslation('dashboard');
   const entries = listAttentionEntries(attention);
-  const leadingEntries = selectLeadingEntries(entries, LEADING_ENTRY_COUNT);
+  const leadingEntries = selectLeadingEntries(entries, MIN_LEADING_ENTRY_COUNT);
   const seeAll = {
     label: t('seeAll', { count: entries.length }),
     onPress: () => router.push('/attention'),

@@ -6,8 +6,10 @@ import { QueryView } from '@/components/QueryView';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
 import { ListSkeleton } from '@/components/Skeleton';
+import { OnDemandRow } from '@/features/checklists/OnDemandRow';
 import { RunRow } from '@/features/checklists/RunRow';
 import { useRuns } from '@/features/checklists/useRuns';
+import { useTemplates } from '@/features/checklists/useTemplates';
 import { useActiveVenue } from '@/store/activeVenue';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
@@ -18,6 +20,8 @@ export function DueTodaySection() {
   const runs = query.data ?? [];
   const doneRuns = runs.filter((run) => run.completedAt);
   const unfinishedRuns = runs.filter((run) => !run.completedAt);
+  const { data: templates = [] } = useTemplates();
+  const onDemandTemplates = templates.filter(({ schedule }) => schedule.kind === 'on_demand');
   const progress = {
     label: t('doneOfTotal', { doneCount: doneRuns.length, totalCount: runs.length }),
     onPress: () => router.navigate('/checklists'),
@@ -30,10 +34,16 @@ export function DueTodaySection() {
       <QueryView query={query} skeleton={<ListSkeleton rowCount={3} />}>
         {() => (
           <RowGroup>
-            {[...unfinishedRuns, ...doneRuns].map((run) => (
+            {unfinishedRuns.map((run) => (
               <RunRow key={run.id} run={run} />
             ))}
-            {runs.length === 0 && (
+            {onDemandTemplates.map((template) => (
+              <OnDemandRow key={template.id} template={template} />
+            ))}
+            {doneRuns.map((run) => (
+              <RunRow key={run.id} run={run} />
+            ))}
+            {runs.length === 0 && onDemandTemplates.length === 0 && (
               <ListRow
                 icon="checkbox-outline"
                 iconTone="neutral"

@@ -50,10 +50,18 @@ export function listAttentionEntries(attention: Attention): AttentionEntry[] {
 }
 
 /**
- * Returns the entries for Home: the first `count`, and always the first request, so that a
- * decision is never more than two taps away.
+ * Returns the entries for Home: the first of each kind, so that no kind hides another and a decision
+ * is two taps away, and then the most urgent of the rest, up to `minCount` in all.
  */
-export function selectLeadingEntries(entries: AttentionEntry[], count: number): AttentionEntry[] {
-  const firstRequest = entries.find(({ kind }) => kind === 'request');
-  return entries.filter((entry, index) => index < count || entry === firstRequest);
+export function selectLeadingEntries(
+  entries: AttentionEntry[],
+  minCount: number,
+): AttentionEntry[] {
+  const firstEntries = entries.filter(({ kind }, index) => kind !== entries[index - 1]?.kind);
+  const otherEntries = entries.filter((entry) => !firstEntries.includes(entry));
+  const leadingEntries = [...firstEntries, ...otherEntries].slice(
+    0,
+    Math.max(minCount, firstEntries.length),
+  );
+  return entries.filter((entry) => leadingEntries.includes(entry));
 }

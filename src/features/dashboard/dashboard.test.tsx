@@ -81,6 +81,18 @@ describe('manager Home', () => {
     ]);
   });
 
+  it('shows a fault although several checklists are overdue', async () => {
+    await renderOverview({
+      attention: buildAttention({
+        openFaults: [buildPost({ title: 'Tap is leaking' })],
+        overdueRuns: ['a', 'b', 'c'].map((id) => ({ ...OVERDUE_RUN, id })),
+      }),
+    });
+
+    expect(await screen.findByText('Tap is leaking')).toBeOnTheScreen();
+    expect(screen.getAllByText('Bar opening is overdue')).toHaveLength(2);
+  });
+
   it('shows a change that a live event announces', async () => {
     const { api } = await renderOverview({});
     await screen.findByText('All clear');
@@ -144,6 +156,14 @@ describe('staff Home', () => {
     await renderApp({ role: 'staff', path: '/' });
 
     expect(await screen.findByText('Morning, Amara')).toBeOnTheScreen();
+  });
+
+  it('starts an on-demand checklist', async () => {
+    const { getPathname } = await renderApp({ role: 'staff', path: '/' });
+
+    await pressControl('Delivery check');
+
+    expect(getPathname()).toMatch(/^\/runs\//);
   });
 
   it('opens Log waste from its shortcut', async () => {
