@@ -120,7 +120,7 @@ it('offers a member no correction of an approved week', async () => {
       const { getMemberTimesheet } = createTimesheetsHandlers(api.state);
       api.setHandler('getMemberTimesheet', (request) => ({
         ...getMemberTimesheet(request),
-        status: 'approved',
+        status: 'approved' as const,
       }));
     },
   });
