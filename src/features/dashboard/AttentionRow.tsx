@@ -46,7 +46,10 @@ export function AttentionRow({ entry }: { entry: AttentionEntry }) {
           icon="walk-outline"
           iconTone="warning"
           title={t('attention.late', { name: displayName })}
-          subtitle={t('attention.lateDetail', { roleLabel, time: formatTimeOrDateTime(start) })}
+          subtitle={joinDetails(
+            roleLabel,
+            t('attention.lateDetail', { time: formatTimeOrDateTime(start) }),
+          )}
           onPress={() => router.push(`/shifts/${shiftId}`)}
         />
       );

@@ -22,13 +22,14 @@ function SessionBadge({ session }: { session: OpenSession }) {
 export function OnShiftRow({ session }: { session: OpenSession }) {
   const { t } = useTranslation('dashboard');
   const { formatTime } = useVenueFormat();
+  const hasShift = session.roleLabel !== null;
 
   return (
     <ListRow
       leading={<MemberAvatar memberId={session.memberId} name={session.displayName} />}
       title={session.displayName}
       subtitle={t('onShift.since', {
-        roleLabel: session.roleLabel ?? t('onShift.unscheduled'),
+        roleLabel: session.roleLabel || t(hasShift ? 'onShift.rostered' : 'onShift.unscheduled'),
         time: formatTime(session.clockInAt),
       })}
       trailing={<SessionBadge session={session} />}

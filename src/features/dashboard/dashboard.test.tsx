@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import type { ChecklistRunSummary, Overview } from '@/api/generated';
+import type { ChecklistRunSummary, OpenSession, Overview } from '@/api/generated';
 import { buildAttention, buildDashboard } from '@dev/fakeApi/handlers/dashboard';
 import { buildPost } from '@dev/fakeApi/handlers/posts';
 import { pressControl } from '@dev/testing/interactions';
@@ -91,6 +91,18 @@ describe('manager Home', () => {
 
     expect(await screen.findByText('Tap is leaking')).toBeOnTheScreen();
     expect(screen.getAllByText('Bar opening is overdue')).toHaveLength(2);
+  });
+
+  it('describes shifts that have no role', async () => {
+    const start = '2027-01-12T08:00:00Z';
+    const member = { memberId: 'member-staff', displayName: 'Amara Okafor', roleLabel: '' };
+    await renderOverview({
+      attention: buildAttention({ lateShifts: [{ ...member, shiftId: 'shift-1', start }] }),
+      onShift: [{ ...member, id: 'session-1', clockInAt: start, breakMinutes: 0 } as OpenSession],
+    });
+
+    expect(await screen.findByText('Shift started 08:00')).toBeOnTheScreen();
+    expect(screen.getByText('Rostered · since 08:00')).toBeOnTheScreen();
   });
 
   it('shows a change that a live event announces', async () => {
