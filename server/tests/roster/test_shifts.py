@@ -34,10 +34,11 @@ async def test_create_shift_rejects_overlap_with_a_draft(venue):
     }
 
 
-async def test_touching_shifts_are_allowed(venue):
+@pytest.mark.parametrize("times", [("13T17:00", "13T20:00"), ("13T06:00", "13T09:00")])
+async def test_touching_shifts_are_allowed(venue, times):
     await add_draft(venue, "13T09:00", "13T17:00")
 
-    response = await venue.manager.post("/shifts", json=build_shift(venue, "13T17:00", "13T20:00"))
+    response = await venue.manager.post("/shifts", json=build_shift(venue, *times))
 
     assert response.status_code == 201
 

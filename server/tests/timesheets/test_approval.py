@@ -5,7 +5,7 @@ import pytest
 
 from shiftbell.venues.models import Venue
 from tests.helpers import get_refusal
-from tests.time_clock.helpers import WEEK_START, build_replacement
+from tests.time_clock.helpers import WEEK_START, build_replacement, build_void
 
 
 @pytest.fixture
@@ -105,3 +105,12 @@ async def test_approval_and_concurrent_correction_exclude_each_other(driver, ear
     )
 
     assert sorted(response.is_success for response in responses) == [False, True]
+
+
+async def test_work_session_of_an_approved_week_cannot_be_voided(driver):
+    await driver.approve_week(8)
+    punches = (await driver.get_timesheet())["punches"]
+
+    response = await driver.correct_punches(*map(build_void, punches))
+
+    assert get_refusal(response) == (409, "WEEK_APPROVED")
