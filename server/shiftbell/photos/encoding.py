@@ -5,7 +5,7 @@ from enum import StrEnum
 
 from PIL import Image, ImageOps
 
-from shiftbell.core.errors import InvalidInputError, TooLargeError
+from shiftbell.photos.errors import NotAnImageError, TooManyPixelsError
 
 MAX_PHOTO_MEGABYTES = 15
 MAX_MEGAPIXELS = 50
@@ -22,20 +22,11 @@ class PhotoSize(StrEnum):
 MAX_EDGE_PIXELS = {PhotoSize.FULL: 2048, PhotoSize.THUMBNAIL: 480}
 
 
-class NotAnImageError(InvalidInputError):
-    code = "NOT_AN_IMAGE"
-    message = "That file isn't a photo we can read. Use a JPEG or PNG picture."
-
-
-class TooManyPixelsError(TooLargeError):
-    message = f"That photo is too large. The limit is {MAX_MEGAPIXELS} megapixels."
-
-
 def encode_photo(content: bytes) -> dict[PhotoSize, bytes]:
     try:
         image = decode_image(content)
     except Image.DecompressionBombError as error:
-        raise TooManyPixelsError from error
+        raise TooManyPixelsError(MAX_MEGAPIXELS) from error
     except (OSError, ValueError, SyntaxError) as error:
         raise NotAnImageError from error
     return {size: encode_jpeg(image, MAX_EDGE_PIXELS[size]) for size in PhotoSize}
@@ -45,7 +36,7 @@ def decode_image(content: bytes) -> Image.Image:
     """Return an upright RGB image no larger than the full size, with transparency on white."""
     with Image.open(io.BytesIO(content), formats=ACCEPTED_FORMATS) as source:
         if source.width * source.height > MAX_MEGAPIXELS * 1_000_000:
-            raise TooManyPixelsError
+            raise TooManyPixelsError(MAX_MEGAPIXELS)
         max_edge = MAX_EDGE_PIXELS[PhotoSize.FULL]
         source.thumbnail((max_edge, max_edge), reducing_gap=1)
         upright = ImageOps.exif_transpose(source).convert("RGBA")

@@ -14,6 +14,11 @@ from openpyxl import load_workbook
 from shiftbell.core.body_limit import MEGABYTE
 from shiftbell.core.errors import ApiError, InvalidInputError, TooLargeError
 from shiftbell.inventory.importing.columns import Header, parse_header
+from shiftbell.inventory.importing.errors import (
+    MissingHeaderError,
+    TooManyRowsError,
+    UnreadableFileError,
+)
 
 MAX_FILE_MEGABYTES = 5
 MAX_UNZIPPED_MEGABYTES = 20
@@ -31,21 +36,6 @@ ZIP_SIGNATURE = b"PK\x03\x04"
 
 # A workbook's numeric cell is a Decimal, which has no separators to interpret.
 Cell = str | Decimal
-
-
-class UnreadableFileError(InvalidInputError):
-    message = "We couldn't read that file. Save it as CSV or Excel (.xlsx) and try again."
-
-
-class MissingHeaderError(InvalidInputError):
-    message = (
-        "We couldn't find the column headings. Start with a row such as: "
-        "Item, Unit, Cost per unit, Par level, Storage area."
-    )
-
-
-class TooManyRowsError(InvalidInputError):
-    message = f"Import at most {MAX_ROW_COUNT:,} rows at a time."
 
 
 @dataclass(frozen=True)
@@ -128,7 +118,7 @@ def find_table(raw_rows: Iterable[Sequence[object]], delimiter: str | None) -> T
             data_rows = ((number, cells) for number, cells in filled_rows if cells != header_cells)
             rows = dict(islice(data_rows, MAX_ROW_COUNT + 1))
             if len(rows) > MAX_ROW_COUNT:
-                raise TooManyRowsError
+                raise TooManyRowsError(MAX_ROW_COUNT)
             return Table(header, rows, delimiter)
     return None
 
@@ -136,7 +126,7 @@ def find_table(raw_rows: Iterable[Sequence[object]], delimiter: str | None) -> T
 def iterate_filled_rows(raw_rows: Iterable[Sequence[object]]) -> Iterator[tuple[int, list[Cell]]]:
     for row_number, values in enumerate(raw_rows, start=1):
         if row_number > MAX_ROW_COUNT_WITH_BLANKS:
-            raise TooManyRowsError
+            raise TooManyRowsError(MAX_ROW_COUNT)
         if not any(values):
             continue
         cells = [convert_cell(value) for value in values[:MAX_COLUMN_COUNT]]

@@ -1,0 +1,17 @@
+from shiftbell.core.errors import InvalidInputError
+
+
+class UnreadableFileError(InvalidInputError):
+    message = "We couldn't read that file. Save it as CSV or Excel (.xlsx) and try again."
+
+
+class MissingHeaderError(InvalidInputError):
+    message = (
+        "We couldn't find the column headings. Start with a row such as: "
+        "Item, Unit, Cost per unit, Par level, Storage area."
+    )
+
+
+class TooManyRowsError(InvalidInputError):
+    def __init__(self, max_row_count: int) -> None:
+        super().__init__(f"Import at most {max_row_count:,} rows at a time.")
