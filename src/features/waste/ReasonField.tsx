@@ -28,7 +28,7 @@ export function ReasonField({
               // The middle column has the longest label.
               <View
                 key={reason}
-                className={clsx('flex-1 flex-row', index === 1 && 'min-w-[104px]')}
+                className={clsx('shrink grow flex-row', index === 1 ? 'basis-[104px]' : 'basis-20')}
               >
                 <ActionTile
                   icon={WASTE_REASON_ICONS[reason]}
