@@ -9,7 +9,9 @@ const FRIDGE_CHECK = 'Fridge temperatures';
 function getRunPath(name: string, isDone: boolean) {
   return async ({ client }: TestMember) => {
     const { data: runs } = await listChecklistRuns({ client });
-    const run = runs.find((each) => each.name === name && (each.status === 'done') === isDone);
+    const run = runs.find(
+      (candidate) => candidate.name === name && (candidate.status === 'done') === isDone,
+    );
     return `/runs/${run?.id}`;
   };
 }

@@ -1,12 +1,13 @@
 import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { playHaptic } from '@/lib/haptics';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsCompactHeight } from './useIsCompactHeight';
 
 export const PIN_LENGTH = 4;
 
@@ -15,7 +16,6 @@ const DIGIT_ROWS = [
   ['4', '5', '6'],
   ['7', '8', '9'],
 ];
-const COMPACT_WINDOW_HEIGHT = 720;
 
 interface PinKeypadProps {
   value: string;
@@ -27,7 +27,7 @@ interface PinKeypadProps {
 
 export function PinKeypad({ value, onChange, error, isDisabled }: PinKeypadProps) {
   const { t } = useTranslation();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsCompactHeight();
   const keyClassName = clsx('rounded-full', isCompact ? 'h-14 w-14' : 'h-[76px] w-[76px]');
 
   function appendDigit(digit: string) {

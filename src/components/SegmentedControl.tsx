@@ -14,7 +14,7 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>) {
-  const isCrowded = options.length > 3;
+  const hasManyOptions = options.length > 3;
   return (
     <View role="tablist" className="flex-row rounded-control bg-surface-muted p-[3px]">
       {options.map((option) => {
@@ -28,7 +28,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             className={clsx(
               'min-h-9 items-center justify-center rounded-chip px-1 active:opacity-70',
-              isCrowded ? 'shrink grow' : 'flex-1',
+              hasManyOptions ? 'shrink grow' : 'flex-1',
               isSelected && 'bg-primary',
             )}
           >

@@ -4,10 +4,10 @@ const STEP_MULTIPLES = [1, 2, 5, 10];
 /** Returns round, evenly spaced axis values that enclose `values` with room on both sides. */
 export function getAxisTicks(values: readonly number[]): number[] {
   const [lowest, highest] = [Math.min(...values), Math.max(...values)];
-  const roughStep = (highest - lowest || TARGET_STEP_COUNT) / TARGET_STEP_COUNT;
-  const magnitude = 10 ** Math.floor(Math.log10(roughStep));
+  const approximateStep = (highest - lowest || TARGET_STEP_COUNT) / TARGET_STEP_COUNT;
+  const magnitude = 10 ** Math.floor(Math.log10(approximateStep));
   const step =
-    magnitude * (STEP_MULTIPLES.find((multiple) => multiple * magnitude >= roughStep) ?? 1);
+    magnitude * (STEP_MULTIPLES.find((multiple) => multiple * magnitude >= approximateStep) ?? 1);
   const firstIndex = Math.ceil(lowest / step) - 1;
   const lastIndex = Math.floor(highest / step) + 1;
   return Array.from(

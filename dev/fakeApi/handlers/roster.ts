@@ -12,7 +12,7 @@ import { type FakeState, FRONT_OF_HOUSE_ID, KITCHEN_ID } from '../state';
 import { getRecord, type Handlers, Refusal } from '../types';
 import { createAbsenceHandlers, createCoverHandlers } from './rosterRequests';
 
-const USUAL_SHIFTS = [
+const DEFAULT_SHIFTS = [
   {
     memberId: 'member-staff',
     departmentId: KITCHEN_ID,
@@ -35,7 +35,7 @@ const USUAL_SHIFTS = [
     roleLabel: 'Server',
   },
 ];
-const USUAL_WORKDAY_COUNT = 4;
+const DEFAULT_WORKDAY_COUNT = 4;
 
 function buildShift(state: FakeState, fields: ShiftCreate & Partial<ShiftRead>): ShiftRead {
   return {
@@ -66,11 +66,11 @@ export function addShift(state: FakeState, fields: ShiftCreate & Partial<ShiftRe
 }
 
 /** Publishes the usual shifts on the first days of the current week. */
-function addUsualShifts(state: FakeState): void {
+function addDefaultShifts(state: FakeState): void {
   const { timezone, weekStartDay } = state.venue;
   const dates = listDates(getWeekRange(toLocalDate(new Date(), timezone), weekStartDay));
-  for (const date of dates.slice(0, USUAL_WORKDAY_COUNT)) {
-    for (const { startTime, endTime, ...fields } of USUAL_SHIFTS) {
+  for (const date of dates.slice(0, DEFAULT_WORKDAY_COUNT)) {
+    for (const { startTime, endTime, ...fields } of DEFAULT_SHIFTS) {
       const interval = buildInterval(date, startTime, endTime, timezone);
       addShift(state, { ...fields, ...interval, status: 'published' });
     }
@@ -86,7 +86,7 @@ function listShifts(state: FakeState, member: MemberRead, range: RosterRange): S
 }
 
 export function createRosterHandlers(state: FakeState): Handlers<'roster'> {
-  addUsualShifts(state);
+  addDefaultShifts(state);
 
   function setDraftStatus(member: MemberRead, range: RosterRange, status: ShiftRead['status']) {
     return listShifts(state, member, range)
@@ -124,16 +124,20 @@ export function createRosterHandlers(state: FakeState): Handlers<'roster'> {
         const target = { memberId: shift.memberId, date: addDays(shift.date, dayCount) };
         return moveShift(shift, target, state.venue.timezone);
       });
-      const clashes = copies.filter((copy) => findOverlappingShift(copy, listActiveShifts(state)));
-      for (const { id: _id, ...copy } of copies.filter((shift) => !clashes.includes(shift))) {
+      const overlappingCopies = copies.filter((copy) =>
+        findOverlappingShift(copy, listActiveShifts(state)),
+      );
+      for (const { id: _id, ...copy } of copies.filter(
+        (shift) => !overlappingCopies.includes(shift),
+      )) {
         addShift(state, { ...copy, status: 'draft' });
       }
       return {
-        createdCount: copies.length - clashes.length,
-        skipped: clashes.map((copy) => ({ ...copy, reason: 'overlap' })),
+        createdCount: copies.length - overlappingCopies.length,
+        skipped: overlappingCopies.map((copy) => ({ ...copy, reason: 'overlap' })),
       };
     },
     getPlannedCost: () => ({ totalCost: 1316, byDay: [], memberIdsWithoutRate: [] }),
-    listShiftPresets: () => USUAL_SHIFTS,
+    listShiftPresets: () => DEFAULT_SHIFTS,
   };
 }

@@ -59,7 +59,7 @@ export function getSessionHours(session: ClockSession): number | null {
 }
 
 export function createTimeClockHandlers(state: FakeState): Handlers<'time_clock'> {
-  function holdPunches(member: MemberRead, punches: PunchRead[]) {
+  function requestPunchReview(member: MemberRead, punches: PunchRead[]) {
     const [punch] = punches;
     if (!punch) return;
     const request = addRequest(state, {
@@ -70,8 +70,8 @@ export function createTimeClockHandlers(state: FakeState): Handlers<'time_clock'
       summary: `${i18n.t(`time_clock:punches.${punch.type}`)} ${toLocalTime(punch.effectiveAt, state.venue.timezone)}`,
       note: punch.editReason ?? '',
     });
-    for (const held of punches)
-      Object.assign(held, { reviewStatus: 'pending', requestId: request.id });
+    for (const pendingPunch of punches)
+      Object.assign(pendingPunch, { reviewStatus: 'pending', requestId: request.id });
   }
 
   function recordPunch(member: MemberRead, body: PunchCreate) {
@@ -84,11 +84,11 @@ export function createTimeClockHandlers(state: FakeState): Handlers<'time_clock'
       Date.parse(deviceAt),
     );
     const code = getRefusalCode(clockState, type);
-    const isHeld = code !== null && body.clockedInElsewhere;
-    if (code && !isHeld) throw new Refusal(code, i18n.t(`time_clock:refusals.${code}`));
+    const needsReview = code !== null && body.clockedInElsewhere;
+    if (code && !needsReview) throw new Refusal(code, i18n.t(`time_clock:refusals.${code}`));
 
     const punch = addPunch(state, { id, type, memberId: member.id, effectiveAt: deviceAt });
-    if (isHeld) holdPunches(member, [punch]);
+    if (needsReview) requestPunchReview(member, [punch]);
     return punch;
   }
 
@@ -108,7 +108,7 @@ export function createTimeClockHandlers(state: FakeState): Handlers<'time_clock'
         }),
       );
       const isRequest = body.memberId === member.id && !isRoleAtLeast(member.role, 'manager');
-      if (isRequest) holdPunches(member, edits);
+      if (isRequest) requestPunchReview(member, edits);
       return edits;
     },
     decidePunchRequest({ path, body, member }) {

@@ -2,15 +2,15 @@ import { clsx } from 'clsx';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BrandMark } from '@/components/BrandMark';
 import { Text } from '@/components/Text';
 import { TextLink } from '@/components/TextLink';
+import { useIsCompactHeight } from '@/components/useIsCompactHeight';
 
-const COMPACT_WINDOW_HEIGHT = 700;
 // Keeps the submit button under the focused field clear of the keyboard.
 const KEYBOARD_OFFSET = 120;
 
@@ -30,7 +30,7 @@ export function BrandScreen({
 }: PropsWithChildren<BrandScreenProps>) {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsCompactHeight();
 
   return (
     <View className="flex-1 bg-brand" style={{ paddingTop: insets.top }}>

@@ -15,9 +15,9 @@ import { useActiveVenue, useHasRole } from '@/store/activeVenue';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { AttentionSection } from './AttentionSection';
-import { FigureTiles } from './FigureTiles';
 import { LabourCard } from './LabourCard';
 import { LiveStatus } from './LiveStatus';
+import { MetricTiles } from './MetricTiles';
 import { OnShiftSection } from './OnShiftSection';
 import { refreshHome } from './refreshHome';
 import { NoShiftsCard, SetupCards } from './SetupCards';
@@ -67,7 +67,7 @@ function OverviewSections({ overview }: { overview: Overview }) {
   return (
     <>
       {isSetupFirst && setupCards}
-      <FigureTiles overview={overview} />
+      <MetricTiles overview={overview} />
       <CompactClockCard />
       {!isManager && <Shortcuts />}
       <HandoverNotes />

@@ -33,7 +33,7 @@ export function StockList({ items, onRefresh }: StockListProps) {
   const { t } = useTranslation('inventory');
   const { filter = '' } = useLocalSearchParams<{ filter?: string }>();
   const [searchText, setSearchText] = useState('');
-  const foundItems = useItemSearch(items, searchText);
+  const matchingItems = useItemSearch(items, searchText);
 
   const filters = useMemo(
     () => [
@@ -50,12 +50,12 @@ export function StockList({ items, onRefresh }: StockListProps) {
     [items, t],
   );
   const sections = useMemo(() => {
-    const visibleItems = foundItems.filter((item) => matchesFilter(item, filter));
+    const visibleItems = matchingItems.filter((item) => matchesFilter(item, filter));
     return groupItems(visibleItems, 'area').map((group) => ({
       title: group.name || t('noArea'),
       items: group.items,
     }));
-  }, [foundItems, filter, t]);
+  }, [matchingItems, filter, t]);
 
   function renderEmptyState() {
     if (items.length === 0) return <NoItemsView />;

@@ -1,24 +1,23 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { VenueRead } from '@/api/generated';
 import { ContentColumn } from '@/components/ContentColumn';
 import { ScreenPaddingContext } from '@/components/screenContexts';
 import { Text } from '@/components/Text';
+import { useIsCompactHeight } from '@/components/useIsCompactHeight';
 import { SyncBanner } from '@/features/sync/SyncBanner';
 import { formatDate, formatTime } from '@/lib/dateFormat';
 import { toLocalDate } from '@/lib/dates';
 import { useNow } from '@/lib/useNow';
 import { useSessionStore } from '@/store/session';
 
-const COMPACT_WINDOW_HEIGHT = 720;
-
 function VenueClock({ venue }: { venue: VenueRead }) {
   const now = useNow(1000);
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsCompactHeight();
   return (
     <View className={isCompact ? 'items-center px-14 py-2' : 'items-center px-4 pb-6 pt-8'}>
       <Text

@@ -68,10 +68,10 @@ export function TeamScreen() {
       <QueryView query={query}>
         {(members) => {
           const matches = members.filter(matchesFilters);
-          const isAlone = members.length === 1;
+          const isOnlyMember = members.length === 1;
           return (
             <CardList
-              header={!isAlone && filters}
+              header={!isOnlyMember && filters}
               sections={[
                 { items: matches.filter(({ active }) => active) },
                 { title: t('deactivated'), items: matches.filter(({ active }) => !active) },
@@ -81,7 +81,7 @@ export function TeamScreen() {
               onRefresh={query.refetch}
               empty={<NoMatchesView message={t('noMatchesMessage')} />}
               footer={
-                isAlone && (
+                isOnlyMember && (
                   <EmptyView
                     icon="people-outline"
                     title={t('aloneTitle')}

@@ -17,10 +17,10 @@ type Timing = Pick<TemplateFields, 'kind' | 'days' | 'date' | 'dueTimes'>;
 export function getNextDueAt(timing: Timing, now: Instant, timezone: string): string | undefined {
   const { kind, days, date, dueTimes } = timing;
   const today = toLocalDate(now, timezone);
-  const comingDates = listDates({ startDate: today, endDate: addDays(today, 7) });
+  const upcomingDates = listDates({ startDate: today, endDate: addDays(today, 7) });
   const datesByKind = {
-    daily: comingDates,
-    weekly: comingDates.filter((comingDate) => days.includes(getWeekday(comingDate))),
+    daily: upcomingDates,
+    weekly: upcomingDates.filter((upcomingDate) => days.includes(getWeekday(upcomingDate))),
     once: [date],
     on_demand: [],
   };

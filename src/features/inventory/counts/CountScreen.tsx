@@ -30,7 +30,7 @@ function CountForm({ allItems }: { allItems: ItemRead[] }) {
   const [searchText, setSearchText] = useState('');
   const [areErrorsShown, setAreErrorsShown] = useState(false);
   const [openDialog, setOpenDialog] = useState<'partial' | 'clear'>();
-  const foundItems = useItemSearch(items, searchText);
+  const matchingItems = useItemSearch(items, searchText);
   const submitCount = useSubmitCount(area, draftKey, items);
 
   const { lines, errorsByItemId } = parseDraft(draft, items);
@@ -74,12 +74,12 @@ function CountForm({ allItems }: { allItems: ItemRead[] }) {
         <SearchField label={t('search')} value={searchText} onChangeText={setSearchText} />
       )}
       <CountLines
-        items={foundItems}
+        items={matchingItems}
         draftKey={draftKey}
         draft={draft}
         errorsByItemId={areErrorsShown ? errorsByItemId : undefined}
       />
-      {foundItems.length === 0 && <NoMatchesView />}
+      {matchingItems.length === 0 && <NoMatchesView />}
       <ConfirmDialog
         isVisible={openDialog === 'partial'}
         title={t('count.partialTitle', { count: items.length - lines.length })}

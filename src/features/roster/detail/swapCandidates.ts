@@ -9,17 +9,17 @@ export function listSwapCandidates(
   members: readonly Pick<MemberRead, 'id' | 'departmentIds'>[],
   now: Date,
 ): ShiftRead[] {
-  function canTake(given: ShiftRead, taken: ShiftRead): boolean {
-    const member = members.find(({ id }) => id === given.memberId);
-    if (!member?.departmentIds.includes(taken.departmentId)) return false;
-    return !findOverlappingShift({ ...given, start: taken.start, end: taken.end }, shifts);
+  function canWorkShift(ownShift: ShiftRead, newShift: ShiftRead): boolean {
+    const member = members.find(({ id }) => id === ownShift.memberId);
+    if (!member?.departmentIds.includes(newShift.departmentId)) return false;
+    return !findOverlappingShift({ ...ownShift, start: newShift.start, end: newShift.end }, shifts);
   }
 
   return shifts.filter(
     (other) =>
       other.memberId !== shift.memberId &&
       isUpcoming(other, now) &&
-      canTake(shift, other) &&
-      canTake(other, shift),
+      canWorkShift(shift, other) &&
+      canWorkShift(other, shift),
   );
 }

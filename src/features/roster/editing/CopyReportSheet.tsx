@@ -20,8 +20,8 @@ export function CopyReportSheet({ report, onPublish, onClose }: CopyReportSheetP
   const { t } = useTranslation('roster');
   const { timezone } = useActiveVenue().venue;
   const { getMemberName } = useRosterLookups();
-  const problems = report.skipped.filter(({ reason }) => reason !== 'already_copied');
-  const duplicateCount = report.skipped.length - problems.length;
+  const conflicts = report.skipped.filter(({ reason }) => reason !== 'already_copied');
+  const duplicateCount = report.skipped.length - conflicts.length;
 
   return (
     <BottomSheet
@@ -36,7 +36,7 @@ export function CopyReportSheet({ report, onPublish, onClose }: CopyReportSheetP
       }
     >
       <RowGroup>
-        {problems.map((skipped, index) => (
+        {conflicts.map((skipped, index) => (
           <ListRow
             key={index}
             icon="alert-circle-outline"

@@ -26,7 +26,7 @@ interface DragLayerProps {
 /** Draws the dragged shift and the cell under it, and scrolls while it is held at an edge. */
 export function DragLayer(props: DragLayerProps) {
   const { drag, layout, viewportHeight, timezone, pointer, scrollOffset, onScrollTo } = props;
-  const { gripOffset, position } = drag;
+  const { pointerOffset, position } = drag;
   const colors = useThemeColors();
 
   useEffect(() => {
@@ -58,8 +58,8 @@ export function DragLayer(props: DragLayerProps) {
   });
   const blockStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: pointer.get().x - gripOffset.x },
-      { translateY: pointer.get().y - gripOffset.y },
+      { translateX: pointer.get().x - pointerOffset.x },
+      { translateY: pointer.get().y - pointerOffset.y },
       { scale: 1.15 },
     ],
   }));

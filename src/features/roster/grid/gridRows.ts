@@ -46,7 +46,7 @@ interface GridOptions {
   /** Keeps only this department's section. */
   departmentId: string | undefined;
   /** Keeps members who have no shifts, so that they can be given some. */
-  includesIdleMembers: boolean;
+  includesUnscheduledMembers: boolean;
 }
 
 /** A removed member has left the team list, while their past shifts remain. */
@@ -121,10 +121,10 @@ function buildSection(
 
 /** Lists each member once, under the first of their departments or under the chosen one. */
 export function buildGridRows(week: RosterWeek, options: GridOptions): GridRow[] {
-  const { departmentId, includesIdleMembers } = options;
+  const { departmentId, includesUnscheduledMembers } = options;
   const shiftsByMember = groupBy(week.shifts, ({ memberId }) => memberId);
   const members = [...week.members, ...listFormerMembers(week, shiftsByMember)].filter(
-    ({ id, active }) => shiftsByMember.has(id) || (includesIdleMembers && active),
+    ({ id, active }) => shiftsByMember.has(id) || (includesUnscheduledMembers && active),
   );
 
   function isInSection(member: GridMember, sectionId: string | undefined): boolean {

@@ -11,7 +11,7 @@ import { findGridItemAt, type GridLayout, type Point } from './gridLayout';
 import type { GridRow, GridShift } from './gridRows';
 
 const LONG_PRESS_MS = 300;
-const SNAP_BACK_MS = 220;
+const REVERT_DURATION_MS = 220;
 
 /** Makes a Pressable give up its tap just before a drag begins, so that a drop opens nothing. */
 export const DRAGGABLE_PRESS_PROPS = {
@@ -23,7 +23,7 @@ export interface ShiftDrag extends GridShift {
   /** The block's own position in the scrolled content. */
   position: Point;
   /** Where the finger holds it, from the block's corner. */
-  gripOffset: Point;
+  pointerOffset: Point;
 }
 
 interface ShiftDragOptions {
@@ -52,32 +52,34 @@ export function useShiftDrag(options: ShiftDragOptions) {
   function findDragAt(point: Point): ShiftDrag | null {
     const item = findGridItemAt(rows, layout, point);
     if (!item?.gridShift || !canMove(item.gridShift.shift)) return null;
-    const gripOffset = { x: point.x - item.position.x, y: point.y - item.position.y };
-    return { ...item.gridShift, position: item.position, gripOffset };
+    const pointerOffset = { x: point.x - item.position.x, y: point.y - item.position.y };
+    return { ...item.gridShift, position: item.position, pointerOffset };
   }
 
-  function pickUpShift(point: Point) {
+  function startDrag(point: Point) {
     const newDrag = findDragAt(point);
     if (newDrag) playHaptic('selection');
     setDrag(newDrag);
   }
 
-  function snapBack({ position, gripOffset }: ShiftDrag) {
+  function revertDrag({ position, pointerOffset }: ShiftDrag) {
     const origin = {
-      x: position.x + gripOffset.x,
-      y: position.y + gripOffset.y - scrollOffset.get(),
+      x: position.x + pointerOffset.x,
+      y: position.y + pointerOffset.y - scrollOffset.get(),
     };
-    pointer.set(withTiming(origin, { duration: SNAP_BACK_MS }, () => scheduleOnRN(setDrag, null)));
+    pointer.set(
+      withTiming(origin, { duration: REVERT_DURATION_MS }, () => scheduleOnRN(setDrag, null)),
+    );
   }
 
   function dropShift(point: Point | null) {
     // On a busy JavaScript thread the drop can arrive before `drag` has rendered.
-    const heldDrag = drag ?? findDragAt(startPoint.get());
-    if (!heldDrag) return;
+    const activeDrag = drag ?? findDragAt(startPoint.get());
+    if (!activeDrag) return;
     const item = point && findGridItemAt(rows, layout, point);
     const target = item?.row.isAssignable && { memberId: item.row.memberId, date: item.cell.date };
-    if (target && onMove(heldDrag.shift, target)) setDrag(null);
-    else snapBack(heldDrag);
+    if (target && onMove(activeDrag.shift, target)) setDrag(null);
+    else revertDrag(activeDrag);
   }
 
   const gesture = Gesture.Pan()
@@ -87,7 +89,7 @@ export function useShiftDrag(options: ShiftDragOptions) {
     .onStart(({ x, y }) => {
       pointer.set({ x, y });
       startPoint.set({ x, y: y + scrollOffset.get() });
-      scheduleOnRN(pickUpShift, startPoint.get());
+      scheduleOnRN(startDrag, startPoint.get());
     })
     .onUpdate(({ x, y }) => pointer.set({ x, y }))
     .onEnd(({ x, y }, isCompleted) => {

@@ -22,7 +22,7 @@ export function WeekView({ week, departmentId, ...gridProps }: WeekViewProps) {
   const { t } = useTranslation('roster');
   const isManager = useHasRole('manager');
   const isEditor = useRosterLookups().editableDepartments.length > 0;
-  const rows = buildGridRows(week, { departmentId, includesIdleMembers: isEditor });
+  const rows = buildGridRows(week, { departmentId, includesUnscheduledMembers: isEditor });
 
   if (rows.length > 0)
     return <WeekGrid key={departmentId} week={week} rows={rows} {...gridProps} />;

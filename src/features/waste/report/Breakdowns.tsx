@@ -9,8 +9,8 @@ import { getReasonLabel } from '@/features/inventory/movementLabels';
 import { formatStock } from '@/features/inventory/units';
 import type { DateRange } from '@/lib/dates';
 
+import { BreakdownRow } from './BreakdownRow';
 import { openEntries } from './openEntries';
-import { ShareRow } from './ShareRow';
 
 const TOP_ITEM_COUNT = 5;
 const ITEM_PAGE_SIZE = 25;
@@ -32,7 +32,7 @@ export function Breakdowns({ report, range }: { report: WasteReport; range: Date
       />
       <Card contentClassName="py-1.5">
         {byItem.slice(0, itemCount).map(({ itemId, name, qty, unit, cost }) => (
-          <ShareRow
+          <BreakdownRow
             key={itemId}
             label={name}
             detail={formatStock(qty, unit)}
@@ -45,7 +45,7 @@ export function Breakdowns({ report, range }: { report: WasteReport; range: Date
       <SectionHeader title={t('report.byReason')} />
       <Card contentClassName="py-1.5">
         {byReason.map(({ reason, entryCount, cost }) => (
-          <ShareRow
+          <BreakdownRow
             key={reason}
             label={getReasonLabel(reason)}
             detail={t('report.entryCount', { count: entryCount })}

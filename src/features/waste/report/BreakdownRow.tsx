@@ -5,7 +5,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
-interface ShareRowProps {
+interface BreakdownRowProps {
   label: string;
   detail: string;
   cost: number;
@@ -15,7 +15,7 @@ interface ShareRowProps {
 }
 
 /** One line of a breakdown: a cost and a bar that compares it with the highest. */
-export function ShareRow({ label, detail, cost, maxCost = cost, onPress }: ShareRowProps) {
+export function BreakdownRow({ label, detail, cost, maxCost = cost, onPress }: BreakdownRowProps) {
   const { formatMoney } = useVenueFormat();
   return (
     <Touchable onPress={onPress} contentClassName="min-h-11 justify-center gap-1.5 px-3.5 py-2">

@@ -82,7 +82,7 @@ function WasteTile({ stock }: { stock: StockSummary }) {
   );
 }
 
-export function FigureTiles({ overview }: { overview: Overview }) {
+export function MetricTiles({ overview }: { overview: Overview }) {
   return (
     <>
       <View className="flex-row gap-3">
