@@ -171,6 +171,6 @@ test("two users work a day in a new venue, and the manager's Home follows it liv
     await pressButton(staffPage, 'Clock Out');
     await pressButton(staffPage, 'Clock Out');
     await expect(getButton(managerPage, /^On shift 0/)).toBeVisible();
-    await expect(managerPage.getByText(/^7\.0\d h/)).toBeVisible();
+    await expect(getButton(managerPage, /^Hours 7(\.\d+)? h/)).toBeVisible();
   });
 });
