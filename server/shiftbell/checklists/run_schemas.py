@@ -35,7 +35,8 @@ class ChecklistAnswerCreate(QueuedWrite):
 class ChecklistAnswerRead(PhotoReference):
     id: UUID
     item_id: UUID
-    value: bool | Number | str | None
+    # `str` precedes `Number`, whose serializer would also accept a text answer such as "007".
+    value: bool | str | Number | None
     note: str
     out_of_range: bool
     member_id: UUID

@@ -50,6 +50,15 @@ async def test_value_of_the_wrong_kind_is_refused(venue, item, value):
     assert (response.status_code, list(response.json()["fieldErrors"])) == (422, ["value"])
 
 
+@pytest.mark.parametrize("text", ["14", "007", "1e3", "nan"])
+async def test_text_that_reads_as_a_number_stays_text(venue, text):
+    run = await add_run(venue, items=[TEXT])
+
+    await post_answer(venue.staff, run, text)
+
+    assert list_values((await get_run(venue.staff, run))["answers"]) == [text]
+
+
 async def test_unknown_item_is_not_found(venue):
     response = await post_answer(venue.staff, await add_run(venue), 3, itemId=str(uuid4()))
 
