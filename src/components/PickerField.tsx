@@ -46,12 +46,7 @@ export function PickerField({
         )}
         contentClassName="flex-row items-center gap-2 px-3.5 py-2"
       >
-        <Text
-          variant={valueText ? 'label' : 'body'}
-          color={valueText ? 'text' : 'textMuted'}
-          numberOfLines={1}
-          className="flex-1"
-        >
+        <Text color={valueText ? 'text' : 'textMuted'} numberOfLines={1} className="flex-1">
           {valueText ?? placeholder ?? t('fields.choose')}
         </Text>
         {detail ? (

@@ -26,7 +26,7 @@ export function RosterMenu({ isEditor, hasDrafts, onClose, ...handlers }: Roster
   const timeOffAction: SheetAction = {
     label: t('menu.timeOff'),
     description: t('menu.timeOffDescription'),
-    icon: 'airplane-outline',
+    icon: 'sunny-outline',
     onPress: () => router.push('/time-off'),
   };
   const deleteAction: SheetAction = {

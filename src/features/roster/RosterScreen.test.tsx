@@ -71,7 +71,7 @@ describe('building the roster', () => {
 
     await pressControl('Add shift: Amara Okafor, Fri 15 Jan');
     await pressControl('Thursday 14 January', 'checkbox');
-    await enterText('Note', 'Delivery at ten');
+    await enterText('Note (optional)', 'Delivery at ten');
     await pressControl('Add 2 shifts');
 
     expect(screen.getByText('They already have a shift at that time.')).toBeOnTheScreen();

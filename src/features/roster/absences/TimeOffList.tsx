@@ -17,6 +17,7 @@ import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
 import { ReviewBadge } from '@/features/approvals/ReviewBadge';
+import { MemberAvatar } from '@/features/team/MemberAvatar';
 import { formatDateRange } from '@/lib/dateFormat';
 import { getDaysBetween } from '@/lib/dates';
 import { joinDetails } from '@/lib/joinDetails';
@@ -57,6 +58,10 @@ function TimeOffRow({ period, onCancel }: { period: TimeOffRead; onCancel: () =>
 
   return (
     <ListRow
+      icon="sunny-outline"
+      leading={
+        isOwn ? undefined : <MemberAvatar memberId={memberId} name={getMemberName(memberId)} />
+      }
       title={isOwn ? dates : getMemberName(memberId)}
       subtitle={joinDetails(
         !isOwn && dates,
@@ -104,7 +109,7 @@ export function TimeOffList() {
             )}
             empty={
               <EmptyView
-                icon="airplane-outline"
+                icon="sunny-outline"
                 title={t('timeOff.emptyTitle')}
                 message={t('timeOff.emptyMessage')}
               />

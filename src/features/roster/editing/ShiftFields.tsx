@@ -74,12 +74,7 @@ export function ShiftFields({ form, dateField }: { form: ShiftForm; dateField: R
           className="flex-1"
         />
       </View>
-      <FormTextField
-        control={control}
-        name="note"
-        label={t('form.note')}
-        placeholder={t('form.notePlaceholder')}
-      />
+      <FormTextField control={control} name="note" label={t('form.optionalNote')} />
     </>
   );
 }

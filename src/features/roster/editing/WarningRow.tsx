@@ -11,8 +11,8 @@ import { useRosterLookups } from '../useRosterLookups';
 import type { WarningGroup } from './groupWarnings';
 
 const ICONS: Record<RosterWarningKind, IconName> = {
-  time_off: 'airplane-outline',
-  time_off_requested: 'airplane-outline',
+  time_off: 'sunny-outline',
+  time_off_requested: 'sunny-outline',
   unavailable: 'ban-outline',
   short_rest: 'moon-outline',
   overtime: 'hourglass-outline',

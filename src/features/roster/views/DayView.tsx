@@ -52,6 +52,7 @@ export function DayView({ week, date, shifts, onAddShift, onRefresh }: DayViewPr
   return (
     <CardList
       sections={sections}
+      sectionTitleVariant="heading"
       getKey={(shift) => shift.id}
       renderItem={(shift) => (
         <DayShiftRow
@@ -62,12 +63,7 @@ export function DayView({ week, date, shifts, onAddShift, onRefresh }: DayViewPr
       )}
       header={
         names && (
-          <Banner
-            isInline
-            tone="neutral"
-            icon="airplane-outline"
-            message={t('day.away', { names })}
-          />
+          <Banner isInline tone="neutral" icon="sunny-outline" message={t('day.away', { names })} />
         )
       }
       footer={addAction && shifts.length > 0 && <Button variant="soft" {...addAction} />}

@@ -47,6 +47,7 @@ export function MyShiftsView({ week, onRefresh }: { week: RosterWeek; onRefresh:
   return (
     <CardList
       sections={sections}
+      sectionTitleVariant="heading"
       getKey={(shift) => shift.id}
       renderItem={(shift) => (
         <DatedShiftRow shift={shift} cover={findCover(coverEntries, shift.id)} />
@@ -61,7 +62,7 @@ export function MyShiftsView({ week, onRefresh }: { week: RosterWeek; onRefresh:
       footer={
         <RowGroup>
           <ListRow
-            icon="airplane-outline"
+            icon="sunny-outline"
             title={t('menu.timeOff')}
             subtitle={t('menu.timeOffDescription')}
             onPress={() => router.push('/time-off')}
