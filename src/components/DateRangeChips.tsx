@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type RangePreset, resolveRangePreset } from '@/lib/dateRanges';
+import { type RangePresetName, resolveRangePreset } from '@/lib/dateRanges';
 import type { DateRange, LocalDate } from '@/lib/dates';
 
 import { Chip } from './Chip';
@@ -9,7 +9,7 @@ import { ChipRow } from './ChipRow';
 import { DateRangeSheet } from './DateRangeSheet';
 
 interface DateRangeChipsProps {
-  presets: readonly RangePreset[];
+  presets: readonly RangePresetName[];
   today: LocalDate;
   weekStartDay: number;
   value: DateRange;
@@ -25,7 +25,7 @@ export function DateRangeChips({
 }: DateRangeChipsProps) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const [lastPreset, setLastPreset] = useState<RangePreset>();
+  const [lastPreset, setLastPreset] = useState<RangePresetName>();
   const matchingPresets = presets.filter((preset) => {
     const { startDate, endDate } = resolveRangePreset(preset, today, weekStartDay);
     return startDate === value.startDate && endDate === value.endDate;
@@ -34,7 +34,7 @@ export function DateRangeChips({
   const selectedPreset =
     matchingPresets.find((preset) => preset === lastPreset) ?? matchingPresets[0];
 
-  function selectPreset(preset: RangePreset) {
+  function selectPreset(preset: RangePresetName) {
     setLastPreset(preset);
     onChange(resolveRangePreset(preset, today, weekStartDay));
   }

@@ -2,10 +2,10 @@ import { addDays, type DateRange, getWeekRange, type LocalDate } from './dates';
 
 export const MAX_RANGE_DAY_COUNT = 366;
 
-export type RangePreset = 'today' | 'thisWeek' | 'lastWeek' | 'last7Days' | 'last30Days';
+export type RangePresetName = 'today' | 'thisWeek' | 'lastWeek' | 'last7Days' | 'last30Days';
 
 export function resolveRangePreset(
-  preset: RangePreset,
+  preset: RangePresetName,
   today: LocalDate,
   weekStartDay: number,
 ): DateRange {

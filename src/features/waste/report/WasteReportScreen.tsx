@@ -14,14 +14,14 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ListSkeleton, Skeleton } from '@/components/Skeleton';
 import { formatDateRange } from '@/lib/dateFormat';
-import { type RangePreset, resolveRangePreset } from '@/lib/dateRanges';
+import { type RangePresetName, resolveRangePreset } from '@/lib/dateRanges';
 import { useHasRole } from '@/store/activeVenue';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { Breakdowns } from './Breakdowns';
 import { TotalCard } from './TotalCard';
 
-const PRESETS: RangePreset[] = ['today', 'last7Days', 'thisWeek', 'lastWeek', 'last30Days'];
+const PRESETS: RangePresetName[] = ['today', 'last7Days', 'thisWeek', 'lastWeek', 'last30Days'];
 
 const SKELETON = (
   <>
