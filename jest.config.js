@@ -29,6 +29,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  // Jest leaves one core idle by default, which halves its speed on a 2-core machine.
+  maxWorkers: '100%',
   // The first test of a file also compiles the screens that it opens.
   testTimeout: 120_000,
 };
