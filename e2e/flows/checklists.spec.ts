@@ -191,5 +191,5 @@ test('waste logged from a reading on a kiosk reaches the inspection record', asy
   await expect.poll(() => getRun(venue)).toMatchObject({ completedByName: 'Sam Stewart' });
   const query = { startDate: '2027-01-12', endDate: '2027-01-12' };
   const { data: csv } = await exportInspectionCsv({ client, query });
-  expect(csv).toContain('8,Yes,Threw food away,"Cream, 2 l",Sam Stewart');
+  expect(csv).toContain('8,Yes,Threw food away,"Cream, 2 L",Sam Stewart');
 });

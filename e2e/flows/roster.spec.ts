@@ -58,7 +58,7 @@ test(
     await managerPage.getByLabel('End', { exact: true }).fill('20:00');
     await getButton(managerPage, 'Add shift').click();
     await expect(
-      managerPage.getByText('Sam Stewart already has a shift on Wed 13 Jan, 09:00–17:00.'),
+      managerPage.getByText('Sam Stewart already has a shift on Wed 13 Jan, 09:00 – 17:00.'),
     ).toBeVisible();
   },
 );

@@ -82,7 +82,7 @@ export function TextField({
               <IconButton
                 variant="plain"
                 icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
-                label={t(isRevealed ? 'fields.hidePassword' : 'fields.showPassword')}
+                label={t(isRevealed ? 'fields.hideSecret' : 'fields.showSecret')}
                 onPress={() => setIsRevealed(!isRevealed)}
               />
             </View>

@@ -7,4 +7,4 @@ from shiftbell.roster.intervals import HasInterval
 
 def format_shift_time(shift: HasInterval, zone: ZoneInfo) -> str:
     day = format_day(get_local_date(shift.start, zone))
-    return f"{day}, {format_time(shift.start, zone)}–{format_time(shift.end, zone)}"
+    return f"{day}, {format_time(shift.start, zone)} – {format_time(shift.end, zone)}"

@@ -30,7 +30,7 @@ async def test_create_shift_rejects_overlap_with_a_draft(venue):
     assert response.status_code == 409
     assert response.json() == {
         "code": "SHIFT_OVERLAP",
-        "message": "Sam Staff already has a shift on Wed 13 Jan, 09:00–17:00.",
+        "message": "Sam Staff already has a shift on Wed 13 Jan, 09:00 – 17:00.",
     }
 
 

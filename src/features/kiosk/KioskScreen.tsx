@@ -1,4 +1,6 @@
+import { useFocusEffect } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { BackHandler } from 'react-native';
 
 import type { KioskMember, VenueRead } from '@/api/generated';
 import { IconButton } from '@/components/IconButton';
@@ -58,10 +60,20 @@ function CurrentStep({ venue, members, onRefresh }: CurrentStepProps) {
   }
 }
 
+/** Android's back button returns to the name list instead of leaving the app. */
+function interceptBackButton(): () => void {
+  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    showMemberList();
+    return true;
+  });
+  return () => subscription.remove();
+}
+
 function KioskView({ kiosk }: { kiosk: KioskIdentity }) {
   const { t } = useTranslation('kiosk');
   const query = useKioskMembers(kiosk.id);
   const stepName = useKioskStep(({ name }) => name);
+  useFocusEffect(interceptBackButton);
   const exitButton = (
     <IconButton
       icon="lock-closed-outline"

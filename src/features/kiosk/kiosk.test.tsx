@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { BackHandler } from 'react-native';
 
 import { buildPost } from '@dev/fakeApi/handlers/posts';
 import { addPunch } from '@dev/fakeApi/handlers/time_clock';
@@ -61,6 +62,17 @@ describe('a kiosk', () => {
 
     expect(await device.secureStorage.getItem('token')).toBe('token-kiosk-1');
     expect(device.keepAwake).toHaveBeenCalledTimes(1);
+  });
+
+  it("returns to the name list on Android's back button", async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderKiosk();
+    await pressControl(/^Amara Okafor/);
+    const [, handleBackPress] = addListener.mock.lastCall ?? [];
+
+    await act(async () => handleBackPress?.({ type: 'hardwareBackPress', timeStamp: 0 }));
+
+    expect(await screen.findByText('Tap your name')).toBeOnTheScreen();
   });
 
   it('shows a member their handover notes beside the clock buttons', async () => {

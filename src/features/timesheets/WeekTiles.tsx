@@ -15,7 +15,7 @@ const TILE_HEIGHT = 92;
 
 interface WeekTilesProps {
   timesheets: readonly TimesheetWeek[];
-  /** The second tile's caption. */
+  /** The cost tile's caption. */
   caption?: string;
 }
 
@@ -48,11 +48,7 @@ export function WeekTiles({ timesheets, caption }: WeekTilesProps) {
           captionColor={missingRateCount ? 'warning' : undefined}
         />
       ) : (
-        <StatTile
-          label={t('tiles.breaks')}
-          value={formatDuration(breakMinutes)}
-          caption={caption}
-        />
+        <StatTile label={t('tiles.breaks')} value={formatDuration(breakMinutes)} />
       )}
     </View>
   );
