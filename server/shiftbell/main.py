@@ -37,6 +37,8 @@ from shiftbell.timesheets.router import router as timesheets_router
 from shiftbell.venues.router import router as venues_router
 from shiftbell.waste.router import router as waste_router
 
+GC_ALLOCATION_THRESHOLD = 20_000
+
 ROUTERS = (
     health_router,
     time_clock_router,
@@ -69,6 +71,8 @@ UPLOAD_MEGABYTES_BY_ROUTE = {
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     # Objects created at import never become garbage; freezing them shortens full collections.
     gc.freeze()
+    # With the default of 700 allocations, one long list triggers dozens of collections.
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     async with app.state.event_hub.run_listener():
         yield
     await app.state.engine.dispose()

@@ -4,10 +4,11 @@ from enum import StrEnum
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 EVENT_CHANNEL = "shiftbell_events"
+NOTIFY_STATEMENT = select(func.pg_notify(EVENT_CHANNEL, bindparam("payload")))
 
 
 class Topic(StrEnum):
@@ -42,4 +43,4 @@ def publish_event(session: AsyncSession, venue_id: UUID, *topics: Topic) -> None
 async def send_pending_events(session: AsyncSession) -> None:
     for venue_id, topics in session.info.pop(EVENT_CHANNEL, {}).items():
         payload = VenueEvent(venue_id=venue_id, topics=topics).model_dump_json()
-        await session.execute(select(func.pg_notify(EVENT_CHANNEL, payload)))
+        await session.execute(NOTIFY_STATEMENT, {"payload": payload})

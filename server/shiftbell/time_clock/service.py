@@ -1,8 +1,7 @@
 """Records the punches that members make."""
 
+from collections.abc import Sequence
 from uuid import UUID
-
-from sqlalchemy import bindparam, select
 
 from shiftbell.core.errors import DuplicateRecordError
 from shiftbell.time_clock.admission import (
@@ -17,24 +16,25 @@ from shiftbell.time_clock.schemas import PunchCreate
 from shiftbell.time_clock.shift_matching import get_work_date, match_shift
 from shiftbell.time_clock.timeline import (
     Timeline,
+    build_timeline,
     compute_changes,
-    load_timeline,
+    load_punches,
     lock_member,
     save_changes,
 )
 from shiftbell.time_clock.week_locks import is_any_date_locked
 from shiftbell.venues.context import VenueContext
 
-PUNCH_STATEMENT = select(Punch).where(Punch.id == bindparam("punch_id"))
-
 
 async def record_punch(context: VenueContext, body: PunchCreate) -> Punch:
     """Apply the punch, hold it for review, or raise its refusal. A repeated id changes nothing."""
     await lock_member(context, context.member.id)
-    if existing_punch := await find_existing_punch(context, body.id):
+    instants = [body.get_effective_at(context.now)]
+    punches = await load_punches(context, context.member.id, instants, punch_id=body.id)
+    if existing_punch := find_existing_punch(context, punches, body.id):
         return existing_punch
 
-    timeline = await load_timeline(context, context.member.id, [body.get_effective_at(context.now)])
+    timeline = build_timeline(punches)
     source = PunchSource.KIOSK if context.kiosk_id else PunchSource.SELF
     punch = build_punch(context, body, timeline, source)
 
@@ -67,8 +67,10 @@ async def record_punch(context: VenueContext, body: PunchCreate) -> Punch:
     return punch
 
 
-async def find_existing_punch(context: VenueContext, punch_id: UUID) -> Punch | None:
-    punch = await context.session.scalar(PUNCH_STATEMENT, {"punch_id": punch_id})
+def find_existing_punch(
+    context: VenueContext, punches: Sequence[Punch], punch_id: UUID
+) -> Punch | None:
+    punch = next((punch for punch in punches if punch.id == punch_id), None)
     if punch and punch.member_id != context.member.id:
         raise context.access_error or DuplicateRecordError()
     return punch

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import date, datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, func, select, union_all
+from sqlalchemy import Uuid, bindparam, delete, func, select, union_all
 from sqlalchemy.dialects.postgresql import insert
 
 from shiftbell.core.context import Context
@@ -44,13 +44,12 @@ HELD_PUNCH_IDS = (
     )
     .correlate(None)
 )
+WRITTEN_PUNCH_ID = select(bindparam("punch_id", type_=Uuid))
+PUNCH_IDS = union_all(COUNTED_PUNCH_IDS, HELD_PUNCH_IDS, WRITTEN_PUNCH_ID)
 # With an array, the planner uses the primary key whatever it estimates for `unnest`.
 TIMELINE_STATEMENT = (
     select(Punch)
-    .where(
-        Punch.id
-        == func.any(func.array(union_all(COUNTED_PUNCH_IDS, HELD_PUNCH_IDS).scalar_subquery()))
-    )
+    .where(Punch.id == func.any(func.array(PUNCH_IDS.scalar_subquery())))
     .order_by(Punch.arrival_index)
 )
 SESSION_INSERT = insert(WorkSession)
@@ -104,15 +103,32 @@ async def lock_member(context: Context, member_id: UUID) -> None:
 async def load_timeline(
     context: VenueContext, member_id: UUID, instants: Iterable[datetime]
 ) -> Timeline:
-    """Load every work session that a punch at any of `instants` could affect."""
+    return build_timeline(await load_punches(context, member_id, instants))
+
+
+async def load_punches(
+    context: VenueContext,
+    member_id: UUID,
+    instants: Iterable[datetime],
+    *,
+    punch_id: UUID | None = None,
+) -> Sequence[Punch]:
+    """Load every work session that a punch at any of `instants` could affect.
+
+    The result also holds the punch `punch_id` if it exists, whoever it belongs to.
+    """
     sorted_instants = sorted(instants)
     parameters = {
         "venue_id": context.venue.id,
         "member_id": member_id,
+        "punch_id": punch_id,
         "start": sorted_instants[0],
         "end": sorted_instants[-1] + MAX_SESSION_DURATION,
     }
-    punches = (await context.session.scalars(TIMELINE_STATEMENT, parameters)).all()
+    return (await context.session.scalars(TIMELINE_STATEMENT, parameters)).all()
+
+
+def build_timeline(punches: Sequence[Punch]) -> Timeline:
     counted_punches = [punch for punch in punches if not punch.is_held]
     held_punches = [punch for punch in punches if punch.is_held]
     return Timeline(counted_punches, held_punches, derive_work_sessions(counted_punches))
