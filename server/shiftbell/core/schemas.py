@@ -3,6 +3,7 @@
 from datetime import UTC, date, datetime
 from decimal import Decimal
 from typing import Annotated, Self
+from uuid import UUID
 
 from fastapi import Query
 from pydantic import (
@@ -84,6 +85,13 @@ LongText = Annotated[
 # Request types. Responses use plain `date` and `datetime`.
 LocalDate = Annotated[date, AfterValidator(validate_year)]
 Instant = Annotated[AwareDatetime, AfterValidator(validate_year), AfterValidator(convert_to_utc)]
+
+# An id in a long list. Pydantic's default serializer is 3 times slower on asyncpg's UUID subclass.
+RowId = Annotated[
+    UUID,
+    PlainSerializer(str, return_type=str, when_used="json"),
+    WithJsonSchema({"type": "string", "format": "uuid"}),
+]
 
 # A Decimal in the server and a JSON number on the wire.
 Number = Annotated[

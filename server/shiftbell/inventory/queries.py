@@ -4,8 +4,17 @@ from datetime import date, time, timedelta
 from decimal import Decimal
 from uuid import UUID
 
-from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, DateTime, Float, Select, cast, func, literal, select
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    Float,
+    Select,
+    bindparam,
+    cast,
+    func,
+    literal,
+    select,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from shiftbell.core.local_time import get_instant, list_dates
@@ -27,34 +36,48 @@ STOCK_CHART_DAYS = 30
 
 IS_LOW_STOCK = Item.on_hand < Item.par
 # A list has thousands of rows, so it reads plain columns rather than ORM objects and Decimals.
-ITEM_LIST_STATEMENT = select(
-    Item.id,
-    Item.venue_id,
-    Item.name,
-    Item.unit,
-    cast(Item.cost_per_unit, Float),
-    cast(Item.par, Float),
-    cast(Item.on_hand, Float),
-    Item.area,
-    Item.supplier,
-    Item.archived,
-    IS_LOW_STOCK.label("is_low_stock"),
-).order_by(Item.name_key)
-ITEM_LIST_ADAPTER = TypeAdapter(list[ItemRead])
-
-
-async def fetch_items(context: VenueContext, *conditions: ColumnElement[bool]) -> list[ItemRead]:
-    connection = await context.session.connection()
-    result = await connection.execute(
-        ITEM_LIST_STATEMENT.where(Item.venue_id == context.venue.id, *conditions)
+# The columns are in the order of the fields of `ItemRead`.
+ITEM_LIST_STATEMENT = (
+    select(
+        Item.id,
+        Item.venue_id,
+        Item.name,
+        Item.unit,
+        cast(Item.cost_per_unit, Float),
+        cast(Item.par, Float),
+        cast(Item.on_hand, Float),
+        Item.area,
+        Item.supplier,
+        Item.archived,
+        IS_LOW_STOCK,
     )
-    column_names = list(result.keys())
-    rows = [dict(zip(column_names, row, strict=True)) for row in result.all()]
-    return ITEM_LIST_ADAPTER.validate_python(rows, by_alias=False, by_name=True)
+    .where(Item.venue_id == bindparam("venue_id"), Item.archived == bindparam("archived"))
+    .order_by(Item.name_key)
+)
 
 
 async def list_items(context: VenueContext, *, archived: bool = False) -> list[ItemRead]:
-    return await fetch_items(context, Item.archived == archived)
+    connection = await context.session.connection()
+    rows = await connection.execute(
+        ITEM_LIST_STATEMENT, {"venue_id": context.venue.id, "archived": archived}
+    )
+    return [ItemRead(*row) for row in rows.all()]
+
+
+def build_item_read(item: Item) -> ItemRead:
+    return ItemRead(
+        id=item.id,
+        venue_id=item.venue_id,
+        name=item.name,
+        unit=item.unit,
+        cost_per_unit=float(item.cost_per_unit),
+        par=float(item.par),
+        on_hand=float(item.on_hand),
+        area=item.area,
+        supplier=item.supplier,
+        archived=item.archived,
+        is_low_stock=item.is_low_stock,
+    )
 
 
 def build_day_index(context: VenueContext, dates: list[date]) -> ColumnElement[int]:
@@ -88,7 +111,7 @@ async def list_stock_levels(context: VenueContext, item: Item) -> list[DailyStoc
 async def get_item_detail(context: VenueContext, item_id: UUID) -> ItemDetail:
     item = await context.get_record(Item, item_id)
     return ItemDetail(
-        **dict(ItemRead.model_validate(item)),
+        **vars(build_item_read(item)),
         has_movements=bool(await filter_ids_with_movements(context, [item.id])),
         stock_levels=await list_stock_levels(context, item),
     )

@@ -70,7 +70,7 @@ async def list_items(context: StaffContext, archived: bool = False) -> list[Item
 
 @router.post("/items", status_code=status.HTTP_201_CREATED)
 async def create_item(context: ManagerContext, body: ItemCreate) -> ItemRead:
-    return ItemRead.model_validate(await catalogue.create_item(context, body))
+    return queries.build_item_read(await catalogue.create_item(context, body))
 
 
 @router.post("/items/import")
@@ -103,7 +103,7 @@ async def get_item(context: StaffContext, item_id: UUID) -> ItemDetail:
 
 @router.patch("/items/{item_id}")
 async def update_item(context: ManagerContext, item_id: UUID, body: ItemUpdate) -> ItemRead:
-    return ItemRead.model_validate(await catalogue.update_item(context, item_id, body))
+    return queries.build_item_read(await catalogue.update_item(context, item_id, body))
 
 
 @router.get("/items/{item_id}/movements")

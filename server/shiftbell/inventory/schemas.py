@@ -1,8 +1,9 @@
+from dataclasses import dataclass
 from datetime import date, datetime
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field, ValidationInfo, field_validator, model_validator
+from pydantic import Field, ValidationInfo, field_validator, model_validator, with_config
 
 from shiftbell.approvals.models import ReviewStatus
 from shiftbell.core.queued_writes import QueuedWrite
@@ -14,6 +15,7 @@ from shiftbell.core.schemas import (
     Note,
     Number,
     Quantity,
+    RowId,
     ShortText,
 )
 from shiftbell.inventory.models import MovementKind, Unit, WasteReason
@@ -45,9 +47,12 @@ class ItemUpdate(ApiModel):
     archived: bool | None = None
 
 
-class ItemRead(ApiModel):
-    id: UUID
-    venue_id: UUID
+# A list has thousands of items from typed columns, so this is a dataclass, which skips validation.
+@with_config(ApiModel.model_config)
+@dataclass
+class ItemRead:
+    id: RowId
+    venue_id: RowId
     name: str
     unit: Unit
     cost_per_unit: float
@@ -64,6 +69,7 @@ class DailyStockLevel(ApiModel):
     on_hand: Number
 
 
+@dataclass
 class ItemDetail(ItemRead):
     has_movements: bool
     stock_levels: list[DailyStockLevel]

@@ -4,10 +4,16 @@ from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from shiftbell.team.models import MemberRate
 from shiftbell.venues.context import VenueContext
+
+RATES_STATEMENT = (
+    select(MemberRate.member_id, MemberRate.effective_date, MemberRate.hourly_rate)
+    .where(MemberRate.venue_id == bindparam("venue_id"))
+    .order_by(MemberRate.effective_date)
+)
 
 
 @dataclass(frozen=True)
@@ -17,23 +23,27 @@ class RateHistory:
     rates_by_member_id: dict[UUID, list[tuple[date, Decimal]]]
 
     def get_rate(self, member_id: UUID, work_date: date) -> Decimal | None:
-        """Return the rate on `work_date`, or None. The first rate also covers earlier dates."""
+        """Return the rate on `work_date`, or None if the member has no rate."""
         rates = self.rates_by_member_id.get(member_id)
-        if not rates:
-            return None
-        for effective_date, hourly_rate in reversed(rates):
-            if effective_date <= work_date:
-                return hourly_rate
-        return rates[0][1]
+        return find_rate(rates, work_date) if rates else None
+
+    def list_rates(self, member_id: UUID, dates: list[date]) -> list[Decimal]:
+        """Return the rate on each of `dates`, or an empty list if the member has no rate."""
+        rates = self.rates_by_member_id.get(member_id)
+        return [find_rate(rates, work_date) for work_date in dates] if rates else []
+
+
+def find_rate(rates: list[tuple[date, Decimal]], work_date: date) -> Decimal:
+    """Return the rate in force on `work_date`. The first of `rates` also covers earlier dates."""
+    for effective_date, hourly_rate in reversed(rates):
+        if effective_date <= work_date:
+            return hourly_rate
+    return rates[0][1]
 
 
 async def load_rate_history(context: VenueContext) -> RateHistory:
-    rows = await context.session.execute(
-        select(MemberRate.member_id, MemberRate.effective_date, MemberRate.hourly_rate)
-        .where(MemberRate.venue_id == context.venue.id)
-        .order_by(MemberRate.effective_date)
-    )
+    rows = await context.session.execute(RATES_STATEMENT, {"venue_id": context.venue.id})
     rates_by_member_id = defaultdict(list)
-    for member_id, effective_date, hourly_rate in rows:
+    for member_id, effective_date, hourly_rate in rows.all():
         rates_by_member_id[member_id].append((effective_date, hourly_rate))
     return RateHistory(rates_by_member_id)

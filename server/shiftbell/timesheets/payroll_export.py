@@ -12,7 +12,7 @@ from shiftbell.core.csv_export import CsvValue, encode_csv
 from shiftbell.core.formatting import format_time
 from shiftbell.core.local_time import get_week_start, list_dates
 from shiftbell.core.money import round_money
-from shiftbell.timesheets.calculation import ZERO, build_timesheet
+from shiftbell.timesheets.calculation import ZERO, WeekCalculator
 from shiftbell.timesheets.records import MemberRow, TimesheetRecords, load_records
 from shiftbell.timesheets.schemas import (
     ExportGrouping,
@@ -99,7 +99,7 @@ def list_member_sessions(
     """Whole weeks are calculated, so that overtime is right when the range splits a week."""
     first_week_start = get_week_start(query.start_date, context.venue.week_start_day)
     timesheets = (
-        build_timesheet(context, records, member, week_start)
+        WeekCalculator(context, records, week_start).build_timesheet(member)
         for week_start in list_dates(first_week_start, query.end_date)[::7]
         if (member.id, week_start) in records.sessions_by_week
     )

@@ -12,7 +12,7 @@ from shiftbell.core.local_time import (
 from shiftbell.roster.models import Shift, ShiftStatus
 from shiftbell.time_clock.corrections import can_correct_punches
 from shiftbell.time_clock.models import Punch, WorkSession
-from shiftbell.timesheets.calculation import BLOCKING_FLAGS, build_timesheet
+from shiftbell.timesheets.calculation import BLOCKING_FLAGS, WeekCalculator
 from shiftbell.timesheets.records import can_read_timesheet, load_records
 from shiftbell.timesheets.schemas import (
     MemberTimesheet,
@@ -29,12 +29,11 @@ async def list_timesheets(context: VenueContext, day: date) -> list[TimesheetWee
     """Return the week of `day` for each member with work, shifts or a request, problems first."""
     week_start = get_week_start(day, context.venue.week_start_day)
     records = await load_records(context, week_start, week_start)
+    calculator = WeekCalculator(context, records, week_start)
     timesheets = [
         timesheet
-        for member in records.members
-        if (timesheet := build_timesheet(context, records, member, week_start)).work_sessions
-        or timesheet.rostered_hours
-        or timesheet.flags
+        for timesheet in map(calculator.build_timesheet, records.members)
+        if timesheet.work_sessions or timesheet.rostered_hours or timesheet.flags
     ]
     return sorted(timesheets, key=lambda timesheet: BLOCKING_FLAGS.isdisjoint(timesheet.flags))
 
@@ -47,7 +46,7 @@ async def get_member_timesheet(
         raise ForbiddenError
     week_start = get_week_start(day, context.venue.week_start_day)
     records = await load_records(context, week_start, week_start, member_id=member.id)
-    timesheet = build_timesheet(context, records, records.members[0], week_start)
+    timesheet = WeekCalculator(context, records, week_start).build_timesheet(records.members[0])
     return MemberTimesheet(
         **vars(timesheet),
         punches=await list_punch_history(context, timesheet),

@@ -10,7 +10,7 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, func, select, true
 
-from shiftbell.core.local_time import get_range_bounds, get_week_end, get_week_start
+from shiftbell.core.local_time import get_range_bounds, get_week_end, get_week_start, list_dates
 from shiftbell.roster.models import Shift, ShiftStatus
 from shiftbell.team.rates import RateHistory, load_rate_history
 from shiftbell.time_clock.models import IS_PENDING, ApprovedWeek, Punch, WorkSession
@@ -152,18 +152,19 @@ async def load_records(
     member_rows = await connection.execute(
         members_statement, venue_parameters | {"start": start, "end": end}
     )
+    session_rows = await connection.execute(sessions_statement, date_parameters)
+    week_starts_by_date = {
+        day: get_week_start(day, week_start_day) for day in list_dates(start_date, end_date)
+    }
     sessions_by_week = defaultdict(list)
-    for session in map(
-        SessionRow._make, await connection.execute(sessions_statement, date_parameters)
-    ):
-        week_start = get_week_start(session.work_date, week_start_day)
-        sessions_by_week[session.member_id, week_start].append(session)
+    for session in map(SessionRow._make, session_rows.all()):
+        sessions_by_week[session.member_id, week_starts_by_date[session.work_date]].append(session)
     approved_weeks = await connection.execute(APPROVED_WEEKS_STATEMENT, date_parameters)
 
     return TimesheetRecords(
         members=[
             member
-            for member in map(MemberRow._make, member_rows)
+            for member in map(MemberRow._make, member_rows.all())
             if can_read_timesheet(context, member.id, member.department_ids)
         ],
         sessions_by_week=dict(sessions_by_week),
@@ -171,7 +172,7 @@ async def load_records(
             (week.member_id, week.week_start): PayTerms(
                 week.hourly_rates, week.overtime_threshold_hours
             )
-            for week in approved_weeks
+            for week in approved_weeks.all()
         },
         rate_history=await load_rate_history(context) if context.is_manager else None,
     )

@@ -1,11 +1,12 @@
+from dataclasses import dataclass
 from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, with_config
 
 from shiftbell.core.csv_export import CsvFormat
-from shiftbell.core.schemas import ApiModel, DateRange, EnteredNumber, LocalDate, Number
+from shiftbell.core.schemas import ApiModel, DateRange, EnteredNumber, LocalDate, Number, RowId
 from shiftbell.time_clock.schemas import PunchRead
 
 MAX_APPROVAL_COUNT = 1000
@@ -28,10 +29,13 @@ class TimesheetFlag(StrEnum):
     SYNCED_LATE = "synced_late"
 
 
-class WorkSessionRead(ApiModel):
+# A response has hundreds of calculated rows, so they are dataclasses, which skip validation.
+@with_config(ApiModel.model_config)
+@dataclass
+class WorkSessionRead:
     """`hourly_rate` and `cost` are None below manager, and when the member has no rate."""
 
-    id: UUID
+    id: RowId
     work_date: date
     clock_in_at: datetime
     clock_out_at: datetime | None
@@ -42,14 +46,16 @@ class WorkSessionRead(ApiModel):
     cost: Number | None
     shift_start: datetime | None
     shift_end: datetime | None
-    department_id: UUID | None
+    department_id: RowId | None
     edit_reason: str | None
     flags: list[TimesheetFlag]
 
 
-class TimesheetWeek(ApiModel):
+@with_config(ApiModel.model_config)
+@dataclass
+class TimesheetWeek:
     id: UUID
-    member_id: UUID
+    member_id: RowId
     display_name: str
     week_start: date
     status: TimesheetStatus
@@ -77,6 +83,7 @@ class RosteredShift(ApiModel):
     role_label: str
 
 
+@dataclass
 class MemberTimesheet(TimesheetWeek):
     punches: list[PunchHistoryEntry]
     # Published shifts that have ended with no work session.

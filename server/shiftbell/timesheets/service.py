@@ -6,7 +6,7 @@ from shiftbell.core.errors import NotFoundError
 from shiftbell.core.events import Topic
 from shiftbell.core.local_time import get_week_start
 from shiftbell.time_clock.models import ApprovedWeek
-from shiftbell.timesheets.calculation import build_timesheet, get_pay_terms
+from shiftbell.timesheets.calculation import WeekCalculator
 from shiftbell.timesheets.errors import TimesheetChangedError, TimesheetIncompleteError
 from shiftbell.timesheets.records import load_records
 from shiftbell.timesheets.schemas import (
@@ -42,8 +42,9 @@ async def approve_timesheets(context: VenueContext, body: TimesheetApproval) -> 
 
     week_start = get_week_start(body.week_start, context.venue.week_start_day)
     records = await load_records(context, week_start, week_start)
+    calculator = WeekCalculator(context, records, week_start)
     timesheets = [
-        build_timesheet(context, records, member, week_start)
+        calculator.build_timesheet(member)
         for member in records.members
         if member.id in totals_by_member_id
     ]
@@ -51,7 +52,7 @@ async def approve_timesheets(context: VenueContext, body: TimesheetApproval) -> 
         if timesheet.status is TimesheetStatus.APPROVED:
             continue
         validate_timesheet(timesheet, totals_by_member_id[timesheet.member_id])
-        terms = get_pay_terms(context, records, timesheet.member_id, week_start)
+        terms = calculator.get_pay_terms(timesheet.member_id)
         context.session.add(
             ApprovedWeek(
                 venue_id=context.venue.id,
