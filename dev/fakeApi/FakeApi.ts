@@ -17,7 +17,7 @@ import { type FakeRequest, type Fault, type Handler, Refusal } from './types';
 
 export const FAKE_API_URL = 'https://api.shiftbell.test';
 
-function sleep(durationMs: number): Promise<void> {
+function waitForDuration(durationMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
@@ -122,11 +122,11 @@ export class FakeApi {
         throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
       case 'delayReply': {
         const response = createSuccessResponse(config, this.runHandler(request));
-        await sleep(fault.durationMs);
+        await waitForDuration(fault.durationMs);
         return response;
       }
       case 'delay':
-        await sleep(fault.durationMs);
+        await waitForDuration(fault.durationMs);
     }
     return createSuccessResponse(config, this.runHandler(request));
   }

@@ -33,7 +33,7 @@ async function createDevice() {
     signIn(createSession(member), [{ venue: api.state.venue, member }]);
   }
 
-  async function restart() {
+  async function restartQueue() {
     stopQueue?.();
     queue = new WriteQueue(storage);
     await queue.load();
@@ -61,8 +61,14 @@ async function createDevice() {
   configureHttpClient(FAKE_API_URL, api.httpAdapter);
   onlineManager.setOnline(true);
   signInAs('staff');
-  await restart();
-  return { api, signInAs, restart, submitPunches, getSavedIds: () => punches.map(({ id }) => id) };
+  await restartQueue();
+  return {
+    api,
+    signInAs,
+    restartQueue,
+    submitPunches,
+    getSavedIds: () => punches.map(({ id }) => id),
+  };
 }
 
 function getEntryIds(status: string) {
@@ -152,7 +158,7 @@ it('keeps the time of the tap and stamps the time of sending', async () => {
 it('sends the same device id after a restart', async () => {
   const device = await createDevice();
   await device.submitPunches('first');
-  await device.restart();
+  await device.restartQueue();
   await device.submitPunches('second');
 
   const [first, second] = device.api.getRequests('createPunch').map(({ body }) => body.deviceId);
@@ -165,7 +171,7 @@ it('keeps a refused write as not saved and sends the next one', async () => {
 
   await device.submitPunches('first', 'second');
   await jest.advanceTimersByTimeAsync(WEEK_MS);
-  await device.restart();
+  await device.restartQueue();
 
   expect(device.getSavedIds()).toEqual(['second']);
   expect(getEntryIds('refused')).toEqual(['first']);
@@ -195,7 +201,7 @@ it('replays writes only as the user who made them', async () => {
   onlineManager.setOnline(false);
   await device.submitPunches('first', 'second', 'third');
   signOut();
-  await device.restart();
+  await device.restartQueue();
   onlineManager.setOnline(true);
 
   device.signInAs('manager');
@@ -225,7 +231,7 @@ it('resumes after a restart in the middle of a replay', async () => {
   await device.submitPunches('first', 'second', 'third');
   await jest.advanceTimersByTimeAsync(1500);
 
-  await device.restart();
+  await device.restartQueue();
   await jest.advanceTimersByTimeAsync(1000);
 
   expect(device.getSavedIds()).toEqual(['first', 'second', 'third']);
@@ -239,7 +245,7 @@ it('holds 1,000 writes through a week offline', async () => {
   await device.submitPunches(...ids);
 
   jest.setSystemTime(Date.now() + WEEK_MS);
-  await device.restart();
+  await device.restartQueue();
   onlineManager.setOnline(true);
   await jest.advanceTimersByTimeAsync(1000);
 
@@ -276,7 +282,7 @@ it('saves every write once and in order under random faults', async () => {
           await device.submitPunches(`punch-${index}`);
         }
         if (step === 'toggleNetwork') onlineManager.setOnline(!onlineManager.isOnline());
-        if (step === 'restart') await device.restart();
+        if (step === 'restart') await device.restartQueue();
         if (step === 'switchUser') device.signInAs(index % 2 === 0 ? 'staff' : 'manager');
         if (step === 'wait') await jest.advanceTimersByTimeAsync(2000);
       }
