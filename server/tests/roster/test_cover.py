@@ -161,7 +161,7 @@ async def test_swap_reaches_managers_only_after_the_colleague_accepts(venue, col
 
     (request,) = (await venue.manager.get("/approval-requests")).json()
     assert request["summary"] == (
-        "Take Wed 13 Jan, 09:00 – 17:00 from Sam Staff, who takes Wed 13 Jan, 12:00–20:00"
+        "Take Wed 13 Jan, 09:00 – 17:00 from Sam Staff, who takes Wed 13 Jan, 12:00 – 20:00"
     )
 
 
