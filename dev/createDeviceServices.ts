@@ -1,3 +1,5 @@
+import './browser/preview.css';
+
 import type { DeviceServices } from '@/device/DeviceServices';
 
 import { createBrowserDeviceServices } from './browser/createBrowserDeviceServices';
