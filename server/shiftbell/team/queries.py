@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import func, select
 
 from shiftbell.auth.models import User
 from shiftbell.core.errors import NotFoundError
@@ -14,29 +14,32 @@ from shiftbell.venues.schemas import MemberRead
 
 
 async def list_members(context: VenueContext) -> list[TeamMemberRead]:
-    return await load_members(context, Member.removed_at.is_(None))
+    return await load_members(context)
 
 
 async def get_member(context: VenueContext, member_id: UUID) -> TeamMemberRead:
-    members = await load_members(context, Member.id == member_id, Member.removed_at.is_(None))
+    members = await load_members(context, member_id=member_id)
     if not members:
         raise NotFoundError
     return members[0]
 
 
 async def load_members(
-    context: VenueContext, *conditions: ColumnElement[bool]
+    context: VenueContext, *, member_id: UUID | None = None
 ) -> list[TeamMemberRead]:
-    rows = await context.session.execute(
+    statement = (
         select(Member, User.email)
         .outerjoin(User)
-        .where(Member.venue_id == context.venue.id, *conditions)
+        .where(Member.venue_id == context.venue.id, Member.removed_at.is_(None))
         .order_by(func.lower(Member.display_name), Member.id)
     )
+    if member_id:
+        statement = statement.where(Member.id == member_id)
+    rows = await context.session.execute(statement)
     if not context.is_manager:
         return [TeamMemberRead(**dict(MemberRead.model_validate(member))) for member, _ in rows]
 
-    rate_history = await load_rate_history(context)
+    rate_history = await load_rate_history(context, member_id=member_id)
     return [
         TeamMemberRead(
             **dict(MemberRead.model_validate(member)),

@@ -41,9 +41,11 @@ def find_rate(rates: list[tuple[date, Decimal]], work_date: date) -> Decimal:
     return rates[0][1]
 
 
-async def load_rate_history(context: VenueContext) -> RateHistory:
-    rows = await context.session.execute(RATES_STATEMENT, {"venue_id": context.venue.id})
+async def load_rate_history(context: VenueContext, *, member_id: UUID | None = None) -> RateHistory:
+    """Load the rates of `member_id`, or of the whole venue if that is None."""
+    statement = RATES_STATEMENT.filter_by(member_id=member_id) if member_id else RATES_STATEMENT
+    rows = await context.session.execute(statement, {"venue_id": context.venue.id})
     rates_by_member_id = defaultdict(list)
-    for member_id, effective_date, hourly_rate in rows.all():
-        rates_by_member_id[member_id].append((effective_date, hourly_rate))
+    for rate_member_id, effective_date, hourly_rate in rows.all():
+        rates_by_member_id[rate_member_id].append((effective_date, hourly_rate))
     return RateHistory(rates_by_member_id)

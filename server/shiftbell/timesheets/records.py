@@ -174,5 +174,7 @@ async def load_records(
             )
             for week in approved_weeks.all()
         },
-        rate_history=await load_rate_history(context) if context.is_manager else None,
+        rate_history=(
+            await load_rate_history(context, member_id=member_id) if context.is_manager else None
+        ),
     )
