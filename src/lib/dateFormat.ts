@@ -11,7 +11,7 @@ import {
   toLocalTime,
 } from './dates';
 import { getLocale } from './locale';
-import { memoize } from './memoize';
+import { memoizeFunction } from './memoizeFunction';
 
 const REFERENCE_MONDAY = '2024-01-01';
 const RELATIVE_DAY_KEYS: Record<number, 'yesterday' | 'today' | 'tomorrow'> = {
@@ -40,7 +40,7 @@ const DATE_STYLES = {
 type DateStyle = keyof typeof DATE_STYLES;
 
 // Values are converted to wall-clock time first, so Intl only receives the UTC zone.
-const getFormatter = memoize(
+const getFormatter = memoizeFunction(
   (locale: string, options: Intl.DateTimeFormatOptions) =>
     new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' }),
 );

@@ -1,9 +1,9 @@
 import { i18n } from '@/i18n';
 
 import { getLocale } from './locale';
-import { memoize } from './memoize';
+import { memoizeFunction } from './memoizeFunction';
 
-const getFormatter = memoize(
+const getFormatter = memoizeFunction(
   (locale: string, options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, options),
 );
 

@@ -1,5 +1,5 @@
 /** Caches `create` by its JSON-serialisable arguments. Intl formatters are slow to construct. */
-export function memoize<Arguments extends unknown[], Result>(
+export function memoizeFunction<Arguments extends unknown[], Result>(
   create: (...parameters: Arguments) => Result,
 ): (...parameters: Arguments) => Result {
   const results = new Map<string, Result>();
