@@ -1,4 +1,9 @@
-const { getColorVariableName, lightColors, radii, toKebabCase } = require('./src/theme/tokens');
+const {
+  getColorVariableName,
+  lightColorTokens,
+  radii,
+  toKebabCase,
+} = require('./src/theme/tokens');
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
@@ -9,7 +14,7 @@ module.exports = {
     colors: {
       transparent: 'transparent',
       ...Object.fromEntries(
-        Object.keys(lightColors).map((name) => [
+        Object.keys(lightColorTokens).map((name) => [
           toKebabCase(name),
           `var(${getColorVariableName(name)})`,
         ]),

@@ -1,2 +1,2 @@
-export { RootLayout as default } from '@/shell/RootLayout';
+export { AppStack as default } from '@/shell/AppStack';
 export { CrashScreen as ErrorBoundary } from '@/shell/CrashScreen';

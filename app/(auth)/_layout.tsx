@@ -1,1 +1,1 @@
-export { AuthLayout as default } from '@/shell/AuthLayout';
+export { OnboardingLayout as default } from '@/shell/OnboardingLayout';

@@ -1,20 +1,20 @@
 import { View } from 'react-native';
 
-import { type Tone, toneColorNames } from '@/theme/tones';
-import { useThemeColors } from '@/theme/useThemeColors';
+import { type StatusTone, toneColorNames } from '@/theme/tones';
+import { useColorTokens } from '@/theme/useColorTokens';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 interface BadgeProps {
   label: string;
-  tone?: Tone;
+  tone?: StatusTone;
   icon?: IconName;
 }
 
 export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
   const { soft, strong } = toneColorNames[tone];
-  const backgroundColor = useThemeColors()[soft];
+  const backgroundColor = useColorTokens()[soft];
   return (
     // The outer row stops a column parent from stretching the badge.
     <View className="max-w-full flex-row">

@@ -1,15 +1,15 @@
 import { clsx } from 'clsx';
 import { Pressable, View } from 'react-native';
 
-import { type Tone, toneColorNames } from '@/theme/tones';
-import { useThemeColors } from '@/theme/useThemeColors';
+import { type StatusTone, toneColorNames } from '@/theme/tones';
+import { useColorTokens } from '@/theme/useColorTokens';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
 interface BannerProps {
   message: string;
-  tone?: Tone;
+  tone?: StatusTone;
   icon?: IconName;
   action?: { label: string; onPress: () => void };
   /** Rounded, for use within content instead of across the screen. */
@@ -24,7 +24,7 @@ export function Banner({
   isInline = false,
 }: BannerProps) {
   const { soft, strong } = toneColorNames[tone];
-  const backgroundColor = useThemeColors()[soft];
+  const backgroundColor = useColorTokens()[soft];
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}

@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { ActivityIndicator } from 'react-native-paper';
 
 import type { ColorName } from '@/theme/tokens';
-import { useThemeColors } from '@/theme/useThemeColors';
+import { useColorTokens } from '@/theme/useColorTokens';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -46,7 +46,7 @@ export function Button({
   accessibilityLabel,
   className,
 }: ButtonProps) {
-  const colors = useThemeColors();
+  const colors = useColorTokens();
   const { className: variantClassName, color } = VARIANTS[isDisabled ? 'muted' : variant];
   const isSmall = size === 'small';
   return (

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { formatDate } from '@/lib/dateFormat';
 import type { LocalDate } from '@/lib/dates';
 import type { Shades } from '@/theme/departmentColors';
-import { useThemeColors } from '@/theme/useThemeColors';
+import { useColorTokens } from '@/theme/useColorTokens';
 
 import { Text } from './Text';
 
 /** A weekday above its day of the month, to lead a row. It is muted without `shades`. */
 export function DateTile({ date, shades }: { date: LocalDate; shades?: Shades }) {
-  const colors = useThemeColors();
+  const colors = useColorTokens();
   const { soft, strong } = shades ?? { soft: colors.surfaceMuted, strong: colors.textMuted };
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: 1.1, style: { color: strong } };
   return (

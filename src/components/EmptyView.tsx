@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
-import type { Tone } from '@/theme/tones';
+import type { StatusTone } from '@/theme/tones';
 
 import { Button, type ButtonProps } from './Button';
 import { Card } from './Card';
@@ -13,7 +13,7 @@ interface EmptyViewProps {
   icon: IconName;
   title: string;
   message?: string;
-  tone?: Tone;
+  tone?: StatusTone;
   action?: ButtonProps;
 }
 

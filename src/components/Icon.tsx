@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 
 import type { ColorName } from '@/theme/tokens';
-import { useThemeColors } from '@/theme/useThemeColors';
+import { useColorTokens } from '@/theme/useColorTokens';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -13,5 +13,5 @@ interface IconProps {
 
 /** Decorative: the enclosing control or adjacent text carries the accessible name. */
 export function Icon({ name, size = 20, color = 'text' }: IconProps) {
-  return <Ionicons name={name} size={size} color={useThemeColors()[color]} aria-hidden />;
+  return <Ionicons name={name} size={size} color={useColorTokens()[color]} aria-hidden />;
 }

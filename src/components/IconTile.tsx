@@ -1,21 +1,21 @@
 import { View } from 'react-native';
 
 import { radii } from '@/theme/tokens';
-import { type Tone, toneColorNames } from '@/theme/tones';
-import { useThemeColors } from '@/theme/useThemeColors';
+import { type StatusTone, toneColorNames } from '@/theme/tones';
+import { useColorTokens } from '@/theme/useColorTokens';
 
 import { Icon, type IconName } from './Icon';
 
 interface IconTileProps {
   icon: IconName;
-  tone?: Tone;
+  tone?: StatusTone;
   size?: number;
   isRound?: boolean;
 }
 
 export function IconTile({ icon, tone = 'primary', size = 38, isRound = false }: IconTileProps) {
   const { soft, strong } = toneColorNames[tone];
-  const backgroundColor = useThemeColors()[soft];
+  const backgroundColor = useColorTokens()[soft];
   return (
     <View
       className="items-center justify-center"

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName } from '@/theme/tokens';
-import type { Tone } from '@/theme/tones';
+import type { StatusTone } from '@/theme/tones';
 
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -16,7 +16,7 @@ export interface ListRowProps {
   titleAccessory?: ReactNode;
   subtitle?: string | null;
   icon?: IconName;
-  iconTone?: Tone;
+  iconTone?: StatusTone;
   /** Replaces `icon`, such as an Avatar. */
   leading?: ReactNode;
   /** A right-aligned figure, with `valueCaption` under it. */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SelectList } from 'react-native-dropdown-select-list';
 
 import { createSearch } from '@/lib/search';
-import { useThemeColors } from '@/theme/useThemeColors';
+import { useColorTokens } from '@/theme/useColorTokens';
 
 import { Icon } from './Icon';
 import { MIN_SEARCHABLE_COUNT, SearchField } from './SearchField';
@@ -52,7 +52,7 @@ export function OptionList<Value extends string>({
   onChange,
 }: OptionListProps<Value>) {
   const { t } = useTranslation();
-  const colors = useThemeColors();
+  const colors = useColorTokens();
   const [searchText, setSearchText] = useState('');
   const searchOptions = useMemo(() => createSearch(options, ({ label }) => label), [options]);
   const matches = searchOptions(searchText);

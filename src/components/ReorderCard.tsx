@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 
 import { playHaptic } from '@/lib/haptics';
 import { radii } from '@/theme/tokens';
-import { useThemeColors } from '@/theme/useThemeColors';
+import { useColorTokens } from '@/theme/useColorTokens';
 
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -34,7 +34,7 @@ export function ReorderCard({
   children,
 }: PropsWithChildren<ReorderCardProps>) {
   const { t } = useTranslation();
-  const colors = useThemeColors();
+  const colors = useColorTokens();
   const [isDragging, setIsDragging] = useState(false);
   const distance = useSharedValue(0);
   const distanceStyle = useAnimatedStyle(() => ({ transform: [{ translateY: distance.get() }] }));

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
-import { useThemeColors } from '@/theme/useThemeColors';
+import { useColorTokens } from '@/theme/useColorTokens';
 
 import { ListRow, type ListRowProps } from './ListRow';
 
@@ -12,7 +12,7 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
 }
 
 export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRowProps) {
-  const colors = useThemeColors();
+  const colors = useColorTokens();
   return (
     <ListRow
       {...rowProps}

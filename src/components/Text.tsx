@@ -5,7 +5,7 @@ import {
 } from 'react-native';
 
 import { type ColorName, typography } from '@/theme/tokens';
-import { useThemeColors } from '@/theme/useThemeColors';
+import { useColorTokens } from '@/theme/useColorTokens';
 
 type TextVariant = keyof typeof typography;
 
@@ -20,7 +20,7 @@ interface TextProps extends NativeTextProps {
 const TABULAR_STYLE: TextStyle = { fontVariant: ['tabular-nums'] };
 
 export function Text({ variant = 'body', color, isTabular, style, ...textProps }: TextProps) {
-  const colors = useThemeColors();
+  const colors = useColorTokens();
   const defaultColor = variant === 'caption' || variant === 'overline' ? 'textMuted' : 'text';
   return (
     <NativeText

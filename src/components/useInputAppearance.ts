@@ -1,11 +1,11 @@
 import type { TextInputProps } from 'react-native';
 
 import { fontFamilies } from '@/theme/tokens';
-import { useThemeColors } from '@/theme/useThemeColors';
+import { useColorTokens } from '@/theme/useColorTokens';
 
 /** Returns the theme's appearance props for a TextInput that sits in a bordered box. */
 export function useInputAppearance() {
-  const colors = useThemeColors();
+  const colors = useColorTokens();
   return {
     placeholderTextColor: colors.textMuted,
     cursorColor: colors.primary,

@@ -101,7 +101,7 @@ export function formatTime(instant: Instant, timezone: string, locale = getLocal
 }
 
 /** Returns "45 min", "3h" or "3h 22m". */
-export function formatDuration(totalMinutes: number): string {
+export function formatMinutes(totalMinutes: number): string {
   const wholeMinutes = Math.max(0, Math.floor(totalMinutes));
   const hours = Math.floor(wholeMinutes / 60);
   const minutes = wholeMinutes % 60;

@@ -1,7 +1,7 @@
 import {
   formatDate,
   formatDateRange,
-  formatDuration,
+  formatMinutes,
   formatInlineDay,
   formatRelativeDay,
   formatTime,
@@ -12,9 +12,9 @@ import { addDays, getMinutesBetween, getWeekStart, toInstant, toLocalDate } from
 import { decimalSchema, optionalDecimalSchema } from './fieldSchemas';
 import {
   formatDecimalInput,
-  formatMoney,
+  formatCurrency,
   formatMoneyInput,
-  formatQuantity,
+  formatMeasure,
   getCurrencySymbol,
   parseDecimal,
   roundDecimal,
@@ -109,7 +109,7 @@ describe('date formats', () => {
     [180, '3h'],
     [202.9, '3h 22m'],
   ])('writes %d minutes as %s', (minutes, expected) => {
-    expect(formatDuration(minutes)).toBe(expected);
+    expect(formatMinutes(minutes)).toBe(expected);
   });
 
   it("pads a timer's minutes and seconds", () => {
@@ -153,7 +153,7 @@ describe('numbers', () => {
     [3784.4, 'GBP', 'whole', '£3,784'],
     [0.0045, 'GBP', 'unitCost', '£0.0045'],
   ] as const)('writes %d %s at %s precision as %s', (amount, currency, precision, expected) => {
-    expect(formatMoney(amount, currency, precision)).toBe(expected);
+    expect(formatCurrency(amount, currency, precision)).toBe(expected);
   });
 
   it.each([
@@ -172,7 +172,7 @@ describe('numbers', () => {
   });
 
   it('writes a quantity that rounds to zero without a sign', () => {
-    expect(formatQuantity(-0.0001, 'kg')).toBe('0 kg');
+    expect(formatMeasure(-0.0001, 'kg')).toBe('0 kg');
   });
 });
 

@@ -42,7 +42,7 @@ export function formatNumber(
 }
 
 /** Returns "6.25 kg", or the number alone when `unitLabel` is absent. */
-export function formatQuantity(
+export function formatMeasure(
   value: number,
   unitLabel?: string | null,
   locale = getLocale(),
@@ -78,7 +78,7 @@ const MONEY_PRECISIONS = {
 
 export type MoneyPrecision = keyof typeof MONEY_PRECISIONS;
 
-export function formatMoney(
+export function formatCurrency(
   amount: number,
   currency: string,
   precision: MoneyPrecision = 'standard',
@@ -94,7 +94,7 @@ export function formatMoney(
 
 /** Returns "£" for GBP. Hermes on iOS has no `NumberFormat.formatToParts`. */
 export function getCurrencySymbol(currency: string): string {
-  return formatMoney(0, currency, 'whole').replace(formatNumber(0), '').trim();
+  return formatCurrency(0, currency, 'whole').replace(formatNumber(0), '').trim();
 }
 
 /** Spreadsheets in such a locale expect semicolons between the columns of a CSV file. */

@@ -7,7 +7,7 @@ import {
   toLocalDate,
   toLocalTime,
 } from './dates';
-import { formatMoney, getCurrencySymbol, type MoneyPrecision } from './numbers';
+import { formatCurrency, getCurrencySymbol, type MoneyPrecision } from './numbers';
 
 interface VenueSettings {
   timezone: string;
@@ -44,7 +44,7 @@ export function createVenueFormat(
       const time = formatTime(instant, timezone);
       return date === contextDate ? time : `${formatInlineDay(date, today)}, ${time}`;
     },
-    formatMoney: (amount: number, precision?: MoneyPrecision) =>
-      formatMoney(amount, currency, precision),
+    formatCurrency: (amount: number, precision?: MoneyPrecision) =>
+      formatCurrency(amount, currency, precision),
   };
 }

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/Icon';
 import { TabBarHeightContext } from '@/components/screenContexts';
 import { typography } from '@/theme/tokens';
-import { useThemeColors } from '@/theme/useThemeColors';
+import { useColorTokens } from '@/theme/useColorTokens';
 
 const TAB_BAR_HEIGHT = 58;
 
@@ -19,7 +19,7 @@ const TABS = [
 
 export function TabsLayout() {
   const { t } = useTranslation();
-  const colors = useThemeColors();
+  const colors = useColorTokens();
   const height = TAB_BAR_HEIGHT + useSafeAreaInsets().bottom;
   return (
     <TabBarHeightContext value={height}>

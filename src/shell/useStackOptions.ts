@@ -1,7 +1,7 @@
-import { useThemeColors } from '@/theme/useThemeColors';
+import { useColorTokens } from '@/theme/useColorTokens';
 
 /** Screens draw their own app bar. */
 export function useStackOptions() {
-  const { background } = useThemeColors();
+  const { background } = useColorTokens();
   return { headerShown: false, contentStyle: { backgroundColor: background } };
 }

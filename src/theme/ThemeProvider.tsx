@@ -11,7 +11,7 @@ import { ThemeProvider as PaperThemeProvider } from 'react-native-paper';
 
 import { paperThemes } from './paperTheme';
 import { ThemeScope } from './ThemeScope';
-import { useThemeName } from './useThemeColors';
+import { useThemeName } from './useColorTokens';
 
 const fonts = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };
 

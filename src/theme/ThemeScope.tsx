@@ -2,10 +2,15 @@ import { vars } from 'nativewind';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
-import { darkColors, getColorVariableName, lightColors, type ThemeColors } from './tokens';
-import { useThemeName } from './useThemeColors';
+import {
+  darkColorTokens,
+  getColorVariableName,
+  lightColorTokens,
+  type ColorTokens,
+} from './tokens';
+import { useThemeName } from './useColorTokens';
 
-function createColorVariables(colors: ThemeColors) {
+function createColorVariables(colors: ColorTokens) {
   return vars(
     Object.fromEntries(
       Object.entries(colors).map(([name, color]) => [getColorVariableName(name), color]),
@@ -14,8 +19,8 @@ function createColorVariables(colors: ThemeColors) {
 }
 
 const colorVariables = {
-  light: createColorVariables(lightColors),
-  dark: createColorVariables(darkColors),
+  light: createColorVariables(lightColorTokens),
+  dark: createColorVariables(darkColorTokens),
 };
 
 /** Defines the variables that Tailwind's colour classes read. Each native window needs one. */

@@ -1,4 +1,4 @@
-import { useThemeName } from './useThemeColors';
+import { useThemeName } from './useColorTokens';
 
 export interface Shades {
   soft: string;

@@ -1,9 +1,9 @@
 import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
-import { darkColors, fontFamilies, lightColors, type ThemeColors } from './tokens';
+import { darkColorTokens, fontFamilies, lightColorTokens, type ColorTokens } from './tokens';
 
 // Paper's Babel plugin cannot map MD3DarkTheme, so importing it would bundle every component.
-function createPaperTheme(colors: ThemeColors, { dark }: { dark: boolean }): MD3Theme {
+function createPaperTheme(colors: ColorTokens, { dark }: { dark: boolean }): MD3Theme {
   return {
     ...DefaultTheme,
     dark,
@@ -30,6 +30,6 @@ function createPaperTheme(colors: ThemeColors, { dark }: { dark: boolean }): MD3
 }
 
 export const paperThemes = {
-  light: createPaperTheme(lightColors, { dark: false }),
-  dark: createPaperTheme(darkColors, { dark: true }),
+  light: createPaperTheme(lightColorTokens, { dark: false }),
+  dark: createPaperTheme(darkColorTokens, { dark: true }),
 };

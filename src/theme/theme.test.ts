@@ -3,7 +3,7 @@ import {
   findNearestDepartmentColor,
   parseColorChannels,
 } from './departmentColors';
-import { type ColorName, darkColors, lightColors } from './tokens';
+import { type ColorName, darkColorTokens, lightColorTokens } from './tokens';
 import { toneColorNames } from './tones';
 
 const SURFACES: ColorName[] = ['background', 'surface', 'surfaceMuted'];
@@ -35,8 +35,8 @@ function getContrast(first: string, second: string): number {
 }
 
 describe.each([
-  ['light', lightColors],
-  ['dark', darkColors],
+  ['light', lightColorTokens],
+  ['dark', darkColorTokens],
 ] as const)('%s theme', (themeName, colors) => {
   it('gives all text a contrast of 4.5', () => {
     expect(

@@ -1,4 +1,4 @@
-export const lightColors = {
+export const lightColorTokens = {
   background: '#f8fafc',
   surface: '#ffffff',
   surfaceMuted: '#f1f5f9',
@@ -25,11 +25,11 @@ export const lightColors = {
   media: '#020617',
 };
 
-export type ColorName = keyof typeof lightColors;
-export type ThemeColors = Record<ColorName, string>;
+export type ColorName = keyof typeof lightColorTokens;
+export type ColorTokens = Record<ColorName, string>;
 
-export const darkColors: ThemeColors = {
-  ...lightColors,
+export const darkColorTokens: ColorTokens = {
+  ...lightColorTokens,
   background: '#0f172a',
   surface: '#1e293b',
   surfaceMuted: '#273449',

@@ -1,9 +1,9 @@
 import type { ColorName } from './tokens';
 
-export type Tone = 'neutral' | 'primary' | 'success' | 'warning' | 'danger';
+export type StatusTone = 'neutral' | 'primary' | 'success' | 'warning' | 'danger';
 
 /** A `strong` colour is readable on its `soft` colour. */
-export const toneColorNames: Record<Tone, { soft: ColorName; strong: ColorName }> = {
+export const toneColorNames: Record<StatusTone, { soft: ColorName; strong: ColorName }> = {
   neutral: { soft: 'surfaceMuted', strong: 'textMuted' },
   primary: { soft: 'primarySoft', strong: 'primary' },
   success: { soft: 'successSoft', strong: 'success' },

@@ -1,1 +1,1 @@
-export { HomeScreen as default } from '@/features/dashboard/HomeScreen';
+export { DashboardScreen as default } from '@/features/dashboard/DashboardScreen';

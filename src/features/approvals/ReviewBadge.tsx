@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { ReviewStatus } from '@/api/generated';
 import { Badge } from '@/components/Badge';
-import type { Tone } from '@/theme/tones';
+import type { StatusTone } from '@/theme/tones';
 
-const TONES: Record<ReviewStatus, Tone> = {
+const TONES: Record<ReviewStatus, StatusTone> = {
   pending: 'warning',
   approved: 'success',
   declined: 'danger',

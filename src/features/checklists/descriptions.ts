@@ -2,7 +2,7 @@ import type { ChecklistAnswerRead, ChecklistPreset, ChecklistRunRead } from '@/a
 import type { IconName } from '@/components/Icon';
 import { i18n } from '@/i18n';
 import { formatDate, formatLocalTime, formatWeekday } from '@/lib/dateFormat';
-import { formatNumber, formatQuantity } from '@/lib/numbers';
+import { formatNumber, formatMeasure } from '@/lib/numbers';
 
 import { type ChecklistItem, findAnswer, type Range } from './itemRules';
 
@@ -25,17 +25,17 @@ export function getRunSubject({ items = [], answers = [] }: Partial<ChecklistRun
 /** Returns "0 to 5 °C", or null when neither bound is set. */
 export function describeRange({ min, max, unit }: Range & { unit: string }): string | null {
   if (min !== null && max !== null) {
-    return t('range.between', { min: formatNumber(min), max: formatQuantity(max, unit) });
+    return t('range.between', { min: formatNumber(min), max: formatMeasure(max, unit) });
   }
-  if (min !== null) return t('range.atLeast', { min: formatQuantity(min, unit) });
-  return max === null ? null : t('range.atMost', { max: formatQuantity(max, unit) });
+  if (min !== null) return t('range.atLeast', { min: formatMeasure(min, unit) });
+  return max === null ? null : t('range.atMost', { max: formatMeasure(max, unit) });
 }
 
 export function describeAnswer(item: ChecklistItem, answer: ChecklistAnswerRead): string {
   const { value, photoId } = answer;
   if (item.kind === 'photo') return t(photoId ? 'answer.photoTaken' : 'answer.cleared');
   if (typeof value === 'boolean') return t(value ? 'answer.ticked' : 'answer.unticked');
-  if (typeof value === 'number') return formatQuantity(value, item.unit);
+  if (typeof value === 'number') return formatMeasure(value, item.unit);
   return value ?? t('answer.cleared');
 }
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ListRow';
 import { RequestRow } from '@/features/approvals/RequestRow';
 import { joinDetails } from '@/lib/joinDetails';
-import { formatQuantity } from '@/lib/numbers';
+import { formatMeasure } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import type { AttentionEntry } from './attentionEntries';
@@ -20,7 +20,7 @@ export function AttentionRow({ entry }: { entry: AttentionEntry }) {
         <ListRow
           icon="thermometer-outline"
           iconTone="danger"
-          title={t('attention.reading', { label, value: formatQuantity(value, unit) })}
+          title={t('attention.reading', { label, value: formatMeasure(value, unit) })}
           subtitle={joinDetails(`${memberName}, ${formatTimeOrDateTime(effectiveAt)}`, note)}
           onPress={() => router.push(`/runs/${runId}`)}
         />

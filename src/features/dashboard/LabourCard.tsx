@@ -43,7 +43,7 @@ function Comparison({ label, worked, rostered, formatValue }: ComparisonProps) {
 
 export function LabourCard({ labour: { workedHours, rosteredHours, cost } }: { labour: Labour }) {
   const { t } = useTranslation('dashboard');
-  const { formatMoney, today } = useVenueFormat();
+  const { formatCurrency, today } = useVenueFormat();
 
   return (
     <>
@@ -61,7 +61,7 @@ export function LabourCard({ labour: { workedHours, rosteredHours, cost } }: { l
               label={t('labour.cost')}
               worked={cost.worked}
               rostered={cost.rostered}
-              formatValue={(amount) => formatMoney(amount, 'whole')}
+              formatValue={(amount) => formatCurrency(amount, 'whole')}
             />
           )}
         </View>

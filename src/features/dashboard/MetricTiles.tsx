@@ -70,13 +70,13 @@ function LowStockTile({ stock: { lowStockCount, lowStockNames } }: { stock: Stoc
 
 function WasteTile({ stock }: { stock: StockSummary }) {
   const { t } = useTranslation('dashboard');
-  const { formatMoney } = useVenueFormat();
+  const { formatCurrency } = useVenueFormat();
 
   return (
     <StatTile
       label={t('tiles.wasteToday')}
-      value={formatMoney(stock.wasteCostToday)}
-      caption={t('tiles.wasteThisWeek', { cost: formatMoney(stock.wasteCostThisWeek) })}
+      value={formatCurrency(stock.wasteCostToday)}
+      caption={t('tiles.wasteThisWeek', { cost: formatCurrency(stock.wasteCostThisWeek) })}
       onPress={() => router.push('/waste/report?range=thisWeek')}
     />
   );

@@ -5,7 +5,7 @@ import type { OpenSession } from '@/api/generated';
 import { Badge } from '@/components/Badge';
 import { ListRow } from '@/components/ListRow';
 import { MemberAvatar } from '@/features/team/MemberAvatar';
-import { formatDuration } from '@/lib/dateFormat';
+import { formatMinutes } from '@/lib/dateFormat';
 import { getMinutesBetween } from '@/lib/dates';
 import { useNow } from '@/lib/useNow';
 import { useVenueFormat } from '@/store/useVenueFormat';
@@ -16,7 +16,7 @@ function SessionBadge({ session }: { session: OpenSession }) {
 
   if (session.isAwaitingOverride) return <Badge tone="warning" label={t('onShift.early')} />;
   if (session.state === 'on_break') return <Badge tone="warning" label={t('onShift.onBreak')} />;
-  return <Badge tone="success" label={formatDuration(workedMinutes)} />;
+  return <Badge tone="success" label={formatMinutes(workedMinutes)} />;
 }
 
 export function OnShiftRow({ session }: { session: OpenSession }) {

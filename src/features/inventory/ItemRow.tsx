@@ -9,7 +9,7 @@ import { ListRow } from '@/components/ListRow';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { joinDetails } from '@/lib/joinDetails';
-import { formatMoney } from '@/lib/numbers';
+import { formatCurrency } from '@/lib/numbers';
 import { useActiveVenue } from '@/store/activeVenue';
 
 import { formatStock, formatUnitCost } from './units';
@@ -18,7 +18,7 @@ export const ItemRow = memo(function ItemRow({ item }: { item: ItemRead }) {
   const { t } = useTranslation('inventory');
   const { currency } = useActiveVenue().venue;
   const { unit, par, onHand, isLowStock } = item;
-  const cost = formatUnitCost(formatMoney(item.costPerUnit, currency, 'unitCost'), unit);
+  const cost = formatUnitCost(formatCurrency(item.costPerUnit, currency, 'unitCost'), unit);
 
   return (
     <ListRow

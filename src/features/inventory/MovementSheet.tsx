@@ -24,7 +24,7 @@ interface MovementSheetProps {
 
 export function MovementSheet({ movement, onClose }: MovementSheetProps) {
   const { t } = useTranslation(['inventory', 'common']);
-  const { formatDateTime, formatMoney } = useVenueFormat();
+  const { formatDateTime, formatCurrency } = useVenueFormat();
   const canManageStock = useCanManageStock();
   const reverseMovement = useReverseMovement();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -47,9 +47,9 @@ export function MovementSheet({ movement, onClose }: MovementSheetProps) {
         <ListRow
           {...MOVEMENT_APPEARANCES[movement.kind]}
           title={getMovementTitle(movement)}
-          subtitle={formatUnitCost(formatMoney(movement.costAtTime, 'unitCost'), unit)}
+          subtitle={formatUnitCost(formatCurrency(movement.costAtTime, 'unitCost'), unit)}
           value={formatStockChange(qty, unit)}
-          valueCaption={formatMoney(movement.cost)}
+          valueCaption={formatCurrency(movement.cost)}
         />
         <ListRow
           icon="person-outline"

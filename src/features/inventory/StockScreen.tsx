@@ -24,7 +24,7 @@ const SKELETON = (
 
 export function StockScreen() {
   const { t } = useTranslation('inventory');
-  const { formatMoney } = useVenueFormat();
+  const { formatCurrency } = useVenueFormat();
   const isManager = useHasRole('manager');
   const isSupervisor = useHasRole('supervisor');
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -32,7 +32,7 @@ export function StockScreen() {
   const items = query.data ?? [];
   const summary = t(isSupervisor ? 'stock.summaryWithValue' : 'itemCount', {
     count: items.length,
-    value: formatMoney(getStockValue(items), 'whole'),
+    value: formatCurrency(getStockValue(items), 'whole'),
   });
 
   return (

@@ -2,7 +2,7 @@ import type { MovementEntry, MovementKind, WasteReason } from '@/api/generated';
 import type { IconName } from '@/components/Icon';
 import { i18n } from '@/i18n';
 import { joinDetails } from '@/lib/joinDetails';
-import type { Tone } from '@/theme/tones';
+import type { StatusTone } from '@/theme/tones';
 
 export const WASTE_REASON_ICONS: Record<WasteReason, IconName> = {
   spoiled: 'leaf-outline',
@@ -13,11 +13,12 @@ export const WASTE_REASON_ICONS: Record<WasteReason, IconName> = {
   other: 'ellipsis-horizontal',
 };
 
-export const MOVEMENT_APPEARANCES: Record<MovementKind, { icon: IconName; iconTone: Tone }> = {
-  receive: { icon: 'download-outline', iconTone: 'success' },
-  waste: { icon: 'trash-outline', iconTone: 'danger' },
-  count_adjust: { icon: 'clipboard-outline', iconTone: 'primary' },
-};
+export const MOVEMENT_APPEARANCES: Record<MovementKind, { icon: IconName; iconTone: StatusTone }> =
+  {
+    receive: { icon: 'download-outline', iconTone: 'success' },
+    waste: { icon: 'trash-outline', iconTone: 'danger' },
+    count_adjust: { icon: 'clipboard-outline', iconTone: 'primary' },
+  };
 
 export function getReasonLabel(reason: WasteReason): string {
   return i18n.t(`inventory:reasons.${reason}`);

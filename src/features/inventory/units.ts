@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { ItemRead, Unit } from '@/api/generated';
 import { i18n } from '@/i18n';
 import { decimalSchema } from '@/lib/fieldSchemas';
-import { formatNumber, formatQuantity, roundDecimal } from '@/lib/numbers';
+import { formatNumber, formatMeasure, roundDecimal } from '@/lib/numbers';
 
 export const UNITS = ['kg', 'g', 'l', 'ml', 'each', 'case'] as const satisfies Unit[];
 export const QUANTITY_DIGITS = 3;
@@ -16,7 +16,7 @@ export function getUnitLabel(unit: Unit, qty = 2): string {
 
 /** Returns "6.25 kg", "3 cases", or "18" for an item that is counted singly. */
 export function formatStock(qty: number, unit: Unit): string {
-  return unit === 'each' ? formatNumber(qty) : formatQuantity(qty, getUnitLabel(unit, qty));
+  return unit === 'each' ? formatNumber(qty) : formatMeasure(qty, getUnitLabel(unit, qty));
 }
 
 export function formatStockChange(qty: number, unit: Unit): string {

@@ -11,9 +11,9 @@ import { Text } from '@/components/Text';
 import { MemberAvatar } from '@/features/team/MemberAvatar';
 import { useActiveVenue } from '@/store/activeVenue';
 
-import { listModules, type Module } from './modules';
+import { listModules, type ModuleLink } from './modules';
 
-function ModuleCard({ name, icon, path }: Module) {
+function ModuleCard({ name, icon, path }: ModuleLink) {
   const { t } = useTranslation('more');
   const title = t(`modules.${name}.title`);
   return (

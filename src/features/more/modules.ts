@@ -3,7 +3,7 @@ import type { IconName } from '@/components/Icon';
 import type { englishResources } from '@/i18n/resources';
 import { isRoleAtLeast } from '@/store/activeVenue';
 
-export interface Module {
+export interface ModuleLink {
   name: keyof typeof englishResources.more.modules;
   icon: IconName;
   path: string;
@@ -11,7 +11,7 @@ export interface Module {
   maximumRole?: Role;
 }
 
-const MODULES: Module[] = [
+const MODULES: ModuleLink[] = [
   { name: 'timesheets', icon: 'receipt-outline', path: '/timesheets', minimumRole: 'supervisor' },
   { name: 'myHours', icon: 'time-outline', path: '/my-hours' },
   { name: 'team', icon: 'people-outline', path: '/team' },
@@ -24,7 +24,7 @@ const MODULES: Module[] = [
   { name: 'settings', icon: 'settings-outline', path: '/settings' },
 ];
 
-export function listModules(role: Role): Module[] {
+export function listModules(role: Role): ModuleLink[] {
   return MODULES.filter(
     ({ minimumRole = 'staff', maximumRole = 'owner' }) =>
       isRoleAtLeast(role, minimumRole) && isRoleAtLeast(maximumRole, role),

@@ -1,8 +1,8 @@
 import type { NotificationKind } from '@/api/generated';
 import type { IconName } from '@/components/Icon';
-import type { Tone } from '@/theme/tones';
+import type { StatusTone } from '@/theme/tones';
 
-export const KIND_APPEARANCES: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
+export const KIND_APPEARANCES: Record<NotificationKind, { icon: IconName; tone: StatusTone }> = {
   roster_change: { icon: 'calendar-outline', tone: 'primary' },
   shift_reminder: { icon: 'time-outline', tone: 'primary' },
   shift_cover: { icon: 'swap-horizontal-outline', tone: 'primary' },

@@ -10,7 +10,7 @@ import { FaultStatus } from './FaultStatus';
 import { PostByline } from './PostByline';
 import { getPostTitle, isOpenFault } from './postKinds';
 
-function StatusBadge({ post }: { post: PostRead }) {
+function PostStateBadge({ post }: { post: PostRead }) {
   const { t } = useTranslation('posts');
   if (post.isPinned) return <Badge tone="warning" icon="pin" label={t('badges.pinned')} />;
   if (isOpenFault(post)) return <Badge tone="danger" label={t('badges.open')} />;
@@ -20,7 +20,7 @@ function StatusBadge({ post }: { post: PostRead }) {
 export function PostCard({ post }: { post: PostRead }) {
   return (
     <Card>
-      <PostByline post={post} badge={<StatusBadge post={post} />} />
+      <PostByline post={post} badge={<PostStateBadge post={post} />} />
       {post.title ? (
         <Text role="heading" variant="title">
           {post.title}

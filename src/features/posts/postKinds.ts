@@ -1,11 +1,11 @@
 import type { PostKind, PostRead } from '@/api/generated';
 import type { IconName } from '@/components/Icon';
 import { i18n } from '@/i18n';
-import type { Tone } from '@/theme/tones';
+import type { StatusTone } from '@/theme/tones';
 
 export const POST_KINDS = ['announcement', 'handover', 'fault'] as const satisfies PostKind[];
 
-export const KIND_APPEARANCES: Record<PostKind, { icon: IconName; tone: Tone }> = {
+export const KIND_APPEARANCES: Record<PostKind, { icon: IconName; tone: StatusTone }> = {
   announcement: { icon: 'megaphone-outline', tone: 'warning' },
   handover: { icon: 'swap-horizontal-outline', tone: 'primary' },
   fault: { icon: 'construct-outline', tone: 'danger' },

@@ -15,7 +15,7 @@ import type { RosterSelection } from './useRosterSelection';
 export function useRosterSummary({ view, date, scope }: RosterSelection, shifts: ShiftRead[]) {
   const { t } = useTranslation('roster');
   const { member } = useActiveVenue();
-  const { formatMoney } = useVenueFormat();
+  const { formatCurrency } = useVenueFormat();
   const isManager = useHasRole('manager');
   const { data: cost } = useQuery({
     ...getPlannedCostOptions({ query: scope }),
@@ -38,7 +38,7 @@ export function useRosterSummary({ view, date, scope }: RosterSelection, shifts:
   return joinDetails(
     hours,
     amount
-      ? t('summary.cost', { amount: formatMoney(amount, 'whole') })
+      ? t('summary.cost', { amount: formatCurrency(amount, 'whole') })
       : t('summary.people', { count: countMembers(shownShifts) }),
     missingRateCount > 0 && t('summary.missingRates', { count: missingRateCount }),
   );

@@ -23,7 +23,7 @@ import { RateSheet } from './RateSheet';
 
 export function RateHistory({ member, canEdit }: { member: TeamMemberRead; canEdit: boolean }) {
   const { t } = useTranslation(['team', 'common']);
-  const { today, formatMoney } = useVenueFormat();
+  const { today, formatCurrency } = useVenueFormat();
   const query = useQuery(listMemberRatesOptions({ path: { member_id: member.id } }));
   const [isEditing, setIsEditing] = useState(false);
   const [deletedRateId, setDeletedRateId] = useState<string | null>(null);
@@ -39,7 +39,7 @@ export function RateHistory({ member, canEdit }: { member: TeamMemberRead; canEd
   function renderRate(rate: MemberRateRead, _index: number, rates: MemberRateRead[]) {
     const startingRate = rates.at(-1);
     const currentRate = rates.find(({ effectiveDate }) => effectiveDate <= today) ?? startingRate;
-    const amount = formatMoney(rate.hourlyRate, 'unitCost');
+    const amount = formatCurrency(rate.hourlyRate, 'unitCost');
     const date = formatDate(rate.effectiveDate, 'withYear');
     return (
       <ListRow

@@ -5,9 +5,9 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { Badge } from '@/components/Badge';
 import { Text } from '@/components/Text';
-import { formatDuration, formatTimer } from '@/lib/dateFormat';
+import { formatMinutes, formatTimer } from '@/lib/dateFormat';
 import { getMinutesBetween } from '@/lib/dates';
-import { useThemeColors } from '@/theme/useThemeColors';
+import { useColorTokens } from '@/theme/useColorTokens';
 
 import { getDurationMs } from './clockState';
 import { STATE_TONES } from './punchStyles';
@@ -35,14 +35,14 @@ function useCaption({ session, state, nowMs }: Clock): string {
   const isOnBreak = state === 'on_break';
   const minutes =
     getDurationMs(session, isOnBreak ? 'on_shift' : 'on_break', nowMs) / millisecondsInMinute;
-  const duration = formatDuration(minutes);
+  const duration = formatMinutes(minutes);
   if (isOnBreak) return t('dial.onBreak', { duration });
   return minutes >= 1 ? t('dial.workedWithBreak', { duration }) : t('dial.worked');
 }
 
 export function ClockDial({ clock }: { clock: Clock }) {
   const { t } = useTranslation('time_clock');
-  const colors = useThemeColors();
+  const colors = useColorTokens();
   const caption = useCaption(clock);
   const { session, state } = clock;
   const ring = { cx: CENTER, cy: CENTER, r: RADIUS, strokeWidth: STROKE_WIDTH, fill: 'none' };

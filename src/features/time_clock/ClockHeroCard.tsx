@@ -7,7 +7,7 @@ import { HeroCard } from '@/components/HeroCard';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { TextLink } from '@/components/TextLink';
-import { formatDuration } from '@/lib/dateFormat';
+import { formatMinutes } from '@/lib/dateFormat';
 import { getMinutesBetween } from '@/lib/dates';
 import { joinDetails } from '@/lib/joinDetails';
 import { useVenueFormat } from '@/store/useVenueFormat';
@@ -36,7 +36,7 @@ function useHeroText({ query, session, state, shift, nextShift, nowMs }: Clock) 
     const minutes = Math.ceil(getMinutesBetween(nowMs, start));
     if (minutes <= 0) return t('hero.shiftStarted');
     return minutes <= COUNTDOWN_MINUTES
-      ? t('hero.nextShiftIn', { duration: formatDuration(minutes) })
+      ? t('hero.nextShiftIn', { duration: formatMinutes(minutes) })
       : t('hero.nextShiftOn', { day: formatDay(toLocalDate(start)) });
   }
 

@@ -4,7 +4,7 @@ import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { formatDuration } from '@/lib/dateFormat';
+import { formatMinutes } from '@/lib/dateFormat';
 import { useNow } from '@/lib/useNow';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
@@ -26,7 +26,7 @@ function ClockOutDialog({ session, actions }: { session: ClockSession; actions: 
       isVisible={isFocused}
       title={t('clockOut.title')}
       message={t(isOnBreak ? 'clockOut.messageOnBreak' : 'clockOut.message', {
-        duration: formatDuration(workedMs / millisecondsInMinute),
+        duration: formatMinutes(workedMs / millisecondsInMinute),
         time: formatTime(session.clockIn.effectiveAt),
       })}
       confirmLabel={t('actions.out')}

@@ -24,7 +24,7 @@ interface ApproveButtonProps {
 
 export function ApproveButton({ label, week, timesheets }: ApproveButtonProps) {
   const { t } = useTranslation('timesheets');
-  const { today, formatMoney } = useVenueFormat();
+  const { today, formatCurrency } = useVenueFormat();
   // A snapshot, so that a live update cannot change the totals that the manager confirms.
   const [reviewed, setReviewed] = useState<readonly TimesheetWeek[]>([]);
   const mutation = useApiMutation({
@@ -35,7 +35,7 @@ export function ApproveButton({ label, week, timesheets }: ApproveButtonProps) {
     onSettled: () => setReviewed([]),
   });
   const { hours, cost, missingRateCount } = sumTimesheets(reviewed);
-  const totals = joinDetails(formatHours(hours), cost !== null && formatMoney(cost));
+  const totals = joinDetails(formatHours(hours), cost !== null && formatCurrency(cost));
   const isWeekOver = week.endDate < today;
 
   function approveReviewed() {

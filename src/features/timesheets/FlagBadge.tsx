@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { TimesheetFlag } from '@/api/generated';
 import { Badge } from '@/components/Badge';
-import type { Tone } from '@/theme/tones';
+import type { StatusTone } from '@/theme/tones';
 
-const FLAG_TONES: Record<TimesheetFlag, Tone> = {
+const FLAG_TONES: Record<TimesheetFlag, StatusTone> = {
   missing_clock_out: 'danger',
   pending_request: 'warning',
   on_shift: 'success',

@@ -5,7 +5,7 @@ import type { TimesheetWeek } from '@/api/generated';
 import { Badge } from '@/components/Badge';
 import { ListRow } from '@/components/ListRow';
 import { MemberAvatar } from '@/features/team/MemberAvatar';
-import { formatDuration } from '@/lib/dateFormat';
+import { formatMinutes } from '@/lib/dateFormat';
 import { joinDetails } from '@/lib/joinDetails';
 import { formatHours, formatPlannedHours } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
@@ -14,12 +14,12 @@ import { FlagBadge } from './FlagBadge';
 
 export function TimesheetRow({ timesheet }: { timesheet: TimesheetWeek }) {
   const { t } = useTranslation('timesheets');
-  const { formatMoney } = useVenueFormat();
+  const { formatCurrency } = useVenueFormat();
   const { displayName, workSessions, breakMinutes, overtimeHours, cost } = timesheet;
   const flags = timesheet.flags.filter((flag) => flag !== 'on_shift');
   const details = [
     t('shiftCount', { count: workSessions.length }),
-    breakMinutes > 0 && t('break', { duration: formatDuration(breakMinutes) }),
+    breakMinutes > 0 && t('break', { duration: formatMinutes(breakMinutes) }),
     overtimeHours > 0 && t('overtime', { hours: formatHours(overtimeHours) }),
   ];
   const badges =
@@ -39,7 +39,7 @@ export function TimesheetRow({ timesheet }: { timesheet: TimesheetWeek }) {
           : t('rostered', { time: formatPlannedHours(timesheet.rosteredHours) })
       }
       value={formatHours(timesheet.hours)}
-      valueCaption={cost === null ? undefined : formatMoney(cost)}
+      valueCaption={cost === null ? undefined : formatCurrency(cost)}
       onPress={() => router.push(`/timesheets/${timesheet.memberId}?date=${timesheet.weekStart}`)}
     >
       {badges}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { TimesheetWeek } from '@/api/generated';
 import { ListSkeleton, Skeleton } from '@/components/Skeleton';
 import { StatTile } from '@/components/StatTile';
-import { formatDuration } from '@/lib/dateFormat';
+import { formatMinutes } from '@/lib/dateFormat';
 import { formatHours, formatNumber, formatPlannedHours } from '@/lib/numbers';
 import { useHasRole } from '@/store/activeVenue';
 import { useVenueFormat } from '@/store/useVenueFormat';
@@ -22,7 +22,7 @@ interface WeekTilesProps {
 /** Hours against the roster, beside the cost for a manager and the breaks for anyone else. */
 export function WeekTiles({ timesheets, caption }: WeekTilesProps) {
   const { t } = useTranslation('timesheets');
-  const { formatMoney } = useVenueFormat();
+  const { formatCurrency } = useVenueFormat();
   const isManager = useHasRole('manager');
   const { hours, rosteredHours, breakMinutes, cost, missingRateCount } = sumTimesheets(timesheets);
   const isTeamTotal = timesheets.length > 1;
@@ -41,14 +41,14 @@ export function WeekTiles({ timesheets, caption }: WeekTilesProps) {
       {isManager ? (
         <StatTile
           label={t('tiles.cost')}
-          value={cost === null ? '–' : formatMoney(cost, isTeamTotal ? 'whole' : 'standard')}
+          value={cost === null ? '–' : formatCurrency(cost, isTeamTotal ? 'whole' : 'standard')}
           caption={
             missingRateCount ? t('tiles.ratesMissing', { count: missingRateCount }) : caption
           }
           captionColor={missingRateCount ? 'warning' : undefined}
         />
       ) : (
-        <StatTile label={t('tiles.breaks')} value={formatDuration(breakMinutes)} />
+        <StatTile label={t('tiles.breaks')} value={formatMinutes(breakMinutes)} />
       )}
     </View>
   );

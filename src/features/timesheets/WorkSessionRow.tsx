@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { WorkSessionRead } from '@/api/generated';
 import { DateTile } from '@/components/DateTile';
 import { ListRow } from '@/components/ListRow';
-import { formatDuration } from '@/lib/dateFormat';
+import { formatMinutes } from '@/lib/dateFormat';
 import { formatHours } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
@@ -16,11 +16,11 @@ interface WorkSessionRowProps {
 
 export function WorkSessionRow({ session, onPress }: WorkSessionRowProps) {
   const { t } = useTranslation('timesheets');
-  const { formatTime, formatTimeRange, formatMoney } = useVenueFormat();
+  const { formatTime, formatTimeRange, formatCurrency } = useVenueFormat();
   const { clockInAt, clockOutAt, shiftStart, shiftEnd, breakMinutes, hours, cost, flags } = session;
   const details = [
     shiftStart && shiftEnd && t('rostered', { time: formatTimeRange(shiftStart, shiftEnd) }),
-    breakMinutes > 0 && t('break', { duration: formatDuration(breakMinutes) }),
+    breakMinutes > 0 && t('break', { duration: formatMinutes(breakMinutes) }),
   ];
   return (
     <ListRow
@@ -32,7 +32,7 @@ export function WorkSessionRow({ session, onPress }: WorkSessionRowProps) {
       }
       subtitle={details.filter(Boolean).join('\n')}
       value={hours === null ? undefined : formatHours(hours)}
-      valueCaption={cost === null ? undefined : formatMoney(cost)}
+      valueCaption={cost === null ? undefined : formatCurrency(cost)}
       onPress={onPress}
     >
       {flags.length > 0 && flags.map((flag) => <FlagBadge key={flag} flag={flag} />)}

@@ -35,7 +35,7 @@ const QTY_STEPS_BY_UNIT: Record<Unit, number> = {
 
 function WasteForm({ items }: { items: ItemRead[] }) {
   const { t } = useTranslation(['waste', 'inventory']);
-  const { formatMoney } = useVenueFormat();
+  const { formatCurrency } = useVenueFormat();
   const isManager = useHasRole('manager');
   const { itemId, answerId } = useLocalSearchParams<{ itemId?: string; answerId?: string }>();
   const recentItems = useRecentItems(items);
@@ -68,10 +68,10 @@ function WasteForm({ items }: { items: ItemRead[] }) {
         <TotalFooter
           caption={
             item
-              ? `${formatStock(qty, item.unit)} × ${formatMoney(item.costPerUnit, 'unitCost')}`
+              ? `${formatStock(qty, item.unit)} × ${formatCurrency(item.costPerUnit, 'unitCost')}`
               : t('form.cost')
           }
-          total={formatMoney(qty * (item?.costPerUnit ?? 0))}
+          total={formatCurrency(qty * (item?.costPerUnit ?? 0))}
           action={{ label: t('form.save'), isLoading: waste.isPending, onPress: submitForm }}
         />
       }

@@ -13,7 +13,7 @@ import { QueryView } from '@/components/QueryView';
 import { Skeleton } from '@/components/Skeleton';
 import { resolveRangePreset } from '@/lib/dateRanges';
 import { joinDetails } from '@/lib/joinDetails';
-import { formatQuantity } from '@/lib/numbers';
+import { formatMeasure } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import type { ChecklistItem } from '../itemRules';
@@ -29,7 +29,7 @@ function ReadingRow({ reading }: { reading: ChecklistReading }) {
       subtitle={joinDetails(reading.memberName, reading.note)}
       icon={reading.outOfRange ? 'warning-outline' : undefined}
       iconTone="danger"
-      value={formatQuantity(reading.value, reading.unit)}
+      value={formatMeasure(reading.value, reading.unit)}
       onPress={() => router.push(`/runs/${reading.runId}`)}
     />
   );

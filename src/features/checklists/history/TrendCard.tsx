@@ -6,7 +6,7 @@ import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { joinDetails } from '@/lib/joinDetails';
-import { formatQuantity, roundDecimal } from '@/lib/numbers';
+import { formatMeasure, roundDecimal } from '@/lib/numbers';
 
 import { describeRange } from '../descriptions';
 import type { ChecklistItem } from '../itemRules';
@@ -26,8 +26,8 @@ export function TrendCard({
   const allowedRange = describeRange(item);
   const summary = joinDetails(
     t('trend.extremes', {
-      lowest: formatQuantity(Math.min(...values), item.unit),
-      highest: formatQuantity(Math.max(...values), item.unit),
+      lowest: formatMeasure(Math.min(...values), item.unit),
+      highest: formatMeasure(Math.max(...values), item.unit),
     }),
     t('trend.readingCount', { count: readings.length }),
   );
@@ -37,7 +37,7 @@ export function TrendCard({
       <View className="gap-0.5">
         <Text variant="overline">{t('trend.average')}</Text>
         <View className="flex-row flex-wrap items-center gap-2">
-          <Text variant="figure">{formatQuantity(roundDecimal(average, 1), item.unit)}</Text>
+          <Text variant="figure">{formatMeasure(roundDecimal(average, 1), item.unit)}</Text>
           {outOfRangeCount > 0 ? (
             <Badge
               tone="danger"

@@ -8,7 +8,7 @@ import { formatDate } from '@/lib/dateFormat';
 import { formatNumber } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
 import { typography } from '@/theme/tokens';
-import { useThemeColors } from '@/theme/useThemeColors';
+import { useColorTokens } from '@/theme/useColorTokens';
 
 import type { Range } from '../itemRules';
 
@@ -27,7 +27,7 @@ interface TrendChartProps {
 
 /** The readings over time, on a band that marks the allowed range. */
 export function TrendChart({ readings, range, label }: TrendChartProps) {
-  const colors = useThemeColors();
+  const colors = useColorTokens();
   const { toLocalDate } = useVenueFormat();
   const [width, setWidth] = useState(0);
 

@@ -11,7 +11,7 @@ import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { TEXT_LIMITS } from '@/lib/fieldSchemas';
 import { typography } from '@/theme/tokens';
-import { useThemeColors } from '@/theme/useThemeColors';
+import { useColorTokens } from '@/theme/useColorTokens';
 
 import { describeRange } from '../descriptions';
 import { type AnswerDraft, appendSentence } from './answerDraft';
@@ -71,7 +71,7 @@ function CorrectiveActionFields({ draft, editor }: AnswerCardProps) {
 /** The number or text item that is open for typing. */
 export function AnswerCard({ draft, editor }: AnswerCardProps) {
   const { t } = useTranslation('checklists');
-  const colors = useThemeColors();
+  const colors = useColorTokens();
   const { item } = draft;
   const fieldProps = {
     label: item.label,

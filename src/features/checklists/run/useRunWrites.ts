@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ChecklistAnswerCreate } from '@/api/generated';
 import { playHaptic } from '@/lib/haptics';
 import { joinDetails } from '@/lib/joinDetails';
-import { formatQuantity } from '@/lib/numbers';
+import { formatMeasure } from '@/lib/numbers';
 import { useQueuedWrite } from '@/offline/useQueuedWrite';
 
 import type { ChecklistItem } from '../itemRules';
@@ -36,7 +36,7 @@ export function useRunWrites(run: Run, isUnstarted: boolean) {
 
   async function saveAnswer(item: ChecklistItem, input: AnswerInput): Promise<boolean> {
     const { value, note } = input;
-    const text = typeof value === 'number' ? formatQuantity(value, item.unit) : value;
+    const text = typeof value === 'number' ? formatMeasure(value, item.unit) : value;
     playHaptic('selection');
     startRun();
     const outcome = await submitWrite({

@@ -24,7 +24,7 @@ interface ItemHistoryProps {
 
 export function ItemHistory({ itemId, header }: ItemHistoryProps) {
   const { t } = useTranslation('inventory');
-  const { formatDateTime, formatMoney } = useVenueFormat();
+  const { formatDateTime, formatCurrency } = useVenueFormat();
   const [openMovement, setOpenMovement] = useState<MovementEntry>();
   const path = { item_id: itemId };
   const query = useInfiniteQuery({
@@ -64,7 +64,7 @@ export function ItemHistory({ itemId, header }: ItemHistoryProps) {
             }
             subtitle={formatDateTime(movement.effectiveAt)}
             value={formatStockChange(movement.qty, movement.unit)}
-            valueCaption={formatMoney(movement.cost)}
+            valueCaption={formatCurrency(movement.cost)}
             onPress={() => setOpenMovement(movement)}
           />
         )}

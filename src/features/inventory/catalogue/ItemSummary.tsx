@@ -10,7 +10,7 @@ import { formatStock, formatUnitCost } from '../units';
 
 export function ItemSummary({ item }: { item: ItemRead }) {
   const { t } = useTranslation('inventory');
-  const { formatMoney } = useVenueFormat();
+  const { formatCurrency } = useVenueFormat();
   const { par, unit, isLowStock } = item;
   const parCaption = t(isLowStock ? 'detail.belowPar' : 'par', {
     quantity: formatStock(par, unit),
@@ -26,8 +26,8 @@ export function ItemSummary({ item }: { item: ItemRead }) {
       />
       <StatTile
         label={t('detail.value')}
-        value={formatMoney(getStockValue([item]))}
-        caption={formatUnitCost(formatMoney(item.costPerUnit, 'unitCost'), unit)}
+        value={formatCurrency(getStockValue([item]))}
+        caption={formatUnitCost(formatCurrency(item.costPerUnit, 'unitCost'), unit)}
       />
     </View>
   );

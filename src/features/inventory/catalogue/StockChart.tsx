@@ -7,7 +7,7 @@ import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { createScale } from '@/lib/chartScale';
 import { formatDate } from '@/lib/dateFormat';
-import { useThemeColors } from '@/theme/useThemeColors';
+import { useColorTokens } from '@/theme/useColorTokens';
 
 import { formatStock } from '../units';
 
@@ -17,7 +17,7 @@ const PADDING = 4;
 /** The closing stock of each recent day, as steps against a dashed line at par. */
 export function StockChart({ item }: { item: ItemDetail }) {
   const { t } = useTranslation(['inventory', 'common']);
-  const colors = useThemeColors();
+  const colors = useColorTokens();
   const { stockLevels, par, unit } = item;
   const quantities = stockLevels.map(({ onHand }) => onHand);
   const [minQty, maxQty] = [Math.min(...quantities), Math.max(...quantities)];

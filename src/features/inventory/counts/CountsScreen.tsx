@@ -20,7 +20,7 @@ import { CountAreas } from './CountAreas';
 
 function CountList({ items }: { items: ItemRead[] }) {
   const { t } = useTranslation('inventory');
-  const { formatDateTime, formatMoney } = useVenueFormat();
+  const { formatDateTime, formatCurrency } = useVenueFormat();
   const query = useInfiniteQuery({
     ...listStockCountsInfiniteOptions(),
     ...CURSOR_PAGINATION,
@@ -49,7 +49,7 @@ function CountList({ items }: { items: ItemRead[] }) {
           <ListRow
             title={count.area || t('noArea')}
             subtitle={joinDetails(formatDateTime(count.completedAt), count.memberName)}
-            value={formatMoney(count.varianceCost)}
+            value={formatCurrency(count.varianceCost)}
             valueCaption={t('itemCount', { count: count.lineCount })}
             onPress={() => router.push(`/stock-counts/${count.id}`)}
           />

@@ -17,7 +17,7 @@ import { formatStock, formatStockChange } from '../units';
 
 function VarianceRow({ line }: { line: CountLineRead }) {
   const { t } = useTranslation('inventory');
-  const { formatMoney } = useVenueFormat();
+  const { formatCurrency } = useVenueFormat();
   const counted = formatStock(line.counted, line.unit);
   const expected = formatStock(line.expected, line.unit);
   const rowProps = { title: line.itemName, onPress: () => router.push(`/items/${line.itemId}`) };
@@ -27,14 +27,14 @@ function VarianceRow({ line }: { line: CountLineRead }) {
       {...rowProps}
       subtitle={t('variance.line', { counted, expected })}
       value={formatStockChange(line.variance, line.unit)}
-      valueCaption={formatMoney(line.varianceCost)}
+      valueCaption={formatCurrency(line.varianceCost)}
     />
   );
 }
 
 function VarianceList({ count, onRefresh }: { count: CountRead; onRefresh: () => unknown }) {
   const { t } = useTranslation('inventory');
-  const { formatMoney } = useVenueFormat();
+  const { formatCurrency } = useVenueFormat();
   const lines = [...count.lines].sort(
     (left, right) => Math.abs(right.varianceCost) - Math.abs(left.varianceCost),
   );
@@ -47,7 +47,7 @@ function VarianceList({ count, onRefresh }: { count: CountRead; onRefresh: () =>
         <View className="flex-row gap-3">
           <StatTile
             label={t('variance.total')}
-            value={formatMoney(count.varianceCost)}
+            value={formatCurrency(count.varianceCost)}
             caption={t(`variance.${count.varianceCost === 0 ? 'none' : direction}`)}
             captionColor={count.varianceCost < 0 ? 'danger' : undefined}
           />

@@ -22,7 +22,7 @@ interface DeliveryLineCardProps {
 
 export function DeliveryLineCard({ control, index, item, onRemove }: DeliveryLineCardProps) {
   const { t } = useTranslation('inventory');
-  const { formatMoney } = useVenueFormat();
+  const { formatCurrency } = useVenueFormat();
   const isManager = useHasRole('manager');
   const { name } = item;
 
@@ -50,7 +50,7 @@ export function DeliveryLineCard({ control, index, item, onRemove }: DeliveryLin
             name={`lines.${index}.costPerUnit`}
             label={t('delivery.cost')}
             aria-label={t('delivery.costOf', { name })}
-            placeholder={formatMoney(item.costPerUnit, 'unitCost')}
+            placeholder={formatCurrency(item.costPerUnit, 'unitCost')}
             className="flex-1"
           />
         )}

@@ -30,7 +30,7 @@ function suggestItems(items: ItemRead[], supplier: string | undefined): ItemRead
 
 function DeliveryForm({ items }: { items: ItemRead[] }) {
   const { t } = useTranslation('inventory');
-  const { formatMoney } = useVenueFormat();
+  const { formatCurrency } = useVenueFormat();
   const { itemId } = useLocalSearchParams<{ itemId?: string }>();
   const [defaultValues] = useState(() => ({
     note: '',
@@ -62,7 +62,7 @@ function DeliveryForm({ items }: { items: ItemRead[] }) {
       footer={
         <TotalFooter
           caption={t('itemCount', { count: fields.length })}
-          total={formatMoney(totalCost)}
+          total={formatCurrency(totalCost)}
           action={{
             label: t('delivery.save'),
             isLoading: receive.isPending,

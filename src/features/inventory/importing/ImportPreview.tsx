@@ -33,11 +33,11 @@ function ErrorRow({ error }: { error: RowError }) {
 
 function PreviewRow({ row }: { row: ImportedRow }) {
   const { t } = useTranslation('inventory');
-  const { formatMoney } = useVenueFormat();
+  const { formatCurrency } = useVenueFormat();
   const { unit, openingStock } = row;
   const details = [
     row.par > 0 && t('par', { quantity: formatStock(row.par, unit) }),
-    formatUnitCost(formatMoney(row.costPerUnit, 'unitCost'), unit),
+    formatUnitCost(formatCurrency(row.costPerUnit, 'unitCost'), unit),
     row.area,
     row.supplier,
   ];

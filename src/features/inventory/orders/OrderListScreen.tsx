@@ -25,7 +25,7 @@ import { formatOrder } from './orderText';
 function OrderList({ lowItems }: { lowItems: ItemRead[] }) {
   const { t } = useTranslation(['inventory', 'common']);
   const { venue } = useActiveVenue();
-  const { today, formatMoney } = useVenueFormat();
+  const { today, formatCurrency } = useVenueFormat();
   const { files } = useDeviceServices();
   const [textsByItemId, setTextsByItemId] = useState<Record<string, string>>({});
   const [supplier, setSupplier] = useState<string>();
@@ -67,7 +67,7 @@ function OrderList({ lowItems }: { lowItems: ItemRead[] }) {
   const footer = (
     <TotalFooter
       caption={t('itemCount', { count: orderedItems.length })}
-      total={formatMoney(totalCost)}
+      total={formatCurrency(totalCost)}
       action={{
         label: t('order.share'),
         isDisabled: orderedItems.length === 0 || visibleItems.some(isInvalid),

@@ -12,11 +12,11 @@ import { formatDate } from '@/lib/dateFormat';
 import { joinDetails } from '@/lib/joinDetails';
 import { formatPlannedHours } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
-import type { Tone } from '@/theme/tones';
+import type { StatusTone } from '@/theme/tones';
 
 import { useRosterLookups } from '../useRosterLookups';
 
-const STATUS_TONES: Record<ShiftStatus, Tone> = {
+const STATUS_TONES: Record<ShiftStatus, StatusTone> = {
   draft: 'neutral',
   published: 'success',
   cancelled: 'danger',

@@ -36,7 +36,7 @@ function WarningList({ warnings, onClose }: { warnings: RosterWarning[]; onClose
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const groups = groupWarnings(warnings);
 
-  function openShift(shiftId: string) {
+  function showShift(shiftId: string) {
     onClose();
     router.push(`/shifts/${shiftId}`);
   }
@@ -52,7 +52,7 @@ function WarningList({ warnings, onClose }: { warnings: RosterWarning[]; onClose
       />
       <RowGroup>
         {groups.slice(0, visibleCount).map((group, index) => (
-          <WarningRow key={index} {...group} onOpenShift={openShift} />
+          <WarningRow key={index} {...group} onOpenShift={showShift} />
         ))}
       </RowGroup>
       {groups.length > visibleCount && (

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { radii } from '@/theme/tokens';
-import { useThemeColors } from '@/theme/useThemeColors';
+import { useColorTokens } from '@/theme/useColorTokens';
 
 import { findCellAt, type GridLayout, type Point, SLOT_HEIGHT } from './gridLayout';
 import { ShiftBlock } from './ShiftBlock';
@@ -27,7 +27,7 @@ interface DragLayerProps {
 export function DragLayer(props: DragLayerProps) {
   const { drag, layout, viewportHeight, timezone, pointer, scrollOffset, onScrollTo } = props;
   const { pointerOffset, position } = drag;
-  const colors = useThemeColors();
+  const colors = useColorTokens();
 
   useEffect(() => {
     const lastFrame = layout.rowFrames.at(-1);

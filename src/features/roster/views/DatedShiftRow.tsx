@@ -7,7 +7,7 @@ import { formatPlannedHours } from '@/lib/numbers';
 import { useActiveVenue } from '@/store/activeVenue';
 import { useVenueFormat } from '@/store/useVenueFormat';
 import { useDepartmentShades } from '@/theme/departmentColors';
-import { useThemeColors } from '@/theme/useThemeColors';
+import { useColorTokens } from '@/theme/useColorTokens';
 
 import { openShiftDetail } from '../openShiftDetail';
 import { useRosterLookups } from '../useRosterLookups';
@@ -16,7 +16,7 @@ import { ShiftBadge } from './ShiftBadge';
 /** Today is filled, a past day is muted, and a later day has its department's colour. */
 function ShiftDateTile({ date, color }: { date: string; color: string | undefined }) {
   const { today } = useVenueFormat();
-  const colors = useThemeColors();
+  const colors = useColorTokens();
   const departmentShades = useDepartmentShades(color);
   const todayShades = { soft: colors.primary, strong: colors.onPrimary };
   const otherDayShades = date < today ? undefined : departmentShades;

@@ -16,7 +16,7 @@ interface BreakdownRowProps {
 
 /** One line of a breakdown: a cost and a bar that compares it with the highest. */
 export function BreakdownRow({ label, detail, cost, maxCost = cost, onPress }: BreakdownRowProps) {
-  const { formatMoney } = useVenueFormat();
+  const { formatCurrency } = useVenueFormat();
   return (
     <Touchable onPress={onPress} contentClassName="min-h-11 justify-center gap-1.5 px-3.5 py-2">
       <View className="flex-row items-baseline gap-2">
@@ -27,7 +27,7 @@ export function BreakdownRow({ label, detail, cost, maxCost = cost, onPress }: B
           {detail}
         </Text>
         <Text variant="label" isTabular className="shrink-0">
-          {formatMoney(cost)}
+          {formatCurrency(cost)}
         </Text>
       </View>
       <View aria-hidden>

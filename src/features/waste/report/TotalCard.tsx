@@ -25,7 +25,7 @@ function ChangeBadge({ ratio }: { ratio: number }) {
 
 export function TotalCard({ report }: { report: WasteReport }) {
   const { t } = useTranslation('waste');
-  const { today, formatMoney } = useVenueFormat();
+  const { today, formatCurrency } = useVenueFormat();
   const { totalCost, previousTotalCost, byDay } = report;
   // Days still to come would make any change look like a fall.
   const isComparable = previousTotalCost > 0 && byDay.every(({ date }) => date <= today);
@@ -36,12 +36,12 @@ export function TotalCard({ report }: { report: WasteReport }) {
         <Text variant="overline">{t('report.total')}</Text>
         <View className="flex-row flex-wrap items-center gap-x-2">
           <Text variant="figure" isTabular>
-            {formatMoney(totalCost)}
+            {formatCurrency(totalCost)}
           </Text>
           {isComparable && <ChangeBadge ratio={totalCost / previousTotalCost - 1} />}
         </View>
         <Text variant="caption">
-          {t('report.previous', { count: byDay.length, cost: formatMoney(previousTotalCost) })}
+          {t('report.previous', { count: byDay.length, cost: formatCurrency(previousTotalCost) })}
         </Text>
       </View>
       {totalCost > 0 && byDay.length > 1 && <WasteChart days={byDay} />}

@@ -7,7 +7,7 @@ import { Text } from '@/components/Text';
 import { formatDate, formatDateRange } from '@/lib/dateFormat';
 import { useVenueFormat } from '@/store/useVenueFormat';
 import { typography } from '@/theme/tokens';
-import { useThemeColors } from '@/theme/useThemeColors';
+import { useColorTokens } from '@/theme/useColorTokens';
 
 import { buildChartBars, getBarPeriod } from './chartBars';
 import { openEntries } from './openEntries';
@@ -22,8 +22,8 @@ const MAX_LABEL_LENGTH = 6;
 
 export function WasteChart({ days }: { days: DayTotal[] }) {
   const { t } = useTranslation('waste');
-  const colors = useThemeColors();
-  const { weekStartDay, formatMoney } = useVenueFormat();
+  const colors = useColorTokens();
+  const { weekStartDay, formatCurrency } = useVenueFormat();
   const period = getBarPeriod(days.length);
   const bars = buildChartBars(days, weekStartDay);
   const highestBar = bars.reduce((highest, bar) => (bar.cost > highest.cost ? bar : highest));
@@ -31,7 +31,7 @@ export function WasteChart({ days }: { days: DayTotal[] }) {
   const barPercent = Math.min(slotPercent * BAR_WIDTH_RATIO, MAX_BAR_WIDTH_PERCENT);
   const hasWeekdayAxis = period === 'day' && bars.length <= MAX_LABELLED_BAR_COUNT;
   const hasValueLabels =
-    hasWeekdayAxis && formatMoney(highestBar.cost, 'whole').length <= MAX_LABEL_LENGTH;
+    hasWeekdayAxis && formatCurrency(highestBar.cost, 'whole').length <= MAX_LABEL_LENGTH;
   const getBarHeight = (cost: number) =>
     Math.max(MIN_BAR_HEIGHT, (cost / highestBar.cost) * (HEIGHT - LABEL_HEIGHT));
   const getBarColor = (cost: number) =>
@@ -64,7 +64,7 @@ export function WasteChart({ days }: { days: DayTotal[] }) {
                     fontFamily={typography.micro.fontFamily}
                     fontSize={typography.micro.fontSize}
                   >
-                    {formatMoney(cost, cost < 1 ? 'standard' : 'whole')}
+                    {formatCurrency(cost, cost < 1 ? 'standard' : 'whole')}
                   </SvgText>
                 )}
               </G>
@@ -76,7 +76,7 @@ export function WasteChart({ days }: { days: DayTotal[] }) {
             <Pressable
               key={range.startDate}
               role="button"
-              aria-label={`${formatDateRange(range)}, ${formatMoney(cost)}`}
+              aria-label={`${formatDateRange(range)}, ${formatCurrency(cost)}`}
               onPress={() => openEntries(range)}
               className="flex-1 active:bg-surface active:opacity-40"
             />
@@ -108,7 +108,7 @@ export function WasteChart({ days }: { days: DayTotal[] }) {
         <Text variant="caption" color="text">
           {t(`report.highest.${period}`, {
             dates: formatDateRange(highestBar),
-            cost: formatMoney(highestBar.cost),
+            cost: formatCurrency(highestBar.cost),
           })}
         </Text>
       )}

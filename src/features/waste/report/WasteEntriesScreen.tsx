@@ -23,7 +23,7 @@ import { useVenueFormat } from '@/store/useVenueFormat';
 import type { EntryFilter } from './openEntries';
 
 function EntryRow({ entry, onPress }: { entry: MovementEntry; onPress: () => void }) {
-  const { formatMoney, formatTime } = useVenueFormat();
+  const { formatCurrency, formatTime } = useVenueFormat();
   const reason = entry.reason ?? 'other';
   const details = [formatTime(entry.effectiveAt), getReasonLabel(reason), entry.note];
   return (
@@ -34,7 +34,7 @@ function EntryRow({ entry, onPress }: { entry: MovementEntry; onPress: () => voi
         entry.photoId !== null && <Icon name="image-outline" size={16} color="textMuted" />
       }
       subtitle={joinDetails(...details)}
-      value={formatMoney(entry.cost)}
+      value={formatCurrency(entry.cost)}
       valueCaption={formatStock(-entry.qty, entry.unit)}
       onPress={onPress}
     />

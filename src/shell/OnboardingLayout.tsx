@@ -24,7 +24,7 @@ function useNextStepRedirect(stage: SessionStage): void {
   }, [stage, sessionKey, initialSessionKey]);
 }
 
-export function AuthLayout() {
+export function OnboardingLayout() {
   const stage = useSessionStore(getSessionStage);
   useNextStepRedirect(stage);
 

@@ -33,7 +33,7 @@ function VenueStack() {
 }
 
 /** Renders its screens only with an active venue whose cache is restored, and anew for each one. */
-export function MainLayout() {
+export function VenueLayout() {
   const cacheScope = useRestoredCacheScope();
   const hasActiveVenue = useSessionStore((state) => getActiveVenue(state) !== null);
   return cacheScope && hasActiveVenue ? <VenueStack key={cacheScope} /> : null;

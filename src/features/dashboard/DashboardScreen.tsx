@@ -3,6 +3,6 @@ import { useHasRole } from '@/store/activeVenue';
 import { OverviewHome } from './OverviewHome';
 import { StaffHome } from './StaffHome';
 
-export function HomeScreen() {
+export function DashboardScreen() {
   return useHasRole('supervisor') ? <OverviewHome /> : <StaffHome />;
 }

@@ -9,7 +9,7 @@ import { getSessionStage, useSessionStore } from '@/store/session';
 import { useStackOptions } from './useStackOptions';
 
 /** When a guard closes the current group, the router opens the first group that is still open. */
-export function RootLayout() {
+export function AppStack() {
   const stage = useSessionStore(getSessionStage);
   const isKioskUnlocked = useSessionStore(({ kioskUnlock }) => kioskUnlock !== null);
   useEffect(hideSplashScreen, []);
