@@ -25,9 +25,9 @@ async def redeem_invite(context: UserContext, code: str) -> MembershipRead:
     await reject_existing_member(context, venue)
 
     if invite.member_id:
+        # The member keeps the name that the roster and past payroll exports show.
         member = await context.session.get_one(Member, invite.member_id)
         member.user_id = context.user.id
-        member.display_name = context.user.display_name
     else:
         member = await add_user_to_venue(context, venue, role=invite.role)
         member.department_ids = invite.department_ids

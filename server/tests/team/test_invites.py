@@ -136,6 +136,15 @@ async def test_member_invite_links_the_account_and_keeps_the_history(venue, new_
     assert (member["userId"], member["hourlyRate"]) == (new_user.user_id, 12)
 
 
+async def test_member_invite_keeps_the_name_that_the_manager_entered(venue, new_user):
+    await new_user.patch("/me", json={"displayName": "ana_99"})
+    invite = await add_member_invite(venue.manager)
+
+    membership = (await redeem_code(new_user, invite["code"])).json()
+
+    assert membership["member"]["displayName"] == "Ana"
+
+
 async def test_promotion_revokes_the_member_invite(venue, new_user):
     invite = await add_member_invite(venue.manager)
 
