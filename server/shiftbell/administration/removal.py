@@ -15,9 +15,13 @@ from shiftbell.roster.removal import remove_member_from_roster
 from shiftbell.team.errors import OwnerRoleError
 from shiftbell.team.invites import revoke_member_invites
 from shiftbell.team.permissions import lock_current_member, require_authority
+from shiftbell.time_clock.models import Punch, WorkSession
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import FORMER_MEMBER_NAME, Member, Role, Venue
 from shiftbell.venues.pins import set_pin
+
+# A correction must have a reason, so the text is replaced instead of cleared.
+ERASED_REASON = "Reason erased"
 
 
 async def remove_member(context: VenueContext, member_id: UUID) -> None:
@@ -54,9 +58,7 @@ async def anonymize_member(context: VenueContext, member_id: UUID) -> None:
     await delete_member_content(context, member.id)
     await delete_member_notifications(context, member.id)
     await revoke_member_invites(context, member.id)
-    await context.session.execute(
-        update(ApprovalRequest).where(ApprovalRequest.member_id == member.id).values(note="")
-    )
+    await erase_personal_notes(context, member.id)
 
     set_pin(context.settings, member, None)
     member.user_id = None
@@ -67,3 +69,17 @@ async def anonymize_member(context: VenueContext, member_id: UUID) -> None:
     member.removed_at = context.now
     # The name appears in the replies of every feature.
     context.publish_event(*Topic)
+
+
+async def erase_personal_notes(context: VenueContext, member_id: UUID) -> None:
+    """Erase the free text on the requests and punch corrections of `member_id`, by any author."""
+    session = context.session
+    await session.execute(
+        update(ApprovalRequest).filter_by(member_id=member_id).values(note="", decision_note="")
+    )
+    for model in (Punch, WorkSession):
+        await session.execute(
+            update(model)
+            .where(model.member_id == member_id, model.edit_reason.is_not(None))
+            .values(edit_reason=ERASED_REASON)
+        )

@@ -11,6 +11,7 @@ from tests.factories import START_TIME
 from tests.inventory.helpers import add_item, get_report, post_waste
 from tests.posts.helpers import add_comment, add_post
 from tests.roster.helpers import add_published_shift, get_assignee_id
+from tests.time_clock.helpers import build_replacement
 
 
 async def dump_database(open_context):
@@ -21,6 +22,12 @@ async def dump_database(open_context):
             for row in await context.session.scalars(text(f'SELECT t::text FROM "{table_name}" t'))
         ]
     return "\n".join(rows).lower()
+
+
+async def correct_clock_out(driver, *, author, reason):
+    _, clock_out = await driver.record_session("09:00", "17:00")
+    change = build_replacement(clock_out, "16:00")
+    (await driver.correct_punches(change, client=author, reason=reason)).raise_for_status()
 
 
 async def test_deleted_account_cannot_be_used(venue):
@@ -66,6 +73,38 @@ async def test_database_holds_no_personal_data_of_a_deleted_user(venue, driver, 
 
     dump = await dump_database(open_context)
     assert [word for word in ("zebulon", "quist") if word in dump] == []
+
+
+@pytest.mark.parametrize("author_role", ["staff", "manager"])
+async def test_account_deletion_erases_correction_reasons(venue, driver, open_context, author_role):
+    await correct_clock_out(driver, author=getattr(venue, author_role), reason="Migraine")
+
+    await venue.staff.delete("/me")
+
+    assert "migraine" not in await dump_database(open_context)
+
+
+async def test_account_deletion_erases_decision_notes(venue, driver, open_context):
+    await correct_clock_out(driver, author=venue.staff, reason="Left early")
+    (request,) = await driver.list_requests()
+    response = await venue.manager.post(
+        f"/punch-requests/{request['id']}/decision",
+        json={"isApproved": True, "note": "Hope the migraine is over"},
+    )
+    response.raise_for_status()
+
+    await venue.staff.delete("/me")
+
+    assert "migraine" not in await dump_database(open_context)
+
+
+async def test_deleted_manager_leaves_the_reasons_for_correcting_a_colleague(venue, driver):
+    await correct_clock_out(driver, author=venue.manager, reason="Left early")
+
+    await venue.manager.delete("/me")
+
+    (session,) = (await driver.get_timesheet(client=venue.owner))["workSessions"]
+    assert session["editReason"] == "Left early"
 
 
 async def test_account_deletion_anonymizes_every_membership(venue, other_venue, open_context):
