@@ -8,9 +8,9 @@ import psycopg
 
 from shiftbell.core.settings import Settings
 from shiftbell.core.time_provider import get_system_time
-from shiftbell_dev.databases import create_missing_database, drop_database, migrate_database
 from shiftbell_dev.demo.people import LOGIN_PEOPLE, PASSWORD, PIN
 from shiftbell_dev.demo.seed import seed_missing_demo
+from tests.database import create_missing_database, drop_database, migrate_database
 
 
 def main() -> None:
@@ -26,7 +26,7 @@ def main() -> None:
     except (psycopg.Error, ValueError) as error:
         cause = str(error).splitlines()[0]
         sys.exit(f"Start PostgreSQL and set DATABASE_URL to a database it may create ({cause}).")
-    migrate_database(settings)
+    migrate_database(settings.database_url)
     asyncio.run(seed_missing_demo(settings, get_system_time()))
 
     print(f"Test logins (password {PASSWORD}, kiosk PIN {PIN}):")

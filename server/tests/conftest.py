@@ -4,7 +4,6 @@ from uuid import UUID
 
 import hypothesis
 import pytest
-from alembic import command
 from sqlalchemy import event, text
 
 from shiftbell.core.context import Context
@@ -14,7 +13,7 @@ from shiftbell.core.settings import Settings
 from shiftbell.main import create_app
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import Member, Venue
-from tests.database import build_alembic_config, create_temporary_database
+from tests.database import create_temporary_database, migrate_database
 from tests.factories import ApiClient, SettableClock, VenueFixture
 from tests.time_clock.helpers import TimeClockDriver
 
@@ -27,7 +26,7 @@ hypothesis.settings.load_profile("seeded")
 @pytest.fixture(scope="session")
 def settings(tmp_path_factory):
     with create_temporary_database() as database_url:
-        command.upgrade(build_alembic_config(database_url), "head")
+        migrate_database(database_url)
         yield Settings(
             database_url=database_url,
             database_pool_size=5,

@@ -7,6 +7,11 @@ In every `helpers` module, `build_*` returns a body, `post_*` and `put_*` return
 from datetime import UTC, datetime
 from uuid import uuid4
 
+from fastapi import Request
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from shiftbell.core.context import Context
+
 
 def parse_time(time):
     """Parse "HH:MM[:SS]" on the day that tests start, or ISO 8601. The default zone is UTC."""
@@ -33,3 +38,11 @@ async def list_notifications(client):
 
 async def list_notification_titles(client):
     return sorted(notification["title"] for notification in await list_notifications(client))
+
+
+async def open_uncommitted_context(request: Request):
+    """Overrides `open_request_context`, so that every request is rolled back."""
+    state = request.app.state
+    async with AsyncSession(state.engine) as session:
+        yield Context(session=session, now=state.time_provider(), settings=state.settings)
+        await session.flush()

@@ -8,7 +8,8 @@ from pathlib import Path
 from psycopg import sql
 
 from shiftbell.core.settings import Settings
-from shiftbell_dev.databases import (
+from shiftbell_dev.demo.seed import seed_missing_demo
+from tests.database import (
     SERVER_DIRECTORY,
     connect_to_server,
     create_missing_database,
@@ -16,7 +17,6 @@ from shiftbell_dev.databases import (
     migrate_database,
     replace_database_name,
 )
-from shiftbell_dev.demo.seed import seed_missing_demo
 
 SOURCE_DIRECTORIES = (
     SERVER_DIRECTORY / "shiftbell",
@@ -59,5 +59,5 @@ def build_template(settings: Settings, now: datetime) -> None:
     settings.photo_directory.mkdir(parents=True, exist_ok=True)
     drop_database(template_url)
     create_missing_database(template_url)
-    migrate_database(template_settings)
+    migrate_database(template_url)
     asyncio.run(seed_missing_demo(template_settings, now))

@@ -18,16 +18,16 @@ from fastapi.staticfiles import StaticFiles
 
 from shiftbell.core.settings import Settings
 from shiftbell.main import create_app
-from shiftbell_dev.databases import (
+from shiftbell_dev.demo.template_database import create_demo_database
+from shiftbell_dev.e2e.control import SettableTimeProvider, create_control_router
+from shiftbell_dev.stand_ins.mail import Mail, start_mail_server
+from shiftbell_dev.stand_ins.push import PushStandIn
+from tests.database import (
     create_missing_database,
     drop_database,
     get_database_name,
     migrate_database,
 )
-from shiftbell_dev.demo.template_database import create_demo_database
-from shiftbell_dev.e2e.control import SettableTimeProvider, create_control_router
-from shiftbell_dev.stand_ins.mail import Mail, start_mail_server
-from shiftbell_dev.stand_ins.push import PushStandIn
 
 LOOPBACK_HOST = "127.0.0.1"
 DATABASE_NAME_PREFIX = "shiftbell_e2e_"
@@ -92,7 +92,7 @@ def main() -> None:
             create_demo_database(settings, arguments.demo_time)
         else:
             create_missing_database(settings.database_url)
-            migrate_database(settings)
+            migrate_database(settings.database_url)
         asyncio.run(serve_site(settings, arguments.web_directory))
     finally:
         drop_database(settings.database_url)

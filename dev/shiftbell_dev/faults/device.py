@@ -9,8 +9,8 @@ from typing import Any
 from uuid import uuid4
 
 from aiohttp import ClientError, ClientSession, WSMsgType
-from benchmarks.datasets import Dataset
 
+from benchmarks.datasets import Dataset
 from shiftbell.core.time_provider import get_system_time
 
 MAX_ATTEMPT_COUNT = 60

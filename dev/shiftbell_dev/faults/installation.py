@@ -13,9 +13,9 @@ from pathlib import Path
 import psycopg
 import uvicorn
 from aiohttp import ClientSession, ClientTimeout, TCPConnector
+
 from benchmarks.api_process import find_free_port, wait_until_healthy
 from benchmarks.datasets import Dataset, DatasetSize, VenueSize, populate_database
-
 from shiftbell.core.time_provider import get_system_time
 from shiftbell_dev.faults.postgres import Postgres, run_postgres
 from shiftbell_dev.faults.processes import ChildProcess

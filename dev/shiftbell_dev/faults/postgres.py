@@ -11,8 +11,8 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 
 import psycopg
-from benchmarks.api_process import find_free_port
 
+from benchmarks.api_process import find_free_port
 from shiftbell_dev.faults.processes import ChildProcess, wait_until
 
 START_TIMEOUT_SECONDS = 60

@@ -1,16 +1,8 @@
 import pytest
-from fastapi import Request
-from sqlalchemy.ext.asyncio import AsyncSession
 
-from shiftbell.core.context import Context, open_request_context
+from shiftbell.core.context import open_request_context
 from tests.access.sample_records import create_sample_records
-
-
-async def open_uncommitted_context(request: Request):
-    state = request.app.state
-    async with AsyncSession(state.engine) as session:
-        yield Context(session=session, now=state.time_provider(), settings=state.settings)
-        await session.flush()
+from tests.helpers import open_uncommitted_context
 
 
 @pytest.fixture

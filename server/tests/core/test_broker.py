@@ -1,10 +1,9 @@
 import psycopg
 import pytest
 from celery import Celery
-from sqlalchemy import make_url
 
 from shiftbell.core.broker import ReconnectingScheduler, declare_broker_queue, get_broker_url
-from tests.database import build_database_url, create_temporary_database
+from tests.database import connect_to_server, create_temporary_database, get_database_name
 
 
 @pytest.fixture
@@ -14,8 +13,8 @@ def database_url():
 
 
 def set_connections_allowed(database_url, *, is_allowed):
-    database_name = make_url(database_url).database
-    with psycopg.connect(build_database_url("postgres"), autocommit=True) as connection:
+    database_name = get_database_name(database_url)
+    with connect_to_server(database_url) as connection:
         connection.execute(f"ALTER DATABASE {database_name} ALLOW_CONNECTIONS {is_allowed}")
         query = "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = %s"
         connection.execute(query, [database_name])
