@@ -6,6 +6,10 @@ from functools import cache
 
 from babel.numbers import get_currency_precision
 
+MILLISECOND = timedelta(milliseconds=1)
+MILLISECONDS_PER_HOUR = Decimal(3_600_000)
+HOURS_PRECISION = Decimal("0.01")
+
 
 def round_half_up(value: Decimal, decimal_places: int) -> Decimal:
     return value.quantize(Decimal(1).scaleb(-decimal_places), ROUND_HALF_UP)
@@ -23,4 +27,5 @@ def round_money(amount: Decimal, currency: str) -> Decimal:
 
 def round_hours(duration: timedelta) -> Decimal:
     """Return `duration` in hours, to 2 decimal places."""
-    return round_half_up(Decimal(duration // timedelta(milliseconds=1)) / 3_600_000, 2)
+    hours = (duration // MILLISECOND) / MILLISECONDS_PER_HOUR
+    return hours.quantize(HOURS_PRECISION, ROUND_HALF_UP)
