@@ -13,9 +13,9 @@ from shiftbell.time_clock.schemas import (
     PunchRead,
 )
 from shiftbell.venues.access import (
+    PunchContext,
     StaffContext,
     SupervisorContext,
-    UnverifiedContext,
 )
 
 router = APIRouter(tags=["time_clock"])
@@ -26,9 +26,7 @@ router = APIRouter(tags=["time_clock"])
     status_code=status.HTTP_201_CREATED,
     responses=describe_pending_response(PunchRead),
 )
-async def create_punch(
-    context: UnverifiedContext, body: PunchCreate, response: Response
-) -> PunchRead:
+async def create_punch(context: PunchContext, body: PunchCreate, response: Response) -> PunchRead:
     punch = await service.record_punch(context, body)
     set_pending_status_code(response, punch.review_status)
     return PunchRead.model_validate(punch)

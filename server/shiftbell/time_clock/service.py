@@ -19,7 +19,6 @@ from shiftbell.time_clock.timeline import (
     build_timeline,
     compute_changes,
     load_punches,
-    lock_member,
     save_changes,
 )
 from shiftbell.time_clock.week_locks import is_any_date_locked
@@ -27,8 +26,10 @@ from shiftbell.venues.context import VenueContext
 
 
 async def record_punch(context: VenueContext, body: PunchCreate) -> Punch:
-    """Apply the punch, hold it for review, or raise its refusal. A repeated id changes nothing."""
-    await lock_member(context, context.member.id)
+    """Apply the punch, hold it for review, or raise its refusal. A repeated id changes nothing.
+
+    `context` must hold the member's lock, as a `PunchContext` does.
+    """
     instants = [body.get_effective_at(context.now)]
     punches = await load_punches(context, context.member.id, instants, punch_id=body.id)
     if existing_punch := find_existing_punch(context, punches, body.id):

@@ -9,11 +9,11 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Request
-from sqlalchemy import and_, bindparam, select
+from sqlalchemy import bindparam, select
 
 from shiftbell.auth.access import BearerCredentials, get_token_claims
 from shiftbell.auth.models import AuthSession, Kiosk
-from shiftbell.auth.tokens import TokenKind
+from shiftbell.auth.tokens import TokenClaims, TokenKind
 from shiftbell.core.context import Context, PublicContext
 from shiftbell.core.errors import ForbiddenError, InvalidFieldError, UnauthenticatedError
 from shiftbell.venues.context import VenueContext
@@ -24,26 +24,23 @@ from shiftbell.venues.pins import check_pin
 # Every request runs this statement, so it is built once.
 MEMBERSHIP_STATEMENT = (
     select(Member, Venue)
-    .select_from(AuthSession)
-    .outerjoin(
-        Member,
-        and_(Member.user_id == AuthSession.user_id, Member.venue_id == bindparam("venue_id")),
-    )
-    .outerjoin(Venue, Venue.id == Member.venue_id)
-    .where(AuthSession.id == bindparam("auth_session_id"))
+    .join(Venue)
+    .join(AuthSession, AuthSession.user_id == Member.user_id)
+    .where(AuthSession.id == bindparam("auth_session_id"), Venue.id == bindparam("venue_id"))
 )
+LOCKING_MEMBERSHIP_STATEMENT = MEMBERSHIP_STATEMENT.with_for_update(key_share=True, of=Member)
 
 
 async def resolve_session_member(
-    context: Context, *, auth_session_id: UUID, venue_id: UUID
+    context: Context, *, auth_session_id: UUID, venue_id: UUID, lock: bool = False
 ) -> VenueContext:
+    statement = LOCKING_MEMBERSHIP_STATEMENT if lock else MEMBERSHIP_STATEMENT
     parameters = {"auth_session_id": auth_session_id, "venue_id": venue_id}
-    row = (await context.session.execute(MEMBERSHIP_STATEMENT, parameters)).first()
+    row = (await context.session.execute(statement, parameters)).first()
     if row is None:
-        raise UnauthenticatedError
+        is_signed_in = await context.session.get(AuthSession, auth_session_id) is not None
+        raise NotAMemberError if is_signed_in else UnauthenticatedError
     member, venue = row
-    if member is None:
-        raise NotAMemberError
     access_error = None if member.active else MemberDeactivatedError()
     return VenueContext(**vars(context), venue=venue, member=member, access_error=access_error)
 
@@ -98,33 +95,47 @@ def parse_id_header(request: Request, header_name: str) -> UUID:
 
 
 async def resolve_venue_context(
-    request: Request, context: PublicContext, credentials: BearerCredentials
+    request: Request, context: Context, claims: TokenClaims, *, lock: bool = False
 ) -> VenueContext:
-    claims = get_token_claims(context, credentials)
+    """`lock` holds the member's row until the commit. A kiosk member's row is always locked."""
     if claims.kind is TokenKind.KIOSK:
         venue = await get_kiosk_venue(context, claims.record_id)
         return await resolve_kiosk_member(context, request, venue, claims.record_id)
-    venue_id = parse_id_header(request, "X-Venue-Id")
+    is_from_retired_kiosk = "X-Kiosk-Id" in request.headers
     venue_context = await resolve_session_member(
-        context, auth_session_id=claims.record_id, venue_id=venue_id
+        context,
+        auth_session_id=claims.record_id,
+        venue_id=parse_id_header(request, "X-Venue-Id"),
+        lock=lock and not is_from_retired_kiosk,
     )
-    if "X-Kiosk-Id" in request.headers:
+    if is_from_retired_kiosk:
         return await resolve_retired_kiosk_member(context, request, venue_context)
     return venue_context
 
 
-# For punches only: one made before a deactivation, or under a wrong PIN, may still go to review.
-# The route must handle `context.access_error` itself.
-UnverifiedContext = Annotated[VenueContext, Depends(resolve_venue_context)]
+async def resolve_punch_context(
+    request: Request, context: PublicContext, credentials: BearerCredentials
+) -> VenueContext:
+    claims = get_token_claims(context, credentials)
+    return await resolve_venue_context(request, context, claims, lock=True)
 
 
-def require_role(minimum_role: Role) -> Callable[[VenueContext], Awaitable[VenueContext]]:
-    async def check_role(context: UnverifiedContext) -> VenueContext:
-        if context.access_error:
-            raise context.access_error
-        if not context.role.is_at_least(minimum_role):
+# Holds the member's lock. A punch made before a deactivation, or under a wrong PIN, may still go
+# to review, so the route must handle `context.access_error` itself.
+PunchContext = Annotated[VenueContext, Depends(resolve_punch_context)]
+
+
+def require_role(minimum_role: Role) -> Callable[..., Awaitable[VenueContext]]:
+    async def check_role(
+        request: Request, context: PublicContext, credentials: BearerCredentials
+    ) -> VenueContext:
+        claims = get_token_claims(context, credentials)
+        venue_context = await resolve_venue_context(request, context, claims)
+        if venue_context.access_error:
+            raise venue_context.access_error
+        if not venue_context.role.is_at_least(minimum_role):
             raise ForbiddenError
-        return context
+        return venue_context
 
     return check_role
 

@@ -25,7 +25,7 @@ class VenueContext(Context):
     kiosk_id: UUID | None = None
     # True when a manager sends a write that was left on that kiosk.
     is_kiosk_retired: bool = False
-    # Why the caller may not act as `member`. Only `UnverifiedContext` lets this reach a route.
+    # Why the caller may not act as `member`. Only `PunchContext` lets this reach a route.
     access_error: ApiError | None = None
 
     @property
