@@ -2,7 +2,8 @@ import type { Browser } from '@playwright/test';
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { getScreenshotPath, OUTPUT_DIRECTORY, SCREEN, THEMES } from './screens';
+import { getScreenshotPath, OUTPUT_DIRECTORY, SCREEN } from './screens';
+import { THEMES } from './theme';
 
 const SCENES_PER_SHEET = SCREEN.sheetColumnCount * 2;
 const STYLE = `<style>

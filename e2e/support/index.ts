@@ -11,6 +11,7 @@ export {
   pressButton,
 } from './page';
 export { defineScenes, pressButtons } from './scenes';
+export { setTheme } from './theme';
 export {
   createEmptyVenue,
   generateEmail,

@@ -7,8 +7,9 @@ import { saveContactSheets } from './contactSheet';
 import { test } from './fixtures';
 import { applyFontScale } from './fontScale';
 import { goOffline, isApiUrl } from './page';
-import { getScreenshotPath, SCREEN, THEMES } from './screens';
+import { getScreenshotPath, SCREEN } from './screens';
 import type { TestServer } from './server';
+import { setTheme, THEMES } from './theme';
 import { createEmptyVenue, createTestVenue, signInToDemo, type TestMember } from './venue';
 
 /** A Tuesday morning, between breakfast and lunch service. */
@@ -107,8 +108,7 @@ export function defineScenes(feature: string, scenes: Scene[]): void {
       await openScene(page, await resolvePath(scene, member), scene, { server, setTime });
       if (SCREEN.fontScale) await applyFontScale(page, SCREEN.fontScale);
       for (const theme of THEMES) {
-        await page.emulateMedia({ colorScheme: theme });
-        await setTimeout(IDLE_DURATION_MS / 2);
+        await setTheme(page, theme);
         const path = getScreenshotPath(feature, scene.name, theme);
         await page.screenshot({ path, animations: 'disabled' });
       }

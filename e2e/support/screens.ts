@@ -6,6 +6,7 @@ const SCREENS = [
   { name: 'phone', viewport: { width: 390, height: 844 }, sheetColumnCount: 5 },
   { name: 'small', viewport: { width: 320, height: 568 }, sheetColumnCount: 5 },
   { name: 'tablet', viewport: { width: 820, height: 1180 }, sheetColumnCount: 3 },
+  { name: 'landscape', viewport: { width: 1180, height: 820 }, sheetColumnCount: 2 },
   {
     name: 'large-text',
     viewport: { width: 390, height: 844 },
@@ -23,7 +24,6 @@ function getScreen(name: string) {
 
 export const SCREEN = getScreen(process.env.SCREEN ?? 'phone');
 export const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'screenshots', SCREEN.name);
-export const THEMES = ['light', 'dark'] as const;
 
 export function getScreenshotPath(feature: string, sceneName: string, theme: string): string {
   return path.join(OUTPUT_DIRECTORY, feature, `${sceneName}-${theme}.png`);
