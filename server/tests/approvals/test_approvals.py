@@ -6,6 +6,8 @@ from shiftbell.approvals.errors import AlreadyDecidedError
 from shiftbell.approvals.models import ApprovalKind, ApprovalRequest
 from shiftbell.approvals.schemas import ApprovalDecision
 from shiftbell.approvals.service import decide_request, submit_request
+from shiftbell.core.errors import NotFoundError
+from tests.helpers import list_notification_titles, list_notifications
 
 
 @pytest.fixture
@@ -27,10 +29,10 @@ def create_request(open_member_context):
 
 @pytest.fixture
 def approve_request(open_member_context):
-    async def decide_as(client, request_id):
+    async def decide_as(client, request_id, kind=ApprovalKind.TIME_OFF):
         async with open_member_context(client) as context:
             decision = ApprovalDecision(is_approved=True)
-            await decide_request(context, request_id, decision, kinds=[ApprovalKind.TIME_OFF])
+            await decide_request(context, request_id, decision, kinds=[kind])
 
     return decide_as
 
@@ -72,6 +74,34 @@ async def test_first_decision_wins(venue, create_request, approve_request):
 
     with pytest.raises(AlreadyDecidedError):
         await approve_request(venue.owner, request_id)
+
+
+async def test_route_of_another_kind_cannot_decide(venue, create_request, approve_request):
+    request_id = await create_request(venue.staff)
+
+    with pytest.raises(NotFoundError):
+        await approve_request(venue.manager, request_id, ApprovalKind.LATE_PUNCH)
+
+
+@pytest.mark.parametrize("role", ["owner", "manager", "supervisor"])
+async def test_request_notifies_those_who_can_decide(venue, create_request, role):
+    await create_request(venue.staff, venue.department_id)
+
+    (notification,) = await list_notifications(getattr(venue, role))
+
+    assert notification["body"] == "Sam Staff is waiting for your decision."
+
+
+async def test_request_does_not_notify_its_requester(venue, create_request):
+    await create_request(venue.supervisor, venue.department_id)
+
+    assert await list_notification_titles(venue.supervisor) == []
+
+
+async def test_decision_notifies_the_requester(venue, create_request, approve_request):
+    await approve_request(venue.manager, await create_request(venue.staff))
+
+    assert await list_notification_titles(venue.staff) == ["Time off approved"]
 
 
 async def test_requester_sees_who_decided(venue, create_request, approve_request):

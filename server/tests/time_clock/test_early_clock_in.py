@@ -36,12 +36,13 @@ async def test_clock_in_is_matched_to_the_shift(
     assert response.json()["isUnscheduled"] is not is_scheduled
 
 
-async def test_shift_just_after_midnight_needs_an_override(driver):
+@pytest.mark.parametrize(("time", "expected_status"), [("21:00", "pending"), ("20:59", None)])
+async def test_next_days_shift_needs_an_override_within_four_hours(driver, time, expected_status):
     await driver.add_shift("01:00", "09:00")
 
-    response = await driver.post_punch("in", "2027-01-11T22:00")
+    response = await driver.post_punch("in", f"2027-01-11T{time}")
 
-    assert response.json()["reviewStatus"] == "pending"
+    assert response.json()["reviewStatus"] == expected_status
 
 
 async def test_draft_shift_is_ignored(driver):
@@ -135,7 +136,14 @@ class TestOverride:
         await driver.correct_punches(build_replacement(clock_in, "08:30"))
 
         assert await driver.list_requests() == []
-        assert (await driver.get_timesheet())["isReadyToApprove"]
+
+    async def test_corrected_clock_in_counts_without_a_decision(self, driver):
+        clock_in, _ = await driver.record_session("07:00", "17:00")
+
+        await driver.correct_punches(build_replacement(clock_in, "08:30"))
+
+        timesheet = await driver.get_timesheet()
+        assert (timesheet["hours"], timesheet["isReadyToApprove"]) == (8.5, True)
 
     async def test_manager_approves_from_the_members_context(
         self, driver, venue, open_member_context

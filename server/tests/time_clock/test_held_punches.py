@@ -1,17 +1,34 @@
+import pytest
+
 from shiftbell.venues.models import Member
 from tests.helpers import get_refusal, parse_time
 from tests.time_clock.helpers import build_insertion
 
 
-async def test_clock_out_on_another_device_needs_one_approval(driver):
-    clock_out = await driver.post_punch("out", "17:00", clockedInElsewhere=True)
-    await driver.post_punch("in", "09:00", synced="18:00")
-    hours_before = (await driver.get_timesheet())["hours"]
+class TestClockOutOnAnotherDevice:
+    @pytest.fixture(autouse=True)
+    async def clock_out(self, driver):
+        response = await driver.post_punch("out", "17:00", clockedInElsewhere=True)
+        await driver.post_punch("in", "09:00", synced="18:00")
+        return response
 
-    await driver.post_decision()
+    async def test_is_accepted_for_review(self, clock_out):
+        assert (clock_out.status_code, clock_out.json()["reviewStatus"]) == (202, "pending")
 
-    assert (clock_out.status_code, clock_out.json()["reviewStatus"]) == (202, "pending")
-    assert (hours_before, (await driver.get_timesheet())["hours"]) == (0, 8.0)
+    async def test_counts_toward_nothing_while_it_waits(self, driver):
+        assert (await driver.get_timesheet())["hours"] == 0
+
+    async def test_counts_after_one_approval(self, driver):
+        await driver.post_decision()
+
+        assert (await driver.get_timesheet())["hours"] == 8.0
+
+    async def test_retry_returns_the_first_result(self, driver, clock_out):
+        retry = await driver.post_punch(
+            "out", "17:00", synced="18:30", id=clock_out.json()["id"], clockedInElsewhere=True
+        )
+
+        assert (retry.status_code, retry.json()) == (202, clock_out.json())
 
 
 async def test_approval_before_the_clock_in_syncs_leaves_the_request_pending(driver):
@@ -36,16 +53,25 @@ async def test_second_session_after_a_held_clock_out_does_not_pay_the_gap(driver
     assert (await driver.get_timesheet())["hours"] == 7.0
 
 
-async def test_late_session_out_of_sequence_becomes_one_request(driver):
-    await driver.record_session("13:00", "17:00")
-    await driver.post_punch("in", "09:00", synced="18:00")
-    await driver.post_punch("out", "12:00", synced="18:00")
-    (request,) = await driver.list_requests()
+class TestLateSessionOutOfSequence:
+    @pytest.fixture(autouse=True)
+    async def record_punches(self, driver):
+        await driver.record_session("13:00", "17:00")
+        await driver.post_punch("in", "09:00", synced="18:00")
+        await driver.post_punch("out", "12:00", synced="18:00")
 
-    await driver.post_decision()
+    async def test_becomes_one_request(self, driver):
+        (request,) = await driver.list_requests()
 
-    assert request["summary"] == "Tue 12 Jan: clock-in 09:00, clock-out 12:00"
-    assert (await driver.get_timesheet())["hours"] == 7.0
+        assert request["summary"] == "Tue 12 Jan: clock-in 09:00, clock-out 12:00"
+
+    async def test_counts_after_approval(self, driver):
+        await driver.post_decision()
+
+        assert (await driver.get_timesheet())["hours"] == 7.0
+
+    async def test_blocks_the_weeks_approval(self, driver):
+        assert get_refusal(await driver.approve_week(4)) == (409, "TIMESHEET_INCOMPLETE")
 
 
 async def test_declined_punch_counts_toward_nothing(driver):
@@ -66,18 +92,23 @@ async def test_late_repeat_of_the_state_is_a_plain_refusal(driver):
     assert get_refusal(response) == (409, "ALREADY_CLOCKED_IN")
 
 
-async def test_late_session_in_an_approved_week_applies_after_reopening(driver):
-    await driver.record_session("09:00", "17:00")
-    await driver.approve_week(8)
-    await driver.post_punch("in", "2027-01-11T09:00", synced="18:00")
-    await driver.post_punch("out", "2027-01-11T11:00", synced="18:00")
-    locked_response = await driver.post_decision()
+class TestLateSessionInAnApprovedWeek:
+    @pytest.fixture(autouse=True)
+    async def record_punches(self, driver):
+        await driver.record_session("09:00", "17:00")
+        await driver.approve_week(8)
+        await driver.post_punch("in", "2027-01-11T09:00", synced="18:00")
+        await driver.post_punch("out", "2027-01-11T11:00", synced="18:00")
 
-    await driver.reopen_week()
-    await driver.post_decision()
+    async def test_cannot_be_approved_while_the_week_is_locked(self, driver):
+        assert get_refusal(await driver.post_decision()) == (409, "WEEK_APPROVED")
 
-    assert get_refusal(locked_response) == (409, "WEEK_APPROVED")
-    assert (await driver.get_timesheet())["hours"] == 10.0
+    async def test_counts_after_reopening_and_approval(self, driver):
+        await driver.reopen_week()
+
+        await driver.post_decision()
+
+        assert (await driver.get_timesheet())["hours"] == 10.0
 
 
 async def test_wrong_pin_online_is_refused(driver, venue):
@@ -109,16 +140,20 @@ async def test_wrong_pin_does_not_disclose_the_clock_state(driver, venue):
     assert get_refusal(response) == (403, "WRONG_PIN")
 
 
-async def test_only_a_punch_from_before_the_deactivation_is_held(driver, venue):
-    await venue.update_record(
-        Member, venue.staff.member_id, active=False, deactivated_at=parse_time("12:00")
-    )
+class TestDeactivatedMember:
+    @pytest.fixture(autouse=True)
+    async def deactivate_at_noon(self, venue):
+        await venue.update_record(
+            Member, venue.staff.member_id, active=False, deactivated_at=parse_time("12:00")
+        )
 
-    earlier = await driver.post_punch("in", "09:00", synced="18:00")
-    later = await driver.post_punch("out", "17:00", synced="18:00")
+    async def test_earlier_punch_is_held(self, driver):
+        assert (await driver.post_punch("in", "09:00", synced="18:00")).status_code == 202
 
-    assert earlier.status_code == 202
-    assert get_refusal(later) == (403, "MEMBER_DEACTIVATED")
+    async def test_later_punch_is_refused(self, driver):
+        response = await driver.post_punch("in", "13:00", synced="18:00")
+
+        assert get_refusal(response) == (403, "MEMBER_DEACTIVATED")
 
 
 async def test_missing_clock_out_does_not_merge_two_days(driver):
@@ -138,13 +173,22 @@ async def test_clock_out_at_sixteen_hours_is_applied(driver):
 
 
 async def test_clock_out_after_sixteen_hours_needs_review(driver):
-    _, clock_out = await driver.record_session("06:00", "23:00")
-    flags_before = (await driver.get_timesheet())["flags"]
+    _, clock_out = await driver.record_session("06:00", "22:01")
+
+    assert clock_out["reviewStatus"] == "pending"
+
+
+async def test_session_is_missing_its_clock_out_during_the_review(driver):
+    await driver.record_session("06:00", "23:00")
+
+    assert "missing_clock_out" in (await driver.get_timesheet())["flags"]
+
+
+async def test_approved_clock_out_after_sixteen_hours_counts(driver):
+    await driver.record_session("06:00", "23:00")
 
     await driver.post_decision()
 
-    assert clock_out["reviewStatus"] == "pending"
-    assert "missing_clock_out" in flags_before
     assert (await driver.get_timesheet())["hours"] == 17.0
 
 

@@ -26,15 +26,21 @@ async def test_punch_is_stamped_and_synced(driver):
     )
 
 
-@pytest.mark.parametrize(("synced", "is_late"), [(None, False), ("18:00", True)])
-async def test_day_with_a_break_gives_eight_hours(driver, synced, is_late):
+@pytest.mark.parametrize("synced", [None, "18:00"])
+async def test_day_with_a_break_gives_eight_hours(driver, synced):
     for punch_type, time in FULL_DAY:
         await driver.post_punch(punch_type, time, synced=synced)
 
     timesheet = await driver.get_timesheet()
 
     assert (timesheet["hours"], timesheet["breakMinutes"]) == (8.0, 30)
-    assert ("synced_late" in timesheet["flags"]) is is_late
+
+
+@pytest.mark.parametrize(("synced", "is_flagged"), [("09:05:00", False), ("09:05:01", True)])
+async def test_timesheet_flags_a_punch_synced_after_five_minutes(driver, synced, is_flagged):
+    await driver.post_punch("in", "09:00", synced=synced)
+
+    assert ("synced_late" in (await driver.get_timesheet())["flags"]) is is_flagged
 
 
 async def test_clock_out_on_a_break_ends_the_break_at_the_same_instant(driver):

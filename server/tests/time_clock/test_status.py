@@ -44,24 +44,46 @@ async def test_member_with_a_held_clock_out_is_not_on_shift(driver, venue, list_
     assert (await venue.staff.get("/clock")).json()["state"] == "off"
 
 
-async def test_status_has_the_recent_punches_and_the_weeks_hours(driver, venue):
+async def test_status_has_only_the_recent_punches(driver, venue):
     await driver.record_session("2027-01-04T09:00", "2027-01-04T17:00")
     await driver.record_session("2027-01-11T06:00", "2027-01-11T08:30")
     await driver.post_punch("in", "09:00")
 
-    status = (await venue.staff.get("/clock")).json()
+    punches = (await venue.staff.get("/clock")).json()["punches"]
 
-    assert (status["state"], status["weekHours"]) == ("on_shift", 2.5)
-    assert [punch["type"] for punch in status["punches"]] == ["in", "out", "in"]
+    assert [punch["type"] for punch in punches] == ["in", "out", "in"]
 
 
-async def test_status_names_the_coworkers_of_a_shift(driver, venue, record_queries):
+async def test_status_adds_the_finished_sessions_of_this_week(driver, venue):
+    await driver.record_session("2027-01-04T09:00", "2027-01-04T17:00")
+    await driver.record_session("2027-01-11T06:00", "2027-01-11T08:30")
+    await driver.post_punch("in", "09:00")
+    driver.set_time("10:00")
+
+    assert (await venue.staff.get("/clock")).json()["weekHours"] == 2.5
+
+
+async def test_status_is_on_shift_after_a_clock_in(driver, venue):
+    await driver.post_punch("in", "09:00")
+
+    assert (await venue.staff.get("/clock")).json()["state"] == "on_shift"
+
+
+async def test_status_names_the_coworkers_of_a_shift(driver, venue):
     await driver.add_shift("09:00", "17:00")
     await driver.add_shift("12:00", "20:00", client=venue.supervisor)
     await driver.add_shift("17:00", "23:00", client=venue.manager)
 
-    with record_queries() as queries:
-        (shift,) = (await venue.staff.get("/clock")).json()["shifts"]
+    (shift,) = (await venue.staff.get("/clock")).json()["shifts"]
 
     assert (shift["departmentName"], shift["coworkerNames"]) == ("Kitchen", ["Sofia Supervisor"])
+
+
+async def test_status_runs_a_fixed_number_of_queries(driver, venue, record_queries):
+    for day in (12, 13, 14):
+        await driver.add_shift(f"2027-01-{day}T09:00", f"2027-01-{day}T17:00")
+
+    with record_queries() as queries:
+        await venue.staff.get("/clock")
+
     assert len(queries) <= 4
