@@ -1,11 +1,11 @@
-"""Punches that follow the roster up to now, and a few things for a manager to sort out."""
+"""Punches that follow the roster up to now, and three recent problems for a manager."""
 
-from datetime import datetime, timedelta
+from datetime import datetime, time, timedelta
 from uuid import uuid4
 
 from sqlalchemy import insert, select
 
-from shiftbell.core.local_time import get_local_date, get_week_start
+from shiftbell.core.local_time import get_local_date
 from shiftbell.roster.models import Shift, ShiftStatus
 from shiftbell.time_clock.corrections import correct_punches
 from shiftbell.time_clock.models import Punch, PunchSource, PunchType, WorkSession
@@ -13,13 +13,16 @@ from shiftbell.time_clock.schemas import PunchChange, PunchCorrection, PunchCrea
 from shiftbell.time_clock.service import record_punch
 from shiftbell.time_clock.work_sessions import derive_work_session
 from shiftbell.venues.models import Member
-from shiftbell_dev.demo.hotel import DemoHotel
+from shiftbell_dev.demo.hotel import HISTORY_WEEK_COUNT, DemoHotel
 from shiftbell_dev.demo.people import MANAGER
 
-MISSING_CLOCK_OUT_NAME = "Tomasz Kowal"
-EARLY_CLOCK_IN_NAME = "Noah Campbell"
-ASKING_FOR_CORRECTION_NAME = "Priya Nair"
+# Several people hold each of these jobs, so every day has such a shift.
+MISSING_CLOCK_OUT_JOB = "Bartender"
+EARLY_CLOCK_IN_JOB = "Server"
+CORRECTION_REQUEST_JOB = "Housekeeper"
 CORRECTED_NAME = "Lucía Moreno"
+# A work session that is still open after 16 hours counts as a missing clock-out.
+MIN_SHIFT_AGE = timedelta(hours=17)
 
 
 def plan_punch_times(hotel: DemoHotel, shift: Shift) -> dict[PunchType, datetime]:
@@ -56,8 +59,34 @@ def build_punches(hotel: DemoHotel, shift: Shift, *, has_clock_out: bool) -> lis
     ]
 
 
+def get_assignee(hotel: DemoHotel, shift: Shift) -> Member:
+    return next(member for member in hotel.members_by_name.values() if member.id == shift.member_id)
+
+
+def find_latest_shift(hotel: DemoHotel, shifts: list[Shift], job_title: str) -> Shift:
+    """Return the latest shift with `job_title` that started at least MIN_SHIFT_AGE ago."""
+    latest_start = hotel.context.now - MIN_SHIFT_AGE
+    return max(
+        (
+            shift
+            for shift in shifts
+            if shift.role_label == job_title and shift.start <= latest_start
+        ),
+        key=lambda shift: (shift.start, get_assignee(hotel, shift).display_name),
+    )
+
+
+def find_first_shift_of_last_week(hotel: DemoHotel, shifts: list[Shift], name: str) -> Shift:
+    week_start = hotel.history_start_date + timedelta(weeks=HISTORY_WEEK_COUNT - 1)
+    earliest_start = hotel.get_instant(week_start, time.min)
+    member_id = hotel.members_by_name[name].id
+    return next(
+        shift for shift in shifts if shift.member_id == member_id and shift.start >= earliest_start
+    )
+
+
 async def clock_in_early(hotel: DemoHotel, shift: Shift) -> None:
-    member = hotel.members_by_name[EARLY_CLOCK_IN_NAME]
+    member = get_assignee(hotel, shift)
     times = plan_punch_times(hotel, shift) | {PunchType.IN: shift.start - timedelta(minutes=90)}
     for punch_type, instant in times.items():
         body = PunchCreate(id=uuid4(), type=punch_type, device_at=instant)
@@ -81,20 +110,11 @@ async def seed_time_clock(hotel: DemoHotel) -> None:
         Shift.start <= context.now,
     )
     shifts = list(await context.session.scalars(statement.order_by(Shift.start, Shift.role_label)))
-    week_start = get_week_start(context.today, context.venue.week_start_day)
+    early_shift = find_latest_shift(hotel, shifts, EARLY_CLOCK_IN_JOB)
+    unclosed_shift = find_latest_shift(hotel, shifts, MISSING_CLOCK_OUT_JOB)
+    extended_shift = find_latest_shift(hotel, shifts, CORRECTION_REQUEST_JOB)
+    corrected_shift = find_first_shift_of_last_week(hotel, shifts, CORRECTED_NAME)
 
-    def find_last_week_shift(name: str) -> Shift:
-        """Return the member's last shift of last week that is at least a day old."""
-        return next(
-            shift
-            for shift in reversed(shifts)
-            if shift.member_id == hotel.members_by_name[name].id
-            and get_local_date(shift.start, context.venue.zone) < week_start
-            and context.now - shift.start > timedelta(days=1)
-        )
-
-    early_shift = find_last_week_shift(EARLY_CLOCK_IN_NAME)
-    unclosed_shift = find_last_week_shift(MISSING_CLOCK_OUT_NAME)
     punches_by_shift = {
         shift: punches
         for shift in shifts
@@ -109,13 +129,13 @@ async def seed_time_clock(hotel: DemoHotel) -> None:
     await clock_in_early(hotel, early_shift)
     await extend_clock_out(
         hotel,
-        punches_by_shift[find_last_week_shift(CORRECTED_NAME)][-1],
+        punches_by_shift[corrected_shift][-1],
         hotel.get_member(MANAGER),
         "Stayed to reset the dining room",
     )
     await extend_clock_out(
         hotel,
-        punches_by_shift[find_last_week_shift(ASKING_FOR_CORRECTION_NAME)][-1],
-        hotel.members_by_name[ASKING_FOR_CORRECTION_NAME],
+        punches_by_shift[extended_shift][-1],
+        get_assignee(hotel, extended_shift),
         "I clocked out, then was asked to turn over room 214",
     )
