@@ -6,7 +6,7 @@ import sys
 
 import psycopg
 
-from shiftbell.core.settings import Settings
+from shiftbell.core.settings import Settings, load_settings
 from shiftbell.core.time_provider import get_system_time
 from shiftbell_dev.demo.people import LOGIN_PEOPLE, PASSWORD, PIN
 from shiftbell_dev.demo.seed import seed_missing_demo
@@ -17,7 +17,7 @@ def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--reset", action="store_true", help="drop the database first")
     arguments = parser.parse_args()
-    settings = Settings()
+    settings = load_settings(Settings)
 
     try:
         if arguments.reset:

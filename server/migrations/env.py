@@ -5,7 +5,7 @@ from sqlalchemy import Connection
 
 from shiftbell.core.database import create_engine
 from shiftbell.core.models import load_metadata
-from shiftbell.core.settings import DatabaseSettings
+from shiftbell.core.settings import DatabaseSettings, load_settings
 
 
 def is_own_object(name: str | None, object_type: str, parent_names: object) -> bool:
@@ -20,7 +20,8 @@ def apply_migrations(connection: Connection) -> None:
 
 
 async def migrate_database() -> None:
-    engine = create_engine(context.config.attributes.get("settings") or DatabaseSettings())
+    settings = context.config.attributes.get("settings") or load_settings(DatabaseSettings)
+    engine = create_engine(settings)
     async with engine.connect() as connection:
         await connection.run_sync(apply_migrations)
     await engine.dispose()

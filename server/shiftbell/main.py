@@ -16,7 +16,7 @@ from shiftbell.core.error_handlers import ERROR_RESPONSES, JsonErrorApi, install
 from shiftbell.core.json_logging import configure_logging
 from shiftbell.core.request_logging import RequestLoggingMiddleware
 from shiftbell.core.router import router as health_router
-from shiftbell.core.settings import Settings
+from shiftbell.core.settings import Settings, load_settings
 from shiftbell.core.time_provider import TimeProvider, get_system_time
 from shiftbell.dashboard.router import router as dashboard_router
 from shiftbell.inventory.importing.tables import MAX_FILE_MEGABYTES
@@ -98,7 +98,7 @@ def create_api() -> FastAPI:
 def create_app(
     settings: Settings | None = None, time_provider: TimeProvider = get_system_time
 ) -> FastAPI:
-    settings = settings or Settings()
+    settings = settings or load_settings(Settings)
     configure_logging(settings.log_level)
 
     app = create_api()

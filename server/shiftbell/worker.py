@@ -15,7 +15,7 @@ from shiftbell.core.json_logging import configure_logging
 from shiftbell.core.models import load_metadata
 from shiftbell.core.periodic_tasks import TASKS as CORE_TASKS
 from shiftbell.core.periodic_tasks import PeriodicTask
-from shiftbell.core.settings import Settings
+from shiftbell.core.settings import Settings, load_settings
 from shiftbell.core.time_provider import get_system_time
 from shiftbell.notifications.tasks import TASKS as NOTIFICATIONS_TASKS
 from shiftbell.photos.tasks import TASKS as PHOTOS_TASKS
@@ -47,7 +47,7 @@ async def run_in_transaction(task: PeriodicTask) -> None:
 
 
 load_metadata()
-settings = Settings()
+settings = load_settings(Settings)
 app = Celery("shiftbell", broker=get_broker_url(settings))
 app.conf.update(
     beat_scheduler=ReconnectingScheduler,

@@ -32,11 +32,13 @@ MESSAGES_BY_ERROR_TYPE = {
     "string_too_long": "Use at most {max_length:,} characters.",
     "too_long": "Use at most {max_length:,} entries.",
     "too_short": "Add at least {min_length:,}.",
-    "greater_than": "Enter more than {gt}.",
-    "greater_than_equal": "Enter {ge} or more.",
-    "less_than": "Enter less than {lt}.",
-    "less_than_equal": "Enter {le} or less.",
+    "greater_than": "Enter more than {gt:,}.",
+    "greater_than_equal": "Enter {ge:,} or more.",
+    "less_than": "Enter less than {lt:,}.",
+    "less_than_equal": "Enter {le:,} or less.",
     "decimal_max_places": "Use at most {decimal_places} decimal places.",
+    "decimal_parsing": "Enter a number.",
+    "finite_number": "Enter an ordinary number.",
     "json_invalid": "The request is not valid JSON.",
 }
 
@@ -128,9 +130,9 @@ def convert_validation_error(exception: RequestValidationError) -> InvalidInputE
         source, *path = detail["loc"]
         field_name = ".".join(map(str, path)) or source
         field_errors.setdefault(field_name, describe_validation_detail(detail))
-    first_message = next(iter(field_errors.values()))
-    is_generic = len(field_errors) > 1 or first_message == MESSAGES_BY_ERROR_TYPE["missing"]
-    return InvalidInputError(None if is_generic else first_message, field_errors=field_errors)
+    message, *other_messages = set(field_errors.values())
+    is_generic = bool(other_messages) or message == MESSAGES_BY_ERROR_TYPE["missing"]
+    return InvalidInputError(None if is_generic else message, field_errors=field_errors)
 
 
 def describe_validation_detail(detail: Mapping[str, Any]) -> str:

@@ -58,6 +58,7 @@ def configure_logging(log_level: str) -> None:
     handler = logging.StreamHandler()
     handler.setFormatter(JsonFormatter())
     logging.basicConfig(level=logging.WARNING, handlers=[handler])
+    logging.captureWarnings(True)
     logging.getLogger("shiftbell").setLevel(log_level)
     # At INFO, Uvicorn records client addresses and query strings.
     for logger_name in ("uvicorn", "uvicorn.error", "uvicorn.access"):

@@ -96,6 +96,28 @@ async def test_year_9999_is_refused_with_the_range(venue):
     assert response.json()["message"] == "Choose a date between 2000 and 2099."
 
 
+async def test_limit_that_several_fields_exceed_is_named(venue):
+    params = {"startDate": "9999-01-01", "endDate": "9999-01-02"}
+
+    response = await venue.manager.get("/reports/waste", params=params)
+
+    assert response.json()["message"] == "Choose a date between 2000 and 2099."
+
+
+@pytest.mark.parametrize(
+    ("qty", "expected_message"),
+    [
+        (10**9, "Enter less than 1,000,000,000."),
+        ("NaN", "Enter an ordinary number."),
+        ("two", "Enter a number."),
+    ],
+)
+async def test_invalid_quantity_is_refused_in_plain_words(venue, qty, expected_message):
+    response = await post_waste(venue.staff, await add_item(venue), qty)
+
+    assert response.json()["message"] == expected_message
+
+
 def find_unbounded_arrays(schema, location):
     schema = resolve_schema(schema)
     if schema.get("type") == "array" and "maxItems" not in schema:
