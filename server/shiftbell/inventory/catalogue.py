@@ -6,8 +6,9 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import exists, select
 
+from shiftbell.approvals.models import ApprovalRequest, ReviewStatus
 from shiftbell.core.events import Topic
-from shiftbell.inventory.errors import DuplicateItemError, UnitFixedError
+from shiftbell.inventory.errors import DuplicateItemError, UnitFixedError, WastePendingError
 from shiftbell.inventory.ledger import append_movement, build_movement, change_unit_cost, lock_item
 from shiftbell.inventory.models import Item, MovementKind, StockMovement
 from shiftbell.inventory.names import get_name_key, unify_spellings
@@ -24,10 +25,40 @@ async def require_unused_name(context: VenueContext, name: str) -> None:
 
 
 async def filter_ids_with_movements(context: VenueContext, item_ids: Collection[UUID]) -> set[UUID]:
+    if not item_ids:
+        return set()
     has_movements = exists().where(StockMovement.item_id == Item.id)
     return set(
         await context.session.scalars(select(Item.id).where(Item.id.in_(item_ids), has_movements))
     )
+
+
+async def filter_ids_with_pending_waste(
+    context: VenueContext, item_ids: Collection[UUID]
+) -> set[UUID]:
+    """A pending request holds a quantity and a cost in the item's current unit."""
+    return set(
+        await context.session.scalars(
+            select(ApprovalRequest.subject_id).where(
+                ApprovalRequest.subject_id.in_(item_ids),
+                ApprovalRequest.status == ReviewStatus.PENDING,
+            )
+        )
+    )
+
+
+async def find_unit_change_errors(
+    context: VenueContext, item_ids: Collection[UUID]
+) -> dict[UUID, UnitFixedError]:
+    """Return the refusal for each of `item_ids` whose unit cannot change."""
+    if not item_ids:
+        return {}
+    pending_ids = await filter_ids_with_pending_waste(context, item_ids)
+    recorded_ids = await filter_ids_with_movements(context, item_ids)
+    return {
+        item_id: UnitFixedError() if item_id in recorded_ids else WastePendingError()
+        for item_id in pending_ids | recorded_ids
+    }
 
 
 def build_item(context: VenueContext, values: ItemCreate) -> Item:
@@ -80,8 +111,8 @@ async def update_item(context: VenueContext, item_id: UUID, body: ItemUpdate) ->
     if body.name and get_name_key(body.name) != item.name_key:
         await require_unused_name(context, body.name)
     is_unit_changed = body.unit not in (None, item.unit)
-    if is_unit_changed and await filter_ids_with_movements(context, [item.id]):
-        raise UnitFixedError
+    if is_unit_changed and (errors := await find_unit_change_errors(context, [item.id])):
+        raise errors[item.id]
     await unify_spellings(context, [body], excluded_item_id=item.id)
     apply_changes(context, item, body)
     context.publish_event(Topic.INVENTORY, Topic.WASTE)

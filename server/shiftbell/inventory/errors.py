@@ -36,3 +36,10 @@ class DuplicateItemError(RuleError):
 class UnitFixedError(RuleError):
     code = "UNIT_FIXED"
     message = "The unit can't change, because this item's stock history is recorded in it."
+
+
+class WastePendingError(UnitFixedError):
+    message = (
+        "The unit can't change while waste of this item is waiting for a decision. "
+        "Decide it under Requests first."
+    )
