@@ -1,16 +1,24 @@
 """When two spellings name the same item, storage area or supplier."""
 
 import unicodedata
-from collections.abc import Sequence
+from collections.abc import Collection
+from typing import Protocol
 from uuid import UUID
 
 from sqlalchemy import select
 
 from shiftbell.inventory.models import Item
-from shiftbell.inventory.schemas import ItemCreate, ItemUpdate
 from shiftbell.venues.context import VenueContext
 
 PLAIN_PUNCTUATION = str.maketrans("\u2018’“”–—", "''\"\"--")
+
+
+class GroupNames(Protocol):
+    @property
+    def area(self) -> str | None: ...
+
+    @property
+    def supplier(self) -> str | None: ...
 
 
 def get_name_key(name: str) -> str:
@@ -21,7 +29,7 @@ def get_name_key(name: str) -> str:
 
 async def unify_spellings(
     context: VenueContext,
-    entries: Sequence[ItemCreate | ItemUpdate],
+    entries: Collection[GroupNames],
     *,
     excluded_item_id: UUID | None = None,
 ) -> None:

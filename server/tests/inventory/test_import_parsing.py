@@ -36,8 +36,7 @@ def parse_items(content):
     parsed = parse_table(read_file(content))
     assert parsed.errors == []
     return [
-        (row.name, row.values.unit, row.values.cost_per_unit, row.values.par)
-        for row in parsed.rows_by_name_key.values()
+        (row.name, row.unit, row.cost_per_unit, row.par) for row in parsed.rows_by_name_key.values()
     ]
 
 
@@ -110,6 +109,7 @@ def test_workbook_date_is_not_read_as_a_number():
         ("Salt;sack;2", "Unit “sack” isn't a unit we know. Use kg, g, l, ml, each or case."),
         (";kg;2", "The item's name is missing."),
         ("Salt\x00;kg;2", "Item “Salt\x00” contains a character that can't be saved."),
+        ("\x1b[1mSalt;kg;2", "Item “\x1b[1mSalt” contains a character that can't be saved."),
         ("PEPPER;kg;2", "PEPPER is also on row 2."),
     ],
 )
@@ -128,6 +128,8 @@ def test_unquoted_decimal_comma_is_not_read_as_two_values():
     [
         pytest.param(b"", "column headings", id="empty"),
         pytest.param(b"Salt,kg,2", "column headings", id="no header"),
+        pytest.param(b"Unit,Cost\nkg,2", "an Item column", id="no item column"),
+        pytest.param(b"Item,Unit\n\x81\x8d,kg", "CSV UTF-8", id="unsupported encoding"),
         pytest.param(b"Item,Cost,cost\nSalt,1,2", "More than one column", id="repeated heading"),
         pytest.param(b"x" * (5 * 1024 * 1024 + 1), "5 MB", id="file size"),
         pytest.param(b"Item,Unit\n" + b"Salt,kg\n" * 10_001, "10,000 rows", id="row count"),

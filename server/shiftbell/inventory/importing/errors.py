@@ -2,13 +2,13 @@ from shiftbell.core.errors import InvalidInputError
 
 
 class UnreadableFileError(InvalidInputError):
-    message = "We couldn't read that file. Save it as CSV or Excel (.xlsx) and try again."
+    message = "We couldn't read that file. Save it as CSV UTF-8 or Excel (.xlsx) and try again."
 
 
 class MissingHeaderError(InvalidInputError):
     message = (
-        "We couldn't find the column headings. Start with a row such as: "
-        "Item, Unit, Cost per unit, Par level, Storage area."
+        "We couldn't find an Item column beside another heading we know. Start with a row of "
+        "column headings, such as: Item, Unit, Cost per unit, Par level, Storage area."
     )
 
 

@@ -1,5 +1,6 @@
 """Converting a table's rows to item values. Nothing here depends on the venue's catalogue."""
 
+import re
 from dataclasses import dataclass, field
 from decimal import Decimal
 
@@ -16,7 +17,6 @@ from shiftbell.inventory.importing.values import (
 )
 from shiftbell.inventory.models import Unit
 from shiftbell.inventory.names import get_name_key
-from shiftbell.inventory.schemas import ItemUpdate
 
 MAX_TEXT_LENGTH = 120
 MAX_QUOTED_LENGTH = 40
@@ -24,19 +24,25 @@ NUMBER_LIMIT = 10**9
 DECIMAL_PLACES = {Column.COST_PER_UNIT: 6, Column.PAR: 3, Column.ON_HAND: 3}
 BLANK_MARKERS = {"", "-", "–", "—", "n/a"}
 TOTAL_ROW_NAMES = {"total", "totals", "subtotal", "grand total"}
+CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f\x7f]")
 
 
 class InvalidRowError(ValueError):
     """A row cannot be imported. The message is shown to the user."""
 
 
-@dataclass(frozen=True)
+@dataclass(slots=True)
 class ParsedRow:
+    """A blank cell is None, which leaves an existing item's value as it is."""
+
     number: int
     name: str
-    # A blank cell is None, which leaves an existing item's value as it is.
-    values: ItemUpdate
+    unit: Unit | None
+    cost_per_unit: Decimal | None
+    par: Decimal | None
     on_hand: Decimal | None
+    area: str | None
+    supplier: str | None
 
 
 @dataclass
@@ -121,21 +127,23 @@ def parse_row(
             raise InvalidRowError(f"{column} “{quoted_value}” {error}") from error
     if Column.NAME not in texts:
         raise InvalidRowError("The item's name is missing.")
-    values = ItemUpdate(
+    return ParsedRow(
+        number=row_number,
+        name=texts[Column.NAME],
         unit=unit,
         cost_per_unit=numbers.get(Column.COST_PER_UNIT),
         par=numbers.get(Column.PAR),
+        on_hand=numbers.get(Column.ON_HAND),
         area=texts.get(Column.AREA),
         supplier=texts.get(Column.SUPPLIER),
     )
-    return ParsedRow(row_number, texts[Column.NAME], values, numbers.get(Column.ON_HAND))
 
 
 def parse_text(cell: str) -> str:
     text = " ".join(cell.split())
     if len(text) > MAX_TEXT_LENGTH:
         raise CellError(f"is longer than {MAX_TEXT_LENGTH} characters.")
-    if "\x00" in text:
+    if CONTROL_CHARACTER_PATTERN.search(text):
         raise CellError("contains a character that can't be saved.")
     # An export puts an apostrophe before text that a spreadsheet would run as a formula.
     return text[1:] if text.startswith("'") and text[1:].startswith(FORMULA_PREFIXES) else text

@@ -1,4 +1,7 @@
+from dataclasses import dataclass
 from enum import StrEnum
+
+from pydantic import with_config
 
 from shiftbell.core.schemas import ApiModel, Number
 from shiftbell.inventory.models import Unit
@@ -14,7 +17,10 @@ class ImportAction(StrEnum):
     UNCHANGED = "unchanged"
 
 
-class ImportedRow(ApiModel):
+# A result has up to 10,000 rows, and a dataclass takes a tenth of a model's memory.
+@with_config(ApiModel.model_config)
+@dataclass(slots=True)
+class ImportedRow:
     """An item as it is after the import."""
 
     row: int

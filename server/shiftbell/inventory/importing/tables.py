@@ -30,7 +30,6 @@ MAX_COLUMN_COUNT = 100
 MAX_ROWS_ABOVE_HEADER = 50
 
 DELIMITERS = ",;\t|"
-# In order of preference: UTF-8 text is usually valid Windows-1252 too.
 SPREADSHEET_ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 ZIP_SIGNATURE = b"PK\x03\x04"
 
@@ -52,11 +51,12 @@ def read_file(content: bytes) -> Table:
         raise TooLargeError(f"That file is too large. The limit is {MAX_FILE_MEGABYTES} MB.")
     if content.startswith(ZIP_SIGNATURE):
         return read_workbook(content)
-    decodings = from_bytes(content, cp_isolation=SPREADSHEET_ENCODINGS, threshold=1)
-    if not decodings:
+    # With a one-byte sample, validity decides the encoding. The default scoring of the text takes
+    # some short UTF-8 files for Windows-1252.
+    text = from_bytes(content, cp_isolation=SPREADSHEET_ENCODINGS, steps=1, chunk_size=1).best()
+    if text is None:
         raise UnreadableFileError
-    decoding = min(decodings, key=lambda match: SPREADSHEET_ENCODINGS.index(match.encoding))
-    return read_text(str(decoding))
+    return read_text(str(text))
 
 
 def read_text(text: str) -> Table:
@@ -84,7 +84,7 @@ def read_workbook(content: bytes) -> Table:
         for sheet in workbook.worksheets:
             # Some programs record a sheet's size wrongly, which would truncate it.
             sheet.reset_dimensions()
-            rows = sheet.iter_rows(max_col=MAX_COLUMN_COUNT, values_only=True)
+            rows = map(strip_padding, sheet.iter_rows(max_col=MAX_COLUMN_COUNT, values_only=True))
             if sheet.sheet_state == "visible" and (table := find_table(rows, None)):
                 return table
     except ApiError:
@@ -93,6 +93,12 @@ def read_workbook(content: bytes) -> Table:
         # openpyxl has no error class of its own for a damaged workbook.
         raise UnreadableFileError from error
     raise MissingHeaderError
+
+
+def strip_padding(values: Sequence[object]) -> Sequence[object]:
+    """Drop the trailing None values with which openpyxl fills each row to `max_col`."""
+    filled_indexes = (index for index, value in enumerate(values) if value is not None)
+    return values[: max(filled_indexes, default=-1) + 1]
 
 
 def require_workbook_size(content: bytes) -> None:

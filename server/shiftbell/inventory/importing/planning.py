@@ -1,0 +1,89 @@
+"""Comparing an import's rows with the venue's catalogue. Nothing here writes."""
+
+from dataclasses import dataclass
+from decimal import Decimal
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import select
+
+from shiftbell.inventory import catalogue
+from shiftbell.inventory.importing.rows import InvalidRowError, ParsedRow
+from shiftbell.inventory.importing.schemas import ImportAction, ImportedRow, RowError
+from shiftbell.inventory.models import Item
+from shiftbell.venues.context import VenueContext
+
+DEFAULT_VALUES: dict[str, Any] = {
+    "unit": None,
+    "cost_per_unit": Decimal(0),
+    "par": Decimal(0),
+    "area": "",
+    "supplier": "",
+}
+
+
+@dataclass(frozen=True, slots=True)
+class PlannedRow:
+    outcome: ImportedRow
+    # None for a new item.
+    item_id: UUID | None
+
+
+async def plan_rows(
+    context: VenueContext, rows_by_name_key: dict[str, ParsedRow]
+) -> tuple[list[PlannedRow], list[RowError]]:
+    statement = select(Item).where(
+        Item.venue_id == context.venue.id, Item.name_key.in_(rows_by_name_key)
+    )
+    items = {item.name_key: item for item in await context.session.scalars(statement)}
+    ids_with_movements = await catalogue.filter_ids_with_movements(
+        context, [item.id for item in items.values()]
+    )
+    unit_errors = await catalogue.find_unit_change_errors(
+        context,
+        [
+            item.id
+            for key, item in items.items()
+            if rows_by_name_key[key].unit not in (None, item.unit)
+        ],
+    )
+
+    plan, errors = [], []
+    for name_key, row in rows_by_name_key.items():
+        item = items.get(name_key)
+        has_movements = item is not None and item.id in ids_with_movements
+        try:
+            if item and (unit_error := unit_errors.get(item.id)):
+                raise InvalidRowError(f"{item.name} is kept in {item.unit}. {unit_error.message}")
+            outcome = plan_row(row, item, has_movements=has_movements)
+            plan.append(PlannedRow(outcome, item.id if item else None))
+        except InvalidRowError as error:
+            errors.append(RowError(row=row.number, message=str(error)))
+    return plan, errors
+
+
+def plan_row(row: ParsedRow, item: Item | None, *, has_movements: bool) -> ImportedRow:
+    if item is None and row.unit is None:
+        raise InvalidRowError(f"{row.name} needs a unit: kg, g, l, ml, each or case.")
+    # Stock that is already tracked changes by a count, never by an import.
+    is_tracked = has_movements or (item is not None and item.last_counted_at is not None)
+    opening_stock = None if is_tracked else row.on_hand or None
+    if opening_stock and opening_stock < 0:
+        raise InvalidRowError("Opening stock can't be negative.")
+
+    current_values = (
+        {name: getattr(item, name) for name in DEFAULT_VALUES} if item else DEFAULT_VALUES
+    )
+    values = current_values | {
+        name: value for name in DEFAULT_VALUES if (value := getattr(row, name)) is not None
+    }
+    if item is None:
+        action = ImportAction.CREATE
+    elif values != current_values or opening_stock or item.archived:
+        action = ImportAction.UPDATE
+    else:
+        action = ImportAction.UNCHANGED
+    name = item.name if item else row.name
+    return ImportedRow(
+        row=row.number, action=action, name=name, opening_stock=opening_stock, **values
+    )
