@@ -13,8 +13,6 @@ from shiftbell.venues.context import VenueContext
 from shiftbell.waste.schemas import DayTotal, ItemTotal, ReasonTotal, WasteReport
 
 TOTAL_COST = func.sum(StockMovement.cost).label("cost")
-
-
 IS_COUNTED_WASTE = and_(StockMovement.kind == MovementKind.WASTE, ~StockMovement.is_reversed)
 
 

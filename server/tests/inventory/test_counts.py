@@ -35,6 +35,11 @@ async def test_count_records_the_difference_as_an_adjustment(venue, item_id):
     adjustment = (await list_movements(venue, item_id))[0]
     assert get_variance(count) == [(8, -1, -4)]
     assert (adjustment["kind"], adjustment["qty"]) == ("count_adjust", -1)
+
+
+async def test_count_below_par_shows_low_stock(venue, item_id):
+    await post_count(venue.supervisor, {item_id: 7}, time="15:00")
+
     assert (await get_item(venue, item_id))["isLowStock"] is True
 
 
@@ -94,6 +99,23 @@ async def test_count_on_a_slow_clock_includes_the_opening_stock(venue, item_id):
     await post_count(venue.supervisor, {item_id: 9}, time="08:59")
 
     assert await get_on_hand(venue, item_id) == 9
+
+
+async def test_clock_correction_keeps_a_count_after_earlier_waste_of_its_device(venue, item_id):
+    device_id = str(uuid4())
+    await post_waste(
+        venue.manager, item_id, 2, time="13:00", deviceId=device_id, sentAt=format_instant("14:00")
+    )
+
+    response = await post_count(
+        venue.manager,
+        {item_id: 8},
+        time="13:01",
+        deviceId=device_id,
+        sentAt=format_instant("14:02"),
+    )
+
+    assert get_variance(response.json()) == [(8, 0, 0)]
 
 
 async def test_blank_line_is_not_zero(venue, item_id):

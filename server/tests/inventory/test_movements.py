@@ -198,13 +198,20 @@ async def test_supervisor_delivery_with_a_new_cost_is_refused_whole(venue):
     assert await get_on_hand(venue, item_id) == 10
 
 
-async def test_reversal_restores_stock_and_leaves_the_wastage_totals(venue):
+async def test_reversal_restores_stock(venue):
     item_id = await add_item(venue)
     movement = (await post_waste(venue.staff, item_id, 2)).json()
 
     await post_reversal(venue.staff, movement["id"])
 
     assert await get_on_hand(venue, item_id) == 10
+
+
+async def test_reversed_waste_leaves_the_wastage_totals(venue):
+    movement = (await post_waste(venue.staff, await add_item(venue), 2)).json()
+
+    await post_reversal(venue.staff, movement["id"])
+
     assert (await get_report(venue))["totalCost"] == 0
 
 

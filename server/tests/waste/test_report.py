@@ -18,16 +18,28 @@ async def item_ids(venue):
     return tomatoes_id, salmon_id
 
 
-async def test_report_totals_the_range_by_day_reason_and_item(venue, item_ids):
-    report = await get_report(venue, "2027-01-11", "2027-01-13")
+@pytest.fixture
+async def report(venue, item_ids):
+    return await get_report(venue, "2027-01-11", "2027-01-13")
 
+
+async def test_report_totals_the_range(report):
     assert report["totalCost"] == 27
+
+
+async def test_report_has_a_total_for_every_day(report):
     assert [day["cost"] for day in report["byDay"]] == [8, 19, 0]
+
+
+async def test_report_ranks_reasons_by_cost(report):
     assert [(total["reason"], total["cost"]) for total in report["byReason"]] == [
         ("expired", 15),
         ("spoiled", 8),
         ("dropped", 4),
     ]
+
+
+async def test_report_ranks_items_by_cost(report):
     assert [(total["name"], total["qty"], total["cost"]) for total in report["byItem"]] == [
         ("Salmon", 0.5, 15),
         ("Tomatoes", 3, 12),
