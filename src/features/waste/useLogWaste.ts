@@ -22,7 +22,7 @@ interface WasteEntry {
   values: WasteValues & { answerId?: string; isConfirmed?: boolean };
 }
 
-/** Queues waste. A manager's entry above stock waits in `unconfirmedEntry` for `confirmEntry`. */
+/** Queues waste. A manager's entry above stock waits for `confirmEntry`. */
 export function useLogWaste(onLogged: () => void) {
   const { t } = useTranslation(['waste', 'inventory']);
   const isManager = useHasRole('manager');

@@ -10,6 +10,8 @@ import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
 import { buildChartBars } from './report/chartBars';
 
+const CHICKEN_WASTE = { kind: 'waste', itemId: CHICKEN_ID, reason: 'spoiled' } as const;
+
 async function fillForm(role: Role, qty: string) {
   const app = await renderApp({ role, path: '/stock' });
   await pressControl(/^(Log waste|Waste)$/);
@@ -24,10 +26,14 @@ function renderReport() {
     path: '/waste/report',
     arrange({ api: { state } }) {
       const member = getMemberByRole(state, 'staff');
-      const waste = { kind: 'waste', itemId: CHICKEN_ID, reason: 'spoiled' } as const;
-      addMovement(state, member, { ...waste, qty: -4, deviceAt: '2027-01-02T12:00:00Z' });
-      addMovement(state, member, { ...waste, qty: -1.45 });
-      addMovement(state, member, { ...waste, itemId: LEMONS_ID, qty: -10, reason: 'dropped' });
+      addMovement(state, member, { ...CHICKEN_WASTE, qty: -4, deviceAt: '2027-01-02T12:00:00Z' });
+      addMovement(state, member, { ...CHICKEN_WASTE, qty: -1.45 });
+      addMovement(state, member, {
+        ...CHICKEN_WASTE,
+        itemId: LEMONS_ID,
+        qty: -10,
+        reason: 'dropped',
+      });
     },
   });
 }
@@ -129,6 +135,20 @@ describe('the wastage report', () => {
     await renderReport();
 
     expect(await screen.findByText('50% down')).toBeOnTheScreen();
+  });
+
+  it('shows no trend for today, which is not over', async () => {
+    await renderApp({
+      path: '/waste/report?range=today',
+      arrange({ api: { state } }) {
+        const member = getMemberByRole(state, 'staff');
+        addMovement(state, member, { ...CHICKEN_WASTE, qty: -4, deviceAt: '2027-01-11T12:00:00Z' });
+        addMovement(state, member, { ...CHICKEN_WASTE, qty: -2 });
+      },
+    });
+
+    expect(await screen.findByText('£16.00 the day before')).toBeOnTheScreen();
+    expect(screen.queryByText('50% down')).toBeNull();
   });
 
   it('opens the entries behind a reason', async () => {

@@ -19,7 +19,8 @@ export function Breakdowns({ report, range }: { report: WasteReport; range: Date
   const { t } = useTranslation('waste');
   const [itemCount, setItemCount] = useState(TOP_ITEM_COUNT);
   const { byItem, byReason } = report;
-  const showMoreItems = {
+  const visibleItems = byItem.slice(0, itemCount);
+  const showMoreAction = {
     label: t('report.more'),
     onPress: () => setItemCount(itemCount + ITEM_PAGE_SIZE),
   };
@@ -27,11 +28,11 @@ export function Breakdowns({ report, range }: { report: WasteReport; range: Date
   return (
     <>
       <SectionHeader
-        title={t(itemCount === TOP_ITEM_COUNT ? 'report.topItems' : 'report.byItem')}
-        action={byItem.length > itemCount ? showMoreItems : undefined}
+        title={t(visibleItems.length === TOP_ITEM_COUNT ? 'report.topItems' : 'report.byItem')}
+        action={byItem.length > itemCount ? showMoreAction : undefined}
       />
       <Card contentClassName="py-1.5">
-        {byItem.slice(0, itemCount).map(({ itemId, name, qty, unit, cost }) => (
+        {visibleItems.map(({ itemId, name, qty, unit, cost }) => (
           <BreakdownRow
             key={itemId}
             label={name}

@@ -27,8 +27,11 @@ export function TotalCard({ report }: { report: WasteReport }) {
   const { t } = useTranslation('waste');
   const { today, formatCurrency } = useVenueFormat();
   const { totalCost, previousTotalCost, byDay } = report;
-  // Days still to come would make any change look like a fall.
-  const isComparable = previousTotalCost > 0 && byDay.every(({ date }) => date <= today);
+  // Days still to come, or today alone, would make any change look like a fall.
+  const isComparable =
+    previousTotalCost > 0 &&
+    byDay.some(({ date }) => date < today) &&
+    byDay.every(({ date }) => date <= today);
 
   return (
     <Card>

@@ -53,7 +53,7 @@ function Report() {
         <IconButton
           icon="share-outline"
           label={t('report.export')}
-          isDisabled={shareExport.isPending}
+          isDisabled={shareExport.isPending || query.data?.byItem.length === 0}
           onPress={shareEntries}
         />
       }
