@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { listItems, listStockCounts } from '@/api/generated';
 
-import { defineScenes, type TestMember } from '../support';
+import { defineScenes, pressButton, pressButtons, type TestMember } from '../support';
 
 const PASTED_ROWS = [
   'Item\tUnit\tCost per unit\tPar level\tOn hand\tStorage area\tShelf life',
@@ -20,29 +20,36 @@ async function getCountPath({ client }: TestMember): Promise<string> {
   return `/stock-counts/${(await listStockCounts({ client })).data.items[0]?.id}`;
 }
 
-function pressButton(name: string | RegExp) {
-  return (page: Page) => page.getByRole('button', { name }).first().click();
-}
-
 function previewRows(text: string) {
   return async (page: Page) => {
     await page.getByLabel('Or paste rows').fill(text);
-    await pressButton('Preview import')(page);
+    await pressButton(page, 'Preview import');
   };
 }
 
 defineScenes('inventory', [
   { name: 'stock', role: 'manager', path: '/stock' },
   { name: 'stock-low-staff', role: 'staff', path: '/stock?filter=low' },
-  { name: 'stock-menu', role: 'manager', path: '/stock', prepare: pressButton('Add and manage') },
+  { name: 'stock-menu', role: 'manager', path: '/stock', prepare: pressButtons('Add and manage') },
   { name: 'item', role: 'manager', path: getItemPath },
   {
     name: 'item-movement',
     role: 'manager',
     path: getItemPath,
-    prepare: pressButton(/^Waste|Waste ·/),
+    prepare: (page) =>
+      page
+        .getByRole('button', { name: /Waste ·/ })
+        .first()
+        .click(),
   },
-  { name: 'item-edit', role: 'manager', path: getItemPath, prepare: pressButton('Edit item') },
+  { name: 'item-edit', role: 'manager', path: getItemPath, prepare: pressButtons('Edit item') },
+  {
+    name: 'item-offline',
+    role: 'staff',
+    path: '/stock?filter=low',
+    state: 'offline',
+    prepare: pressButtons('Prosecco'),
+  },
   { name: 'item-new', role: 'manager', path: '/items/new' },
   { name: 'receive-start', role: 'supervisor', path: '/deliveries/new' },
   {
@@ -50,9 +57,9 @@ defineScenes('inventory', [
     role: 'manager',
     path: '/deliveries/new',
     async prepare(page) {
-      await pressButton('Whole milk')(page);
+      await pressButton(page, 'Whole milk');
       await page.getByLabel('Quantity of Whole milk').fill('36');
-      await pressButton('Double cream')(page);
+      await pressButton(page, 'Double cream');
       await page.getByLabel('Quantity of Double cream').fill('4');
     },
   },
@@ -65,6 +72,15 @@ defineScenes('inventory', [
     async prepare(page) {
       await page.getByLabel('Crème fraîche').click();
       await page.keyboard.type('2,5\n9\n410\n');
+    },
+  },
+  {
+    name: 'count-partial',
+    role: 'supervisor',
+    path: '/stock-counts/new?area=Freezer',
+    async prepare(page) {
+      await page.getByRole('textbox').first().fill('3');
+      await pressButton(page, 'Finish count');
     },
   },
   { name: 'variance', role: 'supervisor', path: getCountPath },
@@ -81,6 +97,13 @@ defineScenes('inventory', [
     path: '/items/import',
     prepare: previewRows('Item;Unit;Cost\nSaffron;g;1,250\nSemolina;sack;9\nCapers;kg;7'),
   },
+  {
+    name: 'import-refused',
+    role: 'manager',
+    path: '/items/import',
+    prepare: previewRows('Saffron, g, 1.25'),
+  },
+  { name: 'archived-empty', role: 'manager', path: '/items/archived' },
   { name: 'stock-empty', role: 'owner', path: '/stock', state: 'empty' },
   { name: 'stock-loading', role: 'manager', path: '/stock', state: 'loading' },
   { name: 'stock-error', role: 'manager', path: '/stock', state: 'error' },

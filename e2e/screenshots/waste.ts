@@ -37,6 +37,15 @@ defineScenes('waste', [
       await page.getByRole('button', { name: 'Add photo' }).click();
     },
   },
+  {
+    name: 'log-above-stock-manager',
+    role: 'manager',
+    path: '/waste/new',
+    async prepare(page) {
+      await fillForm('900')(page);
+      await page.getByRole('button', { name: 'Save waste' }).click();
+    },
+  },
   { name: 'report', role: 'manager', path: '/waste/report' },
   { name: 'report-month', role: 'manager', path: '/waste/report?range=last30Days' },
   { name: 'report-this-week', role: 'manager', path: '/waste/report?range=thisWeek' },

@@ -13,6 +13,7 @@ import { PhotoThumbnail } from '@/features/photos/PhotoThumbnail';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { getMovementTitle, MOVEMENT_APPEARANCES } from './movementLabels';
+import { UndoneBadge } from './UndoneBadge';
 import { formatStock, formatStockChange, formatUnitCost } from './units';
 import { useCanManageStock } from './useCanManageStock';
 import { useReverseMovement } from './useReverseMovement';
@@ -47,6 +48,7 @@ export function MovementSheet({ movement, onClose }: MovementSheetProps) {
         <ListRow
           {...MOVEMENT_APPEARANCES[movement.kind]}
           title={getMovementTitle(movement)}
+          titleAccessory={<UndoneBadge movement={movement} />}
           subtitle={formatUnitCost(formatCurrency(movement.costAtTime, 'unitCost'), unit)}
           value={formatStockChange(qty, unit)}
           valueCaption={formatCurrency(movement.cost)}

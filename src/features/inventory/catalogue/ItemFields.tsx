@@ -46,6 +46,9 @@ export function ItemFields({ control, item }: ItemFieldsProps) {
           control={control}
           name="costPerUnit"
           label={t('form.cost')}
+          hint={t(unitField.value === 'each' ? 'form.costEachHint' : 'form.costHint', {
+            unit: getUnitLabel(unitField.value, 1),
+          })}
           prefix={currencySymbol}
           className="flex-1"
         />

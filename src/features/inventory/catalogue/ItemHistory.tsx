@@ -6,7 +6,6 @@ import type { MovementEntry } from '@/api/generated';
 import { listItemMovementsInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { CURSOR_PAGINATION, listPageItems } from '@/api/pagination';
 import { invalidateTopics } from '@/api/topics';
-import { Badge } from '@/components/Badge';
 import { CardList } from '@/components/CardList';
 import { EmptyView } from '@/components/EmptyView';
 import { ListRow } from '@/components/ListRow';
@@ -15,6 +14,7 @@ import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { getMovementTitle, MOVEMENT_APPEARANCES } from '../movementLabels';
 import { MovementSheet } from '../MovementSheet';
+import { UndoneBadge } from '../UndoneBadge';
 import { formatStockChange } from '../units';
 
 interface ItemHistoryProps {
@@ -59,9 +59,7 @@ export function ItemHistory({ itemId, header }: ItemHistoryProps) {
           <ListRow
             {...MOVEMENT_APPEARANCES[movement.kind]}
             title={getMovementTitle(movement)}
-            titleAccessory={
-              movement.isReversed && !movement.reversesId && <Badge label={t('movement.undone')} />
-            }
+            titleAccessory={<UndoneBadge movement={movement} />}
             subtitle={formatDateTime(movement.effectiveAt)}
             value={formatStockChange(movement.qty, movement.unit)}
             valueCaption={formatCurrency(movement.cost)}

@@ -26,7 +26,8 @@ function NewItemForm() {
   });
 
   function startNextItem({ area, supplier }: ItemValues) {
-    form.reset({ ...getItemFormValues(), area, supplier });
+    form.reset({ ...getItemFormValues(), area, supplier }, { keepFieldsRef: true });
+    form.setFocus('name');
   }
 
   function saveItem(onSaved: (values: ItemValues) => void) {

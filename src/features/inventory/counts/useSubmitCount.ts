@@ -8,8 +8,8 @@ import { showSuccessToast } from '@/components/toast';
 import { joinDetails } from '@/lib/joinDetails';
 import { useQueuedWrite } from '@/offline/useQueuedWrite';
 
-import { deleteDraft } from './countDrafts';
 import { formatStock } from '../units';
+import { deleteDraft } from './countDrafts';
 
 /** Queues the count and then shows its variance. A refusal keeps the draft. */
 export function useSubmitCount(area: string, draftKey: string, items: readonly ItemRead[]) {

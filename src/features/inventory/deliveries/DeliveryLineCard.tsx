@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { FormNumberField } from '@/components/FormFields';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
+import { formatMoneyInput } from '@/lib/numbers';
 import { useHasRole } from '@/store/activeVenue';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
@@ -22,7 +23,7 @@ interface DeliveryLineCardProps {
 
 export function DeliveryLineCard({ control, index, item, onRemove }: DeliveryLineCardProps) {
   const { t } = useTranslation('inventory');
-  const { formatCurrency } = useVenueFormat();
+  const { currencySymbol } = useVenueFormat();
   const isManager = useHasRole('manager');
   const { name } = item;
 
@@ -50,7 +51,8 @@ export function DeliveryLineCard({ control, index, item, onRemove }: DeliveryLin
             name={`lines.${index}.costPerUnit`}
             label={t('delivery.cost')}
             aria-label={t('delivery.costOf', { name })}
-            placeholder={formatCurrency(item.costPerUnit, 'unitCost')}
+            prefix={currencySymbol}
+            placeholder={formatMoneyInput(item.costPerUnit)}
             className="flex-1"
           />
         )}

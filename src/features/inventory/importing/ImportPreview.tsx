@@ -37,7 +37,7 @@ function PreviewRow({ row }: { row: ImportedRow }) {
   const { unit, openingStock } = row;
   const details = [
     row.par > 0 && t('par', { quantity: formatStock(row.par, unit) }),
-    formatUnitCost(formatCurrency(row.costPerUnit, 'unitCost'), unit),
+    row.costPerUnit > 0 && formatUnitCost(formatCurrency(row.costPerUnit, 'unitCost'), unit),
     row.area,
     row.supplier,
   ];
