@@ -14,10 +14,11 @@ export function superviseProcesses(specs: ProcessSpec[]): void {
   let isStopping = false;
 
   const children = specs.map(({ name, command, args, options }) =>
-    spawn(command, args, options).on('exit', (exitCode) => {
-      if (!isStopping && exitCode) {
-        console.error(`${name} exited with code ${exitCode}; stopping the other processes.`);
-        process.exitCode = exitCode;
+    spawn(command, args, options).on('exit', (exitCode, signal) => {
+      // Ctrl-C can reach a child before it reaches this process.
+      if (!isStopping && exitCode !== 0 && signal !== 'SIGINT') {
+        console.error(`${name} exited with ${signal ?? `code ${exitCode}`}; stopping the others.`);
+        process.exitCode = exitCode ?? 1;
       }
       stopChildren();
     }),
