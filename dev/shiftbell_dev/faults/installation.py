@@ -56,6 +56,10 @@ class Installation:
     # The generated history ends before this time.
     start_time: datetime = field(default_factory=get_system_time)
 
+    def execute_statement(self, statement: str) -> None:
+        with psycopg.connect(self.postgres.database_url) as connection:
+            connection.execute(statement)
+
     def fetch_values(self, query: str) -> list[str]:
         """Return the first column of `query`, as text."""
         with psycopg.connect(self.postgres.database_url) as connection:

@@ -23,7 +23,7 @@ async def post_announcement(owner: Device) -> None:
 
 async def start_shift(installation: Installation, devices: list[Device]) -> None:
     # Without a roster, no clock-in is early, whatever the time of day.
-    installation.fetch_values("DELETE FROM shifts WHERE start > current_date RETURNING id")
+    installation.execute_statement("DELETE FROM shifts WHERE start > current_date")
     await asyncio.gather(*(device.register_push_token() for device in devices))
     for email in list_mail_recipients(installation):
         await devices[0].send_request("POST", "/auth/magic", {"email": email})
