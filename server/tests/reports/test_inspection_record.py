@@ -67,6 +67,29 @@ async def test_csv_has_missed_runs_and_replaced_answers(venue, clock):
     ]
 
 
+async def test_csv_of_several_batches_has_one_header_and_every_run(venue, clock):
+    await add_run(venue, extraDueTimes=[f"{hour}:00" for hour in range(11, 20)])
+    clock.advance_time(days=15)
+
+    rows = await export_csv_rows(venue)
+
+    assert [row["Checklist"] for row in rows] == ["Fridge check"] * 150
+
+
+@pytest.mark.usefixtures("out_of_range_run")
+async def test_pdf_starts_with_totals(venue, clock):
+    clock.advance_time(days=3)
+
+    assert "3 1 0 2 1 Checklists Done on time" in await export_pdf_text(venue)
+
+
+@pytest.mark.usefixtures("out_of_range_run")
+async def test_pdf_lists_an_out_of_range_reading_before_the_runs(venue):
+    readings, _ = (await export_pdf_text(venue)).split("Records by date")
+
+    assert "Allowed: 0 to 5 °C" in readings
+
+
 async def test_csv_keeps_a_formula_as_text(venue):
     await complete_run(venue.staff, await add_run(venue, items=[TEXT]), value="=1+1")
 

@@ -2,10 +2,15 @@ from datetime import datetime
 from decimal import Decimal
 from zoneinfo import ZoneInfo
 
+from anyio import to_thread
+
+from shiftbell.checklists.history import prepare_history
 from shiftbell.checklists.run_schemas import ChecklistRunRead
 from shiftbell.core.csv_export import CsvFormat, CsvValue, encode_csv
 from shiftbell.reports.inspection.formatting import describe_outcome, describe_value
-from shiftbell.reports.inspection.record import InspectionLine, InspectionRecord, list_lines
+from shiftbell.reports.inspection.record import InspectionLine, InspectionRun, stream_run_batches
+from shiftbell.reports.schemas import InspectionCsvQuery
+from shiftbell.venues.context import VenueContext
 
 RUN_HEADER = ("Date", "Checklist", "Due", "Status", "Submitted by", "Submitted at")
 ITEM_HEADER = ("Item", "Lowest allowed", "Highest allowed", "Unit", "Answer")
@@ -18,25 +23,39 @@ ANSWER_HEADER = (
     "Replaced later",
     "Synced late",
 )
+HEADER = (*RUN_HEADER, *ITEM_HEADER, *ANSWER_HEADER)
 
 
-def render_csv(record: InspectionRecord, csv_format: CsvFormat) -> bytes:
+async def render_csv(context: VenueContext, query: InspectionCsvQuery) -> bytes:
+    header = encode_csv(HEADER, [], query.csv_format)
+    chunks = [header]
+    async for batch in stream_run_batches(context, *await prepare_history(context, query)):
+        chunk = await to_thread.run_sync(encode_runs, batch, context.venue.zone, query.csv_format)
+        chunks.append(chunk.removeprefix(header))
+    return b"".join(chunks)
+
+
+def encode_runs(batch: list[InspectionRun], zone: ZoneInfo, csv_format: CsvFormat) -> bytes:
     rows = (
-        [*build_run_cells(record, run), *build_item_cells(line), *build_answer_cells(record, line)]
-        for run in record.runs
-        for line in list_lines(run)
+        [
+            *build_run_cells(entry.run, zone),
+            *build_item_cells(line),
+            *build_answer_cells(line, zone),
+        ]
+        for entry in batch
+        for line in entry.lines
     )
-    return encode_csv((*RUN_HEADER, *ITEM_HEADER, *ANSWER_HEADER), rows, csv_format)
+    return encode_csv(HEADER, rows, csv_format)
 
 
-def build_run_cells(record: InspectionRecord, run: ChecklistRunRead) -> list[CsvValue]:
+def build_run_cells(run: ChecklistRunRead, zone: ZoneInfo) -> list[CsvValue]:
     return [
         run.date,
         run.name,
-        format_instant(run.due_at, record.zone),
+        format_instant(run.due_at, zone),
         describe_outcome(run),
         run.completed_by_name,
-        format_instant(run.completed_at, record.zone) if run.completed_at else None,
+        format_instant(run.completed_at, zone) if run.completed_at else None,
     ]
 
 
@@ -50,15 +69,15 @@ def build_item_cells(line: InspectionLine) -> list[CsvValue]:
     return [item.label, lowest, highest, item.unit, describe_value(item, answer)]
 
 
-def build_answer_cells(record: InspectionRecord, line: InspectionLine) -> list[CsvValue]:
+def build_answer_cells(line: InspectionLine, zone: ZoneInfo) -> list[CsvValue]:
     if line.answer is None:
         return [None] * len(ANSWER_HEADER)
     return [
         format_flag(line.answer.out_of_range),
         line.answer.note,
-        record.describe_waste(line.answer),
+        line.waste,
         line.answer.member_name,
-        format_instant(line.answer.effective_at, record.zone),
+        format_instant(line.answer.effective_at, zone),
         format_flag(line.is_replaced),
         format_flag(line.answer.is_synced_late),
     ]

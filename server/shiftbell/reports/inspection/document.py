@@ -29,6 +29,8 @@ CONTENT_BOTTOM = 278
 CELL_PADDING = 1.5
 LINE_HEIGHT_PER_POINT = 0.47
 
+MAX_CACHED_CELL_COUNT = 2000
+
 
 @dataclass(frozen=True)
 class Cell:
@@ -93,6 +95,8 @@ class Document(FPDF):
     def wrap_cell(self, cell: Cell, font_size: float) -> list[str]:
         """Return the lines of `cell`. Labels and names repeat on every day, so they are cached."""
         if (cell, font_size) not in self.lines_by_cell:
+            if len(self.lines_by_cell) >= MAX_CACHED_CELL_COUNT:
+                self.lines_by_cell.clear()
             self.set_font(FONT_FAMILY, cell.style, font_size)
             self.lines_by_cell[cell, font_size] = [
                 line
