@@ -16,7 +16,7 @@ from shiftbell.venues.context import VenueContext
 
 UNREFERENCED_RETENTION = timedelta(days=30)
 
-# Decoding an image can take 450 MB, so a process decodes one at a time.
+# Decoding an image can take 500 MB, so a worker decodes one at a time.
 ENCODING_LIMITER = CapacityLimiter(1)
 
 

@@ -1,6 +1,7 @@
 import io
 from uuid import UUID, uuid4
 
+import pytest
 from PIL import ExifTags, Image
 
 from shiftbell.photos.service import attach_photos, release_photos
@@ -27,9 +28,17 @@ async def test_png_is_served_as_jpeg(venue):
 
 
 async def test_thumbnail_is_480_pixels_on_its_long_edge(venue):
-    photo_id = await upload_photo(venue.staff, build_image((3000, 1500)))
+    photo_id = await upload_photo(venue.staff, build_image((1600, 800)))
 
     assert (await download_image(venue.staff, photo_id, "thumbnail")).size == (480, 240)
+
+
+async def test_large_image_is_reduced_without_decoding_in_the_api_process(venue, monkeypatch):
+    monkeypatch.delattr("shiftbell.photos.encoding.decode_image")
+
+    photo_id = await upload_photo(venue.staff, build_image((3000, 1500)))
+
+    assert (await download_image(venue.staff, photo_id)).size == (2048, 1024)
 
 
 async def test_exif_is_removed(venue):
@@ -60,8 +69,9 @@ async def test_file_that_is_not_an_image_is_refused(venue):
     assert (response.status_code, response.json()["code"]) == (422, "NOT_AN_IMAGE")
 
 
-async def test_truncated_image_is_refused(venue):
-    response = await put_photo(venue.staff, build_image((400, 400))[:900])
+@pytest.mark.parametrize("size", [(400, 400), (2000, 2000)])
+async def test_truncated_image_is_refused(venue, size):
+    response = await put_photo(venue.staff, build_image(size)[:900])
 
     assert (response.status_code, response.json()["code"]) == (422, "NOT_AN_IMAGE")
 
