@@ -72,4 +72,14 @@ export const photos: PhotoService = {
   },
 
   deletePhoto: (photoId) => localStorage.removeItem(`photo.${photoId}`),
+
+  // expo-image's own prefetch sends no headers in a browser. This fills the HTTP cache instead.
+  async prefetchImages(urls, headers) {
+    const downloads = urls.map(async (url) => {
+      const response = await fetch(url, { headers });
+      await response.blob();
+      return response.ok;
+    });
+    return (await Promise.all(downloads).catch(() => [false])).every(Boolean);
+  },
 };

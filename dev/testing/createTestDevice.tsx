@@ -56,6 +56,7 @@ export function createTestDevice(network: NetworkService): jest.MockedObjectDeep
       }),
       getPhoto: jest.fn((photoId) => photosById.get(photoId) ?? null),
       deletePhoto: jest.fn((photoId) => void photosById.delete(photoId)),
+      prefetchImages: jest.fn(async () => true),
     },
     notifications: {
       getPermission: mockPermission(),

@@ -50,6 +50,8 @@ export interface PhotoService {
   /** Returns the copy that `savePhoto` stored, or null when there is none. */
   getPhoto(photoId: string): LocalFile | null;
   deletePhoto(photoId: string): void;
+  /** Downloads `urls` into the disk cache. Resolves to false if any download fails. */
+  prefetchImages(urls: string[], headers: Record<string, string>): Promise<boolean>;
 }
 
 /** iOS draws the picker inline; Android opens it as a dialog when it mounts. */

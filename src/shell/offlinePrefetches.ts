@@ -1,3 +1,4 @@
+import type { DeviceServices } from '@/device/DeviceServices';
 import { prefetchChecklists } from '@/features/checklists/prefetchChecklists';
 import { prefetchItems } from '@/features/inventory/useItems';
 import { prefetchRoster } from '@/features/roster/prefetchRoster';
@@ -6,12 +7,14 @@ import { prefetchClock } from '@/features/time_clock/useClock';
 import { prefetchRecentWasteItems } from '@/features/waste/useRecentItems';
 import type { ActiveVenue } from '@/store/activeVenue';
 
+type Prefetch = (activeVenue: ActiveVenue, device: DeviceServices) => Promise<unknown>;
+
 /** Each function calls `queryClient.prefetchQuery` for the data that its feature needs offline. */
-export const OFFLINE_PREFETCHES: ((activeVenue: ActiveVenue) => Promise<unknown>)[] = [
+export const OFFLINE_PREFETCHES: Prefetch[] = [
   prefetchClock,
   prefetchRoster,
   prefetchChecklists,
-  prefetchSops,
+  (_activeVenue, device) => prefetchSops(device),
   prefetchItems,
   prefetchRecentWasteItems,
 ];

@@ -14,7 +14,10 @@ const INITIAL_SOPS: SopWrite[] = [
       { text: 'Chill within 90 minutes.' },
     ],
   },
-  { title: 'Fire evacuation', steps: [{ text: 'Leave by the nearest exit.' }] },
+  {
+    title: 'Fire evacuation',
+    steps: [{ text: 'Leave by the nearest exit.', photoId: 'exit-plan' }],
+  },
 ];
 
 export function createSopsHandlers(state: FakeState): Handlers<'sops'> {

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
@@ -50,4 +51,6 @@ export const photos: PhotoService = {
     const file = getPhotoFile(photoId);
     if (file.exists) file.delete();
   },
+
+  prefetchImages: (urls, headers) => Image.prefetch(urls, { cachePolicy: 'disk', headers }),
 };

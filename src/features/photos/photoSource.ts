@@ -1,8 +1,7 @@
-import { Image } from 'expo-image';
-
 import type { GetPhotoData, PhotoSize } from '@/api/generated';
 import { client } from '@/api/generated/client.gen';
 import { getSessionHeaders } from '@/api/httpClient';
+import type { DeviceServices } from '@/device/DeviceServices';
 
 export function getPhotoUrl(photoId: string, size: PhotoSize): string {
   return client.buildUrl<GetPhotoData>({
@@ -13,8 +12,8 @@ export function getPhotoUrl(photoId: string, size: PhotoSize): string {
 }
 
 /** Downloads the full-size photos into the disk cache, for offline use. */
-export async function prefetchPhotos(photoIds: string[]): Promise<void> {
+export async function prefetchPhotos(device: DeviceServices, photoIds: string[]): Promise<void> {
   if (photoIds.length === 0) return;
   const urls = photoIds.map((photoId) => getPhotoUrl(photoId, 'full'));
-  await Image.prefetch(urls, { cachePolicy: 'disk', headers: getSessionHeaders() });
+  await device.photos.prefetchImages(urls, getSessionHeaders());
 }

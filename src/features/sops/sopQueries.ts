@@ -8,6 +8,7 @@ import {
   listSopsQueryKey,
 } from '@/api/generated/@tanstack/react-query.gen';
 import { queryClient } from '@/api/queryClient';
+import type { DeviceServices } from '@/device/DeviceServices';
 import { prefetchPhotos } from '@/features/photos/photoSource';
 
 export function useSops() {
@@ -43,9 +44,12 @@ export function storeSop(sop: SopRead): void {
   );
 }
 
-export async function prefetchSops(): Promise<void> {
+export async function prefetchSops(device: DeviceServices): Promise<void> {
   await queryClient.prefetchQuery(listSopsOptions());
   const sops = queryClient.getQueryData<SopRead[]>(listSopsQueryKey()) ?? [];
   const steps = sops.flatMap((sop) => (sop.archived ? [] : sop.steps));
-  await prefetchPhotos(steps.flatMap(({ photoId }) => photoId ?? []));
+  await prefetchPhotos(
+    device,
+    steps.flatMap(({ photoId }) => photoId ?? []),
+  );
 }

@@ -16,6 +16,17 @@ describe('library', () => {
     expect(screen.queryByText('Fire evacuation')).toBeNull();
   });
 
+  it('saves step photos for offline use, with the session token', async () => {
+    const { device } = await renderApp({ role: 'staff', path: '/more' });
+
+    await advanceTime(10);
+
+    expect(device.photos.prefetchImages).toHaveBeenCalledWith(
+      [expect.stringContaining('/photos/exit-plan?size=full')],
+      expect.objectContaining({ Authorization: expect.stringMatching(/^Bearer /) }),
+    );
+  });
+
   it('counts only the unread procedures that apply to the member', async () => {
     await renderApp({ role: 'owner', path: '/sops' });
 
