@@ -22,6 +22,9 @@ export function TemplateList() {
   const { data: departments = [] } = useDepartments({ includeArchived: true });
   const [searchText, setSearchText] = useState('');
 
+  const getDepartmentName = (departmentId: string) =>
+    departments.find(({ id }) => id === departmentId)?.name ?? '';
+
   function buildSections(templates: ChecklistTemplateRead[]) {
     const matches = templates.filter(({ name }) => matchesSearch(searchText, name));
     const activeGroups = groupBy(
@@ -29,10 +32,9 @@ export function TemplateList() {
       ({ departmentId }) => departmentId,
     );
     return [
-      ...[...activeGroups].map(([departmentId, items]) => ({
-        title: departments.find(({ id }) => id === departmentId)?.name,
-        items,
-      })),
+      ...[...activeGroups]
+        .map(([id, items]) => ({ title: getDepartmentName(id), items }))
+        .sort((left, right) => left.title.localeCompare(right.title)),
       { title: t('templates.inactive'), items: matches.filter(({ active }) => !active) },
     ];
   }
