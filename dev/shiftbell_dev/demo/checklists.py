@@ -7,10 +7,13 @@ from uuid import uuid4
 
 from sqlalchemy import insert, select
 
-from shiftbell.checklists.generation import generate_runs
+from shiftbell.checklists.generation import generate_runs, insert_runs
 from shiftbell.checklists.items import ChecklistItem, ChecklistItemKind, parse_items
 from shiftbell.checklists.models import ChecklistAnswer, ChecklistRun
 from shiftbell.checklists.notifications import notify_out_of_range, notify_overdue
+from shiftbell.checklists.schedule import Occurrence
+from shiftbell.checklists.templates import select_templates
+from shiftbell.core.local_time import list_dates
 from shiftbell.sops.models import Sop
 from shiftbell.venues.models import Member
 from shiftbell_dev.demo.checklist_templates import ASSIGNMENTS, FRIDGE_CHECK, create_templates
@@ -31,6 +34,13 @@ CORRECTIVE_ACTIONS = [
 TEXT_ANSWERS = {
     "Dish checked": ["Roast chicken", "Fish pie", "Lamb shoulder", "Leek and potato soup"],
     "Fire alarm point tested": ["Lobby", "Kitchen corridor", "Second floor stairs"],
+    "Supplier": ["Harbour Fish", "Greenfield Farm", "Quay Dairy"],
+    "Room number": [f"{floor}{room:02}" for floor in (1, 2, 3) for room in range(1, 15)],
+}
+# The local times at which on-demand runs are due, on most days of the last week.
+ON_DEMAND_DUE_TIMES = {
+    "Delivery check": [time(8, 30)],
+    "Room turnover": [time(11, 30), time(12, 30), time(13, 30)],
 }
 
 
@@ -38,6 +48,7 @@ async def seed_checklists(hotel: DemoHotel) -> None:
     context = hotel.context
     await create_templates(hotel)
     await generate_runs(context, context.venue)
+    await insert_on_demand_runs(hotel)
     sops = await context.session.scalars(select(Sop).where(Sop.venue_id == context.venue.id))
     sop_versions = {sop.id: sop.version for sop in sops}
     runs = (
@@ -78,6 +89,19 @@ async def seed_checklists(hotel: DemoHotel) -> None:
     )
 
 
+async def insert_on_demand_runs(hotel: DemoHotel) -> None:
+    context = hotel.context
+    templates = await context.session.scalars(select_templates(context))
+    dates = list_dates(context.today - timedelta(weeks=1), context.today - timedelta(days=2))
+    occurrences = [
+        Occurrence(template, local_date, None, hotel.get_instant(local_date, due_time))
+        for template in templates
+        for due_time in ON_DEMAND_DUE_TIMES.get(template.name, [])
+        for local_date in dates
+    ]
+    await insert_runs(context, occurrences)
+
+
 def answer_run(
     hotel: DemoHotel, run: ChecklistRun, *, is_out_of_range: bool, is_finished: bool
 ) -> list[dict[str, Any]]:
@@ -101,6 +125,7 @@ def answer_run(
         for item in (items if is_finished else items[: len(items) // 2])
     ]
     run.has_answers, run.completed_item_count = True, len(rows)
+    run.subject = (rows and rows[0]["text"]) or ""
     run.has_out_of_range_answer = any(row["out_of_range"] for row in rows)
     if is_finished:
         run.completed_by, run.completed_at = member.id, answered_at

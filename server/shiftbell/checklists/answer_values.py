@@ -20,10 +20,7 @@ def build_value_columns(item: ChecklistItem, body: ChecklistAnswerCreate) -> dic
         return {}
     if item.kind is ChecklistItemKind.NUMBER:
         number = parse_number(str(body.value))
-        out_of_range = item.is_out_of_range(number)
-        if out_of_range and not body.note:
-            raise InvalidFieldError("note", "That is out of range. Say what you did about it.")
-        return {"number": number, "out_of_range": out_of_range}
+        return {"number": number, "out_of_range": item.is_out_of_range(number)}
     if item.kind is ChecklistItemKind.TICK and isinstance(body.value, bool):
         return {"is_ticked": body.value}
     if item.kind is ChecklistItemKind.TEXT and isinstance(body.value, str):

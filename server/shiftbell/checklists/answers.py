@@ -7,8 +7,15 @@ from uuid import UUID
 from sqlalchemy import select
 
 from shiftbell.checklists.answer_values import build_value_columns
-from shiftbell.checklists.errors import RunIncompleteError, RunSubmittedError, UnknownItemError
-from shiftbell.checklists.items import find_item, list_incomplete_items, parse_items
+from shiftbell.checklists.earlier_items import load_earlier_lists, restore_item, was_in_range
+from shiftbell.checklists.errors import NoteRequiredError, RunIncompleteError, RunSubmittedError
+from shiftbell.checklists.items import (
+    find_item,
+    get_subject,
+    list_incomplete_items,
+    list_missing_items,
+    parse_items,
+)
 from shiftbell.checklists.models import ChecklistAnswer, ChecklistRun, ChecklistSubmission
 from shiftbell.checklists.notifications import notify_out_of_range
 from shiftbell.checklists.run_schemas import ChecklistAnswerCreate
@@ -17,6 +24,8 @@ from shiftbell.core.events import Topic
 from shiftbell.core.queued_writes import QueuedWrite
 from shiftbell.photos.service import attach_photos
 from shiftbell.venues.context import VenueContext
+
+RANGE_CHANGED_NOTE = "No note was asked for: the phone still showed an earlier range."
 
 
 async def record_answer(
@@ -29,9 +38,7 @@ async def record_answer(
     require_assignment(context, run.department_id)
     entry_columns = build_entry_columns(context, run, body, answers)
     require_unsubmitted(run, entry_columns["effective_at"])
-    item = find_item(run.items, body.item_id)
-    if item is None:
-        raise UnknownItemError
+    item = find_item(run.items, body.item_id) or await restore_item(context, run, body.item_id)
 
     answer = ChecklistAnswer(
         **entry_columns,
@@ -40,13 +47,15 @@ async def record_answer(
         photo_id=body.photo_id,
         note=body.note or "",
     )
+    if answer.out_of_range and answer.number is not None and not answer.note:
+        if not await was_in_range(context, run, item.id, answer.number):
+            raise NoteRequiredError
+        answer.note = RANGE_CHANGED_NOTE
     context.session.add(answer)
     await attach_photos(context, [body.photo_id])
     await context.session.flush()
 
-    incomplete_items = list_incomplete_items(parse_items(run.items), [*answers, answer])
-    run.completed_item_count = run.item_count - len(incomplete_items)
-    run.has_answers = True
+    update_progress(run, [*answers, answer])
     await pin_sop_version(context, run, opened_at=answer.effective_at)
     if answer.out_of_range and not any(
         earlier.out_of_range and earlier.item_id == item.id for earlier in answers
@@ -67,16 +76,38 @@ async def submit_run(context: VenueContext, run_id: UUID, body: QueuedWrite) -> 
     answers = await list_answers(context, run)
     submission = ChecklistSubmission(**build_entry_columns(context, run, body, answers))
     require_unsubmitted(run, submission.effective_at)
-    required_items = [item for item in parse_items(run.items) if item.required]
-    if incomplete_items := list_incomplete_items(required_items, answers):
-        raise RunIncompleteError(incomplete_items)
+    await require_complete(context, run, answers, submission)
 
     context.session.add(submission)
+    run.is_withdrawn = False
     run.completed_by = context.member.id
     run.completed_at = submission.effective_at
     await pin_sop_version(context, run, opened_at=submission.effective_at)
     context.publish_event(Topic.CHECKLISTS)
     return run
+
+
+def update_progress(run: ChecklistRun, answers: list[ChecklistAnswer]) -> None:
+    items = parse_items(run.items)
+    run.completed_item_count = len(items) - len(list_incomplete_items(items, answers))
+    run.subject = get_subject(items, answers)
+    run.has_answers = True
+    run.is_withdrawn = False
+
+
+async def require_complete(
+    context: VenueContext,
+    run: ChecklistRun,
+    answers: list[ChecklistAnswer],
+    submission: ChecklistSubmission,
+) -> None:
+    """A submission that synced late may instead complete the earlier list that its device had."""
+    missing_items = list_missing_items(parse_items(run.items), answers)
+    if not missing_items:
+        return
+    earlier_lists = await load_earlier_lists(context, run) if submission.is_synced_late else []
+    if all(list_missing_items(earlier.items, answers) for earlier in earlier_lists):
+        raise RunIncompleteError(missing_items)
 
 
 async def list_answers(context: VenueContext, run: ChecklistRun) -> list[ChecklistAnswer]:

@@ -1,5 +1,5 @@
 from shiftbell.checklists.items import ChecklistItem
-from shiftbell.core.errors import ForbiddenError, NotFoundError, RuleError
+from shiftbell.core.errors import ForbiddenError, InvalidFieldError, NotFoundError, RuleError
 
 MAX_LISTED_LABEL_COUNT = 3
 
@@ -10,6 +10,15 @@ class NotAssignedError(ForbiddenError):
 
 class UnknownItemError(NotFoundError):
     message = "That item is no longer on this checklist."
+
+
+class RunWithdrawnError(NotFoundError):
+    message = "A manager has taken this checklist off the schedule."
+
+
+class NoteRequiredError(InvalidFieldError):
+    def __init__(self) -> None:
+        super().__init__("note", "That is out of range. Say what you did about it.")
 
 
 class NotOnDemandError(RuleError):

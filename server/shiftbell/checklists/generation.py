@@ -114,13 +114,15 @@ def get_due_time_distance(pair: tuple[ChecklistRun, Occurrence]) -> timedelta:
 async def refresh_run(
     context: Context, run: ChecklistRun | None, occurrence: Occurrence | None
 ) -> None:
-    """Create, update or delete `run` to match `occurrence`, unless it is already a record."""
+    """Create, update or withdraw `run` to match `occurrence`, unless it is already a record."""
     if run is None:
         await insert_runs(context, [occurrence] if occurrence else [])
     elif run.has_answers or run.completed_at or run.due_at <= context.now:
         return
     elif occurrence is None:
-        await context.session.delete(run)
+        run.is_withdrawn, run.due_time = True, None
+        # The overdue task thus never selects it.
+        run.is_overdue_notified = True
     else:
         columns = build_run_columns(occurrence)
         if run.sop_id == occurrence.template.sop_id:

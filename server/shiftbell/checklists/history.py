@@ -37,6 +37,7 @@ async def prepare_history(
     conditions = [
         ChecklistRun.venue_id == context.venue.id,
         ChecklistRun.date.between(query.start_date, query.end_date),
+        ~ChecklistRun.is_withdrawn,
         or_(*build_outcome_conditions(context).values()),
     ]
     if query.template_id:

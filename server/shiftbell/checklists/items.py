@@ -11,6 +11,8 @@ from pydantic import Field, model_validator
 from shiftbell.checklists.models import ChecklistAnswer
 from shiftbell.core.schemas import ApiModel, Name, Quantity, ShortText
 
+MAX_SUBJECT_LENGTH = 120
+
 
 class ChecklistItemKind(StrEnum):
     TICK = "tick"
@@ -47,6 +49,10 @@ def parse_items(stored_items: list[dict[str, Any]]) -> list[ChecklistItem]:
     return [ChecklistItem.model_validate(item) for item in stored_items]
 
 
+def serialize_items(items: Iterable[ChecklistItem]) -> list[dict[str, Any]]:
+    return [item.model_dump(mode="json") for item in items]
+
+
 def find_item(stored_items: list[dict[str, Any]], item_id: UUID) -> ChecklistItem | None:
     stored_id = str(item_id)
     matches = (item for item in stored_items if item["id"] == stored_id)
@@ -67,6 +73,19 @@ def list_incomplete_items(
 ) -> list[ChecklistItem]:
     current_answers = get_current_answers(answers)
     return [item for item in items if not is_item_complete(item, current_answers.get(item.id))]
+
+
+def list_missing_items(
+    items: list[ChecklistItem], answers: Iterable[ChecklistAnswer]
+) -> list[ChecklistItem]:
+    """Return the incomplete items that block a submission."""
+    return [item for item in list_incomplete_items(items, answers) if item.required]
+
+
+def get_subject(items: list[ChecklistItem], answers: Iterable[ChecklistAnswer]) -> str:
+    """Return the answer to a leading text item, such as a room number, which identifies a run."""
+    answer = get_current_answers(answers).get(items[0].id)
+    return answer.text[:MAX_SUBJECT_LENGTH] if answer and answer.text else ""
 
 
 def is_item_complete(item: ChecklistItem, answer: ChecklistAnswer | None) -> bool:

@@ -44,6 +44,8 @@ class ChecklistTemplate(VenueRecord):
     due_times: Mapped[list[dt.time]] = mapped_column(ARRAY(Time))
     # Serialized `ChecklistItem` values, in display order.
     items: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
+    # Serialized `EarlierItemList` values, newest first.
+    earlier_item_lists: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, server_default="[]")
     active: Mapped[bool]
     # The last local date whose runs exist.
     generated_through: Mapped[dt.date]
@@ -74,13 +76,16 @@ class ChecklistRun(VenueRecord):
     sop_version: Mapped[int | None]
     items: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
     date: Mapped[dt.date]
-    # None for an on-demand run.
+    # None for a run outside the schedule: one started on demand, or one that was withdrawn.
     due_time: Mapped[dt.time | None]
     due_at: Mapped[dt.datetime]
+    # A template edit removed the run. It stays hidden unless an offline device had filled it in.
+    is_withdrawn: Mapped[bool] = mapped_column(default=False, server_default="false")
 
     # Derived from `items` and the answers, so that a summary reads neither.
     item_count: Mapped[int]
     completed_item_count: Mapped[int] = mapped_column(default=0)
+    subject: Mapped[str] = mapped_column(default="", server_default="")
     has_answers: Mapped[bool] = mapped_column(default=False)
     has_out_of_range_answer: Mapped[bool] = mapped_column(default=False)
 

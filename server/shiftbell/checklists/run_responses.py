@@ -37,6 +37,7 @@ def summarize_run(
         template_id=run.template_id,
         department_id=run.department_id,
         name=run.name,
+        subject=run.subject,
         date=run.date,
         due_at=run.due_at,
         status=get_run_status(context, run),

@@ -50,6 +50,8 @@ class ChecklistRunSummary(ApiModel):
     template_id: UUID
     department_id: UUID
     name: str
+    # The answer to a leading text item, such as a room number. Otherwise empty.
+    subject: str
     date: dt.date
     due_at: dt.datetime
     status: ChecklistRunStatus

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import Select, and_, func, or_, select
 from sqlalchemy.orm import defer
 
-from shiftbell.checklists.errors import NotAssignedError, NotOnDemandError
+from shiftbell.checklists.errors import NotAssignedError, NotOnDemandError, RunWithdrawnError
 from shiftbell.checklists.generation import build_run_columns, generate_runs
 from shiftbell.checklists.models import ChecklistRun, ChecklistTemplate, ScheduleKind
 from shiftbell.checklists.run_responses import describe_runs, summarize_run
@@ -38,7 +38,9 @@ def select_runs_of_date(context: VenueContext, local_date: date) -> Select[Check
     if local_date == context.today:
         is_yesterday = ChecklistRun.date == local_date - ONE_DAY
         is_listed = or_(is_listed, and_(is_yesterday, ChecklistRun.completed_at.is_(None)))
-    statement = select(ChecklistRun).where(ChecklistRun.venue_id == context.venue.id, is_listed)
+    statement = select(ChecklistRun).where(
+        ChecklistRun.venue_id == context.venue.id, is_listed, ~ChecklistRun.is_withdrawn
+    )
     if not context.is_supervisor_or_above:
         statement = statement.where(ChecklistRun.department_id.in_(context.member.department_ids))
     return statement.order_by(ChecklistRun.due_at, ChecklistRun.name, ChecklistRun.id)
@@ -64,6 +66,8 @@ async def list_run_summaries(context: VenueContext, local_date: date) -> list[Ch
 
 async def open_run(context: VenueContext, run_id: UUID) -> ChecklistRun:
     run = await context.get_record(ChecklistRun, run_id, lock=True)
+    if run.is_withdrawn:
+        raise RunWithdrawnError
     require_assignment(context, run.department_id)
     await pin_sop_version(context, run, opened_at=context.now)
     return run
@@ -89,9 +93,9 @@ async def start_run(context: VenueContext, body: ChecklistRunStart) -> Checklist
         return existing_run
     require_assignment(context, template.department_id)
     started_at = body.get_effective_at(context.now)
-    # An offline device cannot know of a deactivation, and its queued answers need this run.
-    is_available = template.active or is_synced_late(effective_at=started_at, at=context.now)
-    if not is_available or template.schedule_kind is not ScheduleKind.ON_DEMAND:
+    is_available = template.active and template.schedule_kind is ScheduleKind.ON_DEMAND
+    # An offline device cannot know of a template edit, and its queued answers need this run.
+    if not is_available and not is_synced_late(effective_at=started_at, at=context.now):
         raise NotOnDemandError
     local_date = get_local_date(started_at, context.venue.zone)
     occurrence = Occurrence(template, local_date, None, started_at + ON_DEMAND_DURATION)

@@ -3,6 +3,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import Select, func, select
 
+from shiftbell.checklists.earlier_items import replace_items
 from shiftbell.checklists.generation import generate_runs, refresh_runs
 from shiftbell.checklists.items import parse_items
 from shiftbell.checklists.models import ChecklistTemplate, ScheduleKind
@@ -55,7 +56,7 @@ async def list_venue_occurrences(
 
 
 async def create_template(context: VenueContext, body: ChecklistTemplateWrite) -> ChecklistTemplate:
-    template = ChecklistTemplate(id=uuid4(), venue_id=context.venue.id)
+    template = ChecklistTemplate(id=uuid4(), venue_id=context.venue.id, items=[])
     await save_template(context, template, body)
     return template
 
@@ -86,7 +87,7 @@ async def save_template(
     template.schedule_days = body.schedule.days
     template.schedule_date = body.schedule.date
     template.due_times = body.list_due_times()
-    template.items = [item.model_dump(mode="json") for item in body.items]
+    replace_items(template, body.items, context.now)
     template.active = body.active
     context.session.add(template)
     await refresh_runs(context, template)

@@ -3,6 +3,7 @@ import pytest
 from shiftbell.checklists.readings import list_out_of_range_readings
 from tests.checklists.helpers import (
     FRIDGE,
+    TEXT,
     TICK,
     add_run,
     add_template,
@@ -80,6 +81,16 @@ async def test_history_continues_from_its_cursor(venue, clock):
     second_page = await get_history(venue, cursor=first_page["nextCursor"])
 
     assert (len(first_page["items"]), len(second_page["items"])) == (50, 10)
+
+
+@pytest.mark.parametrize(("items", "expected"), [([TEXT, TICK], "214"), ([TICK, TEXT], "")])
+async def test_subject_is_the_latest_answer_to_a_leading_text_item(venue, clock, items, expected):
+    run = await add_run(venue, items=items)
+    for room_number in ("241", "214"):
+        await post_answer(venue.staff, run, room_number, item_index=items.index(TEXT))
+    clock.advance_time(hours=2)
+
+    assert (await get_history(venue))["items"][0]["subject"] == expected
 
 
 async def test_supervisor_cannot_read_the_history(venue):

@@ -6,9 +6,8 @@ import { Badge } from '@/components/Badge';
 import { ListRow } from '@/components/ListRow';
 import { PendingSyncBadge } from '@/components/PendingSyncBadge';
 import type { LocalDate } from '@/lib/dates';
-import { joinDetails } from '@/lib/joinDetails';
 
-import { getChecklistIcon, getRunSubject } from './descriptions';
+import { getChecklistIcon, getRunTitle } from './descriptions';
 import type { Run } from './runRules';
 import { useRunStatus } from './useRunStatus';
 
@@ -36,7 +35,7 @@ export function RunRow({ run, contextDate }: RunRowProps) {
 
   return (
     <ListRow
-      title={joinDetails(run.name, getRunSubject(run))}
+      title={getRunTitle(run)}
       subtitle={statusLine}
       icon={style?.icon ?? getChecklistIcon(run.items)}
       iconTone={style?.tone}

@@ -1,10 +1,11 @@
-import type { ChecklistAnswerRead, ChecklistPreset, ChecklistRunRead } from '@/api/generated';
+import type { ChecklistAnswerRead, ChecklistPreset, ChecklistRunSummary } from '@/api/generated';
 import type { IconName } from '@/components/Icon';
 import { i18n } from '@/i18n';
 import { formatDate, formatLocalTime, formatWeekday } from '@/lib/dateFormat';
+import { joinDetails } from '@/lib/joinDetails';
 import { formatNumber, formatMeasure } from '@/lib/numbers';
 
-import { type ChecklistItem, findAnswer, type Range } from './itemRules';
+import type { ChecklistItem, Range } from './itemRules';
 
 const t = i18n.getFixedT(null, 'checklists');
 
@@ -15,11 +16,9 @@ export function getChecklistIcon(items: readonly ChecklistItem[] = []): IconName
   return temperatureCount > 1 ? 'thermometer-outline' : 'checkbox-outline';
 }
 
-/** Returns the answer to a leading text item, such as a room number, which identifies the run. */
-export function getRunSubject({ items = [], answers = [] }: Partial<ChecklistRunRead>): string {
-  const [item] = items;
-  const value = item && findAnswer({ items, answers }, item.id)?.value;
-  return typeof value === 'string' ? value : '';
+/** Returns "Room turnover · 214". */
+export function getRunTitle({ name, subject }: ChecklistRunSummary): string {
+  return joinDetails(name, subject);
 }
 
 /** Returns "0 to 5 °C", or null when neither bound is set. */

@@ -33,3 +33,10 @@ export function isItemComplete(run: AnsweredItems, item: ChecklistItem): boolean
 export function listIncompleteItems(run: AnsweredItems): ChecklistItem[] {
   return run.items.filter((item) => !isItemComplete(run, item));
 }
+
+/** Returns the answer to a leading text item, such as a room number, which identifies the run. */
+export function getSubject(run: AnsweredItems): string {
+  const [item] = run.items;
+  const value = item && findAnswer(run, item.id)?.value;
+  return typeof value === 'string' ? value : '';
+}

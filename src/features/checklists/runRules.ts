@@ -11,7 +11,7 @@ import type {
 } from '@/api/generated';
 import { getMinutesBetween, type Instant, toLocalDate } from '@/lib/dates';
 
-import { findAnswer, isOutOfRange, listIncompleteItems } from './itemRules';
+import { findAnswer, getSubject, isOutOfRange, listIncompleteItems } from './itemRules';
 
 const ON_DEMAND_DURATION_HOURS = 2;
 
@@ -43,6 +43,7 @@ export function buildOnDemandRun(
     templateId: template.id,
     departmentId: template.departmentId,
     name: template.name,
+    subject: '',
     date: toLocalDate(deviceAt, timezone),
     dueAt: addHours(deviceAt, ON_DEMAND_DURATION_HOURS).toISOString(),
     status: 'open',
@@ -95,6 +96,7 @@ export function applyAnswer(run: Run, body: ChecklistAnswerCreate, author: Autho
     ...run,
     answers,
     earlierAnswers: replacedAnswer ? [...run.earlierAnswers, replacedAnswer] : run.earlierAnswers,
+    subject: getSubject({ items: run.items, answers }),
     status: run.status === 'open' ? 'in_progress' : run.status,
     completedItemCount: run.itemCount - listIncompleteItems({ items: run.items, answers }).length,
     hasOutOfRangeAnswer: run.hasOutOfRangeAnswer || answer.outOfRange,

@@ -69,7 +69,11 @@ function CorrectiveActionFields({ draft, editor }: AnswerCardProps) {
 }
 
 /** The number or text item that is open for typing. */
-export function AnswerCard({ draft, editor }: AnswerCardProps) {
+export function AnswerCard({
+  draft,
+  editor,
+  isFirstItem,
+}: AnswerCardProps & { isFirstItem: boolean }) {
   const { t } = useTranslation('checklists');
   const colors = useColorTokens();
   const { item } = draft;
@@ -104,7 +108,14 @@ export function AnswerCard({ draft, editor }: AnswerCardProps) {
           onSubmitEditing={editor.moveToNextItem}
         />
       ) : (
-        <TextField {...fieldProps} multiline maxLength={TEXT_LIMITS.note} />
+        // A leading text item is the run's subject, such as a room number, so Return saves it.
+        <TextField
+          {...fieldProps}
+          placeholder={t('run.textPlaceholder')}
+          multiline={!isFirstItem}
+          maxLength={TEXT_LIMITS.note}
+          onSubmitEditing={isFirstItem ? editor.moveToNextItem : undefined}
+        />
       )}
       {editor.isOutOfRange && <CorrectiveActionFields draft={draft} editor={editor} />}
     </Card>

@@ -31,9 +31,10 @@ export function ItemRow({ run, item, onPress, warning, actions }: ItemRowProps) 
   const isTick = item.kind === 'tick';
   const statusColor = answer?.outOfRange ? 'danger' : 'success';
   const range = describeRange(item);
+  const requirement = t(item.required ? 'required' : 'optional');
   const caption = answer
     ? describeAuthor(answer)
-    : joinDetails(range, t(item.required ? 'required' : 'optional'));
+    : joinDetails(range, isRunClosed(run) ? t('answer.none') : requirement);
 
   return (
     <View>

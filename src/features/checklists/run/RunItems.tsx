@@ -47,7 +47,14 @@ export function RunItems({ run, editor }: RunItemsProps) {
   return (
     <>
       <RowGroup>{run.items.slice(0, Math.max(openIndex, 0)).map(renderRow)}</RowGroup>
-      {draft && <AnswerCard key={draft.item.id} draft={draft} editor={editor} />}
+      {draft && (
+        <AnswerCard
+          key={draft.item.id}
+          draft={draft}
+          editor={editor}
+          isFirstItem={openIndex === 0}
+        />
+      )}
       <RowGroup>{run.items.slice(openIndex + 1).map(renderRow)}</RowGroup>
     </>
   );

@@ -9,6 +9,7 @@ import { Screen } from '@/components/Screen';
 import { showSuccessToast } from '@/components/toast';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
 
+import { getRunTitle } from '../descriptions';
 import type { Run } from '../runRules';
 import { useRunStatus } from '../useRunStatus';
 import { RunBanner } from './RunBanner';
@@ -37,13 +38,13 @@ function RunView({ run, isUnstarted, onRefresh }: RunViewProps) {
   }
 
   function leaveSubmittedRun() {
-    showSuccessToast(t('run.submittedToast', { name: run.name }));
+    showSuccessToast(t('run.submittedToast', { name: getRunTitle(run) }));
     navigateBack();
   }
 
   return (
     <Screen
-      title={run.name}
+      title={getRunTitle(run)}
       subtitle={statusLine}
       actions={
         run.sopId && (

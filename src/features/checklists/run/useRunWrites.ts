@@ -7,6 +7,7 @@ import { joinDetails } from '@/lib/joinDetails';
 import { formatMeasure } from '@/lib/numbers';
 import { useQueuedWrite } from '@/offline/useQueuedWrite';
 
+import { getRunTitle } from '../descriptions';
 import type { ChecklistItem } from '../itemRules';
 import type { Run } from '../runRules';
 
@@ -29,7 +30,7 @@ export function useRunWrites(run: Run, isUnstarted: boolean) {
       operation: 'startChecklistRun',
       body: { id: run.id, templateId: run.templateId },
       topics: ['checklists'],
-      title: run.name,
+      title: getRunTitle(run),
       detail: t('run.started'),
     });
   }
@@ -44,7 +45,7 @@ export function useRunWrites(run: Run, isUnstarted: boolean) {
       path,
       body: { itemId: item.id, ...input },
       topics: ['checklists'],
-      title: run.name,
+      title: getRunTitle(run),
       detail: joinDetails(item.label, typeof text === 'string' && text, note),
     });
     return outcome.status !== 'refused';
@@ -61,7 +62,7 @@ export function useRunWrites(run: Run, isUnstarted: boolean) {
         path,
         body: {},
         topics: ['checklists'],
-        title: run.name,
+        title: getRunTitle(run),
         detail: t('run.submitted'),
       },
       { onStored },
