@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { listChecklistRuns, listChecklistTemplates } from '@/api/generated';
 
 import { defineScenes, pressButtons, type TestMember } from '../support';
+import { denyCamera } from '../support/camera';
 
 const FRIDGE_CHECK = 'Fridge temperatures';
 
@@ -57,9 +58,24 @@ defineScenes('checklists', [
     role: 'staff',
     path: '/checklists',
     state: 'offline',
-    prepare: pressButtons('Delivery check'),
+    prepare: pressButtons('Delivery check 6 items'),
+  },
+  {
+    name: 'run-camera-denied',
+    role: 'staff',
+    path: '/checklists',
+    async prepare(page) {
+      await denyCamera(page);
+      await pressButtons('Delivery check 6 items', 'Take photo')(page);
+    },
   },
   { name: 'history', role: 'manager', path: '/checklists?segment=history' },
+  {
+    name: 'history-rooms',
+    role: 'manager',
+    path: '/checklists?segment=history',
+    prepare: pressButtons(/^Checklist/, /^Room turnover$/),
+  },
   {
     name: 'export',
     role: 'manager',

@@ -1,6 +1,7 @@
 import { listSops } from '@/api/generated';
 
 import { defineScenes, type TestMember } from '../support';
+import { denyCamera } from '../support/camera';
 
 function createSopPath(suffix = '') {
   return async ({ client }: TestMember) => {
@@ -65,6 +66,15 @@ defineScenes('sops', [
     role: 'manager',
     path: '/sops/new',
     prepare: (page) => page.getByRole('button', { name: 'Take photo' }).click(),
+  },
+  {
+    name: 'camera-denied',
+    role: 'manager',
+    path: '/sops/new',
+    async prepare(page) {
+      await denyCamera(page);
+      await page.getByRole('button', { name: 'Take photo' }).click();
+    },
   },
   { name: 'editor-no-permission', role: 'staff', path: '/sops/new' },
 ]);

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { doublePressButton, enterText, pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
@@ -78,19 +78,39 @@ describe('a run', () => {
 
     expect(api.getRequests('submitChecklistRun')).toHaveLength(1);
   });
+});
 
-  it('blocks Submit with the camera message when a required photo cannot be taken', async () => {
-    const { device } = await renderApp({
+describe('a required photo with the camera denied', () => {
+  const renderDeniedRun = () =>
+    renderApp({
       role: 'staff',
       path: '/runs/closing-2027-01-12',
       arrange: ({ device }) => device.camera.getPermission.mockResolvedValue('denied'),
     });
 
+  it('blocks Submit with the camera message', async () => {
+    await renderDeniedRun();
+
     await pressControl('1 required item left');
-    await pressControl('Open settings');
 
     expect(screen.getAllByText('Camera off — enable in settings')).toHaveLength(2);
-    expect(device.openSettings).toHaveBeenCalled();
+  });
+
+  it('offers the settings', async () => {
+    const { device } = await renderDeniedRun();
+
+    await pressControl('Open settings');
+
+    expect(device.openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it('opens the camera when the system prompts again and the member allows it', async () => {
+    await renderDeniedRun();
+    await screen.findByText('Camera off — enable in settings');
+
+    await pressControl(/Clean pass/);
+
+    expect(screen.getByRole('button', { name: 'Capture' })).toBeOnTheScreen();
   });
 });
 
@@ -153,6 +173,19 @@ describe('Today', () => {
     await pressControl('Submit');
 
     expect(await screen.findByText('Delivery check · Harbour Fish')).toBeOnTheScreen();
+  });
+
+  it('saves a leading text item with the Return key', async () => {
+    const { api } = await renderApp({ role: 'staff', path: '/checklists' });
+    await pressControl(/Delivery check/);
+    await enterText('Supplier', 'Harbour Fish');
+
+    fireEvent(screen.getByLabelText('Supplier'), 'submitEditing');
+    await advanceTime(10);
+
+    expect(api.getRequests('createChecklistAnswer')).toMatchObject([
+      { body: { value: 'Harbour Fish' } },
+    ]);
   });
 
   it('leaves no record of an on-demand run that was only opened', async () => {

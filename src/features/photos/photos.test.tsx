@@ -40,6 +40,16 @@ it('offers the settings when the camera is denied', async () => {
   expect(device.openSettings).toHaveBeenCalledTimes(1);
 });
 
+it('opens the settings when a denied camera is tried again', async () => {
+  const { device } = await renderPhotoForm();
+  device.camera.requestPermission.mockResolvedValue('denied');
+  await pressControl('Take photo');
+
+  await pressControl('Take photo');
+
+  expect(device.openSettings).toHaveBeenCalledTimes(1);
+});
+
 it('marks a photo as waiting while offline', async () => {
   const { setOnline } = await renderPhotoForm();
   await setOnline(false);

@@ -41,13 +41,19 @@ export function usePhotoCapture({ label, onPhoto }: PhotoCaptureOptions) {
     }
   }
 
+  /** Android may prompt again after a denial, so the settings open only if that fails too. */
+  async function openCamera() {
+    if (await requestPermission()) setIsCameraOpen(true);
+    else if (isDenied) await device.openSettings();
+  }
+
   function handleCapture(uri: string) {
     setIsCameraOpen(false);
     void addPhoto(uri);
   }
 
   return {
-    takePhoto: () => void requestPermission().then(setIsCameraOpen),
+    takePhoto: () => void openCamera(),
     choosePhoto: () => void addPhoto(device.photos.pickPhoto()),
     isCameraDenied: isDenied,
     isSaving,

@@ -33,7 +33,7 @@ export function PhotoItemRow({ run, item, isReadOnly, onPhoto }: PhotoItemRowPro
         run={run}
         item={item}
         warning={isCameraDenied && !isReadOnly && !photoId ? t('cameraOff') : undefined}
-        onPress={isReadOnly ? undefined : action.onPress}
+        onPress={isReadOnly ? undefined : takePhoto}
         actions={
           <>
             {photoId && (
