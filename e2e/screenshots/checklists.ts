@@ -66,7 +66,7 @@ defineScenes('checklists', [
     path: '/checklists',
     async prepare(page) {
       await denyCamera(page);
-      await pressButtons('Delivery check 6 items', 'Take photo')(page);
+      await pressButtons('Delivery check 6 items')(page);
     },
   },
   { name: 'history', role: 'manager', path: '/checklists?segment=history' },
