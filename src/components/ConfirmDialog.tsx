@@ -2,6 +2,9 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { GUTTER } from '@/theme/tokens';
 
 import { Button } from './Button';
 import { ModalLayer } from './ModalLayer';
@@ -22,12 +25,16 @@ interface ConfirmDialogProps {
 
 export function ConfirmDialog(props: PropsWithChildren<ConfirmDialogProps>) {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const { title, message, onCancel } = props;
   if (!props.isVisible) return null;
   return (
     <ModalLayer label={title} onRequestClose={onCancel}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <View className="flex-1 items-center justify-center p-6">
+        <View
+          className="flex-1 items-center justify-center px-6"
+          style={{ paddingTop: insets.top + GUTTER, paddingBottom: insets.bottom + GUTTER }}
+        >
           <Scrim onPress={onCancel} />
           <View className="max-h-full w-full max-w-[400px] rounded-sheet bg-surface">
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 p-5">

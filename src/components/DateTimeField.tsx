@@ -1,4 +1,4 @@
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -51,18 +51,27 @@ export function DateTimeField({
   const { icon, pattern, parseValue, formatValue } = MODES[mode];
   const isSystemDialog = Platform.OS === 'android';
   const closePicker = () => setDraft(null);
+  const earliestDate = minimumDate ? parseISO(`${minimumDate}T00:00`) : undefined;
+  const latestDate = maximumDate ? parseISO(`${maximumDate}T23:59`) : undefined;
+
+  /** iOS highlights the nearest allowed date without reporting it, so the draft starts there. */
+  function openPicker() {
+    const date = value ? parseValue(value) : new Date();
+    if (earliestDate && date < earliestDate) setDraft(earliestDate);
+    else setDraft(latestDate && date > latestDate ? latestDate : date);
+  }
 
   function commitValue(date: Date) {
     closePicker();
-    onChange(format(date, pattern));
+    onChange(lightFormat(date, pattern));
   }
 
   const picker = draft && (
     <DateTimePicker
       mode={mode}
       value={draft}
-      minimumDate={minimumDate ? parseISO(`${minimumDate}T00:00`) : undefined}
-      maximumDate={maximumDate ? parseISO(`${maximumDate}T23:59`) : undefined}
+      minimumDate={earliestDate}
+      maximumDate={latestDate}
       accessibilityLabel={fieldProps.label}
       onValueChange={isSystemDialog ? commitValue : setDraft}
       onDismiss={closePicker}
@@ -75,7 +84,7 @@ export function DateTimeField({
         {...fieldProps}
         icon={icon}
         valueText={value ? formatValue(value) : undefined}
-        onPress={() => setDraft(value ? parseValue(value) : new Date())}
+        onPress={openPicker}
       />
       {isSystemDialog
         ? picker

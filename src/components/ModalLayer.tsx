@@ -7,6 +7,7 @@ import { ThemeScope } from '@/theme/ThemeScope';
 
 import { ScreenPaddingContext } from './screenContexts';
 import { ToastHost } from './ToastHost';
+import { useIsLayerCovered } from './useIsLayerCovered';
 
 type ModalLayerProps = PropsWithChildren<{
   /** The accessible name. */
@@ -15,17 +16,19 @@ type ModalLayerProps = PropsWithChildren<{
   onRequestClose: () => void;
 }>;
 
+type WindowProps = ModalLayerProps & { isHidden: boolean };
+
 /**
  * On iOS a Modal is a view controller: it is not presented while a sibling is open, and stays on
  * screen, blocking all input, when it unmounts together with a nested one. An overlay is a view.
  */
-function OverlayWindow({ label, onRequestClose, children }: ModalLayerProps) {
+function OverlayWindow({ label, onRequestClose, isHidden, children }: WindowProps) {
   useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
-    <FullWindowOverlay>
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={!isHidden}>
       <View
         aria-label={label}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, isHidden && { display: 'none' }]}
         onAccessibilityEscape={onRequestClose}
         // Otherwise a touch bubbles to the Pressable that renders this overlay.
         onStartShouldSetResponder={() => true}
@@ -36,10 +39,11 @@ function OverlayWindow({ label, onRequestClose, children }: ModalLayerProps) {
   );
 }
 
-function DialogWindow({ label, onRequestClose, children }: ModalLayerProps) {
+function DialogWindow({ label, onRequestClose, isHidden, children }: WindowProps) {
   return (
     <Modal
       transparent
+      visible={!isHidden}
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
@@ -52,14 +56,15 @@ function DialogWindow({ label, onRequestClose, children }: ModalLayerProps) {
 
 const NativeWindow = Platform.OS === 'ios' ? OverlayWindow : DialogWindow;
 
-/** A transparent native window above the screen, shown while mounted. */
+/** A transparent native window above the screen, shown while mounted and not covered. */
 export function ModalLayer({ children, ...windowProps }: ModalLayerProps) {
+  const isHidden = useIsLayerCovered();
   return (
-    <NativeWindow {...windowProps}>
+    <NativeWindow {...windowProps} isHidden={isHidden}>
       <GestureHandlerRootView style={StyleSheet.absoluteFill}>
         <ThemeScope>
           <ScreenPaddingContext value>{children}</ScreenPaddingContext>
-          <ToastHost isInModal />
+          {!isHidden && <ToastHost isInModal />}
         </ThemeScope>
       </GestureHandlerRootView>
     </NativeWindow>

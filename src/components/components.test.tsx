@@ -1,7 +1,9 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Modal, Platform } from 'react-native';
 
+import { trackSystemSheet } from '@/device/systemSheet';
 import { enterText, pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
@@ -97,6 +99,22 @@ describe('fields', () => {
     expect(onChange).toHaveBeenLastCalledWith('2027-02-03');
   });
 
+  it('starts an empty date field at its minimum date', async () => {
+    await renderControlled('', (value, setValue) => (
+      <DateTimeField
+        mode="date"
+        label="Day"
+        minimumDate="2027-03-01"
+        value={value}
+        onChange={setValue}
+      />
+    ));
+
+    await pressControl('Day');
+
+    expect(screen.getByTestId('date-time-picker')).toHaveProp('value', new Date(2027, 2, 1));
+  });
+
   it('rejects a custom range that ends before it starts', async () => {
     await renderControlled(
       { startDate: '2027-01-11', endDate: '2027-01-17' },
@@ -165,6 +183,35 @@ describe('bottom sheet', () => {
     await pressControl('Close');
 
     expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 0 : 2);
+  });
+
+  it('is hidden under a system sheet on iOS only', async () => {
+    await renderSheet(false);
+
+    await act(async () => void trackSystemSheet(() => new Promise(jest.fn())));
+
+    expect(screen.queryAllByText('New shift')).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
+  });
+
+  it('returns when a system sheet closes', async () => {
+    await renderSheet(false);
+
+    await act(() => trackSystemSheet(async () => undefined));
+
+    expect(screen.getByText('New shift')).toBeOnTheScreen();
+  });
+
+  it('is hidden while another screen is on top', async () => {
+    await renderSheet(false);
+
+    await act(async () => router.push('/sync'));
+
+    // The covered screen is already hidden from queries, but a native window is drawn outside it.
+    const hiddenProps =
+      Platform.OS === 'ios'
+        ? { unstable_accessibilityContainerViewIsModal: false }
+        : { visible: false };
+    expect(screen.UNSAFE_getByType(ModalLayer).findAllByProps(hiddenProps)).not.toHaveLength(0);
   });
 
   it('draws a toast in its own window', async () => {

@@ -4,14 +4,18 @@ import NativeDateTimePicker, {
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform } from 'react-native';
 
+import { useColorTokens } from '@/theme/useColorTokens';
+
 import type { DateTimePickerProps } from '../DeviceServices';
 
 const IOS_DISPLAY_BY_MODE = { date: 'inline', time: 'spinner' } as const;
 
 function InlinePicker({ onValueChange, ...props }: DateTimePickerProps) {
+  const { primary } = useColorTokens();
   return (
     <NativeDateTimePicker
       {...props}
+      accentColor={primary}
       display={IOS_DISPLAY_BY_MODE[props.mode]}
       style={{ alignSelf: 'center' }}
       onValueChange={(_event, value) => onValueChange(value)}

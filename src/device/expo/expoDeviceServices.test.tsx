@@ -11,6 +11,7 @@ import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { AppState, Platform } from 'react-native';
 
+import { useSystemSheetId } from '../systemSheet';
 import { createExpoDeviceServices } from './createExpoDeviceServices';
 import { createNotificationService } from './notifications';
 
@@ -111,6 +112,17 @@ it('writes a file before it opens the share sheet', async () => {
   const file = new File(Paths.cache, 'payroll.csv');
   expect(await file.text()).toBe('Name,Hours');
   expect(shareAsync).toHaveBeenCalledWith(file.uri, { mimeType: 'text/csv' });
+});
+
+it('publishes that the share sheet is open', async () => {
+  let sheetId: symbol | null = null;
+  jest.mocked(shareAsync).mockImplementationOnce(async () => {
+    sheetId = useSystemSheetId.getState();
+  });
+
+  await device.files.shareFile({ name: 'a.csv', mimeType: 'text/csv', content: new Uint8Array() });
+
+  expect(sheetId).not.toBeNull();
 });
 
 it('limits the longer edge of a photo and moves it out of the cache', async () => {

@@ -3,10 +3,11 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 import type { FileService } from '../DeviceServices';
+import { trackSystemSheet } from '../systemSheet';
 
 export const files: FileService = {
   async pickFile(mimeTypes) {
-    const { result: file } = await File.pickFileAsync({ mimeTypes });
+    const { result: file } = await trackSystemSheet(() => File.pickFileAsync({ mimeTypes }));
     return file && { uri: file.uri, name: file.name, mimeType: file.type };
   },
 
@@ -21,10 +22,10 @@ export const files: FileService = {
     const file = new File(Paths.cache, name);
     file.create({ overwrite: true });
     file.write(content);
-    await shareAsync(file.uri, { mimeType });
+    await trackSystemSheet(() => shareAsync(file.uri, { mimeType }));
   },
 
   async shareText(message) {
-    await Share.share({ message });
+    await trackSystemSheet(() => Share.share({ message }));
   },
 };

@@ -4,6 +4,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import type { LocalFile, PhotoService } from '../DeviceServices';
+import { trackSystemSheet } from '../systemSheet';
 
 const PHOTO_DIRECTORY_NAME = 'photos';
 const MAX_EDGE_PIXELS = 1600;
@@ -30,7 +31,9 @@ async function resizeToJpeg(sourceUri: string): Promise<string> {
 
 export const photos: PhotoService = {
   async pickPhoto() {
-    const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images' });
+    const { assets } = await trackSystemSheet(() =>
+      launchImageLibraryAsync({ mediaTypes: 'images' }),
+    );
     return assets?.[0]?.uri ?? null;
   },
 
