@@ -1,8 +1,7 @@
-import { View } from 'react-native';
+import { Avatar as PaperAvatar } from 'react-native-paper';
 
 import { getColorForText, useDepartmentShades } from '@/theme/departmentColors';
-
-import { Text } from './Text';
+import { fontFamilies } from '@/theme/tokens';
 
 interface AvatarProps {
   name: string;
@@ -22,18 +21,14 @@ function getInitials(name: string): string {
 export function Avatar({ name, color, size = 38 }: AvatarProps) {
   const { soft, strong } = useDepartmentShades(color ?? getColorForText(name));
   return (
-    <View
+    <PaperAvatar.Text
       aria-hidden
-      className="items-center justify-center rounded-full"
-      style={{ width: size, height: size, backgroundColor: soft }}
-    >
-      <Text
-        variant="heading"
-        allowFontScaling={false}
-        style={{ color: strong, fontSize: size * 0.35, lineHeight: size * 0.5 }}
-      >
-        {getInitials(name)}
-      </Text>
-    </View>
+      label={getInitials(name)}
+      size={size}
+      color={strong}
+      maxFontSizeMultiplier={1}
+      style={{ backgroundColor: soft }}
+      labelStyle={{ fontFamily: fontFamilies.bold, fontSize: size * 0.35, lineHeight: size / 2 }}
+    />
   );
 }

@@ -1,10 +1,10 @@
 import { clsx } from 'clsx';
-import { Pressable, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
+import { Badge } from 'react-native-paper';
 
-import type { ColorName } from '@/theme/tokens';
+import { type ColorName, typography } from '@/theme/tokens';
 
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
 
 const VARIANTS = {
   muted: { className: 'bg-surface-muted', color: 'text' },
@@ -15,6 +15,10 @@ const VARIANTS = {
 } satisfies Record<string, { className: string; color: ColorName }>;
 
 const MAX_BADGE_COUNT = 99;
+
+const styles = StyleSheet.create({
+  badge: { ...typography.micro, lineHeight: 18, position: 'absolute', top: -4, right: -4 },
+});
 
 interface IconButtonProps {
   icon: IconName;
@@ -50,11 +54,9 @@ export function IconButton({
     >
       <Icon name={icon} color={color} />
       {badgeCount > 0 && (
-        <View className="absolute -right-1 -top-1 h-[18px] min-w-[18px] items-center justify-center rounded-full bg-danger px-1">
-          <Text variant="micro" color="onPrimary" allowFontScaling={false}>
-            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
-          </Text>
-        </View>
+        <Badge size={18} allowFontScaling={false} style={styles.badge}>
+          {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
+        </Badge>
       )}
     </Pressable>
   );

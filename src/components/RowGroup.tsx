@@ -1,5 +1,5 @@
 import { Children, Fragment, isValidElement, type PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { Divider } from 'react-native-paper';
 
 import { Card } from './Card';
 
@@ -11,7 +11,7 @@ export function RowGroup({ children }: PropsWithChildren) {
     <Card contentClassName="">
       {rows.map((row, index) => (
         <Fragment key={row.key}>
-          {index > 0 && <View className="h-px bg-border" />}
+          {index > 0 && <Divider bold />}
           {row}
         </Fragment>
       ))}

@@ -23,6 +23,7 @@ function createPaperTheme(colors: ColorTokens, { dark }: { dark: boolean }): MD3
       outline: colors.inputBorder,
       outlineVariant: colors.border,
       error: colors.danger,
+      onError: colors.onPrimary,
       errorContainer: colors.dangerSoft,
       backdrop: colors.scrim,
     },
