@@ -26,12 +26,14 @@ const LEGACY_ZONE_NAMES: Record<string, string> = {
   'Europe/Kyiv': 'Europe/Kiev',
 };
 
+/** For a zone that is newer than the OS, uses the device's own, which is usually the venue's. */
 function getOffsetMs(timestamp: number, timezone: string): number {
   const date = new Date(timestamp);
-  const offsetMinutes = tzOffset(timezone, date);
-  const legacyName = LEGACY_ZONE_NAMES[timezone];
-  const isRejected = Number.isNaN(offsetMinutes) && legacyName !== undefined;
-  return (isRejected ? tzOffset(legacyName, date) : offsetMinutes) * millisecondsInMinute;
+  for (const zoneName of [timezone, LEGACY_ZONE_NAMES[timezone]]) {
+    const offsetMinutes = zoneName ? tzOffset(zoneName, date) : NaN;
+    if (!Number.isNaN(offsetMinutes)) return offsetMinutes * millisecondsInMinute;
+  }
+  return -date.getTimezoneOffset() * millisecondsInMinute;
 }
 
 /** Returns a Date whose UTC fields are the wall clock of `timezone` at `instant`. */

@@ -29,6 +29,10 @@ describe('dates', () => {
     expect(toLocalDate('2027-01-12T19:00:00Z', 'Asia/Kolkata')).toBe('2027-01-13');
   });
 
+  it("falls back to the device's zone for a zone that the OS lacks", () => {
+    expect(toLocalDate(new Date(2027, 0, 12, 23, 30), 'America/Unknown')).toBe('2027-01-12');
+  });
+
   it.each([
     ['an ordinary time', '2027-07-01', '09:00', LONDON, '2027-07-01T08:00:00.000Z'],
     ['a skipped time forward', '2027-03-28', '01:30', LONDON, '2027-03-28T01:30:00.000Z'],
