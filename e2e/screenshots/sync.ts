@@ -1,27 +1,77 @@
 import type { Page } from '@playwright/test';
 
-import { defineScenes, goOnline, pressButton } from '../support';
+import type { QueueEntry } from '@/offline/queueEntry';
 
-const REFUSAL = { code: 'NOT_CLOCKED_IN', message: "You're not clocked in" };
+import { defineScenes, pressButton } from '../support';
 
-async function queuePunches(page: Page) {
-  await pressButton(page, 'Start break');
-  await pressButton(page, 'End break');
-  await pressButton(page, 'View');
+type SampleEntry = Pick<QueueEntry, 'title' | 'detail' | 'refusalMessage'>;
+
+const PENDING_ENTRIES: SampleEntry[] = [
+  { title: 'Break started' },
+  { title: 'Waste', detail: '2 kg Chicken breast · Spoiled · Left out overnight' },
+];
+const REFUSED_ENTRIES: SampleEntry[] = [
+  { title: 'Clocked in', refusalMessage: 'Already clocked in' },
+  {
+    title: 'Stock count',
+    detail: 'Walk-in · 7 kg Chicken breast · 18 Lemons · 9 l Whole milk · 6.25 kg Unsalted butter',
+    refusalMessage: 'Only a supervisor or manager can count stock.',
+  },
+];
+
+/** Restarts the app with `samples` in its write queue. A pending one needs an offline scene. */
+async function storeEntries(page: Page, samples: SampleEntry[]) {
+  await page.evaluate((entries) => {
+    const [{ venue, member }] = JSON.parse(localStorage['session.v1']).memberships;
+    entries.forEach((sample, sequence) => {
+      const id = `sample-${sequence}`;
+      const entry: QueueEntry = {
+        ...sample,
+        version: 1,
+        id,
+        sequence,
+        operation: 'sample',
+        body: { id, deviceAt: new Date().toISOString() },
+        topics: [],
+        author: { ownerId: member.userId, isKiosk: false, venueId: venue.id, memberId: member.id },
+        status: sample.refusalMessage ? 'refused' : 'pending',
+      };
+      localStorage.setItem(`queue.${id}`, JSON.stringify(entry));
+    });
+  }, samples);
+  await page.reload();
+  await page.getByRole('heading').first().waitFor();
 }
 
 defineScenes('sync', [
   { name: 'synced', role: 'staff', path: '/sync' },
-  { name: 'pending', role: 'staff', path: '/clock', state: 'offline', prepare: queuePunches },
+  {
+    name: 'pending',
+    role: 'staff',
+    path: '/sync',
+    state: 'offline',
+    prepare: (page) => storeEntries(page, PENDING_ENTRIES),
+  },
+  {
+    name: 'not-saved-banner',
+    role: 'manager',
+    path: '/',
+    prepare: (page) => storeEntries(page, REFUSED_ENTRIES),
+  },
   {
     name: 'not-saved',
     role: 'staff',
-    path: '/clock',
+    path: '/sync',
     state: 'offline',
+    prepare: (page) => storeEntries(page, [...REFUSED_ENTRIES, ...PENDING_ENTRIES]),
+  },
+  {
+    name: 'dismiss',
+    role: 'staff',
+    path: '/sync',
     async prepare(page) {
-      await queuePunches(page);
-      await page.route('**/punches', (route) => route.fulfill({ status: 409, json: REFUSAL }));
-      await goOnline(page);
+      await storeEntries(page, REFUSED_ENTRIES);
+      await pressButton(page, 'Dismiss Stock count');
     },
   },
   { name: 'not-found', role: 'staff', path: '/no-such-screen' },

@@ -11,7 +11,6 @@ export {
   pressButton,
 } from './page';
 export { defineScenes, pressButtons } from './scenes';
-export { setTheme } from './theme';
 export {
   createEmptyVenue,
   generateEmail,

@@ -3,6 +3,7 @@ import { useCallback, useEffect, useRef } from 'react';
 import { toApiError } from '@/api/ApiError';
 import type { OperationTypes } from '@/api/generated/operations.gen';
 import { showErrorToast } from '@/components/toast';
+import { i18n } from '@/i18n';
 import { getActiveVenue } from '@/store/activeVenue';
 import { useSessionStore } from '@/store/session';
 
@@ -46,7 +47,8 @@ export function getAuthor(kioskMember?: SubmitOptions['kioskMember']): {
  * Returns `submitWrite`, which stores a write in the queue and resolves to its outcome.
  *
  * A refusal that arrives while the caller is mounted and waiting is shown as a toast and returned.
- * A later one goes to the "Not saved" list. A write that cannot be stored resolves as `refused`.
+ * A later one is named in its toast and goes to the "Not saved" list. A write that cannot be stored
+ * resolves as `refused`.
  */
 export function useQueuedWrite() {
   const queue = useWriteQueue();
@@ -77,7 +79,9 @@ export function useQueuedWrite() {
           const isCallerPresent = isWaiting && isMountedRef.current;
           if (outcome.status === 'refused') {
             const { code = '', message } = outcome.error;
-            if (!isCallerPresent || !handledErrorCodes.includes(code)) showErrorToast(message);
+            const { title } = request;
+            if (!isCallerPresent) showErrorToast(i18n.t('sync:lateRefusal', { title, message }));
+            else if (!handledErrorCodes.includes(code)) showErrorToast(message);
           }
           resolve(outcome as WriteOutcome<TOperation>);
           return isCallerPresent;

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
-import { PendingSyncBadge } from '@/components/PendingSyncBadge';
 import { Text } from '@/components/Text';
 import type { QueueEntry } from '@/offline/queueEntry';
 import { useVenueFormat } from '@/store/useVenueFormat';
@@ -16,36 +16,37 @@ export function QueueEntryRow({ entry, onDismiss }: QueueEntryRowProps) {
   const { t } = useTranslation('sync');
   const { formatDateTime } = useVenueFormat();
   const { title, detail, body, refusalMessage } = entry;
-  const time = formatDateTime(body.deviceAt);
+  const isRefused = entry.status === 'refused';
 
-  if (entry.status === 'pending') {
-    return (
-      <ListRow
-        title={title}
-        subtitle={[time, detail].filter(Boolean).join('\n')}
-        icon="cloud-upload-outline"
-        iconTone="warning"
-      >
-        <PendingSyncBadge />
-      </ListRow>
-    );
-  }
   return (
     <ListRow
       title={title}
-      subtitle={time}
-      icon="alert-circle-outline"
-      iconTone="danger"
-      actions={<IconButton icon="close" label={t('dismiss', { title })} onPress={onDismiss} />}
+      subtitle={formatDateTime(body.deviceAt)}
+      icon={isRefused ? 'alert-circle-outline' : 'cloud-upload-outline'}
+      iconTone={isRefused ? 'danger' : 'warning'}
+      actions={
+        isRefused && <IconButton icon="close" label={t('dismiss', { title })} onPress={onDismiss} />
+      }
     >
-      {detail ? (
-        <Text selectable variant="caption" color="text" className="w-full">
-          {detail}
-        </Text>
+      {detail || isRefused ? (
+        <View className="shrink gap-1">
+          {detail ? (
+            <Text
+              selectable
+              variant="caption"
+              color="text"
+              numberOfLines={isRefused ? undefined : 2}
+            >
+              {detail}
+            </Text>
+          ) : null}
+          {isRefused && (
+            <Text variant="captionStrong" color="danger">
+              {refusalMessage}
+            </Text>
+          )}
+        </View>
       ) : null}
-      <Text variant="captionStrong" color="danger" className="shrink">
-        {refusalMessage}
-      </Text>
     </ListRow>
   );
 }

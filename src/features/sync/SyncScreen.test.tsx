@@ -123,6 +123,17 @@ describe('a queued write', () => {
     expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
   });
 
+  it('is named in the toast of a late refusal', async () => {
+    const { api, setOnline } = await renderCounter();
+    api.injectFault('createPunch', REFUSAL);
+    await setOnline(false);
+    await pressControl('Punch');
+
+    await setOnline(true);
+
+    expect(await screen.findByText('Not saved: Clock in. Already clocked in')).toBeOnTheScreen();
+  });
+
   it('is reported as not saved when the disk is full', async () => {
     const { api } = await renderCounter();
     await advanceTime(2000);

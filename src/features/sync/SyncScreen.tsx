@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useApiMutation } from '@/api/useApiMutation';
 import { useIsOnline } from '@/api/useIsOnline';
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { CardList } from '@/components/CardList';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
@@ -52,6 +53,11 @@ export function SyncScreen() {
           renderItem={(entry) => (
             <QueueEntryRow entry={entry} onDismiss={() => setDismissedId(entry.id)} />
           )}
+          header={
+            refusedEntries.length > 0 && (
+              <Banner isInline tone="primary" message={t('refusedHint')} />
+            )
+          }
           footer={hasPendingEntries && <Text variant="caption">{t('pendingHint')}</Text>}
           empty={
             <EmptyView
