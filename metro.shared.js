@@ -9,6 +9,9 @@ const SERVER_DIRECTORY_PATTERN = new RegExp(
 // Paper loads this 1.3 MB icon font if it can be resolved, and the app uses only Ionicons.
 const UNUSED_ICON_FONT_PATTERN = /vector-icons[\\/]MaterialCommunityIcons\.js$/;
 
+// Expo CLI's switch for an app without native tabs; it omits their 1 MB icon font on Android.
+process.env.EXPO_ROUTER_DISABLE_NATIVE_TABS_MD = '1';
+
 /** Returns the Metro configuration of the Expo project in `projectRoot`: the root or dev/. */
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
