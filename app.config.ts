@@ -4,8 +4,15 @@ const APPLICATION_ID = 'app.shiftbell';
 const PRIMARY_COLOR = '#4f46e5';
 const BRAND_COLOR = '#1e1b4b';
 const CAMERA_PERMISSION =
-  'Shiftbell uses the camera to add photos to checklists and waste entries.';
-const PHOTOS_PERMISSION = 'Shiftbell lets you attach a photo to procedures and waste entries.';
+  'Shiftbell uses the camera to add photos to checklists, procedures, posts and waste entries.';
+const PHOTOS_PERMISSION =
+  'Shiftbell lets you attach a photo to procedures, posts and waste entries.';
+const LOCAL_NETWORK_PERMISSION = "Shiftbell connects to your venue's server on this network.";
+
+// The app would otherwise build, pass to the store, and stop at launch.
+if (process.env.EAS_BUILD && !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
+  throw new Error('A store build requires EXPO_PUBLIC_API_URL to start with https://.');
+}
 
 const config: ExpoConfig = {
   name: 'Shiftbell',
@@ -13,15 +20,18 @@ const config: ExpoConfig = {
   scheme: 'shiftbell',
   version: '0.1.0',
   platforms: ['ios', 'android'],
-  orientation: 'default',
+  // Tablets rotate: see src/shell/stackOptions.ts.
+  orientation: 'portrait',
+  primaryColor: PRIMARY_COLOR,
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    // A debug build loads its bundle over HTTP from the local network.
     infoPlist: {
+      NSLocalNetworkUsageDescription: LOCAL_NETWORK_PERMISSION,
+      // A debug build loads its bundle over HTTP from the local network.
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },
   },

@@ -1,12 +1,13 @@
-import { Stack } from 'expo-router';
+import { Stack, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import { ToastHost } from '@/components/ToastHost';
 import { KioskBoundary } from '@/features/kiosk/KioskBoundary';
 import { getSessionStage, useSessionStore } from '@/store/session';
+import { useNavigationTheme } from '@/theme/useNavigationTheme';
 
-import { useStackOptions } from './useStackOptions';
+import { getStackOptions } from './stackOptions';
 
 /** When a guard closes the current group, the router opens the first group that is still open. */
 export function AppStack() {
@@ -15,19 +16,21 @@ export function AppStack() {
   useEffect(hideSplashScreen, []);
 
   return (
-    <KioskBoundary>
-      <Stack screenOptions={useStackOptions()}>
-        <Stack.Protected guard={stage === 'kiosk'}>
-          <Stack.Screen name="(kiosk)/kiosk" />
-        </Stack.Protected>
-        <Stack.Protected guard={stage === 'ready' || isKioskUnlocked}>
-          <Stack.Screen name="(main)" />
-        </Stack.Protected>
-        <Stack.Protected guard={stage !== 'kiosk'}>
-          <Stack.Screen name="(auth)" />
-        </Stack.Protected>
-      </Stack>
-      <ToastHost />
-    </KioskBoundary>
+    <NavigationThemeProvider value={useNavigationTheme()}>
+      <KioskBoundary>
+        <Stack screenOptions={getStackOptions()}>
+          <Stack.Protected guard={stage === 'kiosk'}>
+            <Stack.Screen name="(kiosk)/kiosk" />
+          </Stack.Protected>
+          <Stack.Protected guard={stage === 'ready' || isKioskUnlocked}>
+            <Stack.Screen name="(main)" />
+          </Stack.Protected>
+          <Stack.Protected guard={stage !== 'kiosk'}>
+            <Stack.Screen name="(auth)" />
+          </Stack.Protected>
+        </Stack>
+        <ToastHost />
+      </KioskBoundary>
+    </NavigationThemeProvider>
   );
 }

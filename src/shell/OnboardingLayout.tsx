@@ -8,8 +8,8 @@ import {
   useSessionStore,
 } from '@/store/session';
 
+import { getStackOptions } from './stackOptions';
 import { START_PATH_BY_STAGE } from './startPaths';
-import { useStackOptions } from './useStackOptions';
 
 function getSessionKey(state: SessionState): string {
   return `${getSessionStage(state)}.${state.token}.${state.activeVenueId}`;
@@ -29,7 +29,7 @@ export function OnboardingLayout() {
   useNextStepRedirect(stage);
 
   return (
-    <Stack screenOptions={useStackOptions()}>
+    <Stack screenOptions={getStackOptions()}>
       <Stack.Protected guard={stage === 'signedOut'}>
         <Stack.Screen name="sign-in" />
         <Stack.Screen name="sign-up" />

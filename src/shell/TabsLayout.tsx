@@ -26,7 +26,6 @@ export function TabsLayout() {
       <Tabs
         screenOptions={{
           headerShown: false,
-          sceneStyle: { backgroundColor: colors.background },
           tabBarStyle: {
             height,
             paddingTop: 2,

@@ -11,9 +11,9 @@ import { useRestoredCacheScope } from '@/offline/cachePersistence';
 import { getActiveVenue } from '@/store/activeVenue';
 import { useSessionStore } from '@/store/session';
 
+import { getStackOptions } from './stackOptions';
 import { useMembershipSync } from './useMembershipSync';
 import { useOfflinePrefetch } from './useOfflinePrefetch';
-import { useStackOptions } from './useStackOptions';
 
 const SYNC_BANNER = <SyncBanner />;
 const CLOCK_SLOTS = { ClockOutReminders, HandoverNotes };
@@ -26,7 +26,7 @@ function VenueStack() {
   return (
     <ScreenBannerContext value={SYNC_BANNER}>
       <ClockSlotsContext value={CLOCK_SLOTS}>
-        <Stack screenOptions={useStackOptions()} />
+        <Stack screenOptions={getStackOptions()} />
       </ClockSlotsContext>
     </ScreenBannerContext>
   );
