@@ -1,27 +1,24 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { z } from 'zod';
 
 import { logIn, type LoginRequest } from '@/api/generated';
 import { Button } from '@/components/Button';
-import { FormError, FormTextField } from '@/components/FormFields';
+import { FormError } from '@/components/FormFields';
 import { TextLink } from '@/components/TextLink';
 
 import { BrandScreen } from './BrandScreen';
-import { EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from './inputProps';
+import { CredentialFields } from './CredentialFields';
 import { useMailRequest } from './magicLink';
-import { emailSchema, enteredPasswordSchema } from './schemas';
+import { credentialsSchema } from './schemas';
 import { useSignIn } from './useSignIn';
-
-const signInSchema = z.object({ email: emailSchema, password: enteredPasswordSchema });
 
 export function SignInScreen() {
   const { t } = useTranslation(['auth', 'common']);
   const form = useForm({
-    resolver: zodResolver(signInSchema),
+    resolver: zodResolver(credentialsSchema),
     defaultValues: { email: '', password: '' },
   });
   const signIn = useSignIn(async (body: LoginRequest) => (await logIn({ body })).data);
@@ -44,23 +41,9 @@ export function SignInScreen() {
         onPress: () => router.push('/sign-up'),
       }}
     >
-      <FormTextField
-        {...EMAIL_INPUT_PROPS}
-        control={form.control}
-        name="email"
-        label={t('fields.email')}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <FormTextField
-        {...PASSWORD_INPUT_PROPS}
-        control={form.control}
-        name="password"
-        label={t('fields.password')}
-        returnKeyType="go"
-        onSubmitEditing={() => submitForm()}
-      />
+      <FormProvider {...form}>
+        <CredentialFields onSubmit={submitForm} />
+      </FormProvider>
       <View className="items-end">
         <TextLink label={t('signIn.forgotPassword')} onPress={() => requestMail(true)} />
       </View>

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -9,7 +9,8 @@ import { Button } from '@/components/Button';
 import { FormError, FormTextField } from '@/components/FormFields';
 
 import { BrandScreen } from './BrandScreen';
-import { EMAIL_INPUT_PROPS, NAME_INPUT_PROPS, NEW_PASSWORD_INPUT_PROPS } from './inputProps';
+import { CredentialFields } from './CredentialFields';
+import { NAME_INPUT_PROPS } from './inputProps';
 import { useMailRequest } from './magicLink';
 import { displayNameSchema, emailSchema, newPasswordSchema } from './schemas';
 import { useSignIn } from './useSignIn';
@@ -56,23 +57,9 @@ export function SignUpScreen() {
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('email')}
       />
-      <FormTextField
-        {...EMAIL_INPUT_PROPS}
-        control={form.control}
-        name="email"
-        label={t('fields.email')}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <FormTextField
-        {...NEW_PASSWORD_INPUT_PROPS}
-        control={form.control}
-        name="password"
-        label={t('fields.password')}
-        returnKeyType="go"
-        onSubmitEditing={() => submitForm()}
-      />
+      <FormProvider {...form}>
+        <CredentialFields isNewPassword onSubmit={submitForm} />
+      </FormProvider>
       <FormError message={signIn.error?.message} />
       <Button label={t('signUp.submit')} isLoading={signIn.isPending} onPress={submitForm} />
       <Button

@@ -19,6 +19,8 @@ export const displayNameSchema = createRequiredTextSchema(
 
 export const enteredPasswordSchema = z.string().min(1, i18n.t('auth:validation.password'));
 
+export const credentialsSchema = z.object({ email: emailSchema, password: enteredPasswordSchema });
+
 export const newPasswordSchema = z
   .string()
   .min(

@@ -1,17 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { exitKioskMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
-import { FormTextField } from '@/components/FormFields';
 import { FormSheet } from '@/components/FormSheet';
-import { EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from '@/features/auth/inputProps';
-import { emailSchema, enteredPasswordSchema } from '@/features/auth/schemas';
+import { CredentialFields } from '@/features/auth/CredentialFields';
+import { credentialsSchema } from '@/features/auth/schemas';
 import { signIn } from '@/store/session';
-
-const credentialsSchema = z.object({ email: emailSchema, password: enteredPasswordSchema });
 
 export function ExitSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('kiosk');
@@ -38,19 +34,9 @@ export function ExitSheet({ onClose }: { onClose: () => void }) {
         onPress: submitForm,
       }}
     >
-      <FormTextField
-        {...EMAIL_INPUT_PROPS}
-        control={form.control}
-        name="email"
-        label={t('exit.email')}
-      />
-      <FormTextField
-        {...PASSWORD_INPUT_PROPS}
-        control={form.control}
-        name="password"
-        label={t('exit.password')}
-        onSubmitEditing={submitForm}
-      />
+      <FormProvider {...form}>
+        <CredentialFields isSharedDevice onSubmit={submitForm} />
+      </FormProvider>
     </FormSheet>
   );
 }
