@@ -45,7 +45,12 @@ async def issue_magic_link(context: Context, body: MagicLinkRequest) -> None:
         context,
         kind=OutboxKind.MAIL,
         user_id=user.id,
-        payload={"recipient": user.email, "token": token, "code": code},
+        payload={
+            "recipient": user.email,
+            "token": token,
+            "code": code,
+            "is_password_reset": body.is_password_reset,
+        },
         time_to_live=MAGIC_LINK_LIFETIME,
     )
 

@@ -41,10 +41,15 @@ async def send_pending_mail(context: Context) -> None:
             await context.session.delete(message)
 
 
-def build_sign_in_mail(context: Context, *, recipient: str, token: str, code: str) -> EmailMessage:
+def build_sign_in_mail(
+    context: Context, *, recipient: str, token: str, code: str, is_password_reset: bool = False
+) -> EmailMessage:
     settings = context.settings
     # A fragment is sent to no server, so the token stays out of access logs.
     link = f"{settings.public_url.rstrip('/')}/auth/magic#token={token}"
+    if is_password_reset:
+        link += "&reset=true"
+    link_label = "Choose a new password" if is_password_reset else "Sign in to Shiftbell"
     _, sender_address = parseaddr(settings.mail_from)
 
     mail = EmailMessage()
@@ -54,7 +59,7 @@ def build_sign_in_mail(context: Context, *, recipient: str, token: str, code: st
     mail["Date"] = format_datetime(context.now)
     mail["Message-ID"] = make_msgid(domain=sender_address.rpartition("@")[2])
     mail.set_content(render_template("sign_in_mail.txt", link=link, code=code))
-    html = render_template("sign_in_mail.html", link=escape(link), code=code)
+    html = render_template("sign_in_mail.html", link=escape(link), code=code, link_label=link_label)
     mail.add_alternative(html, subtype="html")
     return mail
 

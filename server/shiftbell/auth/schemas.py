@@ -50,10 +50,14 @@ class LoginRequest(ApiModel):
 
 
 class MagicLinkRequest(ApiModel):
-    """With `displayName`, an unknown address gets an account. Without it, nothing is sent."""
+    """With `displayName`, an unknown address gets an account. Without it, nothing is sent.
+
+    With `isPasswordReset`, the mailed link makes the app ask for a new password.
+    """
 
     email: Email
     display_name: Name | None = None
+    is_password_reset: bool = False
 
 
 class MagicLinkRedemption(ApiModel):

@@ -70,4 +70,4 @@ class Mailbox:
         await client.post("/auth/magic", json={"email": email, **fields})
         await self.deliver_mail()
         text = self.messages[-1].get_body("plain").get_content()
-        return re.search(r"#token=(\S+)", text)[1], re.search(r"\b\d{6}\b", text)[0]
+        return re.search(r"#token=([\w-]+)", text)[1], re.search(r"\b\d{6}\b", text)[0]

@@ -14,6 +14,12 @@ async def test_mail_carries_the_link_and_the_code(account, mailbox):
     assert link in message.get_body("html").get_content()
 
 
+async def test_password_reset_link_carries_the_reset_parameter(account, mailbox):
+    await mailbox.request_secrets(account, isPasswordReset=True)
+
+    assert "&reset=true\r\n" in mailbox.messages[0].get_body("plain").get_content()
+
+
 async def test_sent_mail_leaves_the_outbox(account, mailbox, open_context):
     await mailbox.request_secrets(account)
 

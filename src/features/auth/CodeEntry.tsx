@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { MagicLinkRequest } from '@/api/generated';
 import { requestMagicLinkMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
 import { navigateBack } from '@/components/AppBar';
@@ -9,13 +10,14 @@ import { TextField } from '@/components/TextField';
 
 import { BrandScreen } from './BrandScreen';
 import { CODE_INPUT_PROPS, CODE_TEXT_STYLE } from './inputProps';
-import { type MailRequest, useMagicLinkSignIn } from './magicLink';
+import { useMagicLinkSignIn } from './magicLink';
 import { CODE_LENGTH } from './schemas';
 
-export function CodeEntry({ request: { email } }: { request: MailRequest }) {
+export function CodeEntry({ request }: { request: MagicLinkRequest }) {
   const { t } = useTranslation('auth');
+  const { email, displayName, isPasswordReset } = request;
   const [code, setCode] = useState('');
-  const signIn = useMagicLinkSignIn();
+  const signIn = useMagicLinkSignIn({ isPasswordReset });
   const resend = useApiMutation({
     ...requestMagicLinkMutation(),
     successMessage: t('code.resent'),
@@ -32,7 +34,7 @@ export function CodeEntry({ request: { email } }: { request: MailRequest }) {
   return (
     <BrandScreen
       title={t('code.title')}
-      subtitle={t('code.subtitle', { email })}
+      subtitle={t(displayName ? 'code.signUpSubtitle' : 'code.subtitle', { email })}
       link={{ label: t('code.back'), onPress: navigateBack }}
     >
       <TextField
@@ -55,7 +57,7 @@ export function CodeEntry({ request: { email } }: { request: MailRequest }) {
         variant="secondary"
         icon="refresh-outline"
         isLoading={resend.isPending}
-        onPress={() => resend.mutate({ body: { email } })}
+        onPress={() => resend.mutate({ body: request })}
       />
     </BrandScreen>
   );

@@ -10,11 +10,16 @@ import { useSessionStore } from '@/store/session';
 import { BrandScreen } from './BrandScreen';
 import { useMagicLinkSignIn } from './magicLink';
 
+interface LinkRedemptionProps {
+  token: string;
+  isPasswordReset: boolean;
+}
+
 /** Redeems `token` at once, unless that would replace a signed-in user without their consent. */
-export function LinkRedemption({ token }: { token: string }) {
+export function LinkRedemption({ token, isPasswordReset }: LinkRedemptionProps) {
   const { t } = useTranslation('auth');
   const [initialUser] = useState(() => useSessionStore.getState().user);
-  const { mutate: signIn, error, isPending } = useMagicLinkSignIn();
+  const { mutate: signIn, error, isPending } = useMagicLinkSignIn({ isPasswordReset });
   const isRefused = error !== null && toApiError(error).isRefusal;
 
   useEffect(() => {

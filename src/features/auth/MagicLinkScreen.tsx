@@ -5,9 +5,9 @@ import { LinkRedemption } from './LinkRedemption';
 import { useMailRequestStore } from './magicLink';
 
 export function MagicLinkScreen() {
-  const { token } = useLocalSearchParams<{ token?: string }>();
+  const { token, reset } = useLocalSearchParams<{ token?: string; reset?: string }>();
   const request = useMailRequestStore((state) => state.request);
 
-  if (token) return <LinkRedemption key={token} token={token} />;
+  if (token) return <LinkRedemption key={token} token={token} isPasswordReset={reset === 'true'} />;
   return request ? <CodeEntry request={request} /> : <Redirect href="/sign-in" />;
 }

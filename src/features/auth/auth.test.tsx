@@ -60,6 +60,12 @@ describe('sign in', () => {
     expect(api.getRequests('updatePassword')[0]?.body).toEqual({ newPassword: 'a new password' });
   });
 
+  it('asks for a new password after a reset link that starts the app', async () => {
+    await renderApp({ role: null, path: '/magic?token=abc&reset=true' });
+
+    expect(await screen.findByText('Choose a password')).toBeOnTheScreen();
+  });
+
   it('does not redeem a link unasked while a user is signed in', async () => {
     const { api } = await renderApp({ role: 'staff', path: '/magic?token=abc' });
 

@@ -12,20 +12,15 @@ import { useApiMutation } from '@/api/useApiMutation';
 
 import { useSignIn } from './useSignIn';
 
-export interface MailRequest extends MagicLinkRequest {
-  isPasswordReset?: boolean;
-}
-
 /** The last mail requested here. It is not a route parameter, since the mailed link has its own. */
-export const useMailRequestStore = create<{ request: MailRequest | null }>(() => ({
+export const useMailRequestStore = create<{ request: MagicLinkRequest | null }>(() => ({
   request: null,
 }));
 
 /** Requests the mail, then opens the screen that takes its code. */
 export function useMailRequest() {
   return useApiMutation({
-    mutationFn: ({ email, displayName }: MailRequest) =>
-      requestMagicLink({ body: { email, displayName } }),
+    mutationFn: (body: MagicLinkRequest) => requestMagicLink({ body }),
     onSuccess(_, request) {
       useMailRequestStore.setState({ request });
       router.push('/magic');
@@ -33,11 +28,10 @@ export function useMailRequest() {
   });
 }
 
-export function useMagicLinkSignIn() {
+export function useMagicLinkSignIn({ isPasswordReset = false }) {
   const { t } = useTranslation('auth');
   return useSignIn(async (body: MagicLinkRedemption) => {
     const { token, user } = (await redeemMagicLink({ body })).data;
-    const isPasswordReset = useMailRequestStore.getState().request?.isPasswordReset ?? false;
     return { token, user: { ...user, mustSetPassword: user.mustSetPassword || isPasswordReset } };
   }, t('code.confirmed'));
 }

@@ -20,8 +20,7 @@
       <p>Is Shiftbell on another device? Type the 6-digit code from the email there instead.</p>
     </main>
     <script>
-      const token = new URLSearchParams(location.hash.slice(1)).get('token') ?? '';
-      document.getElementById('open-app').href += '?' + new URLSearchParams({ token });
+      document.getElementById('open-app').href += '?' + new URLSearchParams(location.hash.slice(1));
     </script>
   </body>
 </html>
