@@ -9,16 +9,24 @@ import { FormSheet } from '@/components/FormSheet';
 import { RowGroup } from '@/components/RowGroup';
 import { useDeviceServices } from '@/device/useDeviceServices';
 import { deleteUploads } from '@/features/photos/uploadStore';
+import { useClock } from '@/features/time_clock/useClock';
 import { useUnsyncedEntries } from '@/offline/useUnsyncedEntries';
 import { useWriteQueue } from '@/offline/useWriteQueue';
-import { signOut, useSessionStore } from '@/store/session';
+import { getMembership, signOut, useSessionStore } from '@/store/session';
 
 import { Consequences } from './Consequences';
+
+/** A work session without a clock-out has no hours, and a deleted account cannot add one. */
+function ClockedInBanner() {
+  const { t } = useTranslation('administration');
+  return useClock().state !== 'off' && <Banner isInline message={t('deleteAccount.clockedIn')} />;
+}
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('administration');
   const memberships = useSessionStore((state) => state.memberships);
   const userId = useSessionStore((state) => state.user?.id);
+  const hasActiveVenue = useSessionStore((state) => getMembership(state) !== undefined);
   const device = useDeviceServices();
   const queue = useWriteQueue();
   const unsyncedCount = useUnsyncedEntries().pendingEntries.length;
@@ -58,6 +66,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
           message={t('deleteAccount.ownsVenues', { names: ownedVenueNames.join(', ') })}
         />
       )}
+      {hasActiveVenue && !isOwner && <ClockedInBanner />}
       {unsyncedCount > 0 && (
         <Banner isInline message={t('deleteAccount.unsynced', { count: unsyncedCount })} />
       )}

@@ -192,6 +192,16 @@ describe('personal data', () => {
     expect(useSessionStore.getState().token).toBeNull();
   });
 
+  it('tells a member who is on shift to clock out first', async () => {
+    await renderApp({ role: 'staff', path: '/clock' });
+    await pressControl('Clock In');
+    act(() => router.push('/settings'));
+
+    await pressControl(/Delete my data/);
+
+    expect(screen.getByText(/still clocked in/)).toBeOnTheScreen();
+  });
+
   it('tells an owner to transfer the venue first', async () => {
     await renderSettings('owner');
 
