@@ -39,6 +39,14 @@ defineScenes('kiosk', [
     }),
   },
   {
+    name: 'shifts',
+    ...SETTINGS,
+    prepare: prepareKiosk(async (page) => {
+      await enterAmarasPin(page, '1234');
+      await pressButton(page, 'My shifts');
+    }),
+  },
+  {
     name: 'offline-punch',
     ...SETTINGS,
     prepare: prepareKiosk(async (page) => {

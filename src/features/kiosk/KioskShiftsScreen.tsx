@@ -11,7 +11,7 @@ export function KioskShiftsScreen() {
 
   return (
     <Screen title={t('actions.shifts')} subtitle={member.displayName}>
-      <UpcomingShifts memberId={member.id} />
+      <UpcomingShifts memberId={member.id} dayCount={14} />
     </Screen>
   );
 }

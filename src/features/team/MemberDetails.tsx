@@ -31,8 +31,14 @@ function MemberInviteRow({ memberId }: { memberId: string }) {
   );
 }
 
+interface MemberDetailsProps {
+  member: TeamMemberRead;
+  canEdit: boolean;
+  onEdit: () => void;
+}
+
 /** What only managers see of `member`. */
-export function MemberDetails({ member, canEdit }: { member: TeamMemberRead; canEdit: boolean }) {
+export function MemberDetails({ member, canEdit, onEdit }: MemberDetailsProps) {
   const { t } = useTranslation('team');
   return (
     <RowGroup>
@@ -44,6 +50,7 @@ export function MemberDetails({ member, canEdit }: { member: TeamMemberRead; can
         icon="id-card-outline"
         title={t('fields.payrollId')}
         subtitle={member.payrollId ?? t('member.notSet')}
+        onPress={canEdit ? onEdit : undefined}
       />
       {canEdit && <PinRow member={member} />}
       <ListRow

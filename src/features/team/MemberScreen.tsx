@@ -30,6 +30,7 @@ export function MemberScreen() {
   const member = query.data?.find((candidate) => candidate.id === id);
   const canEdit = member !== undefined && canEditMember(role, member.role);
   const isSelf = id === ownMember.id;
+  const openEditor = () => setIsEditing(true);
 
   return (
     <Screen
@@ -37,11 +38,7 @@ export function MemberScreen() {
       onRefresh={() => invalidateTopics(['team', 'roster'])}
       actions={
         (canEdit || (isSelf && isManager)) && (
-          <IconButton
-            icon="create-outline"
-            label={t('member.edit')}
-            onPress={() => setIsEditing(true)}
-          />
+          <IconButton icon="create-outline" label={t('member.edit')} onPress={openEditor} />
         )
       }
     >
@@ -53,9 +50,9 @@ export function MemberScreen() {
               {isManager && !canEdit && (
                 <Banner isInline tone="neutral" message={t('member.ownerOnly')} />
               )}
-              {isManager && <MemberDetails member={member} canEdit={canEdit} />}
+              {isManager && <MemberDetails member={member} canEdit={canEdit} onEdit={openEditor} />}
               {isManager && <RateHistory member={member} canEdit={canEdit} />}
-              <UpcomingShifts memberId={member.id} />
+              <UpcomingShifts memberId={member.id} dayCount={7} />
               {canEdit && !isSelf && <MemberAccess member={member} />}
               {isEditing && <EditMemberSheet member={member} onClose={() => setIsEditing(false)} />}
             </>

@@ -11,20 +11,18 @@ import { ListSkeleton } from '@/components/Skeleton';
 import { addDays } from '@/lib/dates';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
-const DAY_COUNT = 7;
-
-export function UpcomingShifts({ memberId }: { memberId: string }) {
+export function UpcomingShifts({ memberId, dayCount }: { memberId: string; dayCount: number }) {
   const { t } = useTranslation('team');
   const { today, formatDay, formatTimeRange } = useVenueFormat();
   const query = useQuery({
-    ...listShiftsOptions({ query: { startDate: today, endDate: addDays(today, DAY_COUNT - 1) } }),
+    ...listShiftsOptions({ query: { startDate: today, endDate: addDays(today, dayCount - 1) } }),
     select: (shifts) =>
       shifts.filter((shift) => shift.memberId === memberId && shift.status === 'published'),
   });
 
   return (
     <>
-      <SectionHeader title={t('member.shiftsSection', { count: DAY_COUNT })} variant="overline" />
+      <SectionHeader title={t('member.shiftsSection', { count: dayCount })} variant="overline" />
       <QueryView query={query} skeleton={<ListSkeleton rowCount={2} />}>
         {(shifts) => (
           <RowGroup>
