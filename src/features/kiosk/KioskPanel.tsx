@@ -2,8 +2,8 @@ import { clsx } from 'clsx';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
+import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
-import { TextLink } from '@/components/TextLink';
 
 const TALL_WINDOW_HEIGHT = 1000;
 
@@ -25,29 +25,29 @@ export function KioskPanel({
 }: PropsWithChildren<KioskPanelProps>) {
   const isTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
   return (
-    <ScrollView
-      contentContainerClassName={clsx(
-        'w-full max-w-[440px] gap-3 self-center px-4 pb-4',
-        isTall ? 'pt-32' : 'pt-4',
-      )}
-    >
-      <View className="items-center gap-1">
-        {figure ? <View className="py-1">{figure}</View> : null}
-        <Text role="heading" variant="heading" numberOfLines={2} className="text-center">
-          {title}
-        </Text>
-        {message ? (
-          <Text color="textMuted" className="text-center">
-            {message}
+    <>
+      <ScrollView
+        className="grow-0"
+        contentContainerClassName={clsx(
+          'w-full max-w-[440px] gap-3 self-center px-4 pb-2',
+          isTall ? 'pt-32' : 'pt-4',
+        )}
+      >
+        <View className="items-center gap-1">
+          {figure ? <View className="py-1">{figure}</View> : null}
+          <Text role="heading" variant="title" numberOfLines={2} className="text-center">
+            {title}
           </Text>
-        ) : null}
-      </View>
-      {children}
-      {link && (
-        <View className="items-center pt-2">
-          <TextLink {...link} />
+          {message ? (
+            <Text color="textMuted" className="text-center">
+              {message}
+            </Text>
+          ) : null}
         </View>
-      )}
-    </ScrollView>
+        {children}
+      </ScrollView>
+      {/* Outside the scroll view, so that ending a PIN session never needs a scroll. */}
+      {link && <Button {...link} variant="text" size="small" className="mb-1 self-center" />}
+    </>
   );
 }

@@ -40,6 +40,7 @@ function MemberRow({ member }: { member: KioskMember }) {
       title={displayName}
       leading={<Avatar name={displayName} color={member.departmentColor} />}
       trailing={stateBadge}
+      hasChevron={false}
       accessibilityLabel={`${displayName}, ${t(`time_clock:states.${state}`)}`}
       onPress={() => setKioskStep({ name: 'pinEntry', memberId: id })}
     >
