@@ -5,6 +5,7 @@ import { BackHandler } from 'react-native';
 
 import { buildPost } from '@dev/fakeApi/handlers/posts';
 import { addPunch } from '@dev/fakeApi/handlers/time_clock';
+import { getMemberByRole } from '@dev/fakeApi/state';
 import { enterText, pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
@@ -47,6 +48,21 @@ describe('kiosk settings', () => {
     await pressControl('Turn off');
 
     expect(await screen.findByText('No kiosks yet')).toBeOnTheScreen();
+  });
+
+  it('drops a member from "No PIN yet" once their PIN is set', async () => {
+    await renderApp({
+      path: '/settings/kiosks',
+      arrange({ api }) {
+        getMemberByRole(api.state, 'staff').hasPin = false;
+      },
+    });
+    await pressControl(/Amara Okafor/);
+    await enterText('New PIN', '2468');
+
+    await pressControl('Save PIN');
+
+    expect(screen.queryByText('No PIN yet')).not.toBeOnTheScreen();
   });
 
   it('is closed to staff', async () => {
