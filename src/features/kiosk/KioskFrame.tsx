@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { VenueRead } from '@/api/generated';
-import { ContentColumn } from '@/components/ContentColumn';
 import { ScreenPaddingContext } from '@/components/screenContexts';
 import { Text } from '@/components/Text';
 import { useIsCompactHeight } from '@/components/useIsCompactHeight';
@@ -68,7 +67,7 @@ export function KioskFrame({ venue, action, children }: PropsWithChildren<KioskF
       >
         <SyncBanner hasLink={isUnlocked} />
         <ScreenPaddingContext value={false}>
-          <ContentColumn className="flex-1">{children}</ContentColumn>
+          <View className="flex-1">{children}</View>
         </ScreenPaddingContext>
       </View>
     </View>

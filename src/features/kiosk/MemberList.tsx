@@ -17,7 +17,7 @@ import { useUnsyncedEntries } from '@/offline/useUnsyncedEntries';
 
 import { setKioskStep } from './kioskStep';
 
-const TWO_COLUMN_MIN_WIDTH = 700;
+const MIN_COLUMN_WIDTH = 340;
 
 /** Returns rows of `columnCount` cells; the last row is padded with undefined. */
 function splitIntoRows(members: KioskMember[], columnCount: number) {
@@ -57,7 +57,7 @@ interface MemberListProps {
 export function MemberList({ members, onRefresh }: MemberListProps) {
   const { t } = useTranslation('kiosk');
   const [searchText, setSearchText] = useState('');
-  const columnCount = useWindowDimensions().width >= TWO_COLUMN_MIN_WIDTH ? 2 : 1;
+  const columnCount = Math.max(1, Math.floor(useWindowDimensions().width / MIN_COLUMN_WIDTH));
   const matches = members.filter(({ displayName }) => matchesSearch(searchText, displayName));
 
   return (
