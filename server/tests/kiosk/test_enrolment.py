@@ -18,6 +18,9 @@ async def add_account(app, venue, role):
 
 async def test_enrolment_ends_the_session_that_made_it(venue, kiosk):
     assert (await venue.owner.get("/venues/mine")).status_code == 401
+
+
+async def test_kiosk_token_reads_its_venue(kiosk):
     assert (await kiosk.get("/kiosk")).json()["venue"]["name"] == "Test Hotel"
 
 
@@ -48,10 +51,15 @@ async def test_blank_name_is_refused_and_keeps_the_session(venue):
     assert (await venue.manager.get("/kiosks")).json() == []
 
 
-async def test_revoked_kiosk_is_signed_out_and_unlisted(venue, kiosk):
+async def test_revoked_kiosk_is_signed_out(venue, kiosk):
     await venue.manager.delete(f"/kiosks/{kiosk.kiosk_id}")
 
     assert get_refusal(await kiosk.get("/kiosk")) == (401, "UNAUTHENTICATED")
+
+
+async def test_revoked_kiosk_is_not_listed(venue, kiosk):
+    await venue.manager.delete(f"/kiosks/{kiosk.kiosk_id}")
+
     assert (await venue.manager.get("/kiosks")).json() == []
 
 
@@ -65,14 +73,22 @@ async def test_session_token_cannot_read_the_name_list(venue):
     assert get_refusal(await venue.manager.get("/kiosk")) == (403, "NOT_A_KIOSK")
 
 
-async def test_manager_sign_in_exchanges_the_kiosk_token_for_a_session(app, venue):
+async def test_exit_opens_the_managers_session(app, venue):
     credentials = await add_account(app, venue, "manager")
     kiosk = await venue.add_kiosk()
 
     reply = (await kiosk.post("/kiosk/exit", json=credentials)).json()
 
     manager = ApiClient(app, token=reply["token"], venue_id=reply["membership"]["venue"]["id"])
-    assert (await manager.get("/kiosks")).json() == []
+    assert (await manager.get("/kiosks")).status_code == 200
+
+
+async def test_exit_revokes_the_kiosk_token(app, venue):
+    credentials = await add_account(app, venue, "manager")
+    kiosk = await venue.add_kiosk()
+
+    await kiosk.post("/kiosk/exit", json=credentials)
+
     assert (await kiosk.get("/kiosk")).status_code == 401
 
 

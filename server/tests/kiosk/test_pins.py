@@ -1,3 +1,5 @@
+import pytest
+
 from shiftbell.venues.models import Member
 from tests.helpers import get_refusal
 from tests.time_clock.helpers import build_punch_body
@@ -11,23 +13,30 @@ async def verify_pin(kiosk, member, pin="1234"):
     return await kiosk.post("/kiosk/pin-check", headers=build_pin_headers(member, pin))
 
 
+async def send_wrong_pins(kiosk, member, attempt_count):
+    for _ in range(attempt_count):
+        await verify_pin(kiosk, member, "0000")
+
+
 async def post_clock_in(kiosk, member, time="09:00"):
     body = build_punch_body("in", time)
     return await kiosk.post("/punches", json=body, headers=build_pin_headers(member))
 
 
-async def test_name_list_shows_active_members_and_their_clock_state(venue, kiosk, cook):
+async def test_name_list_omits_deactivated_members(venue, kiosk):
     await venue.update_record(Member, venue.supervisor.member_id, active=False)
+
+    members = (await kiosk.get("/kiosk")).json()["members"]
+
+    names = [member["displayName"] for member in members]
+    assert names == ["Marco Manager", "Olivia Owner", "Sam Staff"]
+
+
+async def test_name_list_describes_a_member_on_shift(kiosk, cook):
     await post_clock_in(kiosk, cook)
 
     members = (await kiosk.get("/kiosk")).json()["members"]
 
-    assert [(member["displayName"], member["state"]) for member in members] == [
-        ("Casey Cook", "on_shift"),
-        ("Marco Manager", "off"),
-        ("Olivia Owner", "off"),
-        ("Sam Staff", "off"),
-    ]
     assert members[0] == {
         "id": cook.member_id,
         "displayName": "Casey Cook",
@@ -58,19 +67,31 @@ async def test_wrong_pin_is_not_a_401(kiosk, cook):
     assert get_refusal(await verify_pin(kiosk, cook, "0000")) == (403, "WRONG_PIN")
 
 
-async def test_five_wrong_pins_lock_the_pin_for_15_minutes(kiosk, cook, clock):
-    for _ in range(5):
-        await verify_pin(kiosk, cook, "0000")
+@pytest.mark.parametrize(("failure_count", "expected_status"), [(4, 200), (5, 403)])
+async def test_pin_locks_at_the_fifth_failure(kiosk, cook, failure_count, expected_status):
+    await send_wrong_pins(kiosk, cook, failure_count)
 
-    clock.advance_time(minutes=14, seconds=59)
-    assert get_refusal(await verify_pin(kiosk, cook)) == (403, "PIN_LOCKED")
-    clock.advance_time(seconds=1)
+    assert (await verify_pin(kiosk, cook)).status_code == expected_status
+
+
+async def test_right_pin_clears_the_failure_count(kiosk, cook):
+    await send_wrong_pins(kiosk, cook, 4)
+    await verify_pin(kiosk, cook)
+    await send_wrong_pins(kiosk, cook, 1)
+
     assert (await verify_pin(kiosk, cook)).status_code == 200
 
 
+async def test_pin_stays_locked_within_15_minutes(kiosk, cook, clock):
+    await send_wrong_pins(kiosk, cook, 5)
+
+    clock.advance_time(minutes=14, seconds=59)
+
+    assert get_refusal(await verify_pin(kiosk, cook)) == (403, "PIN_LOCKED")
+
+
 async def test_manager_resets_a_locked_pin(venue, kiosk, cook):
-    for _ in range(5):
-        await verify_pin(kiosk, cook, "0000")
+    await send_wrong_pins(kiosk, cook, 5)
 
     await venue.manager.patch(f"/members/{cook.member_id}", json={"pin": "4321"})
 

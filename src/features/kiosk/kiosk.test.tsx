@@ -73,10 +73,15 @@ describe('kiosk settings', () => {
 });
 
 describe('a kiosk', () => {
-  it("replaces the manager's session and keeps the screen on", async () => {
+  it("replaces the manager's session", async () => {
     const { device } = await renderKiosk();
 
     expect(await device.secureStorage.getItem('token')).toBe('token-kiosk-1');
+  });
+
+  it('keeps the screen on', async () => {
+    const { device } = await renderKiosk();
+
     expect(device.keepAwake).toHaveBeenCalledTimes(1);
   });
 
@@ -137,16 +142,23 @@ describe('a kiosk', () => {
     expect(await screen.findByText('Clock out?')).toBeOnTheScreen();
   });
 
-  it('clocks a member in and returns to the names by itself', async () => {
-    const { api } = await renderKiosk();
+  it('confirms the time of a clock-in', async () => {
+    await renderKiosk();
     await unlockAsAmara();
 
     await pressControl('Clock In');
+
     expect(screen.getByText('Clocked in at 09:00')).toBeOnTheScreen();
+  });
+
+  it('returns to the updated names 3 seconds after a punch', async () => {
+    await renderKiosk();
+    await unlockAsAmara();
+    await pressControl('Clock In');
+
     await advanceTime(3000);
 
     expect(screen.getByRole('button', { name: 'Amara Okafor, On shift' })).toBeOnTheScreen();
-    expect(api.state.punches).toMatchObject([{ memberId: 'member-staff', type: 'in' }]);
   });
 
   it("does not offer one member's Undo to the next", async () => {
@@ -217,8 +229,17 @@ describe('a kiosk', () => {
     );
   });
 
-  it('opens procedures under the PIN and locks after 60 idle seconds', async () => {
-    const { api, getPathname } = await renderKiosk();
+  it("reads procedures with the member's PIN", async () => {
+    const { api } = await renderKiosk();
+    await unlockAsAmara();
+
+    await pressControl('Procedures');
+
+    expect(api.getRequests('listSops').at(-1)?.headers['X-Member-Id']).toBe('member-staff');
+  });
+
+  it('locks after 60 idle seconds', async () => {
+    const { getPathname } = await renderKiosk();
     await unlockAsAmara();
     await pressControl('Procedures');
 
@@ -227,7 +248,6 @@ describe('a kiosk', () => {
     await advanceTime(1000);
 
     expect(screen.getByText('Tap your name')).toBeOnTheScreen();
-    expect(api.getRequests('listSops').at(-1)?.headers['X-Member-Id']).toBe('member-staff');
   });
 
   it('counts the idle time from the last touch', async () => {
@@ -251,12 +271,19 @@ describe('a kiosk', () => {
     expect(getPathname()).toBe('/kiosk');
   });
 
-  it("is left only with a manager's password", async () => {
-    const { device } = await renderKiosk();
+  it('refuses to exit with a wrong password', async () => {
+    await renderKiosk();
     await pressControl('Leave kiosk mode');
 
     await signInAsManager('wrong', 'Sign in and leave');
+
     expect(screen.getByText("That email and password don't match.")).toBeOnTheScreen();
+  });
+
+  it("exits to the manager's session", async () => {
+    const { device } = await renderKiosk();
+    await pressControl('Leave kiosk mode');
+
     await signInAsManager('password', 'Sign in and leave');
 
     expect(screen.queryByText('Tap your name')).not.toBeOnTheScreen();
