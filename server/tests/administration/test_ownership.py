@@ -33,6 +33,12 @@ async def test_transfer_to_a_deactivated_member_is_refused(venue, owner_proof):
     assert (await post_transfer(venue, venue.staff, owner_proof)).status_code == 422
 
 
+async def test_transfer_to_a_member_without_an_account_is_refused(venue, owner_proof):
+    await venue.update_record(Member, venue.staff.member_id, user_id=None)
+
+    assert (await post_transfer(venue, venue.staff, owner_proof)).status_code == 422
+
+
 async def test_deleting_a_venue_with_records_ends_its_memberships(venue, driver, owner_proof):
     await complete_run(venue.staff, await add_run(venue))
     await post_waste(venue.staff, await add_item(venue), 1)
