@@ -36,7 +36,7 @@ async def submit_request(context: VenueContext, request: ApprovalRequest) -> Non
     )
     await notify_members(
         context,
-        member_ids=set(decider_ids) - {request.member_id},
+        member_ids=set(decider_ids) - {request.member_id, request.other_member_id},
         kind=NotificationKind.REQUEST,
         title=KIND_LABELS[request.kind],
         body="{name} is waiting for your decision.",
@@ -82,7 +82,7 @@ async def decide_request(
         title=f"{KIND_LABELS[request.kind]} {status}",
         body=f"{{name}} {status} your request.",
         subject_member_id=context.member.id,
-        path="/requests",
+        path="/requests?tab=closed",
     )
     return request
 

@@ -12,12 +12,13 @@ from tests.helpers import list_notification_titles, list_notifications
 
 @pytest.fixture
 def create_request(open_member_context):
-    async def submit_time_off(client, department_id=None):
+    async def submit_time_off(client, department_id=None, other_member=None):
         async with open_member_context(client) as context:
             request = ApprovalRequest(
                 kind=ApprovalKind.TIME_OFF,
                 member_id=context.member.id,
                 department_id=department_id and UUID(department_id),
+                other_member_id=other_member and UUID(other_member.member_id),
                 subject_id=uuid4(),
                 summary="14 January",
             )
@@ -96,6 +97,20 @@ async def test_request_does_not_notify_its_requester(venue, create_request):
     await create_request(venue.supervisor, venue.department_id)
 
     assert await list_notification_titles(venue.supervisor) == []
+
+
+async def test_request_does_not_notify_its_other_member(venue, create_request):
+    await create_request(venue.staff, venue.department_id, other_member=venue.supervisor)
+
+    assert await list_notification_titles(venue.supervisor) == []
+
+
+async def test_decision_notification_opens_the_decided_tab(venue, create_request, approve_request):
+    await approve_request(venue.manager, await create_request(venue.staff))
+
+    (notification,) = await list_notifications(venue.staff)
+
+    assert notification["path"] == "/requests?tab=closed"
 
 
 async def test_decision_notifies_the_requester(venue, create_request, approve_request):

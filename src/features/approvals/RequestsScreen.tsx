@@ -1,6 +1,8 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
 import type { ApprovalRequestRead } from '@/api/generated';
 import {
@@ -80,7 +82,8 @@ function ClosedRequests() {
 
 export function RequestsScreen() {
   const { t } = useTranslation('approvals');
-  const [tab, setTab] = useState<(typeof TABS)[number]>('pending');
+  const params = useLocalSearchParams();
+  const [tab, setTab] = useState(z.enum(TABS).catch('pending').parse(params.tab));
   const options = TABS.map((value) => ({ value, label: t(`tabs.${value}`) }));
   return (
     <Screen

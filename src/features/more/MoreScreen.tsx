@@ -1,7 +1,10 @@
+import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { listPendingRequestsOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
@@ -13,6 +16,13 @@ import { useActiveVenue } from '@/store/activeVenue';
 
 import { listModules, type ModuleLink } from './modules';
 
+function UndecidedRequestsBadge() {
+  const { t } = useTranslation('more');
+  const { data: requests = [] } = useQuery(listPendingRequestsOptions());
+  const count = requests.filter(({ canDecide }) => canDecide).length;
+  return count > 0 && <Badge tone="warning" label={t('undecidedCount', { count })} />;
+}
+
 function ModuleCard({ name, icon, path }: ModuleLink) {
   const { t } = useTranslation('more');
   const title = t(`modules.${name}.title`);
@@ -23,7 +33,10 @@ function ModuleCard({ name, icon, path }: ModuleLink) {
       className="grow basis-[40%]"
       contentClassName="gap-2.5 p-3.5"
     >
-      <IconTile icon={icon} />
+      <View className="flex-row flex-wrap items-start justify-between gap-1">
+        <IconTile icon={icon} />
+        {name === 'requests' && <UndecidedRequestsBadge />}
+      </View>
       <View>
         <Text variant="label">{title}</Text>
         <Text variant="caption">{t(`modules.${name}.hint`)}</Text>
