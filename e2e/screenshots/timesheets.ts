@@ -5,19 +5,20 @@ import { defineScenes, pressButtons } from '../support';
 const LAST_WEEK_PATH = '/timesheets?date=2027-01-04';
 
 defineScenes('timesheets', [
+  { name: 'this-week', role: 'manager', path: '/timesheets' },
   { name: 'last-week', role: 'manager', path: LAST_WEEK_PATH },
   { name: 'approve', role: 'manager', path: LAST_WEEK_PATH, prepare: pressButtons(/^Approve/) },
   {
     name: 'member-week',
     role: 'manager',
-    path: LAST_WEEK_PATH,
+    path: '/timesheets',
     prepare: pressButtons(/Priya Nair/),
   },
   {
     name: 'missing-clock-out',
     role: 'manager',
-    path: LAST_WEEK_PATH,
-    prepare: pressButtons(/Tomasz Kowal/, /From 1/),
+    path: '/',
+    prepare: pressButtons(/^Missing clock-out/),
   },
   {
     name: 'export',

@@ -2,7 +2,12 @@ import { addDays, type DateRange, getWeekRange, type LocalDate } from './dates';
 
 export const MAX_RANGE_DAY_COUNT = 366;
 
-export type RangePresetName = 'today' | 'thisWeek' | 'lastWeek' | 'last7Days' | 'last30Days';
+export type RangePresetName =
+  'today' | 'thisWeek' | 'lastWeek' | 'lastMonth' | 'last7Days' | 'last30Days';
+
+function getMonthStart(date: LocalDate): LocalDate {
+  return `${date.slice(0, 7)}-01`;
+}
 
 export function resolveRangePreset(
   preset: RangePresetName,
@@ -16,6 +21,10 @@ export function resolveRangePreset(
       return getWeekRange(today, weekStartDay);
     case 'lastWeek':
       return getWeekRange(addDays(today, -7), weekStartDay);
+    case 'lastMonth': {
+      const endDate = addDays(getMonthStart(today), -1);
+      return { startDate: getMonthStart(endDate), endDate };
+    }
     case 'last7Days':
       return { startDate: addDays(today, -6), endDate: today };
     case 'last30Days':

@@ -50,7 +50,7 @@ export function ExportSheet({ initialRange, onClose }: ExportSheetProps) {
     >
       <Field label={t('ranges.label', { ns: 'common' })}>
         <DateRangeChips
-          presets={['lastWeek', 'thisWeek', 'last30Days']}
+          presets={['lastWeek', 'thisWeek', 'lastMonth']}
           today={today}
           weekStartDay={weekStartDay}
           value={range}

@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { MemberTimesheet, WorkSessionRead } from '@/api/generated';
+import type { MemberTimesheet } from '@/api/generated';
 import { listPendingRequestsOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { Banner } from '@/components/Banner';
 import { DateTile } from '@/components/DateTile';
@@ -16,7 +17,7 @@ import { formatHours } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { HistoryRow } from './HistoryRow';
-import type { SessionDraft } from './sessionForm';
+import { createSessionDraft, type SessionDraft } from './sessionForm';
 import { WeekTiles } from './WeekTiles';
 import { WorkSessionRow } from './WorkSessionRow';
 
@@ -38,7 +39,7 @@ function Section({ title, children }: { title: string; children: ReactElement[] 
 
 export function MemberWeek({ timesheet, onEdit, onAdd }: MemberWeekProps) {
   const { t } = useTranslation('timesheets');
-  const { formatTimeRange, toLocalDate } = useVenueFormat();
+  const { formatTimeRange, toLocalDate, timezone } = useVenueFormat();
   const { workSessions, missedShifts, punches, overtimeHours } = timesheet;
   const { data: pendingRequests = [] } = useQuery({
     ...listPendingRequestsOptions(),
@@ -56,18 +57,20 @@ export function MemberWeek({ timesheet, onEdit, onAdd }: MemberWeekProps) {
       ? t('overtime', { hours: formatHours(overtimeHours) })
       : t('shiftCount', { count: workSessions.length });
 
-  function editSession({ id, clockInAt, shiftStart: start, shiftEnd: end }: WorkSessionRead) {
-    onEdit({
-      date: toLocalDate(clockInAt),
-      punches: punches.filter(({ workSessionId }) => workSessionId === id),
-      shift: start && end ? { start, end } : undefined,
-    });
-  }
-
   return (
     <>
       {timesheet.status === 'approved' && (
         <Banner isInline tone="success" icon="lock-closed" message={t('approvedNotice')} />
+      )}
+      {timesheet.status === 'open' && timesheet.flags.includes('rate_missing') && (
+        <Banner
+          isInline
+          message={t('rateMissingNotice')}
+          action={{
+            label: t('setRate'),
+            onPress: () => router.push(`/team/${timesheet.memberId}`),
+          }}
+        />
       )}
       {workSessions.length > 0 ? (
         <WeekTiles timesheets={[timesheet]} caption={caption} />
@@ -86,7 +89,11 @@ export function MemberWeek({ timesheet, onEdit, onAdd }: MemberWeekProps) {
       </Section>
       <Section title={t('sections.sessions')}>
         {workSessions.map((session) => (
-          <WorkSessionRow key={session.id} session={session} onPress={() => editSession(session)} />
+          <WorkSessionRow
+            key={session.id}
+            session={session}
+            onPress={() => onEdit(createSessionDraft(timesheet, session, timezone))}
+          />
         ))}
       </Section>
       {!timesheet.canCorrect && timesheet.status !== 'approved' && workSessions.length > 0 && (

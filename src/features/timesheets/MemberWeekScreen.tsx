@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MemberTimesheet } from '@/api/generated';
@@ -19,6 +18,7 @@ import { ReopenButton } from './ReopenButton';
 import type { SessionDraft } from './sessionForm';
 import { SessionSheet } from './SessionSheet';
 import { useSelectedWeek } from './useSelectedWeek';
+import { useSessionDraft } from './useSessionDraft';
 import { WeekSwitcher } from './WeekSwitcher';
 import { WeekSkeleton } from './WeekTiles';
 
@@ -46,13 +46,13 @@ export function MemberWeekScreen({ memberId, title }: MemberWeekScreenProps) {
   const { today } = useVenueFormat();
   const isManager = useHasRole('manager');
   const { week, selectDate } = useSelectedWeek();
-  const [draft, setDraft] = useState<SessionDraft | null>(null);
   const query = useQuery(
     getMemberTimesheetOptions({
       path: { member_id: memberId },
       query: { weekStart: week.startDate },
     }),
   );
+  const { draft, setDraft } = useSessionDraft(query);
   const timesheet = query.data;
   const canDecide =
     isManager && (timesheet?.workSessions.length || timesheet?.status === 'approved');

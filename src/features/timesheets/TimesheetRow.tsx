@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import type { TimesheetWeek } from '@/api/generated';
+import type { TimesheetFlag, TimesheetWeek } from '@/api/generated';
 import { Badge } from '@/components/Badge';
 import { ListRow } from '@/components/ListRow';
 import { MemberAvatar } from '@/features/team/MemberAvatar';
@@ -12,22 +12,29 @@ import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { FlagBadge } from './FlagBadge';
 
+/** The flags that still need a manager's action in an approved week. */
+const FLAGS_AFTER_APPROVAL: TimesheetFlag[] = ['pending_request', 'rate_missing'];
+
 export function TimesheetRow({ timesheet }: { timesheet: TimesheetWeek }) {
   const { t } = useTranslation('timesheets');
   const { formatCurrency } = useVenueFormat();
   const { displayName, workSessions, breakMinutes, overtimeHours, cost } = timesheet;
-  const flags = timesheet.flags.filter((flag) => flag !== 'on_shift');
+  const isApproved = timesheet.status === 'approved';
+  const flags = timesheet.flags.filter((flag) =>
+    isApproved ? FLAGS_AFTER_APPROVAL.includes(flag) : flag !== 'on_shift',
+  );
   const details = [
     t('shiftCount', { count: workSessions.length }),
     breakMinutes > 0 && t('break', { duration: formatMinutes(breakMinutes) }),
-    overtimeHours > 0 && t('overtime', { hours: formatHours(overtimeHours) }),
   ];
-  const badges =
-    timesheet.status === 'approved' ? (
-      <Badge label={t('locked')} tone="success" icon="lock-closed" />
-    ) : (
-      flags.length > 0 && flags.map((flag) => <FlagBadge key={flag} flag={flag} />)
-    );
+  const badges = flags.map((flag) => <FlagBadge key={flag} flag={flag} />);
+  if (overtimeHours > 0) {
+    const label = t('overtime', { hours: formatHours(overtimeHours) });
+    badges.push(<Badge key="overtime" label={label} tone="primary" />);
+  }
+  if (isApproved) {
+    badges.unshift(<Badge key="locked" label={t('locked')} tone="success" icon="lock-closed" />);
+  }
 
   return (
     <ListRow
@@ -42,7 +49,7 @@ export function TimesheetRow({ timesheet }: { timesheet: TimesheetWeek }) {
       valueCaption={cost === null ? undefined : formatCurrency(cost)}
       onPress={() => router.push(`/timesheets/${timesheet.memberId}?date=${timesheet.weekStart}`)}
     >
-      {badges}
+      {badges.length > 0 && badges}
     </ListRow>
   );
 }

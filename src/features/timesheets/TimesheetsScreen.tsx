@@ -72,7 +72,9 @@ function TeamTimesheetsScreen() {
             key={week.startDate}
             sectionTitleVariant="heading"
             sections={SECTIONS.map((section) => ({
-              title: t(`sections.${section}`),
+              title: t(
+                `sections.${section === 'ready' && !isManager ? 'readyForManager' : section}`,
+              ),
               items: timesheets.filter((timesheet) => getSection(timesheet) === section),
             }))}
             getKey={({ id }) => id}

@@ -12,10 +12,12 @@ import { useVenueFormat } from '@/store/useVenueFormat';
 import { sumTimesheets } from './totals';
 
 const TILE_HEIGHT = 92;
+/** From here on, the unit does not fit in the tile of a narrow screen. */
+const MAX_HOURS_WITH_UNIT = 100;
 
 interface WeekTilesProps {
   timesheets: readonly TimesheetWeek[];
-  /** The cost tile's caption. */
+  /** The second tile's caption. */
   caption?: string;
 }
 
@@ -35,7 +37,7 @@ export function WeekTiles({ timesheets, caption }: WeekTilesProps) {
     <View className="flex-row gap-3">
       <StatTile
         label={t('tiles.hours')}
-        value={isTeamTotal ? formatNumber(hours, 2) : formatHours(hours)}
+        value={hours < MAX_HOURS_WITH_UNIT ? formatHours(hours) : formatNumber(hours, 2)}
         caption={rosteredHours > 0 ? rosterCaption : t('tiles.notRostered')}
       />
       {isManager ? (
@@ -48,7 +50,7 @@ export function WeekTiles({ timesheets, caption }: WeekTilesProps) {
           captionColor={missingRateCount ? 'warning' : undefined}
         />
       ) : (
-        <StatTile label={t('tiles.breaks')} value={formatMinutes(breakMinutes)} />
+        <StatTile label={t('tiles.breaks')} value={formatMinutes(breakMinutes)} caption={caption} />
       )}
     </View>
   );

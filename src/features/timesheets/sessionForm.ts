@@ -1,6 +1,13 @@
 import { z } from 'zod';
 
-import type { PunchChange, PunchRead, PunchType, RosteredShift } from '@/api/generated';
+import type {
+  MemberTimesheet,
+  PunchChange,
+  PunchRead,
+  PunchType,
+  RosteredShift,
+  WorkSessionRead,
+} from '@/api/generated';
 import { CLOCK_OUT_TIMEOUT_MS } from '@/features/time_clock/clockState';
 import { i18n } from '@/i18n';
 import {
@@ -21,6 +28,18 @@ export interface SessionDraft {
   punches: readonly OriginalPunch[];
   /** The rostered shift. It suggests the times of a new work session only. */
   shift?: Pick<RosteredShift, 'start' | 'end'>;
+}
+
+export function createSessionDraft(
+  { punches }: MemberTimesheet,
+  { id, clockInAt, shiftStart: start, shiftEnd: end }: WorkSessionRead,
+  timezone: string,
+): SessionDraft {
+  return {
+    date: toLocalDate(clockInAt, timezone),
+    punches: punches.filter(({ workSessionId }) => workSessionId === id),
+    shift: start && end ? { start, end } : undefined,
+  };
 }
 
 const timeFieldSchema = z.object({ time: z.string(), punchId: z.string().optional() });
