@@ -89,7 +89,6 @@ test("a member's correction is decided in 2 taps from Home", async ({ venue, ope
   await recordPunch(staff, 'in', '2027-01-11T09:00:00Z');
   const page = await openApp(staff);
   await pressButton(page, 'Add time');
-  await pressButton(page, /From 09:00/);
   await page.getByLabel('Clock out').fill('1700');
   await page.getByLabel('Reason').fill('My phone died');
   await pressButton(page, 'Send request');

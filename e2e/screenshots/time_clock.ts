@@ -33,7 +33,16 @@ defineScenes('time_clock', [
       await page.getByText(/^Next shift/).waitFor();
     },
   },
-  { name: 'home-on-shift', role: 'staff', path: '/' },
+  {
+    name: 'forgotten-clock-out',
+    role: 'staff',
+    path: '/',
+    async prepare(page, { setTime }) {
+      await setTime('2027-01-12T21:00:00Z');
+      await page.reload();
+      await pressButton(page, 'Clock Out');
+    },
+  },
   { name: 'requests', role: 'manager', path: '/requests' },
   {
     name: 'request',

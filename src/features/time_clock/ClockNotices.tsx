@@ -28,21 +28,32 @@ function MissingClockOutNotice({ clockIn }: { clockIn: ClockPunch }) {
       message={t('missingClockOut', { time: formatTimeOrDateTime(clockIn.effectiveAt) })}
       action={{
         label: t('fixMissingClockOut'),
-        onPress: () => router.push(`/my-hours?date=${date}`),
+        onPress: () => router.push(`/my-hours?date=${date}&sessionId=${clockIn.id}`),
       }}
     />
   );
 }
 
-/** What could cost the member pay: a missing clock-out, or an early clock-in that is undecided. */
+/** What affects the member's pay: a missing clock-out, or an undecided or declined early clock-in. */
 export function ClockNotices({ clock }: { clock: Clock }) {
   const { t } = useTranslation('time_clock');
-  const { missingClockOutSession, session } = clock;
+  const { formatTime } = useVenueFormat();
+  const { missingClockOutSession, session, nowMs } = clock;
+  const clockIn = session?.clockIn;
+  // Declining an early clock-in moves it to the start of the shift, which can be in the future.
+  const isPostponed = clockIn?.source === 'edit' && Date.parse(clockIn.effectiveAt) > nowMs;
   return (
     <>
       {missingClockOutSession && <MissingClockOutNotice clockIn={missingClockOutSession.clockIn} />}
-      {session?.clockIn.isEarly && session.clockIn.reviewStatus === 'pending' && (
+      {clockIn?.isEarly && clockIn.reviewStatus === 'pending' && (
         <Banner isInline tone="primary" icon="hourglass-outline" message={t('awaitingOverride')} />
+      )}
+      {isPostponed && (
+        <Banner
+          isInline
+          tone="primary"
+          message={t('postponedClockIn', { time: formatTime(clockIn.effectiveAt) })}
+        />
       )}
     </>
   );

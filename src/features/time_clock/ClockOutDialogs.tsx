@@ -3,8 +3,11 @@ import { useIsFocused } from 'expo-router';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { UpcomingShift } from '@/api/generated';
+import { Banner } from '@/components/Banner';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { formatMinutes } from '@/lib/dateFormat';
+import { getMinutesBetween } from '@/lib/dates';
 import { useNow } from '@/lib/useNow';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
@@ -13,11 +16,21 @@ import { type ClockSession, getDurationMs } from './clockState';
 import type { Clock } from './useClock';
 import type { PunchActions } from './usePunchButtons';
 
-function ClockOutDialog({ session, actions }: { session: ClockSession; actions: PunchActions }) {
+/** This long after the rostered end, the member has probably forgotten to clock out. */
+const OVERRUN_WARNING_MINUTES = 2 * 60;
+
+interface ClockOutDialogProps {
+  session: ClockSession;
+  shift: UpcomingShift | undefined;
+  actions: PunchActions;
+}
+
+function ClockOutDialog({ session, shift, actions }: ClockOutDialogProps) {
   const { t } = useTranslation('time_clock');
   const { formatTime } = useVenueFormat();
   const { ClockOutReminders } = use(ClockSlotsContext);
-  const workedMs = getDurationMs(session, 'on_shift', useNow().getTime());
+  const nowMs = useNow().getTime();
+  const workedMs = getDurationMs(session, 'on_shift', nowMs);
   // A reminder opens another screen. The confirmation is still here on the way back.
   const isFocused = useIsFocused();
   const isOnBreak = session.lastPunch.type === 'break_start';
@@ -33,6 +46,9 @@ function ClockOutDialog({ session, actions }: { session: ClockSession; actions: 
       onConfirm={actions.confirmClockOut}
       onCancel={actions.closeDialog}
     >
+      {shift && getMinutesBetween(shift.end, nowMs) >= OVERRUN_WARNING_MINUTES && (
+        <Banner isInline message={t('clockOut.overrun', { time: formatTime(shift.end) })} />
+      )}
       {ClockOutReminders && <ClockOutReminders />}
     </ConfirmDialog>
   );
@@ -54,7 +70,7 @@ export function NotClockedInDialog({ actions }: { actions: PunchActions }) {
 
 export function ClockOutDialogs({ clock, actions }: { clock: Clock; actions: PunchActions }) {
   if (actions.dialog === 'clockOut' && clock.session) {
-    return <ClockOutDialog session={clock.session} actions={actions} />;
+    return <ClockOutDialog session={clock.session} shift={clock.shift} actions={actions} />;
   }
   return <NotClockedInDialog actions={actions} />;
 }

@@ -21,7 +21,7 @@ import { ClockNotices } from './ClockNotices';
 import { ClockOutDialogs } from './ClockOutDialogs';
 import { ClockSlotsContext } from './clockSlots';
 import { PunchRow } from './PunchRow';
-import { type Clock, useClock } from './useClock';
+import { type Clock, type ClockPunch, useClock } from './useClock';
 import { usePunchActions } from './usePunchActions';
 
 function ClockButtons({ clock }: { clock: Clock }) {
@@ -38,13 +38,16 @@ function ClockContent({ clock }: { clock: Clock }) {
   const { t } = useTranslation('time_clock');
   const { today, toLocalDate } = useVenueFormat();
   const { HandoverNotes } = use(ClockSlotsContext);
-  const { query, session } = clock;
+  const { query, session, lastSession } = clock;
+  const isToday = ({ effectiveAt }: ClockPunch) => toLocalDate(effectiveAt) === today;
+  // An overnight work session is listed whole, also after its clock-out.
+  const sessionPunches =
+    lastSession && (session || isToday(lastSession.lastPunch)) ? lastSession.punches : [];
   const punches = clock.punches.filter(
-    (punch) =>
-      toLocalDate(punch.effectiveAt) === today ||
-      punch.isPendingSync ||
-      session?.punches.includes(punch),
+    (punch) => isToday(punch) || punch.isPendingSync || sessionPunches.includes(punch),
   );
+  // `weekHours` has only the work sessions that the server knows to be finished.
+  const weekHoursKey = session || clock.isPendingSync ? 'earlierWeekHours' : 'weekHours';
   return (
     <>
       {!query.data && (
@@ -56,7 +59,6 @@ function ClockContent({ clock }: { clock: Clock }) {
       )}
       <ClockDial clock={clock} />
       <ClockNotices clock={clock} />
-      {session && HandoverNotes && <HandoverNotes />}
       <SectionHeader title={t('today')} />
       <RowGroup>
         {punches.map((punch) => (
@@ -73,10 +75,11 @@ function ClockContent({ clock }: { clock: Clock }) {
       </RowGroup>
       <View className="flex-row items-center justify-between gap-3 px-1">
         <Text variant="caption" className="shrink">
-          {query.data && t('weekHours', { hours: formatHours(query.data.weekHours) })}
+          {query.data && t(weekHoursKey, { hours: formatHours(query.data.weekHours) })}
         </Text>
         <TextLink label={t('myHours')} onPress={() => router.push('/my-hours')} />
       </View>
+      {session && HandoverNotes && <HandoverNotes />}
     </>
   );
 }

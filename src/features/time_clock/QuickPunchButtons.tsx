@@ -2,16 +2,23 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { PunchType } from '@/api/generated';
+import type { ClockState, PunchType } from '@/api/generated';
 import type { ButtonProps, ButtonVariant } from '@/components/Button';
 
 import { ClockOutDialogs } from './ClockOutDialogs';
+import { STATE_AFTER } from './clockState';
 import { PunchButton } from './PunchButton';
 import type { Clock } from './useClock';
 import { usePunchActions } from './usePunchActions';
 
 /** How long a tapped button keeps its position, so that a second tap lands on it again. */
 export const REPEAT_GUARD_MS = 2000;
+
+const NEXT_TYPES: Record<ClockState, PunchType> = {
+  off: 'in',
+  on_shift: 'break_start',
+  on_break: 'break_end',
+};
 
 interface QuickPunchButtonsProps extends Pick<ButtonProps, 'size'> {
   clock: Clock;
@@ -42,10 +49,14 @@ export function QuickPunchButtons({
       if (type !== 'out') setGuardedType(type);
       punchActions.pressButton(type);
     },
+    // The dialog's button can lie over Clock In, which appears as the dialog closes.
+    confirmClockOut() {
+      setGuardedType('out');
+      punchActions.confirmClockOut();
+    },
   };
-  const nextTypes = { off: 'in', on_shift: 'break_start', on_break: 'break_end' } as const;
-  const type = guardedType ?? nextTypes[clock.state];
-  const isDone = type !== nextTypes[clock.state];
+  const type = guardedType ?? NEXT_TYPES[clock.state];
+  const isDone = STATE_AFTER[type] === clock.state;
   const sharedProps = { actions, size };
 
   return (
@@ -56,7 +67,7 @@ export function QuickPunchButtons({
         type={type}
         variant={isDone || type === 'break_start' ? otherVariant : mainVariant}
       />
-      {type !== 'in' && (
+      {(type === 'break_start' || type === 'break_end') && (
         <PunchButton
           {...sharedProps}
           type="out"

@@ -66,6 +66,7 @@ export function useClock() {
     nowMs,
     state,
     punches,
+    lastSession,
     isPendingSync: queuedPunches.some(({ isPendingSync }) => isPendingSync),
     /** The work session under way. */
     session,
