@@ -57,15 +57,15 @@ export function AttentionRow({ entry }: { entry: AttentionEntry }) {
     case 'request':
       return <RequestRow request={entry.request} />;
     case 'missingClockOut': {
-      const { memberId, displayName, clockInAt, workDate } = entry.session;
+      const { id, memberId, displayName, clockInAt, workDate } = entry.session;
       const time = formatTimeOrDateTime(clockInAt);
       return (
         <ListRow
           icon="time-outline"
           iconTone="warning"
-          title={t('attention.missingClockOut')}
-          subtitle={t('attention.missingClockOutDetail', { name: displayName, time })}
-          onPress={() => router.push(`/timesheets/${memberId}?date=${workDate}`)}
+          title={t('attention.missingClockOut', { name: displayName })}
+          subtitle={t('attention.missingClockOutDetail', { time })}
+          onPress={() => router.push(`/timesheets/${memberId}?date=${workDate}&sessionId=${id}`)}
         />
       );
     }

@@ -28,6 +28,7 @@ import { useDashboard } from './useDashboard';
 const TILE_HEIGHT = 104;
 const SETUP_PERIOD_DAYS = 7;
 
+/** The clock does not wait for the dashboard, so that a slow reply never delays a punch. */
 const SKELETON = (
   <>
     {[0, 1].map((rowIndex) => (
@@ -36,6 +37,7 @@ const SKELETON = (
         <Skeleton height={TILE_HEIGHT} />
       </View>
     ))}
+    <CompactClockCard />
     <ListSkeleton />
   </>
 );
@@ -70,8 +72,8 @@ function OverviewSections({ overview }: { overview: Overview }) {
       <MetricTiles overview={overview} />
       <CompactClockCard />
       {!isManager && <Shortcuts />}
-      <HandoverNotes />
       <AttentionSection attention={overview.attention} />
+      <HandoverNotes />
       <OnShiftSection sessions={overview.onShift} />
       {overview.setup.hasShifts ? (
         <LabourCard labour={overview.labour} />

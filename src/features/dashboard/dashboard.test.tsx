@@ -161,6 +161,18 @@ describe('supervisor Home', () => {
     expect(await screen.findByText('Labour today')).toBeOnTheScreen();
     expect(screen.queryByText('Cost')).toBeNull();
   });
+
+  it('clocks in while the dashboard is still loading', async () => {
+    const { api } = await renderApp({
+      role: 'supervisor',
+      path: '/',
+      arrange: ({ api }) => api.injectFault('getDashboard', { kind: 'timeout' }, Infinity),
+    });
+
+    await pressControl('Clock In');
+
+    expect(api.getRequests('createPunch')).toHaveLength(1);
+  });
 });
 
 describe('staff Home', () => {
