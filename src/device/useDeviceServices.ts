@@ -1,11 +1,11 @@
-import { createContext, useContext } from 'react';
+import { createContext, use } from 'react';
 
 import type { DeviceServices } from './DeviceServices';
 
 export const DeviceServicesContext = createContext<DeviceServices | null>(null);
 
 export function useDeviceServices(): DeviceServices {
-  const services = useContext(DeviceServicesContext);
+  const services = use(DeviceServicesContext);
   if (!services) throw new Error('useDeviceServices requires a DeviceServicesContext provider.');
   return services;
 }

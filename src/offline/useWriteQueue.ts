@@ -1,11 +1,11 @@
-import { createContext, useContext } from 'react';
+import { createContext, use } from 'react';
 
 import type { WriteQueue } from './WriteQueue';
 
 export const WriteQueueContext = createContext<WriteQueue | null>(null);
 
 export function useWriteQueue(): WriteQueue {
-  const queue = useContext(WriteQueueContext);
+  const queue = use(WriteQueueContext);
   if (!queue) throw new Error('useWriteQueue requires a WriteQueueContext provider.');
   return queue;
 }

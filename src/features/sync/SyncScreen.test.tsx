@@ -65,6 +65,17 @@ async function renderCounter() {
   return renderApp({ role: 'staff', component: PunchCounter, arrange: arrangeClock });
 }
 
+/** Makes a write offline, and reconnects to a server that refuses it. */
+async function renderLateRefusal() {
+  const app = await renderCounter();
+  app.api.injectFault('createPunch', REFUSAL);
+  await app.setOnline(false);
+  await pressControl('Punch');
+  await app.setOnline(true);
+  await screen.findByText("1 change wasn't saved.");
+  return app;
+}
+
 describe('a queued write', () => {
   it('is shown at once and reported as queued while the server is slow', async () => {
     const { api } = await renderCounter();
@@ -124,12 +135,7 @@ describe('a queued write', () => {
   });
 
   it('is named in the toast of a late refusal', async () => {
-    const { api, setOnline } = await renderCounter();
-    api.injectFault('createPunch', REFUSAL);
-    await setOnline(false);
-    await pressControl('Punch');
-
-    await setOnline(true);
+    await renderLateRefusal();
 
     expect(await screen.findByText('Not saved: Clock in. Already clocked in')).toBeOnTheScreen();
   });
@@ -172,20 +178,22 @@ describe('the sync screen', () => {
     expect(screen.getByText('Everything is synced')).toBeOnTheScreen();
   });
 
-  it('keeps a late refusal, with what was entered, until it is dismissed', async () => {
-    const { api, setOnline, restartApp } = await renderCounter();
-    api.injectFault('createPunch', REFUSAL);
-    await setOnline(false);
-    await pressControl('Punch');
-    await setOnline(true);
-    expect(await screen.findByText("1 change wasn't saved.")).toBeOnTheScreen();
+  it('keeps a late refusal, with what was entered, after a restart', async () => {
+    const { restartApp } = await renderLateRefusal();
 
     await restartApp('/sync');
+
     expect(await screen.findByText('Early shift')).toBeOnTheScreen();
     expect(screen.getByText('Already clocked in')).toBeOnTheScreen();
+  });
+
+  it('removes a late refusal that is dismissed', async () => {
+    await renderLateRefusal();
+    await pressControl('View');
 
     await pressControl('Dismiss Clock in');
     await pressControl('Dismiss');
+
     expect(screen.getByText('Everything is synced')).toBeOnTheScreen();
   });
 });
