@@ -106,7 +106,11 @@ export function defineScenes(feature: string, scenes: Scene[]): void {
       const member = await signIn(server, scene);
       const page = await devices.createPage(member);
       await openScene(page, await resolvePath(scene, member), scene, { server, setTime });
-      if (SCREEN.fontScale) await applyFontScale(page, SCREEN.fontScale);
+      if (SCREEN.fontScale) {
+        await applyFontScale(page, SCREEN.fontScale);
+        // Virtualised lists measure their rows again.
+        await setTimeout(IDLE_DURATION_MS);
+      }
       for (const theme of THEMES) {
         await setTheme(page, theme);
         const path = getScreenshotPath(feature, scene.name, theme);
