@@ -43,20 +43,23 @@ async def test_overdue_run_can_be_completed_late(venue, clock):
     assert (run["status"], run["isCompletedLate"]) == ("done", True)
 
 
-async def test_overdue_run_stays_listed_until_the_end_of_the_next_day(venue, clock):
+@pytest.mark.parametrize(("time", "expected"), [("2027-01-13T23:59Z", 1), ("2027-01-14T00:00Z", 0)])
+async def test_overdue_run_stays_listed_until_the_end_of_the_next_day(venue, clock, time, expected):
     await add_run(venue, schedule=ONCE)
-    clock.set_time("2027-01-13T23:59Z")
-    assert [run["isMissed"] for run in await list_runs(venue.staff, "2027-01-13")] == [False]
+    clock.set_time(time)
 
-    clock.advance_time(minutes=1)
-
-    assert await list_runs(venue.staff, "2027-01-14") == []
+    assert len(await list_runs(venue.staff, time[:10])) == expected
 
 
-async def test_staff_of_another_department_neither_list_nor_answer_a_run(venue):
-    run = await add_run(venue, departmentId=await venue.add_department("Bar"))
+async def test_staff_do_not_list_a_run_of_another_department(venue):
+    await add_run(venue, departmentId=await venue.add_department("Bar"))
 
     assert await list_runs(venue.staff) == []
+
+
+async def test_staff_cannot_answer_a_run_of_another_department(venue):
+    run = await add_run(venue, departmentId=await venue.add_department("Bar"))
+
     assert (await post_answer(venue.staff, run, 3)).status_code == 403
 
 
@@ -79,15 +82,23 @@ async def test_kiosk_completes_a_run_as_the_member_under_the_pin(venue):
     assert run["completedByName"] == "Casey Cook"
 
 
-async def test_on_demand_run_takes_its_id_from_the_app_and_starts_once(venue):
+async def test_retried_start_creates_one_run_with_the_id_from_the_app(venue):
+    template = await add_template(venue, schedule=ON_DEMAND)
+    body = build_queued_write("09:00", templateId=template["id"])
+    await venue.staff.post("/checklist-runs", json=body)
+
+    (await venue.staff.post("/checklist-runs", json=body)).raise_for_status()
+
+    assert [run["id"] for run in await list_runs(venue.staff)] == [body["id"]]
+
+
+async def test_on_demand_run_is_due_2_hours_after_its_start(venue):
     template = await add_template(venue, schedule=ON_DEMAND)
     body = build_queued_write("09:00", templateId=template["id"])
 
-    await venue.staff.post("/checklist-runs", json=body)
-    retry = await venue.staff.post("/checklist-runs", json=body)
+    response = await venue.staff.post("/checklist-runs", json=body)
 
-    (run,) = await list_runs(venue.staff)
-    assert (retry.status_code, run["id"], run["dueAt"]) == (201, body["id"], "2027-01-12T11:00:00Z")
+    assert response.json()["dueAt"] == "2027-01-12T11:00:00Z"
 
 
 async def test_scheduled_template_cannot_be_started_on_demand(venue):

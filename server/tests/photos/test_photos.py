@@ -76,6 +76,12 @@ async def test_truncated_image_is_refused(venue, size):
     assert (response.status_code, response.json()["code"]) == (422, "NOT_AN_IMAGE")
 
 
+async def test_image_too_narrow_to_reduce_is_refused(venue):
+    response = await put_photo(venue.staff, build_image((5000, 1), "PNG"))
+
+    assert (response.status_code, response.json()["code"]) == (422, "NOT_AN_IMAGE")
+
+
 async def test_image_above_50_megapixels_is_refused(venue):
     response = await put_photo(venue.staff, build_image((10_000, 5_001), "PNG", mode="1"))
 
