@@ -67,6 +67,7 @@ defineScenes('checklists', [
     async prepare(page) {
       await denyCamera(page);
       await pressButtons('Delivery check 6 items')(page);
+      await page.getByRole('button', { name: 'Open settings' }).scrollIntoViewIfNeeded();
     },
   },
   { name: 'history', role: 'manager', path: '/checklists?segment=history' },

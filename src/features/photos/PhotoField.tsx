@@ -42,6 +42,7 @@ export function PhotoField({ value, onChange, ...fieldProps }: PhotoFieldProps) 
 
   return (
     <Field {...fieldProps}>
+      {isCameraDenied && !value && <CameraOffBanner />}
       {value ? (
         <View className="flex-row items-center gap-3">
           <PhotoThumbnail photoId={value} label={fieldProps.label} size={72} />
@@ -72,7 +73,6 @@ export function PhotoField({ value, onChange, ...fieldProps }: PhotoFieldProps) 
           />
         </View>
       )}
-      {isCameraDenied && !value && <CameraOffBanner />}
       {cameraModal}
     </Field>
   );
