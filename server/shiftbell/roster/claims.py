@@ -70,7 +70,7 @@ async def claim_shift(context: VenueContext, shift_id: UUID) -> ApprovalRequest:
         context,
         shift,
         [shift.member_id],
-        title="{name} can take your shift",
+        title="{name} accepted your swap" if swap_shift else "{name} can take your shift",
         body="It stays yours until the change is approved.",
         kind=NotificationKind.SHIFT_COVER,
     )
@@ -87,10 +87,18 @@ def get_deciding_department_id(shift: Shift, swap_shift: Shift | None) -> UUID |
 
 async def withdraw_claim(context: VenueContext, shift_id: UUID) -> None:
     await lock_roster(context)
-    claim = await find_claim(context, await get_visible_shift(context, shift_id))
+    shift = await get_visible_shift(context, shift_id)
+    claim = await find_claim(context, shift)
     if claim is None or claim.member_id != context.member.id:
         raise ShiftUnavailableError("You have no request waiting for this shift.")
     close_request(context, claim, ReviewStatus.WITHDRAWN)
+    await notify_about_shift(
+        context,
+        shift,
+        [shift.member_id],
+        title="{name} can no longer take your shift",
+        kind=NotificationKind.SHIFT_COVER,
+    )
     context.publish_event(Topic.ROSTER)
 
 
@@ -102,8 +110,8 @@ async def decide_roster_request(
     request = await decide_request(context, request_id, decision, kinds=kinds)
     if request.kind in COVER_KINDS and decision.is_approved:
         await transfer_shift(context, request)
-    elif request.kind is ApprovalKind.SHIFT_SWAP:
-        await end_declined_swap(context, request)
+    elif request.kind in COVER_KINDS:
+        await apply_declined_claim(context, request)
     context.publish_event(Topic.ROSTER)
     return request
 
@@ -129,13 +137,16 @@ async def transfer_shift(context: VenueContext, claim: ApprovalRequest) -> None:
     await notify_about_shift(context, swap_shift or shift, [previous_member_id], title=title)
 
 
-async def end_declined_swap(context: VenueContext, claim: ApprovalRequest) -> None:
+async def apply_declined_claim(context: VenueContext, claim: ApprovalRequest) -> None:
+    """A declined swap ends. An open or offered shift stays available to claim."""
     shift = await context.get_record(Shift, claim.subject_id)
-    await withdraw_cover(context, [shift.id])
+    is_swap = claim.kind is ApprovalKind.SHIFT_SWAP
+    if is_swap:
+        await withdraw_cover(context, [shift.id])
     await notify_about_shift(
         context,
         shift,
         [shift.member_id],
-        title="Swap declined: this shift stays yours",
+        title=f"{'Swap' if is_swap else 'Cover'} declined: this shift stays yours",
         kind=NotificationKind.SHIFT_COVER,
     )

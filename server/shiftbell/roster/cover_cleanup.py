@@ -38,11 +38,12 @@ async def withdraw_cover(context: VenueContext, shift_ids: Collection[UUID]) -> 
     )
     for claim in claims.all():
         close_request(context, claim, ReviewStatus.WITHDRAWN)
+        member_ids = {claim.member_id, claim.other_member_id} - {context.member.id}
         await notify_members(
             context,
-            member_ids={claim.member_id} - {context.member.id},
+            member_ids=[member_id for member_id in member_ids if member_id],
             kind=NotificationKind.SHIFT_COVER,
             title="Shift request closed",
-            body="The shift you asked for has changed or is no longer on offer.",
-            path="/requests",
+            body="The shift has changed or is no longer on offer.",
+            path=f"/shifts/{claim.subject_id}",
         )

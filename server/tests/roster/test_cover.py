@@ -22,6 +22,13 @@ async def swap(venue, colleague):
     return shift, swap_shift
 
 
+@pytest.fixture
+async def offered_shift(venue):
+    shift = await add_published_shift(venue)
+    await offer_shift(venue.staff, shift)
+    return shift
+
+
 async def claim_shift(client, shift):
     return await client.post(f"/shifts/{shift['id']}/claim")
 
@@ -38,10 +45,15 @@ async def list_cover(client):
     return (await client.get("/roster/cover")).json()
 
 
-async def test_claim_assigns_nothing_until_it_is_approved(venue, open_shift):
+async def test_claim_waits_for_a_decision(venue, open_shift):
     response = await claim_shift(venue.staff, open_shift)
 
     assert (response.status_code, response.json()["reviewStatus"]) == (202, "pending")
+
+
+async def test_claim_assigns_nothing_until_it_is_approved(venue, open_shift):
+    await claim_shift(venue.staff, open_shift)
+
     assert await get_assignee_id(venue, open_shift) is None
 
 
@@ -83,17 +95,29 @@ async def test_withdrawn_claim_reopens_the_shift(venue, colleague, open_shift):
     assert (await claim_shift(colleague, open_shift)).status_code == 202
 
 
-async def test_member_of_another_department_cannot_claim(venue, open_shift):
+@pytest.mark.usefixtures("open_shift")
+async def test_open_shift_is_not_listed_for_another_department(venue):
     outsider = await venue.add_member(department_ids=[])
 
     assert await list_cover(outsider) == []
+
+
+async def test_member_of_another_department_cannot_claim(venue, open_shift):
+    outsider = await venue.add_member(department_ids=[])
+
     assert (await claim_shift(outsider, open_shift)).status_code == 403
+
+
+@pytest.mark.usefixtures("open_shift")
+async def test_shift_that_overlaps_an_own_shift_is_not_claimable(venue):
+    await add_published_shift(venue, "13T16:00", "13T20:00")
+
+    assert [cover["canClaim"] for cover in await list_cover(venue.staff)] == [False]
 
 
 async def test_claim_that_overlaps_an_own_shift_is_refused(venue, open_shift):
     await add_published_shift(venue, "13T16:00", "13T20:00")
 
-    assert [cover["canClaim"] for cover in await list_cover(venue.staff)] == [False]
     assert (await claim_shift(venue.staff, open_shift)).json()["code"] == "SHIFT_OVERLAP"
 
 
@@ -125,17 +149,51 @@ async def test_changing_the_time_withdraws_a_claim(venue, open_shift):
     await venue.manager.patch(f"/shifts/{open_shift['id']}", json={"end": "2027-01-13T23:00:00Z"})
 
     assert (await venue.manager.get("/approval-requests")).json() == []
+
+
+async def test_closed_swap_notifies_both_members(venue, colleague, swap):
+    await claim_shift(colleague, swap[0])
+
+    await venue.manager.delete(f"/shifts/{swap[1]['id']}")
+
     assert "Shift request closed" in await list_notification_titles(venue.staff)
+    assert "Shift request closed" in await list_notification_titles(colleague)
 
 
-async def test_offered_shift_moves_to_the_claimant(venue, colleague):
-    shift = await add_published_shift(venue)
-    await offer_shift(venue.staff, shift)
+async def test_offered_shift_moves_to_the_claimant(venue, colleague, offered_shift):
+    await post_decision(venue.manager, await submit_claim(colleague, offered_shift))
 
-    await post_decision(venue.manager, await submit_claim(colleague, shift))
+    assert await get_assignee_id(venue, offered_shift) == colleague.member_id
 
-    assert await get_assignee_id(venue, shift) == colleague.member_id
-    assert "Your shift is covered" in await list_notification_titles(venue.staff)
+
+@pytest.mark.parametrize(
+    ("is_approved", "expected_title"),
+    [(True, "Your shift is covered"), (False, "Cover declined: this shift stays yours")],
+)
+async def test_decision_notifies_the_offering_member(
+    venue, colleague, offered_shift, is_approved, expected_title
+):
+    request_id = await submit_claim(colleague, offered_shift)
+
+    await post_decision(venue.manager, request_id, is_approved=is_approved)
+
+    assert expected_title in await list_notification_titles(venue.staff)
+
+
+async def test_offer_outlasts_a_declined_claim(venue, colleague, offered_shift):
+    request_id = await submit_claim(colleague, offered_shift)
+
+    await post_decision(venue.manager, request_id, is_approved=False)
+
+    assert [cover["canClaim"] for cover in await list_cover(colleague)] == [True]
+
+
+async def test_withdrawn_claim_notifies_the_offering_member(venue, colleague, offered_shift):
+    await claim_shift(colleague, offered_shift)
+
+    await colleague.delete(f"/shifts/{offered_shift['id']}/claim")
+
+    assert "Casey Cook can no longer take your shift" in await list_notification_titles(venue.staff)
 
 
 async def test_only_its_member_can_offer_a_shift(venue, colleague):
@@ -144,19 +202,26 @@ async def test_only_its_member_can_offer_a_shift(venue, colleague):
     assert (await offer_shift(colleague, shift)).status_code == 403
 
 
-async def test_taking_an_offer_back_withdraws_its_claim(venue, colleague):
-    shift = await add_published_shift(venue)
-    await offer_shift(venue.staff, shift)
-    await claim_shift(colleague, shift)
+async def test_taking_an_offer_back_withdraws_its_claim(venue, colleague, offered_shift):
+    await claim_shift(colleague, offered_shift)
 
-    await venue.staff.delete(f"/shifts/{shift['id']}/offer")
+    await venue.staff.delete(f"/shifts/{offered_shift['id']}/offer")
 
     assert (await venue.manager.get("/approval-requests")).json() == []
 
 
-async def test_swap_reaches_managers_only_after_the_colleague_accepts(venue, colleague, swap):
+@pytest.mark.usefixtures("swap")
+async def test_proposed_swap_raises_no_request(venue):
     assert (await venue.manager.get("/approval-requests")).json() == []
 
+
+async def test_accepted_swap_notifies_the_proposing_member(venue, colleague, swap):
+    await claim_shift(colleague, swap[0])
+
+    assert "Casey Cook accepted your swap" in await list_notification_titles(venue.staff)
+
+
+async def test_accepted_swap_raises_a_request_that_names_both_shifts(venue, colleague, swap):
     await claim_shift(colleague, swap[0])
 
     (request,) = (await venue.manager.get("/approval-requests")).json()
@@ -180,10 +245,15 @@ async def test_declined_swap_ends_the_proposal(venue, colleague, swap):
     assert await list_cover(venue.staff) == []
 
 
-async def test_colleague_can_turn_a_swap_down(venue, colleague, swap):
+async def test_colleague_can_decline_a_swap(venue, colleague, swap):
     await colleague.delete(f"/shifts/{swap[0]['id']}/offer")
 
     assert await list_cover(venue.staff) == []
+
+
+async def test_declining_a_swap_notifies_the_proposing_member(venue, colleague, swap):
+    await colleague.delete(f"/shifts/{swap[0]['id']}/offer")
+
     assert "Casey Cook can't swap with you" in await list_notification_titles(venue.staff)
 
 
@@ -214,3 +284,17 @@ async def test_swap_that_would_overlap_another_shift_is_refused(venue, colleague
     response = await offer_shift(venue.staff, shift, swapShiftId=swap_shift["id"])
 
     assert response.json()["message"] == "You already have a shift on Thu 14 Jan, 16:00 – 20:00."
+
+
+async def test_supervisor_cannot_decide_a_swap_across_two_departments(venue):
+    bar_id = await venue.add_department("Bar")
+    first, second = [
+        await venue.add_member(department_ids=[venue.department_id, bar_id]) for _ in range(2)
+    ]
+    shift = await add_published_shift(venue, memberId=first.member_id)
+    swap_shift = await add_published_shift(venue, memberId=second.member_id, departmentId=bar_id)
+    await offer_shift(first, shift, swapShiftId=swap_shift["id"])
+
+    response = await post_decision(venue.supervisor, await submit_claim(second, shift))
+
+    assert response.status_code == 403

@@ -77,13 +77,19 @@ async def test_staff_cannot_add_a_shift(venue):
     assert (await venue.staff.post("/shifts", json=build_shift(venue))).status_code == 403
 
 
-async def test_supervisor_sees_and_publishes_only_their_departments_drafts(venue, colleague):
-    bar_id = await venue.add_department("Bar")
+async def test_supervisor_sees_only_their_departments_drafts(venue):
     kitchen_draft = await add_draft(venue)
-    await add_draft(venue, memberId=colleague.member_id, departmentId=bar_id)
+    await add_draft(venue, memberId=None, departmentId=await venue.add_department("Bar"))
 
     assert await list_shifts(venue.supervisor) == [kitchen_draft]
+
+
+async def test_supervisor_publishes_only_their_departments_drafts(venue):
+    kitchen_draft = await add_draft(venue)
+    await add_draft(venue, memberId=None, departmentId=await venue.add_department("Bar"))
+
     await venue.supervisor.post("/shifts/publish", json=WEEK)
+
     assert await list_shifts(venue.staff) == [kitchen_draft | {"status": "published"}]
 
 
