@@ -181,14 +181,33 @@ it.each([
   expect(await device.notifications.getPushToken()).toBe(expectedToken);
 });
 
-it('reports the notification that launched the app', () => {
-  const response = { notification: { request: { content: { data: { path: '/roster' } } } } };
-  (Notifications.getLastNotificationResponse as jest.Mock).mockReturnValue(response);
-  const listener = jest.fn();
+it('remembers a refused notification request after a restart', async () => {
+  await createNotificationService().requestPermission();
 
-  device.notifications.subscribeToOpen(listener);
+  expect(await createNotificationService().getPermission()).toBe('denied');
+});
 
-  expect(listener).toHaveBeenCalledWith({ path: '/roster' });
+describe('the notification that launched the app', () => {
+  async function launchApp() {
+    const request = { identifier: 'push-1', content: { data: { path: '/roster' } } };
+    (Notifications.getLastNotificationResponse as jest.Mock).mockReturnValue({
+      notification: { request },
+    });
+    const listener = jest.fn();
+    createNotificationService().subscribeToOpen(listener);
+    await new Promise((resolve) => setTimeout(resolve));
+    return listener;
+  }
+
+  it('is reported', async () => {
+    expect(await launchApp()).toHaveBeenCalledWith({ path: '/roster' });
+  });
+
+  it('is not reported again by a later launch', async () => {
+    await launchApp();
+
+    expect(await launchApp()).not.toHaveBeenCalled();
+  });
 });
 
 describe('the date picker', () => {

@@ -1,10 +1,13 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import type { NotificationService } from '../DeviceServices';
-import { toPermissionStatus } from './permissions';
+
+const PERMISSION_REQUESTED_KEY = 'notifications.permissionRequested';
+const LAUNCH_IDENTIFIER_KEY = 'notifications.launchIdentifier';
 
 /** Android shows its permission prompt, and issues a token, only once a channel exists. */
 async function createAndroidChannel(): Promise<void> {
@@ -15,30 +18,37 @@ async function createAndroidChannel(): Promise<void> {
   });
 }
 
+/** Android repeats the launch intent, with its push, when the app is restarted from Recents. */
+async function isFirstLaunchBy({ request }: Notifications.Notification): Promise<boolean> {
+  if ((await AsyncStorage.getItem(LAUNCH_IDENTIFIER_KEY)) === request.identifier) return false;
+  await AsyncStorage.setItem(LAUNCH_IDENTIFIER_KEY, request.identifier);
+  return true;
+}
+
 export function createNotificationService(): NotificationService {
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
       shouldShowList: true,
-      shouldPlaySound: false,
+      // Android shows no banner for a silent notification.
+      shouldPlaySound: true,
       shouldSetBadge: false,
     }),
   });
 
-  let hasRequestedPermission = false;
-
   return {
     async getPermission() {
-      const response = await Notifications.getPermissionsAsync();
-      // Android 13 and later report `denied` before the first prompt.
-      const canPrompt = !response.granted && response.canAskAgain && !hasRequestedPermission;
-      return canPrompt ? 'undetermined' : toPermissionStatus(response);
+      // On Android `granted` can be true while notifications are off, so only `status` is read.
+      const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+      if (status === 'granted' || !canAskAgain) return status;
+      // Android 13 and later report `denied` both before the first prompt and after one refusal.
+      return (await AsyncStorage.getItem(PERMISSION_REQUESTED_KEY)) ? 'denied' : 'undetermined';
     },
 
     async requestPermission() {
-      hasRequestedPermission = true;
+      await AsyncStorage.setItem(PERMISSION_REQUESTED_KEY, 'true');
       await createAndroidChannel();
-      return toPermissionStatus(await Notifications.requestPermissionsAsync());
+      return (await Notifications.requestPermissionsAsync()).status;
     },
 
     async getPushToken() {
@@ -57,7 +67,11 @@ export function createNotificationService(): NotificationService {
         listener(response.notification.request.content.data ?? {});
       }
       const launchResponse = Notifications.getLastNotificationResponse();
-      if (launchResponse) handleResponse(launchResponse);
+      if (launchResponse) {
+        void isFirstLaunchBy(launchResponse.notification).then((isFirstLaunch) => {
+          if (isFirstLaunch) handleResponse(launchResponse);
+        });
+      }
       const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
       return () => subscription.remove();
     },

@@ -67,6 +67,18 @@ describe('a tapped push', () => {
     expect(getPathname()).toBe('/stock');
   });
 
+  it('opens a tab with its parameters from a cold start', async () => {
+    await renderApp({
+      arrange: ({ device }) =>
+        device.notifications.subscribeToOpen.mockImplementationOnce((listener) => {
+          listener({ ...PUSH_DATA, path: '/roster?view=day&date=2027-01-20' });
+          return () => undefined;
+        }),
+    });
+
+    expect(await screen.findByRole('heading', { name: 'Wed 20 Jan' })).toBeOnTheScreen();
+  });
+
   it('is marked as read', async () => {
     const { api } = await tapPush(PUSH_DATA);
 
