@@ -130,10 +130,10 @@ test('a swap takes effect once the colleague accepts and a manager approves', as
   const colleaguePage = await openApp(colleague, '/roster');
   await getButton(colleaguePage, /Sam Stewart/).click();
   await getButton(colleaguePage, 'Accept swap').click();
-  const managerPage = await openApp(venue.owner, '/requests');
-  await getButton(managerPage, /Casey Cook/).click();
+  const managerPage = await openApp(venue.owner, `/shifts/${shift.id}`);
+  await getButton(managerPage, 'Review request').click();
   await getButton(managerPage, /^Approve/).click();
 
-  await expect(staffPage.getByText('In exchange for')).toBeHidden();
+  await expect(staffPage.getByText("You'd work instead")).toBeHidden();
   await expect(staffPage.getByText('Casey Cook', { exact: true })).toBeVisible();
 });

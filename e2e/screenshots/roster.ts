@@ -21,6 +21,11 @@ async function getOpenShiftPath({ client }: TestMember): Promise<string> {
   return `/shifts/${entries.find(({ shift }) => shift.memberId === null)?.shift.id}`;
 }
 
+async function getOfferedShiftPath({ client }: TestMember): Promise<string> {
+  const { data: entries } = await listShiftCover({ client });
+  return `/shifts/${entries.find(({ shift }) => shift.memberId !== null)?.shift.id}`;
+}
+
 defineScenes('roster', [
   { name: 'week', role: 'manager', path: '/roster' },
   {
@@ -46,6 +51,7 @@ defineScenes('roster', [
   { name: 'own-shift', role: 'staff', path: getOwnShiftPath },
   { name: 'open-shift', role: 'staff', path: getOpenShiftPath },
   { name: 'swap', role: 'staff', path: getOwnShiftPath, prepare: pressButtons('Swap') },
+  { name: 'offered-shift', role: 'manager', path: getOfferedShiftPath },
   { name: 'manager-shift', role: 'manager', path: getOwnShiftPath },
   {
     name: 'edit-shift',
@@ -61,6 +67,7 @@ defineScenes('roster', [
     prepare: pressButtons('More actions', /^Copy last week/),
   },
   { name: 'time-off', role: 'manager', path: '/time-off' },
+  { name: 'review-time-off', role: 'manager', path: '/time-off', prepare: pressButtons('Review') },
   {
     name: 'request-time-off',
     role: 'staff',

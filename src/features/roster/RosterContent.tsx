@@ -1,4 +1,5 @@
 import type { ShiftRead } from '@/api/generated';
+import { invalidateTopics } from '@/api/topics';
 import { QueryView } from '@/components/QueryView';
 import { useHasRole } from '@/store/activeVenue';
 
@@ -26,7 +27,7 @@ export function RosterContent(props: RosterContentProps) {
   const isSupervisorOrAbove = useHasRole('supervisor');
 
   function renderView(week: RosterWeek) {
-    const viewProps = { week, onRefresh: query.refetch };
+    const viewProps = { week, onRefresh: () => invalidateTopics(['roster', 'team', 'venues']) };
     switch (view) {
       case 'week':
         return <WeekView {...viewProps} departmentId={departmentId} onAddShift={onAddShift} />;

@@ -260,9 +260,7 @@ describe('cover and absences', () => {
     await pressControl(/Open shift/);
     await pressControl('Claim this shift');
 
-    expect(
-      screen.getByText('Your request is waiting for a supervisor or manager.'),
-    ).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Withdraw request' })).toBeOnTheScreen();
   });
 
   it('offers a shift and takes the offer back', async () => {

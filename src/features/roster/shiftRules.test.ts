@@ -1,7 +1,11 @@
-import type { ShiftRead } from '@/api/generated';
+import type { ShiftRead, TeamMemberRead } from '@/api/generated';
 
+import { findUnavailabilityClash } from './absences/unavailability';
+import { getCoverState } from './detail/coverState';
 import { listSwapCandidates } from './detail/swapCandidates';
 import { buildFormValues, createShiftSchema } from './editing/shiftForm';
+import type { GridWeek } from './grid/gridCells';
+import { buildGridRows } from './grid/gridRows';
 import { formatCompactTime } from './rosterFormat';
 import { buildInterval, findOverlappingShift, getIntervalHours, moveShift } from './shiftRules';
 
@@ -92,4 +96,102 @@ it('offers only the swaps that leave both members without an overlap', () => {
   expect(listSwapCandidates(shift, shifts, members, new Date('2027-01-12'))).toEqual([
     freeDayShift,
   ]);
+});
+
+it.each([
+  [2, '06:00', '09:00', false],
+  [2, '06:00', '09:01', true],
+  [2, '00:00', '00:00', true],
+  [1, '22:00', '10:00', true],
+  [3, '00:00', '00:00', false],
+])(
+  'decides that weekday %i from %s to %s clashes with Wednesday 09:00–17:00: %s',
+  (weekday, startTime, endTime, isClash) => {
+    const shift = buildShift('2027-01-13', '09:00', '17:00');
+    const periods = [{ weekday, startTime, endTime }];
+
+    const clash = findUnavailabilityClash(periods, shift.date, shift, LONDON);
+
+    expect(clash !== undefined).toBe(isClash);
+  },
+);
+
+it.each([
+  ['amara', null, 'swapProposed'],
+  ['ben', null, 'swapReceived'],
+  ['manager', null, 'swapProposedByOther'],
+  ['amara', 'ben', 'offerAccepted'],
+  ['ben', 'ben', 'claimed'],
+  ['manager', 'ben', 'swapAcceptedByOther'],
+])('shows %s a swap with the claimant %s as %s', (id, claimantId, expectedState) => {
+  const shift = buildShift('2027-01-13', '09:00', '17:00');
+  const swapShift = buildShift('2027-01-15', '09:00', '17:00', 'ben');
+  const cover = { shift, swapShift, claimantId, canClaim: false };
+
+  expect(getCoverState(shift, cover, { id, departmentIds: [] }, new Date())).toBe(expectedState);
+});
+
+describe('the week grid', () => {
+  const shift = buildShift('2027-01-13', '09:00', '17:00');
+
+  function buildMember(id: string, displayName: string) {
+    return { id, displayName, departmentIds: [] as string[], active: true } as TeamMemberRead;
+  }
+
+  function buildMemberRows(fields: Partial<GridWeek>) {
+    const week: GridWeek = {
+      range: { startDate: '2027-01-13', endDate: '2027-01-13' },
+      shifts: [shift],
+      members: [buildMember('amara', 'Amara Okafor')],
+      departments: [],
+      timeOff: [],
+      unavailability: [],
+      coverEntries: [],
+      timezone: LONDON,
+      ...fields,
+    };
+    const options = { departmentId: undefined, includesUnscheduledMembers: true };
+    return buildGridRows(week, options).filter((row) => row.kind === 'member');
+  }
+
+  it('adds the last name only to a shared first name', () => {
+    const names = ['Ana Garcia', 'Ana Gomez', 'Anand Rao'];
+
+    const rows = buildMemberRows({
+      shifts: [],
+      members: names.map((name) => buildMember(name, name)),
+    });
+
+    expect(rows.map((row) => row.nameLines)).toEqual([
+      ['Ana', 'Garcia'],
+      ['Ana', 'Gomez'],
+      ['Anand'],
+    ]);
+  });
+
+  it('labels a removed member in full', () => {
+    const departments = [{ id: 'kitchen' }] as GridWeek['departments'];
+
+    const [row] = buildMemberRows({ members: [], departments });
+
+    expect(row?.nameLines).toEqual(['Former', 'member']);
+  });
+
+  it('marks an offered shift', () => {
+    const coverEntries = [{ shift, swapShift: null, claimantId: null, canClaim: false }];
+
+    const [row] = buildMemberRows({ coverEntries });
+
+    expect(row?.cells[0]?.shifts[0]?.marker).toBe('cover');
+  });
+
+  it("marks a shift during its member's unavailability", () => {
+    const unavailability = [
+      { memberId: 'amara', weekday: 2, startTime: '16:00', endTime: '20:00' },
+    ];
+
+    const [row] = buildMemberRows({ unavailability });
+
+    expect(row?.cells[0]?.shifts[0]?.marker).toBe('clash');
+  });
 });

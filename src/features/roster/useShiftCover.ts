@@ -11,3 +11,10 @@ export function useShiftCover(): ShiftCover[] {
 export function findCover(entries: readonly ShiftCover[], shiftId: string) {
   return entries.find(({ shift, swapShift }) => shift.id === shiftId || swapShift?.id === shiftId);
 }
+
+/** Returns how far the shift's cover has got. An unclaimed open shift has no status. */
+export function getCoverStatus(cover: ShiftCover | undefined) {
+  if (cover?.claimantId) return 'awaitingApproval';
+  if (cover?.swapShift) return 'swapProposed';
+  return cover?.shift.memberId ? 'offered' : null;
+}

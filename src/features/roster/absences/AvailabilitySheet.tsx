@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
@@ -12,6 +12,7 @@ import { FormTimeField } from '@/components/FormFields';
 import { FormSheet } from '@/components/FormSheet';
 import { RowGroup } from '@/components/RowGroup';
 import { formatWeekday } from '@/lib/dateFormat';
+import { isLocalTime } from '@/lib/dates';
 import { localTimeSchema } from '@/lib/fieldSchemas';
 
 import { ALL_DAY, isAllDay } from './unavailability';
@@ -46,6 +47,8 @@ export function AvailabilitySheet({ weekday, periods, onClose }: AvailabilityShe
     resolver: zodResolver(availabilitySchema),
   });
   const { field: modeField } = useController({ control, name: 'mode' });
+  const [startTime, endTime] = useWatch({ control, name: ['startTime', 'endTime'] });
+  const isOvernight = isLocalTime(startTime) && isLocalTime(endTime) && endTime <= startTime;
 
   const savePeriods = useApiMutation({
     ...replaceUnavailabilityMutation(),
@@ -96,6 +99,7 @@ export function AvailabilitySheet({ weekday, periods, onClose }: AvailabilityShe
             control={control}
             name="endTime"
             label={t('availability.until')}
+            hint={isOvernight ? t('availability.nextDay') : undefined}
             className="flex-1"
           />
         </View>

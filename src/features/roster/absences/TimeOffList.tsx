@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,79 +7,29 @@ import {
   cancelTimeOffMutation,
   listUpcomingTimeOffOptions,
 } from '@/api/generated/@tanstack/react-query.gen';
+import { invalidateTopics } from '@/api/topics';
 import { useApiMutation } from '@/api/useApiMutation';
-import { Button } from '@/components/Button';
 import { CardList } from '@/components/CardList';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { EmptyView } from '@/components/EmptyView';
-import { IconButton } from '@/components/IconButton';
-import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
-import { ReviewBadge } from '@/features/approvals/ReviewBadge';
-import { MemberAvatar } from '@/features/team/MemberAvatar';
+import { RequestSheet } from '@/features/approvals/RequestSheet';
 import { formatDateRange } from '@/lib/dateFormat';
-import { getDaysBetween } from '@/lib/dates';
-import { joinDetails } from '@/lib/joinDetails';
-import { useActiveVenue, useHasRole } from '@/store/activeVenue';
+import { useActiveVenue } from '@/store/activeVenue';
 
-import { useRosterLookups } from '../useRosterLookups';
-
-function TimeOffRow({ period, onCancel }: { period: TimeOffRead; onCancel: () => void }) {
-  const { t } = useTranslation('roster');
-  const { member } = useActiveVenue();
-  const { getMemberName } = useRosterLookups();
-  const { memberId, reviewStatus, decisionNote } = period;
-  const isManager = useHasRole('manager');
-  const isOwn = memberId === member.id;
-  const dates = formatDateRange(period);
-
-  function renderAction() {
-    if (reviewStatus === 'declined') return null;
-    if (reviewStatus === 'pending' && isManager) {
-      return (
-        <Button
-          size="small"
-          variant="soft"
-          label={t('timeOff.review')}
-          onPress={() => router.push('/requests')}
-        />
-      );
-    }
-    return (
-      <IconButton
-        icon="trash-outline"
-        variant="plain"
-        label={t('timeOff.cancel.label', { dates })}
-        onPress={onCancel}
-      />
-    );
-  }
-
-  return (
-    <ListRow
-      icon="sunny-outline"
-      leading={
-        isOwn ? undefined : <MemberAvatar memberId={memberId} name={getMemberName(memberId)} />
-      }
-      title={isOwn ? dates : getMemberName(memberId)}
-      subtitle={joinDetails(
-        !isOwn && dates,
-        t('timeOff.dayCount', { count: getDaysBetween(period.startDate, period.endDate) + 1 }),
-        period.note,
-        decisionNote && t('timeOff.decisionNote', { note: decisionNote }),
-      )}
-      actions={renderAction()}
-    >
-      <ReviewBadge status={reviewStatus} />
-    </ListRow>
-  );
-}
+import { useDecidableRequests } from '../useDecidableRequests';
+import { TimeOffRow } from './TimeOffRow';
 
 export function TimeOffList() {
   const { t } = useTranslation('roster');
   const { member } = useActiveVenue();
   const query = useQuery(listUpcomingTimeOffOptions());
   const [periodToCancel, setPeriodToCancel] = useState<TimeOffRead | null>(null);
+  const [reviewedPeriodId, setReviewedPeriodId] = useState<string | null>(null);
+  const requests = useDecidableRequests();
+  const findRequest = (periodId: string | null) =>
+    requests.find(({ subjectId }) => subjectId === periodId);
+  const reviewedRequest = findRequest(reviewedPeriodId);
   const cancelTimeOff = useApiMutation({
     ...cancelTimeOffMutation(),
     topics: ['roster', 'approvals'],
@@ -105,7 +54,11 @@ export function TimeOffList() {
             ]}
             getKey={(period) => period.id}
             renderItem={(period) => (
-              <TimeOffRow period={period} onCancel={() => setPeriodToCancel(period)} />
+              <TimeOffRow
+                period={period}
+                onReview={findRequest(period.id) && (() => setReviewedPeriodId(period.id))}
+                onCancel={() => setPeriodToCancel(period)}
+              />
             )}
             empty={
               <EmptyView
@@ -114,10 +67,17 @@ export function TimeOffList() {
                 message={t('timeOff.emptyMessage')}
               />
             }
-            onRefresh={query.refetch}
+            onRefresh={() => invalidateTopics(['roster', 'approvals'])}
           />
         )}
       </QueryView>
+      {reviewedRequest && (
+        <RequestSheet
+          request={reviewedRequest}
+          hasTimesheetLink={false}
+          onClose={() => setReviewedPeriodId(null)}
+        />
+      )}
       {periodToCancel && (
         <ConfirmDialog
           isVisible

@@ -3,11 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ShiftRead } from '@/api/generated';
+import { invalidateTopics } from '@/api/topics';
 import { Banner } from '@/components/Banner';
 import { Button, type ButtonProps } from '@/components/Button';
 import { Screen } from '@/components/Screen';
+import { RequestSheet } from '@/features/approvals/RequestSheet';
 
+import { AbsenceNotice } from '../editing/AbsenceNotice';
 import { EditShiftSheet } from '../editing/EditShiftSheet';
+import { useDecidableRequests } from '../useDecidableRequests';
 import { useRosterLookups } from '../useRosterLookups';
 import { findCover, useShiftCover } from '../useShiftCover';
 import { CancelShiftDialog } from './CancelShiftDialog';
@@ -28,13 +32,14 @@ function ButtonRow({ buttons }: { buttons: ButtonProps[] }) {
   );
 }
 
-export function ShiftDetail({ shift, onRefresh }: { shift: ShiftRead; onRefresh: () => unknown }) {
+export function ShiftDetail({ shift }: { shift: ShiftRead }) {
   const { t } = useTranslation('roster');
   const { canEditDepartment } = useRosterLookups();
-  const [sheet, setSheet] = useState<'edit' | 'cancel' | 'swap' | null>(null);
+  const [sheet, setSheet] = useState<'edit' | 'cancel' | 'swap' | 'review' | null>(null);
   const closeSheet = () => setSheet(null);
   const cover = findCover(useShiftCover(), shift.id);
   const { message, buttons: coverButtons } = useCoverActions(shift, cover, () => setSheet('swap'));
+  const request = useDecidableRequests().find(({ subjectId }) => subjectId === cover?.shift.id);
 
   const canEdit = shift.status !== 'cancelled' && canEditDepartment(shift.departmentId);
   const editorButtons: ButtonProps[] = [
@@ -43,37 +48,46 @@ export function ShiftDetail({ shift, onRefresh }: { shift: ShiftRead; onRefresh:
       variant: 'danger',
       onPress: () => setSheet('cancel'),
     },
-    { label: t('detail.edit'), onPress: () => setSheet('edit') },
+    {
+      label: t('detail.edit'),
+      variant: request ? 'secondary' : 'primary',
+      onPress: () => setSheet('edit'),
+    },
   ];
+  const editorFooter = (
+    <>
+      {request && <Button label={t('cover.review')} onPress={() => setSheet('review')} />}
+      <ButtonRow buttons={coverButtons.map((button) => ({ ...button, variant: 'secondary' }))} />
+      <ButtonRow buttons={editorButtons} />
+    </>
+  );
 
   return (
     <Screen
       title={t('detail.title')}
-      onRefresh={onRefresh}
+      onRefresh={() => invalidateTopics(['roster', 'approvals'])}
       footer={
-        (canEdit || coverButtons.length > 0) && (
-          <>
-            <ButtonRow
-              buttons={
-                canEdit
-                  ? coverButtons.map((button) => ({ ...button, variant: 'secondary' }))
-                  : coverButtons
-              }
-            />
-            {canEdit && <ButtonRow buttons={editorButtons} />}
-          </>
-        )
+        canEdit ? editorFooter : coverButtons.length > 0 && <ButtonRow buttons={coverButtons} />
       }
     >
       {message ? <Banner isInline tone="primary" message={message} /> : null}
+      {canEdit && shift.memberId ? (
+        <AbsenceNotice memberId={shift.memberId} date={shift.date} interval={shift} />
+      ) : null}
       <ShiftSummaryCard shift={shift} />
       {cover?.swapShift && (
-        <SwapSummary shift={cover.shift.id === shift.id ? cover.swapShift : cover.shift} />
+        <SwapSummary
+          shift={shift}
+          otherShift={cover.shift.id === shift.id ? cover.swapShift : cover.shift}
+        />
       )}
       {shift.status !== 'cancelled' && <ColleagueList shift={shift} />}
       {sheet === 'edit' && <EditShiftSheet shift={shift} onClose={closeSheet} />}
       {sheet === 'cancel' && <CancelShiftDialog shift={shift} onClose={closeSheet} />}
       {sheet === 'swap' && <SwapSheet shift={shift} onClose={closeSheet} />}
+      {sheet === 'review' && request && (
+        <RequestSheet request={request} hasTimesheetLink={false} onClose={closeSheet} />
+      )}
     </Screen>
   );
 }

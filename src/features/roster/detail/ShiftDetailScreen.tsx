@@ -14,9 +14,7 @@ export function ShiftDetailScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useShift(id);
 
-  if (query.data && !query.isMissing) {
-    return <ShiftDetail shift={query.data} onRefresh={query.refetch} />;
-  }
+  if (query.data && !query.isMissing) return <ShiftDetail shift={query.data} />;
   return (
     <Screen title={t('detail.title')}>
       {query.isMissing ? (

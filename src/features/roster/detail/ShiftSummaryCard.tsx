@@ -25,10 +25,11 @@ const STATUS_TONES: Record<ShiftStatus, StatusTone> = {
 export function ShiftSummaryCard({ shift }: { shift: ShiftRead }) {
   const { t } = useTranslation('roster');
   const { formatTimeRange, toLocalDate } = useVenueFormat();
-  const { getMemberName, getDepartment } = useRosterLookups();
+  const { getMemberName, getDepartment, canEditDepartment } = useRosterLookups();
   const department = getDepartment(shift.departmentId);
   const name = getMemberName(shift.memberId);
   const isOvernight = toLocalDate(shift.end) !== shift.date;
+  const isStatusShown = shift.status !== 'published' || canEditDepartment(shift.departmentId);
 
   return (
     <RowGroup>
@@ -37,7 +38,9 @@ export function ShiftSummaryCard({ shift }: { shift: ShiftRead }) {
           <Text variant="label" color="textMuted" className="shrink">
             {formatDate(shift.date, 'long')}
           </Text>
-          <Badge tone={STATUS_TONES[shift.status]} label={t(`status.${shift.status}`)} />
+          {isStatusShown && (
+            <Badge tone={STATUS_TONES[shift.status]} label={t(`status.${shift.status}`)} />
+          )}
         </View>
         <Text variant="figure" className={shift.status === 'cancelled' ? 'line-through' : ''}>
           {formatTimeRange(shift.start, shift.end)}

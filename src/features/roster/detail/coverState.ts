@@ -12,21 +12,31 @@ export type CoverState =
   | 'canClaim'
   | 'clashes'
   | 'claimed'
-  | 'claimedByOther';
+  | 'claimedByOther'
+  | 'offeredByOther'
+  | 'swapProposedByOther'
+  | 'swapAcceptedByOther';
 
 export function getCoverState(
   shift: ShiftRead,
   cover: ShiftCover | undefined,
-  member: MemberRead,
+  member: Pick<MemberRead, 'id' | 'departmentIds'>,
   now: Date,
 ): CoverState | null {
   if (!cover) return shift.memberId === member.id && isUpcoming(shift, now) ? 'canOffer' : null;
 
-  const isOwnOffer = cover.shift.memberId === member.id;
-  if (cover.claimantId === member.id) return 'claimed';
-  if (cover.claimantId) return isOwnOffer ? 'offerAccepted' : 'claimedByOther';
-  if (isOwnOffer) return cover.swapShift ? 'swapProposed' : 'offered';
-  if (cover.swapShift) return cover.swapShift.memberId === member.id ? 'swapReceived' : null;
+  const { claimantId, swapShift } = cover;
+  if (claimantId === member.id) return 'claimed';
+  if (cover.shift.memberId === member.id) {
+    if (claimantId) return 'offerAccepted';
+    return swapShift ? 'swapProposed' : 'offered';
+  }
+  if (swapShift) {
+    if (swapShift.memberId === member.id) return 'swapReceived';
+    return claimantId ? 'swapAcceptedByOther' : 'swapProposedByOther';
+  }
+  if (claimantId) return 'claimedByOther';
   if (cover.canClaim) return 'canClaim';
-  return member.departmentIds.includes(shift.departmentId) ? 'clashes' : null;
+  if (member.departmentIds.includes(shift.departmentId)) return 'clashes';
+  return shift.memberId ? 'offeredByOther' : null;
 }

@@ -65,7 +65,7 @@ export function useCoverActions(
 
   if (state === null) return { message: null, buttons: [] };
 
-  const buttonsByState: Record<CoverState, ButtonProps[]> = {
+  const buttonsByState: Partial<Record<CoverState, ButtonProps[]>> = {
     canOffer: [
       buildButton('offer', 'secondary'),
       { label: t('cover.actions.swap'), variant: 'secondary', onPress: onProposeSwap },
@@ -75,16 +75,14 @@ export function useCoverActions(
     offerAccepted: [buildButton('takeBack', 'secondary')],
     swapReceived: [buildButton('decline', 'secondary'), buildButton('accept', 'primary')],
     canClaim: [buildButton('claim', 'primary')],
-    clashes: [],
     claimed: [buildButton('withdraw', 'secondary')],
-    claimedByOther: [],
   };
-  const otherMemberId = [cover?.claimantId, cover?.shift.memberId, cover?.swapShift?.memberId].find(
-    (memberId) => memberId && memberId !== member.id,
-  );
-  const name = getMemberName(otherMemberId ?? null);
+  const names = {
+    giver: getMemberName(cover?.shift.memberId ?? null),
+    taker: getMemberName(cover?.claimantId ?? cover?.swapShift?.memberId ?? null),
+  };
   return {
-    message: state === 'canOffer' ? null : t(`cover.messages.${state}`, { name }),
-    buttons: buttonsByState[state],
+    message: state === 'canOffer' ? null : t(`cover.messages.${state}`, names),
+    buttons: buttonsByState[state] ?? [],
   };
 }

@@ -1,29 +1,47 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
-import { formatDate } from '@/lib/dateFormat';
+import { formatDate, formatWeekday } from '@/lib/dateFormat';
 import { getWeekday, getWeekRange, type LocalDate } from '@/lib/dates';
 import { useActiveVenue } from '@/store/activeVenue';
 
-import { describeUnavailability } from '../absences/unavailability';
-import { isOnTimeOff } from '../shiftRules';
+import { describeUnavailability, findUnavailabilityClash } from '../absences/unavailability';
+import { type Interval, isOnTimeOff } from '../shiftRules';
 import { useRosterWeek } from '../useRosterWeek';
 
-/** Says so when the member is away on `date`. It never blocks saving. */
-export function AbsenceNotice({ memberId, date }: { memberId: string; date: LocalDate }) {
+interface AbsenceNoticeProps {
+  memberId: string;
+  date: LocalDate;
+  /** The shift's times, or undefined while they are invalid. */
+  interval: Interval | undefined;
+}
+
+/** Warns of an absence during the shift, and mentions one at another time of that day. */
+export function AbsenceNotice({ memberId, date, interval }: AbsenceNoticeProps) {
   const { t } = useTranslation('roster');
-  const { weekStartDay } = useActiveVenue().venue;
+  const { weekStartDay, timezone } = useActiveVenue().venue;
   const { data: week } = useRosterWeek(getWeekRange(date, weekStartDay));
-  const timeOff = week?.timeOff.find(
+  if (!week) return null;
+
+  const timeOff = week.timeOff.find(
     (period) => period.memberId === memberId && isOnTimeOff(period, date),
   );
-  const unavailability = week?.unavailability.find(
-    (period) => period.memberId === memberId && period.weekday === getWeekday(date),
-  );
+  if (timeOff) {
+    const text = t(timeOff.reviewStatus === 'pending' ? 'form.askedOff' : 'form.onTimeOff');
+    return <Banner isInline icon="warning-outline" message={`${formatDate(date)}: ${text}`} />;
+  }
 
-  const timeOffText = t(timeOff?.reviewStatus === 'pending' ? 'form.askedOff' : 'form.onTimeOff');
-  const text = timeOff ? timeOffText : unavailability && describeUnavailability(unavailability);
+  const periods = week.unavailability.filter((period) => period.memberId === memberId);
+  const clash = interval && findUnavailabilityClash(periods, date, interval, timezone);
+  const period = clash ?? periods.find(({ weekday }) => weekday === getWeekday(date));
+  if (!period) return null;
+  const day = t('availability.sheetTitle', { weekday: formatWeekday(period.weekday, 'weekday') });
   return (
-    text && <Banner isInline icon="warning-outline" message={`${formatDate(date)}: ${text}`} />
+    <Banner
+      isInline
+      tone={clash ? 'warning' : 'neutral'}
+      icon={clash ? 'warning-outline' : 'time-outline'}
+      message={`${day}: ${describeUnavailability(period)}`}
+    />
   );
 }

@@ -6,17 +6,23 @@ import { View } from 'react-native';
 import { DropdownField } from '@/components/DropdownField';
 import { FormDropdownField, FormTextField } from '@/components/FormFields';
 import { useMembers } from '@/features/team/useMembers';
+import { useActiveVenue } from '@/store/activeVenue';
 
 import { useRosterLookups } from '../useRosterLookups';
 import { AbsenceNotice } from './AbsenceNotice';
-import { OPEN_SHIFT } from './shiftForm';
+import { listIntervals, OPEN_SHIFT } from './shiftForm';
 import { ShiftTimeFields } from './ShiftTimeFields';
 import type { ShiftForm } from './useShiftForm';
 
 export function ShiftFields({ form, dateField }: { form: ShiftForm; dateField: ReactNode }) {
   const { t } = useTranslation('roster');
   const { control } = form;
-  const dates = useWatch({ control, name: 'dates' });
+  const { timezone } = useActiveVenue().venue;
+  const [dates, startTime, endTime] = useWatch({
+    control,
+    name: ['dates', 'startTime', 'endTime'],
+  });
+  const intervals = listIntervals({ dates, startTime, endTime }, timezone);
   const { field: memberField, fieldState: memberState } = useController({
     control,
     name: 'memberId',
@@ -54,8 +60,8 @@ export function ShiftFields({ form, dateField }: { form: ShiftForm; dateField: R
         onChange={changeMember}
       />
       {dateField}
-      {dates.map((date) => (
-        <AbsenceNotice key={date} memberId={memberId} date={date} />
+      {dates.map((date, index) => (
+        <AbsenceNotice key={date} memberId={memberId} date={date} interval={intervals[index]} />
       ))}
       <ShiftTimeFields form={form} />
       <View className="flex-row gap-3">

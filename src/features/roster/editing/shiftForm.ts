@@ -31,10 +31,15 @@ const fieldsSchema = z.object({
 export type ShiftFormValues = z.infer<typeof fieldsSchema>;
 type ShiftTimes = Pick<ShiftFormValues, 'dates' | 'startTime' | 'endTime'>;
 
-/** Returns the length on each date, since a clock change alters it; empty while a time is invalid. */
-export function listShiftHours({ dates, startTime, endTime }: ShiftTimes, timezone: string) {
+/** Returns the shift's interval on each of `dates`, or none while a time is invalid. */
+export function listIntervals({ dates, startTime, endTime }: ShiftTimes, timezone: string) {
   if (!isLocalTime(startTime) || !isLocalTime(endTime)) return [];
-  return dates.map((date) => getIntervalHours(buildInterval(date, startTime, endTime, timezone)));
+  return dates.map((date) => buildInterval(date, startTime, endTime, timezone));
+}
+
+/** Returns the length on each date, since a clock change alters it. */
+export function listShiftHours(times: ShiftTimes, timezone: string) {
+  return listIntervals(times, timezone).map(getIntervalHours);
 }
 
 export function createShiftSchema(timezone: string) {

@@ -8,7 +8,7 @@ import { formatDate } from '@/lib/dateFormat';
 
 import { openShiftDetail } from '../openShiftDetail';
 import { formatShiftTime } from '../rosterFormat';
-import type { GridCell } from './gridRows';
+import type { GridCell, GridShift } from './gridCells';
 import { BLOCK_CLASS_NAME, GRID_TEXT_PROPS, ShiftBlock } from './ShiftBlock';
 import { DRAGGABLE_PRESS_PROPS } from './useShiftDrag';
 
@@ -38,11 +38,20 @@ function TimeOffBlock({ status }: { status: NonNullable<GridCell['timeOff']> }) 
   );
 }
 
+export function UnavailabilityIcon({
+  extent,
+}: {
+  extent: NonNullable<GridCell['unavailability']>;
+}) {
+  const name = extent === 'allDay' ? 'ban-outline' : 'time-outline';
+  return <Icon name={name} size={16} color="textMuted" />;
+}
+
 function FreeSlot({ cell, name, onAdd }: Pick<DayCellProps, 'cell' | 'name' | 'onAdd'>) {
   const { t } = useTranslation('roster');
   if (!onAdd) return cell.timeOff && <TimeOffBlock status={cell.timeOff} />;
 
-  const absence = cell.timeOff ?? (cell.isUnavailable ? 'unavailable' : null);
+  const absence = cell.timeOff ?? cell.unavailability;
   const label = t('grid.addLabel', { name, date: formatDate(cell.date) });
   return (
     <Pressable
@@ -54,9 +63,9 @@ function FreeSlot({ cell, name, onAdd }: Pick<DayCellProps, 'cell' | 'name' | 'o
       {cell.timeOff ? (
         <TimeOffBlock status={cell.timeOff} />
       ) : (
-        <View className={clsx(BLOCK_CLASS_NAME, !cell.isUnavailable && 'opacity-50')}>
-          {cell.isUnavailable ? (
-            <Icon name="ban-outline" size={16} color="textMuted" />
+        <View className={clsx(BLOCK_CLASS_NAME, !cell.unavailability && 'opacity-50')}>
+          {cell.unavailability ? (
+            <UnavailabilityIcon extent={cell.unavailability} />
           ) : (
             <Icon name="add" size={16} color="inputBorder" />
           )}
@@ -68,22 +77,26 @@ function FreeSlot({ cell, name, onAdd }: Pick<DayCellProps, 'cell' | 'name' | 'o
 
 export function DayCell({ cell, name, timezone, isDraggable, onAdd }: DayCellProps) {
   const { t } = useTranslation('roster');
+
+  function buildLabel({ shift, marker }: GridShift): string {
+    const key = shift.status === 'draft' ? 'grid.draftLabel' : 'grid.shiftLabel';
+    const label = t(key, { name, time: formatShiftTime(shift, timezone) });
+    return marker ? `${label}, ${t(`grid.markers.${marker}`)}` : label;
+  }
+
   return (
     <View className="flex-1">
-      {cell.shifts.map(({ shift, color }, slotIndex) => (
+      {cell.shifts.map((gridShift, slotIndex) => (
         <Pressable
           {...(isDraggable && DRAGGABLE_PRESS_PROPS)}
           // Keyed by position, so that a recycled row reuses its views.
           key={slotIndex}
           role="button"
-          aria-label={t(shift.status === 'draft' ? 'grid.draftLabel' : 'grid.shiftLabel', {
-            name,
-            time: formatShiftTime(shift, timezone),
-          })}
-          onPress={() => openShiftDetail(shift)}
+          aria-label={buildLabel(gridShift)}
+          onPress={() => openShiftDetail(gridShift.shift)}
           className="active:opacity-60"
         >
-          <ShiftBlock shift={shift} color={color} timezone={timezone} />
+          <ShiftBlock {...gridShift} timezone={timezone} />
         </Pressable>
       ))}
       {(cell.shifts.length === 0 || cell.timeOff) && (

@@ -81,7 +81,7 @@ export function DragLayer(props: DragLayerProps) {
         style={[slotStyle, { borderWidth: 2, borderColor: colors.primary }, targetStyle]}
       />
       <Animated.View style={[slotStyle, raisedStyle, blockStyle]}>
-        <ShiftBlock shift={drag.shift} color={drag.color} timezone={timezone} />
+        <ShiftBlock shift={drag.shift} color={drag.color} marker={null} timezone={timezone} />
       </Animated.View>
     </View>
   );

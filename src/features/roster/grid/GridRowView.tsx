@@ -4,10 +4,12 @@ import { View } from 'react-native';
 
 import { DepartmentDot } from '@/components/DepartmentDot';
 import { Text } from '@/components/Text';
+import { formatPlannedHours } from '@/lib/numbers';
 
 import { DayCell } from './DayCell';
+import type { GridCell } from './gridCells';
 import { getRowHeight, ROW_PADDING, TRAILING_PADDING } from './gridLayout';
-import type { GridCell, GridRow, MemberRow } from './gridRows';
+import type { GridRow, MemberRow } from './gridRows';
 import { RowLabel } from './RowLabel';
 import { GRID_TEXT_PROPS } from './ShiftBlock';
 import type { NewShift } from '../editing/shiftForm';
@@ -35,9 +37,14 @@ function GridRowContent({ row, nameWidth, timezone, isDraggable, onAddShift }: G
         style={{ height }}
       >
         <DepartmentDot color={row.color} />
-        <Text {...GRID_TEXT_PROPS} role="heading" variant="overline" className="shrink">
+        <Text {...GRID_TEXT_PROPS} role="heading" variant="overline" className="flex-1">
           {row.title}
         </Text>
+        {row.hours > 0 && (
+          <Text {...GRID_TEXT_PROPS} variant="caption" isTabular style={{ fontSize: 12 }}>
+            {formatPlannedHours(row.hours)}
+          </Text>
+        )}
       </View>
     );
   }

@@ -1,6 +1,8 @@
-import { View } from 'react-native';
+import { router } from 'expo-router';
+import { Pressable } from 'react-native';
 
 import { Text } from '@/components/Text';
+import { joinDetails } from '@/lib/joinDetails';
 import { formatPlannedHours } from '@/lib/numbers';
 import { useActiveVenue } from '@/store/activeVenue';
 
@@ -9,28 +11,50 @@ import type { MemberRow } from './gridRows';
 import { GRID_TEXT_PROPS } from './ShiftBlock';
 
 const FULL_NAME_MIN_WIDTH = 120;
+/** The average width of a character at the regular size. */
+const CHARACTER_WIDTH = 8.5;
+const COMPACT_STYLE = { fontSize: 11, lineHeight: 14, letterSpacing: -0.2 };
+const LINE_STYLE = { lineHeight: 15 };
 
 export function RowLabel({ row, width }: { row: MemberRow; width: number }) {
   const { member, venue } = useActiveVenue();
   const threshold = venue.overtimeThresholdHours;
   const isOvertime = row.memberId !== null && threshold !== null && row.hours > threshold;
+  const isWide = width >= FULL_NAME_MIN_WIDTH;
+  const lines = isWide ? [row.name] : row.nameLines;
+  const isCompact = !isWide && lines.some((line) => line.length * CHARACTER_WIDTH > width);
+  const nameColor = row.hasProfile ? 'text' : 'textMuted';
+  const hours = formatPlannedHours(row.hours);
+
   return (
-    <View className="justify-center pl-2.5" style={{ width, height: SLOT_HEIGHT }}>
-      <Text
-        {...GRID_TEXT_PROPS}
-        variant="captionStrong"
-        color={row.memberId === member.id ? 'primary' : 'text'}
-      >
-        {width >= FULL_NAME_MIN_WIDTH ? row.name : row.shortName}
-      </Text>
+    <Pressable
+      role="link"
+      aria-label={joinDetails(row.name, hours)}
+      disabled={!row.hasProfile}
+      onPress={() => router.push(`/team/${row.memberId}`)}
+      className="justify-center pl-2.5 active:opacity-60"
+      style={{ width, height: SLOT_HEIGHT }}
+    >
+      {lines.map((line, index) => (
+        <Text
+          {...GRID_TEXT_PROPS}
+          key={index}
+          numberOfLines={isWide ? 2 : 1}
+          variant="captionStrong"
+          color={row.memberId === member.id ? 'primary' : nameColor}
+          style={isCompact ? COMPACT_STYLE : LINE_STYLE}
+        >
+          {line}
+        </Text>
+      ))}
       <Text
         {...GRID_TEXT_PROPS}
         variant={isOvertime ? 'small' : 'caption'}
         color={isOvertime ? 'warning' : 'textMuted'}
-        style={{ fontSize: 12 }}
+        style={{ fontSize: 12, lineHeight: 16 }}
       >
-        {formatPlannedHours(row.hours)}
+        {hours}
       </Text>
-    </View>
+    </Pressable>
   );
 }

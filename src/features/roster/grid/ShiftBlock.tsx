@@ -6,7 +6,8 @@ import { toLocalTime } from '@/lib/dates';
 import { useDepartmentShades } from '@/theme/departmentColors';
 
 import { formatCompactTime } from '../rosterFormat';
-import type { GridShift } from './gridRows';
+import type { GridShift } from './gridCells';
+import { MarkerIcon } from './MarkerIcon';
 
 /** Seven columns leave no room for larger text; the Day and My shifts views scale fully. */
 export const GRID_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.1 };
@@ -14,19 +15,25 @@ export const GRID_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.1 };
 export const BLOCK_CLASS_NAME = 'mx-[1.5px] my-0.5 h-11 items-center justify-center rounded-badge';
 
 const NARROW_WINDOW_WIDTH = 360;
+const WIDE_WINDOW_WIDTH = 760;
 const NARROW_TEXT_STYLE = { fontSize: 10, letterSpacing: -0.4 };
 
 /** A draft is outlined with dashes, and a published shift is filled. */
-export function ShiftBlock({ shift, color, timezone }: GridShift & { timezone: string }) {
+export function ShiftBlock({ shift, color, marker, timezone }: GridShift & { timezone: string }) {
   const { soft, strong } = useDepartmentShades(color);
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const { width } = useWindowDimensions();
+  const isNarrow = width < NARROW_WINDOW_WIDTH;
+  const isWide = width >= WIDE_WINDOW_WIDTH;
   const isDraft = shift.status === 'draft';
+  const times = [shift.start, shift.end].map((instant) =>
+    formatCompactTime(toLocalTime(instant, timezone)),
+  );
   return (
     <View
       className={clsx(BLOCK_CLASS_NAME, isDraft && 'border border-dashed bg-surface')}
       style={isDraft ? { borderColor: strong } : { backgroundColor: soft }}
     >
-      {[shift.start, shift.end].map((instant, index) => (
+      {(isWide ? [times.join('–')] : times).map((line, index) => (
         <Text
           {...GRID_TEXT_PROPS}
           key={index}
@@ -34,9 +41,24 @@ export function ShiftBlock({ shift, color, timezone }: GridShift & { timezone: s
           allowFontScaling={!isNarrow}
           style={[{ color: strong, letterSpacing: -0.2 }, isNarrow && NARROW_TEXT_STYLE]}
         >
-          {formatCompactTime(toLocalTime(instant, timezone))}
+          {line}
         </Text>
       ))}
+      {isWide && shift.roleLabel ? (
+        <Text
+          {...GRID_TEXT_PROPS}
+          variant="caption"
+          className="px-1"
+          style={{ color: strong, fontSize: 11, lineHeight: 14 }}
+        >
+          {shift.roleLabel}
+        </Text>
+      ) : null}
+      {marker && (
+        <View className="absolute -right-px -top-1">
+          <MarkerIcon marker={marker} />
+        </View>
+      )}
     </View>
   );
 }

@@ -1,11 +1,9 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { Text } from '@/components/Text';
 import { useRefreshState } from '@/components/useRefreshState';
 import { VirtualList } from '@/components/VirtualList';
 import { useActiveVenue } from '@/store/activeVenue';
@@ -16,6 +14,7 @@ import { useRosterLookups } from '../useRosterLookups';
 import type { RosterWeek } from '../useRosterWeek';
 import { DragLayer } from './DragLayer';
 import { buildGridLayout } from './gridLayout';
+import { GridLegend } from './GridLegend';
 import type { GridRow } from './gridRows';
 import { GridRowView } from './GridRowView';
 import { useGridWidth } from './useGridWidth';
@@ -30,7 +29,6 @@ interface WeekGridProps {
 }
 
 export function WeekGrid({ week, rows, onAddShift, onRefresh }: WeekGridProps) {
-  const { t } = useTranslation('roster');
   const { timezone } = useActiveVenue().venue;
   const { canEditDepartment, editableDepartments } = useRosterLookups();
   const refreshState = useRefreshState(onRefresh);
@@ -39,6 +37,7 @@ export function WeekGrid({ week, rows, onAddShift, onRefresh }: WeekGridProps) {
   const scrollOffset = useSharedValue(0);
   const layout = buildGridLayout(rows, useGridWidth());
   const isEditor = editableDepartments.length > 0;
+  const headingIndexes = rows.flatMap(({ kind }, index) => (kind === 'heading' ? index : []));
 
   const { gesture, drag, pointer } = useShiftDrag({
     rows,
@@ -76,13 +75,8 @@ export function WeekGrid({ week, rows, onAddShift, onRefresh }: WeekGridProps) {
               onAddShift={canAddTo(row) ? onAddShift : undefined}
             />
           )}
-          ListFooterComponent={
-            isEditor ? (
-              <Text variant="caption" className="p-4 text-center">
-                {t('grid.legend')}
-              </Text>
-            ) : null
-          }
+          stickyHeaderIndices={headingIndexes}
+          ListFooterComponent={isEditor ? GridLegend : null}
           maintainVisibleContentPosition={{ disabled: true }}
           onScroll={(event) => scrollOffset.set(event.nativeEvent.contentOffset.y)}
           scrollEventThrottle={16}

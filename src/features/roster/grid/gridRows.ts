@@ -1,28 +1,16 @@
 import type { DepartmentRead, MemberRead, ShiftRead } from '@/api/generated';
 import { i18n } from '@/i18n';
 import { groupBy } from '@/lib/collections';
-import { getWeekday, listDates, type LocalDate } from '@/lib/dates';
 
-import { isOnTimeOff, sumHours } from '../shiftRules';
-import type { RosterWeek } from '../useRosterWeek';
-
-export interface GridShift {
-  shift: ShiftRead;
-  color: string | undefined;
-}
-
-export interface GridCell {
-  date: LocalDate;
-  shifts: GridShift[];
-  timeOff: 'approved' | 'pending' | null;
-  isUnavailable: boolean;
-}
+import { sumHours } from '../shiftRules';
+import { buildCells, type GridCell, type GridWeek } from './gridCells';
 
 export interface HeadingRow {
   kind: 'heading';
   key: string;
   title: string;
   color: string | undefined;
+  hours: number;
 }
 
 export interface MemberRow {
@@ -32,7 +20,10 @@ export interface MemberRow {
   memberId: string | null;
   departmentId: string | undefined;
   name: string;
-  shortName: string;
+  /** The name for a narrow column, in one or two lines. */
+  nameLines: string[];
+  /** False for open shifts and for a removed member. */
+  hasProfile: boolean;
   hours: number;
   isAssignable: boolean;
   cells: GridCell[];
@@ -51,7 +42,7 @@ interface GridOptions {
 
 /** A removed member has left the team list, while their past shifts remain. */
 function listFormerMembers(
-  week: RosterWeek,
+  week: GridWeek,
   shiftsByMember: Map<string | null, ShiftRead[]>,
 ): GridMember[] {
   const displayName = i18n.t('roster:formerMember');
@@ -62,38 +53,16 @@ function listFormerMembers(
   });
 }
 
-function buildCells(week: RosterWeek, memberId: string | null, shifts: ShiftRead[]): GridCell[] {
-  const timeOff = week.timeOff.filter((period) => period.memberId === memberId);
-  const unavailability = week.unavailability.filter((period) => period.memberId === memberId);
-  return listDates(week.range).map((date) => {
-    const period = timeOff.find((candidate) => isOnTimeOff(candidate, date));
-    const timeOffStatus = period?.reviewStatus === 'approved' ? 'approved' : 'pending';
-    return {
-      date,
-      shifts: shifts
-        .filter((shift) => shift.date === date)
-        .map((shift) => ({
-          shift,
-          color: week.departments.find(({ id }) => id === shift.departmentId)?.color,
-        })),
-      timeOff: period ? timeOffStatus : null,
-      isUnavailable: unavailability.some(({ weekday }) => weekday === getWeekday(date)),
-    };
-  });
-}
-
-/** Returns the first name, with the last initial when another member shares it. */
-function getShortName({ id, displayName }: GridMember, members: GridMember[]): string {
+/** Returns the first name, followed by the last name unless the first is unique in `team`. */
+function getNameLines({ id, displayName }: GridMember, team: GridMember[]): string[] {
   const [firstName = displayName, ...otherNames] = displayName.split(/\s+/);
-  const isShared = members.some(
-    (other) => other.id !== id && other.displayName.startsWith(`${firstName} `),
-  );
-  const [initial = ''] = otherNames.at(-1) ?? '';
-  return isShared ? `${firstName} ${initial}`.trim() : firstName;
+  const namesakes = team.filter((other) => `${other.displayName} `.startsWith(`${firstName} `));
+  const isUnique = namesakes.length === 1 && namesakes[0]?.id === id;
+  return isUnique ? [firstName] : [firstName, ...otherNames.slice(-1)];
 }
 
 function buildSection(
-  week: RosterWeek,
+  week: GridWeek,
   department: DepartmentRead | undefined,
   members: GridMember[],
   shiftsByMember: Map<string | null, ShiftRead[]>,
@@ -105,7 +74,10 @@ function buildSection(
     memberId: member?.id ?? null,
     departmentId: department?.id,
     name: member?.displayName ?? i18n.t('roster:openShift'),
-    shortName: member ? getShortName(member, week.members) : i18n.t('roster:grid.open'),
+    nameLines: member
+      ? getNameLines(member, week.members)
+      : i18n.t('roster:grid.openShifts').split(' '),
+    hasProfile: week.members.some(({ id }) => id === member?.id),
     hours: sumHours(shifts),
     isAssignable: member?.active ?? true,
     cells: buildCells(week, member?.id ?? null, shifts),
@@ -116,11 +88,12 @@ function buildSection(
   if (openShifts?.length) rows.unshift(buildRow(null, openShifts));
   if (rows.length === 0) return [];
   const title = department?.name ?? i18n.t('roster:grid.noDepartment');
-  return [{ kind: 'heading', key: sectionKey, title, color: department?.color }, ...rows];
+  const hours = sumHours(week.shifts.filter((shift) => shift.departmentId === sectionKey));
+  return [{ kind: 'heading', key: sectionKey, title, color: department?.color, hours }, ...rows];
 }
 
 /** Lists each member once, under the first of their departments or under the chosen one. */
-export function buildGridRows(week: RosterWeek, options: GridOptions): GridRow[] {
+export function buildGridRows(week: GridWeek, options: GridOptions): GridRow[] {
   const { departmentId, includesUnscheduledMembers } = options;
   const shiftsByMember = groupBy(week.shifts, ({ memberId }) => memberId);
   const members = [...week.members, ...listFormerMembers(week, shiftsByMember)].filter(

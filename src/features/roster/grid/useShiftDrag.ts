@@ -7,8 +7,9 @@ import type { ShiftRead } from '@/api/generated';
 import { playHaptic } from '@/lib/haptics';
 
 import type { ShiftTarget } from '../shiftRules';
-import { findGridItemAt, type GridLayout, type Point } from './gridLayout';
-import type { GridRow, GridShift } from './gridRows';
+import type { GridShift } from './gridCells';
+import { findGridItemAt, type GridLayout, HEADING_HEIGHT, type Point } from './gridLayout';
+import type { GridRow } from './gridRows';
 
 const LONG_PRESS_MS = 300;
 const REVERT_DURATION_MS = 220;
@@ -85,6 +86,8 @@ export function useShiftDrag(options: ShiftDragOptions) {
   const gesture = Gesture.Pan()
     .withTestId('shift-drag')
     .enabled(isEnabled)
+    // The sticky heading hides the shifts under it.
+    .hitSlop({ top: -HEADING_HEIGHT })
     .activateAfterLongPress(LONG_PRESS_MS)
     .onStart(({ x, y }) => {
       pointer.set({ x, y });

@@ -11,6 +11,7 @@ import { useColorTokens } from '@/theme/useColorTokens';
 
 import { openShiftDetail } from '../openShiftDetail';
 import { useRosterLookups } from '../useRosterLookups';
+import { getCoverStatus } from '../useShiftCover';
 import { ShiftBadge } from './ShiftBadge';
 
 /** Today is filled, a past day is muted, and a later day has its department's colour. */
@@ -44,7 +45,7 @@ export function DatedShiftRow({ shift, cover }: { shift: ShiftRead; cover?: Shif
       }
       onPress={() => openShiftDetail(shift)}
     >
-      {(shift.status === 'draft' || (cover && (shift.memberId || cover.claimantId))) && (
+      {(shift.status === 'draft' || getCoverStatus(cover)) && (
         <ShiftBadge shift={shift} cover={cover} />
       )}
     </ListRow>

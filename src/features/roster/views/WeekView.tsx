@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EmptyView } from '@/components/EmptyView';
-import { useHasRole } from '@/store/activeVenue';
+import { useActiveVenue, useHasRole } from '@/store/activeVenue';
 
 import type { NewShift } from '../editing/shiftForm';
 import { buildGridRows } from '../grid/gridRows';
 import { WeekGrid } from '../grid/WeekGrid';
 import { useRosterLookups } from '../useRosterLookups';
 import type { RosterWeek } from '../useRosterWeek';
+import { useShiftCover } from '../useShiftCover';
 
 interface WeekViewProps {
   week: RosterWeek;
@@ -22,7 +23,12 @@ export function WeekView({ week, departmentId, ...gridProps }: WeekViewProps) {
   const { t } = useTranslation('roster');
   const isManager = useHasRole('manager');
   const isEditor = useRosterLookups().editableDepartments.length > 0;
-  const rows = buildGridRows(week, { departmentId, includesUnscheduledMembers: isEditor });
+  const { timezone } = useActiveVenue().venue;
+  const coverEntries = useShiftCover();
+  const rows = buildGridRows(
+    { ...week, coverEntries, timezone },
+    { departmentId, includesUnscheduledMembers: isEditor },
+  );
 
   if (rows.length > 0)
     return <WeekGrid key={departmentId} week={week} rows={rows} {...gridProps} />;
