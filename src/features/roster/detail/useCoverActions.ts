@@ -23,6 +23,7 @@ type RequestOptions = { path: { shift_id: string }; throwOnError: true };
 const REQUESTS = {
   offer: (options: RequestOptions) => offerShift({ ...options, body: {} }),
   takeBack: endShiftOffer,
+  cancelSwap: endShiftOffer,
   decline: endShiftOffer,
   accept: claimShift,
   claim: claimShift,
@@ -65,14 +66,15 @@ export function useCoverActions(
 
   if (state === null) return { message: null, buttons: [] };
 
+  const endOfferButton = buildButton(cover?.swapShift ? 'cancelSwap' : 'takeBack', 'secondary');
   const buttonsByState: Partial<Record<CoverState, ButtonProps[]>> = {
     canOffer: [
       buildButton('offer', 'secondary'),
       { label: t('cover.actions.swap'), variant: 'secondary', onPress: onProposeSwap },
     ],
-    offered: [buildButton('takeBack', 'secondary')],
-    swapProposed: [buildButton('takeBack', 'secondary')],
-    offerAccepted: [buildButton('takeBack', 'secondary')],
+    offered: [endOfferButton],
+    swapProposed: [endOfferButton],
+    offerAccepted: [endOfferButton],
     swapReceived: [buildButton('decline', 'secondary'), buildButton('accept', 'primary')],
     canClaim: [buildButton('claim', 'primary')],
     claimed: [buildButton('withdraw', 'secondary')],

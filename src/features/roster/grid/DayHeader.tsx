@@ -11,7 +11,7 @@ import { formatPlannedHours } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { sumHours } from '../shiftRules';
-import { getNameWidth, TRAILING_PADDING } from './gridLayout';
+import { getNameWidth, NARROW_GRID_WIDTH, TRAILING_PADDING } from './gridLayout';
 import { GRID_TEXT_PROPS } from './ShiftBlock';
 import { useGridWidth } from './useGridWidth';
 
@@ -19,7 +19,7 @@ interface DayHeaderProps {
   range: DateRange;
   /** Defaults to today. */
   highlightedDate?: LocalDate;
-  /** When given, each day shows the hours of its shifts. */
+  /** When given, each day shows the hours of its shifts, unless the grid is narrow. */
   shifts?: readonly ShiftRead[];
   isFiltered: boolean;
   onPressFilter: () => void;
@@ -29,8 +29,10 @@ interface DayHeaderProps {
 export function DayHeader(props: DayHeaderProps) {
   const { t } = useTranslation('roster');
   const { today } = useVenueFormat();
-  const { range, highlightedDate = today, shifts } = props;
-  const nameWidth = getNameWidth(useGridWidth());
+  const { range, highlightedDate = today } = props;
+  const gridWidth = useGridWidth();
+  const nameWidth = getNameWidth(gridWidth);
+  const shifts = gridWidth < NARROW_GRID_WIDTH ? undefined : props.shifts;
 
   function renderDay(date: LocalDate) {
     const isHighlighted = date === highlightedDate;

@@ -6,11 +6,11 @@ import { joinDetails } from '@/lib/joinDetails';
 import { formatPlannedHours } from '@/lib/numbers';
 import { useActiveVenue } from '@/store/activeVenue';
 
-import { SLOT_HEIGHT } from './gridLayout';
+import { SLOT_HEIGHT, WIDE_GRID_WIDTH } from './gridLayout';
 import type { MemberRow } from './gridRows';
 import { GRID_TEXT_PROPS } from './ShiftBlock';
+import { useGridWidth } from './useGridWidth';
 
-const FULL_NAME_MIN_WIDTH = 120;
 /** The average width of a character at the regular size. */
 const CHARACTER_WIDTH = 8.5;
 const COMPACT_STYLE = { fontSize: 11, lineHeight: 14, letterSpacing: -0.2 };
@@ -20,9 +20,10 @@ export function RowLabel({ row, width }: { row: MemberRow; width: number }) {
   const { member, venue } = useActiveVenue();
   const threshold = venue.overtimeThresholdHours;
   const isOvertime = row.memberId !== null && threshold !== null && row.hours > threshold;
-  const isWide = width >= FULL_NAME_MIN_WIDTH;
+  const isWide = useGridWidth() >= WIDE_GRID_WIDTH;
   const lines = isWide ? [row.name] : row.nameLines;
-  const isCompact = !isWide && lines.some((line) => line.length * CHARACTER_WIDTH > width);
+  const isCompact =
+    !isWide && (lines.length > 1 || lines.join('').length * CHARACTER_WIDTH > width);
   const nameColor = row.hasProfile ? 'text' : 'textMuted';
   const hours = formatPlannedHours(row.hours);
 

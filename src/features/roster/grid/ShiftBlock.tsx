@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { toLocalTime } from '@/lib/dates';
@@ -7,23 +7,23 @@ import { useDepartmentShades } from '@/theme/departmentColors';
 
 import { formatCompactTime } from '../rosterFormat';
 import type { GridShift } from './gridCells';
+import { NARROW_GRID_WIDTH, WIDE_GRID_WIDTH } from './gridLayout';
 import { MarkerIcon } from './MarkerIcon';
+import { useGridWidth } from './useGridWidth';
 
 /** Seven columns leave no room for larger text; the Day and My shifts views scale fully. */
 export const GRID_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.1 };
 
 export const BLOCK_CLASS_NAME = 'mx-[1.5px] my-0.5 h-11 items-center justify-center rounded-badge';
 
-const NARROW_WINDOW_WIDTH = 360;
-const WIDE_WINDOW_WIDTH = 760;
 const NARROW_TEXT_STYLE = { fontSize: 10, letterSpacing: -0.4 };
 
 /** A draft is outlined with dashes, and a published shift is filled. */
 export function ShiftBlock({ shift, color, marker, timezone }: GridShift & { timezone: string }) {
   const { soft, strong } = useDepartmentShades(color);
-  const { width } = useWindowDimensions();
-  const isNarrow = width < NARROW_WINDOW_WIDTH;
-  const isWide = width >= WIDE_WINDOW_WIDTH;
+  const width = useGridWidth();
+  const isNarrow = width < NARROW_GRID_WIDTH;
+  const isWide = width >= WIDE_GRID_WIDTH;
   const isDraft = shift.status === 'draft';
   const times = [shift.start, shift.end].map((instant) =>
     formatCompactTime(toLocalTime(instant, timezone)),

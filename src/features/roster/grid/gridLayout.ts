@@ -6,6 +6,10 @@ export const HEADING_HEIGHT = 30;
 export const SLOT_HEIGHT = 48;
 export const ROW_PADDING = 2;
 export const TRAILING_PADDING = 4;
+/** Below this width, a day's column holds five characters at most. */
+export const NARROW_GRID_WIDTH = 360;
+/** From this width, the grid has room for full names and for roles. */
+export const WIDE_GRID_WIDTH = 720;
 
 const ROW_BORDER_WIDTH = 1;
 
