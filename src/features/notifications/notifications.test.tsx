@@ -13,8 +13,8 @@ const PUSH_DATA = {
   path: '/noticeboard/post-wedding',
 };
 
-async function tapPush(data: Record<string, unknown>) {
-  const app = await renderApp({ path: '/sync' });
+async function tapPush(data: Record<string, unknown>, currentPath = '/sync') {
+  const app = await renderApp({ path: currentPath });
   const [listener] = app.device.notifications.subscribeToOpen.mock.lastCall ?? [];
   act(() => listener?.(data));
   await advanceTime(50);
@@ -61,8 +61,8 @@ describe('a tapped push', () => {
     expect(getPathname()).toBe('/noticeboard/post-wedding');
   });
 
-  it('opens a tab', async () => {
-    const { getPathname } = await tapPush({ ...PUSH_DATA, path: '/stock?filter=low' });
+  it.each(['/sync', '/more'])('opens a tab from %s', async (currentPath) => {
+    const { getPathname } = await tapPush({ ...PUSH_DATA, path: '/stock?filter=low' }, currentPath);
 
     expect(getPathname()).toBe('/stock');
   });

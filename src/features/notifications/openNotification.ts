@@ -5,10 +5,15 @@ import { invalidateTopics } from '@/api/topics';
 
 const TAB_PATH_PATTERN = /^\/(roster|checklists|stock)?(\?|$)/;
 
+/** `push` would stack a second tab bar, and `dismissTo` does nothing while a tab is on top. */
+export function openTab(path: string): void {
+  if (router.canDismiss()) router.dismissTo(path);
+  else router.navigate(path);
+}
+
 /** Opens a notification of the active venue, and marks it as read if the server can be reached. */
 export function openNotification(notificationId: string, path: string): void {
-  // Pushing a tab would stack a second tab bar on the first.
-  if (TAB_PATH_PATTERN.test(path)) router.dismissTo(path);
+  if (TAB_PATH_PATTERN.test(path)) openTab(path);
   else router.push(path);
 
   markNotificationRead({ path: { notification_id: notificationId } }).then(

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -9,7 +8,7 @@ import { useDeviceServices } from '@/device/useDeviceServices';
 import { useActiveVenue } from '@/store/activeVenue';
 import { selectVenue, useSessionStore } from '@/store/session';
 
-import { openNotification } from './openNotification';
+import { openNotification, openTab } from './openNotification';
 
 const pushDataSchema = z.object({
   notificationId: z.string(),
@@ -46,7 +45,7 @@ export function usePushNavigation(): void {
 
     if (membership && venueId !== mountedVenueId) {
       // The open screens show the previous venue's records.
-      router.dismissTo('/');
+      openTab('/');
       selectVenue(membership);
       return;
     }
