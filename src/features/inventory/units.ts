@@ -19,6 +19,11 @@ export function formatStock(qty: number, unit: Unit): string {
   return unit === 'each' ? formatNumber(qty) : formatMeasure(qty, getUnitLabel(unit, qty));
 }
 
+/** `formatStock` with a no-break space, for a caption that may wrap. */
+export function formatUnbrokenStock(qty: number, unit: Unit): string {
+  return formatStock(qty, unit).replace(' ', '\u00a0');
+}
+
 export function formatStockChange(qty: number, unit: Unit): string {
   return `${qty > 0 ? '+' : ''}${formatStock(qty, unit)}`;
 }

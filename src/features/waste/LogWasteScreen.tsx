@@ -8,6 +8,7 @@ import { Banner } from '@/components/Banner';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { Screen } from '@/components/Screen';
 import { Stepper } from '@/components/Stepper';
+import { showErrorToast } from '@/components/toast';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
 import { ItemPicker } from '@/features/inventory/ItemPicker';
 import { ItemsGate } from '@/features/inventory/ItemsGate';
@@ -54,10 +55,15 @@ function WasteForm({ items }: { items: ItemRead[] }) {
   const qty = Math.max(0, parseDecimal(qtyField.value) ?? 0);
   // Once the entry is queued, `item` already has it deducted.
   const isAboveStock = item && !waste.isPending && exceedsStock(item, qty);
-  const submitForm = handleSubmit((values) =>
-    item
-      ? waste.logWaste({ item, values: { ...values, answerId } })
-      : setError('itemId', { message: t('form.itemRequired') }),
+  const submitForm = handleSubmit(
+    (values) =>
+      item
+        ? waste.logWaste({ item, values: { ...values, answerId } })
+        : setError('itemId', { message: t('form.itemRequired') }),
+    (errors) => {
+      // On a small phone the reason's own error is below the visible part of the form.
+      if (errors.reason && !errors.itemId && !errors.qty) showErrorToast(t('form.reasonMissing'));
+    },
   );
 
   return (

@@ -45,6 +45,14 @@ describe('logging waste', () => {
     expect(screen.getByText('£10.00')).toBeOnTheScreen();
   });
 
+  it('says that the reason is missing', async () => {
+    await renderApp({ role: 'staff', path: `/waste/new?itemId=${LEMONS_ID}` });
+
+    await pressControl('Save waste');
+
+    expect(screen.getByText('Choose why it was wasted')).toBeOnTheScreen();
+  });
+
   it('lowers the stock at once while offline', async () => {
     const { setOnline } = await fillForm('staff', '2');
     await setOnline(false);

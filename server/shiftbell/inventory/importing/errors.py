@@ -7,8 +7,8 @@ class UnreadableFileError(InvalidInputError):
 
 class MissingHeaderError(InvalidInputError):
     message = (
-        "We couldn't find an Item column beside another heading we know. Start with a row of "
-        "column headings, such as: Item, Unit, Cost per unit, Par level, Storage area."
+        "We couldn't find the column headings. "
+        "The list needs an Item column and at least one more, such as Unit or Cost per unit."
     )
 
 

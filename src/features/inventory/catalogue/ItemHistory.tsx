@@ -10,6 +10,7 @@ import { CardList } from '@/components/CardList';
 import { EmptyView } from '@/components/EmptyView';
 import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
+import { SectionHeader } from '@/components/SectionHeader';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { getMovementTitle, MOVEMENT_APPEARANCES } from '../movementLabels';
@@ -38,9 +39,13 @@ export function ItemHistory({ itemId, header }: ItemHistoryProps) {
   return (
     <>
       <CardList
-        header={header}
-        sections={[{ title: t('detail.history'), items: movements }]}
-        sectionTitleVariant="heading"
+        header={
+          <>
+            {header}
+            <SectionHeader title={t('detail.history')} />
+          </>
+        }
+        sections={[{ items: movements }]}
         getKey={(movement) => movement.id}
         onRefresh={() => invalidateTopics(['inventory'])}
         pagedQuery={query}

@@ -25,10 +25,8 @@ export function StockChart({ item }: { item: ItemDetail }) {
   const topQty = Math.max(maxQty, par) || 1;
   const getY = createScale([bottomQty, topQty], [HEIGHT - PADDING, PADDING]);
   const steps = quantities.map((qty, index) => `V${getY(qty)} H${index + 1}`).join(' ');
-  const range = t('detail.chartRange', {
-    min: formatStock(minQty, unit),
-    max: formatStock(maxQty, unit),
-  });
+  const [min, max] = [formatStock(minQty, unit), formatStock(maxQty, unit)];
+  const range = min === max ? min : t('detail.chartRange', { min, max });
   const [firstLevel] = stockLevels;
   if (!firstLevel) return null;
 

@@ -13,13 +13,13 @@ import { StatTile } from '@/components/StatTile';
 import { joinDetails } from '@/lib/joinDetails';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
-import { formatStock, formatStockChange } from '../units';
+import { formatStockChange, formatUnbrokenStock } from '../units';
 
 function VarianceRow({ line }: { line: CountLineRead }) {
   const { t } = useTranslation('inventory');
   const { formatCurrency } = useVenueFormat();
-  const counted = formatStock(line.counted, line.unit);
-  const expected = formatStock(line.expected, line.unit);
+  const counted = formatUnbrokenStock(line.counted, line.unit);
+  const expected = formatUnbrokenStock(line.expected, line.unit);
   const rowProps = { title: line.itemName, onPress: () => router.push(`/items/${line.itemId}`) };
   if (line.variance === 0) return <ListRow {...rowProps} value={counted} />;
   return (
@@ -38,30 +38,24 @@ function VarianceList({ count, onRefresh }: { count: CountRead; onRefresh: () =>
   const lines = [...count.lines].sort(
     (left, right) => Math.abs(right.varianceCost) - Math.abs(left.varianceCost),
   );
-  const matchingLines = lines.filter(({ variance }) => variance === 0);
   const direction = count.varianceCost < 0 ? 'less' : 'more';
 
   return (
     <CardList
       header={
-        <View className="flex-row gap-3">
+        <View className="flex-row">
           <StatTile
-            label={t('variance.total')}
+            label={t('variance.total', { count: lines.length })}
             value={formatCurrency(count.varianceCost)}
             caption={t(`variance.${count.varianceCost === 0 ? 'none' : direction}`)}
             captionColor={count.varianceCost < 0 ? 'danger' : undefined}
-          />
-          <StatTile
-            label={t('variance.counted')}
-            value={String(lines.length)}
-            caption={t('variance.matchingCount', { count: matchingLines.length })}
           />
         </View>
       }
       sections={[
         { title: t('variance.short'), items: lines.filter(({ variance }) => variance < 0) },
         { title: t('variance.over'), items: lines.filter(({ variance }) => variance > 0) },
-        { title: t('variance.matching'), items: matchingLines },
+        { title: t('variance.matching'), items: lines.filter(({ variance }) => variance === 0) },
       ]}
       getKey={(line) => line.itemId}
       renderItem={(line) => <VarianceRow line={line} />}

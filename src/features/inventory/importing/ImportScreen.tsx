@@ -42,26 +42,36 @@ function ImportSteps() {
     onSuccess: (file) => file && sendSource({ file }, { dryRun: true }),
   });
 
+  function changeText(typedText: string) {
+    if (request.isError) request.reset();
+    setText(typedText);
+  }
+
   function closePreview() {
     request.reset();
     setPreview(undefined);
   }
 
   if (!preview) {
-    const previewButton = (
-      <Button
-        label={t('import.preview')}
-        isLoading={request.isPending}
-        onPress={() => sendSource({ text }, { dryRun: true })}
-      />
+    const hasText = text.trim() !== '';
+    const footer = (
+      <>
+        <FormError message={request.error?.message} />
+        {hasText && (
+          <Button
+            label={t('import.preview')}
+            isLoading={request.isPending}
+            onPress={() => sendSource({ text }, { dryRun: true })}
+          />
+        )}
+      </>
     );
     return (
-      <Screen title={t('import.title')} footer={text.trim() !== '' && previewButton}>
+      <Screen title={t('import.title')} footer={(hasText || request.isError) && footer}>
         <ImportSourceForm
           fileAction={{ onPress: () => pickFile.mutate(), isLoading: request.isPending }}
-          error={request.error?.message}
           text={text}
-          onChangeText={setText}
+          onChangeText={changeText}
         />
         {discardDialog}
       </Screen>

@@ -2,22 +2,19 @@ import { useTranslation } from 'react-i18next';
 
 import type { ButtonProps } from '@/components/Button';
 import { EmptyView } from '@/components/EmptyView';
-import { FormError } from '@/components/FormFields';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 
 interface ImportSourceFormProps {
   fileAction: Pick<ButtonProps, 'onPress' | 'isLoading'>;
-  error?: string;
   text: string;
   onChangeText: (text: string) => void;
 }
 
-export function ImportSourceForm({ fileAction, error, text, onChangeText }: ImportSourceFormProps) {
+export function ImportSourceForm({ fileAction, text, onChangeText }: ImportSourceFormProps) {
   const { t } = useTranslation('inventory');
   return (
     <>
-      <FormError message={error} />
       <EmptyView
         icon="document-text-outline"
         title={t('import.fileTitle')}

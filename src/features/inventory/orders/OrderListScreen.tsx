@@ -18,7 +18,7 @@ import { ItemsGate } from '../ItemsGate';
 import { QuantityRow } from '../QuantityRow';
 import { getOrderQty, groupItems } from '../stockRules';
 import { TotalFooter } from '../TotalFooter';
-import { formatStock } from '../units';
+import { formatUnbrokenStock } from '../units';
 import { useCanManageStock } from '../useCanManageStock';
 import { formatOrder } from './orderText';
 
@@ -104,8 +104,8 @@ function OrderList({ lowItems }: { lowItems: ItemRead[] }) {
             key={item.id}
             item={item}
             caption={t('order.line', {
-              onHand: formatStock(item.onHand, item.unit),
-              par: formatStock(item.par, item.unit),
+              onHand: formatUnbrokenStock(item.onHand, item.unit),
+              par: formatUnbrokenStock(item.par, item.unit),
             })}
             value={getText(item)}
             error={isInvalid(item) ? t('common:validation.number') : undefined}
