@@ -4,9 +4,12 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID, uuid4
 
+from sqlalchemy import select
+
 from shiftbell.approvals.models import ApprovalKind, ApprovalRequest, ReviewStatus
 from shiftbell.approvals.service import close_request, submit_request
 from shiftbell.core.errors import InvalidFieldError, NotFoundError
+from shiftbell.roster.models import Shift
 from shiftbell.time_clock.errors import InvalidSequenceError, PunchChangedError, WeekApprovedError
 from shiftbell.time_clock.formatting import describe_punches, describe_sequence_error
 from shiftbell.time_clock.models import Punch, PunchSource, PunchType
@@ -62,11 +65,11 @@ async def correct_punches(context: VenueContext, body: PunchCorrection) -> list[
     if can_correct_punches(context, member):
         await apply_punches(context, timeline, edits)
         return edits
-    validate_changes(context, timeline, edits)
+    changes = validate_changes(context, timeline, edits)
     request = ApprovalRequest(
         kind=ApprovalKind.PUNCH_CORRECTION,
         member_id=member.id,
-        department_id=next(iter(member.department_ids), None),
+        department_id=await find_reviewing_department_id(context, member, changes),
         subject_id=edits[0].id,
         work_date=edits[0].work_date,
         summary=describe_punches(edits, context.venue.zone, originals),
@@ -75,6 +78,19 @@ async def correct_punches(context: VenueContext, body: PunchCorrection) -> list[
     await submit_request(context, request)
     add_pending_punches(context, request, edits)
     return edits
+
+
+async def find_reviewing_department_id(
+    context: VenueContext, member: Member, changes: SessionChanges
+) -> UUID | None:
+    """Return the corrected shift's department if `member` is in it, or else their first one."""
+    shift_ids = [session.shift_id for session in [*changes.new_sessions, *changes.old_sessions]]
+    shift_department_id = await context.session.scalar(
+        select(Shift.department_id)
+        .where(Shift.id.in_(shift_ids), Shift.department_id.in_(member.department_ids))
+        .order_by(Shift.start)
+    )
+    return shift_department_id or next(iter(member.department_ids), None)
 
 
 def build_edit(

@@ -174,3 +174,15 @@ async def test_supervisor_decides_a_correction(
     await driver.post_decision(is_approved=is_approved, client=venue.supervisor)
 
     assert (await driver.get_timesheet())["hours"] == expected_hours
+
+
+async def test_correction_request_goes_to_the_department_of_the_shift(driver, venue):
+    bar_id = await venue.add_department("Bar")
+    cook = await venue.add_member(department_ids=[bar_id, venue.department_id])
+    await driver.add_shift("09:00", "17:00", client=cook)
+    _, clock_out = await driver.record_session("09:00", "17:00", client=cook)
+    await driver.correct_punches(build_replacement(clock_out, "16:00"), client=cook, member=cook)
+
+    response = await driver.post_decision(client=venue.supervisor)
+
+    assert response.status_code == 200
