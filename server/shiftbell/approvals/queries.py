@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import Select, or_, select
+from sqlalchemy import Select, bindparam, or_, select
 
 from shiftbell.approvals.models import ApprovalRequest, ReviewStatus
 from shiftbell.approvals.schemas import ApprovalRequestRead
@@ -11,6 +11,15 @@ from shiftbell.core.pagination import Page, fetch_page
 from shiftbell.notifications.inbox import NAME_PLACEHOLDER
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.members import get_member_names
+
+PENDING_REQUESTS_STATEMENT = (
+    select(ApprovalRequest)
+    .where(
+        ApprovalRequest.venue_id == bindparam("venue_id"),
+        ApprovalRequest.status == ReviewStatus.PENDING,
+    )
+    .order_by(ApprovalRequest.created_at)
+)
 
 
 def select_visible_requests(context: VenueContext) -> Select[ApprovalRequest]:
@@ -31,6 +40,14 @@ async def list_pending_requests(context: VenueContext) -> list[ApprovalRequestRe
         .order_by(ApprovalRequest.created_at)
     )
     return await describe_requests(context, requests.all())
+
+
+async def list_decidable_requests(context: VenueContext) -> list[ApprovalRequestRead]:
+    parameters = {"venue_id": context.venue.id}
+    requests = await context.session.scalars(PENDING_REQUESTS_STATEMENT, parameters)
+    return await describe_requests(
+        context, [request for request in requests if can_decide(context, request)]
+    )
 
 
 async def list_closed_requests(

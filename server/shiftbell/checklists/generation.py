@@ -1,11 +1,11 @@
 """Creating runs from templates, and keeping future runs in step with an edited template."""
 
 from collections.abc import Sequence
-from datetime import date, datetime, time, timedelta
+from datetime import datetime, time, timedelta
 from itertools import product, zip_longest
 from typing import Any
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import and_, bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 
 from shiftbell.checklists.models import ChecklistRun, ChecklistTemplate
@@ -16,20 +16,22 @@ from shiftbell.core.local_time import ONE_DAY, get_local_date, list_dates
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import Venue
 
-
-def build_generation_condition(tomorrow: date) -> ColumnElement[bool]:
-    return and_(ChecklistTemplate.active, ChecklistTemplate.generated_through < tomorrow)
+IS_GENERATION_DUE = and_(
+    ChecklistTemplate.active, ChecklistTemplate.generated_through < bindparam("tomorrow")
+)
+DUE_TEMPLATES_STATEMENT = (
+    select(ChecklistTemplate)
+    .where(ChecklistTemplate.venue_id == bindparam("venue_id"), IS_GENERATION_DUE)
+    .order_by(ChecklistTemplate.id)
+    .with_for_update(key_share=True)
+)
 
 
 async def generate_runs(context: Context, venue: Venue) -> None:
     """Create the runs that `venue` lacks, through its local tomorrow. Idempotent."""
     tomorrow = get_local_date(context.now, venue.zone) + ONE_DAY
-    templates = await context.session.scalars(
-        select(ChecklistTemplate)
-        .where(ChecklistTemplate.venue_id == venue.id, build_generation_condition(tomorrow))
-        .order_by(ChecklistTemplate.id)
-        .with_for_update(key_share=True)
-    )
+    parameters = {"venue_id": venue.id, "tomorrow": tomorrow}
+    templates = await context.session.scalars(DUE_TEMPLATES_STATEMENT, parameters)
     occurrences: list[Occurrence] = []
     for template in templates:
         start_date = template.generated_through + ONE_DAY

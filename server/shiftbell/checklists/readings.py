@@ -1,9 +1,10 @@
 """Answers to number items, across runs."""
 
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, literal_column, select
+from sqlalchemy import bindparam, func, literal_column, select
 from sqlalchemy.dialects.postgresql import JSONB
 
 from shiftbell.checklists.items import ChecklistItem, find_item
@@ -21,16 +22,27 @@ ANSWERED_ITEM = func.jsonb_path_query_first(
     func.jsonb_build_object("id", ChecklistAnswer.item_id),
     type_=JSONB,
 )
+READINGS_STATEMENT = (
+    select(ChecklistAnswer, ChecklistRun.name, ANSWERED_ITEM, Member.display_name)
+    .join(ChecklistRun, ChecklistRun.id == ChecklistAnswer.run_id)
+    .join(Member, Member.id == ChecklistAnswer.member_id)
+    .where(ChecklistAnswer.venue_id == bindparam("venue_id"))
+    .order_by(ChecklistAnswer.effective_at, ChecklistAnswer.arrival_index)
+)
+OUT_OF_RANGE_STATEMENT = READINGS_STATEMENT.where(
+    ChecklistAnswer.out_of_range, ChecklistAnswer.effective_at >= bindparam("since")
+)
 
 
 async def list_out_of_range_readings(
     context: VenueContext, *, since: datetime
 ) -> list[ChecklistReading]:
     """Return the out-of-range readings that the caller oversees, from `since` on, newest first."""
-    conditions = [ChecklistAnswer.out_of_range.expression, ChecklistAnswer.effective_at >= since]
+    statement = OUT_OF_RANGE_STATEMENT
     if not context.is_manager:
-        conditions.append(ChecklistRun.department_id.in_(context.member.department_ids))
-    return (await list_readings(context, *conditions))[::-1]
+        statement = statement.where(ChecklistRun.department_id.in_(context.member.department_ids))
+    rows = await context.session.execute(statement, {"venue_id": context.venue.id, "since": since})
+    return [describe_reading(*row) for row in reversed(rows.all())]
 
 
 async def list_item_readings(
@@ -38,38 +50,24 @@ async def list_item_readings(
 ) -> list[ChecklistReading]:
     """Return every reading of one item, replaced ones included, oldest first."""
     template = await context.get_record(ChecklistTemplate, template_id)
-    readings = await list_readings(
-        context,
+    statement = READINGS_STATEMENT.where(
         ChecklistRun.template_id == template_id,
         ChecklistRun.date.between(date_range.start_date, date_range.end_date),
         ChecklistAnswer.item_id == item_id,
         ChecklistAnswer.number.is_not(None),
     )
+    rows = await context.session.execute(statement, {"venue_id": context.venue.id})
+    readings = [describe_reading(*row) for row in rows]
     # An item that was since removed from the template still has its readings.
     if not readings and find_item(template.items, item_id) is None:
         raise NotFoundError
     return readings
 
 
-async def list_readings(
-    context: VenueContext, *conditions: ColumnElement[bool]
-) -> list[ChecklistReading]:
-    rows = await context.session.execute(
-        select(ChecklistAnswer, ChecklistRun.name, ANSWERED_ITEM, Member.display_name)
-        .join(ChecklistRun, ChecklistRun.id == ChecklistAnswer.run_id)
-        .join(Member, Member.id == ChecklistAnswer.member_id)
-        .where(ChecklistAnswer.venue_id == context.venue.id, *conditions)
-        .order_by(ChecklistAnswer.effective_at, ChecklistAnswer.arrival_index)
-    )
-    return [
-        describe_reading(answer, run_name, ChecklistItem.model_validate(item), member_name)
-        for answer, run_name, item, member_name in rows
-    ]
-
-
 def describe_reading(
-    answer: ChecklistAnswer, run_name: str, item: ChecklistItem, member_name: str
+    answer: ChecklistAnswer, run_name: str, stored_item: dict[str, Any], member_name: str
 ) -> ChecklistReading:
+    item = ChecklistItem.model_validate(stored_item)
     return ChecklistReading(
         id=answer.id,
         run_id=answer.run_id,

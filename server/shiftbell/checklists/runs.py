@@ -3,7 +3,7 @@
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import Select, and_, func, or_, select
+from sqlalchemy import bindparam, func, or_, select
 from sqlalchemy.orm import defer
 
 from shiftbell.checklists.errors import NotAssignedError, NotOnDemandError, RunWithdrawnError
@@ -26,42 +26,53 @@ from shiftbell.venues.models import Member
 
 ON_DEMAND_DURATION = timedelta(hours=2)
 
+RUNS_STATEMENT = (
+    select(ChecklistRun)
+    .where(
+        ChecklistRun.venue_id == bindparam("venue_id"),
+        ChecklistRun.date.between(bindparam("start_date"), bindparam("date")),
+        or_(ChecklistRun.date == bindparam("date"), ChecklistRun.completed_at.is_(None)),
+        ~ChecklistRun.is_withdrawn,
+    )
+    .order_by(ChecklistRun.due_at, ChecklistRun.name, ChecklistRun.id)
+)
+SUMMARIES_STATEMENT = (
+    RUNS_STATEMENT.options(defer(ChecklistRun.items))
+    .add_columns(Member.display_name)
+    .outerjoin(Member, Member.id == ChecklistRun.completed_by)
+)
+
 
 def require_assignment(context: VenueContext, department_id: UUID) -> None:
     if not context.is_supervisor_or_above and department_id not in context.member.department_ids:
         raise NotAssignedError
 
 
-def select_runs_of_date(context: VenueContext, local_date: date) -> Select[ChecklistRun]:
-    """Select the caller's runs of `local_date`. Today also has yesterday's unfinished runs."""
-    is_listed = ChecklistRun.date == local_date
-    if local_date == context.today:
-        is_yesterday = ChecklistRun.date == local_date - ONE_DAY
-        is_listed = or_(is_listed, and_(is_yesterday, ChecklistRun.completed_at.is_(None)))
-    statement = select(ChecklistRun).where(
-        ChecklistRun.venue_id == context.venue.id, is_listed, ~ChecklistRun.is_withdrawn
-    )
-    if not context.is_supervisor_or_above:
-        statement = statement.where(ChecklistRun.department_id.in_(context.member.department_ids))
-    return statement.order_by(ChecklistRun.due_at, ChecklistRun.name, ChecklistRun.id)
+def build_date_parameters(context: VenueContext, local_date: date) -> dict[str, UUID | date]:
+    """Return the parameters of `RUNS_STATEMENT`. Today also has yesterday's unfinished runs."""
+    start_date = local_date - ONE_DAY if local_date == context.today else local_date
+    return {"venue_id": context.venue.id, "start_date": start_date, "date": local_date}
 
 
 async def list_runs(context: VenueContext, local_date: date) -> list[ChecklistRunRead]:
     await generate_runs(context, context.venue)
-    runs = await context.session.scalars(select_runs_of_date(context, local_date))
+    statement = RUNS_STATEMENT
+    if not context.is_supervisor_or_above:
+        statement = statement.where(ChecklistRun.department_id.in_(context.member.department_ids))
+    runs = await context.session.scalars(statement, build_date_parameters(context, local_date))
     return await describe_runs(context, runs.all())
 
 
-async def list_run_summaries(context: VenueContext, local_date: date) -> list[ChecklistRunSummary]:
-    """Return the same runs as `list_runs` in two queries, reading neither items nor answers."""
+async def list_supervised_runs(context: VenueContext) -> list[ChecklistRunSummary]:
+    """Return today's runs that the caller oversees, reading neither items nor answers."""
     await generate_runs(context, context.venue)
-    rows = await context.session.execute(
-        select_runs_of_date(context, local_date)
-        .options(defer(ChecklistRun.items))
-        .add_columns(Member.display_name)
-        .outerjoin(Member, Member.id == ChecklistRun.completed_by)
-    )
-    return [summarize_run(context, run, completed_by_name) for run, completed_by_name in rows]
+    parameters = build_date_parameters(context, context.today)
+    rows = await context.session.execute(SUMMARIES_STATEMENT, parameters)
+    return [
+        summarize_run(context, run, completed_by_name)
+        for run, completed_by_name in rows
+        if context.can_supervise(run.department_id)
+    ]
 
 
 async def open_run(context: VenueContext, run_id: UUID) -> ChecklistRun:

@@ -3,7 +3,7 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 
-from shiftbell.checklists.generation import build_generation_condition, generate_runs
+from shiftbell.checklists.generation import IS_GENERATION_DUE, generate_runs
 from shiftbell.checklists.models import ChecklistRun, ChecklistTemplate
 from shiftbell.checklists.notifications import notify_overdue
 from shiftbell.core.context import Context
@@ -20,10 +20,9 @@ async def generate_due_runs(context: Context) -> None:
     """Generate runs for each venue whose local midnight has passed since its last generation."""
     for timezone in await context.session.scalars(select(Venue.timezone).distinct()):
         tomorrow = get_local_date(context.now, ZoneInfo(timezone)) + ONE_DAY
-        venue_ids = select(ChecklistTemplate.venue_id).where(build_generation_condition(tomorrow))
-        for venue in await context.session.scalars(
-            select(Venue).where(Venue.timezone == timezone, Venue.id.in_(venue_ids))
-        ):
+        venue_ids = select(ChecklistTemplate.venue_id).where(IS_GENERATION_DUE)
+        statement = select(Venue).where(Venue.timezone == timezone, Venue.id.in_(venue_ids))
+        for venue in await context.session.scalars(statement, {"tomorrow": tomorrow}):
             await generate_runs(context, venue)
 
 

@@ -1,9 +1,9 @@
 from datetime import timedelta
 
-from shiftbell.approvals.queries import list_pending_requests
+from shiftbell.approvals.queries import list_decidable_requests
 from shiftbell.checklists.readings import list_out_of_range_readings
 from shiftbell.checklists.run_schemas import ChecklistRunStatus, ChecklistRunSummary
-from shiftbell.checklists.runs import list_run_summaries
+from shiftbell.checklists.runs import list_supervised_runs
 from shiftbell.dashboard.labour import get_labour
 from shiftbell.dashboard.metrics import get_metrics
 from shiftbell.dashboard.schemas import (
@@ -50,11 +50,7 @@ async def get_overview(context: VenueContext) -> Overview:
         for session in await list_open_sessions(context, context.venue.id)
         if scope.includes_work(session.member_id, session.department_id)
     ]
-    runs = [
-        run
-        for run in await list_run_summaries(context, context.today)
-        if context.can_supervise(run.department_id)
-    ]
+    runs = await list_supervised_runs(context)
     readings = await list_out_of_range_readings(
         context, since=context.now - READING_ATTENTION_PERIOD
     )
@@ -68,9 +64,7 @@ async def get_overview(context: VenueContext) -> Overview:
             out_of_range_readings=readings,
             overdue_runs=[run for run in runs if run.status is ChecklistRunStatus.OVERDUE],
             late_shifts=list_late_shifts(shifts, context.now),
-            requests=[
-                request for request in await list_pending_requests(context) if request.can_decide
-            ],
+            requests=await list_decidable_requests(context),
             missing_clock_outs=[
                 session for session in open_sessions if session.is_missing_clock_out
             ],

@@ -11,7 +11,10 @@ from shiftbell.venues.models import Member
 
 
 def select_visible_posts(context: VenueContext) -> Select[Post]:
-    statement = select(Post).where(Post.venue_id == context.venue.id)
+    return filter_visible_posts(context, select(Post).where(Post.venue_id == context.venue.id))
+
+
+def filter_visible_posts(context: VenueContext, statement: Select[Post]) -> Select[Post]:
     if context.is_manager:
         return statement
     return statement.where(

@@ -3,13 +3,18 @@
 from collections.abc import Sequence
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, Select, and_, exists, func, or_, select
+from sqlalchemy import ColumnElement, Select, and_, bindparam, exists, func, or_, select
 from sqlalchemy.orm import aliased
 
 from shiftbell.core.errors import NotFoundError
 from shiftbell.core.pagination import Page, fetch_page
 from shiftbell.posts.models import Post, PostComment, PostKind, PostReadReceipt
-from shiftbell.posts.permissions import can_delete, can_manage, select_visible_posts
+from shiftbell.posts.permissions import (
+    can_delete,
+    can_manage,
+    filter_visible_posts,
+    select_visible_posts,
+)
 from shiftbell.posts.schemas import PostRead
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import Department, Member
@@ -18,6 +23,10 @@ UNREAD_DURATION = timedelta(days=14)
 HANDOVER_DURATION = timedelta(hours=24)
 
 IS_OPEN_FAULT = and_(Post.kind == PostKind.FAULT, Post.fixed_at.is_(None))
+POST_ORDER = (Post.is_pinned.desc(), Post.created_at.desc())
+OPEN_FAULTS_STATEMENT = (
+    select(Post).where(Post.venue_id == bindparam("venue_id"), IS_OPEN_FAULT).order_by(*POST_ORDER)
+)
 
 
 def build_unread_condition(context: VenueContext) -> ColumnElement[bool]:
@@ -51,7 +60,9 @@ async def list_featured_posts(context: VenueContext) -> list[PostRead]:
 
 
 async def list_open_faults(context: VenueContext) -> list[PostRead]:
-    return await fetch_posts(context, select_visible_posts(context).where(IS_OPEN_FAULT))
+    statement = filter_visible_posts(context, OPEN_FAULTS_STATEMENT)
+    posts = await context.session.scalars(statement, {"venue_id": context.venue.id})
+    return await describe_posts(context, posts.all())
 
 
 async def list_unread_posts(context: VenueContext) -> list[PostRead]:
@@ -87,9 +98,7 @@ async def list_handover_notes(context: VenueContext) -> list[PostRead]:
 
 
 async def fetch_posts(context: VenueContext, statement: Select[Post]) -> list[PostRead]:
-    posts = await context.session.scalars(
-        statement.order_by(Post.is_pinned.desc(), Post.created_at.desc())
-    )
+    posts = await context.session.scalars(statement.order_by(*POST_ORDER))
     return await describe_posts(context, posts.all())
 
 

@@ -1,8 +1,7 @@
-from datetime import date
 
 import pytest
 
-from shiftbell.checklists.runs import list_run_summaries
+from shiftbell.checklists.runs import list_supervised_runs
 from tests.checklists.helpers import (
     add_run,
     add_template,
@@ -121,7 +120,7 @@ async def test_summaries_take_two_queries(venue, open_member_context, record_que
 
     async with open_member_context(venue.manager) as context:
         with record_queries() as queries:
-            summaries = await list_run_summaries(context, date(2027, 1, 12))
+            summaries = await list_supervised_runs(context)
 
     assert [summary.completed_by_name for summary in summaries] == ["Sam Staff", None]
     assert len(queries) == 2
