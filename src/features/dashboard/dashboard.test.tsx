@@ -49,7 +49,7 @@ describe('manager Home', () => {
       },
     });
 
-    expect(await screen.findByText('Milk, Lemons, 2 more')).toBeOnTheScreen();
+    expect(await screen.findByText('Milk, Lemons +2')).toBeOnTheScreen();
   });
 
   it.each([

@@ -4,7 +4,9 @@ import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { Badge } from '@/components/Badge';
+import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
+import { useIsCompactHeight } from '@/components/useIsCompactHeight';
 import { formatMinutes, formatTimer } from '@/lib/dateFormat';
 import { getMinutesBetween } from '@/lib/dates';
 import { useColorTokens } from '@/theme/useColorTokens';
@@ -14,11 +16,10 @@ import { STATE_TONES } from './punchStyles';
 import { RunningTimer } from './RunningTimer';
 import type { Clock } from './useClock';
 
-export const DIAL_SIZE = 248;
+const REGULAR_SIZE = 248;
+/** Leaves room for the latest punch on a short screen. */
+const COMPACT_SIZE = 180;
 const STROKE_WIDTH = 12;
-const CENTER = DIAL_SIZE / 2;
-const RADIUS = CENTER - STROKE_WIDTH / 2;
-const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 /** A full ring when no shift is rostered. */
 const UNSCHEDULED_MINUTES = 8 * 60;
 
@@ -40,27 +41,43 @@ function useCaption({ session, state, nowMs }: Clock): string {
   return minutes >= 1 ? t('dial.workedWithBreak', { duration }) : t('dial.worked');
 }
 
+function useDialSize(): number {
+  return useIsCompactHeight() ? COMPACT_SIZE : REGULAR_SIZE;
+}
+
+export function ClockDialSkeleton() {
+  const size = useDialSize();
+  return (
+    <View className="my-1 items-center">
+      <Skeleton height={size} width={size} radius={size / 2} />
+    </View>
+  );
+}
+
 export function ClockDial({ clock }: { clock: Clock }) {
   const { t } = useTranslation('time_clock');
   const colors = useColorTokens();
   const caption = useCaption(clock);
   const { session, state } = clock;
-  const ring = { cx: CENTER, cy: CENTER, r: RADIUS, strokeWidth: STROKE_WIDTH, fill: 'none' };
+  const size = useDialSize();
+  const radius = (size - STROKE_WIDTH) / 2;
+  const circumference = 2 * Math.PI * radius;
+  const ring = { cx: size / 2, cy: size / 2, r: radius, strokeWidth: STROKE_WIDTH, fill: 'none' };
 
   return (
     <View
       className="my-1 items-center justify-center gap-1 self-center px-7"
-      style={{ width: DIAL_SIZE, height: DIAL_SIZE }}
+      style={{ width: size, height: size }}
     >
       <View aria-hidden className="absolute inset-0 -rotate-90">
-        <Svg width={DIAL_SIZE} height={DIAL_SIZE}>
+        <Svg width={size} height={size}>
           <Circle {...ring} stroke={colors.border} />
           {session && (
             <Circle
               {...ring}
               stroke={state === 'on_break' ? colors.warningFill : colors.success}
               strokeLinecap="round"
-              strokeDasharray={[CIRCUMFERENCE * getProgress(clock), CIRCUMFERENCE]}
+              strokeDasharray={[circumference * getProgress(clock), circumference]}
             />
           )}
         </Svg>
@@ -68,7 +85,7 @@ export function ClockDial({ clock }: { clock: Clock }) {
       <Badge label={t(`states.${state}`)} tone={STATE_TONES[state]} />
       <Text
         role="timer"
-        variant="display"
+        variant={size === COMPACT_SIZE ? 'figure' : 'display'}
         color={session ? 'text' : 'textMuted'}
         isTabular
         numberOfLines={1}

@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 import type { UpcomingShift } from '@/api/generated';
 import { Banner } from '@/components/Banner';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { FormSheet } from '@/components/FormSheet';
+import { Text } from '@/components/Text';
 import { formatMinutes } from '@/lib/dateFormat';
 import { getMinutesBetween } from '@/lib/dates';
 import { useNow } from '@/lib/useNow';
@@ -19,13 +21,14 @@ import type { PunchActions } from './usePunchButtons';
 /** This long after the rostered end, the member has probably forgotten to clock out. */
 const OVERRUN_WARNING_MINUTES = 2 * 60;
 
-interface ClockOutDialogProps {
+interface ClockOutSheetProps {
   session: ClockSession;
   shift: UpcomingShift | undefined;
   actions: PunchActions;
 }
 
-function ClockOutDialog({ session, shift, actions }: ClockOutDialogProps) {
+/** A sheet keeps its button in view, however long the reminders are. */
+function ClockOutSheet({ session, shift, actions }: ClockOutSheetProps) {
   const { t } = useTranslation('time_clock');
   const { formatTime } = useVenueFormat();
   const { ClockOutReminders } = use(ClockSlotsContext);
@@ -35,22 +38,23 @@ function ClockOutDialog({ session, shift, actions }: ClockOutDialogProps) {
   const isFocused = useIsFocused();
   const isOnBreak = session.lastPunch.type === 'break_start';
   return (
-    <ConfirmDialog
+    <FormSheet
       isVisible={isFocused}
       title={t('clockOut.title')}
-      message={t(isOnBreak ? 'clockOut.messageOnBreak' : 'clockOut.message', {
-        duration: formatMinutes(workedMs / millisecondsInMinute),
-        time: formatTime(session.clockIn.effectiveAt),
-      })}
-      confirmLabel={t('actions.out')}
-      onConfirm={actions.confirmClockOut}
-      onCancel={actions.closeDialog}
+      submit={{ label: t('actions.out'), onPress: actions.confirmClockOut }}
+      onClose={actions.closeDialog}
     >
+      <Text>
+        {t(isOnBreak ? 'clockOut.messageOnBreak' : 'clockOut.message', {
+          duration: formatMinutes(workedMs / millisecondsInMinute),
+          time: formatTime(session.clockIn.effectiveAt),
+        })}
+      </Text>
       {shift && getMinutesBetween(shift.end, nowMs) >= OVERRUN_WARNING_MINUTES && (
         <Banner isInline message={t('clockOut.overrun', { time: formatTime(shift.end) })} />
       )}
       {ClockOutReminders && <ClockOutReminders />}
-    </ConfirmDialog>
+    </FormSheet>
   );
 }
 
@@ -70,7 +74,7 @@ export function NotClockedInDialog({ actions }: { actions: PunchActions }) {
 
 export function ClockOutDialogs({ clock, actions }: { clock: Clock; actions: PunchActions }) {
   if (actions.dialog === 'clockOut' && clock.session) {
-    return <ClockOutDialog session={clock.session} shift={clock.shift} actions={actions} />;
+    return <ClockOutSheet session={clock.session} shift={clock.shift} actions={actions} />;
   }
   return <NotClockedInDialog actions={actions} />;
 }

@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
-import { ListSkeleton, Skeleton } from '@/components/Skeleton';
+import { ListSkeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { TextLink } from '@/components/TextLink';
 import { joinDetails } from '@/lib/joinDetails';
@@ -16,7 +16,7 @@ import { formatHours } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { ClockButtonGrid } from './ClockButtonGrid';
-import { ClockDial, DIAL_SIZE } from './ClockDial';
+import { ClockDial, ClockDialSkeleton } from './ClockDial';
 import { ClockNotices } from './ClockNotices';
 import { ClockOutDialogs } from './ClockOutDialogs';
 import { ClockSlotsContext } from './clockSlots';
@@ -101,9 +101,7 @@ export function ClockScreen() {
     >
       {clock.isLoading ? (
         <>
-          <View className="items-center">
-            <Skeleton height={DIAL_SIZE} width={DIAL_SIZE} radius={DIAL_SIZE / 2} />
-          </View>
+          <ClockDialSkeleton />
           <ListSkeleton rowCount={2} />
         </>
       ) : (

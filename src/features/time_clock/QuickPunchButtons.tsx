@@ -49,7 +49,7 @@ export function QuickPunchButtons({
       if (type !== 'out') setGuardedType(type);
       punchActions.pressButton(type);
     },
-    // The dialog's button can lie over Clock In, which appears as the dialog closes.
+    // The confirmation's button can lie over Clock In, which appears as it closes.
     confirmClockOut() {
       setGuardedType('out');
       punchActions.confirmClockOut();
