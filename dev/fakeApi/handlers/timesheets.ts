@@ -90,6 +90,7 @@ export function createTimesheetsHandlers(state: FakeState): Handlers<'timesheets
         sessions.length > 0 &&
         !approvedIds.has(id) &&
         [...flags].every((flag) => flag === 'edited'),
+      workSessionCount: workSessions.length,
       workSessions,
       punches: punches.map((punch) => ({
         ...punch,

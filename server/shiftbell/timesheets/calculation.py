@@ -1,5 +1,6 @@
 """Hours, overtime, cost and flags of one member's week. No function here reads the database."""
 
+from collections.abc import Sequence
 from datetime import date, datetime, timedelta
 from decimal import Decimal
 from uuid import UUID, uuid5
@@ -7,13 +8,14 @@ from uuid import UUID, uuid5
 from shiftbell.core.local_time import get_week_end, list_dates
 from shiftbell.core.money import round_hours, round_money
 from shiftbell.time_clock.sequence import has_timed_out
-from shiftbell.timesheets.records import MemberRow, PayTerms, SessionRow, TimesheetRecords
+from shiftbell.timesheets.records import MemberRow, PayTerms, TimesheetRecords
 from shiftbell.timesheets.schemas import (
     TimesheetFlag,
     TimesheetStatus,
     TimesheetWeek,
     WorkSessionRead,
 )
+from shiftbell.timesheets.sessions import DetailedSessionRow, SessionRow
 from shiftbell.venues.context import VenueContext
 
 ZERO = Decimal("0.00")
@@ -37,20 +39,18 @@ class WeekCalculator:
         self.currency = context.venue.currency
         self.overtime_threshold_hours = context.venue.overtime_threshold_hours
 
-    def build_timesheet(self, member: MemberRow) -> TimesheetWeek:
-        member_week = (member.id, self.week_start)
-        is_approved = member_week in self.records.approved_terms_by_week
+    def build_timesheet(self, member: MemberRow, sessions: Sequence[SessionRow]) -> TimesheetWeek:
+        is_approved = self.is_approved(member.id)
         terms = self.get_pay_terms(member.id)
-        sessions = self.build_sessions(self.records.sessions_by_week.get(member_week, []), terms)
 
         flags: set[TimesheetFlag] = set()
-        hours, overtime_hours, cost, break_minutes = ZERO, ZERO, Decimal(0), 0
+        hours, cost, break_minutes = ZERO, Decimal(0), 0
         for session in sessions:
-            flags.update(session.flags)
+            flags.update(list_session_flags(session, self.now))
             hours += session.hours or ZERO
-            overtime_hours += session.overtime_hours
-            cost += session.cost or 0
+            cost += self.compute_cost(session, terms) or 0
             break_minutes += session.break_minutes
+        overtime_hours = compute_overtime_hours(hours, terms)
         if any(day in self.dates for day in member.pending_dates):
             flags.add(TimesheetFlag.PENDING_REQUEST)
         if sessions and not terms.hourly_rates and self.is_manager:
@@ -71,7 +71,7 @@ class WeekCalculator:
             cost=cost if terms.hourly_rates else None,
             flags=sorted(flags, key=FLAGS_BY_URGENCY.index),
             is_ready_to_approve=is_complete and not is_approved,
-            work_sessions=sessions,
+            work_session_count=len(sessions),
         )
 
     def get_pay_terms(self, member_id: UUID) -> PayTerms:
@@ -83,58 +83,66 @@ class WeekCalculator:
         rates = rate_history.list_rates(member_id, self.dates) if rate_history else []
         return PayTerms(rates, self.overtime_threshold_hours)
 
-    def build_sessions(self, rows: list[SessionRow], terms: PayTerms) -> list[WorkSessionRead]:
-        rates, threshold_hours = terms
-        sessions = []
+    def is_approved(self, member_id: UUID) -> bool:
+        return (member_id, self.week_start) in self.records.approved_terms_by_week
+
+    def get_rate(self, session: SessionRow, terms: PayTerms) -> Decimal | None:
+        rates = terms.hourly_rates
+        return rates[self.dates.index(session.work_date)] if rates else None
+
+    def compute_cost(self, session: SessionRow, terms: PayTerms) -> Decimal | None:
+        rate = self.get_rate(session, terms)
+        if rate is None or session.hours is None:
+            return None
+        return round_money(session.hours * rate, self.currency)
+
+    def describe_sessions(
+        self, member_id: UUID, sessions: Sequence[DetailedSessionRow]
+    ) -> list[WorkSessionRead]:
+        """`sessions` are in sequence, so overtime falls on the last hours of the week."""
+        terms = self.get_pay_terms(member_id)
+        descriptions = []
         cumulative_hours = ZERO
-        for row in rows:
-            hours = row.hours or ZERO
+        for session in sessions:
+            hours = session.hours or ZERO
             cumulative_hours += hours
-            rate = rates[self.dates.index(row.work_date)] if rates else None
-            cost = None
-            if rate is not None and row.hours is not None:
-                cost = round_money(hours * rate, self.currency)
-            sessions.append(
+            descriptions.append(
                 WorkSessionRead(
-                    id=row.id,
-                    work_date=row.work_date,
-                    clock_in_at=row.clock_in_at,
-                    clock_out_at=row.clock_out_at,
-                    break_minutes=row.break_minutes,
-                    hours=row.hours,
-                    overtime_hours=compute_overtime_hours(hours, cumulative_hours, threshold_hours),
-                    hourly_rate=rate,
-                    cost=cost,
-                    shift_start=row.shift_start,
-                    shift_end=row.shift_end,
-                    department_id=row.department_id,
-                    edit_reason=row.edit_reason,
-                    flags=list_session_flags(row, self.now),
+                    id=session.id,
+                    work_date=session.work_date,
+                    clock_in_at=session.clock_in_at,
+                    clock_out_at=session.clock_out_at,
+                    break_minutes=session.break_minutes,
+                    hours=session.hours,
+                    overtime_hours=min(hours, compute_overtime_hours(cumulative_hours, terms)),
+                    hourly_rate=self.get_rate(session, terms),
+                    cost=self.compute_cost(session, terms),
+                    shift_start=session.shift_start,
+                    shift_end=session.shift_end,
+                    department_id=session.department_id,
+                    edit_reason=session.edit_reason,
+                    flags=list_session_flags(session, self.now),
                 )
             )
-        return sessions
+        return descriptions
 
 
-def compute_overtime_hours(
-    session_hours: Decimal, cumulative_hours: Decimal, threshold_hours: Decimal | None
-) -> Decimal:
-    """Return the part of `session_hours` past the threshold. `cumulative_hours` includes them."""
-    if threshold_hours is None or cumulative_hours <= threshold_hours:
-        return ZERO
-    return min(session_hours, cumulative_hours - threshold_hours)
+def compute_overtime_hours(week_hours: Decimal, terms: PayTerms) -> Decimal:
+    threshold_hours = terms.overtime_threshold_hours
+    return ZERO if threshold_hours is None else max(week_hours - threshold_hours, ZERO)
 
 
-def list_session_flags(row: SessionRow, now: datetime) -> list[TimesheetFlag]:
+def list_session_flags(session: SessionRow, now: datetime) -> list[TimesheetFlag]:
     flags = []
-    if row.clock_out_at is None:
-        is_missing = has_timed_out(row.clock_in_at, now)
+    if session.open_since:
+        is_missing = has_timed_out(session.open_since, now)
         flags.append(TimesheetFlag.MISSING_CLOCK_OUT if is_missing else TimesheetFlag.ON_SHIFT)
-    if row.is_awaiting_override:
+    if session.is_awaiting_override:
         flags.append(TimesheetFlag.PENDING_REQUEST)
-    if row.shift_start is None:
+    if not session.is_scheduled:
         flags.append(TimesheetFlag.UNSCHEDULED)
-    if row.edit_reason:
+    if session.is_edited:
         flags.append(TimesheetFlag.EDITED)
-    if row.is_synced_late:
+    if session.is_synced_late:
         flags.append(TimesheetFlag.SYNCED_LATE)
     return flags

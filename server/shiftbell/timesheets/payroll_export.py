@@ -13,14 +13,14 @@ from shiftbell.core.formatting import format_time
 from shiftbell.core.local_time import get_week_start, list_dates
 from shiftbell.core.money import round_money
 from shiftbell.timesheets.calculation import ZERO, WeekCalculator
-from shiftbell.timesheets.records import MemberRow, TimesheetRecords, load_records
+from shiftbell.timesheets.records import TimesheetRecords, load_records
 from shiftbell.timesheets.schemas import (
     ExportGrouping,
     TimesheetExportQuery,
     TimesheetFlag,
-    TimesheetStatus,
     WorkSessionRead,
 )
+from shiftbell.timesheets.sessions import SessionsByWeek, load_detailed_sessions
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import Department
 
@@ -41,11 +41,12 @@ CsvRow = dict[str, CsvValue]
 
 class ExportedSession(NamedTuple):
     session: WorkSessionRead
-    week_status: TimesheetStatus
+    is_approved: bool
 
 
 async def export_payroll(context: VenueContext, query: TimesheetExportQuery) -> bytes:
     records = await load_records(context, query.start_date, query.end_date)
+    sessions_by_week = await load_detailed_sessions(context, query.start_date, query.end_date)
     departments = await context.session.execute(
         select(Department.id, Department.name).where(Department.venue_id == context.venue.id)
     )
@@ -58,7 +59,7 @@ async def export_payroll(context: VenueContext, query: TimesheetExportQuery) -> 
         *(PAY_COLUMNS if context.is_manager else []),
         *["Status", "Edit reason"],
     ]
-    rows = generate_rows(context, query, records, department_names)
+    rows = generate_rows(context, query, records, sessions_by_week, department_names)
     cells = ([row[column] for column in header] for row in rows)
     # A year of rows takes seconds, so a thread keeps the event loop answering other requests.
     return await to_thread.run_sync(encode_csv, header, cells, query.csv_format)
@@ -68,11 +69,17 @@ def generate_rows(
     context: VenueContext,
     query: TimesheetExportQuery,
     records: TimesheetRecords,
+    sessions_by_week: SessionsByWeek,
     department_names: Mapping[UUID, str],
 ) -> Iterator[CsvRow]:
     zone = context.venue.zone
+    first_week_start = get_week_start(query.start_date, context.venue.week_start_day)
+    calculators = [
+        WeekCalculator(context, records, week_start)
+        for week_start in list_dates(first_week_start, query.end_date)[::7]
+    ]
     for member in records.members:
-        entries = list_member_sessions(context, query, records, member)
+        entries = list_member_sessions(query, calculators, sessions_by_week, member.id)
         is_by_member = query.group_by is ExportGrouping.MEMBER
         for group in [entries] if is_by_member and entries else [[entry] for entry in entries]:
             session = group[0].session
@@ -94,21 +101,21 @@ def generate_rows(
 
 
 def list_member_sessions(
-    context: VenueContext, query: TimesheetExportQuery, records: TimesheetRecords, member: MemberRow
+    query: TimesheetExportQuery,
+    calculators: Sequence[WeekCalculator],
+    sessions_by_week: SessionsByWeek,
+    member_id: UUID,
 ) -> list[ExportedSession]:
     """Whole weeks are calculated, so that overtime is right when the range splits a week."""
-    first_week_start = get_week_start(query.start_date, context.venue.week_start_day)
-    timesheets = (
-        WeekCalculator(context, records, week_start).build_timesheet(member)
-        for week_start in list_dates(first_week_start, query.end_date)[::7]
-        if (member.id, week_start) in records.sessions_by_week
-    )
-    return [
-        ExportedSession(session, timesheet.status)
-        for timesheet in timesheets
-        for session in timesheet.work_sessions
-        if query.start_date <= session.work_date <= query.end_date
-    ]
+    entries = []
+    for calculator in calculators:
+        rows = sessions_by_week[member_id, calculator.week_start]
+        entries += [
+            ExportedSession(session, calculator.is_approved(member_id))
+            for session in calculator.describe_sessions(member_id, rows)
+            if query.start_date <= session.work_date <= query.end_date
+        ]
+    return entries
 
 
 def sum_sessions(context: VenueContext, entries: Sequence[ExportedSession]) -> CsvRow:
@@ -135,7 +142,9 @@ def sum_sessions(context: VenueContext, entries: Sequence[ExportedSession]) -> C
 
 def describe_status(entry: ExportedSession) -> str:
     labels = [INCOMPLETE_LABELS[flag] for flag in entry.session.flags if flag in INCOMPLETE_LABELS]
-    return labels[0] if labels else entry.week_status.capitalize()
+    if labels:
+        return labels[0]
+    return "Approved" if entry.is_approved else "Open"
 
 
 def trim_rate(rate: Decimal | None, context: VenueContext) -> Decimal | None:

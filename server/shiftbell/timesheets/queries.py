@@ -20,6 +20,7 @@ from shiftbell.timesheets.schemas import (
     RosteredShift,
     TimesheetWeek,
 )
+from shiftbell.timesheets.sessions import load_detailed_sessions, load_week_sessions
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.members import get_member_names
 from shiftbell.venues.models import Member
@@ -29,13 +30,20 @@ async def list_timesheets(context: VenueContext, day: date) -> list[TimesheetWee
     """Return the week of `day` for each member with work, shifts or a request, problems first."""
     week_start = get_week_start(day, context.venue.week_start_day)
     records = await load_records(context, week_start, week_start)
+    sessions_by_member_id = await load_week_sessions(context, week_start)
     calculator = WeekCalculator(context, records, week_start)
     timesheets = [
-        timesheet
-        for timesheet in map(calculator.build_timesheet, records.members)
-        if timesheet.work_sessions or timesheet.rostered_hours or timesheet.flags
+        calculator.build_timesheet(member, sessions_by_member_id[member.id])
+        for member in records.members
     ]
-    return sorted(timesheets, key=lambda timesheet: BLOCKING_FLAGS.isdisjoint(timesheet.flags))
+    return sorted(
+        filter(has_content, timesheets),
+        key=lambda timesheet: BLOCKING_FLAGS.isdisjoint(timesheet.flags),
+    )
+
+
+def has_content(timesheet: TimesheetWeek) -> bool:
+    return bool(timesheet.work_session_count or timesheet.rostered_hours or timesheet.flags)
 
 
 async def get_member_timesheet(
@@ -46,23 +54,27 @@ async def get_member_timesheet(
         raise ForbiddenError
     week_start = get_week_start(day, context.venue.week_start_day)
     records = await load_records(context, week_start, week_start, member_id=member.id)
-    timesheet = WeekCalculator(context, records, week_start).build_timesheet(records.members[0])
+    sessions_by_week = await load_detailed_sessions(
+        context, week_start, week_start, member_id=member.id
+    )
+    sessions = sessions_by_week[member.id, week_start]
+    calculator = WeekCalculator(context, records, week_start)
+    timesheet = calculator.build_timesheet(records.members[0], sessions)
     return MemberTimesheet(
         **vars(timesheet),
-        punches=await list_punch_history(context, timesheet),
+        work_sessions=calculator.describe_sessions(member.id, sessions),
+        punches=await list_punch_history(context, timesheet, [session.id for session in sessions]),
         missed_shifts=await list_missed_shifts(context, timesheet),
         can_correct=can_correct_punches(context, member),
     )
 
 
 async def list_punch_history(
-    context: VenueContext, timesheet: TimesheetWeek
+    context: VenueContext, timesheet: TimesheetWeek, session_ids: list[UUID]
 ) -> list[PunchHistoryEntry]:
     """Return the punches of the week's work sessions in sequence, then those that do not count."""
     sessions = await context.session.execute(
-        select(WorkSession.id, WorkSession.punch_ids).where(
-            WorkSession.id.in_([session.id for session in timesheet.work_sessions])
-        )
+        select(WorkSession.id, WorkSession.punch_ids).where(WorkSession.id.in_(session_ids))
     )
     session_ids_by_punch_id = {
         punch_id: session_id for session_id, punch_ids in sessions for punch_id in punch_ids

@@ -29,7 +29,7 @@ class TimesheetFlag(StrEnum):
     SYNCED_LATE = "synced_late"
 
 
-# A response has hundreds of calculated rows, so they are dataclasses, which skip validation.
+# A list or export has thousands of calculated rows, so they are dataclasses, which skip validation.
 @with_config(ApiModel.model_config)
 @dataclass
 class WorkSessionRead:
@@ -67,7 +67,7 @@ class TimesheetWeek:
     cost: Number | None
     flags: list[TimesheetFlag]
     is_ready_to_approve: bool
-    work_sessions: list[WorkSessionRead]
+    work_session_count: int
 
 
 class PunchHistoryEntry(PunchRead):
@@ -85,6 +85,7 @@ class RosteredShift(ApiModel):
 
 @dataclass
 class MemberTimesheet(TimesheetWeek):
+    work_sessions: list[WorkSessionRead]
     punches: list[PunchHistoryEntry]
     # Published shifts that have ended with no work session.
     missed_shifts: list[RosteredShift]

@@ -17,6 +17,7 @@ from shiftbell.timesheets.schemas import (
     TimesheetStatus,
     TimesheetWeek,
 )
+from shiftbell.timesheets.sessions import load_week_sessions
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import Member
 
@@ -42,9 +43,10 @@ async def approve_timesheets(context: VenueContext, body: TimesheetApproval) -> 
 
     week_start = get_week_start(body.week_start, context.venue.week_start_day)
     records = await load_records(context, week_start, week_start)
+    sessions_by_member_id = await load_week_sessions(context, week_start)
     calculator = WeekCalculator(context, records, week_start)
     timesheets = [
-        calculator.build_timesheet(member)
+        calculator.build_timesheet(member, sessions_by_member_id[member.id])
         for member in records.members
         if member.id in totals_by_member_id
     ]

@@ -142,6 +142,15 @@ async def test_list_puts_problems_first(driver, venue):
     assert [entry["displayName"] for entry in timesheets] == ["Sofia Supervisor", "Marco Manager"]
 
 
+async def test_list_counts_the_work_sessions_of_its_week(driver, venue):
+    for day in (10, 11, 12):
+        await driver.record_session(f"2027-01-{day}T09:00", f"2027-01-{day}T17:00")
+
+    (timesheet,) = await list_timesheets(venue.manager)
+
+    assert timesheet["workSessionCount"] == 2
+
+
 async def test_list_includes_a_rostered_member_without_punches(driver, venue):
     await driver.add_shift("09:00", "16:30")
 

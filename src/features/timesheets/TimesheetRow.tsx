@@ -18,13 +18,13 @@ const FLAGS_AFTER_APPROVAL: TimesheetFlag[] = ['pending_request', 'rate_missing'
 export function TimesheetRow({ timesheet }: { timesheet: TimesheetWeek }) {
   const { t } = useTranslation('timesheets');
   const { formatCurrency } = useVenueFormat();
-  const { displayName, workSessions, breakMinutes, overtimeHours, cost } = timesheet;
+  const { displayName, workSessionCount, breakMinutes, overtimeHours, cost } = timesheet;
   const isApproved = timesheet.status === 'approved';
   const flags = timesheet.flags.filter((flag) =>
     isApproved ? FLAGS_AFTER_APPROVAL.includes(flag) : flag !== 'on_shift',
   );
   const details = [
-    t('shiftCount', { count: workSessions.length }),
+    t('shiftCount', { count: workSessionCount }),
     breakMinutes > 0 && t('break', { duration: formatMinutes(breakMinutes) }),
   ];
   const badges = flags.map((flag) => <FlagBadge key={flag} flag={flag} />);
@@ -41,7 +41,7 @@ export function TimesheetRow({ timesheet }: { timesheet: TimesheetWeek }) {
       leading={<MemberAvatar memberId={timesheet.memberId} name={displayName} />}
       title={displayName}
       subtitle={
-        workSessions.length > 0
+        workSessionCount > 0
           ? joinDetails(...details)
           : t('rostered', { time: formatPlannedHours(timesheet.rosteredHours) })
       }
