@@ -1,4 +1,3 @@
-
 import pytest
 
 from shiftbell.checklists.runs import list_supervised_runs
