@@ -43,4 +43,5 @@ def publish_event(session: AsyncSession, venue_id: UUID, *topics: Topic) -> None
 async def send_pending_events(session: AsyncSession) -> None:
     for venue_id, topics in session.info.pop(EVENT_CHANNEL, {}).items():
         payload = VenueEvent(venue_id=venue_id, topics=topics).model_dump_json()
-        await session.execute(NOTIFY_STATEMENT, {"payload": payload})
+        connection = await session.connection()
+        await connection.execute(NOTIFY_STATEMENT, {"payload": payload})

@@ -59,12 +59,12 @@ async def record_punch(context: VenueContext, body: PunchCreate) -> Punch:
 
     if hold_reason:
         await hold_punch(context, timeline, punch, hold_reason)
-        return punch
-    if shift and shift.is_early and not context.is_manager:
+    elif shift and shift.is_early and not context.is_manager:
         punch.is_early = True
         await request_override(context, punch, shift)
-    context.session.add(punch)
-    await save_changes(context, compute_changes(timeline, [punch]))
+        await save_changes(context, compute_changes(timeline, [punch]))
+    else:
+        await save_changes(context, compute_changes(timeline, [punch]), new_punch=punch)
     return punch
 
 

@@ -58,6 +58,13 @@ UPSERT_STATEMENT = SESSION_INSERT.on_conflict_do_update(
     set_={name: SESSION_INSERT.excluded[name] for name in DerivedSession.__annotations__}
     | {"edit_reason": func.coalesce(SESSION_INSERT.excluded.edit_reason, WorkSession.edit_reason)},
 )
+# By parameter name. The prefix keeps them apart from the work session's parameters.
+PUNCH_COLUMNS = {
+    f"punch_{column.name}": column for column in Punch.__table__.columns if not column.identity
+}
+UPSERT_WITH_PUNCH_STATEMENT = UPSERT_STATEMENT.add_cte(
+    insert(Punch).values({column: bindparam(key) for key, column in PUNCH_COLUMNS.items()}).cte()
+)
 
 
 @dataclass(frozen=True)
@@ -144,8 +151,13 @@ def compute_changes(timeline: Timeline, new_punches: Sequence[Punch]) -> Session
 
 
 async def save_changes(
-    context: VenueContext, changes: SessionChanges, *, edit_reason: str | None = None
+    context: VenueContext,
+    changes: SessionChanges,
+    *,
+    edit_reason: str | None = None,
+    new_punch: Punch | None = None,
 ) -> None:
+    """`new_punch` is inserted in the statement of its work session, which saves a flush."""
     removed_ids = {session.id for session in changes.old_sessions} - {
         session.id for session in changes.new_sessions
     }
@@ -153,7 +165,13 @@ async def save_changes(
         await context.session.execute(delete(WorkSession).where(WorkSession.id.in_(removed_ids)))
     connection = await context.session.connection()
     for session in changes.new_sessions:
-        await connection.execute(UPSERT_STATEMENT, vars(session) | {"edit_reason": edit_reason})
+        statement, values = UPSERT_STATEMENT, vars(session) | {"edit_reason": edit_reason}
+        if new_punch and new_punch.id in session.punch_ids:
+            statement = UPSERT_WITH_PUNCH_STATEMENT
+            values |= {
+                key: getattr(new_punch, column.name) for key, column in PUNCH_COLUMNS.items()
+            }
+        await connection.execute(statement, values)
     publish_punch_event(context)
 
 
