@@ -8,7 +8,6 @@ from babel.numbers import get_currency_precision
 
 MILLISECOND = timedelta(milliseconds=1)
 MILLISECONDS_PER_HOUR = Decimal(3_600_000)
-HOURS_PRECISION = Decimal("0.01")
 
 
 def round_half_up(value: Decimal, decimal_places: int) -> Decimal:
@@ -27,5 +26,4 @@ def round_money(amount: Decimal, currency: str) -> Decimal:
 
 def round_hours(duration: timedelta) -> Decimal:
     """Return `duration` in hours, to 2 decimal places."""
-    hours = (duration // MILLISECOND) / MILLISECONDS_PER_HOUR
-    return hours.quantize(HOURS_PRECISION, ROUND_HALF_UP)
+    return round_half_up((duration // MILLISECOND) / MILLISECONDS_PER_HOUR, 2)

@@ -101,12 +101,12 @@ class WeekCalculator:
     ) -> list[WorkSessionRead]:
         """`sessions` are in sequence, so overtime falls on the last hours of the week."""
         terms = self.get_pay_terms(member_id)
-        descriptions = []
+        work_sessions = []
         cumulative_hours = ZERO
         for session in sessions:
             hours = session.hours or ZERO
             cumulative_hours += hours
-            descriptions.append(
+            work_sessions.append(
                 WorkSessionRead(
                     id=session.id,
                     work_date=session.work_date,
@@ -124,7 +124,7 @@ class WeekCalculator:
                     flags=list_session_flags(session, self.now),
                 )
             )
-        return descriptions
+        return work_sessions
 
 
 def compute_overtime_hours(week_hours: Decimal, terms: PayTerms) -> Decimal:

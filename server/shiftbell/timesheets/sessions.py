@@ -44,16 +44,17 @@ class DetailedSessionRow(SessionRow):
 
 SessionsByWeek = defaultdict[MemberWeek, list[DetailedSessionRow]]
 
+# Each statement selects its columns in the order of its row class's fields.
 SESSIONS_STATEMENT = select(
     WorkSession.member_id,
     WorkSession.work_date,
     WorkSession.hours,
     WorkSession.break_minutes,
-    case((WorkSession.clock_out_at.is_(None), WorkSession.clock_in_at)),
+    case((WorkSession.clock_out_at.is_(None), WorkSession.clock_in_at)).label("open_since"),
     WorkSession.is_awaiting_override,
     WorkSession.is_synced_late,
-    WorkSession.shift_id.is_not(None),
-    WorkSession.edit_reason.is_not(None),
+    WorkSession.shift_id.is_not(None).label("is_scheduled"),
+    WorkSession.edit_reason.is_not(None).label("is_edited"),
 ).where(
     WorkSession.venue_id == bindparam("venue_id"),
     WorkSession.work_date.between(bindparam("start_date"), bindparam("end_date")),
