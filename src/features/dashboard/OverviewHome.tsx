@@ -22,25 +22,19 @@ import { OnShiftSection } from './OnShiftSection';
 import { refreshHome } from './refreshHome';
 import { NoShiftsCard, SetupCards } from './SetupCards';
 import { Shortcuts } from './Shortcuts';
+import { SwapRequestsSection } from './SwapRequestsSection';
 import { UpdateSections } from './UpdateSections';
 import { useDashboard } from './useDashboard';
 
 const TILE_HEIGHT = 104;
 const SETUP_PERIOD_DAYS = 7;
 
-/** The clock does not wait for the dashboard, so that a slow reply never delays a punch. */
-const SKELETON = (
-  <>
-    {[0, 1].map((rowIndex) => (
-      <View key={rowIndex} className="flex-row gap-3">
-        <Skeleton height={TILE_HEIGHT} />
-        <Skeleton height={TILE_HEIGHT} />
-      </View>
-    ))}
-    <CompactClockCard />
-    <ListSkeleton />
-  </>
-);
+const TILES_SKELETON = [0, 1].map((rowIndex) => (
+  <View key={rowIndex} className="flex-row gap-3">
+    <Skeleton height={TILE_HEIGHT} />
+    <Skeleton height={TILE_HEIGHT} />
+  </View>
+));
 
 function hasActivity({ setup, onShift, labour, attention }: Overview): boolean {
   const isAnyoneWorking = onShift.length > 0 || labour.workedHours > 0;
@@ -50,37 +44,47 @@ function hasActivity({ setup, onShift, labour, attention }: Overview): boolean {
   );
 }
 
-function OverviewSections({ overview }: { overview: Overview }) {
+function useOverviewLayout(overview: Overview) {
   const isManager = useHasRole('manager');
   const { venue } = useActiveVenue();
   const { today, toLocalDate } = useVenueFormat();
-  // A venue that leaves a step undone on purpose should not see it first for ever.
-  const isSetupFirst = getDaysBetween(toLocalDate(venue.createdAt), today) < SETUP_PERIOD_DAYS;
-  const setupCards = isManager && <SetupCards setup={overview.setup} />;
 
-  if (isManager && !hasActivity(overview)) {
-    return (
-      <>
-        {setupCards}
-        <NoShiftsCard />
-      </>
-    );
-  }
+  return {
+    isManager,
+    isSetupOnly: isManager && !hasActivity(overview),
+    // A venue that leaves a step undone on purpose should not see it first for ever.
+    isSetupFirst: getDaysBetween(toLocalDate(venue.createdAt), today) < SETUP_PERIOD_DAYS,
+  };
+}
+
+function SectionsAboveClock({ overview }: { overview: Overview }) {
+  const { isManager, isSetupOnly, isSetupFirst } = useOverviewLayout(overview);
+
   return (
     <>
-      {isSetupFirst && setupCards}
-      <MetricTiles overview={overview} />
-      <CompactClockCard />
+      {isManager && (isSetupOnly || isSetupFirst) && <SetupCards setup={overview.setup} />}
+      {isSetupOnly ? <NoShiftsCard /> : <MetricTiles overview={overview} />}
+    </>
+  );
+}
+
+function SectionsBelowClock({ overview }: { overview: Overview }) {
+  const { isManager, isSetupOnly, isSetupFirst } = useOverviewLayout(overview);
+  if (isSetupOnly) return null;
+
+  return (
+    <>
       {!isManager && <Shortcuts />}
       <AttentionSection attention={overview.attention} />
       <HandoverNotes />
+      <SwapRequestsSection />
       <OnShiftSection sessions={overview.onShift} />
       {overview.setup.hasShifts ? (
         <LabourCard labour={overview.labour} />
       ) : (
         isManager && <NoShiftsCard />
       )}
-      {!isSetupFirst && setupCards}
+      {isManager && !isSetupFirst && <SetupCards setup={overview.setup} />}
     </>
   );
 }
@@ -91,6 +95,7 @@ export function OverviewHome() {
   const { venue } = useActiveVenue();
   const { today } = useVenueFormat();
   const query = useDashboard();
+  const { overview, updates } = query.data ?? {};
 
   return (
     <Screen
@@ -105,15 +110,14 @@ export function OverviewHome() {
       banner={<NotificationsOffBanner />}
       onRefresh={refreshHome}
     >
-      <QueryView query={query} skeleton={SKELETON}>
-        {({ overview, updates }) => (
-          <>
-            {overview && <OverviewSections overview={overview} />}
-            {updates && <UpdateSections updates={updates} />}
-          </>
-        )}
+      <QueryView query={query} skeleton={TILES_SKELETON}>
+        {() => overview && <SectionsAboveClock overview={overview} />}
       </QueryView>
-      {query.isError && !query.data && <CompactClockCard />}
+      {/* Outside QueryView: a punch does not wait for `query`, and a remount would close its sheet. */}
+      <CompactClockCard />
+      {query.isLoading && <ListSkeleton />}
+      {overview && <SectionsBelowClock overview={overview} />}
+      {updates && <UpdateSections updates={updates} />}
     </Screen>
   );
 }

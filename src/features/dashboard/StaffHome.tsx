@@ -13,6 +13,7 @@ import { useVenueFormat } from '@/store/useVenueFormat';
 import { DueTodaySection } from './DueTodaySection';
 import { refreshHome } from './refreshHome';
 import { Shortcuts } from './Shortcuts';
+import { SwapRequestsSection } from './SwapRequestsSection';
 import { UpdateSections } from './UpdateSections';
 import { useDashboard } from './useDashboard';
 
@@ -39,6 +40,7 @@ export function StaffHome() {
       <ClockHeroCard />
       <Shortcuts />
       <HandoverNotes />
+      <SwapRequestsSection />
       <DueTodaySection />
       {updates && <UpdateSections updates={updates} />}
     </Screen>

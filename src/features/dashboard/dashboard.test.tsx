@@ -1,8 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import type { ChecklistRunSummary, OpenSession, Overview } from '@/api/generated';
+import type { FakeApi } from '@dev/fakeApi/FakeApi';
 import { buildAttention, buildDashboard } from '@dev/fakeApi/handlers/dashboard';
 import { buildPost } from '@dev/fakeApi/handlers/posts';
+import { addPunch } from '@dev/fakeApi/handlers/time_clock';
 import { pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
@@ -14,6 +16,23 @@ const OVERDUE_RUN = {
   completedItemCount: 3,
 } as ChecklistRunSummary;
 
+const NEW_VENUE_SETUP = {
+  hasDepartments: false,
+  hasTeam: false,
+  hasItems: false,
+  hasChecklists: false,
+  hasShifts: false,
+};
+
+/** The supervisor offers their Wednesday shift in exchange for Amara's Thursday shift. */
+function arrangeSwap(api: FakeApi, claimantId: string | null) {
+  const findShift = (memberId: string, date: string) =>
+    api.state.shifts.find((shift) => shift.memberId === memberId && shift.date === date)!;
+  const shift = findShift('member-supervisor', '2027-01-13');
+  const swapShift = findShift('member-staff', '2027-01-14');
+  api.setHandler('listShiftCover', () => [{ shift, swapShift, claimantId, canClaim: !claimantId }]);
+}
+
 function renderOverview(overview: Partial<Overview>) {
   return renderApp({
     role: 'manager',
@@ -24,19 +43,20 @@ function renderOverview(overview: Partial<Overview>) {
 
 describe('manager Home', () => {
   it('shows the set-up cards and no figures for a new venue', async () => {
-    await renderOverview({
-      setup: {
-        hasDepartments: false,
-        hasTeam: false,
-        hasItems: false,
-        hasChecklists: false,
-        hasShifts: false,
-      },
-    });
+    await renderOverview({ setup: NEW_VENUE_SETUP });
 
     expect(await screen.findByText('Set up · 0 of 4 done')).toBeOnTheScreen();
     expect(screen.getByText('No shifts yet')).toBeOnTheScreen();
     expect(screen.queryByText('Waste today')).toBeNull();
+  });
+
+  it('clocks in at a new venue', async () => {
+    const { api } = await renderOverview({ setup: NEW_VENUE_SETUP });
+    await screen.findByText('No shifts yet');
+
+    await pressControl('Clock In');
+
+    expect(api.getRequests('createPunch')).toHaveLength(1);
   });
 
   it('names the first items below par', async () => {
@@ -173,9 +193,51 @@ describe('supervisor Home', () => {
 
     expect(api.getRequests('createPunch')).toHaveLength(1);
   });
+
+  it('keeps the clock-out sheet open when the dashboard loads', async () => {
+    await renderApp({
+      role: 'supervisor',
+      path: '/',
+      arrange({ api }) {
+        const effectiveAt = '2027-01-12T08:00:00Z';
+        addPunch(api.state, { memberId: 'member-supervisor', type: 'in', effectiveAt });
+        api.injectFault('getDashboard', { kind: 'delay', durationMs: 10_000 });
+      },
+    });
+    await pressControl('Clock Out');
+
+    await advanceTime(10_000);
+
+    expect(screen.getByText('Labour today', { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(screen.getByText('Clock out?')).toBeOnTheScreen();
+  });
 });
 
 describe('staff Home', () => {
+  it('opens a swap that awaits an answer', async () => {
+    const { getPathname } = await renderApp({
+      role: 'staff',
+      path: '/',
+      arrange: ({ api }) => arrangeSwap(api, null),
+    });
+
+    await pressControl(/asks to swap/);
+
+    expect(getPathname()).toMatch(/^\/shifts\//);
+  });
+
+  it('omits a swap that the member has accepted', async () => {
+    await renderApp({
+      role: 'staff',
+      path: '/',
+      arrange: ({ api }) => arrangeSwap(api, 'member-staff'),
+    });
+
+    await advanceTime(1000);
+
+    expect(screen.queryByText(/asks to swap/)).toBeNull();
+  });
+
   it('greets the member by first name', async () => {
     await renderApp({ role: 'staff', path: '/' });
 
