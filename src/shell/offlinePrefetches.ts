@@ -4,6 +4,7 @@ import { prefetchItems } from '@/features/inventory/useItems';
 import { prefetchRoster } from '@/features/roster/prefetchRoster';
 import { prefetchSops } from '@/features/sops/sopQueries';
 import { prefetchClock } from '@/features/time_clock/useClock';
+import { prefetchMyHours } from '@/features/timesheets/prefetchMyHours';
 import { prefetchRecentWasteItems } from '@/features/waste/useRecentItems';
 import type { ActiveVenue } from '@/store/activeVenue';
 
@@ -12,6 +13,7 @@ type Prefetch = (activeVenue: ActiveVenue, device: DeviceServices) => Promise<un
 /** Each function calls `queryClient.prefetchQuery` for the data that its feature needs offline. */
 export const OFFLINE_PREFETCHES: Prefetch[] = [
   prefetchClock,
+  prefetchMyHours,
   prefetchRoster,
   prefetchChecklists,
   (_activeVenue, device) => prefetchSops(device),

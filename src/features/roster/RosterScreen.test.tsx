@@ -174,6 +174,8 @@ describe('building the roster', () => {
 });
 
 describe('reading the roster', () => {
+  afterEach(() => jest.spyOn(Dimensions, 'get').mockRestore());
+
   it('shows only the chosen department', async () => {
     await renderApp({ path: '/roster' });
 
@@ -190,6 +192,21 @@ describe('reading the roster', () => {
     await pressControl('Today');
 
     expect(screen.getByText('11 – 17 Jan')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [390, '94 h · £900 planned · 1 rate missing'],
+    [320, '£900 planned · 1 rate missing'],
+  ])('fits the missing rates into the subtitle at width %i', async (width, expectedSubtitle) => {
+    jest.spyOn(Dimensions, 'get').mockReturnValue({ width, height: 568, scale: 2, fontScale: 1 });
+    const cost = { totalCost: 900, byDay: [], memberIdsWithoutRate: ['member-staff'] };
+
+    await renderApp({
+      path: '/roster',
+      arrange: ({ api }) => api.setHandler('getPlannedCost', () => cost),
+    });
+
+    expect(await screen.findByText(expectedSubtitle)).toBeOnTheScreen();
   });
 
   it('never asks for the planned cost on behalf of a supervisor', async () => {

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { ShiftRead } from '@/api/generated';
 import { getPlannedCostOptions } from '@/api/generated/@tanstack/react-query.gen';
@@ -11,12 +12,16 @@ import { useVenueFormat } from '@/store/useVenueFormat';
 import { countMembers, sumHours } from './shiftRules';
 import type { RosterSelection } from './useRosterSelection';
 
+/** Below this width, in points at font scale 1, the subtitle's two lines hold two details. */
+const MIN_WIDTH_FOR_THREE_DETAILS = 360;
+
 /** Returns the line under the title for the week's `shifts`. Only a manager's includes the cost. */
 export function useRosterSummary({ view, date, scope }: RosterSelection, shifts: ShiftRead[]) {
   const { t } = useTranslation('roster');
   const { member } = useActiveVenue();
   const { formatCurrency } = useVenueFormat();
   const isManager = useHasRole('manager');
+  const { width, fontScale } = useWindowDimensions();
   const { data: cost } = useQuery({
     ...getPlannedCostOptions({ query: scope }),
     enabled: isManager,
@@ -35,8 +40,9 @@ export function useRosterSummary({ view, date, scope }: RosterSelection, shifts:
   const missingRateCount = countMembers(
     shownShifts.filter(({ memberId }) => memberId && cost?.memberIdsWithoutRate.includes(memberId)),
   );
+  const isHoursShown = missingRateCount === 0 || width / fontScale >= MIN_WIDTH_FOR_THREE_DETAILS;
   return joinDetails(
-    hours,
+    isHoursShown && hours,
     amount
       ? t('summary.cost', { amount: formatCurrency(amount, 'whole') })
       : t('summary.people', { count: countMembers(shownShifts) }),

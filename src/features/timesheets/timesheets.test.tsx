@@ -219,3 +219,21 @@ it('exports the last calendar month', async () => {
     { query: { startDate: '2026-12-01', endDate: '2026-12-31' } },
   ]);
 });
+
+it('opens My hours offline without an earlier visit', async () => {
+  const { setOnline } = await renderApp({
+    role: 'staff',
+    path: '/more',
+    arrange({ api }) {
+      const memberId = 'member-staff';
+      addPunch(api.state, { memberId, type: 'in', effectiveAt: '2027-01-11T09:00Z' });
+      addPunch(api.state, { memberId, type: 'out', effectiveAt: '2027-01-11T17:00Z' });
+    },
+  });
+  await advanceTime(1000);
+  await setOnline(false);
+
+  await pressControl(/^My hours/);
+
+  expect(await screen.findByText(/09:00 – 17:00/)).toBeOnTheScreen();
+});
