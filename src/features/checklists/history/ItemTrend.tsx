@@ -16,6 +16,7 @@ import { joinDetails } from '@/lib/joinDetails';
 import { formatMeasure } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
+import { describeRange } from '../descriptions';
 import type { ChecklistItem } from '../itemRules';
 import { TrendCard } from './TrendCard';
 
@@ -61,7 +62,10 @@ export function ItemTrend({ templateId, item, itemPicker }: ItemTrendProps) {
           title: t('status.outOfRange'),
           items: newestFirst.filter(({ outOfRange }) => outOfRange),
         },
-        { title: t('trend.inRange'), items: newestFirst.filter(({ outOfRange }) => !outOfRange) },
+        {
+          title: t(describeRange(item) ? 'trend.inRange' : 'trend.readings'),
+          items: newestFirst.filter(({ outOfRange }) => !outOfRange),
+        },
       ]}
       getKey={(reading) => reading.id}
       renderItem={(reading) => <ReadingRow reading={reading} />}
