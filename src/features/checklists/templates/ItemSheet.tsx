@@ -27,11 +27,12 @@ interface ItemSheetProps {
 
 export function ItemSheet({ item, isNew, onSave, onClose }: ItemSheetProps) {
   const { t } = useTranslation('checklists');
-  const { control, formState, handleSubmit, setValue } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(itemSchema),
     defaultValues: toItemFields(item),
   });
   const { value: kind, onChange: setKind } = useController({ control, name: 'kind' }).field;
+  const { value: unit, onChange: setUnit } = useController({ control, name: 'unit' }).field;
   const { value: isRequired, onChange: setIsRequired } = useController({
     control,
     name: 'required',
@@ -84,11 +85,12 @@ export function ItemSheet({ item, isNew, onSave, onClose }: ItemSheetProps) {
             autoCapitalize="none"
           />
           <ChipRow isWrapped>
-            {COMMON_UNITS.map((unit) => (
+            {COMMON_UNITS.map((commonUnit) => (
               <Chip
-                key={unit}
-                label={unit}
-                onPress={() => setValue('unit', unit, { shouldDirty: true })}
+                key={commonUnit}
+                label={commonUnit}
+                isSelected={commonUnit === unit}
+                onPress={() => setUnit(commonUnit)}
               />
             ))}
           </ChipRow>

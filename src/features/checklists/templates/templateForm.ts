@@ -14,6 +14,7 @@ export const MAX_ITEM_COUNT = 200;
 export const MAX_DUE_TIME_COUNT = 24;
 export const SCHEDULE_KINDS = ['daily', 'weekly', 'once', 'on_demand'] as const;
 export const NO_SOP = 'none';
+const DEFAULT_DUE_TIME = '10:00';
 
 const fieldsSchema = z.object({
   name: createRequiredTextSchema(TEXT_LIMITS.name, t('editor.nameRequired')),
@@ -46,7 +47,7 @@ export function toTemplateFields(
   today: LocalDate,
 ): TemplateFields {
   const { schedule, dueTime, extraDueTimes = [] } = source;
-  const dueTimes = listDueTimes({ dueTime: dueTime ?? '10:00', extraDueTimes });
+  const dueTimes = listDueTimes({ dueTime: dueTime ?? DEFAULT_DUE_TIME, extraDueTimes });
   return {
     name: source.name ?? '',
     departmentId: source.departmentId ?? '',
