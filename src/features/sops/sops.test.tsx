@@ -108,6 +108,14 @@ describe('editor', () => {
     });
   });
 
+  it('offers a new version when a step changes', async () => {
+    await renderApp({ path: `${READER_PATH}/edit` });
+
+    await enterText('Step 1 instructions', 'Use shallow trays.');
+
+    expect(screen.getByRole('button', { name: 'Publish version 2' })).toBeOnTheScreen();
+  });
+
   it('rejects a blank step', async () => {
     await renderApp({ path: '/sops/new' });
 
