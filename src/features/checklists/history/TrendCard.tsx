@@ -24,18 +24,15 @@ export function TrendCard({
   const average = values.reduce((sum, value) => sum + value, 0) / values.length;
   const outOfRangeCount = readings.filter(({ outOfRange }) => outOfRange).length;
   const allowedRange = describeRange(item);
-  const summary = joinDetails(
-    t('trend.extremes', {
-      lowest: formatMeasure(Math.min(...values), item.unit),
-      highest: formatMeasure(Math.max(...values), item.unit),
-    }),
-    t('trend.readingCount', { count: readings.length }),
-  );
+  const summary = t('trend.extremes', {
+    lowest: formatMeasure(Math.min(...values), item.unit),
+    highest: formatMeasure(Math.max(...values), item.unit),
+  });
 
   return (
     <Card>
       <View className="gap-0.5">
-        <Text variant="overline">{t('trend.average')}</Text>
+        <Text variant="overline">{t('trend.average', { count: readings.length })}</Text>
         <View className="flex-row flex-wrap items-center gap-2">
           <Text variant="figure">{formatMeasure(roundDecimal(average, 1), item.unit)}</Text>
           {outOfRangeCount > 0 ? (

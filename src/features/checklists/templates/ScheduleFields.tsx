@@ -49,27 +49,31 @@ function WeekdayField({ control }: ControlProps) {
 function DueTimeFields({ control }: ControlProps) {
   const { t } = useTranslation('checklists');
   const { fields, append, remove } = useFieldArray({ control, name: 'dueTimes' });
+  const getLabel = (index: number) => t(index === 0 ? 'editor.dueTime' : 'editor.extraDueTime');
 
   return (
     <>
       {fields.map(({ id }, index) => (
-        <View key={id} className="flex-row items-start gap-2">
-          <FormTimeField
-            control={control}
-            name={`dueTimes.${index}.time`}
-            label={t(index === 0 ? 'editor.dueTime' : 'editor.extraDueTime')}
-            className="flex-1"
-          />
-          {fields.length > 1 && (
-            <View className="pt-7">
-              <IconButton
-                icon="close"
-                label={t('editor.removeTime')}
-                onPress={() => remove(index)}
-              />
-            </View>
-          )}
-        </View>
+        <Field key={id} label={getLabel(index)}>
+          <View className="flex-row items-start gap-2">
+            <FormTimeField
+              control={control}
+              name={`dueTimes.${index}.time`}
+              label={getLabel(index)}
+              isLabelHidden
+              className="flex-1"
+            />
+            {fields.length > 1 && (
+              <View className="pt-1">
+                <IconButton
+                  icon="close"
+                  label={t('editor.removeTime')}
+                  onPress={() => remove(index)}
+                />
+              </View>
+            )}
+          </View>
+        </Field>
       ))}
       {fields.length < MAX_DUE_TIME_COUNT && (
         <Button
