@@ -60,7 +60,7 @@ export function MovementSheet({ movement, onClose }: MovementSheetProps) {
           subtitle={
             movement.isSyncedLate
               ? t('movement.receivedAt', { time: formatDateTime(movement.at) })
-              : null
+              : t('movement.recordedBy')
           }
         />
         {movement.answerId !== null && (

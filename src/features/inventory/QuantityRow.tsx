@@ -28,7 +28,7 @@ export function QuantityRow({ item, caption, ...fieldProps }: QuantityRowProps) 
         suffix={getUnitLabel(item.unit)}
         selectTextOnFocus
         className="w-[136px]"
-        style={{ paddingRight: 6, textAlign: 'right' }}
+        style={{ paddingLeft: 6, paddingRight: 6, textAlign: 'right' }}
       />
     </View>
   );

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ItemDetail } from '@/api/generated';
-import { Chip } from '@/components/Chip';
-import { ChipRow } from '@/components/ChipRow';
 import { Field } from '@/components/Field';
 import { FormNumberField, FormTextField } from '@/components/FormFields';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { Text } from '@/components/Text';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { getUnitLabel, UNITS } from '../units';
@@ -24,22 +24,20 @@ export function ItemFields({ control, item }: ItemFieldsProps) {
   const { currencySymbol } = useVenueFormat();
   const { field: unitField } = useController({ control, name: 'unit' });
   const unitLabel = getUnitLabel(unitField.value);
-  const units = item?.hasMovements ? [item.unit] : UNITS;
 
   return (
     <>
       <FormTextField control={control} name="name" label={t('form.name')} autoFocus={!item} />
       <Field label={t('form.unit')} hint={item?.hasMovements ? t('form.unitFixed') : undefined}>
-        <ChipRow isWrapped>
-          {units.map((unit) => (
-            <Chip
-              key={unit}
-              label={getUnitLabel(unit, 1)}
-              isSelected={unit === unitField.value}
-              onPress={() => unitField.onChange(unit)}
-            />
-          ))}
-        </ChipRow>
+        {item?.hasMovements ? (
+          <Text>{getUnitLabel(item.unit, 1)}</Text>
+        ) : (
+          <SegmentedControl
+            options={UNITS.map((unit) => ({ value: unit, label: getUnitLabel(unit, 1) }))}
+            value={unitField.value}
+            onChange={unitField.onChange}
+          />
+        )}
       </Field>
       <View className="flex-row gap-3">
         <FormNumberField

@@ -13,6 +13,7 @@ import { formatStock } from '../units';
 
 const HEIGHT = 104;
 const PADDING = 4;
+const LEGEND_WIDTH = 20;
 
 /** The closing stock of each recent day, as steps against a dashed line at par. */
 export function StockChart({ item }: { item: ItemDetail }) {
@@ -27,6 +28,7 @@ export function StockChart({ item }: { item: ItemDetail }) {
   const steps = quantities.map((qty, index) => `V${getY(qty)} H${index + 1}`).join(' ');
   const [min, max] = [formatStock(minQty, unit), formatStock(maxQty, unit)];
   const range = min === max ? min : t('detail.chartRange', { min, max });
+  const parStroke = { stroke: colors.warningFill, strokeWidth: 1.5, strokeDasharray: '4 4' };
   const [firstLevel] = stockLevels;
   if (!firstLevel) return null;
 
@@ -46,12 +48,10 @@ export function StockChart({ item }: { item: ItemDetail }) {
           <Path d={`M0 ${getY(0)} ${steps} V${getY(0)} Z`} fill={colors.primarySoft} />
           {par > 0 && (
             <Line
+              {...parStroke}
               x2={quantities.length}
               y1={getY(par)}
               y2={getY(par)}
-              stroke={colors.warningFill}
-              strokeWidth={1.5}
-              strokeDasharray="4 4"
               vectorEffect="non-scaling-stroke"
             />
           )}
@@ -68,9 +68,14 @@ export function StockChart({ item }: { item: ItemDetail }) {
       <View className="flex-row justify-between">
         <Text variant="caption">{formatDate(firstLevel.date, 'short')}</Text>
         {par > 0 && (
-          <Text variant="caption" color="warning">
-            {t('detail.parLegend')}
-          </Text>
+          <View className="flex-row items-center gap-1.5">
+            <Svg width={LEGEND_WIDTH} height={2}>
+              <Line {...parStroke} x2={LEGEND_WIDTH} y1={1} y2={1} />
+            </Svg>
+            <Text variant="caption">
+              {t('detail.parLegend', { quantity: formatStock(par, unit) })}
+            </Text>
+          </View>
         )}
         <Text variant="caption">{t('common:dates.today')}</Text>
       </View>

@@ -54,7 +54,7 @@ function CountForm({ allItems }: { allItems: ItemRead[] }) {
       actions={
         lines.length > 0 && (
           <IconButton
-            icon="refresh-outline"
+            icon="trash-outline"
             label={t('count.clear')}
             onPress={() => setOpenDialog('clear')}
           />

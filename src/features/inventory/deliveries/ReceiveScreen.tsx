@@ -65,6 +65,7 @@ function DeliveryForm({ items }: { items: ItemRead[] }) {
           total={formatCurrency(totalCost)}
           action={{
             label: t('delivery.save'),
+            variant: fields.length > 0 ? 'primary' : 'muted',
             isLoading: receive.isPending,
             onPress: form.handleSubmit((body) => receive.mutate({ body })),
           }}
