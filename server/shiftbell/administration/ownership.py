@@ -7,6 +7,8 @@ from shiftbell.auth.identity import confirm_identity
 from shiftbell.auth.schemas import IdentityProof
 from shiftbell.core.errors import ForbiddenError, InvalidFieldError
 from shiftbell.core.events import Topic
+from shiftbell.notifications.models import NotificationKind
+from shiftbell.notifications.service import notify_members
 from shiftbell.team.events import publish_member_change
 from shiftbell.team.invites import revoke_member_invites
 from shiftbell.team.permissions import lock_current_member
@@ -35,6 +37,15 @@ async def transfer_ownership(context: VenueContext, body: OwnershipTransfer) -> 
     await context.session.flush()
     successor.role = Role.OWNER
     await revoke_member_invites(context, owner.id)
+    await notify_members(
+        context,
+        member_ids=[successor.id],
+        kind=NotificationKind.REQUEST,
+        title=f"You now own {context.venue.name}",
+        body="{name} transferred ownership to you.",
+        subject_member_id=owner.id,
+        path="/settings",
+    )
     publish_member_change(context, context.venue.id)
 
 

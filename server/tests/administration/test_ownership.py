@@ -2,6 +2,7 @@ import pytest
 
 from shiftbell.venues.models import Member
 from tests.checklists.helpers import add_run, complete_run
+from tests.helpers import list_notifications
 from tests.inventory.helpers import add_item, post_waste
 from tests.photos.helpers import upload_photo
 
@@ -18,6 +19,13 @@ async def test_transfer_makes_the_previous_owner_a_manager(venue, owner_proof):
     await post_transfer(venue, venue.staff, owner_proof)
 
     assert (await get_role(venue.staff), await get_role(venue.owner)) == ("owner", "manager")
+
+
+async def test_transfer_notifies_the_new_owner(venue, owner_proof):
+    await post_transfer(venue, venue.staff, owner_proof)
+
+    (notification,) = await list_notifications(venue.staff)
+    assert notification["title"] == "You now own Test Hotel"
 
 
 @pytest.mark.usefixtures("owner_proof")
