@@ -82,8 +82,10 @@ async def refresh_runs(context: VenueContext, template: ChecklistTemplate) -> No
         )
         occurrences = list_occurrences(template, local_date, local_date, context.venue.zone)
         for run, occurrence in pair_runs(runs.all(), occurrences):
-            is_upcoming = occurrence is not None and occurrence.due_at > context.now
-            await refresh_run(context, run, occurrence if is_upcoming else None)
+            if occurrence and occurrence.due_at > context.now:
+                await schedule_occurrence(context, occurrence, run)
+            elif run and is_run_editable(run, context.now):
+                withdraw_run(run)
 
 
 def pair_runs(
@@ -113,21 +115,44 @@ def get_due_time_distance(pair: tuple[ChecklistRun, Occurrence]) -> timedelta:
     )
 
 
-async def refresh_run(
-    context: Context, run: ChecklistRun | None, occurrence: Occurrence | None
+def is_run_editable(run: ChecklistRun, now: datetime) -> bool:
+    """A run that is answered, submitted or due is a record, which a template edit leaves alone."""
+    return not run.has_answers and run.completed_at is None and run.due_at > now
+
+
+async def schedule_occurrence(
+    context: Context, occurrence: Occurrence, run: ChecklistRun | None
 ) -> None:
-    """Create, update or withdraw `run` to match `occurrence`, unless it is already a record."""
+    """Update `run` to match `occurrence`. Without `run`, reuse a withdrawn one or create one."""
+    run = run or await find_unscheduled_run(context, occurrence)
     if run is None:
-        await insert_runs(context, [occurrence] if occurrence else [])
-    elif run.has_answers or run.completed_at or run.due_at <= context.now:
-        return
-    elif occurrence is None:
-        run.is_withdrawn, run.due_time = True, None
-        # The overdue task thus never selects it.
-        run.is_overdue_notified = True
-    else:
+        await insert_runs(context, [occurrence])
+    elif is_run_editable(run, context.now):
         columns = build_run_columns(occurrence)
         if run.sop_id == occurrence.template.sop_id:
             columns["sop_version"] = run.sop_version
         for name, value in columns.items():
             setattr(run, name, value)
+        run.is_withdrawn = False
+        run.is_overdue_notified = False
+
+
+async def find_unscheduled_run(context: Context, occurrence: Occurrence) -> ChecklistRun | None:
+    """Return the run that an earlier edit withdrew from the due time of `occurrence`."""
+    return await context.session.scalar(
+        select(ChecklistRun)
+        .where(
+            ChecklistRun.template_id == occurrence.template.id,
+            ChecklistRun.date == occurrence.date,
+            ChecklistRun.due_time.is_(None),
+            ChecklistRun.due_at == occurrence.due_at,
+        )
+        .with_for_update()
+    )
+
+
+def withdraw_run(run: ChecklistRun) -> None:
+    run.is_withdrawn = True
+    run.due_time = None
+    # The overdue task thus never selects it.
+    run.is_overdue_notified = True

@@ -14,7 +14,9 @@ from tests.checklists.helpers import (
     post_answer,
     post_submission,
 )
-from tests.helpers import build_queued_write
+from tests.helpers import build_queued_write, list_notifications
+
+LATER_RUN_TIME = "2027-01-14T09:00Z"
 
 
 @pytest.fixture
@@ -66,6 +68,15 @@ async def test_reading_is_kept_when_its_item_changes_kind(venue, template, cache
     assert run["answers"][0]["value"] == 3
 
 
+async def test_reading_is_kept_when_a_change_of_kind_is_saved_twice(venue, template, cached_run):
+    await edit_first_item(venue, template, kind="tick")
+    await edit_first_item(venue, template, kind="tick")
+
+    response = await post_answer(venue.staff, cached_run, 3)
+
+    assert response.raise_for_status().json()["answers"][0]["value"] == 3
+
+
 async def test_reading_outside_a_narrowed_range_is_kept_and_flagged(venue, template, cached_run):
     await edit_first_item(venue, template, max=3)
 
@@ -75,10 +86,37 @@ async def test_reading_outside_a_narrowed_range_is_kept_and_flagged(venue, templ
     assert answer["note"] == "No note was asked for: the phone still showed an earlier range."
 
 
+async def test_reading_inside_a_widened_range_keeps_its_note_unflagged(venue, template, cached_run):
+    await edit_first_item(venue, template, max=10)
+
+    (answer,) = (await post_answer(venue.staff, cached_run, 8, note="Moved food")).json()["answers"]
+
+    assert (answer["outOfRange"], answer["note"]) == (False, "Moved food")
+
+
 async def test_reading_outside_both_ranges_needs_a_note(venue, template, cached_run):
     await edit_first_item(venue, template, max=3)
 
     assert (await post_answer(venue.staff, cached_run, 8)).status_code == 422
+
+
+async def test_reading_needs_a_note_in_a_run_generated_after_the_edit(venue, template, clock):
+    await edit_first_item(venue, template, max=3)
+    clock.set_time(LATER_RUN_TIME)
+    *_, run = await list_runs(venue.staff, "2027-01-14")
+
+    assert (await post_answer(venue.staff, run, 4, time=LATER_RUN_TIME)).status_code == 422
+
+
+async def test_offline_submission_needs_an_item_added_before_the_run_was_generated(
+    venue, template, clock
+):
+    await edit_template(venue, template, items=[*template["items"], TICK])
+    clock.set_time("2027-01-14T09:30Z")
+    *_, run = await list_runs(venue.staff, "2027-01-14")
+    await post_answer(venue.staff, run, 3, time=LATER_RUN_TIME)
+
+    assert (await post_submission(venue.staff, run, time=LATER_RUN_TIME)).status_code == 409
 
 
 async def test_offline_submission_does_not_need_an_added_item(venue, template, cached_run):
@@ -140,6 +178,36 @@ async def test_reactivation_schedules_the_time_of_a_withdrawn_run_again(venue, t
     await edit_template(venue, template, active=True)
 
     assert [run["dueAt"] for run in await list_runs(venue.staff)] == ["2027-01-12T10:00:00Z"]
+
+
+async def test_answer_after_a_reactivation_adds_no_run(venue, template, cached_run):
+    await edit_template(venue, template, active=False)
+    await edit_template(venue, template, active=True)
+
+    await post_answer(venue.staff, cached_run, 3)
+
+    assert [run["id"] for run in await list_runs(venue.staff)] == [cached_run["id"]]
+
+
+async def test_reactivation_after_an_answer_adds_no_run(venue, template, cached_run):
+    await edit_template(venue, template, active=False)
+    await post_answer(venue.staff, cached_run, 3)
+
+    await edit_template(venue, template, active=True)
+
+    assert [run["id"] for run in await list_runs(venue.staff)] == [cached_run["id"]]
+
+
+async def test_reactivated_run_sends_an_overdue_notification(venue, template, clock, open_context):
+    await edit_template(venue, template, active=False)
+    await edit_template(venue, template, active=True)
+    clock.advance_time(hours=2)
+
+    async with open_context() as context:
+        await notify_overdue_runs(context)
+
+    (notification,) = await list_notifications(venue.manager)
+    assert notification["title"] == "Fridge check is overdue"
 
 
 async def test_run_started_offline_survives_a_change_of_schedule(venue, clock):
