@@ -21,8 +21,8 @@ from shiftbell.inventory import (
 )
 from shiftbell.inventory.access import StockContext
 from shiftbell.inventory.importing import service as importing
+from shiftbell.inventory.importing.parsing import parse_pasted_text, parse_upload
 from shiftbell.inventory.importing.schemas import ImportResult, PastedRows
-from shiftbell.inventory.importing.tables import read_file, read_text
 from shiftbell.inventory.schemas import (
     CountCreate,
     CountRead,
@@ -77,15 +77,16 @@ async def create_item(context: ManagerContext, body: ItemCreate) -> ItemRead:
 async def import_items(
     context: ManagerContext, file: UploadFile, dry_run: DryRun = False
 ) -> ImportResult:
-    read_table = partial(read_file, await file.read())
-    return await importing.import_items(context, read_table, dry_run=dry_run)
+    parse_source = partial(parse_upload, await file.read())
+    return await importing.import_items(context, parse_source, dry_run=dry_run)
 
 
 @router.post("/items/import/pasted")
 async def import_pasted_items(
     context: ManagerContext, body: PastedRows, dry_run: DryRun = False
 ) -> ImportResult:
-    return await importing.import_items(context, partial(read_text, body.text), dry_run=dry_run)
+    parse_source = partial(parse_pasted_text, body.text)
+    return await importing.import_items(context, parse_source, dry_run=dry_run)
 
 
 @router.get("/items/export", response_class=CsvResponse)

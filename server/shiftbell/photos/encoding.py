@@ -1,19 +1,19 @@
 """Re-encodes an upload as JPEG, which drops its metadata, including the location."""
 
 import io
-from concurrent.futures import ProcessPoolExecutor
 from enum import StrEnum
-from multiprocessing import get_context
 
 from PIL import Image, ImageOps
 
-from shiftbell.photos.errors import NotAnImageError, TooManyPixelsError
+from shiftbell.core.child_process import run_in_child_process
+from shiftbell.photos.errors import MAX_MEGAPIXELS, NotAnImageError, TooManyPixelsError
 
 MAX_PHOTO_MEGABYTES = 15
-MAX_MEGAPIXELS = 50
-# The largest photo that the app sends. A larger one takes up to 500 MB to decode, so a short-lived
+# The app sends JPEGs within these limits. Any other photo can take up to 500 MB to decode, so a
 # child process decodes it instead of the API worker.
 MAX_IN_PROCESS_PIXEL_COUNT = 1600 * 1600
+MAX_IN_PROCESS_BYTES = 2_000_000
+JPEG_SIGNATURE = b"\xff\xd8\xff"
 # Not WebP: a file of a few kilobytes takes 1 GB to decode at the pixel limit.
 ACCEPTED_FORMATS = ("JPEG", "PNG")
 JPEG_QUALITY = 82
@@ -30,23 +30,21 @@ MAX_EDGE_PIXELS = {PhotoSize.FULL: 2048, PhotoSize.THUMBNAIL: 480}
 def encode_photo(content: bytes) -> dict[PhotoSize, bytes]:
     """Blocks until done. Raises NotAnImageError or TooManyPixelsError."""
     try:
-        pixel_count = read_pixel_count(content)
-        if pixel_count > MAX_MEGAPIXELS * 1_000_000:
-            raise TooManyPixelsError(MAX_MEGAPIXELS)
-        if pixel_count <= MAX_IN_PROCESS_PIXEL_COUNT:
+        if is_small_jpeg(content):
             return encode_sizes(content)
-        with ProcessPoolExecutor(max_workers=1, mp_context=get_context("spawn")) as executor:
-            return executor.submit(encode_sizes, content).result()
+        return run_in_child_process(encode_sizes, content)
     except Image.DecompressionBombError as error:
-        raise TooManyPixelsError(MAX_MEGAPIXELS) from error
+        raise TooManyPixelsError from error
     except (OSError, ValueError, SyntaxError) as error:
         raise NotAnImageError from error
 
 
-def read_pixel_count(content: bytes) -> int:
-    """Reads the header only."""
+def is_small_jpeg(content: bytes) -> bool:
+    """Reads the header only. A PNG's header alone can expand to 64 MB, so it is not opened."""
+    if not content.startswith(JPEG_SIGNATURE) or len(content) > MAX_IN_PROCESS_BYTES:
+        return False
     with Image.open(io.BytesIO(content), formats=ACCEPTED_FORMATS) as source:
-        return source.width * source.height
+        return source.width * source.height <= MAX_IN_PROCESS_PIXEL_COUNT
 
 
 def encode_sizes(content: bytes) -> dict[PhotoSize, bytes]:
@@ -57,11 +55,17 @@ def encode_sizes(content: bytes) -> dict[PhotoSize, bytes]:
 def decode_image(content: bytes) -> Image.Image:
     """Return an upright RGB image no larger than the full size, with transparency on white."""
     with Image.open(io.BytesIO(content), formats=ACCEPTED_FORMATS) as source:
+        if source.width * source.height > MAX_MEGAPIXELS * 1_000_000:
+            raise TooManyPixelsError
         max_edge = MAX_EDGE_PIXELS[PhotoSize.FULL]
         source.thumbnail((max_edge, max_edge), reducing_gap=1)
-        upright = ImageOps.exif_transpose(source).convert("RGBA")
-    image = Image.new("RGB", upright.size, "white")
-    image.paste(upright, mask=upright)
+        ImageOps.exif_transpose(source, in_place=True)
+        image = Image.new("RGB", source.size, "white")
+        if source.format == "PNG":
+            foreground = source.convert("RGBA")
+            image.paste(foreground, mask=foreground)
+        else:
+            image.paste(source)
     return image
 
 

@@ -1,5 +1,7 @@
 from shiftbell.core.errors import InvalidInputError, TooLargeError
 
+MAX_MEGAPIXELS = 50
+
 
 class NotAnImageError(InvalidInputError):
     code = "NOT_AN_IMAGE"
@@ -7,5 +9,4 @@ class NotAnImageError(InvalidInputError):
 
 
 class TooManyPixelsError(TooLargeError):
-    def __init__(self, max_megapixels: int) -> None:
-        super().__init__(f"That photo is too large. The limit is {max_megapixels} megapixels.")
+    message = f"That photo is too large. The limit is {MAX_MEGAPIXELS} megapixels."

@@ -7,6 +7,7 @@ import pytest
 from openpyxl import Workbook
 
 from shiftbell.core.errors import ApiError
+from shiftbell.inventory.importing.parsing import parse_upload
 from shiftbell.inventory.importing.rows import parse_table
 from shiftbell.inventory.importing.tables import read_file
 
@@ -79,6 +80,12 @@ def test_utf_8_is_not_read_as_windows_text():
     assert parse_items("Item,Cost\nSmør€,£4".encode()) == [("Smør€", None, Decimal(4), None)]
 
 
+def test_windows_text_may_start_with_a_currency_sign():
+    table = read_file("€ prices\nItem,Unit\nCrème,kg".encode("cp1252"))
+
+    assert table.rows == {3: ["Crème", "kg"]}
+
+
 def test_point_is_decimal_in_a_comma_separated_file():
     assert parse_items(b"Item,Cost\nSalt,1.250") == [("Salt", None, Decimal("1.25"), None)]
 
@@ -141,3 +148,28 @@ def test_unquoted_decimal_comma_is_not_read_as_two_values():
 def test_unusable_file_is_refused_with_its_cause(content, expected_message):
     with pytest.raises(ApiError, match=expected_message):
         read_file(content)
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        build_workbook([["Item", "Unit"], ["Salt", "kg"]]),
+        b"Item,Unit\nSalt,kg" + b"," * 1024 * 1024,
+    ],
+    ids=["workbook", "text above 1 MB"],
+)
+def test_memory_intensive_file_is_not_read_in_the_api_process(monkeypatch, content):
+    monkeypatch.delattr("shiftbell.inventory.importing.parsing.read_file")
+
+    assert list(parse_upload(content).rows_by_name_key) == ["salt"]
+
+
+def test_refusal_in_the_child_process_keeps_its_message():
+    with pytest.raises(ApiError, match="Import at most 10,000 rows at a time"):
+        parse_upload(b"Item,Unit\n" + b"Salt,kg\n" * 200_000)
+
+
+def test_long_ignored_heading_is_truncated():
+    parsed = parse_upload(b"Item,Unit," + b"x" * 100_000 + b"\nSalt,kg")
+
+    assert parsed.ignored_columns == ["x" * 120]

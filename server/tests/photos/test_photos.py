@@ -27,6 +27,19 @@ async def test_png_is_served_as_jpeg(venue):
     assert (await download_image(venue.manager, photo_id)).format == "JPEG"
 
 
+async def test_transparency_becomes_white(venue):
+    photo_id = await upload_photo(venue.staff, build_image(image_format="PNG", mode="RGBA"))
+
+    assert (await download_image(venue.staff, photo_id)).getpixel((0, 0)) == (255, 255, 255)
+
+
+@pytest.mark.parametrize("mode", ["L", "RGB"])
+async def test_jpeg_keeps_its_colour(venue, mode):
+    photo_id = await upload_photo(venue.staff, build_image(mode=mode))
+
+    assert (await download_image(venue.staff, photo_id)).getpixel((0, 0)) == (0, 0, 0)
+
+
 async def test_thumbnail_is_480_pixels_on_its_long_edge(venue):
     photo_id = await upload_photo(venue.staff, build_image((1600, 800)))
 
@@ -39,6 +52,17 @@ async def test_large_image_is_reduced_without_decoding_in_the_api_process(venue,
     photo_id = await upload_photo(venue.staff, build_image((3000, 1500)))
 
     assert (await download_image(venue.staff, photo_id)).size == (2048, 1024)
+
+
+@pytest.mark.parametrize(
+    "content",
+    [build_image(image_format="PNG"), build_image().ljust(3_000_000, b"\0")],
+    ids=["PNG", "3 MB JPEG"],
+)
+async def test_photo_unlike_the_apps_is_not_opened_in_the_api_process(venue, monkeypatch, content):
+    monkeypatch.delattr("PIL.Image.open")
+
+    assert (await put_photo(venue.staff, content)).status_code == 204
 
 
 async def test_exif_is_removed(venue):

@@ -8,6 +8,8 @@ from enum import StrEnum
 
 from shiftbell.core.errors import InvalidInputError
 
+MAX_HEADING_LENGTH = 120
+
 
 class Column(StrEnum):
     """Each value is the column's heading in an export and in messages."""
@@ -67,6 +69,7 @@ class Header:
 
 def parse_header(cells: Sequence[str]) -> Header | None:
     """Return None unless `cells` name the item column and at least one other."""
+    cells = [cell[:MAX_HEADING_LENGTH] for cell in cells]
     headings = [normalize_heading(cell) for cell in cells]
     indexes: dict[Column, int] = {}
     for heading, column in COLUMNS_BY_HEADING.items():

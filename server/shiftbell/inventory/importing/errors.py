@@ -10,8 +10,3 @@ class MissingHeaderError(InvalidInputError):
         "We couldn't find the column headings. "
         "The list needs an Item column and at least one more, such as Unit or Cost per unit."
     )
-
-
-class TooManyRowsError(InvalidInputError):
-    def __init__(self, max_row_count: int) -> None:
-        super().__init__(f"Import at most {max_row_count:,} rows at a time.")

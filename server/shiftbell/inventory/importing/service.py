@@ -10,9 +10,8 @@ from shiftbell.core.errors import InvalidInputError
 from shiftbell.core.events import Topic
 from shiftbell.inventory import catalogue
 from shiftbell.inventory.importing.planning import PlannedRow, plan_rows
-from shiftbell.inventory.importing.rows import parse_table
+from shiftbell.inventory.importing.rows import ParsedTable
 from shiftbell.inventory.importing.schemas import ImportAction, ImportedRow, ImportResult
-from shiftbell.inventory.importing.tables import Table
 from shiftbell.inventory.models import Item
 from shiftbell.inventory.names import unify_spellings
 from shiftbell.inventory.schemas import ItemCreate, ItemUpdate
@@ -27,9 +26,9 @@ EntryT = TypeVar("EntryT")
 
 
 async def import_items(
-    context: VenueContext, read_table: Callable[[], Table], *, dry_run: bool
+    context: VenueContext, parse_source: Callable[[], ParsedTable], *, dry_run: bool
 ) -> ImportResult:
-    parsed = await to_thread.run_sync(lambda: parse_table(read_table()), limiter=PARSING_LIMITER)
+    parsed = await to_thread.run_sync(parse_source, limiter=PARSING_LIMITER)
     if not parsed.rows_by_name_key and not parsed.errors:
         raise InvalidInputError("There are no items below the column headings.")
 

@@ -14,11 +14,7 @@ from openpyxl import load_workbook
 from shiftbell.core.body_limit import MEGABYTE
 from shiftbell.core.errors import ApiError, InvalidInputError, TooLargeError
 from shiftbell.inventory.importing.columns import Header, parse_header
-from shiftbell.inventory.importing.errors import (
-    MissingHeaderError,
-    TooManyRowsError,
-    UnreadableFileError,
-)
+from shiftbell.inventory.importing.errors import MissingHeaderError, UnreadableFileError
 
 MAX_FILE_MEGABYTES = 5
 MAX_UNZIPPED_MEGABYTES = 20
@@ -28,6 +24,7 @@ MAX_ROW_COUNT = 10_000
 MAX_ROW_COUNT_WITH_BLANKS = 100_000
 MAX_COLUMN_COUNT = 100
 MAX_ROWS_ABOVE_HEADER = 50
+TOO_MANY_ROWS_MESSAGE = f"Import at most {MAX_ROW_COUNT:,} rows at a time."
 
 DELIMITERS = ",;\t|"
 SPREADSHEET_ENCODINGS = ["utf_8", "utf_16", "cp1252"]
@@ -49,14 +46,22 @@ class Table:
 def read_file(content: bytes) -> Table:
     if len(content) > MAX_FILE_MEGABYTES * MEGABYTE:
         raise TooLargeError(f"That file is too large. The limit is {MAX_FILE_MEGABYTES} MB.")
-    if content.startswith(ZIP_SIGNATURE):
-        return read_workbook(content)
-    # With a one-byte sample, validity decides the encoding. The default scoring of the text takes
-    # some short UTF-8 files for Windows-1252.
-    text = from_bytes(content, cp_isolation=SPREADSHEET_ENCODINGS, steps=1, chunk_size=1).best()
+    return read_workbook(content) if is_workbook(content) else read_text(decode_text(content))
+
+
+def is_workbook(content: bytes) -> bool:
+    return content.startswith(ZIP_SIGNATURE)
+
+
+def decode_text(content: bytes) -> str:
+    # With a one-byte sample that no score can reject, validity decides the encoding. The default
+    # scoring of the text takes some short UTF-8 files for Windows-1252.
+    text = from_bytes(
+        content, cp_isolation=SPREADSHEET_ENCODINGS, steps=1, chunk_size=1, threshold=10
+    ).best()
     if text is None:
         raise UnreadableFileError
-    return read_text(str(text))
+    return str(text)
 
 
 def read_text(text: str) -> Table:
@@ -124,7 +129,7 @@ def find_table(raw_rows: Iterable[Sequence[object]], delimiter: str | None) -> T
             data_rows = ((number, cells) for number, cells in filled_rows if cells != header_cells)
             rows = dict(islice(data_rows, MAX_ROW_COUNT + 1))
             if len(rows) > MAX_ROW_COUNT:
-                raise TooManyRowsError(MAX_ROW_COUNT)
+                raise InvalidInputError(TOO_MANY_ROWS_MESSAGE)
             return Table(header, rows, delimiter)
     return None
 
@@ -132,7 +137,7 @@ def find_table(raw_rows: Iterable[Sequence[object]], delimiter: str | None) -> T
 def iterate_filled_rows(raw_rows: Iterable[Sequence[object]]) -> Iterator[tuple[int, list[Cell]]]:
     for row_number, values in enumerate(raw_rows, start=1):
         if row_number > MAX_ROW_COUNT_WITH_BLANKS:
-            raise TooManyRowsError(MAX_ROW_COUNT)
+            raise InvalidInputError(TOO_MANY_ROWS_MESSAGE)
         if not any(values):
             continue
         cells = [convert_cell(value) for value in values[:MAX_COLUMN_COUNT]]
