@@ -25,6 +25,19 @@ async def test_json_route_stops_reading_after_1_megabyte(anonymous, path, conten
     assert len(list(chunks)) == 8
 
 
+async def test_json_of_more_than_100_000_arrays_is_refused_before_parsing(anonymous):
+    response = await anonymous.post("/auth/login", json=[[]] * 100_000)
+
+    assert response.status_code == 413
+    assert response.json()["message"].endswith("The limit is 100,000 opening brackets.")
+
+
+async def test_upload_has_no_limit_on_brackets(venue):
+    response = await put_photo(venue.staff, build_image() + b"[" * 100_001)
+
+    assert response.status_code == 204
+
+
 async def test_photo_of_15_megabytes_is_accepted(venue):
     response = await put_photo(venue.staff, build_image().ljust(15 * MEGABYTE, b"\0"))
 
