@@ -5,7 +5,7 @@ import { useIsOnline } from '@/api/useIsOnline';
 import { Text } from '@/components/Text';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
-/** Says how current the dashboard is. `updatedAtMs` is 0 until it has loaded. */
+/** Says how current the dashboard is. */
 export function LiveStatus({ updatedAtMs }: { updatedAtMs: number }) {
   const { t } = useTranslation('dashboard');
   const { formatTimeOrDateTime } = useVenueFormat();
@@ -19,12 +19,11 @@ export function LiveStatus({ updatedAtMs }: { updatedAtMs: number }) {
       </Text>
     );
   }
-  const hasStaleData = !isOnline && updatedAtMs > 0;
   return (
     <Text variant="captionStrong" color="warning">
-      {hasStaleData
-        ? t('status.updatedAt', { time: formatTimeOrDateTime(updatedAtMs) })
-        : t(isOnline ? 'status.polling' : 'status.offline')}
+      {isOnline
+        ? t('status.polling')
+        : t('status.updatedAt', { time: formatTimeOrDateTime(updatedAtMs) })}
     </Text>
   );
 }

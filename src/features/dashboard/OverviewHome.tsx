@@ -93,7 +93,7 @@ function SectionsBelowClock({ overview }: { overview: Overview }) {
 export function OverviewHome() {
   const { t } = useTranslation('dashboard');
   const { venue } = useActiveVenue();
-  const { today } = useVenueFormat();
+  const date = formatDate(useVenueFormat().today, 'long');
   const query = useDashboard();
   const { overview, updates } = query.data ?? {};
 
@@ -101,10 +101,14 @@ export function OverviewHome() {
     <Screen
       title={venue.name}
       subtitle={
-        <>
-          {t('status.datePrefix', { date: formatDate(today, 'long') })}
-          <LiveStatus updatedAtMs={query.dataUpdatedAt} />
-        </>
+        query.data ? (
+          <>
+            {t('status.datePrefix', { date })}
+            <LiveStatus updatedAtMs={query.dataUpdatedAt} />
+          </>
+        ) : (
+          date
+        )
       }
       actions={<InboxButton />}
       banner={<NotificationsOffBanner />}

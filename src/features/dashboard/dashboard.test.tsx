@@ -164,6 +164,18 @@ describe('manager Home', () => {
     expect(await screen.findByText('Bar opening is overdue')).toBeOnTheScreen();
   });
 
+  it('shows no live status without figures', async () => {
+    await renderApp({
+      role: 'manager',
+      path: '/',
+      arrange: ({ api }) => api.injectFault('getDashboard', { kind: 'fail' }, Infinity),
+    });
+
+    await advanceTime(1000);
+
+    expect(screen.getByText('Tuesday 12 January')).toBeOnTheScreen();
+  });
+
   it('says when the figures were updated while offline', async () => {
     const { setOnline } = await renderOverview({});
     await screen.findByText('All clear');
