@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ListRow';
 import { RequestRow } from '@/features/approvals/RequestRow';
+import { KIND_APPEARANCES } from '@/features/posts/postKinds';
 import { joinDetails } from '@/lib/joinDetails';
 import { formatMeasure } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
@@ -74,8 +75,8 @@ export function AttentionRow({ entry }: { entry: AttentionEntry }) {
       const time = formatTimeOrDateTime(createdAt);
       return (
         <ListRow
-          icon="construct-outline"
-          iconTone="warning"
+          icon={KIND_APPEARANCES.fault.icon}
+          iconTone={KIND_APPEARANCES.fault.tone}
           title={title}
           subtitle={t('attention.faultDetail', { name: authorName, time })}
           onPress={() => router.push(`/noticeboard/${id}`)}

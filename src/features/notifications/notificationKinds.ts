@@ -6,7 +6,7 @@ export const KIND_APPEARANCES: Record<NotificationKind, { icon: IconName; tone: 
   roster_change: { icon: 'calendar-outline', tone: 'primary' },
   shift_reminder: { icon: 'time-outline', tone: 'primary' },
   shift_cover: { icon: 'swap-horizontal-outline', tone: 'primary' },
-  request: { icon: 'hand-left-outline', tone: 'warning' },
+  request: { icon: 'file-tray-outline', tone: 'primary' },
   checklist_overdue: { icon: 'alarm-outline', tone: 'danger' },
   reading_out_of_range: { icon: 'thermometer-outline', tone: 'danger' },
   low_stock: { icon: 'cube-outline', tone: 'warning' },
