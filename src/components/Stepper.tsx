@@ -10,6 +10,7 @@ import { IconButton } from './IconButton';
 import { NUMBER_KEYBOARD_TYPE } from './NumberField';
 import { Text } from './Text';
 import { useInputAppearance } from './useInputAppearance';
+import { useInputFocus } from './useInputFocus';
 
 const FIGURE_FONT_SIZE = 36;
 const DIGIT_WIDTH = 24;
@@ -43,6 +44,7 @@ export function Stepper({
 }: StepperProps) {
   const { t } = useTranslation();
   const inputStyle = useInputAppearance();
+  const { focusProps } = useInputFocus({ value, selectTextOnFocus: true });
   const currentValue = parseDecimal(value) ?? 0;
   const changeValue = (delta: number) =>
     onChangeText(formatDecimalInput(Math.max(min, currentValue + delta)));
@@ -64,6 +66,7 @@ export function Stepper({
         <View className="flex-1 flex-row items-baseline justify-center gap-1">
           <TextInput
             {...inputStyle}
+            {...focusProps}
             aria-label={fieldProps.label}
             value={value}
             onChangeText={onChangeText}
@@ -71,7 +74,6 @@ export function Stepper({
             keyboardType={NUMBER_KEYBOARD_TYPE}
             returnKeyType="done"
             maxLength={12}
-            selectTextOnFocus
             allowFontScaling={false}
             style={{
               color: inputStyle.style.color,

@@ -7,6 +7,7 @@ import { Field, type FieldProps, getInputBoxClassName } from './Field';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useInputAppearance } from './useInputAppearance';
+import { useInputFocus } from './useInputFocus';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
   ref?: Ref<TextInput>;
@@ -32,13 +33,11 @@ export function TextField({
   leading,
   secureTextEntry,
   style,
-  onFocus,
-  onBlur,
   ...inputProps
 }: TextFieldProps) {
   const { t } = useTranslation();
   const inputStyle = useInputAppearance();
-  const [isFocused, setIsFocused] = useState(false);
+  const { isFocused, focusProps } = useInputFocus(inputProps);
   const [isRevealed, setIsRevealed] = useState(false);
 
   return (
@@ -61,16 +60,9 @@ export function TextField({
             aria-label={label}
             {...inputStyle}
             {...inputProps}
+            {...focusProps}
             style={[inputStyle.style, inputProps.multiline && MULTILINE_STYLE, style]}
             secureTextEntry={secureTextEntry && !isRevealed}
-            onFocus={(event) => {
-              setIsFocused(true);
-              onFocus?.(event);
-            }}
-            onBlur={(event) => {
-              setIsFocused(false);
-              onBlur?.(event);
-            }}
           />
           {suffix ? (
             <Text color="textMuted" className="pr-3.5">

@@ -72,6 +72,30 @@ describe('fields', () => {
     expect(onChange).toHaveBeenLastCalledWith('0');
   });
 
+  describe.each([
+    ['time field', TimeField],
+    ['stepper', Stepper],
+  ])('the text of a %s', (_name, Input) => {
+    async function renderInput() {
+      await renderControlled('12', (value, setValue) => (
+        <Input label="Value" value={value} onChangeText={setValue} />
+      ));
+      return screen.findByLabelText('Value');
+    }
+
+    it('is selected by the next focus', async () => {
+      expect(await renderInput()).toHaveProp('selectTextOnFocus', true);
+    });
+
+    it('is not selected again while the input has the focus', async () => {
+      const input = await renderInput();
+
+      fireEvent(input, 'focus');
+
+      expect(input).toHaveProp('selectTextOnFocus', false);
+    });
+  });
+
   it('searches a long dropdown for text with a bracket', async () => {
     const options = Array.from({ length: 80 }, (_, index) => ({
       value: `item-${index}`,

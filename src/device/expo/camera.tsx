@@ -2,7 +2,6 @@ import { Camera, CameraView } from 'expo-camera';
 import { useImperativeHandle, useRef } from 'react';
 
 import type { CameraPreviewProps, CameraService } from '../DeviceServices';
-import { toPermissionStatus } from './permissions';
 
 function CameraPreview({ ref, style, onReady }: CameraPreviewProps) {
   const cameraRef = useRef<CameraView>(null);
@@ -17,7 +16,7 @@ function CameraPreview({ ref, style, onReady }: CameraPreviewProps) {
 }
 
 export const camera: CameraService = {
-  getPermission: async () => toPermissionStatus(await Camera.getCameraPermissionsAsync()),
-  requestPermission: async () => toPermissionStatus(await Camera.requestCameraPermissionsAsync()),
+  getPermission: async () => (await Camera.getCameraPermissionsAsync()).status,
+  requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).status,
   Preview: CameraPreview,
 };
