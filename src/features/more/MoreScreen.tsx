@@ -1,9 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { listPendingRequestsOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
@@ -11,6 +9,7 @@ import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { useDecidableRequests } from '@/features/approvals/useDecidableRequests';
 import { MemberAvatar } from '@/features/team/MemberAvatar';
 import { useActiveVenue } from '@/store/activeVenue';
 
@@ -18,8 +17,7 @@ import { listModules, type ModuleLink } from './modules';
 
 function UndecidedRequestsBadge() {
   const { t } = useTranslation('more');
-  const { data: requests = [] } = useQuery(listPendingRequestsOptions());
-  const count = requests.filter(({ canDecide }) => canDecide).length;
+  const count = useDecidableRequests().length;
   return count > 0 && <Badge tone="warning" label={t('undecidedCount', { count })} />;
 }
 

@@ -14,10 +14,10 @@ import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { EmptyView } from '@/components/EmptyView';
 import { QueryView } from '@/components/QueryView';
 import { RequestSheet } from '@/features/approvals/RequestSheet';
+import { useDecidableRequests } from '@/features/approvals/useDecidableRequests';
 import { formatDateRange } from '@/lib/dateFormat';
 import { useActiveVenue } from '@/store/activeVenue';
 
-import { useDecidableRequests } from '../useDecidableRequests';
 import { TimeOffRow } from './TimeOffRow';
 
 export function TimeOffList() {

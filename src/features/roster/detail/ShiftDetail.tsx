@@ -8,10 +8,10 @@ import { Banner } from '@/components/Banner';
 import { Button, type ButtonProps } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { RequestSheet } from '@/features/approvals/RequestSheet';
+import { useDecidableRequests } from '@/features/approvals/useDecidableRequests';
 
 import { AbsenceNotice } from '../editing/AbsenceNotice';
 import { EditShiftSheet } from '../editing/EditShiftSheet';
-import { useDecidableRequests } from '../useDecidableRequests';
 import { useRosterLookups } from '../useRosterLookups';
 import { findCover, useShiftCover } from '../useShiftCover';
 import { CancelShiftDialog } from './CancelShiftDialog';

@@ -10,6 +10,7 @@ import { openShiftDetail } from '../openShiftDetail';
 import { formatShiftTime } from '../rosterFormat';
 import type { GridCell, GridShift } from './gridCells';
 import { BLOCK_CLASS_NAME, GRID_TEXT_PROPS, ShiftBlock } from './ShiftBlock';
+import { UnavailabilityIcon } from './UnavailabilityIcon';
 import { DRAGGABLE_PRESS_PROPS } from './useShiftDrag';
 
 interface DayCellProps {
@@ -36,15 +37,6 @@ function TimeOffBlock({ status }: { status: NonNullable<GridCell['timeOff']> }) 
       </Text>
     </View>
   );
-}
-
-export function UnavailabilityIcon({
-  extent,
-}: {
-  extent: NonNullable<GridCell['unavailability']>;
-}) {
-  const name = extent === 'allDay' ? 'ban-outline' : 'time-outline';
-  return <Icon name={name} size={16} color="textMuted" />;
 }
 
 function FreeSlot({ cell, name, onAdd }: Pick<DayCellProps, 'cell' | 'name' | 'onAdd'>) {

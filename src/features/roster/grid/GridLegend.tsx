@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
 
-import { UnavailabilityIcon } from './DayCell';
 import { MarkerIcon } from './MarkerIcon';
+import { UnavailabilityIcon } from './UnavailabilityIcon';
 
 function LegendItem({ label, children }: PropsWithChildren<{ label: string }>) {
   return (

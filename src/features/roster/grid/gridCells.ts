@@ -14,6 +14,8 @@ export interface GridWeek extends RosterWeek {
 /** What is unsettled about a shift: its cover, or a clash with its member's unavailability. */
 export type ShiftMarker = 'cover' | 'clash';
 
+export type UnavailabilityExtent = 'allDay' | 'partDay';
+
 export interface GridShift {
   shift: ShiftRead;
   color: string | undefined;
@@ -24,7 +26,7 @@ export interface GridCell {
   date: LocalDate;
   shifts: GridShift[];
   timeOff: 'approved' | 'pending' | null;
-  unavailability: 'allDay' | 'partDay' | null;
+  unavailability: UnavailabilityExtent | null;
 }
 
 function getMarker(week: GridWeek, shift: ShiftRead, periods: UnavailablePeriod[]) {
