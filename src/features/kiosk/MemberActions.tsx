@@ -1,11 +1,11 @@
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { KioskMember } from '@/api/generated';
 import { useIsOnline } from '@/api/useIsOnline';
 import { ActionTile } from '@/components/ActionTile';
-import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { FormSheet } from '@/components/FormSheet';
 import { Text } from '@/components/Text';
 import { ClockOutReminders } from '@/features/posts/ClockOutReminders';
 import { HandoverNotes } from '@/features/posts/HandoverNotes';
@@ -77,7 +77,6 @@ export function MemberActions({ member, pin, timezone }: MemberActionsProps) {
   const { t } = useTranslation(['kiosk', 'time_clock']);
   const step = useKioskStep();
   const hasStaffAccess = useHasStaffAccess();
-  const isFocused = useIsFocused();
   const { id, displayName, state, clockInAt } = member;
   const actions = usePunchButtons({
     state,
@@ -110,16 +109,16 @@ export function MemberActions({ member, pin, timezone }: MemberActionsProps) {
       {hasStaffAccess && <HandoverNotes />}
       <StaffShortcuts />
       <NotClockedInDialog actions={actions} />
-      <ConfirmDialog
-        isVisible={actions.dialog === 'clockOut' && isFocused}
+      <FormSheet
+        isVisible={actions.dialog === 'clockOut'}
         title={t('time_clock:clockOut.title')}
-        message={state === 'on_break' ? t('actions.endsBreak') : displayName}
-        confirmLabel={t('time_clock:actions.out')}
-        onConfirm={actions.confirmClockOut}
-        onCancel={actions.closeDialog}
+        subtitle={displayName}
+        submit={{ label: t('time_clock:actions.out'), onPress: actions.confirmClockOut }}
+        onClose={actions.closeDialog}
       >
+        {state === 'on_break' && <Text>{t('actions.endsBreak')}</Text>}
         {hasStaffAccess && <ClockOutReminders />}
-      </ConfirmDialog>
+      </FormSheet>
     </KioskPanel>
   );
 }

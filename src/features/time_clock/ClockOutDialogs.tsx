@@ -1,5 +1,4 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { useIsFocused } from 'expo-router';
 import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -34,12 +33,9 @@ function ClockOutSheet({ session, shift, actions }: ClockOutSheetProps) {
   const { ClockOutReminders } = use(ClockSlotsContext);
   const nowMs = useNow().getTime();
   const workedMs = getDurationMs(session, 'on_shift', nowMs);
-  // A reminder opens another screen. The confirmation is still here on the way back.
-  const isFocused = useIsFocused();
   const isOnBreak = session.lastPunch.type === 'break_start';
   return (
     <FormSheet
-      isVisible={isFocused}
       title={t('clockOut.title')}
       submit={{ label: t('actions.out'), onPress: actions.confirmClockOut }}
       onClose={actions.closeDialog}
