@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { type StatusTone, toneColorNames } from '@/theme/tones';
 import { useColorTokens } from '@/theme/useColorTokens';
 
+import { ContentColumn } from './ContentColumn';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -29,28 +30,30 @@ export function Banner({
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
-      className={clsx(
-        'flex-row items-center gap-2',
-        isInline ? 'rounded-control p-3' : 'px-4 py-2',
-      )}
+      className={clsx(isInline && 'rounded-control')}
       style={{ backgroundColor }}
     >
-      <Icon name={icon} size={18} color={strong} />
-      <Text variant="captionStrong" color={strong} className="flex-1">
-        {message}
-      </Text>
-      {action && (
-        <Pressable
-          role="button"
-          hitSlop={14}
-          onPress={() => action.onPress()}
-          className="active:opacity-60"
-        >
-          <Text variant="captionStrong" color={strong} className="underline">
-            {action.label}
-          </Text>
-        </Pressable>
-      )}
+      <ContentColumn
+        isFullWidth={isInline}
+        className={clsx('flex-row items-center gap-2', isInline ? 'p-3' : 'px-4 py-2')}
+      >
+        <Icon name={icon} size={18} color={strong} />
+        <Text variant="captionStrong" color={strong} className="flex-1">
+          {message}
+        </Text>
+        {action && (
+          <Pressable
+            role="button"
+            hitSlop={14}
+            onPress={() => action.onPress()}
+            className="active:opacity-60"
+          >
+            <Text variant="captionStrong" color={strong} className="underline">
+              {action.label}
+            </Text>
+          </Pressable>
+        )}
+      </ContentColumn>
     </View>
   );
 }

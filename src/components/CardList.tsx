@@ -84,10 +84,11 @@ export function CardList<Item>({
     return (
       <View className={clsx(entry.isLast && 'pb-3')}>
         <View
+          // The separator is a top border: a row of fractional height can overlap the one above.
           className={clsx(
-            'overflow-hidden border-x border-b border-border bg-surface',
-            entry.isFirst && 'rounded-t-card border-t',
-            entry.isLast && 'rounded-b-card',
+            'overflow-hidden border-x border-t border-border bg-surface',
+            entry.isFirst && 'rounded-t-card',
+            entry.isLast && 'rounded-b-card border-b',
           )}
         >
           {renderItem(entry.item)}
