@@ -18,6 +18,8 @@ import { WriteQueue } from './WriteQueue';
 
 const MINUTE_MS = 60_000;
 const WEEK_MS = 7 * 24 * 60 * MINUTE_MS;
+const REFUSAL = { kind: 'refuse', code: 'RULE', message: 'Refused' } as const;
+const SESSION_EXPIRY = { ...REFUSAL, status: 401, code: 'UNAUTHENTICATED' } as const;
 
 let stopQueue: (() => void) | undefined;
 
@@ -165,34 +167,45 @@ it('sends the same device id after a restart', async () => {
   expect([first, second]).toEqual([expect.any(String), first]);
 });
 
-it('keeps a refused write as not saved and sends the next one', async () => {
+it('sends the next write after a refusal', async () => {
   const device = await createDevice();
-  device.api.injectFault('createPunch', { kind: 'refuse', code: 'RULE', message: 'Refused' });
+  device.api.injectFault('createPunch', REFUSAL);
 
   await device.submitPunches('first', 'second');
+
+  expect(device.getSavedIds()).toEqual(['second']);
+});
+
+it('keeps a refused write for a week and through a restart', async () => {
+  const device = await createDevice();
+  device.api.injectFault('createPunch', REFUSAL);
+
+  await device.submitPunches('first');
   await jest.advanceTimersByTimeAsync(WEEK_MS);
   await device.restartQueue();
 
-  expect(device.getSavedIds()).toEqual(['second']);
   expect(getEntryIds('refused')).toEqual(['first']);
 });
 
-it('signs out on a 401 and sends the write at the next sign-in', async () => {
+it('signs out on a 401', async () => {
   const device = await createDevice();
-  const fault = {
-    kind: 'refuse',
-    status: 401,
-    code: 'UNAUTHENTICATED',
-    message: 'Sign in',
-  } as const;
-  device.api.injectFault('createPunch', fault);
+  device.api.injectFault('createPunch', SESSION_EXPIRY);
 
   await device.submitPunches('first');
+
+  expect(useSessionStore.getState().token).toBeNull();
+});
+
+it('holds a write that got a 401 until the next sign-in', async () => {
+  const device = await createDevice();
+  device.api.injectFault('createPunch', SESSION_EXPIRY);
+  await device.submitPunches('first');
   await jest.advanceTimersByTimeAsync(MINUTE_MS);
-  expect([useSessionStore.getState().token, device.getSavedIds()]).toEqual([null, []]);
+  expect(device.getSavedIds()).toEqual([]);
 
   device.signInAs('staff');
   await jest.advanceTimersByTimeAsync(0);
+
   expect(device.getSavedIds()).toEqual(['first']);
 });
 

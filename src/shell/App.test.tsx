@@ -137,10 +137,8 @@ describe('the cache', () => {
 
     const storedCache = await AsyncStorage.getItem('cache.member-manager.manager');
 
-    expect([storedCache?.includes('Kitchen'), storedCache?.includes('kiosk-1')]).toEqual([
-      true,
-      false,
-    ]);
+    expect(storedCache).toContain('Kitchen');
+    expect(storedCache).not.toContain('kiosk-1');
   });
 
   it('is deleted on sign-out', async () => {
