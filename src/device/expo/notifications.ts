@@ -18,8 +18,11 @@ async function createAndroidChannel(): Promise<void> {
   });
 }
 
-/** Android repeats the launch intent, with its push, when the app is restarted from Recents. */
-async function isFirstLaunchBy({ request }: Notifications.Notification): Promise<boolean> {
+/**
+ * Stores the identifier of the push that launched the app, and resolves to false if it was already
+ * stored. Android repeats the launch intent, with its push, when the app is restarted from Recents.
+ */
+async function recordLaunch({ request }: Notifications.Notification): Promise<boolean> {
   if ((await AsyncStorage.getItem(LAUNCH_IDENTIFIER_KEY)) === request.identifier) return false;
   await AsyncStorage.setItem(LAUNCH_IDENTIFIER_KEY, request.identifier);
   return true;
@@ -68,7 +71,7 @@ export function createNotificationService(): NotificationService {
       }
       const launchResponse = Notifications.getLastNotificationResponse();
       if (launchResponse) {
-        void isFirstLaunchBy(launchResponse.notification).then((isFirstLaunch) => {
+        void recordLaunch(launchResponse.notification).then((isFirstLaunch) => {
           if (isFirstLaunch) handleResponse(launchResponse);
         });
       }
