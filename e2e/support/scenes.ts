@@ -106,6 +106,8 @@ export function defineScenes(feature: string, scenes: Scene[]): void {
       const member = await signIn(server, scene);
       const page = await devices.createPage(member);
       await openScene(page, await resolvePath(scene, member), scene, { server, setTime });
+      // A phone has no hover state.
+      await page.mouse.move(0, 0);
       if (SCREEN.fontScale) {
         await applyFontScale(page, SCREEN.fontScale);
         // Virtualised lists measure their rows again.
