@@ -195,19 +195,23 @@ describe('reading the roster', () => {
   });
 
   it.each([
-    [390, '94 h · £900 planned · 1 rate missing'],
-    [320, '£900 planned · 1 rate missing'],
-  ])('fits the missing rates into the subtitle at width %i', async (width, expectedSubtitle) => {
-    jest.spyOn(Dimensions, 'get').mockReturnValue({ width, height: 568, scale: 2, fontScale: 1 });
-    const cost = { totalCost: 900, byDay: [], memberIdsWithoutRate: ['member-staff'] };
+    [390, ['member-staff'], '94 h · £900 planned · 1 rate missing'],
+    [320, ['member-staff'], '£900 planned · 1 rate missing'],
+    [320, [], '94 h · £900'],
+  ])(
+    'fits the subtitle to width %i with missing rates %j',
+    async (width, memberIdsWithoutRate, expectedSubtitle) => {
+      jest.spyOn(Dimensions, 'get').mockReturnValue({ width, height: 568, scale: 2, fontScale: 1 });
+      const cost = { totalCost: 900, byDay: [], memberIdsWithoutRate };
 
-    await renderApp({
-      path: '/roster',
-      arrange: ({ api }) => api.setHandler('getPlannedCost', () => cost),
-    });
+      await renderApp({
+        path: '/roster',
+        arrange: ({ api }) => api.setHandler('getPlannedCost', () => cost),
+      });
 
-    expect(await screen.findByText(expectedSubtitle)).toBeOnTheScreen();
-  });
+      expect(await screen.findByText(expectedSubtitle)).toBeOnTheScreen();
+    },
+  );
 
   it('never asks for the planned cost on behalf of a supervisor', async () => {
     const { api } = await renderApp({ role: 'supervisor', path: '/roster' });

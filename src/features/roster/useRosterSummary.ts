@@ -12,8 +12,8 @@ import { useVenueFormat } from '@/store/useVenueFormat';
 import { countMembers, sumHours } from './shiftRules';
 import type { RosterSelection } from './useRosterSelection';
 
-/** Below this width, in points at font scale 1, the subtitle's two lines hold two details. */
-const MIN_WIDTH_FOR_THREE_DETAILS = 360;
+/** Below this width, in points at font scale 1, the full summary wraps or is truncated. */
+const MIN_FULL_SUMMARY_WIDTH = 360;
 
 /** Returns the line under the title for the week's `shifts`. Only a manager's includes the cost. */
 export function useRosterSummary({ view, date, scope }: RosterSelection, shifts: ShiftRead[]) {
@@ -40,12 +40,20 @@ export function useRosterSummary({ view, date, scope }: RosterSelection, shifts:
   const missingRateCount = countMembers(
     shownShifts.filter(({ memberId }) => memberId && cost?.memberIdsWithoutRate.includes(memberId)),
   );
-  const isHoursShown = missingRateCount === 0 || width / fontScale >= MIN_WIDTH_FOR_THREE_DETAILS;
-  return joinDetails(
-    isHoursShown && hours,
-    amount
-      ? t('summary.cost', { amount: formatCurrency(amount, 'whole') })
-      : t('summary.people', { count: countMembers(shownShifts) }),
-    missingRateCount > 0 && t('summary.missingRates', { count: missingRateCount }),
-  );
+  const missingRates =
+    missingRateCount > 0 && t('summary.missingRates', { count: missingRateCount });
+  if (!amount) {
+    return joinDetails(
+      hours,
+      missingRates || t('summary.people', { count: countMembers(shownShifts) }),
+    );
+  }
+
+  const formattedAmount = formatCurrency(amount, 'whole');
+  const plannedCost = t('summary.cost', { amount: formattedAmount });
+  if (width / fontScale >= MIN_FULL_SUMMARY_WIDTH)
+    return joinDetails(hours, plannedCost, missingRates);
+  return missingRates
+    ? joinDetails(plannedCost, missingRates)
+    : joinDetails(hours, formattedAmount);
 }
