@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -24,10 +24,16 @@ export function KioskPanel({
   children,
 }: PropsWithChildren<KioskPanelProps>) {
   const isTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = Math.round(contentHeight) > Math.round(viewportHeight);
+
   return (
     <>
       <ScrollView
         className="grow-0"
+        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
         contentContainerClassName={clsx(
           'w-full max-w-[440px] gap-3 self-center px-4 pb-2',
           isTall ? 'pt-32' : 'pt-4',
@@ -47,7 +53,16 @@ export function KioskPanel({
         {children}
       </ScrollView>
       {/* Outside the scroll view, so that ending a PIN session never needs a scroll. */}
-      {link && <Button {...link} variant="text" size="small" className="mb-1 self-center" />}
+      {link && (
+        <View
+          className={clsx(
+            'items-center border-t pb-1',
+            isOverflowing ? 'border-border' : 'border-surface',
+          )}
+        >
+          <Button {...link} variant="text" size="small" />
+        </View>
+      )}
     </>
   );
 }

@@ -12,6 +12,11 @@ import { type PunchResult, setKioskStep, showMemberList } from './kioskStep';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 15_000;
+const BANNER_TONES = {
+  queued: 'neutral',
+  pendingReview: 'warning',
+  overridden: 'success',
+} as const;
 
 interface PunchConfirmationProps {
   member: KioskMember;
@@ -58,7 +63,7 @@ export function PunchConfirmation({
       {status !== 'saved' && (
         <Banner
           isInline
-          tone={status === 'overridden' ? 'success' : 'warning'}
+          tone={BANNER_TONES[status]}
           message={t(`confirmation.${earlyPunchId ? 'early' : status}`)}
         />
       )}
