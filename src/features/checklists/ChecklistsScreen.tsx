@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { SopLibrary } from '@/features/sops/SopLibrary';
+import { AddSopButton, SopLibrary } from '@/features/sops/SopLibrary';
 import { formatDate } from '@/lib/dateFormat';
 import { joinDetails } from '@/lib/joinDetails';
 import { useHasRole } from '@/store/activeVenue';
@@ -47,13 +47,15 @@ export function ChecklistsScreen() {
       isScrollable={false}
       actions={
         isManager &&
-        segment !== 'procedures' && (
+        (segment === 'procedures' ? (
+          <AddSopButton />
+        ) : (
           <IconButton
             icon="add"
             label={t('templates.new')}
             onPress={() => router.push('/templates/new')}
           />
-        )
+        ))
       }
       accessory={
         <SegmentedControl

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { SopRead } from '@/api/generated';
 import { Badge } from '@/components/Badge';
@@ -20,6 +19,12 @@ import { filterSops, groupSops, isUnread, type SopFilter } from './sopFilters';
 import { useSops } from './sopQueries';
 
 const openEditor = () => router.push('/sops/new');
+
+/** The app bar action of a screen that shows the library. */
+export function AddSopButton() {
+  const { t } = useTranslation('sops');
+  return <IconButton icon="add" label={t('library.add')} onPress={openEditor} />;
+}
 
 function SopRow({ sop, isMarkedUnread }: { sop: SopRead; isMarkedUnread: boolean }) {
   const { t } = useTranslation('sops');
@@ -55,18 +60,7 @@ function SopList({ sops, onRefresh }: { sops: SopRead[]; onRefresh: () => unknow
 
   const header = (
     <>
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1">
-          <SearchField
-            label={t('library.search')}
-            value={searchText}
-            onChangeText={setSearchText}
-          />
-        </View>
-        {isManager && (
-          <IconButton variant="primary" icon="add" label={t('library.add')} onPress={openEditor} />
-        )}
-      </View>
+      <SearchField label={t('library.search')} value={searchText} onChangeText={setSearchText} />
       <SopFilterChips sops={sops} departments={departments} value={filter} onChange={setFilter} />
     </>
   );

@@ -1,15 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/Screen';
-import { useActiveVenue } from '@/store/activeVenue';
+import { useActiveVenue, useHasRole } from '@/store/activeVenue';
 
-import { SopLibrary } from './SopLibrary';
+import { AddSopButton, SopLibrary } from './SopLibrary';
 
 export function SopLibraryScreen() {
   const { t } = useTranslation('sops');
   const { venue } = useActiveVenue();
+  const isManager = useHasRole('manager');
   return (
-    <Screen title={t('title')} subtitle={venue.name} isScrollable={false}>
+    <Screen
+      title={t('title')}
+      subtitle={venue.name}
+      isScrollable={false}
+      actions={isManager && <AddSopButton />}
+    >
       <SopLibrary />
     </Screen>
   );

@@ -121,7 +121,7 @@ describe('editor', () => {
 
     await pressControl('Publish');
 
-    expect(await screen.findByText('Describe this step, or remove it')).toBeOnTheScreen();
+    expect(await screen.findByText('Say what to do in this step')).toBeOnTheScreen();
   });
 
   it('moves a step without dragging', async () => {
