@@ -14,7 +14,7 @@ const REFUSED_ENTRIES: SampleEntry[] = [
   { title: 'Clocked in', refusalMessage: 'Already clocked in' },
   {
     title: 'Stock count',
-    detail: 'Walk-in · 7 kg Chicken breast · 18 Lemons · 9 l Whole milk · 6.25 kg Unsalted butter',
+    detail: 'Walk-in\nChicken breast, 7 kg\nLemons, 18\nWhole milk, 9 L\nUnsalted butter, 6.25 kg',
     refusalMessage: 'Only a supervisor or manager can count stock.',
   },
 ];

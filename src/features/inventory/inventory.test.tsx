@@ -177,7 +177,7 @@ describe('a count', () => {
     await screen.findByText("1 change wasn't saved.");
     await pressControl('View');
 
-    expect(screen.getByText('Walk-in · Chicken breast, 7 kg · Lemons, 12')).toBeOnTheScreen();
+    expect(screen.getByText('Walk-in\nChicken breast, 7 kg\nLemons, 12')).toBeOnTheScreen();
   });
 
   it('keeps its lines across a restart with no signal', async () => {

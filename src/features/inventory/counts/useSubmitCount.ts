@@ -5,7 +5,6 @@ import type { CountLineCreate, ItemRead } from '@/api/generated';
 import { useApiMutation } from '@/api/useApiMutation';
 import { navigateBack } from '@/components/AppBar';
 import { showSuccessToast } from '@/components/toast';
-import { joinDetails } from '@/lib/joinDetails';
 import { useQueuedWrite } from '@/offline/useQueuedWrite';
 
 import { formatStock } from '../units';
@@ -30,7 +29,7 @@ export function useSubmitCount(area: string, draftKey: string, items: readonly I
         body: { area, lines },
         topics: ['inventory'],
         title: t('count.title'),
-        detail: joinDetails(area || t('noArea'), ...lines.map(describeLine)),
+        detail: [area || t('noArea'), ...lines.map(describeLine)].filter(Boolean).join('\n'),
       }),
     onSuccess(outcome) {
       if (outcome.status === 'refused') return;
