@@ -1,5 +1,7 @@
 import { createContext, type PropsWithChildren, useCallback, useRef, useState } from 'react';
-import { type LayoutRectangle, ScrollView, View } from 'react-native';
+import { type LayoutRectangle, ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { MAX_CONTENT_WIDTH } from '@/theme/tokens';
 
 /** Scrolls the enclosing row so that the chip with this layout is centred. */
 export const CenterChipContext = createContext<((layout: LayoutRectangle) => void) | null>(null);
@@ -18,8 +20,11 @@ export function ChipRow({
     },
     [rowWidth],
   );
+  // In a wider window, a scrolling row would be clipped at the content column instead of the edge.
+  const isWideWindow = useWindowDimensions().width > MAX_CONTENT_WIDTH;
 
-  if (isWrapped) return <View className="flex-row flex-wrap gap-2">{children}</View>;
+  if (isWrapped || isWideWindow)
+    return <View className="flex-row flex-wrap gap-2">{children}</View>;
   return (
     <View className="-mx-4 -my-1" onLayout={(event) => setRowWidth(event.nativeEvent.layout.width)}>
       <ScrollView
