@@ -31,6 +31,14 @@ defineScenes('kiosk', [
   { name: 'wrong-pin', ...SETTINGS, prepare: prepareKiosk((page) => enterAmarasPin(page, '0000')) },
   { name: 'actions', ...SETTINGS, prepare: prepareKiosk((page) => enterAmarasPin(page, '1234')) },
   {
+    name: 'clock-out',
+    ...SETTINGS,
+    prepare: prepareKiosk(async (page) => {
+      await enterAmarasPin(page, '1234');
+      await pressButton(page, 'Clock Out');
+    }),
+  },
+  {
     name: 'checklists',
     ...SETTINGS,
     prepare: prepareKiosk(async (page) => {
