@@ -11,7 +11,7 @@ from shiftbell.checklists.models import ChecklistAnswer
 from shiftbell.core.local_time import list_dates
 from shiftbell.core.money import round_half_up
 from shiftbell.inventory.importing.service import import_items
-from shiftbell.inventory.importing.tables import read_file
+from shiftbell.inventory.importing.parsing import parse_file
 from shiftbell.inventory.ledger import append_movement, build_movement, record_movement
 from shiftbell.inventory.models import (
     Item,
@@ -129,7 +129,7 @@ async def add_waste_after_reading(hotel: DemoHotel, item: Item) -> None:
 
 
 async def seed_inventory(hotel: DemoHotel) -> None:
-    await import_items(hotel.context, lambda: read_file(CATALOGUE), dry_run=False)
+    await import_items(hotel.context, lambda: parse_file(CATALOGUE), dry_run=False)
     statement = select(Item).filter_by(venue_id=hotel.context.venue.id).order_by(Item.name_key)
     items = list(await hotel.context.session.scalars(statement))
     areas = sorted({item.area for item in items})
