@@ -10,8 +10,8 @@ from sqlalchemy import select
 from shiftbell.checklists.models import ChecklistAnswer
 from shiftbell.core.local_time import list_dates
 from shiftbell.core.money import round_half_up
-from shiftbell.inventory.importing.service import import_items
 from shiftbell.inventory.importing.parsing import parse_file
+from shiftbell.inventory.importing.service import import_items
 from shiftbell.inventory.ledger import append_movement, build_movement, record_movement
 from shiftbell.inventory.models import (
     Item,
