@@ -34,6 +34,11 @@ export function ClockOutReminders() {
           <RunRow key={run.id} run={run} />
         ))}
       </RowGroup>
+      {unfinishedRuns.length > MAX_ROW_COUNT && (
+        <Text variant="caption">
+          {t('handoverNotes.moreChecklists', { count: unfinishedRuns.length - MAX_ROW_COUNT })}
+        </Text>
+      )}
       <Button
         label={t('handoverNotes.leaveNote')}
         variant="soft"
