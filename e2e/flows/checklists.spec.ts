@@ -87,12 +87,12 @@ test(
     await addFridgeCheck(venue, [FRIDGE]);
     const page = await openApp(venue.owner);
     await expect(page.getByText('0%')).toBeVisible();
-    await expect(page.getByText('Fridge check is overdue')).toBeHidden();
+    await expect(page.getByText('Overdue · Fridge check')).toBeHidden();
 
     await setTime('2027-01-12T10:00:00Z');
     await server.runTasks();
 
-    await expect(page.getByText('Fridge check is overdue')).toBeVisible();
+    await expect(page.getByText('Overdue · Fridge check')).toBeVisible();
   },
 );
 

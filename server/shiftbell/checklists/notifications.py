@@ -32,7 +32,7 @@ async def notify_overdue(context: Context, run: ChecklistRun) -> None:
         context,
         member_ids={*manager_ids, *await list_clocked_in_member_ids(context, run)},
         kind=NotificationKind.CHECKLIST_OVERDUE,
-        title=f"{run.name} is overdue",
+        title=f"Overdue · {run.name}",
         body=f"{run.completed_item_count} of {run.item_count} done. It can still be finished.",
         path=f"/runs/{run.id}",
     )

@@ -207,7 +207,7 @@ async def test_reactivated_run_sends_an_overdue_notification(venue, template, cl
         await notify_overdue_runs(context)
 
     (notification,) = await list_notifications(venue.manager)
-    assert notification["title"] == "Fridge check is overdue"
+    assert notification["title"] == "Overdue · Fridge check"
 
 
 async def test_run_started_offline_survives_a_change_of_schedule(venue, clock):

@@ -96,7 +96,7 @@ describe('manager Home', () => {
     const titles = await screen.findAllByText(/is (overdue|leaking)$/);
 
     expect(titles.map(({ props }) => props.children)).toEqual([
-      'Bar opening is overdue',
+      'Overdue · Bar opening',
       'Tap is leaking',
     ]);
   });
@@ -110,7 +110,7 @@ describe('manager Home', () => {
     });
 
     expect(await screen.findByText('Tap is leaking')).toBeOnTheScreen();
-    expect(screen.getAllByText('Bar opening is overdue')).toHaveLength(2);
+    expect(screen.getAllByText('Overdue · Bar opening')).toHaveLength(2);
   });
 
   it('describes shifts that have no role', async () => {
@@ -133,7 +133,7 @@ describe('manager Home', () => {
 
     await act(async () => api.publishEvent('checklists'));
 
-    expect(await screen.findByText('Bar opening is overdue')).toBeOnTheScreen();
+    expect(await screen.findByText('Overdue · Bar opening')).toBeOnTheScreen();
   });
 
   it('refetches when the next checklist is due, with no event', async () => {
@@ -148,20 +148,20 @@ describe('manager Home', () => {
 
     await advanceTime(20_000);
 
-    expect(await screen.findByText('Bar opening is overdue')).toBeOnTheScreen();
+    expect(await screen.findByText('Overdue · Bar opening')).toBeOnTheScreen();
   });
 
   it('shows the cached figures after a restart before the server replies', async () => {
     const { api, restartApp } = await renderOverview({
       attention: buildAttention({ overdueRuns: [OVERDUE_RUN] }),
     });
-    await screen.findByText('Bar opening is overdue');
+    await screen.findByText('Overdue · Bar opening');
     await advanceTime(5000);
     api.injectFault('getDashboard', { kind: 'timeout' }, Infinity);
 
     await restartApp();
 
-    expect(await screen.findByText('Bar opening is overdue')).toBeOnTheScreen();
+    expect(await screen.findByText('Overdue · Bar opening')).toBeOnTheScreen();
   });
 
   it('shows no live status without figures', async () => {
