@@ -93,7 +93,7 @@ describe('manager Home', () => {
       }),
     });
 
-    const titles = await screen.findAllByText(/is (overdue|leaking)$/);
+    const titles = await screen.findAllByText(/^Overdue · |is leaking$/);
 
     expect(titles.map(({ props }) => props.children)).toEqual([
       'Overdue · Bar opening',
