@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { useDepartmentShades } from '@/theme/departmentColors';
+import { findNearestDepartmentColor } from '@/theme/departmentColors';
 
 export function DepartmentDot({
   color,
@@ -9,6 +9,6 @@ export function DepartmentDot({
   color: string | null | undefined;
   size?: number;
 }) {
-  const backgroundColor = useDepartmentShades(color).strong;
+  const backgroundColor = findNearestDepartmentColor(color).color;
   return <View className="rounded-full" style={{ width: size, height: size, backgroundColor }} />;
 }

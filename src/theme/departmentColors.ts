@@ -5,7 +5,7 @@ export interface Shades {
   strong: string;
 }
 
-/** `color` is the value stored on a department; the shades are what is drawn. */
+/** `color` is the value stored on a department, and its dot; the shades carry text. */
 export const departmentPalette = [
   {
     name: 'orange',
@@ -78,7 +78,9 @@ function getColorDistance(first: string, second: string): number {
   return Math.hypot(from.x - to.x, from.y - to.y);
 }
 
-export function findNearestDepartmentColor(color: string): DepartmentColor {
+/** An absent `color` gives slate. */
+export function findNearestDepartmentColor(color: string | null | undefined): DepartmentColor {
+  if (!color) return departmentPalette[7];
   return departmentPalette.reduce<DepartmentColor>(
     (nearest, entry) =>
       getColorDistance(color, entry.color) < getColorDistance(color, nearest.color)
@@ -94,7 +96,7 @@ export function getColorForText(text: string): string {
   return (departmentPalette[checksum % departmentPalette.length] ?? departmentPalette[0]).color;
 }
 
-/** Returns the current theme's shades for any `#rrggbb`; an absent `color` gives slate. */
+/** Returns the current theme's shades for any `#rrggbb`. */
 export function useDepartmentShades(color: string | null | undefined): Shades {
-  return findNearestDepartmentColor(color ?? departmentPalette[7].color)[useThemeName()];
+  return findNearestDepartmentColor(color)[useThemeName()];
 }
