@@ -78,7 +78,7 @@ async def list_worked_hours(context: VenueContext, scope: Scope) -> list[MemberH
 async def price_labour(
     context: VenueContext, worked: list[MemberHours], rostered: list[MemberHours]
 ) -> LabourCost:
-    history = await load_rate_history(context)
+    history = await load_rate_history(context, since=context.today)
     today, currency = context.today, context.venue.currency
     rates = {member_id: history.get_rate(member_id, today) for member_id, _ in worked + rostered}
 

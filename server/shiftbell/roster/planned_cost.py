@@ -36,4 +36,5 @@ def compute_planned_cost(shifts: Iterable[Shift], rates: RateHistory, venue: Ven
 
 async def get_planned_cost(context: VenueContext, roster_range: RosterRange) -> PlannedCost:
     shifts = await list_shifts(context, roster_range)
-    return compute_planned_cost(shifts, await load_rate_history(context), context.venue)
+    rates = await load_rate_history(context, since=roster_range.start_date)
+    return compute_planned_cost(shifts, rates, context.venue)

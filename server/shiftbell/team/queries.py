@@ -39,7 +39,7 @@ async def load_members(
     if not context.is_manager:
         return [TeamMemberRead(**dict(MemberRead.model_validate(member))) for member, _ in rows]
 
-    rate_history = await load_rate_history(context, member_id=member_id)
+    rate_history = await load_rate_history(context, since=context.today, member_id=member_id)
     return [
         TeamMemberRead(
             **dict(MemberRead.model_validate(member)),

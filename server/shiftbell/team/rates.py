@@ -4,15 +4,32 @@ from datetime import date
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, func, or_, select
 
 from shiftbell.team.models import MemberRate
 from shiftbell.venues.context import VenueContext
 
-RATES_STATEMENT = (
-    select(MemberRate.member_id, MemberRate.effective_date, MemberRate.hourly_rate)
+RATE_PERIODS = (
+    select(
+        MemberRate.member_id,
+        MemberRate.effective_date,
+        MemberRate.hourly_rate,
+        func.lead(MemberRate.effective_date)
+        .over(partition_by=MemberRate.member_id, order_by=MemberRate.effective_date)
+        .label("replaced_date"),
+    )
     .where(MemberRate.venue_id == bindparam("venue_id"))
-    .order_by(MemberRate.effective_date)
+    .subquery()
+)
+RATES_STATEMENT = (
+    select(RATE_PERIODS.c.member_id, RATE_PERIODS.c.effective_date, RATE_PERIODS.c.hourly_rate)
+    .where(
+        or_(
+            RATE_PERIODS.c.replaced_date.is_(None),
+            RATE_PERIODS.c.replaced_date > bindparam("since"),
+        )
+    )
+    .order_by(RATE_PERIODS.c.effective_date)
 )
 
 
@@ -41,10 +58,12 @@ def find_rate(rates: list[tuple[date, Decimal]], work_date: date) -> Decimal:
     return rates[0][1]
 
 
-async def load_rate_history(context: VenueContext, *, member_id: UUID | None = None) -> RateHistory:
-    """Load the rates of `member_id`, or of the whole venue if that is None."""
+async def load_rate_history(
+    context: VenueContext, *, since: date, member_id: UUID | None = None
+) -> RateHistory:
+    """Load the rates for dates from `since` on: those of `member_id`, or of the whole venue."""
     statement = RATES_STATEMENT.filter_by(member_id=member_id) if member_id else RATES_STATEMENT
-    rows = await context.session.execute(statement, {"venue_id": context.venue.id})
+    rows = await context.session.execute(statement, {"venue_id": context.venue.id, "since": since})
     rates_by_member_id = defaultdict(list)
     for rate_member_id, effective_date, hourly_rate in rows.all():
         rates_by_member_id[rate_member_id].append((effective_date, hourly_rate))

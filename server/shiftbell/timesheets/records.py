@@ -112,6 +112,7 @@ async def load_records(
     parameters = build_week_parameters(context, start_date, end_date)
     member_rows = await context.session.execute(statement, parameters)
     approved_weeks = await context.session.execute(APPROVED_WEEKS_STATEMENT, parameters)
+    first_date = get_week_start(start_date, context.venue.week_start_day)
     return TimesheetRecords(
         members=[
             member
@@ -125,6 +126,8 @@ async def load_records(
             for week in approved_weeks.all()
         },
         rate_history=(
-            await load_rate_history(context, member_id=member_id) if context.is_manager else None
+            await load_rate_history(context, since=first_date, member_id=member_id)
+            if context.is_manager
+            else None
         ),
     )

@@ -49,6 +49,15 @@ async def test_raise_applies_from_its_effective_date(driver, venue):
     assert (await driver.get_timesheet())["cost"] == 216.0
 
 
+async def test_rate_replaced_before_the_week_does_not_apply(driver, venue):
+    await venue.add_rate(venue.staff, "10.00", "2026-01-01")
+    await venue.add_rate(venue.staff, "12.00", "2027-01-11")
+    await venue.add_rate(venue.staff, "15.00", "2027-01-12")
+    await driver.record_session("2027-01-11T09:00", "2027-01-11T17:00")
+
+    assert (await driver.get_timesheet("2027-01-14"))["cost"] == 96.0
+
+
 async def test_first_rate_covers_earlier_work(driver, venue):
     await driver.record_session("09:00", "17:00")
 
