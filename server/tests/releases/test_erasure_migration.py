@@ -3,7 +3,7 @@
 import psycopg
 
 from tests.database import create_temporary_database, migrate_database
-from tests.releases.test_release_0_1_0 import DATA_DIRECTORY, REVISION
+from tests.releases.dumps import load_dump
 
 NOTES_QUERY = """
     SELECT edit_reason FROM punches WHERE edit_reason IS NOT NULL
@@ -14,9 +14,8 @@ NOTES_QUERY = """
 
 def upgrade_and_fetch_notes(removal_condition):
     with create_temporary_database() as url:
-        migrate_database(url, REVISION)
+        load_dump(url, "0.1.0")
         with psycopg.connect(url, autocommit=True) as connection:
-            connection.execute((DATA_DIRECTORY / "data.sql").read_bytes())
             connection.execute("UPDATE approval_requests SET decision_note = 'Get well'")
             connection.execute(f"UPDATE members SET removed_at = now() WHERE {removal_condition}")
             migrate_database(url)

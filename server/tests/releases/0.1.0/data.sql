@@ -1,6 +1,6 @@
 -- One venue as release 0.1.0 (revision 0002) stores it, with rows in every table. Never edit it.
 -- Dumped by `pg_dump --data-only --column-inserts` at 2027-01-12 09:15 UTC on the tests' clock.
--- The hashes are of test credentials, under the SECRET_KEY in test_release_0_1_0.py.
+-- The hashes are of test credentials, under the SECRET_KEY in test_released_data.py.
 
 INSERT INTO venues (id, name, type, timezone, currency, week_start_day, overtime_threshold_hours, staff_can_manage_stock, first_approval_at, created_at) VALUES
   ('00000000-0000-4000-8000-000000000007', 'Test Hotel', 'hotel', 'Europe/London', 'GBP', 0, NULL, false, '2027-01-11 08:00:00+00', '2027-01-12 09:00:00+00');
