@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { advanceTime } from './renderApp';
 
@@ -23,4 +24,10 @@ export async function enterText(label: string, text: string): Promise<void> {
   const inputs = await screen.findAllByLabelText(label);
   inputs.slice(-1).forEach((input) => fireEvent.changeText(input, text));
   await advanceTime(SETTLE_DURATION_MS);
+}
+
+/** Confirms `date` in the open date picker. */
+export async function pickDate(date: Date): Promise<void> {
+  fireEvent(await screen.findByTestId('date-time-picker'), 'valueChange', date);
+  if (Platform.OS === 'ios') await pressControl('Done');
 }

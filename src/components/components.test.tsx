@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { Modal, Platform } from 'react-native';
 
 import { trackSystemSheet } from '@/device/systemSheet';
-import { enterText, pressControl } from '@dev/testing/interactions';
+import { enterText, pickDate, pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
 import { BottomSheet } from './BottomSheet';
@@ -34,11 +34,6 @@ async function renderControlled<Value>(
   }
   await renderApp({ component: Controlled });
   return onChange;
-}
-
-async function pickDate(date: Date) {
-  fireEvent(await screen.findByTestId('date-time-picker'), 'valueChange', date);
-  if (Platform.OS === 'ios') await pressControl('Done');
 }
 
 describe('fields', () => {
