@@ -1,8 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { useDateTimePicker } from '@/components/useDateTimePicker';
 import { formatDateRange } from '@/lib/dateFormat';
 import { addDays, type DateRange, getWeekStart, type LocalDate } from '@/lib/dates';
 import { useVenueFormat } from '@/store/useVenueFormat';
@@ -16,28 +19,49 @@ export function WeekSwitcher({ week, onChange }: WeekSwitcherProps) {
   const { t } = useTranslation('timesheets');
   const { today, weekStartDay } = useVenueFormat();
   const currentWeekStart = getWeekStart(today, weekStartDay);
-  const dates = formatDateRange(week);
-  const labelsByWeekStart = {
-    [currentWeekStart]: t('week.current', { dates }),
-    [addDays(currentWeekStart, -7)]: t('week.last', { dates }),
-  };
+  const { openPicker, picker } = useDateTimePicker({
+    label: t('week.choose'),
+    mode: 'date',
+    value: week.startDate,
+    maximumDate: today,
+    onChange,
+  });
+
+  function describeWeek() {
+    const dates = formatDateRange(week);
+    if (week.startDate === currentWeekStart) return t('week.current', { dates });
+    if (week.startDate === addDays(currentWeekStart, -7)) return t('week.last', { dates });
+    const year = week.startDate.slice(0, 4);
+    // `dates` already has the years of a week that spans New Year.
+    const needsYear = week.endDate.startsWith(year) && !today.startsWith(year);
+    return needsYear ? t('week.withYear', { dates, year }) : dates;
+  }
 
   return (
-    <View className="flex-row items-center gap-2 rounded-control bg-surface-muted">
+    <View className="flex-row items-center rounded-control bg-surface-muted">
       <IconButton
         icon="chevron-back"
         label={t('week.previous')}
         onPress={() => onChange(addDays(week.startDate, -7))}
       />
-      <Text variant="label" aria-live="polite" className="flex-1 text-center">
-        {labelsByWeekStart[week.startDate] ?? dates}
-      </Text>
+      <Touchable
+        accessibilityHint={t('week.choose')}
+        onPress={openPicker}
+        className="flex-1 rounded-control"
+        contentClassName="min-h-11 flex-row items-center justify-center gap-1.5"
+      >
+        <Icon name="calendar-outline" size={18} color="primary" />
+        <Text variant="label" aria-live="polite" className="shrink text-center">
+          {describeWeek()}
+        </Text>
+      </Touchable>
       <IconButton
         icon="chevron-forward"
         label={t('week.next')}
         isDisabled={week.startDate >= currentWeekStart}
         onPress={() => onChange(addDays(week.startDate, 7))}
       />
+      {picker}
     </View>
   );
 }

@@ -5,15 +5,13 @@ import type { TimesheetWeek } from '@/api/generated';
 import { ListSkeleton, Skeleton } from '@/components/Skeleton';
 import { StatTile } from '@/components/StatTile';
 import { formatMinutes } from '@/lib/dateFormat';
-import { formatHours, formatNumber, formatPlannedHours } from '@/lib/numbers';
+import { formatHours, formatPlannedHours } from '@/lib/numbers';
 import { useHasRole } from '@/store/activeVenue';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { sumTimesheets } from './totals';
 
 const TILE_HEIGHT = 92;
-/** From here on, the unit does not fit in the tile of a narrow screen. */
-const MAX_HOURS_WITH_UNIT = 100;
 
 interface WeekTilesProps {
   timesheets: readonly TimesheetWeek[];
@@ -37,7 +35,7 @@ export function WeekTiles({ timesheets, caption }: WeekTilesProps) {
     <View className="flex-row gap-3">
       <StatTile
         label={t('tiles.hours')}
-        value={hours < MAX_HOURS_WITH_UNIT ? formatHours(hours) : formatNumber(hours, 2)}
+        value={formatHours(hours)}
         caption={rosteredHours > 0 ? rosterCaption : t('tiles.notRostered')}
       />
       {isManager ? (

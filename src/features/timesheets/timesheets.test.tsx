@@ -4,7 +4,7 @@ import type { MemberTimesheet, Role } from '@/api/generated';
 import type { FakeApi } from '@dev/fakeApi/FakeApi';
 import { addPunch } from '@dev/fakeApi/handlers/time_clock';
 import { createTimesheetsHandlers } from '@dev/fakeApi/handlers/timesheets';
-import { enterText, pressControl } from '@dev/testing/interactions';
+import { enterText, pickDate, pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
 const LAST_WEEK = '?date=2027-01-04';
@@ -84,6 +84,28 @@ it('explains to staff that timesheets are not theirs to open', async () => {
   await renderLastWeek('staff');
 
   expect(await screen.findByText("You don't have access")).toBeOnTheScreen();
+});
+
+it('opens the week of a picked date', async () => {
+  const { api } = await renderLastWeek('manager');
+  await pressControl('Last week · 4 – 10 Jan');
+
+  await pickDate(new Date(2026, 8, 17));
+
+  expect(await screen.findByText('No hours this week')).toBeOnTheScreen();
+  expect(api.getRequests('listTimesheets').at(-1)?.query).toEqual({ weekStart: '2026-09-14' });
+});
+
+it('names the year of a week in an earlier year', async () => {
+  await renderLastWeek('staff', '/my-hours?date=2026-11-11');
+
+  expect(await screen.findByText('9 – 15 Nov 2026')).toBeOnTheScreen();
+});
+
+it('keeps the unit and both decimals of 100 hours or more', async () => {
+  await renderMemberWeek('manager', { hours: 100.5 });
+
+  expect(await screen.findByText('100.50 h')).toBeOnTheScreen();
 });
 
 it('saves a correction and shows it in the history', async () => {
