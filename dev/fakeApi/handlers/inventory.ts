@@ -1,4 +1,4 @@
-import type { CountRead, ImportResult, MovementCreate, MemberRead } from '@/api/generated';
+import type { CountRead, ImportResult, MovementCreate, MemberRead, Unit } from '@/api/generated';
 import { exceedsStock } from '@/features/inventory/stockRules';
 import { addDays, listDates, toLocalDate } from '@/lib/dates';
 import { isRoleAtLeast } from '@/store/activeVenue';
@@ -27,7 +27,15 @@ function buildImportResult(dryRun = false): ImportResult {
   };
 }
 
-function addWaste(state: FakeState, member: MemberRead, write: MovementCreate) {
+function requireCurrentUnit(state: FakeState, itemId: string, enteredUnit?: Unit | null): void {
+  const { name, unit } = getRecord(state.items, itemId);
+  if (enteredUnit && enteredUnit !== unit) {
+    const message = `The unit of ${name} changed from ${enteredUnit} to ${unit}.`;
+    throw new Refusal('UNIT_CHANGED', `${message} Enter the quantity again.`);
+  }
+}
+
+function addWaste(state: FakeState, member: MemberRead, write: Omit<MovementCreate, 'unit'>) {
   const item = getRecord(state.items, write.itemId);
   const isManager = isRoleAtLeast(member.role, 'manager');
   const waste = { ...write, qty: -write.qty };
@@ -89,9 +97,13 @@ export function createInventoryHandlers(state: FakeState): Handlers<'inventory'>
       };
     },
     listItemMovements: ({ path }) => ({ items: listItemMovements(path.item_id), nextCursor: null }),
-    createMovement: ({ body, member }) =>
-      findMovement(body.id) ??
-      (body.kind === 'waste' ? addWaste : addMovement)(state, member, body),
+    createMovement({ body, member }) {
+      const storedMovement = findMovement(body.id);
+      if (storedMovement) return storedMovement;
+      const { unit, ...write } = body;
+      requireCurrentUnit(state, body.itemId, unit);
+      return (write.kind === 'waste' ? addWaste : addMovement)(state, member, write);
+    },
     reverseMovement({ path, body, member }) {
       const original = getRecord(state.movements, path.movement_id);
       if (original.reviewStatus) {
@@ -102,14 +114,17 @@ export function createInventoryHandlers(state: FakeState): Handlers<'inventory'>
       const reversal = { ...original, id: body.id, qty: -original.qty, reversesId: original.id };
       return findMovement(body.id) ?? addMovement(state, member, reversal);
     },
-    receiveDelivery: ({ body, member }) =>
-      body.lines.map(({ costPerUnit, ...line }) => {
-        const item = getRecord(state.items, line.itemId);
+    receiveDelivery({ body, member }) {
+      for (const { itemId, unit } of body.lines) requireCurrentUnit(state, itemId, unit);
+      return body.lines.map(({ id, itemId, qty, costPerUnit }) => {
+        const item = getRecord(state.items, itemId);
         item.costPerUnit = costPerUnit ?? item.costPerUnit;
-        return findMovement(line.id) ?? addMovement(state, member, { ...line, kind: 'receive' });
-      }),
+        return findMovement(id) ?? addMovement(state, member, { id, itemId, qty, kind: 'receive' });
+      });
+    },
     createStockCount({ body: { id, area, lines: writtenLines }, member }) {
       if (counts.some((count) => count.id === id)) return getRecord(counts, id);
+      for (const { itemId, unit } of writtenLines) requireCurrentUnit(state, itemId, unit);
       const lines = writtenLines.flatMap(({ itemId, counted, deviceAt: countedAt }) => {
         if (typeof counted !== 'number') return [];
         const {

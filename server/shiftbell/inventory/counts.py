@@ -54,6 +54,7 @@ async def record_line(
 ) -> None:
     if line.counted is None:
         return
+    ledger.require_current_unit(item, line.unit)
     counted_at = ledger.keep_device_order(
         correct_device_time(context, body, line.device_at),
         later_movements,

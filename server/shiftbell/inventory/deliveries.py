@@ -21,6 +21,7 @@ async def receive_delivery(context: VenueContext, body: DeliveryCreate) -> list[
         if line.id in movements:
             continue
         item = items[line.item_id]
+        ledger.require_current_unit(item, line.unit)
         if line.cost_per_unit is not None and line.cost_per_unit != item.cost_per_unit:
             if not context.is_manager:
                 raise ForbiddenError("Only managers can change an item's cost.")

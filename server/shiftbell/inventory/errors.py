@@ -1,6 +1,6 @@
 from shiftbell.core.errors import RuleError
-from shiftbell.inventory.formatting import format_quantity
-from shiftbell.inventory.models import Item
+from shiftbell.inventory.formatting import format_quantity, format_unit
+from shiftbell.inventory.models import Item, Unit
 
 
 class WasteExceedsStockError(RuleError):
@@ -31,6 +31,16 @@ class DuplicateItemError(RuleError):
             else f"There's already an item called {item.name}."
         )
         super().__init__(message, field_errors={"name": message})
+
+
+class UnitChangedError(RuleError):
+    code = "UNIT_CHANGED"
+
+    def __init__(self, item: Item, entered_unit: Unit) -> None:
+        super().__init__(
+            f"The unit of {item.name} changed from {format_unit(entered_unit)} "
+            f"to {format_unit(item.unit)}. Enter the quantity again."
+        )
 
 
 class UnitFixedError(RuleError):

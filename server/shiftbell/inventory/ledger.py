@@ -11,12 +11,14 @@ from sqlalchemy import bindparam, select
 from shiftbell.core.errors import NotFoundError
 from shiftbell.core.events import Topic
 from shiftbell.core.money import round_money
+from shiftbell.inventory.errors import UnitChangedError
 from shiftbell.inventory.models import (
     Item,
     MovementKind,
     PastItemCost,
     StockCountLine,
     StockMovement,
+    Unit,
 )
 from shiftbell.venues.context import VenueContext
 
@@ -40,6 +42,12 @@ async def lock_items(context: VenueContext, item_ids: set[UUID]) -> dict[UUID, I
 
 async def lock_item(context: VenueContext, item_id: UUID) -> Item:
     return (await lock_items(context, {item_id}))[item_id]
+
+
+def require_current_unit(item: Item, entered_unit: Unit | None) -> None:
+    """Refuse a quantity that was entered before the unit of the locked `item` changed."""
+    if entered_unit is not None and entered_unit is not item.unit:
+        raise UnitChangedError(item, entered_unit)
 
 
 async def get_unit_cost(context: VenueContext, item: Item, instant: datetime) -> Decimal:

@@ -36,6 +36,7 @@ async def create_movement(context: VenueContext, body: MovementCreate) -> Moveme
 
     if body.kind is not MovementKind.WASTE:
         require_stock_access(context)
+    ledger.require_current_unit(item, body.unit)
     await attach_photos(context, [body.photo_id])
 
     movement = await price_movement(context, item, body)

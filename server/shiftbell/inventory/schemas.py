@@ -25,6 +25,10 @@ MAX_LINE_COUNT = 10_000
 
 StockLevel = Annotated[Quantity, Field(ge=0)]
 UnitCost = Annotated[EnteredNumber, Field(ge=0, lt=10**9, decimal_places=6)]
+EnteredUnit = Annotated[
+    Unit | None,
+    Field(description="The unit in which the quantity was entered. It must still be the item's."),
+]
 
 
 class ItemCreate(ApiModel):
@@ -79,6 +83,7 @@ class MovementCreate(QueuedWrite):
     item_id: UUID
     kind: MovementKind
     qty: Quantity = Field(description="Positive, or signed for `count_adjust`.")
+    unit: EnteredUnit = None
     reason: WasteReason | None = Field(None, validate_default=True)
     note: Note = ""
     photo_id: UUID | None = None
@@ -139,6 +144,7 @@ class DeliveryLine(ApiModel):
     item_id: UUID
     id: UUID = Field(description="Becomes the movement's id, so that a retry adds nothing.")
     qty: Annotated[Quantity, Field(gt=0)]
+    unit: EnteredUnit = None
     cost_per_unit: UnitCost | None = Field(None, description="A new unit cost. Managers only.")
 
 
@@ -156,6 +162,7 @@ class DeliveryCreate(ApiModel):
 class CountLineCreate(ApiModel):
     item_id: UUID
     counted: StockLevel | None = Field(None, description="Null leaves the item's stock unchanged.")
+    unit: EnteredUnit = None
     device_at: Instant
 
 

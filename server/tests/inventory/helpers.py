@@ -28,9 +28,15 @@ async def post_reversal(client, movement_id, **fields):
     return await client.post(f"/movements/{movement_id}/reversal", json=body | fields)
 
 
-async def post_count(client, counted_by_item_id, *, time="09:00", **fields):
+async def post_delivery(client, *lines):
+    body = {"lines": [{"id": str(uuid4()), "qty": 5} | line for line in lines]}
+    return await client.post("/deliveries", json=body)
+
+
+async def post_count(client, counted_by_item_id, *, time="09:00", unit=None, **fields):
     lines = [
         {"itemId": item_id, "counted": counted, "deviceAt": format_instant(time)}
+        | ({"unit": unit} if unit else {})
         for item_id, counted in counted_by_item_id.items()
     ]
     body = {"id": str(uuid4()), "area": "Walk-in", "lines": lines}

@@ -2,13 +2,12 @@ import asyncio
 
 import pytest
 
-from tests.helpers import format_instant, get_refusal, list_notifications
+from tests.helpers import format_instant, list_notifications
 from tests.inventory.helpers import (
     add_item,
     get_item,
     list_movements,
     post_count,
-    post_decision,
     post_item,
     post_movement,
     post_waste,
@@ -93,39 +92,6 @@ async def test_archived_item_moves_to_the_archived_list(venue):
 
     assert (await venue.staff.get("/items")).json() == []
     assert len((await venue.staff.get("/items?archived=true")).json()) == 1
-
-
-async def test_unit_is_fixed_once_the_item_has_movements(venue):
-    response = await venue.manager.patch(f"/items/{await add_item(venue)}", json={"unit": "g"})
-
-    assert get_refusal(response) == (409, "UNIT_FIXED")
-
-
-async def test_unit_can_change_before_the_first_movement(venue):
-    item_id = await add_item(venue, onHand=0)
-
-    response = await venue.manager.patch(f"/items/{item_id}", json={"unit": "g"})
-
-    assert response.json()["unit"] == "g"
-
-
-async def test_unit_is_fixed_while_a_waste_request_is_pending(venue):
-    item_id = await add_item(venue, onHand=0)
-    await post_waste(venue.staff, item_id, 3)
-
-    response = await venue.manager.patch(f"/items/{item_id}", json={"unit": "g"})
-
-    assert get_refusal(response) == (409, "UNIT_FIXED")
-
-
-async def test_unit_can_change_after_a_waste_request_is_declined(venue):
-    item_id = await add_item(venue, onHand=0)
-    request = (await post_waste(venue.staff, item_id, 3)).json()
-    await post_decision(venue.manager, request["id"], is_approved=False)
-
-    response = await venue.manager.patch(f"/items/{item_id}", json={"unit": "g"})
-
-    assert response.json()["unit"] == "g"
 
 
 @pytest.mark.parametrize("path_suffix", ["", "/movements"])

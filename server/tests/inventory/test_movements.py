@@ -11,15 +11,11 @@ from tests.inventory.helpers import (
     get_on_hand,
     get_report,
     post_count,
+    post_delivery,
     post_movement,
     post_reversal,
     post_waste,
 )
-
-
-async def post_delivery(client, *lines):
-    body = {"lines": [{"id": str(uuid4()), "qty": 5} | line for line in lines]}
-    return await client.post("/deliveries", json=body)
 
 
 async def test_server_signs_and_prices_waste(venue):

@@ -19,28 +19,30 @@ async def item_ids(venue):
 
 
 @pytest.fixture
-async def report(venue, item_ids):
+async def three_day_report(venue, item_ids):
     return await get_report(venue, "2027-01-11", "2027-01-13")
 
 
-async def test_report_totals_the_range(report):
-    assert report["totalCost"] == 27
+async def test_report_totals_the_range(three_day_report):
+    assert three_day_report["totalCost"] == 27
 
 
-async def test_report_has_a_total_for_every_day(report):
-    assert [day["cost"] for day in report["byDay"]] == [8, 19, 0]
+async def test_report_has_a_total_for_every_day(three_day_report):
+    assert [day["cost"] for day in three_day_report["byDay"]] == [8, 19, 0]
 
 
-async def test_report_ranks_reasons_by_cost(report):
-    assert [(total["reason"], total["cost"]) for total in report["byReason"]] == [
+async def test_report_ranks_reasons_by_cost(three_day_report):
+    assert [(total["reason"], total["cost"]) for total in three_day_report["byReason"]] == [
         ("expired", 15),
         ("spoiled", 8),
         ("dropped", 4),
     ]
 
 
-async def test_report_ranks_items_by_cost(report):
-    assert [(total["name"], total["qty"], total["cost"]) for total in report["byItem"]] == [
+async def test_report_ranks_items_by_cost(three_day_report):
+    assert [
+        (total["name"], total["qty"], total["cost"]) for total in three_day_report["byItem"]
+    ] == [
         ("Salmon", 0.5, 15),
         ("Tomatoes", 3, 12),
     ]

@@ -1,12 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 
+import type { FakeApi } from '@dev/fakeApi/FakeApi';
 import { buildItem, CHICKEN_ID, LEMONS_ID } from '@dev/fakeApi/items';
 import { VENUE_ID } from '@dev/fakeApi/state';
+import { getRecord } from '@dev/fakeApi/types';
 import { enterText, pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
-import { useCountDrafts } from './counts/countDrafts';
+import { parseDraft, useCountDrafts } from './counts/countDrafts';
 
 const COUNT_PATH = '/stock-counts/new?area=Walk-in';
 
@@ -18,6 +20,12 @@ async function reloadCountDrafts() {
     await AsyncStorage.setItem('countDrafts', storedDrafts ?? '');
     await useCountDrafts.persist.rehydrate();
   });
+}
+
+async function changeChickenToGrams(api: FakeApi) {
+  getRecord(api.state.items, CHICKEN_ID).unit = 'g';
+  api.publishEvent('inventory');
+  await advanceTime(5000);
 }
 
 beforeEach(() => useCountDrafts.setState({}, true));
@@ -138,6 +146,27 @@ describe('a delivery', () => {
       { itemId: LEMONS_ID, qty: 40, costPerUnit: 0.25 },
     ]);
   });
+
+  it('is refused when a unit changed after the quantity was typed', async () => {
+    const { api } = await renderApp({ path: `/deliveries/new?itemId=${CHICKEN_ID}` });
+    await enterText('Quantity of Chicken breast', '5');
+    await changeChickenToGrams(api);
+
+    await pressControl('Save delivery');
+
+    expect(screen.getByText(/changed from kg to g/)).toBeOnTheScreen();
+  });
+
+  it('sends a retyped quantity in the changed unit', async () => {
+    const { api } = await renderApp({ path: `/deliveries/new?itemId=${CHICKEN_ID}` });
+    await enterText('Quantity of Chicken breast', '5');
+    await changeChickenToGrams(api);
+
+    await enterText('Quantity of Chicken breast', '5000');
+    await pressControl('Save delivery');
+
+    expect(api.state.movements).toMatchObject([{ qty: 5000, unit: 'g' }]);
+  });
 });
 
 describe('a count', () => {
@@ -150,7 +179,12 @@ describe('a count', () => {
     await pressControl('Finish anyway');
 
     expect(api.getRequests('createStockCount')[0]?.body.lines).toEqual([
-      { itemId: CHICKEN_ID, counted: 0, deviceAt: expect.stringContaining('2027-01-12T09:00') },
+      {
+        itemId: CHICKEN_ID,
+        counted: 0,
+        unit: 'kg',
+        deviceAt: expect.stringContaining('2027-01-12T09:00'),
+      },
     ]);
   });
 
@@ -163,6 +197,26 @@ describe('a count', () => {
 
     expect(screen.getByText('Check the number for Lemons')).toBeOnTheScreen();
     expect(api.getRequests('createStockCount')).toEqual([]);
+  });
+
+  it('asks again for a line that was typed before its unit changed', async () => {
+    const { api } = await renderApp({ role: 'supervisor', path: COUNT_PATH });
+    await enterText('Chicken breast', '7');
+    await changeChickenToGrams(api);
+
+    await pressControl('Finish count');
+
+    expect(screen.getByText('The unit was kg. Enter it again.')).toBeOnTheScreen();
+  });
+
+  it('accepts a draft line that was stored without a unit', () => {
+    const item = buildItem({ venueId: VENUE_ID, id: 'item-1', name: 'Basil' });
+
+    const { lines } = parseDraft({ 'item-1': { text: '7', deviceAt: '2027-01-12T09:00Z' } }, [
+      item,
+    ]);
+
+    expect(lines).toMatchObject([{ itemId: 'item-1', counted: 7 }]);
   });
 
   it('lists its lines under "Not saved" when it is refused at sync', async () => {

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -52,19 +53,31 @@ function WasteForm({ items }: { items: ItemRead[] }) {
   const waste = useLogWaste(leaveScreen);
 
   const item = items.find(({ id }) => id === itemField.value);
+  // The item's unit when it was picked or its quantity was last typed.
+  const [enteredUnit, setEnteredUnit] = useState(item?.unit);
   const qty = Math.max(0, parseDecimal(qtyField.value) ?? 0);
   // Once the entry is queued, `item` already has it deducted.
   const isAboveStock = item && !waste.isPending && exceedsStock(item, qty);
   const submitForm = handleSubmit(
     (values) =>
       item
-        ? waste.logWaste({ item, values: { ...values, answerId } })
+        ? waste.logWaste({ item, values: { ...values, unit: enteredUnit ?? item.unit, answerId } })
         : setError('itemId', { message: t('form.itemRequired') }),
     (errors) => {
       // On a small phone the reason's own error is below the visible part of the form.
       if (errors.reason && !errors.itemId && !errors.qty) showErrorToast(t('form.reasonMissing'));
     },
   );
+
+  function changeItem({ id, unit }: ItemRead) {
+    itemField.onChange(id);
+    setEnteredUnit(unit);
+  }
+
+  function changeQty(text: string) {
+    qtyField.onChange(text);
+    setEnteredUnit(item?.unit);
+  }
 
   return (
     <Screen
@@ -89,13 +102,13 @@ function WasteForm({ items }: { items: ItemRead[] }) {
         items={recentItems}
         suggestedItems={recentItems}
         value={itemField.value}
-        onChange={({ id }) => itemField.onChange(id)}
+        onChange={changeItem}
       />
       <Stepper
         label={t('form.qty')}
         error={formState.errors.qty?.message}
         value={qtyField.value}
-        onChangeText={qtyField.onChange}
+        onChangeText={changeQty}
         unit={item && getUnitLabel(item.unit, qty)}
         step={item && QTY_STEPS_BY_UNIT[item.unit]}
       />

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ItemRead } from '@/api/generated';
+import type { ItemRead, Unit } from '@/api/generated';
 import { useApiMutation } from '@/api/useApiMutation';
 import { showSuccessToast } from '@/components/toast';
 import { getReasonLabel } from '@/features/inventory/movementLabels';
@@ -19,7 +19,7 @@ const EXCEEDS_STOCK_CODE = 'WASTE_EXCEEDS_STOCK';
 
 interface WasteEntry {
   item: ItemRead;
-  values: WasteValues & { answerId?: string; isConfirmed?: boolean };
+  values: WasteValues & { unit: Unit; answerId?: string; isConfirmed?: boolean };
 }
 
 /** Queues waste. A manager's entry above stock waits for `confirmEntry`. */
@@ -37,7 +37,7 @@ export function useLogWaste(onLogged: () => void) {
       return setUnconfirmedEntry(entry);
     }
     const id = randomUUID();
-    const quantity = formatStock(values.qty, item.unit);
+    const quantity = formatStock(values.qty, values.unit);
     const description = t('inventory:itemQuantity', { name: item.name, quantity });
     const outcome = await submitWrite(
       {

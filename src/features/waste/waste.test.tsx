@@ -5,6 +5,7 @@ import { listDates } from '@/lib/dates';
 import { CHICKEN_ID, LEMONS_ID } from '@dev/fakeApi/items';
 import { addMovement } from '@dev/fakeApi/ledger';
 import { getMemberByRole } from '@dev/fakeApi/state';
+import { getRecord } from '@dev/fakeApi/types';
 import { doublePressButton, enterText, pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
@@ -60,6 +61,30 @@ describe('logging waste', () => {
     await pressControl('Save waste');
 
     expect(await screen.findByText('8 kg')).toBeOnTheScreen();
+  });
+
+  it('explains under "Not saved" that the unit changed before it synced', async () => {
+    const { api, setOnline } = await fillForm('staff', '2');
+    await setOnline(false);
+    await pressControl('Save waste');
+    getRecord(api.state.items, CHICKEN_ID).unit = 'g';
+
+    await setOnline(true);
+    await screen.findByText("1 change wasn't saved.");
+    await pressControl('View');
+
+    expect(screen.getByText(/^The unit of Chicken breast changed from kg to g/)).toBeOnTheScreen();
+  });
+
+  it('keeps the unit in which the quantity was typed', async () => {
+    const { api } = await fillForm('staff', '2');
+    getRecord(api.state.items, CHICKEN_ID).unit = 'g';
+    api.publishEvent('inventory');
+    await advanceTime(5000);
+
+    await pressControl('Save waste');
+
+    expect(api.getRequests('createMovement')).toMatchObject([{ body: { qty: 2, unit: 'kg' } }]);
   });
 
   it('logs one entry for a double tap', async () => {

@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from shiftbell.inventory import catalogue
+from shiftbell.inventory.formatting import format_unit
 from shiftbell.inventory.importing.rows import InvalidRowError, ParsedRow
 from shiftbell.inventory.importing.schemas import ImportAction, ImportedRow, RowError
 from shiftbell.inventory.models import Item
@@ -54,7 +55,8 @@ async def plan_rows(
         has_movements = item is not None and item.id in ids_with_movements
         try:
             if item and (unit_error := unit_errors.get(item.id)):
-                raise InvalidRowError(f"{item.name} is kept in {item.unit}. {unit_error.message}")
+                unit_label = format_unit(item.unit)
+                raise InvalidRowError(f"{item.name} is kept in {unit_label}. {unit_error.message}")
             outcome = plan_row(row, item, has_movements=has_movements)
             plan.append(PlannedRow(outcome, item.id if item else None))
         except InvalidRowError as error:

@@ -72,9 +72,7 @@ export function StockChart({ item }: { item: ItemDetail }) {
             <Svg width={LEGEND_WIDTH} height={2}>
               <Line {...parStroke} x2={LEGEND_WIDTH} y1={1} y2={1} />
             </Svg>
-            <Text variant="caption">
-              {t('detail.parLegend', { quantity: formatStock(par, unit) })}
-            </Text>
+            <Text variant="caption">{t('par', { quantity: formatStock(par, unit) })}</Text>
           </View>
         )}
         <Text variant="caption">{t('common:dates.today')}</Text>

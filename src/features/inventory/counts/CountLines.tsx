@@ -33,7 +33,7 @@ const CountField = memo(function CountField(props: CountFieldProps) {
       placeholder="–"
       returnKeyType="next"
       submitBehavior="submit"
-      onChangeText={(typedText) => setDraftLine(draftKey, item.id, typedText)}
+      onChangeText={(typedText) => setDraftLine(draftKey, item, typedText)}
       onSubmitEditing={() => onSubmit(index)}
     />
   );

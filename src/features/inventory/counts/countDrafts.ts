@@ -4,12 +4,20 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { CountLineCreate, ItemRead } from '@/api/generated';
+import { i18n } from '@/i18n';
 import { decimalSchema } from '@/lib/fieldSchemas';
 
-import { stockLevelSchema } from '../units';
+import { getUnitLabel, stockLevelSchema, UNITS } from '../units';
 
-/** The typed lines of one count by item id, each with the device's time when it was typed. */
-const draftSchema = z.record(z.string(), z.object({ text: z.string(), deviceAt: z.string() }));
+/** A typed quantity, with the device's time and the item's unit when it was typed. */
+const draftLineSchema = z.object({
+  text: z.string(),
+  deviceAt: z.string(),
+  /** Absent from a line that 0.2.0 or earlier stored. */
+  unit: z.enum(UNITS).optional(),
+});
+/** The lines of one count by item id. */
+const draftSchema = z.record(z.string(), draftLineSchema);
 const draftsSchema = z.record(z.string(), draftSchema);
 const countedSchema = decimalSchema.pipe(stockLevelSchema);
 
@@ -32,11 +40,11 @@ function omitKey<Value>(record: Record<string, Value>, omittedKey: string): Reco
 }
 
 /** Blank `text` removes the line: an item that was not counted is not zero. */
-export function setDraftLine(draftKey: string, itemId: string, text: string): void {
+export function setDraftLine(draftKey: string, { id, unit }: ItemRead, text: string): void {
   useCountDrafts.setState(({ [draftKey]: draft = {} }) => ({
     [draftKey]: text.trim()
-      ? { ...draft, [itemId]: { text, deviceAt: new Date().toISOString() } }
-      : omitKey(draft, itemId),
+      ? { ...draft, [id]: { text, unit, deviceAt: new Date().toISOString() } }
+      : omitKey(draft, id),
   }));
 }
 
@@ -51,12 +59,19 @@ export function countDraftLines(draft: CountDraft | undefined, items: readonly I
 export function parseDraft(draft: CountDraft, items: readonly ItemRead[]) {
   const lines: CountLineCreate[] = [];
   const errorsByItemId = new Map<string, string | undefined>();
-  for (const { id } of items) {
+  for (const { id, unit } of items) {
     const line = draft[id];
     if (!line) continue;
+    if (line.unit && line.unit !== unit) {
+      errorsByItemId.set(
+        id,
+        i18n.t('inventory:count.unitChanged', { unit: getUnitLabel(line.unit) }),
+      );
+      continue;
+    }
     const { data: counted, error } = countedSchema.safeParse(line.text);
     if (error) errorsByItemId.set(id, error.issues[0]?.message);
-    else lines.push({ itemId: id, counted, deviceAt: line.deviceAt });
+    else lines.push({ itemId: id, counted, unit, deviceAt: line.deviceAt });
   }
   return { lines, errorsByItemId };
 }

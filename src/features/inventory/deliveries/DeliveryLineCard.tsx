@@ -1,4 +1,4 @@
-import type { Control } from 'react-hook-form';
+import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,6 +6,7 @@ import type { DeliveryCreate, ItemRead } from '@/api/generated';
 import { Card } from '@/components/Card';
 import { FormNumberField } from '@/components/FormFields';
 import { IconButton } from '@/components/IconButton';
+import { NumberField } from '@/components/NumberField';
 import { Text } from '@/components/Text';
 import { formatMoneyInput } from '@/lib/numbers';
 import { useHasRole } from '@/store/activeVenue';
@@ -25,7 +26,15 @@ export function DeliveryLineCard({ control, index, item, onRemove }: DeliveryLin
   const { t } = useTranslation('inventory');
   const { currencySymbol } = useVenueFormat();
   const isManager = useHasRole('manager');
+  const { field: qtyField, fieldState } = useController({ control, name: `lines.${index}.qty` });
+  const { field: unitField } = useController({ control, name: `lines.${index}.unit` });
+  const { ref: qtyRef, value: qtyText } = qtyField;
   const { name } = item;
+
+  function changeQty(text: string) {
+    qtyField.onChange(text);
+    unitField.onChange(item.unit);
+  }
 
   return (
     <Card contentClassName="gap-2 p-3.5">
@@ -37,9 +46,11 @@ export function DeliveryLineCard({ control, index, item, onRemove }: DeliveryLin
         <IconButton icon="close" label={t('delivery.remove', { name })} onPress={onRemove} />
       </View>
       <View className="flex-row gap-3">
-        <FormNumberField
-          control={control}
-          name={`lines.${index}.qty`}
+        <NumberField
+          ref={qtyRef}
+          value={qtyText}
+          onChangeText={changeQty}
+          error={fieldState.error?.message}
           label={t('delivery.qty')}
           aria-label={t('delivery.qtyOf', { name })}
           suffix={getUnitLabel(item.unit)}

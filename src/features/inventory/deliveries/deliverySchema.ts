@@ -5,12 +5,14 @@ import type { DeliveryCreate, ItemRead } from '@/api/generated';
 import { i18n } from '@/i18n';
 import { createTextSchema, optionalDecimalSchema, TEXT_LIMITS } from '@/lib/fieldSchemas';
 
-import { movementQtySchema, unitCostSchema } from '../units';
+import { movementQtySchema, unitCostSchema, UNITS } from '../units';
 
 const lineSchema = z.object({
   movementId: z.string(),
   itemId: z.string(),
   qty: movementQtySchema,
+  /** The item's unit when `qty` was typed. */
+  unit: z.enum(UNITS),
   /** Blank keeps the item's cost. */
   costPerUnit: optionalDecimalSchema.pipe(unitCostSchema.nullable()),
 });
@@ -28,5 +30,5 @@ export const deliverySchema = z
 export type DeliveryFormValues = z.input<typeof deliverySchema>;
 
 export function createDeliveryLine(item: ItemRead): z.input<typeof lineSchema> {
-  return { movementId: randomUUID(), itemId: item.id, qty: '', costPerUnit: '' };
+  return { movementId: randomUUID(), itemId: item.id, qty: '', unit: item.unit, costPerUnit: '' };
 }
