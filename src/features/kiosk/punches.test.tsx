@@ -1,0 +1,98 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+
+import { buildPost } from '@dev/fakeApi/handlers/posts';
+import { addPunch } from '@dev/fakeApi/handlers/time_clock';
+import { enterText, pressControl } from '@dev/testing/interactions';
+import { enterPin, renderKiosk, unlockAsAmara } from '@dev/testing/kiosk';
+import { advanceTime } from '@dev/testing/renderApp';
+
+describe('the clock on a kiosk', () => {
+  it('confirms the time of a clock-in', async () => {
+    await renderKiosk();
+    await unlockAsAmara();
+
+    await pressControl('Clock In');
+
+    expect(screen.getByText('Clocked in at 09:00')).toBeOnTheScreen();
+  });
+
+  it('returns to the updated names 3 seconds after a punch', async () => {
+    await renderKiosk();
+    await unlockAsAmara();
+    await pressControl('Clock In');
+
+    await advanceTime(3000);
+
+    expect(screen.getByRole('button', { name: 'Amara Okafor, On shift' })).toBeOnTheScreen();
+  });
+
+  it('keeps an offline PIN in secure storage only until the punch syncs', async () => {
+    const { api, device, setOnline, restartApp } = await renderKiosk();
+    await advanceTime(2000);
+    await setOnline(false);
+    await unlockAsAmara();
+    await pressControl('Clock In');
+
+    await restartApp('/');
+    expect(await screen.findByRole('button', { name: 'Amara Okafor, On shift' })).toBeOnTheScreen();
+    const storedPairs = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    expect(storedPairs.join()).not.toContain('"1234"');
+
+    await setOnline(true);
+    await advanceTime(50);
+    const [request] = api.getRequests('createPunch');
+    expect(request?.headers['X-Member-Pin']).toBe('1234');
+    expect(await device.secureStorage.getItem(`queuePin.${request?.body.id}`)).toBeNull();
+  });
+
+  it("approves an early clock-in with a manager's PIN", async () => {
+    const { api } = await renderKiosk();
+    api.setHandler('createPunch', ({ body: { id, type, deviceAt }, member }) =>
+      addPunch(api.state, {
+        id,
+        type,
+        effectiveAt: deviceAt,
+        memberId: member.id,
+        isEarly: true,
+        reviewStatus: 'pending',
+      }),
+    );
+    await unlockAsAmara();
+    await pressControl('Clock In');
+
+    await pressControl("Approve with a manager's PIN");
+    await pressControl(/Marcus Reid/);
+    await enterPin('1234');
+
+    expect(screen.getByText('Approved by a manager.')).toBeOnTheScreen();
+    expect(api.getRequests('overrideEarlyClockIn')[0]?.headers['X-Member-Id']).toBe(
+      'member-manager',
+    );
+  });
+
+  it('shows a member their handover notes beside the clock buttons', async () => {
+    const { api } = await renderKiosk();
+    api.setHandler('listHandoverNotes', () => [buildPost({ body: 'Out of lemons' })]);
+
+    await unlockAsAmara();
+
+    expect(await screen.findByText('Out of lemons')).toBeOnTheScreen();
+  });
+
+  it('takes a handover note at clock-out and returns to the confirmation', async () => {
+    const { api } = await renderKiosk();
+    await unlockAsAmara();
+    await pressControl('Clock In');
+    await advanceTime(3000);
+    await unlockAsAmara();
+
+    await pressControl('Clock Out');
+    await pressControl(/handover note/);
+    await enterText('What should the next shift know?', 'Out of lemons');
+    await pressControl('Leave note');
+
+    expect(api.getRequests('createPost')).toHaveLength(1);
+    expect(await screen.findByText('Clock out?')).toBeOnTheScreen();
+  });
+});
