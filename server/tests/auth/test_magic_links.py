@@ -1,9 +1,12 @@
 from uuid import UUID
 
 import pytest
+from sqlalchemy import func, select
 
 from shiftbell.auth.errors import WrongCodeError, WrongPasswordError
 from shiftbell.auth.identity import confirm_identity
+from shiftbell.auth.magic_links import delete_expired_links
+from shiftbell.auth.models import MagicLink
 from shiftbell.auth.schemas import IdentityProof
 from shiftbell.core.errors import InvalidFieldError
 from tests.auth.helpers import EMAIL, PASSWORD, create_client, log_in, sign_up
@@ -66,6 +69,26 @@ async def test_link_expires_after_10_minutes(account, anonymous, mailbox, clock)
     clock.advance_time(minutes=10)
 
     assert (await redeem_link(anonymous, token=token)).json()["code"] == "INVALID_LINK"
+
+
+async def test_code_expires_after_10_minutes(account, anonymous, mailbox, clock):
+    _, code = await mailbox.request_secrets(anonymous)
+    clock.advance_time(minutes=10)
+
+    assert (await redeem_link(anonymous, email=EMAIL, code=code)).json()["code"] == "WRONG_CODE"
+
+
+@pytest.mark.parametrize(("age_seconds", "expected_count"), [(599, 1), (600, 0)])
+async def test_cleanup_deletes_only_expired_links(
+    account, anonymous, clock, open_context, age_seconds, expected_count
+):
+    await anonymous.post("/auth/magic", json={"email": EMAIL})
+    clock.advance_time(seconds=age_seconds)
+
+    async with open_context() as context:
+        await delete_expired_links(context)
+
+        assert await context.session.scalar(select(func.count(MagicLink.user_id))) == expected_count
 
 
 async def test_new_link_replaces_the_previous_one(account, anonymous, mailbox):

@@ -1,7 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
+import type { Fault } from '@dev/fakeApi/types';
 import { enterText, pressControl } from '@dev/testing/interactions';
 import { renderApp } from '@dev/testing/renderApp';
+
+const EXPIRED_LINK = {
+  kind: 'refuse',
+  status: 403,
+  code: 'INVALID_LINK',
+  message: 'This link has expired.',
+} as const;
 
 const renderSignIn = () => renderApp({ role: null, path: '/sign-in' });
 
@@ -57,6 +65,49 @@ describe('sign in', () => {
     await pressControl('Save password');
 
     expect(api.getRequests('updatePassword')[0]?.body).toEqual({ newPassword: 'a new password' });
+  });
+});
+
+describe('a sign-in link', () => {
+  function openLink(fault: Fault) {
+    return renderApp({
+      role: null,
+      path: '/magic?token=abc',
+      arrange: ({ api }) => api.injectFault('redeemMagicLink', fault),
+    });
+  }
+
+  it('says that it has expired, and offers no retry', async () => {
+    await openLink(EXPIRED_LINK);
+
+    expect(await screen.findByText('This link has expired.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Sign in with this link' })).not.toBeOnTheScreen();
+  });
+
+  it('leads to the sign-in form once it has expired', async () => {
+    const { getPathname } = await openLink(EXPIRED_LINK);
+
+    await pressControl('Get a new link');
+
+    expect(getPathname()).toBe('/sign-in');
+  });
+
+  it('can be retried after a server failure', async () => {
+    const { getPathname } = await openLink({ kind: 'fail' });
+
+    await pressControl('Sign in with this link');
+
+    expect(getPathname()).toBe('/');
+  });
+
+  it('keeps a signed-in user signed in when it has expired', async () => {
+    const { api, getPathname } = await renderApp({ role: 'staff', path: '/magic?token=abc' });
+    api.injectFault('redeemMagicLink', EXPIRED_LINK);
+    await pressControl('Sign in with this link');
+
+    await pressControl('Stay signed in');
+
+    expect(getPathname()).toBe('/');
   });
 
   it('asks for a new password after a reset link that starts the app', async () => {
