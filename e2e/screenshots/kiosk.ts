@@ -55,6 +55,22 @@ defineScenes('kiosk', [
     }),
   },
   {
+    name: 'hours',
+    ...SETTINGS,
+    prepare: prepareKiosk(async (page) => {
+      await enterAmarasPin(page, '1234');
+      await pressButton(page, 'My hours');
+    }),
+  },
+  {
+    name: 'time-off',
+    ...SETTINGS,
+    prepare: prepareKiosk(async (page) => {
+      await enterAmarasPin(page, '1234');
+      await pressButton(page, 'Time off');
+    }),
+  },
+  {
     name: 'offline-punch',
     ...SETTINGS,
     prepare: prepareKiosk(async (page) => {

@@ -10,7 +10,19 @@ import { useSessionStore } from '@/store/session';
 import { showMemberList, useKioskStep } from './kioskStep';
 
 const IDLE_TIMEOUT_MS = 60_000;
-const KIOSK_PATH_PATTERN = /^\/(kiosk|runs\/|sops|waste\/new|noticeboard|shifts\/|sync)/;
+const ALLOWED_PATH_PREFIXES = [
+  '/kiosk',
+  '/my-hours',
+  '/noticeboard',
+  '/requests',
+  '/runs/',
+  '/shifts/',
+  '/sops',
+  '/sync',
+  '/time-off',
+  '/timesheets/',
+  '/waste/new',
+];
 
 /** Returns to the name list after `IDLE_TIMEOUT_MS` without a call to the returned function. */
 function useIdleTimeout(isEnabled: boolean): () => void {
@@ -45,7 +57,8 @@ export function KioskBoundary({ children }: PropsWithChildren) {
   }, [isKiosk, keepAwake]);
 
   useEffect(() => {
-    if (isUnlocked && !KIOSK_PATH_PATTERN.test(pathname)) router.dismissTo('/kiosk');
+    const isAllowed = ALLOWED_PATH_PREFIXES.some((prefix) => pathname.startsWith(prefix));
+    if (isUnlocked && !isAllowed) router.dismissTo('/kiosk');
   }, [isUnlocked, pathname]);
 
   // Typing on the system keyboard sends no touch to the app.

@@ -1,16 +1,16 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { KioskMember } from '@/api/generated';
 import { useIsOnline } from '@/api/useIsOnline';
-import { ActionTile } from '@/components/ActionTile';
 import { FormSheet } from '@/components/FormSheet';
 import { Text } from '@/components/Text';
 import { ClockOutReminders } from '@/features/posts/ClockOutReminders';
 import { HandoverNotes } from '@/features/posts/HandoverNotes';
 import { ClockButtonGrid } from '@/features/time_clock/ClockButtonGrid';
+import { ClockNotices } from '@/features/time_clock/ClockNotices';
 import { NotClockedInDialog } from '@/features/time_clock/ClockOutDialogs';
+import { useClock } from '@/features/time_clock/useClock';
 import { type SentPunch, usePunchButtons } from '@/features/time_clock/usePunchButtons';
 import { formatTime } from '@/lib/dateFormat';
 import { playHaptic } from '@/lib/haptics';
@@ -19,18 +19,7 @@ import { useSessionStore } from '@/store/session';
 import { KioskPanel } from './KioskPanel';
 import { setKioskStep, showMemberList, useKioskStep } from './kioskStep';
 import { PanelAvatar } from './PanelAvatar';
-
-const SHORTCUT_ROWS = [
-  [
-    { name: 'checklists', icon: 'checkbox-outline', path: '/kiosk/checklists' },
-    { name: 'procedures', icon: 'book-outline', path: '/sops' },
-    { name: 'logWaste', icon: 'trash-outline', path: '/waste/new' },
-  ],
-  [
-    { name: 'shifts', icon: 'calendar-outline', path: '/kiosk/shifts' },
-    { name: 'noticeboard', icon: 'megaphone-outline', path: '/noticeboard' },
-  ],
-] as const;
+import { StaffShortcuts } from './StaffShortcuts';
 
 /** Ordinary staff screens need a connection and a PIN that the server has verified. */
 function useHasStaffAccess(): boolean {
@@ -38,32 +27,13 @@ function useHasStaffAccess(): boolean {
   return useIsOnline() && isUnlocked;
 }
 
-function StaffShortcuts() {
-  const { t } = useTranslation('kiosk');
-  const hasStaffAccess = useHasStaffAccess();
-
-  if (!hasStaffAccess) {
-    return (
-      <Text variant="caption" className="text-center">
-        {t('actions.offline')}
-      </Text>
-    );
-  }
+/** Requires a verified PIN, since it reads the member's own data. */
+function MemberNotices() {
   return (
-    <View className="gap-2 pt-2">
-      {SHORTCUT_ROWS.map((shortcuts, index) => (
-        <View key={index} className="flex-row gap-2">
-          {shortcuts.map(({ name, icon, path }) => (
-            <ActionTile
-              key={name}
-              icon={icon}
-              label={t(`actions.${name}`)}
-              onPress={() => router.push(path)}
-            />
-          ))}
-        </View>
-      ))}
-    </View>
+    <>
+      <ClockNotices clock={useClock()} />
+      <HandoverNotes />
+    </>
   );
 }
 
@@ -106,8 +76,16 @@ export function MemberActions({ member, pin, timezone }: MemberActionsProps) {
       <View className="gap-2 pt-1">
         <ClockButtonGrid state={state} actions={actions} />
       </View>
-      {hasStaffAccess && <HandoverNotes />}
-      <StaffShortcuts />
+      {hasStaffAccess ? (
+        <>
+          <MemberNotices />
+          <StaffShortcuts />
+        </>
+      ) : (
+        <Text variant="caption" className="text-center">
+          {t('actions.offline')}
+        </Text>
+      )}
       <NotClockedInDialog actions={actions} />
       <FormSheet
         isVisible={actions.dialog === 'clockOut'}

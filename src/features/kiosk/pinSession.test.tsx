@@ -2,6 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { BackHandler } from 'react-native';
 
+import { addRequest } from '@dev/fakeApi/handlers/approvals';
+import { addPunch } from '@dev/fakeApi/handlers/time_clock';
+import { getMemberByRole } from '@dev/fakeApi/state';
 import { enterText, pressControl } from '@dev/testing/interactions';
 import { enterPin, renderKiosk, unlockAsAmara } from '@dev/testing/kiosk';
 import { advanceTime } from '@dev/testing/renderApp';
@@ -40,6 +43,18 @@ describe('a PIN session', () => {
     expect(screen.getByText('Tap your name')).toBeOnTheScreen();
   });
 
+  it('closes an edited sheet when it locks', async () => {
+    await renderKiosk();
+    await unlockAsAmara();
+    await pressControl('Time off');
+    await pressControl('Request time off');
+    await enterText('Reason (optional)', 'Hospital appointment');
+
+    await advanceTime(60_000);
+
+    expect(screen.queryByDisplayValue('Hospital appointment')).not.toBeOnTheScreen();
+  });
+
   it('counts the idle time from the last touch', async () => {
     await renderKiosk();
     await unlockAsAmara();
@@ -74,6 +89,54 @@ describe('staff screens under a PIN', () => {
     await pressControl('My shifts');
 
     expect(await screen.findByText('Tomorrow')).toBeOnTheScreen();
+  });
+
+  it('takes a request for time off', async () => {
+    const { api } = await renderKiosk();
+    await unlockAsAmara();
+
+    await pressControl('Time off');
+    await pressControl('Request time off');
+    await pressControl('Send request');
+
+    expect(api.state.approvalRequests).toMatchObject([
+      { kind: 'time_off', memberId: 'member-staff', status: 'pending' },
+    ]);
+  });
+
+  it('takes a request for a correction', async () => {
+    const { api } = await renderKiosk();
+    addPunch(api.state, { memberId: 'member-staff', type: 'in', effectiveAt: '2027-01-11T09:00Z' });
+    await unlockAsAmara();
+
+    await pressControl('My hours');
+    await pressControl(/From 09:00/);
+    await enterText('Clock out', '17:00');
+    await enterText('Reason', 'Forgot to clock out');
+    await pressControl('Send request');
+
+    expect(api.state.approvalRequests).toMatchObject([
+      { kind: 'punch_correction', memberId: 'member-staff', status: 'pending' },
+    ]);
+  });
+
+  it('opens the timesheet from a request', async () => {
+    const { api, getPathname } = await renderKiosk();
+    const member = getMemberByRole(api.state, 'staff');
+    addRequest(api.state, {
+      kind: 'punch_correction',
+      member,
+      subjectId: 'punch-1',
+      summary: 'Clock-out at 17:00',
+      workDate: '2027-01-11',
+    });
+    await unlockAsAmara();
+
+    await pressControl('Requests');
+    await pressControl(/Time correction/);
+    await pressControl('Open timesheet');
+
+    expect(getPathname()).toBe('/timesheets/member-staff');
   });
 
   it('takes a fault report on the noticeboard', async () => {

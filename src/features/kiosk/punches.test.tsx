@@ -71,6 +71,16 @@ describe('the clock on a kiosk', () => {
     );
   });
 
+  it('leads from a missing clock-out to its correction', async () => {
+    const { api } = await renderKiosk();
+    addPunch(api.state, { memberId: 'member-staff', type: 'in', effectiveAt: '2027-01-11T09:00Z' });
+    await unlockAsAmara();
+
+    await pressControl('Add time');
+
+    expect(await screen.findByText('Ask for a correction')).toBeOnTheScreen();
+  });
+
   it('shows a member their handover notes beside the clock buttons', async () => {
     const { api } = await renderKiosk();
     api.setHandler('listHandoverNotes', () => [buildPost({ body: 'Out of lemons' })]);
