@@ -12,6 +12,7 @@ interface MemberAvatarProps {
 /** An Avatar in the colour of the member's first department, the same on every screen. */
 export function MemberAvatar({ memberId, ...avatarProps }: MemberAvatarProps) {
   const member = useMembers({ includeInactive: true }).data?.find(({ id }) => id === memberId);
-  const department = useDepartments().data?.find(({ id }) => member?.departmentIds.includes(id));
+  const { data: departments } = useDepartments({ includeArchived: true });
+  const department = departments?.find(({ id }) => id === member?.departmentIds[0]);
   return <Avatar {...avatarProps} color={department?.color} />;
 }

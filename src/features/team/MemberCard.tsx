@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { TeamMemberRead } from '@/api/generated';
-import { Avatar } from '@/components/Avatar';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { DepartmentDot } from '@/components/DepartmentDot';
@@ -10,6 +9,7 @@ import { Text } from '@/components/Text';
 import { useDepartments } from '@/features/venues/useDepartments';
 
 import { filterDepartments } from './describeAssignment';
+import { MemberAvatar } from './MemberAvatar';
 
 export function MemberCard({ member }: { member: TeamMemberRead }) {
   const { t } = useTranslation(['team', 'common']);
@@ -17,7 +17,7 @@ export function MemberCard({ member }: { member: TeamMemberRead }) {
 
   return (
     <Card contentClassName="flex-row items-center gap-4 p-4">
-      <Avatar name={member.displayName} color={departments[0]?.color} size={64} />
+      <MemberAvatar memberId={member.id} name={member.displayName} size={64} />
       <View className="flex-1 gap-1.5">
         <Text role="heading" variant="title">
           {member.displayName}

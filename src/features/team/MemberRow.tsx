@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { DepartmentRead, TeamMemberRead } from '@/api/generated';
-import { Avatar } from '@/components/Avatar';
 import { Badge } from '@/components/Badge';
 import { ListRow } from '@/components/ListRow';
 import { useActiveVenue } from '@/store/activeVenue';
 
-import { describeAssignment, filterDepartments } from './describeAssignment';
+import { describeAssignment } from './describeAssignment';
+import { MemberAvatar } from './MemberAvatar';
 
 interface MemberRowProps {
   member: TeamMemberRead;
@@ -18,12 +18,11 @@ interface MemberRowProps {
 export function MemberRow({ member, departments }: MemberRowProps) {
   const { t } = useTranslation('team');
   const isSelf = useActiveVenue().member.id === member.id;
-  const [firstDepartment] = filterDepartments(departments, member.departmentIds);
   const isRateMissing = member.active && member.hourlyRate === null && member.role !== 'owner';
 
   return (
     <ListRow
-      leading={<Avatar name={member.displayName} color={firstDepartment?.color} />}
+      leading={<MemberAvatar memberId={member.id} name={member.displayName} />}
       title={member.displayName}
       titleAccessory={isSelf && <Badge label={t('you')} tone="primary" />}
       subtitle={describeAssignment(member, departments)}

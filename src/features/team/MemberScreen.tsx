@@ -48,7 +48,11 @@ export function MemberScreen() {
             <>
               <MemberCard member={member} />
               {isManager && !canEdit && (
-                <Banner isInline tone="neutral" message={t('member.ownerOnly')} />
+                <Banner
+                  isInline
+                  tone="neutral"
+                  message={t(isSelf ? 'member.ownerOnlyForSelf' : 'member.ownerOnly')}
+                />
               )}
               {isManager && <MemberDetails member={member} canEdit={canEdit} onEdit={openEditor} />}
               {isManager && <RateHistory member={member} canEdit={canEdit} />}

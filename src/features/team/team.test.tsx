@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { FRONT_OF_HOUSE_ID, KITCHEN_ID } from '@dev/fakeApi/state';
+import { FRONT_OF_HOUSE_ID, getMemberByRole, KITCHEN_ID } from '@dev/fakeApi/state';
 import { enterText, pressControl } from '@dev/testing/interactions';
 import { renderApp } from '@dev/testing/renderApp';
 
@@ -14,6 +14,20 @@ describe('team list', () => {
 
     expect(screen.getByText('Lucía Moreno')).toBeOnTheScreen();
     expect(screen.queryByText('Amara Okafor')).not.toBeOnTheScreen();
+  });
+
+  it("colours an avatar by the member's first department, as a kiosk does", async () => {
+    await renderApp({
+      path: '/team',
+      arrange({ api }) {
+        getMemberByRole(api.state, 'staff').departmentIds = [FRONT_OF_HOUSE_ID, KITCHEN_ID];
+      },
+    });
+    await screen.findByText('Staff · Kitchen, Front of house');
+
+    expect(screen.getByText('AO', { includeHiddenElements: true })).toHaveStyle({
+      color: '#075985',
+    });
   });
 });
 
@@ -31,6 +45,12 @@ describe('member profile', () => {
 
     expect(await screen.findByText(/Only the owner can change/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Edit details' })).not.toBeOnTheScreen();
+  });
+
+  it('tells a manager which of their own details only the owner can change', async () => {
+    await renderApp({ path: '/team/member-manager' });
+
+    expect(await screen.findByText(/^Only the owner can change your role/)).toBeOnTheScreen();
   });
 
   it('sends only the edited fields', async () => {
@@ -144,6 +164,17 @@ describe('departments', () => {
     await pressControl('Housekeeping');
 
     expect(api.state.departments.at(-1)?.name).toBe('Housekeeping');
+  });
+
+  it('gives different colours to suggestions tapped before the first is saved', async () => {
+    const { api } = await renderApp({ path: '/departments' });
+    api.injectFault('createDepartment', { kind: 'delay', durationMs: 5000 }, 2);
+
+    await pressControl('Bar');
+    await pressControl('Housekeeping');
+
+    const colors = api.getRequests('createDepartment').map(({ body }) => body.color);
+    expect(colors).toEqual(['#a855f7', '#22c55e']);
   });
 
   it('moves an archived department to its own section', async () => {

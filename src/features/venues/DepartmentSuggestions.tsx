@@ -27,18 +27,18 @@ export function DepartmentSuggestions({ departments }: { departments: Department
     .map((key) => t(`departments.suggestions.${key}`))
     .filter((name) => !existingNames.includes(name.toLowerCase()));
 
+  // Each suggestion has its own colour, since the next tap can come before the refetch.
+  function addDepartment(name: string, index: number) {
+    creation.mutate({ body: { name, color: getUnusedColor(departments, index) } });
+  }
+
   if (suggestedNames.length === 0) return null;
   return (
     <>
       <SectionHeader title={t('departments.suggestionsTitle')} variant="overline" />
       <ChipRow isWrapped>
-        {suggestedNames.map((name) => (
-          <Chip
-            key={name}
-            label={name}
-            icon="add"
-            onPress={() => creation.mutate({ body: { name, color: getUnusedColor(departments) } })}
-          />
+        {suggestedNames.map((name, index) => (
+          <Chip key={name} label={name} icon="add" onPress={() => addDepartment(name, index)} />
         ))}
       </ChipRow>
     </>

@@ -1,9 +1,9 @@
 import type { DepartmentRead } from '@/api/generated';
 import { departmentPalette, findNearestDepartmentColor } from '@/theme/departmentColors';
 
-/** Returns the first palette colour that `departments` do not use, or the first if all are used. */
-export function getUnusedColor(departments: DepartmentRead[]): string {
+/** Returns the colour at `index` among those that `departments` do not use, or else the first. */
+export function getUnusedColor(departments: DepartmentRead[], index = 0): string {
   const usedEntries = departments.map(({ color }) => findNearestDepartmentColor(color));
-  const unusedEntry = departmentPalette.find((entry) => !usedEntries.includes(entry));
-  return (unusedEntry ?? departmentPalette[0]).color;
+  const unusedEntries = departmentPalette.filter((entry) => !usedEntries.includes(entry));
+  return (unusedEntries[index] ?? departmentPalette[0]).color;
 }
