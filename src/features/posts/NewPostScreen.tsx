@@ -11,6 +11,7 @@ import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
 import { Screen } from '@/components/Screen';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
+import { useDepartments } from '@/features/venues/useDepartments';
 import { useActiveVenue } from '@/store/activeVenue';
 
 import { PostFields } from './PostFields';
@@ -26,6 +27,7 @@ export function NewPostScreen() {
   const { t } = useTranslation('posts');
   const params = useLocalSearchParams<{ kind?: string }>();
   const activeVenue = useActiveVenue();
+  const { data: departments = [] } = useDepartments({ includeArchived: true });
   const allowedKinds = listAllowedKinds(activeVenue);
   const initialKind = allowedKinds.find((option) => option === params.kind) ?? allowedKinds[0];
 
@@ -33,7 +35,7 @@ export function NewPostScreen() {
     resolver: zodResolver(postFormSchema),
     defaultValues: {
       kind: initialKind,
-      departmentId: getDefaultAudience(activeVenue, initialKind),
+      departmentId: getDefaultAudience(activeVenue, initialKind, departments),
       title: '',
       body: '',
       photoId: null,
@@ -57,7 +59,7 @@ export function NewPostScreen() {
 
   function selectKind(nextKind: PostKind) {
     form.setValue('kind', nextKind);
-    form.setValue('departmentId', getDefaultAudience(activeVenue, nextKind));
+    form.setValue('departmentId', getDefaultAudience(activeVenue, nextKind, departments));
     form.clearErrors();
   }
 

@@ -58,6 +58,13 @@ export function listAllowedDepartments(
   return departments.filter(({ id }) => member.departmentIds.includes(id));
 }
 
-export function getDefaultAudience({ member }: ActiveVenue, kind: PostKind): string {
-  return kind === 'handover' ? (member.departmentIds[0] ?? WHOLE_VENUE) : WHOLE_VENUE;
+/** A handover note goes to the author's first department that is not archived. */
+export function getDefaultAudience(
+  { member }: ActiveVenue,
+  kind: PostKind,
+  departments: DepartmentRead[],
+): string {
+  if (kind !== 'handover') return WHOLE_VENUE;
+  const archivedIds = departments.filter(({ archived }) => archived).map(({ id }) => id);
+  return member.departmentIds.find((id) => !archivedIds.includes(id)) ?? WHOLE_VENUE;
 }

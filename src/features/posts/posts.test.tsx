@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildPost } from '@dev/fakeApi/handlers/posts';
-import { KITCHEN_ID } from '@dev/fakeApi/state';
+import { FRONT_OF_HOUSE_ID, getMemberByRole, KITCHEN_ID } from '@dev/fakeApi/state';
+import { getRecord } from '@dev/fakeApi/types';
 import { doublePressButton, enterText, pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
@@ -65,6 +66,24 @@ describe('the new post form', () => {
     expect(api.getRequests('createPost')).toMatchObject([
       { body: { kind: 'handover', departmentId: KITCHEN_ID, body: 'Out of lemons' } },
     ]);
+  });
+
+  it('does not address a handover note to an archived department', async () => {
+    const { api } = await renderApp({
+      role: 'staff',
+      path: '/noticeboard',
+      arrange({ api: { state } }) {
+        getRecord(state.departments, KITCHEN_ID).archived = true;
+        getMemberByRole(state, 'staff').departmentIds = [KITCHEN_ID, FRONT_OF_HOUSE_ID];
+      },
+    });
+    await pressControl('Handovers', 'radio');
+    await pressControl('New post');
+
+    await enterText('What should the next shift know?', 'Out of lemons');
+    await pressControl('Leave note');
+
+    expect(api.getRequests('createPost')[0]?.body.departmentId).toBe(FRONT_OF_HOUSE_ID);
   });
 
   it('sends one post for a double tap', async () => {
