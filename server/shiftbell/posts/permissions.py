@@ -38,11 +38,11 @@ async def get_visible_post(context: VenueContext, post_id: UUID, *, lock: bool =
 
 
 def select_audience(post: Post) -> Select[Member]:
-    """Select the active members with an account whom `post` addresses, without its author."""
+    """Select the active members whom `post` addresses and who can read it, without its author."""
     statement = select(Member).where(
         Member.venue_id == post.venue_id,
         Member.active,
-        Member.user_id.is_not(None),
+        or_(Member.user_id.is_not(None), Member.pin_hash.is_not(None)),
         Member.id != post.author_id,
     )
     if post.department_id is None:

@@ -72,6 +72,20 @@ async def test_readers_list_the_audience_with_first_read_times(venue, clock):
     ]
 
 
+@pytest.mark.parametrize(("pin", "expected_names"), [("1234", ["Pat Porter"]), (None, [])])
+async def test_readers_include_a_member_without_an_account_who_has_a_pin(
+    venue, pin, expected_names
+):
+    department_id = await venue.add_department("Housekeeping")
+    body = {"displayName": "Pat Porter", "departmentIds": [department_id], "pin": pin}
+    await venue.manager.post("/members", json=body)
+    post = await add_post(venue.manager, departmentId=department_id)
+
+    readers = (await venue.manager.get(f"/posts/{post['id']}/readers")).json()
+
+    assert [reader["displayName"] for reader in readers] == expected_names
+
+
 @pytest.mark.usefixtures("handover_note")
 async def test_handover_note_is_shown_to_its_department_only(venue):
     other_manager = await venue.add_member("manager", department_ids=[])
