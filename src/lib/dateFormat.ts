@@ -1,3 +1,5 @@
+import { PixelRatio } from 'react-native';
+
 import { i18n } from '@/i18n';
 
 import {
@@ -14,6 +16,11 @@ import { getLocale } from './locale';
 import { memoizeFunction } from './memoizeFunction';
 
 const REFERENCE_MONDAY = '2024-01-01';
+/** The characters, at font scale 1, that fit one line of the narrowest column of times. */
+const MAX_UNBROKEN_RANGE_LENGTH = 15;
+// A line can break after a dash even before U+00A0. The zero-width U+FEFF prevents that.
+const UNBROKEN_SEPARATOR = '\u00a0–\ufeff\u00a0';
+const BREAKABLE_SEPARATOR = '\u00a0– ';
 const RELATIVE_DAY_KEYS: Record<number, 'yesterday' | 'today' | 'tomorrow'> = {
   [-1]: 'yesterday',
   0: 'today',
@@ -98,6 +105,24 @@ export function formatLocalTime(time: LocalTime, locale = getLocale()): string {
 
 export function formatTime(instant: Instant, timezone: string, locale = getLocale()): string {
   return formatLocalTime(toLocalTime(instant, timezone), locale);
+}
+
+/** Returns "09:00 – 17:00". A line can break in it only if it is long, and only after the dash. */
+export function formatLocalTimeRange(
+  startTime: LocalTime,
+  endTime: LocalTime,
+  locale = getLocale(),
+): string {
+  const times = [startTime, endTime].map((time) =>
+    formatLocalTime(time, locale).replaceAll(' ', '\u00a0'),
+  );
+  const breakableRange = times.join(BREAKABLE_SEPARATOR);
+  const isLong = breakableRange.length * PixelRatio.getFontScale() > MAX_UNBROKEN_RANGE_LENGTH;
+  return isLong ? breakableRange : times.join(UNBROKEN_SEPARATOR);
+}
+
+export function formatTimeRange(start: Instant, end: Instant, timezone: string): string {
+  return formatLocalTimeRange(toLocalTime(start, timezone), toLocalTime(end, timezone));
 }
 
 /** Returns "45 min", "3h" or "3h 22m". */

@@ -1,8 +1,11 @@
+import { PixelRatio } from 'react-native';
+
 import {
   formatDate,
   formatDateRange,
   formatMinutes,
   formatInlineDay,
+  formatLocalTimeRange,
   formatRelativeDay,
   formatTime,
   formatTimer,
@@ -118,6 +121,25 @@ describe('date formats', () => {
 
   it("pads a timer's minutes and seconds", () => {
     expect(formatTimer(14_528)).toBe('4:02:08');
+  });
+});
+
+describe('time ranges', () => {
+  afterEach(() => jest.spyOn(PixelRatio, 'getFontScale').mockRestore());
+
+  it('has no line break opportunity in a 24-hour range', () => {
+    jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(1);
+
+    expect(formatLocalTimeRange('09:00', '17:00', 'en-GB')).toBe('09:00\u00a0–\ufeff\u00a017:00');
+  });
+
+  it.each([
+    ['en-US', 1],
+    ['en-GB', 1.3],
+  ])('breaks only after the dash in %s at font scale %d', (locale, fontScale) => {
+    jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(fontScale);
+
+    expect(formatLocalTimeRange('09:00', '17:00', locale)).toMatch(/^[^ ]+– [^ ]+$/);
   });
 });
 

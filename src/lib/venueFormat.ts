@@ -1,4 +1,4 @@
-import { formatInlineDay, formatRelativeDay, formatTime } from './dateFormat';
+import { formatInlineDay, formatRelativeDay, formatTime, formatTimeRange } from './dateFormat';
 import {
   type Instant,
   type LocalDate,
@@ -33,8 +33,7 @@ export function createVenueFormat(
     /** "Today", "Tomorrow", "Yesterday" or "Tue 12 Jan". */
     formatDay: (date: LocalDate) => formatRelativeDay(date, today),
     formatTime: (instant: Instant) => formatTime(instant, timezone),
-    formatTimeRange: (start: Instant, end: Instant) =>
-      `${formatTime(start, timezone)} – ${formatTime(end, timezone)}`,
+    formatTimeRange: (start: Instant, end: Instant) => formatTimeRange(start, end, timezone),
     /** "Today, 09:12". */
     formatDateTime: (instant: Instant) =>
       `${formatRelativeDay(toLocalDate(instant, timezone), today)}, ${formatTime(instant, timezone)}`,

@@ -1,4 +1,4 @@
-import { formatDate, formatDateRange, formatLocalTime, formatTime } from '@/lib/dateFormat';
+import { formatDate, formatDateRange, formatLocalTime, formatTimeRange } from '@/lib/dateFormat';
 import { type DateRange, type LocalTime, toLocalDate } from '@/lib/dates';
 import { getLocale } from '@/lib/locale';
 
@@ -11,14 +11,10 @@ export function formatWeekTitle(range: DateRange): string {
   return `${formatDate(startDate, 'short')} – ${formatDate(endDate, 'short')}`;
 }
 
-export function formatLocalTimeRange(startTime: LocalTime, endTime: LocalTime): string {
-  return `${formatLocalTime(startTime)} – ${formatLocalTime(endTime)}`;
-}
-
 /** Returns "Tue 12 Jan, 09:00 – 17:00". */
 export function formatShiftTime({ start, end }: Interval, timezone: string): string {
   const date = formatDate(toLocalDate(start, timezone));
-  return `${date}, ${formatTime(start, timezone)} – ${formatTime(end, timezone)}`;
+  return `${date}, ${formatTimeRange(start, end, timezone)}`;
 }
 
 /** Fits a grid cell: "15:30" on a 24-hour clock, and "3:30p" or "3p" on a 12-hour one. */

@@ -1,8 +1,8 @@
 import type { UnavailablePeriod } from '@/api/generated';
 import { i18n } from '@/i18n';
+import { formatLocalTimeRange } from '@/lib/dateFormat';
 import { addDays, getWeekday, type LocalDate, toInstant } from '@/lib/dates';
 
-import { formatLocalTimeRange } from '../rosterFormat';
 import { hasOverlap, type Interval } from '../shiftRules';
 
 export const ALL_DAY = { startTime: '00:00', endTime: '00:00' };

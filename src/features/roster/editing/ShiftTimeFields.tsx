@@ -8,11 +8,11 @@ import { listShiftPresetsOptions } from '@/api/generated/@tanstack/react-query.g
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
 import { FormTimeField } from '@/components/FormFields';
+import { formatLocalTimeRange } from '@/lib/dateFormat';
 import { joinDetails } from '@/lib/joinDetails';
 import { formatPlannedHours } from '@/lib/numbers';
 import { useActiveVenue } from '@/store/activeVenue';
 
-import { formatLocalTimeRange } from '../rosterFormat';
 import { listShiftHours } from './shiftForm';
 import type { ShiftForm } from './useShiftForm';
 
