@@ -16,6 +16,9 @@ from shiftbell.roster.unavailability import list_unavailability
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import Department
 
+# These depend on several shifts of a member, which can be in different departments.
+WORKLOAD_KINDS = (RosterWarningKind.SHORT_REST, RosterWarningKind.OVERTIME)
+
 
 async def list_surrounding_shifts(
     context: VenueContext, roster_range: RosterRange
@@ -55,6 +58,27 @@ async def list_member_warnings(
     return warnings
 
 
+def filter_by_department(
+    context: VenueContext,
+    department_id: UUID | None,
+    warnings: Sequence[RosterWarning],
+    shifts: Sequence[Shift],
+) -> list[RosterWarning]:
+    """Keep the warnings of the caller's departments, narrowed to `department_id` if it is given."""
+
+    def is_in_scope(record: RosterWarning | Shift) -> bool:
+        is_selected = department_id in (None, record.department_id)
+        return is_selected and context.can_supervise(record.department_id)
+
+    member_ids = {shift.member_id for shift in shifts if is_in_scope(shift)}
+    return [
+        warning
+        for warning in warnings
+        if is_in_scope(warning)
+        or (warning.kind in WORKLOAD_KINDS and warning.member_id in member_ids)
+    ]
+
+
 async def list_roster_warnings(
     context: VenueContext, roster_range: RosterRange
 ) -> list[RosterWarning]:
@@ -67,6 +91,7 @@ async def list_roster_warnings(
     )
     warnings = await list_member_warnings(context, roster_range, shifts)
     warnings += rules.find_unstaffed_checklists(occurrences, shifts)
+    warnings = filter_by_department(context, roster_range.department_id, warnings, shifts)
 
     range_start, range_end = get_range_bounds(
         roster_range.start_date, roster_range.end_date, context.venue.zone
@@ -77,8 +102,6 @@ async def list_roster_warnings(
             warning
             for warning in warnings
             if max(range_start, context.now) <= warning.at < range_end
-            and context.can_supervise(warning.department_id)
-            and roster_range.department_id in (None, warning.department_id)
         ),
         key=lambda warning: (kinds.index(warning.kind), warning.at),
     )

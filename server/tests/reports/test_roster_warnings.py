@@ -1,11 +1,11 @@
 from uuid import uuid4
 
 from shiftbell.venues.models import Venue
-from tests.roster.helpers import WEEK, add_draft, add_time_off
+from tests.roster.helpers import WEEK, add_draft, add_published_shift, add_time_off
 
 
-async def list_warnings(client):
-    return (await client.get("/reports/roster-warnings", params=WEEK)).json()
+async def list_warnings(client, **parameters):
+    return (await client.get("/reports/roster-warnings", params=WEEK | parameters)).json()
 
 
 async def list_kinds(venue):
@@ -49,7 +49,7 @@ async def test_shift_clashes_with_unavailability_from_the_night_before(venue):
     assert await list_kinds(venue) == ["unavailable"]
 
 
-async def test_shift_that_only_touches_unavailability_is_fine(venue):
+async def test_shift_that_only_touches_unavailability_has_no_warning(venue):
     await add_draft(venue, "13T09:00", "13T17:00")
     await add_unavailability(venue, 2, "17:00", "00:00")
 
@@ -65,7 +65,7 @@ async def test_rest_under_11_hours_is_reported(venue):
     assert (warning["kind"], warning["hours"]) == ("short_rest", 8.0)
 
 
-async def test_rest_of_exactly_11_hours_is_fine(venue):
+async def test_rest_of_exactly_11_hours_has_no_warning(venue):
     await add_draft(venue, "13T15:00", "13T23:00")
     await add_draft(venue, "14T10:00", "14T15:00")
 
@@ -87,6 +87,33 @@ async def test_week_over_the_overtime_threshold_is_reported_once(venue):
     (warning,) = await list_warnings(venue.manager)
 
     assert (warning["kind"], warning["hours"]) == ("overtime", 32.0)
+
+
+async def test_supervisor_is_warned_of_overtime_that_ends_in_another_department(venue):
+    await venue.update_record(Venue, venue.id, overtime_threshold_hours=12)
+    bar_id = await venue.add_department("Bar")
+    await add_published_shift(venue, "15T09:00", "15T17:00", departmentId=bar_id)
+    await add_draft(venue, "13T09:00", "13T17:00")
+
+    (warning,) = await list_warnings(venue.supervisor)
+
+    assert (warning["kind"], warning["hours"]) == ("overtime", 16.0)
+
+
+async def test_department_filter_keeps_a_short_rest_before_another_departments_shift(venue):
+    await add_draft(venue, "13T15:00", "13T23:00")
+    await add_draft(venue, "14T07:00", "14T15:00", departmentId=await venue.add_department("Bar"))
+
+    (warning,) = await list_warnings(venue.manager, departmentId=venue.department_id)
+
+    assert warning["kind"] == "short_rest"
+
+
+async def test_department_filter_omits_overtime_of_a_member_with_no_shift_in_it(venue):
+    await venue.update_record(Venue, venue.id, overtime_threshold_hours=4)
+    await add_draft(venue, departmentId=await venue.add_department("Bar"))
+
+    assert await list_warnings(venue.manager, departmentId=venue.department_id) == []
 
 
 async def test_checklist_due_while_nobody_is_rostered_is_reported(venue):
