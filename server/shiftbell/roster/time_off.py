@@ -141,7 +141,7 @@ async def create_time_off(context: VenueContext, body: TimeOffCreate) -> TimeOff
     )
     if context.is_manager:
         close_request(context, request, ReviewStatus.APPROVED)
-        await notify_absent_member(context, request, title="Time off added")
+        await notify_absent_member(context, time_off, title="Time off added")
     else:
         await submit_request(context, request)
     time_off.request = request
@@ -160,18 +160,16 @@ async def cancel_time_off(context: VenueContext, time_off_id: UUID) -> None:
     if is_locked or time_off.request.status not in ACTIVE_STATUSES:
         raise TimeOffClosedError
     close_request(context, time_off.request, ReviewStatus.WITHDRAWN)
-    await notify_absent_member(context, time_off.request, title="Time off cancelled")
+    await notify_absent_member(context, time_off, title="Time off cancelled")
     context.publish_event(Topic.ROSTER)
 
 
-async def notify_absent_member(
-    context: VenueContext, request: ApprovalRequest, *, title: str
-) -> None:
+async def notify_absent_member(context: VenueContext, time_off: TimeOff, *, title: str) -> None:
     await notify_members(
         context,
-        member_ids={request.member_id} - {context.member.id},
+        member_ids={time_off.member_id} - {context.member.id},
         kind=NotificationKind.REQUEST,
         title=title,
-        body=request.summary,
+        body=format_day_range(time_off.start_date, time_off.end_date),
         path="/time-off",
     )

@@ -1,6 +1,6 @@
 import asyncio
 
-from tests.helpers import list_notification_titles
+from tests.helpers import list_notification_titles, list_notifications
 from tests.roster.helpers import WEEK, add_draft, add_published_shift, add_time_off, post_decision
 
 DAYS_OFF = {"startDate": "2027-01-14", "endDate": "2027-01-15", "note": "Hospital visit"}
@@ -110,6 +110,17 @@ async def test_cancelling_time_off_withdraws_its_request(venue):
 
     assert (await venue.manager.get("/approval-requests")).json() == []
     assert await list_time_off(venue.staff) == []
+
+
+async def test_cancellation_notification_names_only_the_days(venue):
+    await add_published_shift(venue, "14T09:00", "14T17:00")
+    request = await post_time_off(venue)
+
+    await venue.manager.delete(f"/time-off/{request['subjectId']}")
+
+    notifications = await list_notifications(venue.staff)
+    bodies_by_title = {entry["title"]: entry["body"] for entry in notifications}
+    assert bodies_by_title["Time off cancelled"] == "Thu 14 Jan – Fri 15 Jan"
 
 
 async def test_colleague_cannot_see_time_off(venue, colleague):
