@@ -42,3 +42,19 @@ async def post_decision(client, request_id, *, is_approved=True):
 async def add_time_off(venue, start_date, end_date):
     body = {"memberId": venue.staff.member_id, "startDate": start_date, "endDate": end_date}
     return (await venue.manager.post("/time-off", json=body)).json()
+
+
+async def claim_shift(client, shift):
+    return await client.post(f"/shifts/{shift['id']}/claim")
+
+
+async def submit_claim(client, shift):
+    return (await claim_shift(client, shift)).json()["requestId"]
+
+
+async def offer_shift(client, shift, **body):
+    return await client.post(f"/shifts/{shift['id']}/offer", json=body)
+
+
+async def list_cover(client):
+    return (await client.get("/roster/cover")).json()

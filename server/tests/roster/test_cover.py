@@ -3,7 +3,16 @@ import asyncio
 import pytest
 
 from tests.helpers import list_notification_titles
-from tests.roster.helpers import add_draft, add_published_shift, get_assignee_id, post_decision
+from tests.roster.helpers import (
+    add_draft,
+    add_published_shift,
+    claim_shift,
+    get_assignee_id,
+    list_cover,
+    offer_shift,
+    post_decision,
+    submit_claim,
+)
 
 
 @pytest.fixture
@@ -12,37 +21,10 @@ async def open_shift(venue):
 
 
 @pytest.fixture
-async def swap(venue, colleague):
-    """Two overlapping shifts: the staff member's, proposed for the colleague's."""
-    shift = await add_published_shift(venue, "13T09:00", "13T17:00")
-    swap_shift = await add_published_shift(
-        venue, "13T12:00", "13T20:00", memberId=colleague.member_id
-    )
-    await offer_shift(venue.staff, shift, swapShiftId=swap_shift["id"])
-    return shift, swap_shift
-
-
-@pytest.fixture
 async def offered_shift(venue):
     shift = await add_published_shift(venue)
     await offer_shift(venue.staff, shift)
     return shift
-
-
-async def claim_shift(client, shift):
-    return await client.post(f"/shifts/{shift['id']}/claim")
-
-
-async def submit_claim(client, shift):
-    return (await claim_shift(client, shift)).json()["requestId"]
-
-
-async def offer_shift(client, shift, **body):
-    return await client.post(f"/shifts/{shift['id']}/offer", json=body)
-
-
-async def list_cover(client):
-    return (await client.get("/roster/cover")).json()
 
 
 async def test_claim_waits_for_a_decision(venue, open_shift):
@@ -64,7 +46,7 @@ async def test_supervisor_approval_assigns_an_open_shift(venue, open_shift):
     assert await list_cover(venue.staff) == []
 
 
-async def test_simultaneous_claims_have_one_winner(venue, colleague, open_shift):
+async def test_simultaneous_claims_create_one_request(venue, colleague, open_shift):
     responses = await asyncio.gather(
         claim_shift(venue.staff, open_shift), claim_shift(colleague, open_shift)
     )
@@ -151,15 +133,6 @@ async def test_changing_the_time_withdraws_a_claim(venue, open_shift):
     assert (await venue.manager.get("/approval-requests")).json() == []
 
 
-async def test_closed_swap_notifies_both_members(venue, colleague, swap):
-    await claim_shift(colleague, swap[0])
-
-    await venue.manager.delete(f"/shifts/{swap[1]['id']}")
-
-    assert "Shift request closed" in await list_notification_titles(venue.staff)
-    assert "Shift request closed" in await list_notification_titles(colleague)
-
-
 async def test_offered_shift_moves_to_the_claimant(venue, colleague, offered_shift):
     await post_decision(venue.manager, await submit_claim(colleague, offered_shift))
 
@@ -180,7 +153,7 @@ async def test_decision_notifies_the_offering_member(
     assert expected_title in await list_notification_titles(venue.staff)
 
 
-async def test_offer_outlasts_a_declined_claim(venue, colleague, offered_shift):
+async def test_declined_claim_keeps_the_offer(venue, colleague, offered_shift):
     request_id = await submit_claim(colleague, offered_shift)
 
     await post_decision(venue.manager, request_id, is_approved=False)
@@ -208,93 +181,3 @@ async def test_taking_an_offer_back_withdraws_its_claim(venue, colleague, offere
     await venue.staff.delete(f"/shifts/{offered_shift['id']}/offer")
 
     assert (await venue.manager.get("/approval-requests")).json() == []
-
-
-@pytest.mark.usefixtures("swap")
-async def test_proposed_swap_raises_no_request(venue):
-    assert (await venue.manager.get("/approval-requests")).json() == []
-
-
-async def test_accepted_swap_notifies_the_proposing_member(venue, colleague, swap):
-    await claim_shift(colleague, swap[0])
-
-    assert "Casey Cook accepted your swap" in await list_notification_titles(venue.staff)
-
-
-async def test_accepted_swap_raises_a_request_that_names_both_shifts(venue, colleague, swap):
-    await claim_shift(colleague, swap[0])
-
-    (request,) = (await venue.manager.get("/approval-requests")).json()
-    assert request["summary"] == (
-        "Take Wed 13 Jan, 09:00 – 17:00 from Sam Staff, who takes Wed 13 Jan, 12:00 – 20:00"
-    )
-
-
-async def test_approved_swap_exchanges_two_overlapping_shifts(venue, colleague, swap):
-    shift, swap_shift = swap
-
-    await post_decision(venue.supervisor, await submit_claim(colleague, shift))
-
-    assert await get_assignee_id(venue, shift) == colleague.member_id
-    assert await get_assignee_id(venue, swap_shift) == venue.staff.member_id
-
-
-async def test_declined_swap_ends_the_proposal(venue, colleague, swap):
-    await post_decision(venue.manager, await submit_claim(colleague, swap[0]), is_approved=False)
-
-    assert await list_cover(venue.staff) == []
-
-
-async def test_colleague_can_decline_a_swap(venue, colleague, swap):
-    await colleague.delete(f"/shifts/{swap[0]['id']}/offer")
-
-    assert await list_cover(venue.staff) == []
-
-
-async def test_declining_a_swap_notifies_the_proposing_member(venue, colleague, swap):
-    await colleague.delete(f"/shifts/{swap[0]['id']}/offer")
-
-    assert "Casey Cook can't swap with you" in await list_notification_titles(venue.staff)
-
-
-async def test_only_the_named_colleague_can_accept_a_swap(venue, swap):
-    assert (await claim_shift(venue.supervisor, swap[0])).status_code == 403
-
-
-async def test_shift_in_a_swap_cannot_be_offered_again(colleague, swap):
-    assert (await offer_shift(colleague, swap[1])).json()["code"] == "ALREADY_OFFERED"
-
-
-async def test_cancelling_either_shift_ends_a_swap(venue, colleague, swap):
-    await claim_shift(colleague, swap[0])
-
-    await venue.manager.delete(f"/shifts/{swap[1]['id']}")
-
-    assert await list_cover(venue.staff) == []
-    assert (await venue.manager.get("/approval-requests")).json() == []
-
-
-async def test_swap_that_would_overlap_another_shift_is_refused(venue, colleague):
-    shift = await add_published_shift(venue, "13T09:00", "13T17:00")
-    await add_published_shift(venue, "14T16:00", "14T20:00")
-    swap_shift = await add_published_shift(
-        venue, "14T09:00", "14T17:00", memberId=colleague.member_id
-    )
-
-    response = await offer_shift(venue.staff, shift, swapShiftId=swap_shift["id"])
-
-    assert response.json()["message"] == "You already have a shift on Thu 14 Jan, 16:00 – 20:00."
-
-
-async def test_supervisor_cannot_decide_a_swap_across_two_departments(venue):
-    bar_id = await venue.add_department("Bar")
-    first, second = [
-        await venue.add_member(department_ids=[venue.department_id, bar_id]) for _ in range(2)
-    ]
-    shift = await add_published_shift(venue, memberId=first.member_id)
-    swap_shift = await add_published_shift(venue, memberId=second.member_id, departmentId=bar_id)
-    await offer_shift(first, shift, swapShiftId=swap_shift["id"])
-
-    response = await post_decision(venue.supervisor, await submit_claim(second, shift))
-
-    assert response.status_code == 403
