@@ -1,15 +1,17 @@
-import type { Page } from '@playwright/test';
+import {
+  claimShift,
+  createShift,
+  listDepartments,
+  listShiftCover,
+  listShifts,
+  publishShifts,
+  updateVenue,
+} from '@/api/generated';
 
-import { listShiftCover, listShifts } from '@/api/generated';
-
-import { defineScenes, pressButtons, type TestMember } from '../support';
+import { defineScenes, getButton, pressButtons, type TestMember } from '../support';
 import { holdAndDrag } from '../support/holdAndDrag';
 
 const THURSDAY = { startDate: '2027-01-14', endDate: '2027-01-14' };
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).last();
-}
 
 async function getOwnShiftPath({ client, member }: TestMember): Promise<string> {
   const { data: shifts } = await listShifts({ client, query: THURSDAY });
@@ -24,6 +26,17 @@ async function getOpenShiftPath({ client }: TestMember): Promise<string> {
 async function getOfferedShiftPath({ client }: TestMember): Promise<string> {
   const { data: entries } = await listShiftCover({ client });
   return `/shifts/${entries.find(({ shift }) => shift.memberId !== null)?.shift.id}`;
+}
+
+async function addOvertimeClaim({ client }: TestMember): Promise<string> {
+  await updateVenue({ client, body: { overtimeThresholdHours: 10 } });
+  const { data: departments } = await listDepartments({ client });
+  const times = { start: '2027-01-14T09:00:00Z', end: '2027-01-14T21:00:00Z' };
+  const body = { memberId: null, departmentId: departments[0]?.id ?? '', ...times };
+  const { data: shift } = await createShift({ client, body });
+  await publishShifts({ client, body: THURSDAY });
+  await claimShift({ client, path: { shift_id: shift.id } });
+  return `/shifts/${shift.id}`;
 }
 
 defineScenes('roster', [
@@ -52,6 +65,13 @@ defineScenes('roster', [
   { name: 'open-shift', role: 'staff', path: getOpenShiftPath },
   { name: 'swap', role: 'staff', path: getOwnShiftPath, prepare: pressButtons('Swap') },
   { name: 'offered-shift', role: 'manager', path: getOfferedShiftPath },
+  {
+    name: 'review-claim',
+    role: 'manager',
+    path: addOvertimeClaim,
+    state: 'empty',
+    prepare: pressButtons('Review request'),
+  },
   { name: 'manager-shift', role: 'manager', path: getOwnShiftPath },
   {
     name: 'edit-shift',

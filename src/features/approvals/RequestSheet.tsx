@@ -12,6 +12,7 @@ import { FormError } from '@/components/FormFields';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { TextLink } from '@/components/TextLink';
+import { ClaimOvertimeNotice } from '@/features/roster/detail/ClaimOvertimeNotice';
 import { TEXT_LIMITS } from '@/lib/fieldSchemas';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
@@ -46,6 +47,7 @@ export function RequestSheet({ request, hasTimesheetLink, onClose }: RequestShee
   const { formatDateTime } = useVenueFormat();
   const [note, setNote] = useState('');
   const { sendDecision, topics } = REQUEST_KINDS[request.kind];
+  const isClaim = request.kind === 'shift_claim' || request.kind === 'shift_swap';
   const mutation = useApiMutation({
     mutationFn: (isApproved: boolean) =>
       sendDecision({ path: { request_id: request.id }, body: { isApproved, note } }),
@@ -92,6 +94,7 @@ export function RequestSheet({ request, hasTimesheetLink, onClose }: RequestShee
           <TextLink label={t('openTimesheet')} onPress={openTimesheet} />
         )}
       </Card>
+      {request.canDecide && isClaim && <ClaimOvertimeNotice request={request} />}
       {request.canDecide ? (
         <TextField
           label={t('noteLabel')}

@@ -7,7 +7,14 @@ import { buildFormValues, createShiftSchema } from './editing/shiftForm';
 import type { GridWeek } from './grid/gridCells';
 import { buildGridRows } from './grid/gridRows';
 import { formatCompactTime } from './rosterFormat';
-import { buildInterval, findOverlappingShift, getIntervalHours, moveShift } from './shiftRules';
+import {
+  buildInterval,
+  findOverlappingShift,
+  findOvertimeTotal,
+  getIntervalHours,
+  moveShift,
+  sumHours,
+} from './shiftRules';
 
 const LONDON = 'Europe/London';
 
@@ -129,6 +136,33 @@ it.each([
   const cover = { shift, swapShift, claimantId, canClaim: false };
 
   expect(getCoverState(shift, cover, { id, departmentIds: [] }, new Date())).toBe(expectedState);
+});
+
+describe('overtime', () => {
+  const ownShift = buildShift('2027-01-13', '09:00', '17:00');
+  const shift = buildShift('2027-01-15', '09:00', '17:00', 'ben');
+
+  it.each([
+    [15.5, 16],
+    [16, null],
+    [null, null],
+  ])('reports a claim for 16 hours at threshold %s as %s', (thresholdHours, expectedHours) => {
+    const transfer = { memberId: 'amara', shift };
+
+    expect(findOvertimeTotal(transfer, [ownShift, shift], thresholdHours)).toBe(expectedHours);
+  });
+
+  it('does not report a swap that adds no hours', () => {
+    const transfer = { memberId: 'amara', shift, releasedShift: ownShift };
+
+    expect(findOvertimeTotal(transfer, [ownShift, shift], 4)).toBeNull();
+  });
+
+  it('sums hours without binary rounding error', () => {
+    const shifts = [8.3, 8.3, 8.3, 7.4, 7.7].map((hours) => ({ ...shift, hours }));
+
+    expect(sumHours(shifts)).toBe(40);
+  });
 });
 
 describe('the week grid', () => {

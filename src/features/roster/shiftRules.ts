@@ -7,6 +7,7 @@ import {
   toInstant,
   toLocalTime,
 } from '@/lib/dates';
+import { roundDecimal } from '@/lib/numbers';
 
 export const MAX_SHIFT_HOURS = 16;
 
@@ -16,6 +17,13 @@ export type Interval = Pick<ShiftRead, 'start' | 'end'>;
 export interface ShiftTarget {
   memberId: string | null;
   date: LocalDate;
+}
+
+/** `memberId` takes `shift` and, in a swap, gives up `releasedShift`. */
+export interface ShiftTransfer {
+  memberId: string;
+  shift: ShiftRead;
+  releasedShift?: ShiftRead | null;
 }
 
 /** An `endTime` before `startTime` is on the day after `date`. */
@@ -64,7 +72,24 @@ export function isUpcoming(shift: ShiftRead, now: Date): boolean {
 }
 
 export function sumHours(shifts: readonly ShiftRead[]): number {
-  return shifts.reduce((total, shift) => total + shift.hours, 0);
+  const totalHours = shifts.reduce((total, shift) => total + shift.hours, 0);
+  return roundDecimal(totalHours, 2);
+}
+
+export function isOvertime(weekHours: number, thresholdHours: number | null): boolean {
+  return thresholdHours !== null && weekHours > thresholdHours;
+}
+
+/** Returns the member's new total for the week of `shift`, or null unless it adds overtime. */
+export function findOvertimeTotal(
+  { memberId, shift, releasedShift }: ShiftTransfer,
+  weekShifts: readonly ShiftRead[],
+  thresholdHours: number | null,
+): number | null {
+  const memberShifts = weekShifts.filter((other) => other.memberId === memberId);
+  const keptShifts = memberShifts.filter(({ id }) => id !== shift.id && id !== releasedShift?.id);
+  const hours = sumHours([...keptShifts, shift]);
+  return hours > sumHours(memberShifts) && isOvertime(hours, thresholdHours) ? hours : null;
 }
 
 export function countMembers(shifts: readonly ShiftRead[]): number {

@@ -39,7 +39,8 @@ export function ShiftDetail({ shift }: { shift: ShiftRead }) {
   const closeSheet = () => setSheet(null);
   const cover = findCover(useShiftCover(), shift.id);
   const { message, buttons: coverButtons } = useCoverActions(shift, cover, () => setSheet('swap'));
-  const request = useDecidableRequests().find(({ subjectId }) => subjectId === cover?.shift.id);
+  const claimedShiftId = (cover?.shift ?? shift).id;
+  const request = useDecidableRequests().find(({ subjectId }) => subjectId === claimedShiftId);
 
   const canEdit = shift.status !== 'cancelled' && canEditDepartment(shift.departmentId);
   const editorButtons: ButtonProps[] = [

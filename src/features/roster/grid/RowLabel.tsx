@@ -6,6 +6,7 @@ import { joinDetails } from '@/lib/joinDetails';
 import { formatPlannedHours } from '@/lib/numbers';
 import { useActiveVenue } from '@/store/activeVenue';
 
+import { isOvertime } from '../shiftRules';
 import { SLOT_HEIGHT, WIDE_GRID_WIDTH } from './gridLayout';
 import type { MemberRow } from './gridRows';
 import { GRID_TEXT_PROPS } from './ShiftBlock';
@@ -18,8 +19,7 @@ const LINE_STYLE = { lineHeight: 15 };
 
 export function RowLabel({ row, width }: { row: MemberRow; width: number }) {
   const { member, venue } = useActiveVenue();
-  const threshold = venue.overtimeThresholdHours;
-  const isOvertime = row.memberId !== null && threshold !== null && row.hours > threshold;
+  const hasOvertime = row.memberId !== null && isOvertime(row.hours, venue.overtimeThresholdHours);
   const isWide = useGridWidth() >= WIDE_GRID_WIDTH;
   const lines = isWide ? [row.name] : row.nameLines;
   const isCompact =
@@ -50,8 +50,8 @@ export function RowLabel({ row, width }: { row: MemberRow; width: number }) {
       ))}
       <Text
         {...GRID_TEXT_PROPS}
-        variant={isOvertime ? 'small' : 'caption'}
-        color={isOvertime ? 'warning' : 'textMuted'}
+        variant={hasOvertime ? 'small' : 'caption'}
+        color={hasOvertime ? 'warning' : 'textMuted'}
         style={{ fontSize: 12, lineHeight: 16 }}
       >
         {hours}

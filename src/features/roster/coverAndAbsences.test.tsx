@@ -1,0 +1,114 @@
+import { screen } from '@testing-library/react-native';
+
+import type { ShiftRead } from '@/api/generated';
+import type { FakeApi } from '@dev/fakeApi/FakeApi';
+import { addRequest } from '@dev/fakeApi/handlers/approvals';
+import { getMemberByRole } from '@dev/fakeApi/state';
+import { addDayShift } from '@dev/testing/addDayShift';
+import { enterText, pressControl } from '@dev/testing/interactions';
+import { renderApp } from '@dev/testing/renderApp';
+
+const OPEN_SHIFT = { memberId: null, status: 'published' } as const;
+
+/** The staff member, who has 32 hours in the week, asks for `shift`. */
+function addClaim({ state }: FakeApi, kind: 'shift_claim' | 'shift_swap', shift: ShiftRead) {
+  const member = getMemberByRole(state, 'staff');
+  addRequest(state, { kind, member, subjectId: shift.id, summary: 'Take the shift' });
+}
+
+describe('cover', () => {
+  it('claims an open shift', async () => {
+    await renderApp({
+      role: 'staff',
+      path: '/roster',
+      arrange: ({ api }) => addDayShift(api, '2027-01-16', OPEN_SHIFT),
+    });
+
+    await pressControl(/Open shift/);
+    await pressControl('Claim this shift');
+
+    expect(screen.getByRole('button', { name: 'Withdraw request' })).toBeOnTheScreen();
+  });
+
+  it('offers a shift and takes the offer back', async () => {
+    await renderApp({ role: 'staff', path: '/roster?view=week' });
+    await pressControl('Amara Okafor, Wed 13 Jan, 09:00 – 17:00');
+
+    await pressControl('Offer shift');
+    await pressControl('Take back offer');
+
+    expect(screen.getByRole('button', { name: 'Offer shift' })).toBeOnTheScreen();
+  });
+});
+
+describe('deciding a claim', () => {
+  it('warns when the claim takes the claimant into overtime', async () => {
+    await renderApp({
+      path: '/requests',
+      arrange({ api }) {
+        api.state.venue.overtimeThresholdHours = 38;
+        addClaim(api, 'shift_claim', addDayShift(api, '2027-01-16', OPEN_SHIFT));
+      },
+    });
+
+    await pressControl(/Take the shift/);
+
+    expect(
+      await screen.findByText('Amara Okafor would have 40 h that week, which is overtime.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('warns when a swap takes the proposing member into overtime', async () => {
+    await renderApp({
+      path: '/requests',
+      arrange({ api }) {
+        api.state.venue.overtimeThresholdHours = 38;
+        const shift = addDayShift(api, '2027-01-20', { memberId: 'member-supervisor' });
+        const swapShift = addDayShift(api, '2027-01-16');
+        const cover = { shift, swapShift, claimantId: 'member-staff', canClaim: false };
+        api.setHandler('listShiftCover', () => [cover]);
+        addClaim(api, 'shift_swap', shift);
+      },
+    });
+
+    await pressControl(/Take the shift/);
+
+    expect(await screen.findByText(/would have/)).toHaveTextContent(/^Ben Hartley would have 40 h/);
+  });
+
+  it('offers the review on a shift that has started', async () => {
+    await renderApp({
+      path: '/shifts/started',
+      arrange({ api }) {
+        const shift = addDayShift(api, '2027-01-12', { ...OPEN_SHIFT, id: 'started' });
+        addClaim(api, 'shift_claim', shift);
+      },
+    });
+
+    expect(await screen.findByRole('button', { name: 'Review request' })).toBeOnTheScreen();
+  });
+});
+
+describe('absences', () => {
+  it('requests time off', async () => {
+    await renderApp({ role: 'staff', path: '/time-off' });
+
+    await pressControl('Request time off');
+    await pressControl('Send request');
+
+    expect(screen.getByText('13 Jan')).toBeOnTheScreen();
+    expect(screen.getByText('Waiting')).toBeOnTheScreen();
+  });
+
+  it('saves weekly unavailability', async () => {
+    await renderApp({ role: 'staff', path: '/time-off' });
+
+    await pressControl('My availability', 'tab');
+    await pressControl(/Monday/);
+    await pressControl("I can't work between…", 'radio');
+    await enterText('Until', '1300');
+    await pressControl('Save');
+
+    expect(screen.getByText('Not available 09:00 – 13:00')).toBeOnTheScreen();
+  });
+});

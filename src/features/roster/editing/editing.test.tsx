@@ -1,0 +1,108 @@
+import { screen } from '@testing-library/react-native';
+
+import { addDayShift } from '@dev/testing/addDayShift';
+import { enterText, pressControl } from '@dev/testing/interactions';
+import { renderApp } from '@dev/testing/renderApp';
+
+it('adds one shift on several days', async () => {
+  await renderApp({ path: '/roster' });
+
+  await pressControl('Add shift: Amara Okafor, Fri 15 Jan');
+  await pressControl('Saturday 16 January', 'checkbox');
+  await pressControl('15:00 – 23:00', 'radio');
+  await pressControl('Add 2 shifts');
+
+  expect(screen.getByLabelText('Amara Okafor, Fri 15 Jan, 15:00 – 23:00, draft')).toBeOnTheScreen();
+  expect(screen.getByText('2 draft shifts')).toBeOnTheScreen();
+});
+
+it('keeps the form and shows the reason when the server refuses a shift', async () => {
+  await renderApp({ path: '/roster' });
+
+  await pressControl('Add shift: Amara Okafor, Fri 15 Jan');
+  await pressControl('Thursday 14 January', 'checkbox');
+  await enterText('Note (optional)', 'Delivery at ten');
+  await pressControl('Add 2 shifts');
+
+  expect(screen.getByText('They already have a shift at that time.')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Delivery at ten')).toBeOnTheScreen();
+});
+
+it('publishes despite a warning', async () => {
+  const { api } = await renderApp({
+    path: '/roster',
+    arrange({ api }) {
+      const { id, start, memberId, departmentId } = addDayShift(api, '2027-01-15');
+      api.setHandler('listRosterWarnings', () => [
+        {
+          kind: 'short_rest' as const,
+          at: start,
+          shiftId: id,
+          memberId,
+          departmentId,
+          hours: 8,
+          checklistName: null,
+        },
+      ]);
+    },
+  });
+
+  await pressControl('Publish');
+  expect(screen.getByText('Gets only 8 h of rest before 09:00 on Fri 15 Jan')).toBeOnTheScreen();
+  await pressControl('Publish 1 shift');
+
+  expect(api.state.shifts.at(-1)?.status).toBe('published');
+});
+
+it('shows one warning for a checklist that is unstaffed several times', async () => {
+  await renderApp({
+    path: '/roster',
+    arrange({ api }) {
+      const { departmentId } = addDayShift(api, '2027-01-15');
+      api.setHandler('listRosterWarnings', () =>
+        ['13', '14', '15'].map((day) => ({
+          kind: 'unstaffed_checklist' as const,
+          at: `2027-01-${day}T21:00:00Z`,
+          shiftId: null,
+          memberId: null,
+          departmentId,
+          hours: null,
+          checklistName: 'Closing',
+        })),
+      );
+    },
+  });
+
+  await pressControl('Publish');
+
+  expect(screen.getByText('1 thing to check')).toBeOnTheScreen();
+  expect(screen.getByText(/^Due Wed 13 Jan at 21:00 and 2 more times/)).toBeOnTheScreen();
+});
+
+it('reports the shifts that a copy skipped', async () => {
+  await renderApp({
+    path: '/roster?date=2027-01-18',
+    arrange: ({ api }) => addDayShift(api, '2027-01-18'),
+  });
+
+  await pressControl('More actions');
+  await pressControl(/^Copy last week/);
+
+  expect(screen.getByText('11 shifts copied')).toBeOnTheScreen();
+  expect(screen.getByText(/Already has another shift then/)).toBeOnTheScreen();
+});
+
+it('moves a shift to another member without dragging', async () => {
+  const { api } = await renderApp({ path: '/roster' });
+
+  await pressControl('Amara Okafor, Wed 13 Jan, 09:00 – 17:00');
+  await pressControl('Edit or move');
+  await pressControl(/^Who/);
+  await pressControl('Marcus Reid');
+  await pressControl('Save shift');
+
+  expect(api.getRequests('updateShift')[0]?.body).toMatchObject({
+    memberId: 'member-manager',
+    start: '2027-01-13T09:00:00.000Z',
+  });
+});
