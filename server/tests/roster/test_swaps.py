@@ -13,7 +13,7 @@ from tests.roster.helpers import (
 
 
 @pytest.fixture
-async def swap(venue, colleague):
+async def swap_shifts(venue, colleague):
     """Two overlapping shifts: the staff member's, proposed for the colleague's."""
     shift = await add_published_shift(venue, "13T09:00", "13T17:00")
     swap_shift = await add_published_shift(
@@ -23,28 +23,28 @@ async def swap(venue, colleague):
     return shift, swap_shift
 
 
-async def test_closed_swap_notifies_both_members(venue, colleague, swap):
-    await claim_shift(colleague, swap[0])
+async def test_closed_swap_notifies_both_members(venue, colleague, swap_shifts):
+    await claim_shift(colleague, swap_shifts[0])
 
-    await venue.manager.delete(f"/shifts/{swap[1]['id']}")
+    await venue.manager.delete(f"/shifts/{swap_shifts[1]['id']}")
 
     assert "Shift request closed" in await list_notification_titles(venue.staff)
     assert "Shift request closed" in await list_notification_titles(colleague)
 
 
-@pytest.mark.usefixtures("swap")
+@pytest.mark.usefixtures("swap_shifts")
 async def test_proposed_swap_raises_no_request(venue):
     assert (await venue.manager.get("/approval-requests")).json() == []
 
 
-async def test_accepted_swap_notifies_the_proposing_member(venue, colleague, swap):
-    await claim_shift(colleague, swap[0])
+async def test_accepted_swap_notifies_the_proposing_member(venue, colleague, swap_shifts):
+    await claim_shift(colleague, swap_shifts[0])
 
     assert "Casey Cook accepted your swap" in await list_notification_titles(venue.staff)
 
 
-async def test_accepted_swap_raises_a_request_that_names_both_shifts(venue, colleague, swap):
-    await claim_shift(colleague, swap[0])
+async def test_accepted_swap_raises_a_request_that_names_both_shifts(venue, colleague, swap_shifts):
+    await claim_shift(colleague, swap_shifts[0])
 
     (request,) = (await venue.manager.get("/approval-requests")).json()
     assert request["summary"] == (
@@ -52,8 +52,8 @@ async def test_accepted_swap_raises_a_request_that_names_both_shifts(venue, coll
     )
 
 
-async def test_approved_swap_exchanges_two_overlapping_shifts(venue, colleague, swap):
-    shift, swap_shift = swap
+async def test_approved_swap_exchanges_two_overlapping_shifts(venue, colleague, swap_shifts):
+    shift, swap_shift = swap_shifts
 
     await post_decision(venue.supervisor, await submit_claim(colleague, shift))
 
@@ -61,36 +61,38 @@ async def test_approved_swap_exchanges_two_overlapping_shifts(venue, colleague, 
     assert await get_assignee_id(venue, swap_shift) == venue.staff.member_id
 
 
-async def test_declined_swap_ends_the_proposal(venue, colleague, swap):
-    await post_decision(venue.manager, await submit_claim(colleague, swap[0]), is_approved=False)
+async def test_declined_swap_ends_the_proposal(venue, colleague, swap_shifts):
+    await post_decision(
+        venue.manager, await submit_claim(colleague, swap_shifts[0]), is_approved=False
+    )
 
     assert await list_cover(venue.staff) == []
 
 
-async def test_colleague_can_decline_a_swap(venue, colleague, swap):
-    await colleague.delete(f"/shifts/{swap[0]['id']}/offer")
+async def test_colleague_can_decline_a_swap(venue, colleague, swap_shifts):
+    await colleague.delete(f"/shifts/{swap_shifts[0]['id']}/offer")
 
     assert await list_cover(venue.staff) == []
 
 
-async def test_declining_a_swap_notifies_the_proposing_member(venue, colleague, swap):
-    await colleague.delete(f"/shifts/{swap[0]['id']}/offer")
+async def test_declining_a_swap_notifies_the_proposing_member(venue, colleague, swap_shifts):
+    await colleague.delete(f"/shifts/{swap_shifts[0]['id']}/offer")
 
     assert "Casey Cook can't swap with you" in await list_notification_titles(venue.staff)
 
 
-async def test_only_the_named_colleague_can_accept_a_swap(venue, swap):
-    assert (await claim_shift(venue.supervisor, swap[0])).status_code == 403
+async def test_only_the_named_colleague_can_accept_a_swap(venue, swap_shifts):
+    assert (await claim_shift(venue.supervisor, swap_shifts[0])).status_code == 403
 
 
-async def test_shift_in_a_swap_cannot_be_offered_again(colleague, swap):
-    assert (await offer_shift(colleague, swap[1])).json()["code"] == "ALREADY_OFFERED"
+async def test_shift_in_a_swap_cannot_be_offered_again(colleague, swap_shifts):
+    assert (await offer_shift(colleague, swap_shifts[1])).json()["code"] == "ALREADY_OFFERED"
 
 
-async def test_cancelling_either_shift_ends_a_swap(venue, colleague, swap):
-    await claim_shift(colleague, swap[0])
+async def test_cancelling_either_shift_ends_a_swap(venue, colleague, swap_shifts):
+    await claim_shift(colleague, swap_shifts[0])
 
-    await venue.manager.delete(f"/shifts/{swap[1]['id']}")
+    await venue.manager.delete(f"/shifts/{swap_shifts[1]['id']}")
 
     assert await list_cover(venue.staff) == []
     assert (await venue.manager.get("/approval-requests")).json() == []
