@@ -69,6 +69,14 @@ async def test_member_who_clocked_in_is_not_late(venue, driver):
     assert await list_attention(venue.manager, "lateShifts", "displayName") == []
 
 
+async def test_missing_clock_out_of_the_day_before_does_not_hide_lateness(venue, driver):
+    await driver.post_punch("in", "2027-01-11T14:00")
+    await driver.add_shift("09:00", "17:00")
+    driver.set_time("09:05")
+
+    assert await list_attention(venue.manager, "lateShifts", "displayName") == ["Sam Staff"]
+
+
 async def test_labour_counts_an_open_session_without_its_break(venue, driver):
     await venue.add_rate(venue.staff, "15")
     await driver.add_shift("09:00", "17:00")
