@@ -5,13 +5,13 @@ from tests.time_clock.helpers import build_insertion, build_replacement, build_v
 
 
 @pytest.fixture
-async def punches(driver):
+async def recorded_punches(driver):
     return await driver.record_session("09:00", "17:00")
 
 
 @pytest.fixture
-def earlier_clock_out(punches):
-    return build_replacement(punches[1], "16:00")
+def earlier_clock_out(recorded_punches):
+    return build_replacement(recorded_punches[1], "16:00")
 
 
 async def test_correction_changes_the_hours(driver, earlier_clock_out):
@@ -41,8 +41,8 @@ async def test_correction_appends_a_row_and_keeps_the_original(driver, earlier_c
     ]
 
 
-async def test_clock_out_before_the_clock_in_is_refused(driver, punches):
-    response = await driver.correct_punches(build_replacement(punches[1], "08:00"))
+async def test_clock_out_before_the_clock_in_is_refused(driver, recorded_punches):
+    response = await driver.correct_punches(build_replacement(recorded_punches[1], "08:00"))
 
     assert get_refusal(response) == (409, "INVALID_SEQUENCE")
     assert len((await driver.get_timesheet())["punches"]) == 2
@@ -54,13 +54,13 @@ async def test_blank_reason_is_refused(driver, earlier_clock_out):
     assert response.json()["fieldErrors"] == {"reason": "This is required."}
 
 
-async def test_future_time_is_refused(driver, punches):
-    response = await driver.correct_punches(build_replacement(punches[1], "17:01"))
+async def test_future_time_is_refused(driver, recorded_punches):
+    response = await driver.correct_punches(build_replacement(recorded_punches[1], "17:01"))
 
     assert response.json()["message"] == "A punch can't be in the future."
 
 
-@pytest.mark.usefixtures("punches")
+@pytest.mark.usefixtures("recorded_punches")
 async def test_break_is_inserted_as_a_pair(driver):
     await driver.correct_punches(
         build_insertion("break_start", "12:00"), build_insertion("break_end", "12:45")
@@ -90,8 +90,8 @@ async def test_added_session_is_matched_to_its_missed_shift(driver):
     assert (timesheet["missedShifts"], timesheet["hours"]) == ([], 8.0)
 
 
-async def test_voiding_every_punch_removes_the_session(driver, punches):
-    await driver.correct_punches(*map(build_void, punches))
+async def test_voiding_every_punch_removes_the_session(driver, recorded_punches):
+    await driver.correct_punches(*map(build_void, recorded_punches))
 
     timesheet = await driver.get_timesheet()
 
@@ -136,16 +136,16 @@ async def test_correcting_another_member_needs_supervision(
 
 class TestSupervisorsOwnCorrection:
     @pytest.fixture
-    async def response(self, driver, venue):
+    async def correction_response(self, driver, venue):
         _, clock_out = await driver.record_session("09:00", "17:00", client=venue.supervisor)
         return await driver.correct_punches(
             build_replacement(clock_out, "16:00"), client=venue.supervisor, member=venue.supervisor
         )
 
-    async def test_is_stored_as_a_request(self, response):
-        assert response.status_code == 202
+    async def test_is_stored_as_a_request(self, correction_response):
+        assert correction_response.status_code == 202
 
-    @pytest.mark.usefixtures("response")
+    @pytest.mark.usefixtures("correction_response")
     async def test_cannot_be_approved_by_them(self, driver, venue):
         assert (await driver.post_decision(client=venue.supervisor)).status_code == 403
 

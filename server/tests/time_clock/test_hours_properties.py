@@ -67,9 +67,9 @@ def test_every_punch_belongs_to_the_local_date_of_its_clock_in(clock_change, lea
 
 
 @given(st.lists(st.integers(1, 5 * 3600), min_size=3, max_size=3), st.permutations(range(4)))
-def test_order_of_arrival_does_not_change_the_session(intervals, arrival_index):
+def test_order_of_arrival_does_not_change_the_session(intervals, arrival_order):
     punches = build_session_punches(UTC, datetime(2027, 1, 12, tzinfo=UTC), intervals)
 
-    shuffled_punches = [punches[index] for index in arrival_index]
+    shuffled_punches = [punches[index] for index in arrival_order]
 
     assert derive_work_sessions(shuffled_punches) == derive_work_sessions(punches)

@@ -123,7 +123,7 @@ async def test_change_of_time_zone_moves_no_session(driver, venue):
 
 class TestOvertime:
     @pytest.fixture
-    async def timesheet(self, driver, venue):
+    async def overtime_timesheet(self, driver, venue):
         """Three days of 8 hours at 10.00, with a threshold of 10 hours."""
         await venue.update_record(Venue, venue.id, overtime_threshold_hours=Decimal(10))
         await venue.add_rate(venue.staff, "10.00")
@@ -131,14 +131,21 @@ class TestOvertime:
             await driver.record_session(f"2027-01-{day}T09:00", f"2027-01-{day}T17:00")
         return await driver.get_timesheet()
 
-    async def test_starts_in_the_session_that_passes_the_threshold(self, timesheet):
-        assert [session["overtimeHours"] for session in timesheet["workSessions"]] == [0, 6.0, 8.0]
+    async def test_starts_in_the_session_that_passes_the_threshold(self, overtime_timesheet):
+        assert [session["overtimeHours"] for session in overtime_timesheet["workSessions"]] == [
+            0,
+            6.0,
+            8.0,
+        ]
 
-    async def test_splits_the_weeks_hours(self, timesheet):
-        assert (timesheet["regularHours"], timesheet["overtimeHours"]) == (10.0, 14.0)
+    async def test_splits_the_weeks_hours(self, overtime_timesheet):
+        assert (overtime_timesheet["regularHours"], overtime_timesheet["overtimeHours"]) == (
+            10.0,
+            14.0,
+        )
 
-    async def test_leaves_the_cost(self, timesheet):
-        assert timesheet["cost"] == 240.0
+    async def test_leaves_the_cost(self, overtime_timesheet):
+        assert overtime_timesheet["cost"] == 240.0
 
 
 async def test_list_puts_problems_first(driver, venue):

@@ -17,7 +17,7 @@ export type AttentionEntry = { id: string } & (
   | { kind: 'fault'; post: PostRead }
 );
 
-/** Returns one list, most urgent first: food safety, then the floor, then pay and repairs. */
+/** Returns one list, most urgent first: food safety, then attendance, then pay and repairs. */
 export function listAttentionEntries(attention: Attention): AttentionEntry[] {
   return [
     ...attention.outOfRangeReadings.map((reading): AttentionEntry => ({
