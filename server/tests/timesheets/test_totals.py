@@ -25,6 +25,15 @@ async def test_hours_round_half_up_before_pricing(
     assert (timesheet["hours"], timesheet["cost"]) == (expected_hours, expected_cost)
 
 
+@pytest.mark.parametrize(("break_end", "expected_minutes"), [("12:30:29", 30), ("12:30:30", 31)])
+async def test_break_minutes_round_half_up(driver, break_end, expected_minutes):
+    await driver.post_punch("in", "09:00")
+    await driver.post_punch("break_start", "12:00")
+    await driver.post_punch("break_end", break_end)
+
+    assert (await driver.get_timesheet())["breakMinutes"] == expected_minutes
+
+
 async def test_totals_add_the_rounded_sessions(driver):
     for hour in ("09", "11", "13"):
         await driver.record_session(f"{hour}:00", f"{hour}:20")
