@@ -1,4 +1,5 @@
 import { millisecondsInHour } from 'date-fns/constants';
+import { useEffect } from 'react';
 import { useFieldArray, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -34,6 +35,11 @@ export function SessionTimeFields({ form, draft }: SessionTimeFieldsProps) {
   const punches = resolvePunches(values, draft, timezone);
   const [session] = splitIntoSessions(punches);
   const fieldProps = { control, className: 'flex-1' };
+
+  // One field can resolve another's error, and React Hook Form revalidates only the changed one.
+  useEffect(() => {
+    if (form.formState.isSubmitted) void form.trigger();
+  }, [form, values]);
 
   function describeTotal() {
     if (session?.lastPunch.type !== 'out') return null;

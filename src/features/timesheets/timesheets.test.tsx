@@ -128,6 +128,26 @@ it('needs a reason before it removes hours', async () => {
   expect(screen.queryByText('Remove these hours?')).toBeNull();
 });
 
+it('clears the error of the clock-out once the clock-in resolves it', async () => {
+  await renderLastWeek('manager', MEMBER_PATH);
+  await changeClockOut('08:00');
+  await pressControl('Save');
+  await screen.findByText('Check the order of the times');
+
+  await enterText('Clock in', '06:00');
+
+  expect(screen.queryByText('Check the order of the times')).toBeNull();
+});
+
+it('asks for a changed time before it saves', async () => {
+  await renderLastWeek('manager', MEMBER_PATH);
+  await changeClockOut('17:00');
+
+  await pressControl('Save');
+
+  expect(screen.getByText('Change a time first.')).toBeOnTheScreen();
+});
+
 it('keeps what was typed when a correction is refused', async () => {
   const { api } = await renderLastWeek('manager', MEMBER_PATH);
   api.injectFault('correctPunches', { kind: 'refuse', code: 'PUNCH_CHANGED', message: 'Changed' });
