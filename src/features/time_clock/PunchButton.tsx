@@ -7,22 +7,25 @@ import { Button, type ButtonProps } from '@/components/Button';
 import { PUNCH_STYLES } from './punchStyles';
 import type { PunchActions } from './usePunchButtons';
 
-/** On a narrower screen, an icon would wrap the label of a half-width button. */
+/** Below this width, at the default text size, an icon would wrap the label of a half-width button. */
 const MIN_WIDTH_FOR_ICONS = 375;
 
-interface PunchButtonProps extends Omit<Partial<ButtonProps>, 'onPress'> {
+interface PunchButtonProps extends Pick<ButtonProps, 'variant' | 'size'> {
   type: PunchType;
   actions: PunchActions;
+  /** Shows that the punch has just been made. */
+  isDone?: boolean;
 }
 
-export function PunchButton({ type, actions, ...buttonProps }: PunchButtonProps) {
+export function PunchButton({ type, actions, isDone, ...buttonProps }: PunchButtonProps) {
   const { t } = useTranslation('time_clock');
   const { width, fontScale } = useWindowDimensions();
+  const icon = isDone ? 'checkmark' : PUNCH_STYLES[type].icon;
   return (
     <Button
       className="flex-1"
-      label={t(`actions.${type}`)}
-      icon={width / fontScale >= MIN_WIDTH_FOR_ICONS ? PUNCH_STYLES[type].icon : undefined}
+      label={t(isDone ? `doneActions.${type}` : `actions.${type}`)}
+      icon={width / fontScale >= MIN_WIDTH_FOR_ICONS ? icon : undefined}
       onPress={() => actions.pressButton(type)}
       {...buttonProps}
     />

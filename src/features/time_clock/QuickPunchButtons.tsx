@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ClockState, PunchType } from '@/api/generated';
@@ -33,7 +32,6 @@ export function QuickPunchButtons({
   otherVariant,
   size,
 }: QuickPunchButtonsProps) {
-  const { t } = useTranslation('time_clock');
   const punchActions = usePunchActions(clock);
   const [guardedType, setGuardedType] = useState<PunchType | null>(null);
 
@@ -63,8 +61,8 @@ export function QuickPunchButtons({
     <View className="flex-row gap-2">
       <PunchButton
         {...sharedProps}
-        {...(isDone && { label: t(`punches.${type}`), icon: 'checkmark' })}
         type={type}
+        isDone={isDone}
         variant={isDone || type === 'break_start' ? otherVariant : mainVariant}
       />
       {(type === 'break_start' || type === 'break_end') && (

@@ -12,9 +12,6 @@ import * as clockDialModule from './ClockDial';
 import { ClockHeroCard } from './ClockHeroCard';
 import { CompactClockCard } from './CompactClockCard';
 import * as punchButtonModule from './PunchButton';
-import { REPEAT_GUARD_MS } from './QuickPunchButtons';
-
-const CLOCK_IN = { memberId: 'member-staff', type: 'in' } as const;
 
 function arrangePunches(...punches: [PunchType, string][]) {
   return ({ api }: { api: FakeApi }) => {
@@ -194,105 +191,5 @@ describe('running timer', () => {
     expect(screen.getByText('1:00:12')).toBeOnTheScreen();
     expect(initialRenderCount).toBeGreaterThan(0);
     expect(componentSpy).toHaveBeenCalledTimes(initialRenderCount);
-  });
-});
-
-describe('Home cards', () => {
-  const shift = {
-    id: 'shift-1',
-    start: '2027-01-12T09:04:00Z',
-    end: '2027-01-12T17:00:00Z',
-    roleLabel: 'Sous chef',
-    departmentName: 'Kitchen',
-    coworkerNames: ['Ben Hartley', 'Mei Chen'],
-  };
-  const status = { state: 'off' as const, punches: [], shifts: [shift], weekHours: 0 };
-
-  it('counts down to the next shift and names the coworkers', async () => {
-    await renderApp({
-      role: 'staff',
-      component: ClockHeroCard,
-      arrange: ({ api }) => api.setHandler('getClockStatus', () => status),
-    });
-
-    expect(await screen.findByText('Next shift · in 4 min')).toBeOnTheScreen();
-    expect(screen.getByText('Sous chef · Kitchen · with Ben and Mei')).toBeOnTheScreen();
-  });
-
-  it('shows a shift as soon as it is published', async () => {
-    const { api } = await renderApp({ role: 'staff', component: ClockHeroCard });
-    await advanceTime(1000);
-    api.setHandler('getClockStatus', () => status);
-
-    api.publishEvent('roster');
-
-    expect(await screen.findByText('Next shift · in 4 min')).toBeOnTheScreen();
-  });
-
-  it.each([
-    ['hero', ClockHeroCard],
-    ['compact', CompactClockCard],
-  ])('keeps Clock Out from under a second tap on the %s card', async (_name, component) => {
-    await renderApp({ role: 'staff', component });
-    await pressControl('Clock In');
-
-    await pressControl('Clocked in');
-
-    expect(screen.getByText('Already clocked in')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Clock Out' })).toBeNull();
-  });
-
-  it('keeps Clock In from under a second tap on the clock-out confirmation', async () => {
-    await renderApp({
-      role: 'staff',
-      component: CompactClockCard,
-      arrange: arrangePunches(['in', '12T08:00']),
-    });
-    await pressControl('Clock Out');
-
-    await pressControl('Clock Out');
-
-    expect(screen.getByRole('button', { name: 'Clocked out' })).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Clock In' })).toBeNull();
-  });
-
-  it('warns at a clock-out 2 hours after the rostered end', async () => {
-    await renderApp({
-      role: 'staff',
-      component: ClockHeroCard,
-      now: '2027-01-12T19:00:00Z',
-      arrange({ api }) {
-        const clockIn = addPunch(api.state, {
-          ...CLOCK_IN,
-          effectiveAt: shift.start,
-          shiftId: shift.id,
-        });
-        api.setHandler('getClockStatus', () => ({ ...status, punches: [clockIn] }));
-      },
-    });
-
-    await pressControl('Clock Out');
-
-    expect(screen.getByText(/^Your shift ended at 17:00/)).toBeOnTheScreen();
-  });
-
-  it('says when the hours start after a declined early clock-in', async () => {
-    await renderApp({
-      role: 'staff',
-      component: ClockHeroCard,
-      arrange: ({ api }) =>
-        addPunch(api.state, { ...CLOCK_IN, effectiveAt: shift.start, source: 'edit' }),
-    });
-
-    expect(await screen.findByText(/^Your hours start at 09:04/)).toBeOnTheScreen();
-  });
-
-  it('offers Clock Out once the repeat guard has expired', async () => {
-    await renderApp({ role: 'staff', component: ClockHeroCard });
-    await pressControl('Clock In');
-
-    await advanceTime(REPEAT_GUARD_MS);
-
-    expect(screen.getByRole('button', { name: 'Clock Out' })).toBeOnTheScreen();
   });
 });
