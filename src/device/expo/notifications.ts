@@ -4,18 +4,27 @@ import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import type { NotificationService } from '../DeviceServices';
+import type { NotificationService, PermissionStatus } from '../DeviceServices';
 
+// The server addresses every push to this channel.
+const ANDROID_CHANNEL_ID = 'default';
 const PERMISSION_REQUESTED_KEY = 'notifications.permissionRequested';
 const LAUNCH_IDENTIFIER_KEY = 'notifications.launchIdentifier';
 
 /** Android shows its permission prompt, and issues a token, only once a channel exists. */
 async function createAndroidChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
-  await Notifications.setNotificationChannelAsync('default', {
+  await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
     name: 'Shiftbell',
     importance: Notifications.AndroidImportance.HIGH,
   });
+}
+
+/** Android still reports `granted` after the user turns off the app's only channel. */
+async function getEffectiveStatus(status: PermissionStatus): Promise<PermissionStatus> {
+  if (Platform.OS !== 'android' || status !== 'granted') return status;
+  const channel = await Notifications.getNotificationChannelAsync(ANDROID_CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE ? 'denied' : status;
 }
 
 /**
@@ -43,7 +52,7 @@ export function createNotificationService(): NotificationService {
     async getPermission() {
       // On Android `granted` can be true while notifications are off, so only `status` is read.
       const { status, canAskAgain } = await Notifications.getPermissionsAsync();
-      if (status === 'granted' || !canAskAgain) return status;
+      if (status === 'granted' || !canAskAgain) return getEffectiveStatus(status);
       // Android 13 and later report `denied` both before the first prompt and after one refusal.
       return (await AsyncStorage.getItem(PERMISSION_REQUESTED_KEY)) ? 'denied' : 'undetermined';
     },
@@ -51,7 +60,8 @@ export function createNotificationService(): NotificationService {
     async requestPermission() {
       await AsyncStorage.setItem(PERMISSION_REQUESTED_KEY, 'true');
       await createAndroidChannel();
-      return (await Notifications.requestPermissionsAsync()).status;
+      const { status } = await Notifications.requestPermissionsAsync();
+      return getEffectiveStatus(status);
     },
 
     async getPushToken() {
