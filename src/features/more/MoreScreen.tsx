@@ -15,25 +15,20 @@ import { useActiveVenue } from '@/store/activeVenue';
 
 import { listModules, type ModuleLink } from './modules';
 
-function UndecidedRequestsBadge() {
-  const { t } = useTranslation('more');
-  const count = useDecidableRequests().length;
-  return count > 0 && <Badge tone="warning" label={t('undecidedCount', { count })} />;
-}
-
-function ModuleCard({ name, icon, path }: ModuleLink) {
+function ModuleCard({ name, icon, path, count }: ModuleLink & { count: number }) {
   const { t } = useTranslation('more');
   const title = t(`modules.${name}.title`);
+  const badgeLabel = count > 0 && t('undecidedCount', { count });
   return (
     <Card
-      accessibilityLabel={title}
+      accessibilityLabel={badgeLabel ? `${title}, ${badgeLabel}` : title}
       onPress={() => router.push(path)}
       className="grow basis-[40%]"
       contentClassName="gap-2.5 p-3.5"
     >
       <View className="flex-row flex-wrap items-start justify-between gap-1">
         <IconTile icon={icon} />
-        {name === 'requests' && <UndecidedRequestsBadge />}
+        {badgeLabel && <Badge tone="warning" label={badgeLabel} />}
       </View>
       <View>
         <Text variant="label">{title}</Text>
@@ -46,6 +41,7 @@ function ModuleCard({ name, icon, path }: ModuleLink) {
 export function MoreScreen() {
   const { t } = useTranslation(['more', 'common']);
   const { venue, member, role } = useActiveVenue();
+  const requestCount = useDecidableRequests().length;
   return (
     <Screen title={t('title')} subtitle={venue.name}>
       <RowGroup>
@@ -64,7 +60,11 @@ export function MoreScreen() {
       </RowGroup>
       <View className="flex-row flex-wrap gap-3">
         {listModules(role).map((module) => (
-          <ModuleCard key={module.name} {...module} />
+          <ModuleCard
+            key={module.name}
+            {...module}
+            count={module.name === 'requests' ? requestCount : 0}
+          />
         ))}
       </View>
     </Screen>
