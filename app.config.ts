@@ -54,7 +54,8 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    'expo-router',
+    // The generated /_sitemap screen lists every route's file, and any link can open it.
+    ['expo-router', { sitemap: false }],
     'expo-font',
     // The text is English, and the roster's drag coordinates assume a left-to-right grid.
     ['expo-localization', { supportsRTL: false }],
