@@ -3,7 +3,7 @@ import { AppProviders } from '@/shell/AppProviders';
 import { SIGNED_OUT_STATE } from '@/store/session';
 import { saveSession } from '@/store/sessionPersistence';
 import { act } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import type { ComponentType } from 'react';
 
 import { createTestDevice } from './createTestDevice';
@@ -31,6 +31,20 @@ export async function advanceTime(durationMs: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+/**
+ * Returns the lazily loaded modules of `app/`, with `component` as one more screen. The `overrides`
+ * option of `renderRouter` drops file extensions, and the router then rejects `+native-intent`.
+ */
+function createRoutes(component: ComponentType | undefined) {
+  const appContext = getMockContext('app');
+  const routes = component ? { '(main)/test-screen': component } : {};
+  for (const path of appContext.keys()) {
+    const routeName = path.replace(/^\.\/|\.tsx$/g, '');
+    Object.defineProperty(routes, routeName, { enumerable: true, get: () => appContext(path) });
+  }
+  return routes as Parameters<typeof renderRouter>[0];
+}
+
 /** Starts the whole app on the fake API, under fake timers. */
 export async function renderApp(options: RenderAppOptions = {}) {
   const { role = 'manager', component, now = DEFAULT_NOW, arrange } = options;
@@ -53,10 +67,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
 
   async function launchApp(initialUrl: string) {
     const services = { apiUrl: FAKE_API_URL, device, httpAdapter, createSocket };
-    const overrides: Record<string, ComponentType> = component
-      ? { '(main)/test-screen': component }
-      : {};
-    const view = renderRouter({ appDir: 'app', overrides } as Parameters<typeof renderRouter>[0], {
+    const view = renderRouter(createRoutes(component), {
       initialUrl,
       wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
     });

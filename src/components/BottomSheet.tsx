@@ -13,6 +13,7 @@ import { Scrim } from './Scrim';
 import { SheetPanel } from './SheetPanel';
 import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
+import { useUnsavedInput } from './unsavedInput';
 
 interface BottomSheetProps {
   /** Defaults to true, for a sheet that is mounted only while open. */
@@ -48,6 +49,8 @@ export function BottomSheet({
     setIsConfirmingDiscard(false);
     onClose();
   }
+
+  useUnsavedInput(isVisible && isDirty, discardChanges);
 
   if (!isVisible) return null;
 

@@ -2,6 +2,7 @@ import { Stack, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
+import { DiscardDialogHost } from '@/components/DiscardDialogHost';
 import { ToastHost } from '@/components/ToastHost';
 import { KioskBoundary } from '@/features/kiosk/KioskBoundary';
 import { getSessionStage, useSessionStore } from '@/store/session';
@@ -29,6 +30,7 @@ export function AppStack() {
             <Stack.Screen name="(auth)" />
           </Stack.Protected>
         </Stack>
+        <DiscardDialogHost />
         <ToastHost />
       </KioskBoundary>
     </NavigationThemeProvider>

@@ -1,5 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import type { ComponentType } from 'react';
 
+import { BottomSheet } from '@/components/BottomSheet';
+import { Screen } from '@/components/Screen';
+import { useDiscardGuard } from '@/components/useDiscardGuard';
+import { useSessionStore } from '@/store/session';
 import { VENUE_ID } from '@dev/fakeApi/state';
 import { pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
@@ -13,11 +19,20 @@ const PUSH_DATA = {
   path: '/noticeboard/post-wedding',
 };
 
+const TAB_PUSH_DATA = { ...PUSH_DATA, path: '/stock?filter=low' };
+const OTHER_VENUE_ID = 'venue-other';
+
+type TestApp = Awaited<ReturnType<typeof renderApp>>;
+
+async function emitPush({ device }: TestApp, data: Record<string, unknown>): Promise<void> {
+  const [listener] = device.notifications.subscribeToOpen.mock.lastCall ?? [];
+  await act(async () => listener?.(data));
+  await advanceTime(50);
+}
+
 async function tapPush(data: Record<string, unknown>, currentPath = '/sync') {
   const app = await renderApp({ path: currentPath });
-  const [listener] = app.device.notifications.subscribeToOpen.mock.lastCall ?? [];
-  act(() => listener?.(data));
-  await advanceTime(50);
+  await emitPush(app, data);
   return app;
 }
 
@@ -62,7 +77,7 @@ describe('a tapped push', () => {
   });
 
   it.each(['/sync', '/more'])('opens a tab from %s', async (currentPath) => {
-    const { getPathname } = await tapPush({ ...PUSH_DATA, path: '/stock?filter=low' }, currentPath);
+    const { getPathname } = await tapPush(TAB_PUSH_DATA, currentPath);
 
     expect(getPathname()).toBe('/stock');
   });
@@ -95,6 +110,84 @@ describe('a tapped push', () => {
     const { api } = await tapPush({ ...PUSH_DATA, path: '//example.com' });
 
     expect(api.getRequests('markNotificationRead')).toEqual([]);
+  });
+});
+
+describe('a push tapped with unsaved input', () => {
+  const closeSheet = jest.fn();
+
+  function DirtySheet() {
+    return <BottomSheet title="Time off" isDirty onClose={closeSheet} />;
+  }
+
+  function DirtyForm() {
+    return <Screen title="New post">{useDiscardGuard(true).discardDialog}</Screen>;
+  }
+
+  function renderWithTwoVenues(component: ComponentType) {
+    return renderApp({
+      component,
+      arrange: ({ api }) =>
+        api.setHandler('listMemberships', ({ member }) => [
+          { venue: api.state.venue, member },
+          {
+            venue: { ...api.state.venue, id: OTHER_VENUE_ID },
+            member: { ...member, id: 'member-other', venueId: OTHER_VENUE_ID },
+          },
+        ]),
+    });
+  }
+
+  beforeEach(() => closeSheet.mockClear());
+
+  it('leaves a sheet open when the user keeps editing', async () => {
+    await emitPush(await renderApp({ component: DirtySheet }), TAB_PUSH_DATA);
+
+    await pressControl('Keep editing');
+
+    expect(screen.getByText('Time off')).toBeOnTheScreen();
+  });
+
+  it('closes a sheet when the user discards it', async () => {
+    await emitPush(await renderApp({ component: DirtySheet }), TAB_PUSH_DATA);
+
+    await pressControl('Discard');
+
+    expect(closeSheet).toHaveBeenCalledTimes(1);
+  });
+
+  it('opens its tab after one confirmation for a covered form', async () => {
+    const app = await renderApp({ component: DirtyForm });
+    await act(async () => router.push('/sync'));
+    await emitPush(app, TAB_PUSH_DATA);
+
+    await pressControl('Discard');
+
+    expect(app.getPathname()).toBe('/stock');
+  });
+
+  it.each([
+    ['Keep editing', VENUE_ID, '/test-screen'],
+    ['Discard', OTHER_VENUE_ID, PUSH_DATA.path],
+  ])('from another venue, after %s, leaves %s active', async (answer, venueId, pathname) => {
+    const app = await renderWithTwoVenues(DirtyForm);
+    await emitPush(app, { ...PUSH_DATA, venueId: OTHER_VENUE_ID });
+
+    await pressControl(answer);
+    await advanceTime(50);
+
+    expect([useSessionStore.getState().activeVenueId, app.getPathname()]).toEqual([
+      venueId,
+      pathname,
+    ]);
+  });
+
+  it('opens a stack screen without asking', async () => {
+    const app = await renderApp({ component: DirtyForm });
+
+    await emitPush(app, PUSH_DATA);
+
+    expect(app.getPathname()).toBe(PUSH_DATA.path);
   });
 });
 

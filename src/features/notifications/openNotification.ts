@@ -5,6 +5,10 @@ import { invalidateTopics } from '@/api/topics';
 
 const TAB_PATH_PATTERN = /^\/(roster|checklists|stock)?(\?|$)/;
 
+export function isTabPath(path: string): boolean {
+  return TAB_PATH_PATTERN.test(path);
+}
+
 /** `push` would stack a second tab bar, and `dismissTo` does nothing while a tab is on top. */
 export function openTab(path: string): void {
   if (router.canDismiss()) router.dismissTo(path);
@@ -13,7 +17,7 @@ export function openTab(path: string): void {
 
 /** Opens a notification of the active venue, and marks it as read if the server can be reached. */
 export function openNotification(notificationId: string, path: string): void {
-  if (TAB_PATH_PATTERN.test(path)) openTab(path);
+  if (isTabPath(path)) openTab(path);
   else router.push(path);
 
   markNotificationRead({ path: { notification_id: notificationId } }).then(

@@ -1,14 +1,16 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { create } from 'zustand';
 
+import type { MembershipRead } from '@/api/generated';
 import { showErrorToast } from '@/components/toast';
+import { confirmDiscard } from '@/components/unsavedInput';
 import { useDeviceServices } from '@/device/useDeviceServices';
+import { i18n } from '@/i18n';
 import { useActiveVenue } from '@/store/activeVenue';
 import { selectVenue, useSessionStore } from '@/store/session';
 
-import { openNotification, openTab } from './openNotification';
+import { isTabPath, openNotification, openTab } from './openNotification';
 
 const pushDataSchema = z.object({
   notificationId: z.string(),
@@ -17,40 +19,45 @@ const pushDataSchema = z.object({
   path: z.string().regex(/^\/(?!\/)/),
 });
 
+type OpenedPush = z.infer<typeof pushDataSchema> & { membership: MembershipRead };
+
 // Outside React state, because a change of venue remounts the screens and this hook with them.
-const useOpenedPush = create<z.infer<typeof pushDataSchema> | null>(() => null);
+const useOpenedPush = create<OpenedPush | null>(() => null);
+
+async function handlePush(data: Record<string, unknown>): Promise<void> {
+  const push = pushDataSchema.safeParse(data).data;
+  const { memberships, activeVenueId, kiosk } = useSessionStore.getState();
+  if (!push || kiosk) return;
+
+  const membership = memberships.find(({ venue }) => venue.id === push.venueId);
+  if (!membership) return showErrorToast(i18n.t('notifications:venueUnavailable'));
+
+  // Any other screen opens above the current one, which keeps its input.
+  const isClosingScreens = push.venueId !== activeVenueId || isTabPath(push.path);
+  if (isClosingScreens && !(await confirmDiscard())) return;
+  useOpenedPush.setState({ ...push, membership }, true);
+}
 
 /** Opens the screen of a tapped push, after switching to its venue. A kiosk ignores pushes. */
 export function usePushNavigation(): void {
-  const { t } = useTranslation('notifications');
   const { notifications } = useDeviceServices();
-  const { venue, isKiosk } = useActiveVenue();
+  const { venue } = useActiveVenue();
   const [mountedVenueId] = useState(venue.id);
   const openedPush = useOpenedPush();
 
-  useEffect(
-    () =>
-      notifications.subscribeToOpen((data) => {
-        const result = pushDataSchema.safeParse(data);
-        if (result.success && !isKiosk) useOpenedPush.setState(result.data, true);
-      }),
-    [notifications, isKiosk],
-  );
+  useEffect(() => notifications.subscribeToOpen((data) => void handlePush(data)), [notifications]);
 
   useEffect(() => {
     if (!openedPush) return;
-    const { notificationId, venueId, path } = openedPush;
-    const { memberships } = useSessionStore.getState();
-    const membership = memberships.find((candidate) => candidate.venue.id === venueId);
+    const { notificationId, venueId, path, membership } = openedPush;
 
-    if (membership && venueId !== mountedVenueId) {
+    if (venueId !== mountedVenueId) {
       // The open screens show the previous venue's records.
       openTab('/');
       selectVenue(membership);
       return;
     }
     useOpenedPush.setState(null, true);
-    if (membership) openNotification(notificationId, path);
-    else showErrorToast(t('venueUnavailable'));
-  }, [openedPush, mountedVenueId, t]);
+    openNotification(notificationId, path);
+  }, [openedPush, mountedVenueId]);
 }

@@ -1,0 +1,54 @@
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { Linking } from 'react-native';
+
+import { Screen } from '@/components/Screen';
+import { useDiscardGuard } from '@/components/useDiscardGuard';
+import { pressControl } from '@dev/testing/interactions';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
+
+const MAGIC_LINK = 'shiftbell://magic?token=abc';
+
+/** Opens a form, and then delivers `url` as the system does to a running app. */
+async function openLinkOverForm(url: string, { isDirty = true } = {}) {
+  function Form() {
+    return <Screen title="New post">{useDiscardGuard(isDirty).discardDialog}</Screen>;
+  }
+  const app = await renderApp({ component: Form });
+  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall ?? [];
+  await act(async () => void listener?.({ url }));
+  await advanceTime(50);
+  return app;
+}
+
+it('opens a link at once when no input is unsaved', async () => {
+  const { getPathname } = await openLinkOverForm(MAGIC_LINK, { isDirty: false });
+
+  expect(getPathname()).toBe('/magic');
+});
+
+it('ignores a link when the user keeps editing', async () => {
+  const { getPathname } = await openLinkOverForm(MAGIC_LINK);
+
+  await pressControl('Keep editing');
+
+  expect(getPathname()).toBe('/test-screen');
+});
+
+it('opens a link to a tab after one confirmation', async () => {
+  const { getPathname } = await openLinkOverForm('shiftbell://more');
+
+  await pressControl('Discard');
+
+  expect(getPathname()).toBe('/more');
+});
+
+it('guards the form again when the user returns to it from the link', async () => {
+  await openLinkOverForm(MAGIC_LINK);
+  await pressControl('Discard');
+  await act(async () => router.back());
+
+  await pressControl('Back');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
