@@ -1,17 +1,23 @@
-"""Validation of an answer's value against the kind of its item."""
+"""Validation of an answer's value against the kind and the range of its item."""
 
 from decimal import Decimal
 from typing import Any
 
 from pydantic import TypeAdapter, ValidationError
 
+from shiftbell.checklists.earlier_items import list_earlier_versions
+from shiftbell.checklists.errors import NoteRequiredError
+from shiftbell.checklists.formatting import describe_range
 from shiftbell.checklists.items import ChecklistItem, ChecklistItemKind
+from shiftbell.checklists.models import ChecklistAnswer, ChecklistRun
 from shiftbell.checklists.run_schemas import ChecklistAnswerCreate
 from shiftbell.core.errors import InvalidFieldError
 from shiftbell.core.schemas import Quantity
+from shiftbell.venues.context import VenueContext
 
 QUANTITY_ADAPTER: TypeAdapter[Decimal] = TypeAdapter(Quantity)
 NUMBER_SYMBOLS = str.maketrans({",": ".", "−": "-"})
+NARROWED_RANGE_NOTE = "No note was asked for: the phone still showed an earlier range."
 
 
 def build_value_columns(item: ChecklistItem, body: ChecklistAnswerCreate) -> dict[str, Any]:
@@ -34,3 +40,25 @@ def parse_number(text: str) -> Decimal:
     except ValidationError as error:
         message = "Enter a number with at most 9 digits and 3 decimals."
         raise InvalidFieldError("value", message) from error
+
+
+async def apply_cached_range(
+    context: VenueContext, run: ChecklistRun, answer: ChecklistAnswer
+) -> None:
+    """Flag a reading that is outside either the range in `run` or the one its device had cached.
+
+    The app sends a note exactly when a reading is outside the range that it shows. So the ranges
+    can differ only if `answer.note` and `answer.out_of_range` disagree.
+    """
+    number = answer.number
+    if number is None or answer.out_of_range == bool(answer.note):
+        return
+    versions = await list_earlier_versions(context, run, answer.item_id)
+    exceeded_versions = [version for version in versions if version.is_out_of_range(number)]
+    if answer.out_of_range:
+        if exceeded_versions == versions:
+            raise NoteRequiredError
+        answer.note = NARROWED_RANGE_NOTE
+    elif exceeded_versions:
+        answer.out_of_range = True
+        answer.note += f" (The allowed range was {describe_range(exceeded_versions[0])}.)"

@@ -1,15 +1,15 @@
-"""The item lists that edits of a template replaced.
+"""The item lists that edits of a template replaced, each with the department that it had.
 
 An offline device goes on showing such a list, and the answers given to it must not be lost.
 """
 
 from datetime import datetime, time, timedelta
-from decimal import Decimal
 from uuid import UUID, uuid4
 
 from shiftbell.checklists.errors import UnknownItemError
 from shiftbell.checklists.items import ChecklistItem, parse_items, serialize_items
 from shiftbell.checklists.models import ChecklistRun, ChecklistTemplate
+from shiftbell.checklists.template_schemas import ChecklistTemplateWrite
 from shiftbell.core.local_time import ONE_DAY, get_instant
 from shiftbell.core.schemas import ApiModel
 from shiftbell.venues.context import VenueContext
@@ -20,6 +20,8 @@ RETENTION = timedelta(days=30)
 class EarlierItemList(ApiModel):
     replaced_at: datetime
     items: list[ChecklistItem]
+    # None in a list that 0.2.0 stored.
+    department_id: UUID | None = None
 
 
 def parse_earlier_lists(template: ChecklistTemplate, now: datetime) -> list[EarlierItemList]:
@@ -27,22 +29,33 @@ def parse_earlier_lists(template: ChecklistTemplate, now: datetime) -> list[Earl
     return [earlier for earlier in earlier_lists if now - earlier.replaced_at <= RETENTION]
 
 
-def replace_items(template: ChecklistTemplate, items: list[ChecklistItem], now: datetime) -> None:
-    """Set the items of `template`, and keep the list that they replace."""
-    previous_items = parse_items(template.items)
-    if previous_items == items:
+def keep_earlier_list(
+    template: ChecklistTemplate, body: ChecklistTemplateWrite, now: datetime
+) -> None:
+    """Store the items and the department of `template`, if `body` changes either."""
+    items = parse_items(template.items)
+    if (items, template.department_id) == (body.items, body.department_id):
         return
-    earlier_lists = parse_earlier_lists(template, now)
-    if previous_items:
-        earlier_lists.insert(0, EarlierItemList(replaced_at=now, items=previous_items))
-    template.earlier_item_lists = [earlier.model_dump(mode="json") for earlier in earlier_lists]
+    replaced = EarlierItemList(replaced_at=now, items=items, department_id=template.department_id)
+    template.earlier_item_lists = [
+        earlier.model_dump(mode="json")
+        for earlier in (replaced, *parse_earlier_lists(template, now))
+    ]
 
-    # An item whose kind changed gets a new id, because the old one's answers do not fit it.
-    kinds_by_id = {item.id: item.kind for earlier in earlier_lists for item in earlier.items}
-    for item in items:
-        if item.id in kinds_by_id and kinds_by_id[item.id] is not item.kind:
-            item.id = uuid4()
-    template.items = serialize_items(items)
+
+def renew_item_ids(template: ChecklistTemplate, items: list[ChecklistItem], now: datetime) -> None:
+    """Give a new id to each of `items` that the answers to its earlier versions do not fit."""
+    items_by_id = {item.id: item for item in items}
+    for earlier in parse_earlier_lists(template, now):
+        for version in earlier.items:
+            item = items_by_id.get(version.id)
+            if item and not item.accepts_answers_to(version):
+                item.id = uuid4()
+
+
+def get_generation_time(context: VenueContext, run: ChecklistRun) -> datetime:
+    """Return the earliest time at which `run` can have been generated."""
+    return get_instant(run.date - ONE_DAY, time.min, context.venue.zone)
 
 
 async def load_earlier_lists(context: VenueContext, run: ChecklistRun) -> list[EarlierItemList]:
@@ -52,7 +65,7 @@ async def load_earlier_lists(context: VenueContext, run: ChecklistRun) -> list[E
     if run.due_time is None:
         # A device builds an on-demand run from a cached template of any age.
         return earlier_lists
-    generation_time = get_instant(run.date - ONE_DAY, time.min, context.venue.zone)
+    generation_time = get_generation_time(context, run)
     return [earlier for earlier in earlier_lists if earlier.replaced_at >= generation_time]
 
 
@@ -73,10 +86,3 @@ async def restore_item(context: VenueContext, run: ChecklistRun, item_id: UUID) 
     run.items = [*run.items, *serialize_items([item])]
     run.item_count = len(run.items)
     return item
-
-
-async def was_in_range(
-    context: VenueContext, run: ChecklistRun, item_id: UUID, number: Decimal
-) -> bool:
-    versions = await list_earlier_versions(context, run, item_id)
-    return any(not version.is_out_of_range(number) for version in versions)

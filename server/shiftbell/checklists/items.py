@@ -44,6 +44,11 @@ class ChecklistItem(ApiModel):
         is_below = self.min is not None and number < self.min
         return is_below or (self.max is not None and number > self.max)
 
+    def accepts_answers_to(self, version: Self) -> bool:
+        """True if `kind` and `unit` match those of `version`. A blank `unit` matches any."""
+        is_same_unit = self.unit == version.unit or not (self.unit and version.unit)
+        return self.kind is version.kind and is_same_unit
+
 
 def parse_items(stored_items: list[dict[str, Any]]) -> list[ChecklistItem]:
     return [ChecklistItem.model_validate(item) for item in stored_items]

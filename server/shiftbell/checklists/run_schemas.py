@@ -17,13 +17,19 @@ class ChecklistRunStatus(StrEnum):
     OVERDUE = "overdue"
 
 
-class ChecklistRunStart(QueuedWrite):
+class ChecklistRunWrite(QueuedWrite):
+    """`department_id` is the checklist's department as the device cached it."""
+
+    department_id: UUID | None = None
+
+
+class ChecklistRunStart(ChecklistRunWrite):
     """`id` becomes the id of the run, so that queued answers can refer to it."""
 
     template_id: UUID
 
 
-class ChecklistAnswerCreate(QueuedWrite):
+class ChecklistAnswerCreate(ChecklistRunWrite):
     """A photo item uses `photo_id` and ignores `value`. A null `value` clears any other item."""
 
     item_id: UUID

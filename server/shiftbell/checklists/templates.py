@@ -3,9 +3,9 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import Select, func, select
 
-from shiftbell.checklists.earlier_items import replace_items
+from shiftbell.checklists.earlier_items import keep_earlier_list, renew_item_ids
 from shiftbell.checklists.generation import generate_runs, refresh_runs
-from shiftbell.checklists.items import parse_items
+from shiftbell.checklists.items import parse_items, serialize_items
 from shiftbell.checklists.models import ChecklistTemplate, ScheduleKind
 from shiftbell.checklists.schedule import Occurrence, list_occurrences
 from shiftbell.checklists.template_schemas import (
@@ -56,9 +56,7 @@ async def list_venue_occurrences(
 
 
 async def create_template(context: VenueContext, body: ChecklistTemplateWrite) -> ChecklistTemplate:
-    template = ChecklistTemplate(
-        id=uuid4(), venue_id=context.venue.id, items=[], earlier_item_lists=[]
-    )
+    template = ChecklistTemplate(id=uuid4(), venue_id=context.venue.id)
     await save_template(context, template, body)
     return template
 
@@ -69,6 +67,8 @@ async def update_template(
     # Days that an outage skipped belong to the template as it was before this edit.
     await generate_runs(context, context.venue)
     template = await context.get_record(ChecklistTemplate, template_id, lock=True)
+    keep_earlier_list(template, body, context.now)
+    renew_item_ids(template, body.items, context.now)
     await save_template(context, template, body)
     return template
 
@@ -89,7 +89,7 @@ async def save_template(
     template.schedule_days = body.schedule.days
     template.schedule_date = body.schedule.date
     template.due_times = body.list_due_times()
-    replace_items(template, body.items, context.now)
+    template.items = serialize_items(body.items)
     template.active = body.active
     context.session.add(template)
     await refresh_runs(context, template)

@@ -12,6 +12,13 @@ async function enterReading(text: string) {
   return app;
 }
 
+async function submitDeliveryCheck() {
+  await pressControl(/Delivery check/);
+  await enterText('Supplier', 'Harbour Fish');
+  await pressControl('Save answer');
+  await pressControl('Submit');
+}
+
 describe('a run', () => {
   it('keeps an out-of-range reading open until it has a note', async () => {
     const { api } = await enterReading('8');
@@ -150,10 +157,7 @@ describe('Today', () => {
     const { api, setOnline } = await renderApp({ role: 'staff', path: '/checklists' });
     await screen.findByText('Delivery check');
     await setOnline(false);
-    await pressControl(/Delivery check/);
-    await enterText('Supplier', 'Harbour Fish');
-    await pressControl('Save answer');
-    await pressControl('Submit');
+    await submitDeliveryCheck();
     expect(screen.getByText('Pending sync')).toBeOnTheScreen();
 
     await setOnline(true);
@@ -164,13 +168,22 @@ describe('Today', () => {
     expect(screen.queryByText('Pending sync')).toBeNull();
   });
 
+  it('sends the cached department with every write of a run', async () => {
+    const { api } = await renderApp({ role: 'staff', path: '/checklists' });
+
+    await submitDeliveryCheck();
+
+    expect([
+      ...api.getRequests('startChecklistRun'),
+      ...api.getRequests('createChecklistAnswer'),
+      ...api.getRequests('submitChecklistRun'),
+    ]).toMatchObject(Array(3).fill({ body: { departmentId: 'department-kitchen' } }));
+  });
+
   it('names a run after the answer to its leading text item', async () => {
     await renderApp({ role: 'staff', path: '/checklists' });
-    await pressControl(/Delivery check/);
-    await enterText('Supplier', 'Harbour Fish');
-    await pressControl('Save answer');
 
-    await pressControl('Submit');
+    await submitDeliveryCheck();
 
     expect(await screen.findByText('Delivery check · Harbour Fish')).toBeOnTheScreen();
   });

@@ -1,27 +1,10 @@
-"""How runs, ranges and answers read in an inspection record."""
+"""The text of answers and outcomes in an inspection record."""
 
 from decimal import Decimal
 
+from shiftbell.checklists.formatting import format_measurement
 from shiftbell.checklists.items import ChecklistItem, ChecklistItemKind
 from shiftbell.checklists.run_schemas import ChecklistAnswerRead, ChecklistRunRead
-
-
-def format_number(number: Decimal) -> str:
-    return f"{number.normalize():f}".replace("-", "−")
-
-
-def format_measurement(number: Decimal, item: ChecklistItem) -> str:
-    return f"{format_number(number)} {item.unit}".strip()
-
-
-def describe_range(item: ChecklistItem) -> str:
-    if item.min is not None and item.max is not None:
-        return f"{format_number(item.min)} to {format_measurement(item.max, item)}"
-    if item.min is not None:
-        return f"at least {format_measurement(item.min, item)}"
-    if item.max is not None:
-        return f"at most {format_measurement(item.max, item)}"
-    return ""
 
 
 def describe_value(item: ChecklistItem, answer: ChecklistAnswerRead | None) -> str:

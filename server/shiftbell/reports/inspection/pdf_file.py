@@ -3,6 +3,7 @@ from zoneinfo import ZoneInfo
 
 from anyio import to_thread
 
+from shiftbell.checklists.formatting import describe_range
 from shiftbell.checklists.history import compute_history_totals, prepare_history
 from shiftbell.checklists.models import ChecklistRun, ChecklistTemplate
 from shiftbell.checklists.run_schemas import (
@@ -21,7 +22,7 @@ from shiftbell.reports.inspection.document import (
     Cell,
     Document,
 )
-from shiftbell.reports.inspection.formatting import describe_outcome, describe_range, describe_value
+from shiftbell.reports.inspection.formatting import describe_outcome, describe_value
 from shiftbell.reports.inspection.record import InspectionLine, InspectionRun, stream_run_batches
 from shiftbell.venues.context import VenueContext
 
