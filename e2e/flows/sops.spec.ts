@@ -27,7 +27,7 @@ test('a procedure with a photo reaches staff, and the manager sees that they rea
 
   await managerPage.getByRole('button', { name: 'More actions' }).click();
   await managerPage.getByRole('button', { name: 'Who has read it' }).click();
-  await expect(managerPage.getByText('2 of 2 have read it')).toBeVisible();
+  await expect(managerPage.getByText('Read by 2 of 2')).toBeVisible();
 });
 
 test('dragging a step publishes a version in the new order', async ({ venue, openApp }) => {

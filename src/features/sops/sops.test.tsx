@@ -87,7 +87,7 @@ describe('reader', () => {
   it('lists who has not read the procedure', async () => {
     await renderApp({ path: `${READER_PATH}/readers` });
 
-    expect(await screen.findByText('0 of 2 have read it')).toBeOnTheScreen();
+    expect(await screen.findByText('Read by 0 of 2')).toBeOnTheScreen();
   });
 });
 
