@@ -150,6 +150,16 @@ test('a run with a photo is completed offline and syncs on reconnect', async ({
     });
 });
 
+test("a photo item's row extends under its camera button", async ({ venue, openApp }) => {
+  await addFridgeCheck(venue, [{ kind: 'photo', label: 'Top shelf' }]);
+  const page = await openApp(venue.owner, `/runs/${(await getRun(venue))?.id}`);
+
+  const getRightEdge = (name: string) =>
+    page.getByRole('button', { name }).evaluate((button) => button.getBoundingClientRect().right);
+
+  expect(await getRightEdge('Top shelf')).toBeGreaterThan(await getRightEdge('Take photo'));
+});
+
 test('a manager sets up a ready-made checklist', async ({ venue, openApp }) => {
   const page = await openApp(venue.owner, '/checklists');
 

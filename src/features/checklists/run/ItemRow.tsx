@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,17 +14,20 @@ import { isRunClosed, type Run } from '../runRules';
 import { AnswerDetails } from './AnswerDetails';
 import { useAnswerAuthor } from './useAnswerAuthor';
 
+export const ACTION_SIZE = 44;
+const ACTION_GAP = 8;
+
 export interface ItemRowProps {
   run: Run;
   item: ChecklistItem;
   onPress?: () => void;
   /** Replaces the caption, in the danger colour. */
   warning?: string;
-  /** Controls at the end of the row, outside its own touch target. */
-  actions?: ReactNode;
+  /** Buttons drawn over the end of the row, so that its pressed highlight spans them. */
+  actions?: ReactElement[];
 }
 
-export function ItemRow({ run, item, onPress, warning, actions }: ItemRowProps) {
+export function ItemRow({ run, item, onPress, warning, actions = [] }: ItemRowProps) {
   const { t } = useTranslation('checklists');
   const describeAuthor = useAnswerAuthor(run);
   const answer = isItemComplete(run, item) ? findAnswer(run, item.id) : undefined;
@@ -38,12 +41,11 @@ export function ItemRow({ run, item, onPress, warning, actions }: ItemRowProps) 
 
   return (
     <View>
-      <View className="flex-row items-center">
+      <View>
         <Touchable
           role={isTick ? 'checkbox' : 'button'}
           aria-checked={isTick ? answer !== undefined : undefined}
           onPress={onPress}
-          className="flex-1"
           contentClassName="min-h-[58px] flex-row items-center gap-3 px-3.5 py-2.5"
         >
           {answer ? (
@@ -55,7 +57,10 @@ export function ItemRow({ run, item, onPress, warning, actions }: ItemRowProps) 
           ) : (
             <Icon name="ellipse-outline" size={28} color="inputBorder" />
           )}
-          <View className="flex-1 gap-px">
+          <View
+            className="flex-1 gap-px"
+            style={{ marginRight: actions.length * (ACTION_SIZE + ACTION_GAP) }}
+          >
             <Text variant="label">{item.label}</Text>
             {answer && item.kind === 'text' && <Text>{describeAnswer(item, answer)}</Text>}
             {answer && range && <Text variant="caption">{range}</Text>}
@@ -81,9 +86,13 @@ export function ItemRow({ run, item, onPress, warning, actions }: ItemRowProps) 
             />
           )}
         </Touchable>
-        {actions ? (
-          <View className="flex-row items-center gap-2 py-2 pr-3.5">{actions}</View>
-        ) : null}
+        <View
+          pointerEvents="box-none"
+          className="absolute inset-y-0 right-3.5 flex-row items-center"
+          style={{ gap: ACTION_GAP }}
+        >
+          {actions}
+        </View>
       </View>
       <AnswerDetails run={run} item={item} />
     </View>

@@ -6,9 +6,7 @@ import { PhotoThumbnail } from '@/features/photos/PhotoThumbnail';
 import { usePhotoCapture } from '@/features/photos/usePhotoCapture';
 
 import { findAnswer } from '../itemRules';
-import { ItemRow, type ItemRowProps } from './ItemRow';
-
-const THUMBNAIL_SIZE = 44;
+import { ACTION_SIZE, ItemRow, type ItemRowProps } from './ItemRow';
 
 interface PhotoItemRowProps extends Pick<ItemRowProps, 'run' | 'item'> {
   isReadOnly: boolean;
@@ -26,6 +24,12 @@ export function PhotoItemRow({ run, item, isReadOnly, onPhoto }: PhotoItemRowPro
   const action = isCameraDenied
     ? ({ icon: 'settings-outline', label: t('openSettings'), onPress: openSettings } as const)
     : ({ icon: 'camera-outline', label: t('takePhoto'), onPress: takePhoto } as const);
+  const actions = [
+    ...(photoId
+      ? [<PhotoThumbnail key="photo" photoId={photoId} label={item.label} size={ACTION_SIZE} />]
+      : []),
+    ...(isReadOnly ? [] : [<IconButton key="camera" variant="soft" {...action} />]),
+  ];
 
   return (
     <>
@@ -34,14 +38,7 @@ export function PhotoItemRow({ run, item, isReadOnly, onPhoto }: PhotoItemRowPro
         item={item}
         warning={isCameraDenied && !isReadOnly && !photoId ? t('cameraOff') : undefined}
         onPress={isReadOnly ? undefined : takePhoto}
-        actions={
-          <>
-            {photoId && (
-              <PhotoThumbnail photoId={photoId} label={item.label} size={THUMBNAIL_SIZE} />
-            )}
-            {!isReadOnly && <IconButton variant="soft" {...action} />}
-          </>
-        }
+        actions={actions}
       />
       {cameraModal}
     </>
