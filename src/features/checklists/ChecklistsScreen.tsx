@@ -10,16 +10,27 @@ import { joinDetails } from '@/lib/joinDetails';
 import { useHasRole } from '@/store/activeVenue';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
-import { RunHistory } from './history/RunHistory';
+import { RunHistory, TrendsButton } from './history/RunHistory';
 import { TemplateList } from './templates/TemplateList';
 import { TodayRuns } from './TodayRuns';
 import { useRuns } from './useRuns';
 
-const SEGMENT_VIEWS = {
-  today: TodayRuns,
-  procedures: SopLibrary,
-  templates: TemplateList,
-  history: RunHistory,
+function AddTemplateButton() {
+  const { t } = useTranslation('checklists');
+  return (
+    <IconButton
+      icon="add"
+      label={t('templates.new')}
+      onPress={() => router.push('/templates/new')}
+    />
+  );
+}
+
+const SEGMENT_COMPONENTS = {
+  today: { Content: TodayRuns, ManagerAction: AddTemplateButton },
+  procedures: { Content: SopLibrary, ManagerAction: AddSopButton },
+  templates: { Content: TemplateList, ManagerAction: AddTemplateButton },
+  history: { Content: RunHistory, ManagerAction: TrendsButton },
 };
 const STAFF_SEGMENTS = ['today', 'procedures'] as const;
 const MANAGER_SEGMENTS = [...STAFF_SEGMENTS, 'templates', 'history'] as const;
@@ -35,7 +46,7 @@ export function ChecklistsScreen() {
 
   const segments = isManager ? MANAGER_SEGMENTS : STAFF_SEGMENTS;
   const segment = segments.find((name) => name === params.segment) ?? 'today';
-  const SegmentView = SEGMENT_VIEWS[segment];
+  const { Content, ManagerAction } = SEGMENT_COMPONENTS[segment];
 
   return (
     <Screen
@@ -45,18 +56,7 @@ export function ChecklistsScreen() {
         runs.length > 0 && t('progress', { done: doneCount, total: runs.length }),
       )}
       isScrollable={false}
-      actions={
-        isManager &&
-        (segment === 'procedures' ? (
-          <AddSopButton />
-        ) : (
-          <IconButton
-            icon="add"
-            label={t('templates.new')}
-            onPress={() => router.push('/templates/new')}
-          />
-        ))
-      }
+      actions={isManager && <ManagerAction />}
       accessory={
         <SegmentedControl
           options={segments.map((value) => ({ value, label: t(`segments.${value}`) }))}
@@ -65,7 +65,7 @@ export function ChecklistsScreen() {
         />
       }
     >
-      <SegmentView />
+      <Content />
     </Screen>
   );
 }

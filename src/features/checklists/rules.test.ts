@@ -1,6 +1,8 @@
 import { getAxisTicks } from '@/lib/chartScale';
 import { buildTemplate } from '@dev/fakeApi/handlers/checklistFixtures';
 
+import { getTickLabelWidth, listDateLabels } from './history/trendAxes';
+import { filterByUnit, getAverage } from './history/trendRules';
 import type { ChecklistItem } from './itemRules';
 import { parseDraft } from './run/answerDraft';
 import { applyAnswer, buildOnDemandRun } from './runRules';
@@ -99,5 +101,41 @@ describe('getAxisTicks', () => {
     [[3], [2, 3, 4]],
   ])('encloses %j in %j', (values, expectedTicks) => {
     expect(getAxisTicks(values)).toEqual(expectedTicks);
+  });
+});
+
+describe('the trend chart', () => {
+  it('reserves width for its longest tick label', () => {
+    expect(getTickLabelWidth([0, 5000, 10_000])).toBe(48);
+  });
+
+  it('labels each end of the axis with its date', () => {
+    expect(listDateLabels(['2027-01-06', '2027-01-12'], [20, 300])).toEqual([
+      { date: '2027-01-06', x: 20, anchor: 'start' },
+      { date: '2027-01-12', x: 300, anchor: 'end' },
+    ]);
+  });
+
+  it('labels the readings of one day once', () => {
+    expect(listDateLabels(['2027-01-12', '2027-01-12'], [20, 300])).toEqual([
+      { date: '2027-01-12', x: 160, anchor: 'middle' },
+    ]);
+  });
+
+  it.each([
+    ['°C', ['', '°C']],
+    ['', ['', '°F']],
+  ])('plots an item with the unit "%s" from readings in %j', (itemUnit, expectedUnits) => {
+    const readings = ['', '°C', '°F'].map((unit) => ({ unit }));
+
+    expect(filterByUnit(readings, itemUnit).map(({ unit }) => unit)).toEqual(expectedUnits);
+  });
+
+  it.each([
+    [[3, 3, 4], 3.3],
+    [[0.02, 0.04], 0.03],
+    [[7.125], 7.125],
+  ])('averages %j as %d', (values, expectedAverage) => {
+    expect(getAverage(values)).toBe(expectedAverage);
   });
 });

@@ -29,7 +29,6 @@ export function ExportButton({ query, templateName }: ExportButtonProps) {
         icon="share-outline"
         label={t('export.button')}
         isLoading={isPending}
-        className="flex-1"
         onPress={() => setIsSheetOpen(true)}
       />
       <ActionSheet

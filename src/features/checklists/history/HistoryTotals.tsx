@@ -8,15 +8,19 @@ import { formatNumber, formatPercent } from '@/lib/numbers';
 export function HistoryTotals({ totals }: { totals: ChecklistHistoryTotals }) {
   const { t } = useTranslation('checklists');
   const { runCount, doneCount, lateCount, notDoneCount, flaggedCount } = totals;
+  // `runCount` also has flagged runs that are neither submitted nor due yet.
+  const dueCount = doneCount + notDoneCount;
   if (runCount === 0) return null;
 
   return (
     <View className="flex-row gap-3">
-      <StatTile
-        label={t('history.onTime')}
-        value={formatPercent((doneCount - lateCount) / runCount)}
-        caption={t('history.exceptions', { lateCount, notDoneCount })}
-      />
+      {dueCount > 0 && (
+        <StatTile
+          label={t('history.onTime')}
+          value={formatPercent((doneCount - lateCount) / dueCount)}
+          caption={t('history.ofRuns', { count: dueCount })}
+        />
+      )}
       <StatTile
         label={t('status.outOfRange')}
         value={formatNumber(flaggedCount)}

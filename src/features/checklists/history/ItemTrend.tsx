@@ -11,6 +11,7 @@ import { EmptyView } from '@/components/EmptyView';
 import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
 import { Skeleton } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
 import { resolveRangePreset } from '@/lib/dateRanges';
 import { joinDetails } from '@/lib/joinDetails';
 import { formatMeasure } from '@/lib/numbers';
@@ -19,6 +20,7 @@ import { useVenueFormat } from '@/store/useVenueFormat';
 import { describeRange } from '../descriptions';
 import type { ChecklistItem } from '../itemRules';
 import { TrendCard } from './TrendCard';
+import { filterByUnit } from './trendRules';
 
 const RANGE_PRESETS = ['last7Days', 'last30Days'] as const;
 
@@ -54,6 +56,8 @@ export function ItemTrend({ templateId, item, itemPicker }: ItemTrendProps) {
   );
   const readings = query.data ?? [];
   const newestFirst = [...readings].reverse();
+  const chartedReadings = filterByUnit(readings, item.unit);
+  const omittedCount = readings.length - chartedReadings.length;
 
   return (
     <CardList
@@ -79,7 +83,10 @@ export function ItemTrend({ templateId, item, itemPicker }: ItemTrendProps) {
             value={range}
             onChange={setRange}
           />
-          {readings.length > 0 && <TrendCard item={item} readings={readings} />}
+          {chartedReadings.length > 0 && <TrendCard item={item} readings={chartedReadings} />}
+          {omittedCount > 0 && (
+            <Text variant="caption">{t('trend.otherUnit', { count: omittedCount })}</Text>
+          )}
         </>
       }
       empty={

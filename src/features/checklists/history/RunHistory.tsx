@@ -1,5 +1,5 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,13 +10,11 @@ import {
   listChecklistHistoryInfiniteOptions,
 } from '@/api/generated/@tanstack/react-query.gen';
 import { CURSOR_PAGINATION, listPageItems } from '@/api/pagination';
-import { Button } from '@/components/Button';
 import { CardList } from '@/components/CardList';
-import { Chip } from '@/components/Chip';
-import { ChipRow } from '@/components/ChipRow';
 import { DateRangeChips } from '@/components/DateRangeChips';
 import { DropdownField } from '@/components/DropdownField';
 import { EmptyView } from '@/components/EmptyView';
+import { IconButton } from '@/components/IconButton';
 import { QueryView } from '@/components/QueryView';
 import { resolveRangePreset } from '@/lib/dateRanges';
 import { buildDaySections } from '@/lib/daySections';
@@ -26,20 +24,34 @@ import { RunRow } from '../RunRow';
 import { useTemplates } from '../useTemplates';
 import { ExportButton } from './ExportButton';
 import { HistoryTotals } from './HistoryTotals';
+import { OutcomeChips } from './OutcomeChips';
 
 const ALL_TEMPLATES = 'all';
 const RANGE_PRESETS = ['last7Days', 'last30Days', 'lastWeek'] as const;
-const OUTCOMES = [undefined, 'flagged', 'not_done', 'late', 'done'] as const;
 
+/** The app bar action of the history. It opens the trends of the selected template. */
+export function TrendsButton() {
+  const { t } = useTranslation('checklists');
+  const { templateId } = useLocalSearchParams<{ templateId?: string }>();
+  return (
+    <IconButton
+      icon="bar-chart-outline"
+      label={t('trend.title')}
+      onPress={() => router.push({ pathname: '/templates/trend', params: { templateId } })}
+    />
+  );
+}
+
+/** `?templateId=` selects the template. */
 export function RunHistory() {
   const { t } = useTranslation('checklists');
   const { today, weekStartDay } = useVenueFormat();
   const { data: templates = [] } = useTemplates();
   const [range, setRange] = useState(() => resolveRangePreset('last7Days', today, weekStartDay));
-  const [templateOption, setTemplateOption] = useState(ALL_TEMPLATES);
+  const { templateId } = useLocalSearchParams<{ templateId?: string }>();
   const [outcome, setOutcome] = useState<ChecklistOutcome>();
 
-  const template = templates.find(({ id }) => id === templateOption);
+  const template = templates.find(({ id }) => id === templateId);
   const scope = { ...range, templateId: template?.id };
   const totalsQuery = useQuery({
     ...getChecklistHistoryTotalsOptions({ query: scope }),
@@ -61,38 +73,22 @@ export function RunHistory() {
         value={range}
         onChange={setRange}
       />
-      <DropdownField
-        label={t('history.template')}
-        isLabelHidden
-        options={[
-          { value: ALL_TEMPLATES, label: t('history.allTemplates') },
-          ...templates.map(({ id, name }) => ({ value: id, label: name })),
-        ]}
-        value={templateOption}
-        onChange={setTemplateOption}
-      />
-      {totalsQuery.data && <HistoryTotals totals={totalsQuery.data} />}
-      <View className="flex-row gap-3">
-        <Button
-          variant="secondary"
-          size="small"
-          icon="pulse-outline"
-          label={t('trend.title')}
+      <View className="flex-row items-center gap-2">
+        <DropdownField
+          label={t('history.template')}
+          isLabelHidden
           className="flex-1"
-          onPress={() => router.push(`/templates/trend?templateId=${templateOption}`)}
+          options={[
+            { value: ALL_TEMPLATES, label: t('history.allTemplates') },
+            ...templates.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+          value={template?.id ?? ALL_TEMPLATES}
+          onChange={(value) => router.setParams({ templateId: value })}
         />
         <ExportButton query={scope} templateName={template?.name} />
       </View>
-      <ChipRow>
-        {OUTCOMES.map((value) => (
-          <Chip
-            key={value ?? 'all'}
-            label={value ? t(`history.outcomes.${value}`) : t('all')}
-            isSelected={value === outcome}
-            onPress={() => setOutcome(value)}
-          />
-        ))}
-      </ChipRow>
+      {totalsQuery.data && <HistoryTotals totals={totalsQuery.data} />}
+      <OutcomeChips totals={totalsQuery.data} value={outcome} onChange={setOutcome} />
     </>
   );
 

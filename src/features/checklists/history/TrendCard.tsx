@@ -6,11 +6,12 @@ import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { joinDetails } from '@/lib/joinDetails';
-import { formatMeasure, roundDecimal } from '@/lib/numbers';
+import { formatMeasure } from '@/lib/numbers';
 
 import { describeRange } from '../descriptions';
 import type { ChecklistItem } from '../itemRules';
 import { TrendChart } from './TrendChart';
+import { getAverage } from './trendRules';
 
 export function TrendCard({
   item,
@@ -21,7 +22,6 @@ export function TrendCard({
 }) {
   const { t } = useTranslation('checklists');
   const values = readings.map(({ value }) => value);
-  const average = values.reduce((sum, value) => sum + value, 0) / values.length;
   const outOfRangeCount = readings.filter(({ outOfRange }) => outOfRange).length;
   const allowedRange = describeRange(item);
   const summary = t('trend.extremes', {
@@ -34,7 +34,7 @@ export function TrendCard({
       <View className="gap-0.5">
         <Text variant="overline">{t('trend.average', { count: readings.length })}</Text>
         <View className="flex-row flex-wrap items-center gap-2">
-          <Text variant="figure">{formatMeasure(roundDecimal(average, 1), item.unit)}</Text>
+          <Text variant="figure">{formatMeasure(getAverage(values), item.unit)}</Text>
           {outOfRangeCount > 0 ? (
             <Badge
               tone="danger"

@@ -5,27 +5,19 @@ import Svg, { Circle, G, Line, Polyline, Rect, Text as SvgText } from 'react-nat
 import type { ChecklistReading } from '@/api/generated';
 import { createScale, getAxisTicks } from '@/lib/chartScale';
 import { formatDate } from '@/lib/dateFormat';
-import type { LocalDate } from '@/lib/dates';
 import { formatNumber } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
 import { typography } from '@/theme/tokens';
 import { useColorTokens } from '@/theme/useColorTokens';
 
 import type { Range } from '../itemRules';
+import { getTickLabelWidth, listDateLabels } from './trendAxes';
 
 const HEIGHT = 190;
 const INSETS = { top: 8, right: 8, bottom: 24 };
 const TICK_LABEL_GAP = 8;
-/** SVG text cannot be measured before it is drawn, so the axis reserves this for each character. */
-const CHARACTER_WIDTH = 7;
 /** With more readings than this, only those out of range get a dot. */
 const MAX_DOT_COUNT = 45;
-
-interface DateLabel {
-  date: LocalDate;
-  x: number;
-  anchor: 'start' | 'middle' | 'end';
-}
 
 interface TrendChartProps {
   /** Oldest first, and not empty. */
@@ -46,10 +38,8 @@ export function TrendChart({ readings, range, label }: TrendChartProps) {
   const times = readings.map(({ effectiveAt }) => Date.parse(effectiveAt));
   const [firstTime, lastTime] = [Math.min(...times), Math.max(...times)];
   const [lowestTick, highestTick] = [Math.min(...ticks), Math.max(...ticks)];
-  const tickLabelLength = Math.max(...ticks.map((tick) => formatNumber(tick).length));
-  const left = tickLabelLength * CHARACTER_WIDTH + TICK_LABEL_GAP;
+  const left = getTickLabelWidth(ticks) + TICK_LABEL_GAP;
   const right = Math.max(width - INSETS.right, left);
-  const [firstDate, lastDate] = [toLocalDate(firstTime), toLocalDate(lastTime)];
   const getX = createScale([firstTime, lastTime], [left, right]);
   const getY = createScale([lowestTick, highestTick], [HEIGHT - INSETS.bottom, INSETS.top]);
   const points = readings.map((reading) => ({
@@ -57,13 +47,7 @@ export function TrendChart({ readings, range, label }: TrendChartProps) {
     x: getX(Date.parse(reading.effectiveAt)),
     y: getY(reading.value),
   }));
-  const dateLabels: DateLabel[] =
-    firstDate === lastDate
-      ? [{ date: firstDate, x: (left + right) / 2, anchor: 'middle' }]
-      : [
-          { date: firstDate, x: left, anchor: 'start' },
-          { date: lastDate, x: right, anchor: 'end' },
-        ];
+  const dateLabels = listDateLabels([toLocalDate(firstTime), toLocalDate(lastTime)], [left, right]);
   const bandTop = getY(range.max ?? highestTick);
   const { fontFamily, fontSize } = typography.micro;
   const labelStyle = { fontFamily, fontSize, fill: colors.textMuted };

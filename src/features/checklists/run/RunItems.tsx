@@ -5,6 +5,7 @@ import { useHasRole } from '@/store/activeVenue';
 
 import { type ChecklistItem, isItemComplete } from '../itemRules';
 import type { Run } from '../runRules';
+import { useTemplates } from '../useTemplates';
 import { AnswerCard } from './AnswerCard';
 import { ItemRow } from './ItemRow';
 import { PhotoItemRow } from './PhotoItemRow';
@@ -18,13 +19,15 @@ interface RunItemsProps {
 /** The items in order: rows, around the card of the one that is open for typing. */
 export function RunItems({ run, editor }: RunItemsProps) {
   const isManager = useHasRole('manager');
+  const template = useTemplates().data?.find(({ id }) => id === run.templateId);
   const { draft, isReadOnly, saveUntypedAnswer } = editor;
   const openIndex = run.items.findIndex(({ id }) => id === draft?.item.id);
 
   function getPressHandler(item: ChecklistItem) {
     if (isReadOnly) {
       const trendPath = `/templates/trend?templateId=${run.templateId}&itemId=${item.id}`;
-      return isManager && item.kind === 'number' ? () => router.push(trendPath) : undefined;
+      const hasTrend = item.kind === 'number' && template?.items.some(({ id }) => id === item.id);
+      return isManager && hasTrend ? () => router.push(trendPath) : undefined;
     }
     if (item.kind !== 'tick') return () => editor.moveToItem(item);
     return () => saveUntypedAnswer(item, { value: !isItemComplete(run, item) });
