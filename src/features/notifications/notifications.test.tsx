@@ -94,6 +94,17 @@ describe('a tapped push', () => {
     expect(await screen.findByRole('heading', { name: 'Wed 20 Jan' })).toBeOnTheScreen();
   });
 
+  it('opens once when an earlier push was opened above the venue picker', async () => {
+    const app = await renderApp({ path: '/more' });
+    await pressControl(/Switch venue/);
+    await emitPush(app, { ...PUSH_DATA, path: '/sync' });
+
+    await emitPush(app, PUSH_DATA);
+    await pressControl('Back');
+
+    expect(app.getPathname()).toBe('/sync');
+  });
+
   it('is marked as read', async () => {
     const { api } = await tapPush(PUSH_DATA);
 

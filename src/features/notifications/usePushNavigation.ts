@@ -48,7 +48,8 @@ export function usePushNavigation(): void {
   useEffect(() => notifications.subscribeToOpen((data) => void handlePush(data)), [notifications]);
 
   useEffect(() => {
-    if (!openedPush) return;
+    // A screen opened above the venue picker mounts a second instance, which may have consumed it.
+    if (!openedPush || useOpenedPush.getState() !== openedPush) return;
     const { notificationId, venueId, path, membership } = openedPush;
 
     if (venueId !== mountedVenueId) {
