@@ -18,17 +18,16 @@ import { listModules, type ModuleLink } from './modules';
 function ModuleCard({ name, icon, path, count }: ModuleLink & { count: number }) {
   const { t } = useTranslation('more');
   const title = t(`modules.${name}.title`);
-  const badgeLabel = count > 0 && t('undecidedCount', { count });
   return (
     <Card
-      accessibilityLabel={badgeLabel ? `${title}, ${badgeLabel}` : title}
+      accessibilityLabel={count > 0 ? t('titleWithCount', { title, count }) : title}
       onPress={() => router.push(path)}
       className="grow basis-[40%]"
       contentClassName="gap-2.5 p-3.5"
     >
-      <View className="flex-row flex-wrap items-start justify-between gap-1">
+      <View className="flex-row items-start justify-between gap-1">
         <IconTile icon={icon} />
-        {badgeLabel && <Badge tone="warning" label={badgeLabel} />}
+        {count > 0 && <Badge tone="warning" label={String(count)} />}
       </View>
       <View>
         <Text variant="label">{title}</Text>
