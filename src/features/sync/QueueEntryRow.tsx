@@ -30,6 +30,11 @@ export function QueueEntryRow({ entry, onDismiss }: QueueEntryRowProps) {
     >
       {detail || isRefused ? (
         <View className="shrink gap-1">
+          {isRefused && (
+            <Text variant="captionStrong" color="danger">
+              {refusalMessage}
+            </Text>
+          )}
           {detail ? (
             <Text
               selectable
@@ -40,11 +45,6 @@ export function QueueEntryRow({ entry, onDismiss }: QueueEntryRowProps) {
               {detail}
             </Text>
           ) : null}
-          {isRefused && (
-            <Text variant="captionStrong" color="danger">
-              {refusalMessage}
-            </Text>
-          )}
         </View>
       ) : null}
     </ListRow>

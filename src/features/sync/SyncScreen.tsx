@@ -73,6 +73,7 @@ export function SyncScreen() {
           title={t('dismissTitle')}
           message={t('dismissMessage')}
           confirmLabel={t('dismissConfirm')}
+          cancelLabel={t('dismissCancel')}
           isDestructive
           onConfirm={confirmDismissal}
           onCancel={() => setDismissedId(null)}
