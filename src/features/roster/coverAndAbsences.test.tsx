@@ -100,6 +100,26 @@ describe('absences', () => {
     expect(screen.getByText('Waiting')).toBeOnTheScreen();
   });
 
+  it("shows the manager's reply to time off without a line limit", async () => {
+    const period = {
+      id: 'time-off-1',
+      memberId: 'member-staff',
+      startDate: '2027-01-20',
+      endDate: '2027-01-21',
+      reviewStatus: 'declined' as const,
+      note: 'Moving house',
+      decisionNote: 'We are fully booked',
+    };
+
+    await renderApp({
+      role: 'staff',
+      path: '/time-off',
+      arrange: ({ api }) => api.setHandler('listUpcomingTimeOff', () => [period]),
+    });
+
+    expect(await screen.findByText(/We are fully booked/)).not.toHaveProp('numberOfLines');
+  });
+
   it('saves weekly unavailability', async () => {
     await renderApp({ role: 'staff', path: '/time-off' });
 

@@ -4,6 +4,7 @@ import type { TimeOffRead } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
+import { Text } from '@/components/Text';
 import { ReviewBadge } from '@/features/approvals/ReviewBadge';
 import { MemberAvatar } from '@/features/team/MemberAvatar';
 import { formatDateRange } from '@/lib/dateFormat';
@@ -28,11 +29,9 @@ export function TimeOffRow({ period, onReview, onCancel }: TimeOffRowProps) {
   const isOwn = memberId === member.id;
   const dates = formatDateRange(period);
   const dayCount = getDaysBetween(period.startDate, period.endDate) + 1;
-  const lines = [
-    joinDetails(!isOwn && dates, t('timeOff.dayCount', { count: dayCount })),
-    period.note,
-    decisionNote && t('timeOff.decisionNote', { note: decisionNote }),
-  ];
+  const notes = [period.note, decisionNote && t('timeOff.decisionNote', { note: decisionNote })]
+    .filter(Boolean)
+    .join('\n');
 
   function renderAction() {
     if (reviewStatus === 'declined') return null;
@@ -56,9 +55,14 @@ export function TimeOffRow({ period, onReview, onCancel }: TimeOffRowProps) {
         isOwn ? undefined : <MemberAvatar memberId={memberId} name={getMemberName(memberId)} />
       }
       title={isOwn ? dates : getMemberName(memberId)}
-      subtitle={lines.filter(Boolean).join('\n')}
+      subtitle={joinDetails(!isOwn && dates, t('timeOff.dayCount', { count: dayCount }))}
       actions={renderAction()}
     >
+      {notes ? (
+        <Text variant="caption" className="w-full">
+          {notes}
+        </Text>
+      ) : null}
       <ReviewBadge status={reviewStatus} />
     </ListRow>
   );

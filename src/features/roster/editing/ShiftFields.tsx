@@ -80,7 +80,7 @@ export function ShiftFields({ form, dateField }: { form: ShiftForm; dateField: R
           className="flex-1"
         />
       </View>
-      <FormTextField control={control} name="note" label={t('form.optionalNote')} />
+      <FormTextField control={control} name="note" label={t('form.optionalNote')} multiline />
     </>
   );
 }

@@ -49,8 +49,8 @@ export function DayShiftRow({ shift, cover, daySpan }: DayShiftRowProps) {
         <IconTile icon="hand-left-outline" isRound />
       )}
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
-          <Text variant="label" numberOfLines={1} className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="label" numberOfLines={1} className="shrink">
             {name}
           </Text>
           <Text variant="captionStrong" isTabular>
