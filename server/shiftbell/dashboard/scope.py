@@ -17,6 +17,9 @@ class Scope:
         """`department_id` is that of the shift, or None for unscheduled work."""
         if department_id:
             return self.context.can_supervise(department_id)
+        return self.includes_member(member_id)
+
+    def includes_member(self, member_id: UUID) -> bool:
         return self.context.is_manager or member_id in self.member_ids
 
 

@@ -45,18 +45,19 @@ async def get_overview(context: VenueContext) -> Overview:
     scope = await load_scope(context)
     setup, stock = await get_metrics(context)
     shifts = await list_current_shifts(context)
-    open_sessions = [
-        session
-        for session in await list_open_sessions(context, context.venue.id)
-        if scope.includes_work(session.member_id, session.department_id)
-    ]
+    open_sessions = await list_open_sessions(context, context.venue.id)
     runs = await list_supervised_runs(context)
     readings = await list_out_of_range_readings(
         context, since=context.now - READING_ATTENTION_PERIOD
     )
     return Overview(
         setup=setup,
-        on_shift=[session for session in open_sessions if not session.is_missing_clock_out],
+        on_shift=[
+            session
+            for session in open_sessions
+            if not session.is_missing_clock_out
+            and scope.includes_work(session.member_id, session.department_id)
+        ],
         checklists=summarize_progress(context, runs),
         stock=stock,
         labour=await get_labour(context, scope, shifts),
@@ -65,8 +66,11 @@ async def get_overview(context: VenueContext) -> Overview:
             overdue_runs=[run for run in runs if run.status is ChecklistRunStatus.OVERDUE],
             late_shifts=list_late_shifts(shifts, context.now),
             requests=await list_decidable_requests(context),
+            # The right to correct one follows the member's departments, not the shift's.
             missing_clock_outs=[
-                session for session in open_sessions if session.is_missing_clock_out
+                session
+                for session in open_sessions
+                if session.is_missing_clock_out and scope.includes_member(session.member_id)
             ],
             open_faults=await list_open_faults(context),
         ),

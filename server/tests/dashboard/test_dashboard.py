@@ -114,6 +114,24 @@ async def test_supervisor_does_not_see_another_department_on_shift(venue, driver
     assert (await get_overview(venue.supervisor))["onShift"] == []
 
 
+async def test_supervisor_does_not_see_a_missing_clock_out_that_they_cannot_correct(venue, driver):
+    bartender = await venue.add_member(department_ids=[await venue.add_department("Bar")])
+    await driver.add_shift("09:00", "17:00", client=bartender)
+    await driver.post_punch("in", "09:00", client=bartender)
+    driver.set_time("2027-01-13T09:00")
+
+    assert await list_attention(venue.supervisor, "missingClockOuts", "displayName") == []
+
+
+async def test_supervisor_sees_their_members_missing_clock_out_in_another_department(venue, driver):
+    bar_id = await venue.add_department("Bar")
+    await add_published_shift(venue, departmentId=bar_id)
+    await driver.post_punch("in", "2027-01-13T09:00")
+    driver.set_time("2027-01-14T09:00")
+
+    assert await list_attention(venue.supervisor, "missingClockOuts", "roleLabel") == ["Chef"]
+
+
 async def test_supervisor_does_not_see_readings_of_another_department(venue):
     run = await add_run(venue, departmentId=await venue.add_department("Bar"))
     await complete_run(venue.manager, run, value=8, note="Moved food")

@@ -7,7 +7,7 @@ import { Card } from '@/components/Card';
 import { ProgressBar } from '@/components/ProgressBar';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
-import { formatPlannedHours } from '@/lib/numbers';
+import { formatHours, formatPlannedHours } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 interface ComparisonProps {
@@ -15,9 +15,17 @@ interface ComparisonProps {
   worked: number;
   rostered: number;
   formatValue: (value: number) => string;
+  /** Defaults to `formatValue`. */
+  formatRostered?: (value: number) => string;
 }
 
-function Comparison({ label, worked, rostered, formatValue }: ComparisonProps) {
+function Comparison({
+  label,
+  worked,
+  rostered,
+  formatValue,
+  formatRostered = formatValue,
+}: ComparisonProps) {
   const { t } = useTranslation('dashboard');
   const isOver = worked > rostered;
 
@@ -27,10 +35,10 @@ function Comparison({ label, worked, rostered, formatValue }: ComparisonProps) {
       <Text variant="title" isTabular numberOfLines={1} adjustsFontSizeToFit>
         {formatValue(worked)}
       </Text>
-      <Text variant="caption" color={isOver ? 'warning' : undefined} className="pb-1.5">
+      <Text variant="caption" color={isOver ? 'warning' : undefined} className="grow pb-1.5">
         {isOver
           ? t('labour.over', { value: formatValue(worked - rostered) })
-          : t('labour.of', { value: formatValue(rostered) })}
+          : t('labour.of', { value: formatRostered(rostered) })}
       </Text>
       <ProgressBar
         label={label}
@@ -54,7 +62,8 @@ export function LabourCard({ labour: { workedHours, rosteredHours, cost } }: { l
             label={t('labour.hours')}
             worked={workedHours}
             rostered={rosteredHours}
-            formatValue={formatPlannedHours}
+            formatValue={formatHours}
+            formatRostered={formatPlannedHours}
           />
           {cost && (
             <Comparison

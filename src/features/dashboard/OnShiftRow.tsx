@@ -5,6 +5,8 @@ import type { OpenSession } from '@/api/generated';
 import { Badge } from '@/components/Badge';
 import { ListRow } from '@/components/ListRow';
 import { MemberAvatar } from '@/features/team/MemberAvatar';
+import { useMembers } from '@/features/team/useMembers';
+import { useCanOpenTimesheet } from '@/features/timesheets/useCanOpenTimesheet';
 import { formatMinutes } from '@/lib/dateFormat';
 import { getMinutesBetween } from '@/lib/dates';
 import { useNow } from '@/lib/useNow';
@@ -22,7 +24,12 @@ function SessionBadge({ session }: { session: OpenSession }) {
 export function OnShiftRow({ session }: { session: OpenSession }) {
   const { t } = useTranslation('dashboard');
   const { formatTime } = useVenueFormat();
+  const canOpenTimesheet = useCanOpenTimesheet();
+  const member = useMembers().data?.find(({ id }) => id === session.memberId);
   const hasShift = session.roleLabel !== null;
+  // A member of another department can work a shift of the supervisor's.
+  const hasTimesheetLink = !member || canOpenTimesheet(member);
+  const timesheetPath = `/timesheets/${session.memberId}?date=${session.workDate}`;
 
   return (
     <ListRow
@@ -33,7 +40,7 @@ export function OnShiftRow({ session }: { session: OpenSession }) {
         time: formatTime(session.clockInAt),
       })}
       trailing={<SessionBadge session={session} />}
-      onPress={() => router.push(`/timesheets/${session.memberId}?date=${session.workDate}`)}
+      onPress={hasTimesheetLink ? () => router.push(timesheetPath) : undefined}
     />
   );
 }

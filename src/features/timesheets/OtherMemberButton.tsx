@@ -2,26 +2,23 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { TeamMemberRead } from '@/api/generated';
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { OptionList } from '@/components/OptionList';
 import { QueryView } from '@/components/QueryView';
 import { useMembers } from '@/features/team/useMembers';
 import type { LocalDate } from '@/lib/dates';
-import { useActiveVenue, useHasRole } from '@/store/activeVenue';
+
+import { useCanOpenTimesheet } from './useCanOpenTimesheet';
 
 function MemberOptions({ onSelect }: { onSelect: (memberId: string) => void }) {
-  const { member } = useActiveVenue();
-  const isManager = useHasRole('manager');
-  const isSupervised = ({ departmentIds }: TeamMemberRead) =>
-    isManager || departmentIds.some((id) => member.departmentIds.includes(id));
+  const canOpenTimesheet = useCanOpenTimesheet();
   return (
     <QueryView query={useMembers()}>
       {(members) => (
         <OptionList
           options={members
-            .filter(isSupervised)
+            .filter(canOpenTimesheet)
             .map(({ id, displayName }) => ({ value: id, label: displayName }))}
           value={null}
           onChange={onSelect}

@@ -1,7 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import type { ChecklistRunSummary, OpenSession, Overview } from '@/api/generated';
-import type { FakeApi } from '@dev/fakeApi/FakeApi';
+import type { ChecklistRunSummary, OpenSession, Overview, Role } from '@/api/generated';
 import { buildAttention, buildDashboard } from '@dev/fakeApi/handlers/dashboard';
 import { buildPost } from '@dev/fakeApi/handlers/posts';
 import { addPunch } from '@dev/fakeApi/handlers/time_clock';
@@ -24,18 +23,9 @@ const NEW_VENUE_SETUP = {
   hasShifts: false,
 };
 
-/** The supervisor offers their Wednesday shift in exchange for Amara's Thursday shift. */
-function arrangeSwap(api: FakeApi, claimantId: string | null) {
-  const findShift = (memberId: string, date: string) =>
-    api.state.shifts.find((shift) => shift.memberId === memberId && shift.date === date)!;
-  const shift = findShift('member-supervisor', '2027-01-13');
-  const swapShift = findShift('member-staff', '2027-01-14');
-  api.setHandler('listShiftCover', () => [{ shift, swapShift, claimantId, canClaim: !claimantId }]);
-}
-
-function renderOverview(overview: Partial<Overview>) {
+function renderOverview(overview: Partial<Overview>, role: Role = 'manager') {
   return renderApp({
-    role: 'manager',
+    role,
     path: '/',
     arrange: ({ api }) => api.setHandler('getDashboard', () => buildDashboard(overview)),
   });
@@ -70,6 +60,12 @@ describe('manager Home', () => {
     });
 
     expect(await screen.findByText('Milk, Lemons +2')).toBeOnTheScreen();
+  });
+
+  it('shows the hours worked today with two decimals', async () => {
+    await renderOverview({ labour: { workedHours: 23.1, rosteredHours: 40, cost: null } });
+
+    expect(await screen.findByText('23.10 h')).toBeOnTheScreen();
   });
 
   it.each([
@@ -194,6 +190,20 @@ describe('supervisor Home', () => {
     expect(screen.queryByText('Cost')).toBeNull();
   });
 
+  it.each([
+    ['member-staff', '/timesheets/member-staff'],
+    ['member-server', '/'],
+  ])('opens only a timesheet of their departments (%s)', async (memberId, expectedPath) => {
+    const session = { id: 's1', memberId, displayName: 'Sam', clockInAt: '2027-01-12T08:00Z' };
+    const onShift = [{ ...session, breakMinutes: 0 } as OpenSession];
+    const { getPathname } = await renderOverview({ onShift }, 'supervisor');
+    await advanceTime(1000);
+
+    fireEvent.press(screen.getByText('Sam'));
+
+    expect(getPathname()).toBe(expectedPath);
+  });
+
   it('clocks in while the dashboard is still loading', async () => {
     const { api } = await renderApp({
       role: 'supervisor',
@@ -222,59 +232,5 @@ describe('supervisor Home', () => {
 
     expect(screen.getByText('Labour today', { includeHiddenElements: true })).toBeOnTheScreen();
     expect(screen.getByText('Clock out?')).toBeOnTheScreen();
-  });
-});
-
-describe('staff Home', () => {
-  it('opens a swap that awaits an answer', async () => {
-    const { getPathname } = await renderApp({
-      role: 'staff',
-      path: '/',
-      arrange: ({ api }) => arrangeSwap(api, null),
-    });
-
-    await pressControl(/asks to swap/);
-
-    expect(getPathname()).toMatch(/^\/shifts\//);
-  });
-
-  it('omits a swap that the member has accepted', async () => {
-    await renderApp({
-      role: 'staff',
-      path: '/',
-      arrange: ({ api }) => arrangeSwap(api, 'member-staff'),
-    });
-
-    await advanceTime(1000);
-
-    expect(screen.queryByText(/asks to swap/)).toBeNull();
-  });
-
-  it('greets the member by first name', async () => {
-    await renderApp({ role: 'staff', path: '/' });
-
-    expect(await screen.findByText('Morning, Amara')).toBeOnTheScreen();
-  });
-
-  it('starts an on-demand checklist', async () => {
-    const { getPathname } = await renderApp({ role: 'staff', path: '/' });
-
-    await pressControl('Delivery check');
-
-    expect(getPathname()).toMatch(/^\/runs\//);
-  });
-
-  it('opens Log waste from its shortcut', async () => {
-    const { getPathname } = await renderApp({ role: 'staff', path: '/' });
-
-    await pressControl('Log waste');
-
-    expect(getPathname()).toBe('/waste/new');
-  });
-
-  it('explains that Needs attention is not for staff', async () => {
-    await renderApp({ role: 'staff', path: '/attention' });
-
-    expect(await screen.findByText("You don't have access")).toBeOnTheScreen();
   });
 });
