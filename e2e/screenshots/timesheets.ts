@@ -7,6 +7,12 @@ const LAST_WEEK_PATH = '/timesheets?date=2027-01-04';
 defineScenes('timesheets', [
   { name: 'this-week', role: 'manager', path: '/timesheets' },
   { name: 'last-week', role: 'manager', path: LAST_WEEK_PATH },
+  {
+    name: 'go-to-date',
+    role: 'manager',
+    path: LAST_WEEK_PATH,
+    prepare: pressButtons(/^Last week/),
+  },
   { name: 'approve', role: 'manager', path: LAST_WEEK_PATH, prepare: pressButtons(/^Approve/) },
   {
     name: 'member-week',
@@ -38,7 +44,7 @@ defineScenes('timesheets', [
       return `/timesheets/${member?.id}?date=2027-01-04`;
     },
     prepare: async (page) => {
-      await page.getByText('History of changes').scrollIntoViewIfNeeded();
+      await page.getByText('History of changes').evaluate((element) => element.scrollIntoView());
     },
   },
   { name: 'empty', role: 'owner', path: '/timesheets', state: 'empty' },

@@ -5,6 +5,9 @@ import type { ColorName } from '@/theme/tokens';
 import { Card } from './Card';
 import { Text } from './Text';
 
+/** The most characters that fit a half-width tile in the figure size, as in "1,010.25 h". */
+const MAX_FIGURE_LENGTH = 10;
+
 interface StatTileProps {
   label: string;
   value: string;
@@ -29,7 +32,7 @@ export function StatTile({
         {label}
       </Text>
       <Text
-        variant={value.length > 9 ? 'heading' : 'figure'}
+        variant={value.length > MAX_FIGURE_LENGTH ? 'heading' : 'figure'}
         numberOfLines={1}
         adjustsFontSizeToFit
       >

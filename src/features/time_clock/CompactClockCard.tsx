@@ -22,9 +22,12 @@ export function CompactClockCard() {
   const { session, state, nextShift } = clock;
   if (clock.isLoading) return <ListSkeleton rowCount={2} />;
 
-  const detail = session
-    ? t('compact.since', { time: formatTime(session.clockIn.effectiveAt) })
-    : nextShift && t('compact.nextShift', { time: formatTimeOrDateTime(nextShift.start) });
+  function describeDetail() {
+    if (clock.isPendingSync) return t('states.pendingSync', { ns: 'common' });
+    if (session) return t('compact.since', { time: formatTime(session.clockIn.effectiveAt) });
+    if (!clock.query.data) return t('statusUnknown');
+    return nextShift && t('compact.nextShift', { time: formatTimeOrDateTime(nextShift.start) });
+  }
 
   return (
     <>
@@ -33,7 +36,7 @@ export function CompactClockCard() {
           icon="time-outline"
           iconTone={STATE_TONES[state]}
           title={t(session || clock.query.data ? `compact.${state}` : 'hero.unknownTitle')}
-          subtitle={clock.isPendingSync ? t('states.pendingSync', { ns: 'common' }) : detail}
+          subtitle={describeDetail()}
           trailing={
             session && (
               <Text role="timer" variant="heading" isTabular>

@@ -105,6 +105,15 @@ it('says when the hours start after a declined early clock-in', async () => {
   expect(await screen.findByText(/^Your hours start at 09:04/)).toBeOnTheScreen();
 });
 
+it('says on the compact card that the status could not be loaded', async () => {
+  await renderApp({
+    component: CompactClockCard,
+    arrange: ({ api }) => api.injectFault('getClockStatus', { kind: 'fail' }, Infinity),
+  });
+
+  expect(await screen.findByText(/^Your latest times couldn't be loaded/)).toBeOnTheScreen();
+});
+
 it('offers Clock Out once the repeat guard has expired', async () => {
   await renderApp({ role: 'staff', component: ClockHeroCard });
   await pressControl('Clock In');

@@ -18,9 +18,10 @@ export function WorkSessionRow({ session, onPress }: WorkSessionRowProps) {
   const { t } = useTranslation('timesheets');
   const { formatTime, formatTimeRange, formatCurrency } = useVenueFormat();
   const { clockInAt, clockOutAt, shiftStart, shiftEnd, breakMinutes, hours, cost, flags } = session;
+  // The break affects pay, so it precedes the rostered time, which can wrap past the line limit.
   const details = [
-    shiftStart && shiftEnd && t('rostered', { time: formatTimeRange(shiftStart, shiftEnd) }),
     breakMinutes > 0 && t('break', { duration: formatMinutes(breakMinutes) }),
+    shiftStart && shiftEnd && t('rostered', { time: formatTimeRange(shiftStart, shiftEnd) }),
   ];
   return (
     <ListRow
