@@ -30,9 +30,10 @@ export function RequestRow({ request, isInTimesheet = false }: RequestRowProps) 
         subtitle={request.summary}
         icon={REQUEST_KINDS[request.kind].icon}
         iconTone={request.status === 'pending' ? 'primary' : 'neutral'}
-        trailing={request.canDecide ? undefined : <ReviewBadge status={request.status} />}
         onPress={() => setOpenRequestId(request.id)}
-      />
+      >
+        {!request.canDecide && <ReviewBadge status={request.status} />}
+      </ListRow>
       {openRequestId === request.id && (
         <RequestSheet
           request={request}

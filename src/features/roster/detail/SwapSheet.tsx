@@ -13,7 +13,9 @@ import { FormError } from '@/components/FormFields';
 import { QueryView } from '@/components/QueryView';
 import { RowGroup } from '@/components/RowGroup';
 import { useMembers } from '@/features/team/useMembers';
+import { formatDate, formatTimeRange } from '@/lib/dateFormat';
 import { getWeekRange } from '@/lib/dates';
+import { joinDetails } from '@/lib/joinDetails';
 import { useNow } from '@/lib/useNow';
 import { useActiveVenue } from '@/store/activeVenue';
 
@@ -69,8 +71,11 @@ export function SwapSheet({ shift, onClose }: { shift: ShiftRead; onClose: () =>
           <CheckRow
             key={candidate.id}
             role="radio"
-            title={formatShiftTime(candidate, timezone)}
-            subtitle={candidate.roleLabel}
+            title={formatDate(candidate.date)}
+            subtitle={joinDetails(
+              formatTimeRange(candidate.start, candidate.end, timezone),
+              candidate.roleLabel,
+            )}
             isChecked={candidate.id === swapShiftId}
             onPress={() => setSwapShiftId(candidate.id)}
           />
