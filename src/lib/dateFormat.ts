@@ -107,18 +107,26 @@ export function formatTime(instant: Instant, timezone: string, locale = getLocal
   return formatLocalTime(toLocalTime(instant, timezone), locale);
 }
 
-/** Returns "09:00 – 17:00". A line can break in it only if it is long, and only after the dash. */
+/** A line can break in the result only if it is long, and only after the dash. */
+function joinTimes(...formattedTimes: string[]): string {
+  const times = formattedTimes.map((time) => time.replaceAll(' ', '\u00a0'));
+  const breakableRange = times.join(BREAKABLE_SEPARATOR);
+  const isLong = breakableRange.length * PixelRatio.getFontScale() > MAX_UNBROKEN_RANGE_LENGTH;
+  return isLong ? breakableRange : times.join(UNBROKEN_SEPARATOR);
+}
+
+/** Makes the time ranges in `serverText` wrap as those of `formatTimeRange` do. */
+export function rejoinTimeRanges(serverText: string): string {
+  return serverText.replace(/\d\d:\d\d – \d\d:\d\d/g, (range) => joinTimes(...range.split(' – ')));
+}
+
+/** Returns "09:00 – 17:00". */
 export function formatLocalTimeRange(
   startTime: LocalTime,
   endTime: LocalTime,
   locale = getLocale(),
 ): string {
-  const times = [startTime, endTime].map((time) =>
-    formatLocalTime(time, locale).replaceAll(' ', '\u00a0'),
-  );
-  const breakableRange = times.join(BREAKABLE_SEPARATOR);
-  const isLong = breakableRange.length * PixelRatio.getFontScale() > MAX_UNBROKEN_RANGE_LENGTH;
-  return isLong ? breakableRange : times.join(UNBROKEN_SEPARATOR);
+  return joinTimes(formatLocalTime(startTime, locale), formatLocalTime(endTime, locale));
 }
 
 export function formatTimeRange(start: Instant, end: Instant, timezone: string): string {

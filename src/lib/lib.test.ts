@@ -9,6 +9,7 @@ import {
   formatRelativeDay,
   formatTime,
   formatTimer,
+  rejoinTimeRanges,
 } from './dateFormat';
 import { resolveRangePreset } from './dateRanges';
 import { addDays, getMinutesBetween, getWeekStart, toInstant, toLocalDate } from './dates';
@@ -131,6 +132,12 @@ describe('time ranges', () => {
     jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(1);
 
     expect(formatLocalTimeRange('09:00', '17:00', 'en-GB')).toBe('09:00\u00a0–\ufeff\u00a017:00');
+  });
+
+  it('has no line break opportunity in a range that the server wrote', () => {
+    jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(1);
+
+    expect(rejoinTimeRanges('Take 09:00 – 17:00')).toBe('Take 09:00\u00a0–\ufeff\u00a017:00');
   });
 
   it.each([
