@@ -57,6 +57,19 @@ test(
   },
 );
 
+test('a missing waste reason is shown without scrolling on a small phone', async ({
+  venue,
+  openApp,
+}) => {
+  const item = await addChicken(venue, { onHand: 10 });
+  const page = await openApp(venue.owner, `/waste/new?itemId=${item.id}`);
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await page.getByRole('button', { name: 'Save waste' }).click();
+
+  await expect(page.getByText('Choose a reason')).toBeInViewport();
+});
+
 test(
   'a count of 7 against 8 records an adjustment and shows low stock',
   { tag: '@acceptance' },

@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import type { ItemRead, Unit } from '@/api/generated';
 import { Banner } from '@/components/Banner';
@@ -64,7 +65,8 @@ function WasteForm({ items }: { items: ItemRead[] }) {
         ? waste.logWaste({ item, values: { ...values, unit: enteredUnit ?? item.unit, answerId } })
         : setError('itemId', { message: t('form.itemRequired') }),
     (errors) => {
-      // On a small phone the reason's own error is below the visible part of the form.
+      Keyboard.dismiss();
+      // On a small phone, banners can push the reasons below the visible part of the form.
       if (errors.reason && !errors.itemId && !errors.qty) showErrorToast(t('form.reasonMissing'));
     },
   );

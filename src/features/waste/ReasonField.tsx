@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ActionTile } from '@/components/ActionTile';
-import { Field } from '@/components/Field';
+import { Text } from '@/components/Text';
 import { getReasonLabel, WASTE_REASON_ICONS } from '@/features/inventory/movementLabels';
 
 import { WASTE_REASONS, type WasteFormValues, type WasteValues } from './wasteSchema';
@@ -20,7 +20,16 @@ export function ReasonField({
   const { field, fieldState } = useController({ control, name: 'reason' });
 
   return (
-    <Field label={t('form.reason')} error={fieldState.error?.message}>
+    <View className="gap-1.5">
+      {/* The error is beside the label, since a small phone's footer hides what follows the tiles. */}
+      <View className="flex-row flex-wrap gap-x-2">
+        <Text variant="captionStrong">{t('form.reason')}</Text>
+        {fieldState.error && (
+          <Text role="alert" aria-live="polite" variant="caption" color="danger">
+            {fieldState.error.message}
+          </Text>
+        )}
+      </View>
       <View role="radiogroup" aria-label={t('form.reason')} className="gap-2">
         {REASON_ROWS.map((reasons) => (
           <View key={reasons[0]} className="flex-row gap-2">
@@ -41,6 +50,6 @@ export function ReasonField({
           </View>
         ))}
       </View>
-    </Field>
+    </View>
   );
 }

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import type { Role } from '@/api/generated';
 import { listDates } from '@/lib/dates';
@@ -52,6 +53,15 @@ describe('logging waste', () => {
     await pressControl('Save waste');
 
     expect(screen.getByText('Choose why it was wasted')).toBeOnTheScreen();
+  });
+
+  it('closes the keyboard that would cover an error', async () => {
+    await renderApp({ role: 'staff', path: `/waste/new?itemId=${LEMONS_ID}` });
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await pressControl('Save waste');
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
 
   it('lowers the stock at once while offline', async () => {
