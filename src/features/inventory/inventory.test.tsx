@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 
+import type { ItemRead } from '@/api/generated';
 import type { FakeApi } from '@dev/fakeApi/FakeApi';
 import { buildItem, CHICKEN_ID, LEMONS_ID } from '@dev/fakeApi/items';
 import { VENUE_ID } from '@dev/fakeApi/state';
@@ -22,8 +23,8 @@ async function reloadCountDrafts() {
   });
 }
 
-async function changeChickenToGrams(api: FakeApi) {
-  getRecord(api.state.items, CHICKEN_ID).unit = 'g';
+async function changeChicken(api: FakeApi, changes: Partial<ItemRead>) {
+  Object.assign(getRecord(api.state.items, CHICKEN_ID), changes);
   api.publishEvent('inventory');
   await advanceTime(5000);
 }
@@ -147,10 +148,19 @@ describe('a delivery', () => {
     ]);
   });
 
+  it('keeps the line of an item that was archived meanwhile', async () => {
+    const { api } = await renderApp({ path: `/deliveries/new?itemId=${CHICKEN_ID}` });
+    await enterText('Quantity of Chicken breast', '5');
+
+    await changeChicken(api, { archived: true });
+
+    expect(screen.getByDisplayValue('5')).toBeOnTheScreen();
+  });
+
   it('is refused when a unit changed after the quantity was typed', async () => {
     const { api } = await renderApp({ path: `/deliveries/new?itemId=${CHICKEN_ID}` });
     await enterText('Quantity of Chicken breast', '5');
-    await changeChickenToGrams(api);
+    await changeChicken(api, { unit: 'g' });
 
     await pressControl('Save delivery');
 
@@ -160,7 +170,7 @@ describe('a delivery', () => {
   it('sends a retyped quantity in the changed unit', async () => {
     const { api } = await renderApp({ path: `/deliveries/new?itemId=${CHICKEN_ID}` });
     await enterText('Quantity of Chicken breast', '5');
-    await changeChickenToGrams(api);
+    await changeChicken(api, { unit: 'g' });
 
     await enterText('Quantity of Chicken breast', '5000');
     await pressControl('Save delivery');
@@ -202,7 +212,7 @@ describe('a count', () => {
   it('asks again for a line that was typed before its unit changed', async () => {
     const { api } = await renderApp({ role: 'supervisor', path: COUNT_PATH });
     await enterText('Chicken breast', '7');
-    await changeChickenToGrams(api);
+    await changeChicken(api, { unit: 'g' });
 
     await pressControl('Finish count');
 

@@ -32,6 +32,8 @@ function DeliveryForm({ items }: { items: ItemRead[] }) {
   const { t } = useTranslation('inventory');
   const { formatCurrency } = useVenueFormat();
   const { itemId } = useLocalSearchParams<{ itemId?: string }>();
+  // A line keeps its card if a manager archives the item while the form is open.
+  const [initialItems] = useState(items);
   const [defaultValues] = useState(() => ({
     note: '',
     lines: items.filter(({ id }) => id === itemId).map(createDeliveryLine),
@@ -49,7 +51,8 @@ function DeliveryForm({ items }: { items: ItemRead[] }) {
     onSuccess: () => leaveScreen(),
   });
 
-  const findItem = (line?: { itemId: string }) => items.find(({ id }) => id === line?.itemId);
+  const knownItems = [...items, ...initialItems];
+  const findItem = (line?: { itemId: string }) => knownItems.find(({ id }) => id === line?.itemId);
   const remainingItems = items.filter(({ id }) => fields.every((line) => line.itemId !== id));
   const totalCost = lines.reduce((total, line) => {
     const costPerUnit = parseDecimal(line.costPerUnit) ?? findItem(line)?.costPerUnit ?? 0;
