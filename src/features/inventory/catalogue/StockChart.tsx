@@ -5,13 +5,15 @@ import Svg, { Line, Path } from 'react-native-svg';
 import type { ItemDetail } from '@/api/generated';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
+import { useIsCompactHeight } from '@/components/useIsCompactHeight';
 import { createScale } from '@/lib/chartScale';
 import { formatDate } from '@/lib/dateFormat';
 import { useColorTokens } from '@/theme/useColorTokens';
 
 import { formatStock } from '../units';
 
-const HEIGHT = 104;
+const REGULAR_HEIGHT = 104;
+const COMPACT_HEIGHT = 72;
 const PADDING = 4;
 const LEGEND_WIDTH = 20;
 
@@ -19,12 +21,13 @@ const LEGEND_WIDTH = 20;
 export function StockChart({ item }: { item: ItemDetail }) {
   const { t } = useTranslation(['inventory', 'common']);
   const colors = useColorTokens();
+  const height = useIsCompactHeight() ? COMPACT_HEIGHT : REGULAR_HEIGHT;
   const { stockLevels, par, unit } = item;
   const quantities = stockLevels.map(({ onHand }) => onHand);
   const [minQty, maxQty] = [Math.min(...quantities), Math.max(...quantities)];
   const bottomQty = Math.min(0, minQty);
   const topQty = Math.max(maxQty, par) || 1;
-  const getY = createScale([bottomQty, topQty], [HEIGHT - PADDING, PADDING]);
+  const getY = createScale([bottomQty, topQty], [height - PADDING, PADDING]);
   const steps = quantities.map((qty, index) => `V${getY(qty)} H${index + 1}`).join(' ');
   const [min, max] = [formatStock(minQty, unit), formatStock(maxQty, unit)];
   const range = min === max ? min : t('detail.chartRange', { min, max });
@@ -41,8 +44,8 @@ export function StockChart({ item }: { item: ItemDetail }) {
       <View accessible role="img" aria-label={range}>
         <Svg
           width="100%"
-          height={HEIGHT}
-          viewBox={`0 0 ${quantities.length} ${HEIGHT}`}
+          height={height}
+          viewBox={`0 0 ${quantities.length} ${height}`}
           preserveAspectRatio="none"
         >
           <Path d={`M0 ${getY(0)} ${steps} V${getY(0)} Z`} fill={colors.primarySoft} />
