@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import type { CountCreate, CountLineCreate, ItemRead, MovementCreate } from '@/api/generated';
+import type { CountCreate, ItemRead, MovementCreate } from '@/api/generated';
 import { listItemsOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { queryClient } from '@/api/queryClient';
 import { usePendingWrites } from '@/offline/usePendingWrites';
@@ -12,20 +12,12 @@ export function prefetchItems(): Promise<void> {
   return queryClient.prefetchQuery(listItemsOptions());
 }
 
-/** False for an entry in a previous unit of `item`, which the server will refuse. */
-function isEntryForItem(
-  { itemId, unit }: MovementCreate | CountLineCreate,
-  item: ItemRead,
-): boolean {
-  return itemId === item.id && (unit ?? item.unit) === item.unit;
-}
-
 function applyWrite(item: ItemRead, write: MovementCreate | CountCreate): ItemRead {
   if ('lines' in write) {
-    const counted = write.lines.find((line) => isEntryForItem(line, item))?.counted;
+    const counted = write.lines.find(({ itemId }) => itemId === item.id)?.counted;
     return typeof counted === 'number' ? setOnHand(item, counted) : item;
   }
-  if (!isEntryForItem(write, item)) return item;
+  if (write.itemId !== item.id) return item;
   if (write.kind !== 'waste') return setOnHand(item, item.onHand + write.qty);
   const needsApproval = exceedsStock(item, write.qty) && !write.isConfirmed;
   return needsApproval ? item : setOnHand(item, item.onHand - write.qty);
