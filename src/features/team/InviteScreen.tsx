@@ -86,6 +86,7 @@ function InviteTabs() {
         <OpenInviteList />
       ) : (
         <FormProvider {...form}>
+          <AddMemberRow />
           <RoleField />
           <DepartmentsField />
           <Stepper
@@ -95,7 +96,6 @@ function InviteTabs() {
             error={count.fieldState.error?.message}
             onChangeText={count.field.onChange}
           />
-          <AddMemberRow />
         </FormProvider>
       )}
       {creation.data && <InviteCodesSheet invites={creation.data} onClose={creation.reset} />}

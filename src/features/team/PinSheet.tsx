@@ -1,10 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { type TeamMemberRead, updateMember, updateOwnPin } from '@/api/generated';
 import { useApiMutation } from '@/api/useApiMutation';
 import { Button } from '@/components/Button';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { FormSheet } from '@/components/FormSheet';
 import { showSuccessToast } from '@/components/toast';
 import { useActiveVenue } from '@/store/activeVenue';
@@ -15,6 +17,7 @@ import { pinChangeSchema } from './schemas';
 export function PinSheet({ member, onClose }: { member: TeamMemberRead; onClose: () => void }) {
   const { t } = useTranslation('team');
   const isOwnPin = useActiveVenue().member.id === member.id;
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const form = useForm({ resolver: zodResolver(pinChangeSchema), defaultValues: { pin: '' } });
   const update = useApiMutation({
     async mutationFn(body: { pin: string | null }) {
@@ -27,6 +30,11 @@ export function PinSheet({ member, onClose }: { member: TeamMemberRead; onClose:
       onClose();
     },
   });
+
+  function removePin() {
+    setIsConfirmingRemoval(false);
+    update.mutate({ pin: null });
+  }
 
   return (
     <FormSheet
@@ -48,9 +56,18 @@ export function PinSheet({ member, onClose }: { member: TeamMemberRead; onClose:
           variant="text"
           size="small"
           isDisabled={update.isPending}
-          onPress={() => update.mutate({ pin: null })}
+          onPress={() => setIsConfirmingRemoval(true)}
         />
       )}
+      <ConfirmDialog
+        isVisible={isConfirmingRemoval}
+        title={t('pin.removeTitle')}
+        message={t('pin.removeMessage')}
+        confirmLabel={t('pin.remove')}
+        isDestructive
+        onConfirm={removePin}
+        onCancel={() => setIsConfirmingRemoval(false)}
+      />
     </FormSheet>
   );
 }

@@ -90,6 +90,17 @@ describe('member profile', () => {
     expect(screen.getByText('£14.00 an hour')).toBeOnTheScreen();
   });
 
+  it('removes a PIN only after confirmation', async () => {
+    const { api } = await renderApp({ path: STAFF_PROFILE_PATH });
+    await pressControl(/Kiosk PIN/);
+    await pressControl('Remove PIN');
+    expect(api.getRequests('updateMember')).toEqual([]);
+
+    await pressControl('Remove PIN');
+
+    expect(api.getRequests('updateMember')[0]?.body).toEqual({ pin: null });
+  });
+
   it('offers reactivation after a deactivation', async () => {
     await renderApp({ path: STAFF_PROFILE_PATH });
     await pressControl(/Deactivate/);
