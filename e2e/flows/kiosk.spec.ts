@@ -65,6 +65,31 @@ test('a member without an email address clocks in and logs waste', async ({ venu
   expect((await listKiosks({ client })).data).toEqual([]);
 });
 
+test('a member without an email address asks to correct a missing clock-out', async ({
+  venue,
+  openApp,
+  setTime,
+}) => {
+  const { client } = venue.owner;
+  await createMember({ client, body: { displayName: 'Pat Porter', pin: '1234' } });
+  const page = await openApp(await venue.addMember('manager'), '/settings/kiosks');
+  await startKiosk(page);
+  await clockIn(page, 'Pat Porter');
+  await page.getByRole('button', { name: 'Pat Porter, On shift' }).waitFor();
+  await setTime('2027-01-13T09:00:00Z');
+
+  await page.getByRole('button', { name: 'Pat Porter' }).click();
+  await enterPin(page, '1234');
+  await pressButton(page, 'Add time');
+  await page.getByLabel('Clock out', { exact: true }).fill('17:00');
+  await page.getByLabel('Reason').fill('Forgot to clock out');
+  await pressButton(page, 'Send request');
+
+  await expect
+    .poll(async () => (await listPendingRequests({ client })).data)
+    .toMatchObject([{ kind: 'punch_correction', memberName: 'Pat Porter' }]);
+});
+
 test("a manager's PIN approves an early clock-in", async ({ venue, openApp }) => {
   const { client } = venue.owner;
   const staff = await venue.addMember('staff', { pin: '1234' });

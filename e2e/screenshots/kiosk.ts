@@ -18,6 +18,13 @@ function prepareKiosk(prepare: (page: Page) => Promise<unknown>) {
   };
 }
 
+function pressUnderPin(buttonName: string) {
+  return prepareKiosk(async (page) => {
+    await enterAmarasPin(page, '1234');
+    await pressButton(page, buttonName);
+  });
+}
+
 defineScenes('kiosk', [
   { name: 'settings', ...SETTINGS },
   { name: 'settings-empty', ...SETTINGS, state: 'empty' },
@@ -31,45 +38,19 @@ defineScenes('kiosk', [
   { name: 'wrong-pin', ...SETTINGS, prepare: prepareKiosk((page) => enterAmarasPin(page, '0000')) },
   { name: 'actions', ...SETTINGS, prepare: prepareKiosk((page) => enterAmarasPin(page, '1234')) },
   {
-    name: 'clock-out',
+    name: 'shortcuts',
     ...SETTINGS,
     prepare: prepareKiosk(async (page) => {
       await enterAmarasPin(page, '1234');
-      await pressButton(page, 'Clock Out');
+      await page.getByRole('button', { name: 'Got it' }).waitFor();
+      await page.getByRole('button', { name: 'Requests' }).scrollIntoViewIfNeeded();
     }),
   },
-  {
-    name: 'checklists',
-    ...SETTINGS,
-    prepare: prepareKiosk(async (page) => {
-      await enterAmarasPin(page, '1234');
-      await pressButton(page, 'Checklists');
-    }),
-  },
-  {
-    name: 'shifts',
-    ...SETTINGS,
-    prepare: prepareKiosk(async (page) => {
-      await enterAmarasPin(page, '1234');
-      await pressButton(page, 'My shifts');
-    }),
-  },
-  {
-    name: 'hours',
-    ...SETTINGS,
-    prepare: prepareKiosk(async (page) => {
-      await enterAmarasPin(page, '1234');
-      await pressButton(page, 'My hours');
-    }),
-  },
-  {
-    name: 'time-off',
-    ...SETTINGS,
-    prepare: prepareKiosk(async (page) => {
-      await enterAmarasPin(page, '1234');
-      await pressButton(page, 'Time off');
-    }),
-  },
+  { name: 'clock-out', ...SETTINGS, prepare: pressUnderPin('Clock Out') },
+  { name: 'checklists', ...SETTINGS, prepare: pressUnderPin('Checklists') },
+  { name: 'shifts', ...SETTINGS, prepare: pressUnderPin('My shifts') },
+  { name: 'hours', ...SETTINGS, prepare: pressUnderPin('My hours') },
+  { name: 'time-off', ...SETTINGS, prepare: pressUnderPin('Time off') },
   {
     name: 'offline-punch',
     ...SETTINGS,
