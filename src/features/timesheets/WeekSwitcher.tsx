@@ -28,7 +28,8 @@ export function WeekSwitcher({ week, onChange }: WeekSwitcherProps) {
   });
 
   function describeWeek() {
-    const dates = formatDateRange(week);
+    // No-break spaces keep each date whole, so a long label wraps only after the dash.
+    const dates = formatDateRange(week).replace(/([^–]) /g, '$1\u00a0');
     if (week.startDate === currentWeekStart) return t('week.current', { dates });
     if (week.startDate === addDays(currentWeekStart, -7)) return t('week.last', { dates });
     const year = week.startDate.slice(0, 4);
