@@ -11,7 +11,7 @@ export interface ModuleLink {
   maximumRole?: Role;
 }
 
-const MODULES: ModuleLink[] = [
+const MODULE_LINKS: ModuleLink[] = [
   { name: 'timesheets', icon: 'receipt-outline', path: '/timesheets', minimumRole: 'supervisor' },
   { name: 'myHours', icon: 'time-outline', path: '/my-hours' },
   { name: 'team', icon: 'people-outline', path: '/team' },
@@ -25,7 +25,7 @@ const MODULES: ModuleLink[] = [
 ];
 
 export function listModules(role: Role): ModuleLink[] {
-  return MODULES.filter(
+  return MODULE_LINKS.filter(
     ({ minimumRole = 'staff', maximumRole = 'owner' }) =>
       isRoleAtLeast(role, minimumRole) && isRoleAtLeast(maximumRole, role),
   );

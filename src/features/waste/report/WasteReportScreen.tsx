@@ -21,7 +21,13 @@ import { useVenueFormat } from '@/store/useVenueFormat';
 import { Breakdowns } from './Breakdowns';
 import { TotalCard } from './TotalCard';
 
-const PRESETS: RangePresetName[] = ['today', 'last7Days', 'thisWeek', 'lastWeek', 'last30Days'];
+const RANGE_PRESETS: RangePresetName[] = [
+  'today',
+  'last7Days',
+  'thisWeek',
+  'lastWeek',
+  'last30Days',
+];
 
 const SKELETON = (
   <>
@@ -34,7 +40,7 @@ function Report() {
   const { t } = useTranslation('waste');
   const { today, weekStartDay } = useVenueFormat();
   const params = useLocalSearchParams<{ range?: string }>();
-  const initialPreset = PRESETS.find((preset) => preset === params.range) ?? 'last7Days';
+  const initialPreset = RANGE_PRESETS.find((preset) => preset === params.range) ?? 'last7Days';
   const [range, setRange] = useState(() => resolveRangePreset(initialPreset, today, weekStartDay));
   const query = useQuery(getWasteReportOptions({ query: range }));
   const shareExport = useShareExport();
@@ -59,7 +65,7 @@ function Report() {
       }
     >
       <DateRangeChips
-        presets={PRESETS}
+        presets={RANGE_PRESETS}
         today={today}
         weekStartDay={weekStartDay}
         value={range}
