@@ -16,7 +16,6 @@ interface CardProps {
   className?: string;
   /** Replaces the default padding and gap. */
   contentClassName?: string;
-  testID?: string;
 }
 
 export function Card({

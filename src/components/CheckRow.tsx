@@ -10,7 +10,6 @@ interface CheckRowProps {
   isChecked: boolean;
   onPress: () => void;
   role?: 'checkbox' | 'radio';
-  isDisabled?: boolean;
 }
 
 export function CheckRow({

@@ -30,7 +30,6 @@ export interface ListRowProps {
   hasChevron?: boolean;
   onPress?: () => void;
   accessibilityLabel?: string;
-  testID?: string;
 }
 
 /** `children` are drawn under the subtitle. */
@@ -38,7 +37,7 @@ export function ListRow(props: PropsWithChildren<ListRowProps>) {
   const { title, subtitle, icon, value, valueCaption, trailing, actions, onPress } = props;
   const hasChevron = props.hasChevron ?? Boolean(onPress && !trailing && !actions && !value);
   return (
-    <View className="flex-row items-center" testID={props.testID}>
+    <View className="flex-row items-center">
       <Touchable
         onPress={onPress}
         aria-label={props.accessibilityLabel}

@@ -14,7 +14,6 @@ interface StatTileProps {
   caption?: string;
   captionColor?: ColorName;
   onPress?: () => void;
-  testID?: string;
 }
 
 /** Fills its share of a `flex-row gap-3` view. `children` follow the value, such as a ProgressBar. */

@@ -8,10 +8,9 @@ import { ListRow, type ListRowProps } from './ListRow';
 interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
   value: boolean;
   onChange: (value: boolean) => void;
-  isDisabled?: boolean;
 }
 
-export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRowProps) {
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
   const colors = useColorTokens();
   return (
     <ListRow
@@ -21,7 +20,6 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
           <Switch
             aria-label={rowProps.title}
             value={value}
-            disabled={isDisabled}
             onValueChange={onChange}
             trackColor={{ false: colors.inputBorder, true: colors.primaryMuted }}
             thumbColor={value ? colors.primary : colors.onBrand}

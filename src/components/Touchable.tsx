@@ -16,7 +16,6 @@ interface TouchableProps extends AccessibilityProps {
    * shape's width, as with `items-center`: Yoga then grows it to the column's available height.
    */
   isContentSized?: boolean;
-  testID?: string;
 }
 
 const styles = StyleSheet.create({ ripple: { flexGrow: 1 } });
@@ -35,10 +34,7 @@ export function Touchable({
     <View className={clsx(!isContentSized && 'grow', contentClassName)}>{children}</View>
   );
   return (
-    <View
-      className={clsx('overflow-hidden', className)}
-      testID={onPress ? undefined : pressableProps.testID}
-    >
+    <View className={clsx('overflow-hidden', className)}>
       {onPress ? (
         <TouchableRipple
           role="button"
