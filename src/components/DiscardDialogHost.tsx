@@ -1,12 +1,9 @@
-import { useEffect } from 'react';
-
 import { DiscardDialog } from './DiscardDialog';
 import { settleDiscardRequest, useDiscardRequest } from './unsavedInput';
 
 /** Presents `confirmDiscard`. It is outside the screens, because the dirty one may be covered. */
 export function DiscardDialogHost() {
   const isVisible = useDiscardRequest(({ resolve }) => resolve !== undefined);
-  useEffect(() => () => settleDiscardRequest(false), []);
   return (
     <DiscardDialog
       isVisible={isVisible}

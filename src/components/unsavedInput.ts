@@ -14,7 +14,11 @@ export function useUnsavedInput(isDirty: boolean, onDiscard: () => void): void {
     if (!isDirty) return undefined;
     const handler = () => handleDiscard();
     discardHandlers.add(handler);
-    return () => void discardHandlers.delete(handler);
+    return () => {
+      discardHandlers.delete(handler);
+      // A sign-out or a kiosk's idle timeout can remove the last form while the dialog is open.
+      if (discardHandlers.size === 0) settleDiscardRequest(false);
+    };
   }, [isDirty]);
 }
 
@@ -27,7 +31,7 @@ export function settleDiscardRequest(isConfirmed: boolean): void {
 
 /**
  * Resolves to true when no input is unsaved, or the user agrees to discard it. Await it before a
- * navigation that starts outside the screens. A later call resolves an unanswered one to false.
+ * push, a link or a change of venue. A later call resolves an unanswered one to false.
  */
 export async function confirmDiscard(): Promise<boolean> {
   settleDiscardRequest(false);

@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 
 import { Screen } from '@/components/Screen';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
+import { signOut } from '@/store/session';
 import { pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
@@ -41,6 +42,14 @@ it('opens a link to a tab after one confirmation', async () => {
   await pressControl('Discard');
 
   expect(getPathname()).toBe('/more');
+});
+
+it('closes the question when the end of the session removes the form', async () => {
+  await openLinkOverForm(MAGIC_LINK);
+
+  await act(async () => signOut());
+
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
 });
 
 it('guards the form again when the user returns to it from the link', async () => {
