@@ -3,9 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
+import { confirmDiscard } from '@/components/unsavedInput';
 import { getZoneCity } from '@/features/venues/localeOptions';
 import { VENUE_TYPE_ICONS } from '@/features/venues/venueSchema';
 import { useActiveVenue, useHasRole } from '@/store/activeVenue';
+
+/** A push can open Settings above an edited form, which a change of venue unmounts. */
+async function openVenuePicker(): Promise<void> {
+  if (await confirmDiscard()) router.push('/venues');
+}
 
 export function VenueRows() {
   const { t } = useTranslation('settings');
@@ -43,7 +49,7 @@ export function VenueRows() {
         icon="business-outline"
         title={t('rows.venues')}
         subtitle={t('rows.venuesDescription')}
-        onPress={() => router.push('/venues')}
+        onPress={openVenuePicker}
       />
     </RowGroup>
   );

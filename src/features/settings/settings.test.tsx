@@ -163,6 +163,16 @@ describe('several venues', () => {
     expect(getPathname()).toBe('/');
   });
 
+  it('asks before a switch while a covered form has unsaved input', async () => {
+    await renderApp({ path: '/items/new' });
+    await enterText('Name', 'Lemons');
+    act(() => router.push('/settings'));
+
+    await pressControl(/Switch venue/);
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('explains the loss of the active venue', async () => {
     const { api } = await renderSettings('staff');
     api.setHandler('listMemberships', () => []);
