@@ -54,11 +54,10 @@ async def apply_cached_range(
     if number is None or answer.out_of_range == bool(answer.note):
         return
     versions = await list_earlier_versions(context, run, answer.item_id)
-    exceeded_versions = [version for version in versions if version.is_out_of_range(number)]
     if answer.out_of_range:
-        if exceeded_versions == versions:
+        if all(version.is_out_of_range(number) for version in versions):
             raise NoteRequiredError
         answer.note = NARROWED_RANGE_NOTE
-    elif exceeded_versions:
+    elif exceeded_versions := [version for version in versions if version.is_out_of_range(number)]:
         answer.out_of_range = True
         answer.note += f" (The allowed range was {describe_range(exceeded_versions[0])}.)"

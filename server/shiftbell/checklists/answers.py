@@ -7,7 +7,6 @@ from uuid import UUID
 from sqlalchemy import select
 
 from shiftbell.checklists.answer_values import apply_cached_range, build_value_columns
-from shiftbell.checklists.assignment import require_write_access
 from shiftbell.checklists.earlier_items import load_earlier_lists, restore_item
 from shiftbell.checklists.errors import RunIncompleteError, RunSubmittedError
 from shiftbell.checklists.items import (
@@ -19,8 +18,8 @@ from shiftbell.checklists.items import (
 )
 from shiftbell.checklists.models import ChecklistAnswer, ChecklistRun, ChecklistSubmission
 from shiftbell.checklists.notifications import notify_out_of_range
-from shiftbell.checklists.run_schemas import ChecklistAnswerCreate, ChecklistRunWrite
-from shiftbell.checklists.runs import pin_sop_version
+from shiftbell.checklists.run_schemas import ChecklistAnswerCreate
+from shiftbell.checklists.runs import pin_sop_version, require_assignment
 from shiftbell.core.events import Topic
 from shiftbell.core.queued_writes import QueuedWrite
 from shiftbell.photos.service import attach_photos
@@ -34,7 +33,7 @@ async def record_answer(
     answers = await list_answers(context, run)
     if any(answer.id == body.id for answer in answers):
         return run
-    await require_write_access(context, run, body)
+    require_assignment(context, run.department_id)
     entry_columns = build_entry_columns(context, run, body, answers)
     require_unsubmitted(run, entry_columns["effective_at"])
     item = find_item(run.items, body.item_id) or await restore_item(context, run, body.item_id)
@@ -62,13 +61,13 @@ async def record_answer(
     return run
 
 
-async def submit_run(context: VenueContext, run_id: UUID, body: ChecklistRunWrite) -> ChecklistRun:
+async def submit_run(context: VenueContext, run_id: UUID, body: QueuedWrite) -> ChecklistRun:
     """Complete the run. Of two submissions the earlier one counts, whichever arrives first."""
     run = await context.get_record(ChecklistRun, run_id, lock=True)
     stored_submission = await context.session.get(ChecklistSubmission, body.id)
     if stored_submission and stored_submission.run_id == run.id:
         return run
-    await require_write_access(context, run, body)
+    require_assignment(context, run.department_id)
     answers = await list_answers(context, run)
     submission = ChecklistSubmission(**build_entry_columns(context, run, body, answers))
     require_unsubmitted(run, submission.effective_at)

@@ -1,12 +1,13 @@
-"""The item lists that edits of a template replaced, each with the department that it had.
+"""The item lists that edits of a template replaced, each with its department, name and SOP.
 
 An offline device goes on showing such a list, and the answers given to it must not be lost.
 """
 
 from datetime import datetime, time, timedelta
+from typing import Any
 from uuid import UUID, uuid4
 
-from shiftbell.checklists.errors import UnknownItemError
+from shiftbell.checklists.errors import NotAssignedError, UnknownItemError
 from shiftbell.checklists.items import ChecklistItem, parse_items, serialize_items
 from shiftbell.checklists.models import ChecklistRun, ChecklistTemplate
 from shiftbell.checklists.template_schemas import ChecklistTemplateWrite
@@ -20,8 +21,10 @@ RETENTION = timedelta(days=30)
 class EarlierItemList(ApiModel):
     replaced_at: datetime
     items: list[ChecklistItem]
-    # None in a list that 0.2.0 stored.
+    # A list that 0.2.0 stored has none of these.
     department_id: UUID | None = None
+    name: str = ""
+    sop_id: UUID | None = None
 
 
 def parse_earlier_lists(template: ChecklistTemplate, now: datetime) -> list[EarlierItemList]:
@@ -32,11 +35,17 @@ def parse_earlier_lists(template: ChecklistTemplate, now: datetime) -> list[Earl
 def keep_earlier_list(
     template: ChecklistTemplate, body: ChecklistTemplateWrite, now: datetime
 ) -> None:
-    """Store the items and the department of `template`, if `body` changes either."""
+    """Store the current list of `template` if `body` changes its items or its department."""
     items = parse_items(template.items)
     if (items, template.department_id) == (body.items, body.department_id):
         return
-    replaced = EarlierItemList(replaced_at=now, items=items, department_id=template.department_id)
+    replaced = EarlierItemList(
+        replaced_at=now,
+        items=items,
+        department_id=template.department_id,
+        name=template.name,
+        sop_id=template.sop_id,
+    )
     template.earlier_item_lists = [
         earlier.model_dump(mode="json")
         for earlier in (replaced, *parse_earlier_lists(template, now))
@@ -53,9 +62,18 @@ def renew_item_ids(template: ChecklistTemplate, items: list[ChecklistItem], now:
                 item.id = uuid4()
 
 
-def get_generation_time(context: VenueContext, run: ChecklistRun) -> datetime:
-    """Return the earliest time at which `run` can have been generated."""
-    return get_instant(run.date - ONE_DAY, time.min, context.venue.zone)
+def get_earlier_run_columns(context: VenueContext, template: ChecklistTemplate) -> dict[str, Any]:
+    """Return the snapshot that the caller's departments last had, or raise NotAssignedError."""
+    for earlier in parse_earlier_lists(template, context.now):
+        if earlier.department_id in context.member.department_ids:
+            return {
+                "department_id": earlier.department_id,
+                "name": earlier.name,
+                "sop_id": earlier.sop_id,
+                "items": serialize_items(earlier.items),
+                "item_count": len(earlier.items),
+            }
+    raise NotAssignedError
 
 
 async def load_earlier_lists(context: VenueContext, run: ChecklistRun) -> list[EarlierItemList]:
@@ -65,7 +83,7 @@ async def load_earlier_lists(context: VenueContext, run: ChecklistRun) -> list[E
     if run.due_time is None:
         # A device builds an on-demand run from a cached template of any age.
         return earlier_lists
-    generation_time = get_generation_time(context, run)
+    generation_time = get_instant(run.date - ONE_DAY, time.min, context.venue.zone)
     return [earlier for earlier in earlier_lists if earlier.replaced_at >= generation_time]
 
 

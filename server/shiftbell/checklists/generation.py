@@ -124,6 +124,11 @@ async def schedule_occurrence(
     context: Context, occurrence: Occurrence, run: ChecklistRun | None
 ) -> None:
     """Update `run` to match `occurrence`. Without `run`, reuse a withdrawn one or create one."""
+    department_id = occurrence.template.department_id
+    if run and run.department_id != department_id and is_run_editable(run, context.now):
+        # A run never changes department: an offline device of the earlier one may still answer it.
+        withdraw_run(run)
+        run = None
     run = run or await find_unscheduled_run(context, occurrence)
     if run is None:
         await insert_runs(context, [occurrence])
@@ -138,11 +143,12 @@ async def schedule_occurrence(
 
 
 async def find_unscheduled_run(context: Context, occurrence: Occurrence) -> ChecklistRun | None:
-    """Return the run that an earlier edit withdrew from the due time of `occurrence`."""
+    """Return the department's run that an edit withdrew from the due time of `occurrence`."""
     return await context.session.scalar(
         select(ChecklistRun)
         .where(
             ChecklistRun.template_id == occurrence.template.id,
+            ChecklistRun.department_id == occurrence.template.department_id,
             ChecklistRun.date == occurrence.date,
             ChecklistRun.due_time.is_(None),
             ChecklistRun.due_at == occurrence.due_at,

@@ -14,7 +14,6 @@ from shiftbell.checklists.run_schemas import (
     ChecklistRunRead,
     ChecklistRunStart,
     ChecklistRunSummary,
-    ChecklistRunWrite,
 )
 from shiftbell.checklists.template_schemas import (
     ChecklistPreset,
@@ -22,6 +21,7 @@ from shiftbell.checklists.template_schemas import (
     ChecklistTemplateWrite,
 )
 from shiftbell.core.pagination import Page
+from shiftbell.core.queued_writes import QueuedWrite
 from shiftbell.core.schemas import DateRangeQuery, LocalDate
 from shiftbell.venues.access import ManagerContext, StaffContext
 
@@ -89,7 +89,7 @@ async def create_checklist_answer(
 
 @router.post("/checklist-runs/{run_id}/submit")
 async def submit_checklist_run(
-    context: StaffContext, run_id: UUID, body: ChecklistRunWrite
+    context: StaffContext, run_id: UUID, body: QueuedWrite
 ) -> ChecklistRunRead:
     return await describe_run(context, await answers.submit_run(context, run_id, body))
 

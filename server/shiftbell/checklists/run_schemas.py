@@ -17,19 +17,13 @@ class ChecklistRunStatus(StrEnum):
     OVERDUE = "overdue"
 
 
-class ChecklistRunWrite(QueuedWrite):
-    """`department_id` is the checklist's department as the device cached it."""
-
-    department_id: UUID | None = None
-
-
-class ChecklistRunStart(ChecklistRunWrite):
+class ChecklistRunStart(QueuedWrite):
     """`id` becomes the id of the run, so that queued answers can refer to it."""
 
     template_id: UUID
 
 
-class ChecklistAnswerCreate(ChecklistRunWrite):
+class ChecklistAnswerCreate(QueuedWrite):
     """A photo item uses `photo_id` and ignores `value`. A null `value` clears any other item."""
 
     item_id: UUID

@@ -6,8 +6,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, func, or_, select
 from sqlalchemy.orm import defer
 
-from shiftbell.checklists.assignment import get_cached_department_id, is_assigned
-from shiftbell.checklists.earlier_items import parse_earlier_lists
+from shiftbell.checklists.earlier_items import get_earlier_run_columns
 from shiftbell.checklists.errors import NotAssignedError, NotOnDemandError, RunWithdrawnError
 from shiftbell.checklists.generation import build_run_columns, generate_runs
 from shiftbell.checklists.models import ChecklistRun, ChecklistTemplate, ScheduleKind
@@ -45,6 +44,15 @@ SUMMARIES_STATEMENT = (
 )
 
 
+def is_assigned(context: VenueContext, department_id: UUID) -> bool:
+    return context.is_supervisor_or_above or department_id in context.member.department_ids
+
+
+def require_assignment(context: VenueContext, department_id: UUID) -> None:
+    if not is_assigned(context, department_id):
+        raise NotAssignedError
+
+
 def build_date_parameters(context: VenueContext, local_date: date) -> dict[str, UUID | date]:
     """Return the parameters of `RUNS_STATEMENT`. Today also has yesterday's unfinished runs."""
     start_date = local_date - ONE_DAY if local_date == context.today else local_date
@@ -76,8 +84,7 @@ async def open_run(context: VenueContext, run_id: UUID) -> ChecklistRun:
     run = await context.get_record(ChecklistRun, run_id, lock=True)
     if run.is_withdrawn:
         raise RunWithdrawnError
-    if not is_assigned(context, run.department_id):
-        raise NotAssignedError
+    require_assignment(context, run.department_id)
     await pin_sop_version(context, run, opened_at=context.now)
     return run
 
@@ -100,10 +107,10 @@ async def start_run(context: VenueContext, body: ChecklistRunStart) -> Checklist
         if existing_run.template_id != template.id:
             raise DuplicateRecordError
         return existing_run
-    department_id = template.department_id
-    if not is_assigned(context, department_id):
-        earlier_lists = parse_earlier_lists(template, context.now)
-        department_id = get_cached_department_id(context, earlier_lists, body)
+    earlier_columns = {}
+    if not is_assigned(context, template.department_id):
+        # The device may have cached `template` before it moved to another department.
+        earlier_columns = get_earlier_run_columns(context, template)
     started_at = body.get_effective_at(context.now)
     is_available = template.active and template.schedule_kind is ScheduleKind.ON_DEMAND
     # An offline device cannot know of a template edit, and its queued answers need this run.
@@ -111,8 +118,7 @@ async def start_run(context: VenueContext, body: ChecklistRunStart) -> Checklist
         raise NotOnDemandError
     local_date = get_local_date(started_at, context.venue.zone)
     occurrence = Occurrence(template, local_date, None, started_at + ON_DEMAND_DURATION)
-    run = ChecklistRun(id=body.id, **build_run_columns(occurrence))
-    run.department_id = department_id
+    run = ChecklistRun(id=body.id, **build_run_columns(occurrence) | earlier_columns)
     context.session.add(run)
     await pin_sop_version(context, run, opened_at=started_at)
     await context.session.flush()

@@ -22,14 +22,13 @@ export function useRunWrites(run: Run, isUnstarted: boolean) {
   const isStartQueuedRef = useRef(false);
   const isSubmittingRef = useRef(false);
   const path = { run_id: run.id };
-  const { departmentId } = run;
 
   function startRun() {
     if (!isUnstarted || isStartQueuedRef.current) return;
     isStartQueuedRef.current = true;
     void submitWrite({
       operation: 'startChecklistRun',
-      body: { id: run.id, templateId: run.templateId, departmentId },
+      body: { id: run.id, templateId: run.templateId },
       topics: ['checklists'],
       title: getRunTitle(run),
       detail: t('run.started'),
@@ -44,7 +43,7 @@ export function useRunWrites(run: Run, isUnstarted: boolean) {
     const outcome = await submitWrite({
       operation: 'createChecklistAnswer',
       path,
-      body: { itemId: item.id, departmentId, ...input },
+      body: { itemId: item.id, ...input },
       topics: ['checklists'],
       title: getRunTitle(run),
       detail: joinDetails(item.label, typeof text === 'string' && text, note),
@@ -61,7 +60,7 @@ export function useRunWrites(run: Run, isUnstarted: boolean) {
       {
         operation: 'submitChecklistRun',
         path,
-        body: { departmentId },
+        body: {},
         topics: ['checklists'],
         title: getRunTitle(run),
         detail: t('run.submitted'),
