@@ -124,8 +124,10 @@ export function createInventoryHandlers(state: FakeState): Handlers<'inventory'>
     },
     createStockCount({ body: { id, area, lines: writtenLines }, member }) {
       if (counts.some((count) => count.id === id)) return getRecord(counts, id);
-      for (const { itemId, unit } of writtenLines) requireCurrentUnit(state, itemId, unit);
-      const lines = writtenLines.flatMap(({ itemId, counted, deviceAt: countedAt }) => {
+      const currentLines = writtenLines.filter(
+        ({ itemId, unit }) => !unit || unit === getRecord(state.items, itemId).unit,
+      );
+      const lines = currentLines.flatMap(({ itemId, counted, deviceAt: countedAt }) => {
         if (typeof counted !== 'number') return [];
         const {
           name: itemName,

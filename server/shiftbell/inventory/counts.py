@@ -1,14 +1,27 @@
 """Recording a stock count."""
 
 from datetime import datetime
+from decimal import Decimal
+from urllib.parse import quote
+from uuid import UUID
 
 from shiftbell.core.events import Topic
 from shiftbell.core.queued_writes import compute_effective_at
 from shiftbell.inventory import ledger
 from shiftbell.inventory.access import require_stock_access
+from shiftbell.inventory.formatting import format_quantity, format_unit
 from shiftbell.inventory.low_stock import watch_stock_levels
-from shiftbell.inventory.models import Item, MovementKind, StockCount, StockCountLine, StockMovement
+from shiftbell.inventory.models import (
+    Item,
+    MovementKind,
+    StockCount,
+    StockCountLine,
+    StockMovement,
+    Unit,
+)
 from shiftbell.inventory.schemas import CountCreate, CountLineCreate
+from shiftbell.notifications.models import NotificationKind
+from shiftbell.notifications.service import notify_members
 from shiftbell.venues.context import VenueContext
 
 
@@ -18,6 +31,7 @@ async def create_count(context: VenueContext, body: CountCreate) -> None:
     if await context.session.get(StockCount, body.id):
         return
     require_stock_access(context)
+    require_recordable_line(body, items)
 
     line_times = [correct_device_time(context, body, line.device_at) for line in body.lines]
     count = StockCount(
@@ -41,6 +55,29 @@ async def create_count(context: VenueContext, body: CountCreate) -> None:
     context.publish_event(Topic.INVENTORY)
 
 
+def require_recordable_line(body: CountCreate, items: dict[UUID, Item]) -> None:
+    """Refuse a count only if the unit has changed for every one of its counted lines."""
+    lines = [line for line in body.lines if line.counted is not None]
+    if all(ledger.has_unit_changed(items[line.item_id], line.unit) for line in lines):
+        ledger.require_current_unit(items[lines[0].item_id], lines[0].unit)
+
+
+async def notify_skipped_line(
+    context: VenueContext, item: Item, counted: Decimal, entered_unit: Unit
+) -> None:
+    """A queued count has no screen left to report to, so its author gets a notification."""
+    await notify_members(
+        context,
+        member_ids=[context.member.id],
+        # A new kind would be unknown to released apps.
+        kind=NotificationKind.REQUEST,
+        title=f"Count {item.name} again",
+        body=f"Not saved: its unit is now {format_unit(item.unit)}.",
+        private_detail=f"You entered {format_quantity(counted, entered_unit)}.",
+        path=f"/stock-counts/new?area={quote(item.area)}",
+    )
+
+
 def correct_device_time(context: VenueContext, body: CountCreate, device_at: datetime) -> datetime:
     return compute_effective_at(device_at=device_at, sent_at=body.sent_at, at=context.now)
 
@@ -54,7 +91,9 @@ async def record_line(
 ) -> None:
     if line.counted is None:
         return
-    ledger.require_current_unit(item, line.unit)
+    if line.unit and ledger.has_unit_changed(item, line.unit):
+        await notify_skipped_line(context, item, line.counted, line.unit)
+        return
     counted_at = ledger.keep_device_order(
         correct_device_time(context, body, line.device_at),
         later_movements,

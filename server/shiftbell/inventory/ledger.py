@@ -44,9 +44,13 @@ async def lock_item(context: VenueContext, item_id: UUID) -> Item:
     return (await lock_items(context, {item_id}))[item_id]
 
 
+def has_unit_changed(item: Item, entered_unit: Unit | None) -> bool:
+    """True for a quantity that was entered before the unit of the locked `item` changed."""
+    return entered_unit not in (None, item.unit)
+
+
 def require_current_unit(item: Item, entered_unit: Unit | None) -> None:
-    """Refuse a quantity that was entered before the unit of the locked `item` changed."""
-    if entered_unit is not None and entered_unit is not item.unit:
+    if entered_unit and has_unit_changed(item, entered_unit):
         raise UnitChangedError(item, entered_unit)
 
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.helpers import get_refusal
+from tests.helpers import get_refusal, list_notifications
 from tests.inventory.helpers import (
     add_item,
     get_on_hand,
@@ -77,13 +77,47 @@ async def test_retry_of_declined_waste_returns_its_result_after_a_unit_change(ve
     assert response.json()["reviewStatus"] == "declined"
 
 
-async def test_count_with_a_line_in_the_previous_unit_is_refused_whole(venue, changed_item_id):
+async def test_count_skips_only_the_line_in_the_previous_unit(venue, changed_item_id):
     other_item_id = await add_item(venue, name="Basil")
 
-    response = await post_count(venue.supervisor, {other_item_id: 7, changed_item_id: 2}, unit="kg")
+    await post_count(venue.supervisor, {other_item_id: 7, changed_item_id: 2}, unit="kg")
+
+    assert await get_on_hand(venue, other_item_id) == 7
+    assert await get_on_hand(venue, changed_item_id) == 0
+
+
+async def test_author_of_a_count_is_notified_of_a_skipped_line(venue, changed_item_id):
+    await venue.manager.patch(f"/items/{changed_item_id}", json={"area": "Fruit & veg"})
+    other_item_id = await add_item(venue, name="Basil")
+
+    await post_count(venue.supervisor, {other_item_id: 7, changed_item_id: 2}, unit="kg")
+
+    (notification,) = await list_notifications(venue.supervisor)
+    assert [notification[name] for name in ("title", "privateDetail", "body", "path")] == [
+        "Count Tomatoes again",
+        "You entered 2 kg.",
+        "Not saved: its unit is now g.",
+        "/stock-counts/new?area=Fruit%20%26%20veg",
+    ]
+
+
+async def test_retry_of_a_count_repeats_no_notification(venue, changed_item_id):
+    counted_by_item_id = {await add_item(venue, name="Basil"): 7, changed_item_id: 2}
+    count_id = (await post_count(venue.supervisor, counted_by_item_id, unit="kg")).json()["id"]
+
+    await post_count(venue.supervisor, counted_by_item_id, unit="kg", id=count_id)
+
+    assert len(await list_notifications(venue.supervisor)) == 1
+
+
+async def test_count_with_no_line_left_to_record_is_refused(venue, changed_item_id):
+    blank_item_id = await add_item(venue, name="Basil")
+
+    response = await post_count(
+        venue.supervisor, {blank_item_id: None, changed_item_id: 2}, unit="kg"
+    )
 
     assert get_refusal(response) == (409, "UNIT_CHANGED")
-    assert await get_on_hand(venue, other_item_id) == 10
 
 
 async def test_delivery_with_a_line_in_the_previous_unit_is_refused_whole(venue, changed_item_id):
