@@ -122,8 +122,8 @@ describe('venue', () => {
 });
 
 describe('several venues', () => {
-  async function openVenuePicker() {
-    const app = await renderApp({ role: 'staff' });
+  async function renderWithTwoVenues(role: Role, path: string) {
+    const app = await renderApp({ role, path });
     const { api } = app;
     const secondVenue = { ...api.state.venue, id: 'venue-second', name: 'La Plaza' };
     const buildSecondMembership = (member: MemberRead) => ({
@@ -135,6 +135,11 @@ describe('several venues', () => {
       { venue: api.state.venue, member },
       buildSecondMembership(member),
     ]);
+    return app;
+  }
+
+  async function openVenuePicker() {
+    const app = await renderWithTwoVenues('staff', '/');
     act(() => router.push('/settings'));
     await pressControl(/Switch venue/);
     return app;
@@ -163,14 +168,19 @@ describe('several venues', () => {
     expect(getPathname()).toBe('/');
   });
 
-  it('asks before a switch while a covered form has unsaved input', async () => {
-    await renderApp({ path: '/items/new' });
+  it("switches after one confirmation that discards a covered form's input", async () => {
+    const { getPathname } = await renderWithTwoVenues('manager', '/items/new');
     await enterText('Name', 'Lemons');
     act(() => router.push('/settings'));
-
     await pressControl(/Switch venue/);
 
-    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+    await pressControl('Discard');
+    await pressControl(/La Plaza/);
+
+    expect([getPathname(), useSessionStore.getState().activeVenueId]).toEqual([
+      '/',
+      'venue-second',
+    ]);
   });
 
   it('explains the loss of the active venue', async () => {
