@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -6,6 +6,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import type { FakeApi } from '@dev/fakeApi/FakeApi';
 import { getMemberByRole } from '@dev/fakeApi/state';
 import { Refusal } from '@dev/fakeApi/types';
+import { addDayShift } from '@dev/testing/addDayShift';
 import { pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
@@ -50,6 +51,17 @@ describe('reading the roster', () => {
 
     expect(screen.getByText('Lucía Moreno')).toBeOnTheScreen();
     expect(screen.queryByText('Amara Okafor')).toBeNull();
+  });
+
+  it("keeps the half hour in a day's total", async () => {
+    await renderApp({
+      path: '/roster?date=2027-02-01',
+      arrange: ({ api }) => addDayShift(api, '2027-02-01', { end: '2027-02-01T17:30:00Z' }),
+    });
+
+    const dayButton = await screen.findByRole('button', { name: 'Monday 1 February' });
+
+    expect(await within(dayButton).findByText('8.5 h')).toBeOnTheScreen();
   });
 
   it('jumps back to today', async () => {

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { formatDate } from '@/lib/dateFormat';
 import { type DateRange, listDates, type LocalDate } from '@/lib/dates';
-import { formatPlannedHours } from '@/lib/numbers';
+import { formatPlannedHours, roundDecimal } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { sumHours } from '../shiftRules';
@@ -24,6 +24,13 @@ interface DayHeaderProps {
   isFiltered: boolean;
   onPressFilter: () => void;
   onPressDate: (date: LocalDate) => void;
+}
+
+/** From this total, a decimal no longer fits a day's column. */
+const WHOLE_HOURS_THRESHOLD = 100;
+
+function formatDayHours(hours: number): string {
+  return formatPlannedHours(roundDecimal(hours, hours < WHOLE_HOURS_THRESHOLD ? 1 : 0));
 }
 
 export function DayHeader(props: DayHeaderProps) {
@@ -61,7 +68,7 @@ export function DayHeader(props: DayHeaderProps) {
         </View>
         {hours !== undefined && (
           <Text {...GRID_TEXT_PROPS} variant="caption" style={{ fontSize: 11, lineHeight: 14 }}>
-            {hours > 0 ? formatPlannedHours(Math.round(hours)) : '–'}
+            {hours > 0 ? formatDayHours(hours) : '–'}
           </Text>
         )}
       </Pressable>
