@@ -28,12 +28,14 @@ export function HistoryRow({ punch, original }: HistoryRowProps) {
     time: formatTime(punch.effectiveAt),
     oldTime: original && formatTime(original.effectiveAt),
   });
+  // Only an edit that was requested has a review status, and its editor is the requester.
+  const bylineKey = punch.reviewStatus ? 'history.requestByline' : 'history.byline';
   return (
     <ListRow leading={<DateTile date={punch.workDate} />} title={title} subtitle={punch.editReason}>
       {punch.reviewStatus && <ReviewBadge status={punch.reviewStatus} />}
       {punch.editedByName !== null && (
         <Text variant="caption">
-          {t('history.byline', { name: punch.editedByName, time: formatDateTime(punch.at) })}
+          {t(bylineKey, { name: punch.editedByName, time: formatDateTime(punch.at) })}
         </Text>
       )}
     </ListRow>

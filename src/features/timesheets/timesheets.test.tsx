@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { MemberTimesheet, Role } from '@/api/generated';
 import type { FakeApi } from '@dev/fakeApi/FakeApi';
@@ -92,7 +92,7 @@ it('opens the week of a picked date', async () => {
 
   await pickDate(new Date(2026, 8, 17));
 
-  expect(await screen.findByText('No hours this week')).toBeOnTheScreen();
+  expect(await screen.findByText('No hours recorded')).toBeOnTheScreen();
   expect(api.getRequests('listTimesheets').at(-1)?.query).toEqual({ weekStart: '2026-09-14' });
 });
 
@@ -116,6 +116,16 @@ it('saves a correction and shows it in the history', async () => {
 
   expect(await screen.findByText('Clock-out: 17:00 → 16:00')).toBeOnTheScreen();
   expect(screen.getAllByText('7.00 h')).toHaveLength(2);
+});
+
+it('names the requester of an approved correction as such', async () => {
+  const { api } = await renderLastWeek('manager', MEMBER_PATH);
+  const edit = { source: 'edit', editedBy: 'member-staff', reviewStatus: 'approved' } as const;
+  addPunch(api.state, { ...PENDING_CLOCK_OUT, ...edit, memberId: 'member-staff' });
+
+  await act(async () => api.publishEvent('timesheets'));
+
+  expect(await screen.findByText(/^Asked by Amara Okafor/)).toBeOnTheScreen();
 });
 
 it('needs a reason before it removes hours', async () => {
