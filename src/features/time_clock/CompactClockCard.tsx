@@ -19,14 +19,17 @@ export function CompactClockCard() {
   const { t } = useTranslation('time_clock');
   const { formatTime, formatTimeOrDateTime } = useVenueFormat();
   const clock = useClock();
-  const { session, state, nextShift } = clock;
+  const { session, state, nextShift, nowMs } = clock;
   if (clock.isLoading) return <ListSkeleton rowCount={2} />;
 
   function describeDetail() {
     if (clock.isPendingSync) return t('states.pendingSync', { ns: 'common' });
     if (session) return t('compact.since', { time: formatTime(session.clockIn.effectiveAt) });
     if (!clock.query.data) return t('statusUnknown');
-    return nextShift && t('compact.nextShift', { time: formatTimeOrDateTime(nextShift.start) });
+    if (!nextShift) return undefined;
+    const time = formatTimeOrDateTime(nextShift.start);
+    const hasStarted = Date.parse(nextShift.start) <= nowMs;
+    return t(hasStarted ? 'compact.shiftStarted' : 'compact.nextShift', { time });
   }
 
   return (

@@ -74,6 +74,18 @@ it('keeps Clock In from under a second tap on the clock-out confirmation', async
   expect(screen.queryByRole('button', { name: 'Clock In' })).toBeNull();
 });
 
+it('caches the finished work session for My hours at a clock-out', async () => {
+  const { setOnline } = await renderApp({ role: 'staff', path: '/clock', arrange: arrangeClockIn });
+  await pressControl('Clock Out');
+  await pressControl('Clock Out');
+  await advanceTime(1000);
+  await setOnline(false);
+
+  await pressControl('My hours');
+
+  expect(await screen.findByText('08:00 – 09:00')).toBeOnTheScreen();
+});
+
 it('warns at a clock-out 2 hours after the rostered end', async () => {
   await renderApp({
     role: 'staff',
@@ -103,6 +115,19 @@ it('says when the hours start after a declined early clock-in', async () => {
   });
 
   expect(await screen.findByText(/^Your hours start at 09:04/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['2027-01-12T09:00:00Z', 'Next shift: 09:04'],
+  ['2027-01-12T09:10:00Z', 'Your shift started 09:04'],
+])('describes the shift on the compact card at %s', async (now, expectedText) => {
+  await renderApp({
+    now,
+    component: CompactClockCard,
+    arrange: ({ api }) => api.setHandler('getClockStatus', () => STATUS),
+  });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 it('says on the compact card that the status could not be loaded', async () => {
