@@ -4,6 +4,7 @@ import type { ChecklistRunSummary, OpenSession, Overview, Role } from '@/api/gen
 import { buildAttention, buildDashboard } from '@dev/fakeApi/handlers/dashboard';
 import { buildPost } from '@dev/fakeApi/handlers/posts';
 import { addPunch } from '@dev/fakeApi/handlers/time_clock';
+import { getMemberByRole } from '@dev/fakeApi/state';
 import { pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
@@ -38,6 +39,22 @@ describe('manager Home', () => {
     expect(await screen.findByText('Set up · 0 of 4 done')).toBeOnTheScreen();
     expect(screen.getByText('No shifts yet')).toBeOnTheScreen();
     expect(screen.queryByText('Waste today')).toBeNull();
+  });
+
+  it('lists the first roster above the tiles in the first week', async () => {
+    await renderApp({
+      role: 'manager',
+      path: '/',
+      arrange({ api }) {
+        api.state.venue.createdAt = '2027-01-11T09:00:00Z';
+        const setup = { ...NEW_VENUE_SETUP, hasItems: true };
+        api.setHandler('getDashboard', () => buildDashboard({ setup }));
+      },
+    });
+
+    const labels = await screen.findAllByText(/^(No shifts yet|Below par)$/);
+
+    expect(labels[0]).toHaveTextContent('No shifts yet');
   });
 
   it('clocks in at a new venue', async () => {
@@ -183,6 +200,18 @@ describe('manager Home', () => {
 });
 
 describe('supervisor Home', () => {
+  it('explains the empty figures to a supervisor with no department', async () => {
+    await renderApp({
+      role: 'supervisor',
+      path: '/',
+      arrange({ api }) {
+        getMemberByRole(api.state, 'supervisor').departmentIds = [];
+      },
+    });
+
+    expect(await screen.findByText(/^You're not in a department yet/)).toBeOnTheScreen();
+  });
+
   it('shows labour hours without cost', async () => {
     await renderApp({ role: 'supervisor', path: '/' });
 

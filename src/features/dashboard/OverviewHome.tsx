@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Overview } from '@/api/generated';
+import { Banner } from '@/components/Banner';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ListSkeleton, Skeleton } from '@/components/Skeleton';
@@ -20,7 +21,7 @@ import { LiveStatus } from './LiveStatus';
 import { MetricTiles } from './MetricTiles';
 import { OnShiftSection } from './OnShiftSection';
 import { refreshHome } from './refreshHome';
-import { NoShiftsCard, SetupCards } from './SetupCards';
+import { SetupCards } from './SetupCards';
 import { Shortcuts } from './Shortcuts';
 import { SwapRequestsSection } from './SwapRequestsSection';
 import { UpdateSections } from './UpdateSections';
@@ -58,12 +59,17 @@ function useOverviewLayout(overview: Overview) {
 }
 
 function SectionsAboveClock({ overview }: { overview: Overview }) {
+  const { t } = useTranslation('dashboard');
+  const { member } = useActiveVenue();
   const { isManager, isSetupOnly, isSetupFirst } = useOverviewLayout(overview);
 
   return (
     <>
+      {!isManager && member.departmentIds.length === 0 && (
+        <Banner isInline message={t('supervisorWithoutDepartment')} />
+      )}
       {isManager && (isSetupOnly || isSetupFirst) && <SetupCards setup={overview.setup} />}
-      {isSetupOnly ? <NoShiftsCard /> : <MetricTiles overview={overview} />}
+      {!isSetupOnly && <MetricTiles overview={overview} />}
     </>
   );
 }
@@ -79,11 +85,7 @@ function SectionsBelowClock({ overview }: { overview: Overview }) {
       <HandoverNotes />
       <SwapRequestsSection />
       <OnShiftSection sessions={overview.onShift} />
-      {overview.setup.hasShifts ? (
-        <LabourCard labour={overview.labour} />
-      ) : (
-        isManager && <NoShiftsCard />
-      )}
+      {overview.setup.hasShifts && <LabourCard labour={overview.labour} />}
       {isManager && !isSetupFirst && <SetupCards setup={overview.setup} />}
     </>
   );

@@ -16,7 +16,7 @@ const SETUP_STEPS = [
 ] as const;
 
 /** The steps that open a new venue. It draws nothing once all are done. */
-export function SetupCards({ setup }: { setup: SetupProgress }) {
+function SetupSteps({ setup }: { setup: SetupProgress }) {
   const { t } = useTranslation('dashboard');
   const doneCount = SETUP_STEPS.filter(({ flag }) => setup[flag]).length;
   if (doneCount === SETUP_STEPS.length) return null;
@@ -46,7 +46,7 @@ export function SetupCards({ setup }: { setup: SetupProgress }) {
   );
 }
 
-export function NoShiftsCard() {
+function NoShiftsCard() {
   const { t } = useTranslation('dashboard');
 
   return (
@@ -56,5 +56,15 @@ export function NoShiftsCard() {
       message={t('noShifts.message')}
       action={{ label: t('noShifts.action'), onPress: () => router.navigate('/roster') }}
     />
+  );
+}
+
+/** What a new venue has left to do: the set-up steps, then its first roster. */
+export function SetupCards({ setup }: { setup: SetupProgress }) {
+  return (
+    <>
+      <SetupSteps setup={setup} />
+      {!setup.hasShifts && <NoShiftsCard />}
+    </>
   );
 }
