@@ -8,6 +8,7 @@ from shiftbell.core.schemas import LocalDate
 from shiftbell.timesheets import queries, service
 from shiftbell.timesheets.payroll_export import export_payroll
 from shiftbell.timesheets.schemas import (
+    ExportGrouping,
     MemberTimesheet,
     TimesheetApproval,
     TimesheetExportQuery,
@@ -32,7 +33,8 @@ async def list_timesheets(
 async def export_timesheets(
     context: SupervisorContext, query: Annotated[TimesheetExportQuery, Query()]
 ) -> CsvResponse:
-    file_name = build_file_name("timesheets", query, "csv")
+    prefix = "timesheet-totals" if query.group_by is ExportGrouping.MEMBER else "timesheets"
+    file_name = build_file_name(prefix, query, "csv")
     return CsvResponse(await export_payroll(context, query), file_name=file_name)
 
 

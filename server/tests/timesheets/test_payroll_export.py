@@ -86,3 +86,18 @@ async def test_staff_cannot_export(venue):
     (body,) = await export_lines(venue.staff)
 
     assert "FORBIDDEN" in body
+
+
+@pytest.mark.parametrize(
+    ("group_by", "expected"),
+    [
+        ("work_session", "timesheets-2027-01-11-to-2027-01-17.csv"),
+        ("member", "timesheet-totals-2027-01-11-to-2027-01-17.csv"),
+    ],
+)
+async def test_each_grouping_has_its_own_file_name(venue, group_by, expected):
+    parameters = {"startDate": "2027-01-11", "endDate": "2027-01-17", "groupBy": group_by}
+
+    response = await venue.manager.get("/timesheets/export", params=parameters)
+
+    assert expected in response.headers["content-disposition"]
