@@ -3,12 +3,13 @@ import { useLocalSearchParams } from 'expo-router';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { PostKind } from '@/api/generated';
+import type { DepartmentRead, PostKind } from '@/api/generated';
 import { createPostMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
+import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
 import { useDepartments } from '@/features/venues/useDepartments';
@@ -23,11 +24,10 @@ import {
   type PostFormValues,
 } from './postForm';
 
-export function NewPostScreen() {
+function PostEditor({ departments }: { departments: DepartmentRead[] }) {
   const { t } = useTranslation('posts');
   const params = useLocalSearchParams<{ kind?: string }>();
   const activeVenue = useActiveVenue();
-  const { data: departments = [] } = useDepartments({ includeArchived: true });
   const allowedKinds = listAllowedKinds(activeVenue);
   const initialKind = allowedKinds.find((option) => option === params.kind) ?? allowedKinds[0];
 
@@ -88,6 +88,19 @@ export function NewPostScreen() {
     >
       <PostFields control={form.control} kind={kind} />
       {discardDialog}
+    </Screen>
+  );
+}
+
+/** Waits for the departments, because the form's default audience depends on them. */
+export function NewPostScreen() {
+  const { t } = useTranslation('posts');
+  const query = useDepartments({ includeArchived: true });
+
+  if (query.data) return <PostEditor departments={query.data} />;
+  return (
+    <Screen title={t('newPost')}>
+      <QueryView query={query}>{() => null}</QueryView>
     </Screen>
   );
 }

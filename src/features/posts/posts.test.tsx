@@ -71,14 +71,14 @@ describe('the new post form', () => {
   it('does not address a handover note to an archived department', async () => {
     const { api } = await renderApp({
       role: 'staff',
-      path: '/noticeboard',
-      arrange({ api: { state } }) {
-        getRecord(state.departments, KITCHEN_ID).archived = true;
-        getMemberByRole(state, 'staff').departmentIds = [KITCHEN_ID, FRONT_OF_HOUSE_ID];
+      path: '/noticeboard/new?kind=handover',
+      arrange({ api }) {
+        getRecord(api.state.departments, KITCHEN_ID).archived = true;
+        getMemberByRole(api.state, 'staff').departmentIds = [KITCHEN_ID, FRONT_OF_HOUSE_ID];
+        api.injectFault('listDepartments', { kind: 'delay', durationMs: 1000 });
       },
     });
-    await pressControl('Handovers', 'radio');
-    await pressControl('New post');
+    await advanceTime(1000);
 
     await enterText('What should the next shift know?', 'Out of lemons');
     await pressControl('Leave note');
