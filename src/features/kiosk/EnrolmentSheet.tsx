@@ -33,6 +33,7 @@ export function EnrolmentSheet({ onClose }: { onClose: () => void }) {
   return (
     <FormSheet
       title={t('enrolment.title')}
+      isDirty={form.formState.isDirty}
       onClose={onClose}
       error={mutation.error?.message}
       submit={{

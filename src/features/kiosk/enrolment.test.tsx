@@ -57,6 +57,16 @@ describe('starting kiosk mode', () => {
     expect(await device.secureStorage.getItem('token')).toBe('token-kiosk-1');
   });
 
+  it('asks before it discards an edited kiosk name', async () => {
+    await renderApp({ path: '/settings/kiosks' });
+    await pressControl('Use this device as a kiosk');
+    await enterText('Kiosk name', 'Linen room');
+
+    await pressControl('Close');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('keeps the screen on', async () => {
     const { device } = await renderKiosk();
 
