@@ -43,6 +43,13 @@ export function getAuthor(kioskMember?: SubmitOptions['kioskMember']): {
   };
 }
 
+/** A kiosk shows the toast only under the author's PIN. Its name list marks the refusal. */
+function showLateRefusal({ memberId }: Author, title: string, message: string): void {
+  const { kiosk, kioskUnlock } = useSessionStore.getState();
+  if (kiosk && kioskUnlock?.member.id !== memberId) return;
+  showErrorToast(i18n.t('sync:lateRefusal', { title, message }));
+}
+
 /**
  * Returns `submitWrite`, which stores a write in the queue and resolves to its outcome.
  *
@@ -66,6 +73,7 @@ export function useQueuedWrite() {
       { handledErrorCodes = [], onStored, kioskMember }: SubmitOptions = {},
     ) =>
       new Promise<WriteOutcome<TOperation>>((resolve) => {
+        const { author, pin } = getAuthor(kioskMember);
         let isWaiting = true;
         let timeout: ReturnType<typeof setTimeout> | undefined;
 
@@ -79,8 +87,7 @@ export function useQueuedWrite() {
           const isCallerPresent = isWaiting && isMountedRef.current;
           if (outcome.status === 'refused') {
             const { code = '', message } = outcome.error;
-            const { title } = request;
-            if (!isCallerPresent) showErrorToast(i18n.t('sync:lateRefusal', { title, message }));
+            if (!isCallerPresent) showLateRefusal(author, request.title, message);
             else if (!handledErrorCodes.includes(code)) showErrorToast(message);
           }
           resolve(outcome as WriteOutcome<TOperation>);
@@ -88,7 +95,7 @@ export function useQueuedWrite() {
         }
 
         queue
-          .append({ ...request, ...getAuthor(kioskMember) }, handleOutcome)
+          .append({ ...request, author, pin }, handleOutcome)
           .then(
             () => {
               timeout = setTimeout(stopWaiting, OUTCOME_TIMEOUT_MS);

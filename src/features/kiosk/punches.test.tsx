@@ -46,6 +46,21 @@ describe('the clock on a kiosk', () => {
     expect(await device.secureStorage.getItem(`queuePin.${request?.body.id}`)).toBeNull();
   });
 
+  it("does not show one member's refused punch to the next", async () => {
+    const { setOnline } = await renderKiosk();
+    await setOnline(false);
+    await pressControl(/^Amara Okafor/);
+    await enterPin('9999');
+    await pressControl('Clock In');
+    await pressControl('Done');
+    await pressControl(/^Marcus Reid/);
+
+    await setOnline(true);
+    await advanceTime(50);
+
+    expect(screen.queryByText(/That PIN isn't right/)).not.toBeOnTheScreen();
+  });
+
   it("approves an early clock-in with a manager's PIN", async () => {
     const { api } = await renderKiosk();
     api.setHandler('createPunch', ({ body: { id, type, deviceAt }, member }) =>
