@@ -2,18 +2,36 @@ import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import type { ShiftCover, ShiftRead } from '@/api/generated';
 import { listShiftsOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
 import { ListSkeleton } from '@/components/Skeleton';
+import { findCover, getCoverStatus, useShiftCover } from '@/features/roster/useShiftCover';
+import { ShiftBadge } from '@/features/roster/views/ShiftBadge';
 import { addDays } from '@/lib/dates';
+import { joinDetails } from '@/lib/joinDetails';
 import { useVenueFormat } from '@/store/useVenueFormat';
+
+function UpcomingShiftRow({ shift, cover }: { shift: ShiftRead; cover: ShiftCover | undefined }) {
+  const { formatDay, formatTimeRange } = useVenueFormat();
+  return (
+    <ListRow
+      title={formatDay(shift.date)}
+      subtitle={joinDetails(formatTimeRange(shift.start, shift.end), shift.roleLabel)}
+      onPress={() => router.push(`/shifts/${shift.id}`)}
+    >
+      {getCoverStatus(cover) && <ShiftBadge shift={shift} cover={cover} />}
+    </ListRow>
+  );
+}
 
 export function UpcomingShifts({ memberId, dayCount }: { memberId: string; dayCount: number }) {
   const { t } = useTranslation('team');
-  const { today, formatDay, formatTimeRange } = useVenueFormat();
+  const { today } = useVenueFormat();
+  const coverEntries = useShiftCover();
   const query = useQuery({
     ...listShiftsOptions({ query: { startDate: today, endDate: addDays(today, dayCount - 1) } }),
     select: (shifts) =>
@@ -27,13 +45,10 @@ export function UpcomingShifts({ memberId, dayCount }: { memberId: string; dayCo
         {(shifts) => (
           <RowGroup>
             {shifts.map((shift) => (
-              <ListRow
+              <UpcomingShiftRow
                 key={shift.id}
-                title={formatDay(shift.date)}
-                subtitle={shift.roleLabel}
-                value={formatTimeRange(shift.start, shift.end)}
-                hasChevron
-                onPress={() => router.push(`/shifts/${shift.id}`)}
+                shift={shift}
+                cover={findCover(coverEntries, shift.id)}
               />
             ))}
             {shifts.length === 0 && (
