@@ -10,6 +10,12 @@ async function enterAmarasPin(page: Page, pin: string) {
   await enterPin(page, pin);
 }
 
+async function unlockAs(page: Page, name: string) {
+  await page.getByLabel('Find your name').fill(name);
+  await page.getByRole('button', { name }).click();
+  await enterPin(page, '1234');
+}
+
 /** Returns a `prepare` function that enrols the device and then runs `prepare`. */
 function prepareKiosk(prepare: (page: Page) => Promise<unknown>) {
   return async (page: Page) => {
@@ -51,6 +57,33 @@ defineScenes('kiosk', [
   { name: 'shifts', ...SETTINGS, prepare: pressUnderPin('My shifts') },
   { name: 'hours', ...SETTINGS, prepare: pressUnderPin('My hours') },
   { name: 'time-off', ...SETTINGS, prepare: pressUnderPin('Time off') },
+  {
+    name: 'time-off-request',
+    ...SETTINGS,
+    prepare: prepareKiosk(async (page) => {
+      await unlockAs(page, 'Agnieszka');
+      await pressButton(page, 'Time off');
+      await pressButton(page, 'Request time off');
+    }),
+  },
+  {
+    name: 'requests',
+    ...SETTINGS,
+    prepare: prepareKiosk(async (page) => {
+      await unlockAs(page, 'Joe Sullivan');
+      await pressButton(page, 'Requests');
+    }),
+  },
+  {
+    name: 'missing-clock-out',
+    ...SETTINGS,
+    async prepare(page, { setTime }) {
+      await setTime('2027-01-13T06:56:00Z');
+      await startKiosk(page);
+      await unlockAs(page, 'Amara Okafor');
+      await page.getByRole('button', { name: 'Add time' }).scrollIntoViewIfNeeded();
+    },
+  },
   {
     name: 'offline-punch',
     ...SETTINGS,

@@ -31,6 +31,12 @@ defineScenes('team', [
     prepare: pressButtons('Change hourly rate'),
   },
   { name: 'pin', role: 'owner', path: getProfilePath, prepare: pressButtons(/Kiosk PIN/) },
+  {
+    name: 'remove-pin',
+    role: 'owner',
+    path: getProfilePath,
+    prepare: pressButtons(/Kiosk PIN/, 'Remove PIN'),
+  },
   { name: 'remove', role: 'owner', path: getProfilePath, prepare: pressButtons(/Remove from/) },
   { name: 'invite', role: 'owner', path: '/team/invite' },
   { name: 'invite-code', role: 'owner', path: '/team/invite', prepare: pressButtons(/^Create/) },
