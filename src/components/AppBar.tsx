@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ContentColumn } from './ContentColumn';
 import { IconButton } from './IconButton';
-import { TabBarHeightContext } from './screenContexts';
+import { SessionBarContext, TabBarHeightContext } from './screenContexts';
 import { Text } from './Text';
 
 export interface AppBarProps {
@@ -41,10 +41,12 @@ export function AppBar({
 }: AppBarProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const sessionBar = use(SessionBarContext);
   const isInTabs = use(TabBarHeightContext) > 0;
   const isBackButtonShown = hasBackButton ?? !isInTabs;
   return (
     <View className="border-b border-border bg-surface" style={{ paddingTop: insets.top }}>
+      {sessionBar}
       <ContentColumn isFullWidth={isFullWidth} className="gap-2.5 px-4 py-3">
         <View className="min-h-11 flex-row items-center gap-3">
           {isBackButtonShown && (

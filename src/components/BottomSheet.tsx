@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -9,6 +9,7 @@ import { GUTTER } from '@/theme/tokens';
 import { DiscardDialog } from './DiscardDialog';
 import { IconButton } from './IconButton';
 import { ModalLayer } from './ModalLayer';
+import { SessionBarContext } from './screenContexts';
 import { Scrim } from './Scrim';
 import { SheetPanel } from './SheetPanel';
 import { SheetScrollView } from './SheetScrollView';
@@ -38,6 +39,7 @@ export function BottomSheet({
 }: PropsWithChildren<BottomSheetProps>) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const sessionBar = use(SessionBarContext);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   function requestClose() {
@@ -73,11 +75,10 @@ export function BottomSheet({
         keyboardVerticalOffset={-insets.bottom}
         style={{ flex: 1 }}
       >
-        <View
-          className="flex-1 items-center justify-end"
-          style={{ paddingTop: insets.top + GUTTER }}
-        >
+        <View className="flex-1 items-center" style={{ paddingTop: insets.top }}>
           <Scrim onPress={requestClose} />
+          {sessionBar}
+          <View pointerEvents="none" className="shrink-0 grow" style={{ height: GUTTER }} />
           <SheetPanel header={header} onDragDown={requestClose}>
             <SheetScrollView>{children}</SheetScrollView>
             {footer ? (

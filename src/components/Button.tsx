@@ -17,6 +17,7 @@ const VARIANTS = {
   /** Looks unavailable but takes a tap, so that the screen can say why. */
   muted: { className: 'bg-surface-muted', color: 'textMuted' },
   onBrand: { className: 'bg-on-brand', color: 'brand' },
+  onBrandText: { className: '', color: 'onBrandMuted' },
   onBrandOutline: { className: 'border border-on-brand-muted', color: 'onBrand' },
 } satisfies Record<string, { className: string; color: ColorName }>;
 

@@ -1,5 +1,8 @@
 import { createContext, type ReactNode, use } from 'react';
 
+/** Drawn above every AppBar and BottomSheet, below the status bar. */
+export const SessionBarContext = createContext<ReactNode>(null);
+
 /** Drawn by every Screen under its AppBar. */
 export const ScreenBannerContext = createContext<ReactNode>(null);
 

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 
-import { ScreenBannerContext } from '@/components/screenContexts';
+import { ScreenBannerContext, SessionBarContext } from '@/components/screenContexts';
+import { PinSessionBar } from '@/features/kiosk/PinSessionBar';
 import { usePushNavigation } from '@/features/notifications/usePushNavigation';
 import { usePushRegistration } from '@/features/notifications/usePushRegistration';
 import { ClockOutReminders } from '@/features/posts/ClockOutReminders';
@@ -19,16 +20,19 @@ const SYNC_BANNER = <SyncBanner />;
 const CLOCK_SLOTS = { ClockOutReminders, HandoverNotes };
 
 function VenueStack() {
+  const pinMemberName = useSessionStore(({ kioskUnlock }) => kioskUnlock?.member.displayName);
   useMembershipSync();
   useOfflinePrefetch();
   usePushRegistration();
   usePushNavigation();
   return (
-    <ScreenBannerContext value={SYNC_BANNER}>
-      <ClockSlotsContext value={CLOCK_SLOTS}>
-        <Stack screenOptions={getStackOptions()} />
-      </ClockSlotsContext>
-    </ScreenBannerContext>
+    <SessionBarContext value={pinMemberName && <PinSessionBar displayName={pinMemberName} />}>
+      <ScreenBannerContext value={SYNC_BANNER}>
+        <ClockSlotsContext value={CLOCK_SLOTS}>
+          <Stack screenOptions={getStackOptions()} />
+        </ClockSlotsContext>
+      </ScreenBannerContext>
+    </SessionBarContext>
   );
 }
 

@@ -8,6 +8,7 @@ import { useDeviceServices } from '@/device/useDeviceServices';
 import { useSessionStore } from '@/store/session';
 
 import { showMemberList, useKioskStep } from './kioskStep';
+import { usePinRefusal } from './usePinRefusal';
 
 const IDLE_TIMEOUT_MS = 60_000;
 const ALLOWED_PATH_PREFIXES = [
@@ -49,6 +50,7 @@ export function KioskBoundary({ children }: PropsWithChildren) {
   const isUnlocked = useSessionStore(({ kioskUnlock }) => kioskUnlock !== null);
   const pathname = usePathname();
   const restartIdleTimer = useIdleTimeout(isKiosk);
+  usePinRefusal(isUnlocked);
 
   useEffect(() => {
     if (!isKiosk) return undefined;

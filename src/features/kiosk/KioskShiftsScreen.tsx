@@ -10,7 +10,7 @@ export function KioskShiftsScreen() {
   const { member } = useActiveVenue();
 
   return (
-    <Screen title={t('actions.shifts')} subtitle={member.displayName}>
+    <Screen title={t('actions.shifts')}>
       <UpcomingShifts memberId={member.id} dayCount={14} />
     </Screen>
   );

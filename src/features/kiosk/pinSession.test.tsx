@@ -1,13 +1,21 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { BackHandler } from 'react-native';
 
 import { addRequest } from '@dev/fakeApi/handlers/approvals';
 import { addPunch } from '@dev/fakeApi/handlers/time_clock';
 import { getMemberByRole } from '@dev/fakeApi/state';
+import { addDayShift } from '@dev/testing/addDayShift';
 import { enterText, pressControl } from '@dev/testing/interactions';
 import { enterPin, renderKiosk, unlockAsAmara } from '@dev/testing/kiosk';
 import { advanceTime } from '@dev/testing/renderApp';
+
+const WRONG_PIN_REFUSAL = {
+  kind: 'refuse',
+  status: 403,
+  code: 'WRONG_PIN',
+  message: 'Wrong PIN',
+} as const;
 
 describe('a PIN session', () => {
   it('asks again after a wrong PIN', async () => {
@@ -55,6 +63,29 @@ describe('a PIN session', () => {
     expect(screen.queryByDisplayValue('Hospital appointment')).not.toBeOnTheScreen();
   });
 
+  it('ends when a manager changes its PIN', async () => {
+    const { api } = await renderKiosk();
+    await unlockAsAmara();
+    api.injectFault('getClockStatus', WRONG_PIN_REFUSAL);
+
+    act(() => api.publishEvent('team'));
+    await advanceTime(1000);
+
+    expect(screen.getByText('Tap your name')).toBeOnTheScreen();
+  });
+
+  it('sends no further request with a changed PIN', async () => {
+    const { api } = await renderKiosk();
+    await unlockAsAmara();
+    const requestCount = api.getRequests('listHandoverNotes').length;
+    api.injectFault('getClockStatus', WRONG_PIN_REFUSAL);
+
+    act(() => api.publishEvent('team'));
+    await advanceTime(1000);
+
+    expect(api.getRequests('listHandoverNotes')).toHaveLength(requestCount);
+  });
+
   it('counts the idle time from the last touch', async () => {
     await renderKiosk();
     await unlockAsAmara();
@@ -81,6 +112,64 @@ describe('a PIN session', () => {
   });
 });
 
+describe('the PIN session bar', () => {
+  async function openEditedFaultReport() {
+    await renderKiosk();
+    await unlockAsAmara();
+    await pressControl('Noticeboard');
+    await pressControl('New post');
+    await enterText("What's wrong?", 'Tap is leaking');
+  }
+
+  it('names the member on a staff screen', async () => {
+    await renderKiosk();
+    await unlockAsAmara();
+
+    await pressControl('My hours');
+
+    expect(screen.getByText('Amara Okafor')).toBeOnTheScreen();
+  });
+
+  it('names the member above a sheet', async () => {
+    await renderKiosk();
+    await unlockAsAmara();
+    await pressControl('Time off');
+    await pressControl('My availability', 'tab');
+
+    await pressControl(/Monday/);
+
+    const sheet = screen.getByLabelText('Every Monday');
+    expect(within(sheet).getByText('Amara Okafor')).toBeOnTheScreen();
+  });
+
+  it('ends the PIN session with one tap', async () => {
+    await renderKiosk();
+    await unlockAsAmara();
+    await pressControl('Requests');
+
+    await pressControl('Back to names');
+
+    expect(screen.getByText('Tap your name')).toBeOnTheScreen();
+  });
+
+  it('asks before it discards an edited form', async () => {
+    await openEditedFaultReport();
+
+    await pressControl('Back to names');
+
+    expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+  });
+
+  it('closes its discard dialog at the idle timeout', async () => {
+    await openEditedFaultReport();
+    await pressControl('Back to names');
+
+    await advanceTime(60_000);
+
+    expect(screen.queryByRole('button', { name: 'Discard' })).toBeNull();
+  });
+});
+
 describe('staff screens under a PIN', () => {
   it("lists the member's next shifts", async () => {
     await renderKiosk();
@@ -89,6 +178,23 @@ describe('staff screens under a PIN', () => {
     await pressControl('My shifts');
 
     expect(await screen.findByText('Tomorrow')).toBeOnTheScreen();
+  });
+
+  it('marks a shift that a colleague asks to swap', async () => {
+    const { api } = await renderKiosk();
+    const shift = addDayShift(api, '2027-01-17', { memberId: 'member-supervisor' });
+    const swapShift = addDayShift(api, '2027-01-16', {
+      memberId: 'member-staff',
+      status: 'published',
+    });
+    api.setHandler('listShiftCover', () => [
+      { shift, swapShift, claimantId: null, canClaim: true },
+    ]);
+    await unlockAsAmara();
+
+    await pressControl('My shifts');
+
+    expect(await screen.findByText('Swap proposed')).toBeOnTheScreen();
   });
 
   it('takes a request for time off', async () => {
