@@ -127,6 +127,9 @@ export function createInventoryHandlers(state: FakeState): Handlers<'inventory'>
       const currentLines = writtenLines.filter(
         ({ itemId, unit }) => !unit || unit === getRecord(state.items, itemId).unit,
       );
+      if (currentLines.length === 0) {
+        for (const { itemId, unit } of writtenLines) requireCurrentUnit(state, itemId, unit);
+      }
       const lines = currentLines.flatMap(({ itemId, counted, deviceAt: countedAt }) => {
         if (typeof counted !== 'number') return [];
         const {

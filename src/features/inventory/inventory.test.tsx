@@ -219,6 +219,17 @@ describe('a count', () => {
     expect(screen.getByText('The unit was kg. Enter it again.')).toBeOnTheScreen();
   });
 
+  it('is refused when the server has another unit for its only line', async () => {
+    const { api } = await renderApp({ role: 'supervisor', path: COUNT_PATH });
+    await enterText('Chicken breast', '7');
+    getRecord(api.state.items, CHICKEN_ID).unit = 'g';
+
+    await pressControl('Finish count');
+    await pressControl('Finish anyway');
+
+    expect(screen.getByText(/changed from kg to g/)).toBeOnTheScreen();
+  });
+
   it('accepts a draft line that was stored without a unit', () => {
     const item = buildItem({ venueId: VENUE_ID, id: 'item-1', name: 'Basil' });
 
