@@ -6,7 +6,9 @@ import { BottomSheet } from '@/components/BottomSheet';
 import { Screen } from '@/components/Screen';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
 import { useSessionStore } from '@/store/session';
+import { LEMONS_ID } from '@dev/fakeApi/items';
 import { VENUE_ID } from '@dev/fakeApi/state';
+import { getRecord } from '@dev/fakeApi/types';
 import { pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
@@ -92,6 +94,19 @@ describe('a tapped push', () => {
     });
 
     expect(await screen.findByRole('heading', { name: 'Wed 20 Jan' })).toBeOnTheScreen();
+  });
+
+  it('opens the count of an area whose name is percent-encoded', async () => {
+    const app = await renderApp({
+      path: '/sync',
+      arrange({ api }) {
+        getRecord(api.state.items, LEMONS_ID).area = 'Fruit & veg';
+      },
+    });
+
+    await emitPush(app, { ...PUSH_DATA, path: '/stock-counts/new?area=Fruit%20%26%20veg' });
+
+    expect(screen.getByLabelText('Lemons')).toBeOnTheScreen();
   });
 
   it('opens once when an earlier push was opened above the venue picker', async () => {
