@@ -107,13 +107,14 @@ def test_workbook_date_is_not_read_as_a_number():
 @pytest.mark.parametrize(
     ("row", "expected_message"),
     [
-        ("Salt;kg;1,250", "Cost per unit “1,250” could mean 1.250 or 1250. Write 1.2500 or 1250."),
+        ("Salt;kg;1,250", "Cost per unit “1,250” could mean two amounts. Write 1.25 or 1250."),
+        ("Salt;kg;1.125", "Cost per unit “1.125” could mean two amounts. Write 1.1250 or 1125."),
         ("Salt;kg;cheap", "Cost per unit “cheap” isn't a number."),
         ("Salt;kg;NaN", "Cost per unit “NaN” isn't a number."),
         ("Salt;kg;-£2", "Cost per unit “-£2” can't be negative."),
         ("Salt;kg;1e30", "Cost per unit “1e30” is too large."),
         ("Salt;kg;2/g", "Cost per unit “2/g” isn't in the item's unit. Enter just the number."),
-        ("Salt;sack;2", "Unit “sack” isn't a unit we know. Use kg, g, l, ml, each or case."),
+        ("Salt;sack;2", "Unit “sack” isn't a unit we know. Use kg, g, L, ml, each or case."),
         (";kg;2", "The item's name is missing."),
         ("Salt\x00;kg;2", "Item “Salt\x00” contains a character that can't be saved."),
         ("\x1b[1mSalt;kg;2", "Item “\x1b[1mSalt” contains a character that can't be saved."),

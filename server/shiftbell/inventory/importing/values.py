@@ -43,7 +43,7 @@ class CellError(ValueError):
 def parse_unit(text: str) -> Unit:
     unit = UNITS_BY_SPELLING.get(normalize_heading(text))
     if unit is None:
-        raise CellError("isn't a unit we know. Use kg, g, l, ml, each or case.")
+        raise CellError("isn't a unit we know. Use kg, g, L, ml, each or case.")
     return unit
 
 
@@ -81,6 +81,12 @@ def find_decimal_separators(texts: Iterable[str]) -> set[str]:
     }
 
 
+def format_fraction(value: Decimal) -> str:
+    """Format `value` with two or four decimals, since three can be read as a digit group."""
+    rounded_text = f"{value:.2f}"
+    return rounded_text if Decimal(rounded_text) == value else f"{value:f}0"
+
+
 def parse_number(text: str, *, decimal_separator: str | None, unit: Unit | None) -> Decimal:
     """Read `text`. Only a value such as "1,250" depends on the file's `decimal_separator`."""
     number_text, unit_text = split_number(text)
@@ -94,5 +100,5 @@ def parse_number(text: str, *, decimal_separator: str | None, unit: Unit | None)
         return values[0]
     if decimal_separator is None:
         fraction, whole = sorted(values, key=abs)
-        raise CellError(f"could mean {fraction} or {whole}. Write {fraction}0 or {whole}.")
+        raise CellError(f"could mean two amounts. Write {format_fraction(fraction)} or {whole}.")
     return interpretations[decimal_separator]
