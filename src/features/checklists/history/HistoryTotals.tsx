@@ -17,7 +17,7 @@ export function HistoryTotals({ totals }: { totals: ChecklistHistoryTotals }) {
       {dueCount > 0 && (
         <StatTile
           label={t('history.onTime')}
-          value={formatPercent((doneCount - lateCount) / dueCount)}
+          value={formatPercent(Math.floor((100 * (doneCount - lateCount)) / dueCount) / 100)}
           caption={t('history.ofRuns', { count: dueCount })}
         />
       )}

@@ -46,6 +46,16 @@ describe('History', () => {
     expect(await screen.findByText('50%')).toBeOnTheScreen();
   });
 
+  it('rounds the on-time share down', async () => {
+    const monthTotals = { ...totals, runCount: 400, doneCount: 400, notDoneCount: 0 };
+    await renderApp({
+      path: HISTORY_PATH,
+      arrange: ({ api }) => api.setHandler('getChecklistHistoryTotals', () => monthTotals),
+    });
+
+    expect(await screen.findByText('99%')).toBeOnTheScreen();
+  });
+
   it('counts the runs of an outcome on its filter', async () => {
     await renderHistory();
 
