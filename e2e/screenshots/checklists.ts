@@ -94,6 +94,15 @@ defineScenes('checklists', [
     prepare: (page) => page.getByText('In use', { exact: true }).scrollIntoViewIfNeeded(),
   },
   {
+    name: 'editor-long-items',
+    role: 'manager',
+    path: '/checklists?segment=templates',
+    async prepare(page) {
+      await page.getByRole('button', { name: /^Kitchen closing/ }).click();
+      await page.getByText('Out-of-date food thrown out and logged').scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'item-sheet',
     role: 'manager',
     path: getEditorPath,

@@ -75,7 +75,7 @@ export function ReorderCard({
               <Icon name="reorder-three" size={24} color="textMuted" />
             </View>
           </GestureDetector>
-          <Text variant="label" numberOfLines={2} className="flex-1">
+          <Text variant="label" className="flex-1 py-1">
             {label}
           </Text>
           <IconButton
