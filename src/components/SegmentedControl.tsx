@@ -27,7 +27,7 @@ export function SegmentedControl<Value extends string>({
             hitSlop={{ top: 4, bottom: 4 }}
             onPress={() => onChange(option.value)}
             className={clsx(
-              'min-h-9 items-center justify-center rounded-chip px-1 active:opacity-70',
+              'min-h-9 min-w-11 items-center justify-center rounded-chip px-1 active:opacity-70',
               hasManyOptions ? 'shrink grow' : 'flex-1',
               isSelected && 'bg-primary',
             )}
