@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import { use } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { type StatusTone, toneColorNames } from '@/theme/tones';
@@ -6,6 +7,7 @@ import { useColorTokens } from '@/theme/useColorTokens';
 
 import { ContentColumn } from './ContentColumn';
 import { Icon, type IconName } from './Icon';
+import { FullWidthBannerContext } from './screenContexts';
 import { Text } from './Text';
 
 interface BannerProps {
@@ -26,6 +28,7 @@ export function Banner({
 }: BannerProps) {
   const { soft, strong } = toneColorNames[tone];
   const backgroundColor = useColorTokens()[soft];
+  const isFullWidth = use(FullWidthBannerContext);
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
@@ -34,7 +37,7 @@ export function Banner({
       style={{ backgroundColor }}
     >
       <ContentColumn
-        isFullWidth={isInline}
+        isFullWidth={isInline || isFullWidth}
         className={clsx('flex-row items-center gap-2', isInline ? 'p-3' : 'px-4 py-2')}
       >
         <Icon name={icon} size={18} color={strong} />

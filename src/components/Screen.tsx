@@ -11,7 +11,12 @@ import { GUTTER } from '@/theme/tokens';
 
 import { AppBar, type AppBarProps } from './AppBar';
 import { ContentColumn } from './ContentColumn';
-import { ScreenBannerContext, ScreenPaddingContext, TabBarHeightContext } from './screenContexts';
+import {
+  FullWidthBannerContext,
+  ScreenBannerContext,
+  ScreenPaddingContext,
+  TabBarHeightContext,
+} from './screenContexts';
 import { useRefreshState } from './useRefreshState';
 
 interface ScreenProps extends AppBarProps {
@@ -33,7 +38,7 @@ export function Screen({
   children,
   ...appBarProps
 }: PropsWithChildren<ScreenProps>) {
-  const { isFullWidth } = appBarProps;
+  const { isFullWidth = false } = appBarProps;
   const insets = useSafeAreaInsets();
   const tabBarHeight = use(TabBarHeightContext);
   const sharedBanner = use(ScreenBannerContext);
@@ -48,8 +53,10 @@ export function Screen({
       style={{ paddingLeft: insets.left, paddingRight: insets.right }}
     >
       <AppBar {...appBarProps} />
-      {sharedBanner}
-      {banner}
+      <FullWidthBannerContext value={isFullWidth}>
+        {sharedBanner}
+        {banner}
+      </FullWidthBannerContext>
       <ScreenPaddingContext value={isScrollable}>
         {isScrollable ? (
           <KeyboardAwareScrollView

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { VenueRead } from '@/api/generated';
-import { ScreenPaddingContext } from '@/components/screenContexts';
+import { FullWidthBannerContext, ScreenPaddingContext } from '@/components/screenContexts';
 import { Text } from '@/components/Text';
 import { useIsCompactHeight } from '@/components/useIsCompactHeight';
 import { SyncBanner } from '@/features/sync/SyncBanner';
@@ -65,7 +65,9 @@ export function KioskFrame({ venue, action, children }: PropsWithChildren<KioskF
         className="flex-1 overflow-hidden rounded-t-sheet bg-surface"
         style={[sideInsets, { paddingBottom: insets.bottom }]}
       >
-        <SyncBanner hasLink={isUnlocked} />
+        <FullWidthBannerContext value>
+          <SyncBanner hasLink={isUnlocked} />
+        </FullWidthBannerContext>
         <ScreenPaddingContext value={false}>
           <View className="flex-1">{children}</View>
         </ScreenPaddingContext>
