@@ -21,7 +21,7 @@ async def notify_out_of_range(
         member_ids=set(manager_ids) - {context.member.id},
         kind=NotificationKind.READING_OUT_OF_RANGE,
         title=f"{item.label} is out of range",
-        body=f"Open {run.name} to see the reading and what was done.",
+        body=f"{run.name}\nTap to see the reading and what was done.",
         path=f"/runs/{run.id}",
     )
 

@@ -70,5 +70,5 @@ async def test_out_of_range_item_notifies_managers_once_without_the_reading(venu
     assert recipient_ids == list_member_ids(venue.owner, venue.manager)
     assert (notifications[0].title, notifications[0].body) == (
         "Walk-in fridge is out of range",
-        "Open Fridge check to see the reading and what was done.",
+        "Fridge check\nTap to see the reading and what was done.",
     )
