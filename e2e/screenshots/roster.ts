@@ -52,6 +52,12 @@ defineScenes('roster', [
         getButton(page, /^Add shift: Ben Hartley, Thu/),
       ),
   },
+  {
+    name: 'requested-leave',
+    role: 'manager',
+    path: '/roster',
+    prepare: (page) => getButton(page, /Asked for time off$/).scrollIntoViewIfNeeded(),
+  },
   { name: 'day', role: 'manager', path: '/roster?view=day' },
   { name: 'my-shifts', role: 'staff', path: '/roster' },
   {

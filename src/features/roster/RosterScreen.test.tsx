@@ -64,6 +64,15 @@ describe('reading the roster', () => {
     expect(await within(dayButton).findByText('8.5 h')).toBeOnTheScreen();
   });
 
+  it('labels the row of open shifts in the plural on a wide grid', async () => {
+    await renderApp({
+      path: '/roster?date=2027-02-01',
+      arrange: ({ api }) => addDayShift(api, '2027-02-01', { memberId: null }),
+    });
+
+    expect(await screen.findByText('Open shifts')).toBeOnTheScreen();
+  });
+
   it('jumps back to today', async () => {
     await renderApp({ path: '/roster?date=2027-03-01' });
 

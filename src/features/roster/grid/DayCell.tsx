@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
 import { formatDate } from '@/lib/dateFormat';
+import { useColorTokens } from '@/theme/useColorTokens';
 
 import { openShiftDetail } from '../openShiftDetail';
 import { formatShiftTime } from '../rosterFormat';
 import type { GridCell, GridShift } from './gridCells';
-import { BLOCK_CLASS_NAME, GRID_TEXT_PROPS, ShiftBlock } from './ShiftBlock';
+import { BLOCK_CLASS_NAME, BlockLines, ShiftBlock } from './ShiftBlock';
 import { UnavailabilityIcon } from './UnavailabilityIcon';
 import { DRAGGABLE_PRESS_PROPS } from './useShiftDrag';
 
@@ -24,6 +24,7 @@ interface DayCellProps {
 
 function TimeOffBlock({ status }: { status: NonNullable<GridCell['timeOff']> }) {
   const { t } = useTranslation('roster');
+  const { textMuted } = useColorTokens();
   const isPending = status === 'pending';
   return (
     <View
@@ -32,9 +33,7 @@ function TimeOffBlock({ status }: { status: NonNullable<GridCell['timeOff']> }) 
         isPending ? 'border border-dashed border-input-border' : 'bg-surface-muted',
       )}
     >
-      <Text {...GRID_TEXT_PROPS} variant="micro" color="textMuted" style={{ letterSpacing: -0.4 }}>
-        {t(`grid.timeOff.${status}`)}
-      </Text>
+      <BlockLines lines={t(`grid.timeOff.${status}`).split(' ')} color={textMuted} />
     </View>
   );
 }
@@ -55,7 +54,7 @@ function FreeSlot({ cell, name, onAdd }: Pick<DayCellProps, 'cell' | 'name' | 'o
       {cell.timeOff ? (
         <TimeOffBlock status={cell.timeOff} />
       ) : (
-        <View className={clsx(BLOCK_CLASS_NAME, !cell.unavailability && 'opacity-50')}>
+        <View className={BLOCK_CLASS_NAME}>
           {cell.unavailability ? (
             <UnavailabilityIcon extent={cell.unavailability} />
           ) : (

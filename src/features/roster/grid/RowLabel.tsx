@@ -21,7 +21,8 @@ export function RowLabel({ row, width }: { row: MemberRow; width: number }) {
   const { member, venue } = useActiveVenue();
   const hasOvertime = row.memberId !== null && isOvertime(row.hours, venue.overtimeThresholdHours);
   const isWide = useGridWidth() >= WIDE_GRID_WIDTH;
-  const lines = isWide ? [row.name] : row.nameLines;
+  const fullName = row.memberId === null ? row.nameLines.join(' ') : row.name;
+  const lines = isWide ? [fullName] : row.nameLines;
   const isCompact =
     !isWide && (lines.length > 1 || lines.join('').length * CHARACTER_WIDTH > width);
   const nameColor = row.hasProfile ? 'text' : 'textMuted';

@@ -18,12 +18,25 @@ export const BLOCK_CLASS_NAME = 'mx-[1.5px] my-0.5 h-11 items-center justify-cen
 
 const NARROW_TEXT_STYLE = { fontSize: 10, letterSpacing: -0.4 };
 
+export function BlockLines({ lines, color }: { lines: string[]; color: string }) {
+  const isNarrow = useGridWidth() < NARROW_GRID_WIDTH;
+  return lines.map((line, index) => (
+    <Text
+      {...GRID_TEXT_PROPS}
+      key={index}
+      variant="micro"
+      allowFontScaling={!isNarrow}
+      style={[{ color, letterSpacing: -0.2 }, isNarrow && NARROW_TEXT_STYLE]}
+    >
+      {line}
+    </Text>
+  ));
+}
+
 /** A draft is outlined with dashes, and a published shift is filled. */
 export function ShiftBlock({ shift, color, marker, timezone }: GridShift & { timezone: string }) {
   const { soft, strong } = useDepartmentShades(color);
-  const width = useGridWidth();
-  const isNarrow = width < NARROW_GRID_WIDTH;
-  const isWide = width >= WIDE_GRID_WIDTH;
+  const isWide = useGridWidth() >= WIDE_GRID_WIDTH;
   const isDraft = shift.status === 'draft';
   const times = [shift.start, shift.end].map((instant) =>
     formatCompactTime(toLocalTime(instant, timezone)),
@@ -33,17 +46,7 @@ export function ShiftBlock({ shift, color, marker, timezone }: GridShift & { tim
       className={clsx(BLOCK_CLASS_NAME, isDraft && 'border border-dashed bg-surface')}
       style={isDraft ? { borderColor: strong } : { backgroundColor: soft }}
     >
-      {(isWide ? [times.join('–')] : times).map((line, index) => (
-        <Text
-          {...GRID_TEXT_PROPS}
-          key={index}
-          variant="micro"
-          allowFontScaling={!isNarrow}
-          style={[{ color: strong, letterSpacing: -0.2 }, isNarrow && NARROW_TEXT_STYLE]}
-        >
-          {line}
-        </Text>
-      ))}
+      <BlockLines lines={isWide ? [times.join('–')] : times} color={strong} />
       {isWide && shift.roleLabel ? (
         <Text
           {...GRID_TEXT_PROPS}
