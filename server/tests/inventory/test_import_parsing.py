@@ -101,7 +101,7 @@ def test_workbook_date_is_not_read_as_a_number():
 
     (error,) = parse_table(read_file(content)).errors
 
-    assert error.message == "Par level “2027-05-01 00:00:00” isn't a number."
+    assert error.message == "Par level “1 May 2027” isn't a number."
 
 
 @pytest.mark.parametrize(

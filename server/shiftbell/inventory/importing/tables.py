@@ -4,6 +4,7 @@ import csv
 import io
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
+from datetime import date
 from decimal import Decimal
 from itertools import islice
 from zipfile import ZipFile
@@ -150,4 +151,6 @@ def convert_cell(value: object) -> Cell:
         return ""
     if type(value) in (int, float):
         return Decimal(str(value))
+    if isinstance(value, date):
+        return f"{value.day} {value:%b %Y}"
     return str(value).strip()
