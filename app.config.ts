@@ -9,9 +9,16 @@ const PHOTOS_PERMISSION =
   'Shiftbell lets you attach a photo to procedures, posts and waste entries.';
 const LOCAL_NETWORK_PERMISSION = "Shiftbell connects to your venue's server on this network.";
 
-// The app would otherwise build, pass to the store, and stop at launch.
-if (process.env.EAS_BUILD && !process.env.EXPO_PUBLIC_API_URL?.startsWith('https://')) {
-  throw new Error('A store build requires EXPO_PUBLIC_API_URL to start with https://.');
+// The app stops at launch without the first, and the stores require a link to the second.
+const STORE_URL_VARIABLES = {
+  EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL,
+  EXPO_PUBLIC_PRIVACY_POLICY_URL: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL,
+};
+
+for (const [name, url] of Object.entries(STORE_URL_VARIABLES)) {
+  if (process.env.EAS_BUILD && !url?.startsWith('https://')) {
+    throw new Error(`A store build requires ${name} to start with https://.`);
+  }
 }
 
 const config: ExpoConfig = {

@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 
 import { exportMyData } from '@/api/generated';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
+import { showErrorToast } from '@/components/toast';
 
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { ExportRow } from './ExportRow';
@@ -12,10 +14,23 @@ import { ExportRow } from './ExportRow';
 export function AccountDataRows() {
   const { t } = useTranslation('administration');
   const [isDeleting, setIsDeleting] = useState(false);
+  const privacyPolicyUrl = process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL;
+
+  function openPrivacyPolicy(url: string) {
+    Linking.openURL(url).catch(() => showErrorToast(t('privacyPolicy.failed', { url })));
+  }
 
   return (
     <>
       <RowGroup>
+        {privacyPolicyUrl ? (
+          <ListRow
+            icon="shield-checkmark-outline"
+            title={t('privacyPolicy.title')}
+            subtitle={t('privacyPolicy.description')}
+            onPress={() => openPrivacyPolicy(privacyPolicyUrl)}
+          />
+        ) : null}
         <ExportRow
           title={t('exportAccount.title')}
           description={t('exportAccount.description')}

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { Linking } from 'react-native';
 
 import type { MemberRead, Role } from '@/api/generated';
 import { useSessionStore } from '@/store/session';
@@ -229,5 +230,36 @@ describe('personal data', () => {
 
     expect(screen.getByText(/You own The Harbour Hotel/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
+  });
+});
+
+describe('privacy policy', () => {
+  const POLICY_URL = 'https://example.com/privacy';
+
+  beforeEach(() => {
+    process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL = POLICY_URL;
+  });
+  afterEach(() => {
+    delete process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL;
+  });
+
+  it('opens in the browser', async () => {
+    jest.mocked(Linking.openURL).mockResolvedValueOnce(true);
+    await renderSettings('staff');
+
+    await pressControl(/Privacy policy/);
+
+    expect(Linking.openURL).toHaveBeenLastCalledWith(POLICY_URL);
+  });
+
+  it('shows its address when no browser opens', async () => {
+    jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('No activity found'));
+    await renderSettings('staff');
+
+    await pressControl(/Privacy policy/);
+
+    expect(
+      await screen.findByText(/The policy is at https:..example.com.privacy/),
+    ).toBeOnTheScreen();
   });
 });
