@@ -115,9 +115,14 @@ function joinTimes(...formattedTimes: string[]): string {
   return isLong ? breakableRange : times.join(UNBROKEN_SEPARATOR);
 }
 
-/** Makes the time ranges in `serverText` wrap as those of `formatTimeRange` do. */
+/**
+ * Makes the time ranges in `serverText` wrap as those of `formatTimeRange` do, and keeps a
+ * correction such as "17:00 → 16:00" on one line.
+ */
 export function rejoinTimeRanges(serverText: string): string {
-  return serverText.replace(/\d\d:\d\d – \d\d:\d\d/g, (range) => joinTimes(...range.split(' – ')));
+  return serverText
+    .replace(/\d\d:\d\d – \d\d:\d\d/g, (range) => joinTimes(...range.split(' – ')))
+    .replaceAll(' → ', '\u00a0→\u00a0');
 }
 
 /** Returns "09:00 – 17:00". */

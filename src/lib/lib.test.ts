@@ -140,6 +140,10 @@ describe('time ranges', () => {
     expect(rejoinTimeRanges('Take 09:00 – 17:00')).toBe('Take 09:00\u00a0–\ufeff\u00a017:00');
   });
 
+  it('has no line break opportunity between the old and the new time of a correction', () => {
+    expect(rejoinTimeRanges('clock-out 17:00 → 16:00')).toBe('clock-out 17:00\u00a0→\u00a016:00');
+  });
+
   it.each([
     ['en-US', 1],
     ['en-GB', 1.3],
