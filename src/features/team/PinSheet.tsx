@@ -53,7 +53,7 @@ export function PinSheet({ member, onClose }: { member: TeamMemberRead; onClose:
       {member.hasPin && (
         <Button
           label={t('pin.remove')}
-          variant="text"
+          variant="danger"
           size="small"
           isDisabled={update.isPending}
           onPress={() => setIsConfirmingRemoval(true)}
