@@ -40,7 +40,7 @@ function TeamTimesheetsScreen() {
   function describeProgress(timesheets: TimesheetWeek[]) {
     const count = timesheets.filter(({ status }) => status === 'approved').length;
     const total = timesheets.filter((timesheet) => getSection(timesheet) !== 'empty').length;
-    return total > 0 ? t('tiles.approvedCount', { count, total }) : undefined;
+    return isManager && total > 0 ? t('tiles.approvedCount', { count, total }) : undefined;
   }
 
   return (

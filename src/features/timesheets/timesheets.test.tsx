@@ -77,7 +77,7 @@ it('shows a supervisor neither cost nor approval', async () => {
   await renderLastWeek('supervisor');
 
   expect(await screen.findByText('Amara Okafor')).toBeOnTheScreen();
-  expect(screen.queryByText(/£|Labour cost|^Approve/)).toBeNull();
+  expect(screen.queryByText(/£|Labour cost|^Approve|approved$/)).toBeNull();
 });
 
 it('explains to staff that timesheets are not theirs to open', async () => {
