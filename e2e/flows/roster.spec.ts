@@ -86,7 +86,7 @@ test('a refused drag returns the shift and says why', async ({ venue, openApp })
   await expectAccessible(page);
 
   await dragShift(page, SAM_WEDNESDAY, 'Sam Stewart, Thu 14 Jan, 09:00 – 17:00');
-  await expect(page.getByText(/Sam Stewart already has a shift on Thu 14 Jan/)).toBeVisible();
+  await expect(page.getByText('Sam Stewart already has a shift on Thu 14 Jan')).toBeVisible();
   await expect(page.getByTestId('drag-layer')).toBeHidden();
 
   await goOffline(page);
@@ -125,7 +125,7 @@ test('a swap takes effect once the colleague accepts and a manager approves', as
 
   const staffPage = await openApp(staff, `/shifts/${shift.id}`);
   await getButton(staffPage, 'Swap').click();
-  await staffPage.getByRole('radio', { name: /Fri 15 Jan/ }).click();
+  await staffPage.getByRole('radio', { name: 'Fri 15 Jan' }).click();
   await getButton(staffPage, 'Ask to swap').click();
   const colleaguePage = await openApp(colleague, '/roster');
   await getButton(colleaguePage, /Sam Stewart/).click();

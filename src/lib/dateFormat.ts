@@ -16,11 +16,13 @@ import { getLocale } from './locale';
 import { memoizeFunction } from './memoizeFunction';
 
 const REFERENCE_MONDAY = '2024-01-01';
-/** The characters, at font scale 1, that fit one line of the narrowest column of times. */
-const MAX_UNBROKEN_RANGE_LENGTH = 15;
+/** The characters, at font scale 1, that fit one line of the narrowest column of dates or times. */
+const MAX_UNBROKEN_LENGTH = 15;
 // A line can break after a dash even before U+00A0. The zero-width U+FEFF prevents that.
 const UNBROKEN_SEPARATOR = '\u00a0–\ufeff\u00a0';
 const BREAKABLE_SEPARATOR = '\u00a0– ';
+const SERVER_DATE_PATTERN = /\b\d\d? (Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)\b/g;
+const SERVER_TIME_RANGE_PATTERN = /\d\d:\d\d – \d\d:\d\d/g;
 const RELATIVE_DAY_KEYS: Record<number, 'yesterday' | 'today' | 'tomorrow'> = {
   [-1]: 'yesterday',
   0: 'today',
@@ -52,12 +54,41 @@ const getFormatter = memoizeFunction(
     new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' }),
 );
 
-export function formatDate(
+function canFitOneLine(text: string): boolean {
+  return text.length * PixelRatio.getFontScale() <= MAX_UNBROKEN_LENGTH;
+}
+
+function replaceWithNoBreakSpaces(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}
+
+/** A line can break in the result only if it is long, and only after the dash. */
+function joinRange(...formattedBounds: string[]): string {
+  const bounds = formattedBounds.map(replaceWithNoBreakSpaces);
+  const breakableRange = bounds.join(BREAKABLE_SEPARATOR);
+  return canFitOneLine(breakableRange) ? bounds.join(UNBROKEN_SEPARATOR) : breakableRange;
+}
+
+/** As `formatDate` without no-break spaces, for text that is shared with another app. */
+export function formatPlainDate(
   date: LocalDate,
   style: DateStyle = 'medium',
   locale = getLocale(),
 ): string {
   return getFormatter(locale, DATE_STYLES[style]).format(parseWallClock(date));
+}
+
+/** A line can break between the day and its month only if the two are long. */
+export function formatDate(
+  date: LocalDate,
+  style: DateStyle = 'medium',
+  locale = getLocale(),
+): string {
+  const text = formatPlainDate(date, style, locale);
+  const { day, month }: Intl.DateTimeFormatOptions = DATE_STYLES[style];
+  if (!month) return text;
+  const dayAndMonth = getFormatter(locale, { day, month }).format(parseWallClock(date));
+  return canFitOneLine(dayAndMonth) ? text.replace(dayAndMonth, replaceWithNoBreakSpaces) : text;
 }
 
 /** `weekday` is 0 for Monday to 6 for Sunday. */
@@ -75,12 +106,12 @@ export function formatDateRange({ startDate, endDate }: DateRange, locale = getL
   const start = formatDate(startDate, style, locale);
   const end = formatDate(endDate, style, locale);
   if (startDate === endDate) return start;
-  if (startDate.slice(0, 7) !== endDate.slice(0, 7)) return `${start} – ${end}`;
+  if (startDate.slice(0, 7) !== endDate.slice(0, 7)) return joinRange(start, end);
 
   const startDay = formatDate(startDate, 'day', locale);
   return start.startsWith(startDay)
-    ? `${startDay} – ${end}`
-    : `${start} – ${formatDate(endDate, 'day', locale)}`;
+    ? joinRange(startDay, end)
+    : joinRange(start, formatDate(endDate, 'day', locale));
 }
 
 /** Returns "Today", "Tomorrow", "Yesterday" or the date. */
@@ -107,21 +138,14 @@ export function formatTime(instant: Instant, timezone: string, locale = getLocal
   return formatLocalTime(toLocalTime(instant, timezone), locale);
 }
 
-/** A line can break in the result only if it is long, and only after the dash. */
-function joinTimes(...formattedTimes: string[]): string {
-  const times = formattedTimes.map((time) => time.replaceAll(' ', '\u00a0'));
-  const breakableRange = times.join(BREAKABLE_SEPARATOR);
-  const isLong = breakableRange.length * PixelRatio.getFontScale() > MAX_UNBROKEN_RANGE_LENGTH;
-  return isLong ? breakableRange : times.join(UNBROKEN_SEPARATOR);
-}
-
 /**
- * Makes the time ranges in `serverText` wrap as those of `formatTimeRange` do, and keeps a
- * correction such as "17:00 → 16:00" on one line.
+ * Makes the dates and time ranges in `serverText` wrap as those of `formatDate` and
+ * `formatTimeRange` do, and keeps a correction such as "17:00 → 16:00" on one line.
  */
 export function rejoinTimeRanges(serverText: string): string {
   return serverText
-    .replace(/\d\d:\d\d – \d\d:\d\d/g, (range) => joinTimes(...range.split(' – ')))
+    .replace(SERVER_DATE_PATTERN, replaceWithNoBreakSpaces)
+    .replace(SERVER_TIME_RANGE_PATTERN, (range) => joinRange(...range.split(' – ')))
     .replaceAll(' → ', '\u00a0→\u00a0');
 }
 
@@ -131,7 +155,7 @@ export function formatLocalTimeRange(
   endTime: LocalTime,
   locale = getLocale(),
 ): string {
-  return joinTimes(formatLocalTime(startTime, locale), formatLocalTime(endTime, locale));
+  return joinRange(formatLocalTime(startTime, locale), formatLocalTime(endTime, locale));
 }
 
 export function formatTimeRange(start: Instant, end: Instant, timezone: string): string {

@@ -6,6 +6,7 @@ import {
   formatMinutes,
   formatInlineDay,
   formatLocalTimeRange,
+  formatPlainDate,
   formatRelativeDay,
   formatTime,
   formatTimer,
@@ -23,6 +24,7 @@ import {
   parseDecimal,
   roundDecimal,
 } from './numbers';
+import { createVenueFormat } from './venueFormat';
 import { getDropIndex } from './reorder';
 import { matchesSearch } from './search';
 
@@ -88,7 +90,7 @@ describe('dates', () => {
 
 describe('date formats', () => {
   it("writes a date in the user's locale", () => {
-    expect(formatDate('2027-01-12', 'long', 'de-DE')).toBe('Dienstag, 12. Januar');
+    expect(formatPlainDate('2027-01-12', 'long', 'de-DE')).toBe('Dienstag, 12. Januar');
   });
 
   it("writes a time in the venue's zone", () => {
@@ -101,7 +103,7 @@ describe('date formats', () => {
     ['2027-01-25', '2027-02-07', 'en-GB', '25 Jan – 7 Feb'],
     ['2026-12-28', '2027-01-03', 'en-GB', '28 Dec 2026 – 3 Jan 2027'],
   ])('writes %s to %s in %s as %s', (startDate, endDate, locale, expected) => {
-    expect(formatDateRange({ startDate, endDate }, locale)).toBe(expected);
+    expect(formatDateRange({ startDate, endDate }, locale).replace(/\s+/g, ' ')).toBe(expected);
   });
 
   it('names the day after today', () => {
@@ -110,6 +112,15 @@ describe('date formats', () => {
 
   it('writes a relative day in lower case inside a sentence', () => {
     expect(formatInlineDay('2026-12-30', '2026-12-31')).toBe('yesterday');
+  });
+
+  it.each([
+    ['2027-01-12T09:04:00Z', 'at 09:04'],
+    ['2027-01-11T23:00:00Z', 'yesterday at 23:00'],
+  ])('writes %s after a verb as "%s"', (instant, expected) => {
+    const venue = { timezone: LONDON, currency: 'GBP', weekStartDay: 0 };
+
+    expect(createVenueFormat(venue, '2027-01-12').formatTimePhrase(instant)).toBe(expected);
   });
 
   it.each([
@@ -122,6 +133,43 @@ describe('date formats', () => {
 
   it("pads a timer's minutes and seconds", () => {
     expect(formatTimer(14_528)).toBe('4:02:08');
+  });
+});
+
+describe('line breaks in dates', () => {
+  afterEach(() => jest.spyOn(PixelRatio, 'getFontScale').mockRestore());
+
+  it.each([
+    ['medium', 'en-GB', 2, 'Sun 17\u00a0Jan'],
+    ['medium', 'en-US', 2, 'Sun, Jan\u00a017'],
+    ['long', 'en-GB', 1, 'Sunday 17\u00a0January'],
+  ] as const)(
+    'joins the day and month of a %s date in %s at font scale %d',
+    (style, locale, fontScale, expected) => {
+      jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(fontScale);
+
+      expect(formatDate('2027-01-17', style, locale)).toBe(expected);
+    },
+  );
+
+  it('allows a break in a day and month that could overflow a column', () => {
+    jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(2);
+
+    expect(formatDate('2027-09-30', 'long', 'en-GB')).toBe('Thursday 30 September');
+  });
+
+  it('breaks a long range only after the dash', () => {
+    expect(formatDateRange({ startDate: '2026-12-28', endDate: '2027-01-03' }, 'en-GB')).toBe(
+      '28\u00a0Dec\u00a02026\u00a0– 3\u00a0Jan\u00a02027',
+    );
+  });
+
+  it('joins the day and month of a date that the server wrote', () => {
+    expect(rejoinTimeRanges('Off on Sun 17 Jan.')).toBe('Off on Sun 17\u00a0Jan.');
+  });
+
+  it('has only ordinary spaces in a plain date', () => {
+    expect(formatPlainDate('2027-01-17', 'medium', 'en-GB')).toBe('Sun 17 Jan');
   });
 });
 

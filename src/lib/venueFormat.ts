@@ -1,3 +1,5 @@
+import { i18n } from '@/i18n';
+
 import { formatInlineDay, formatRelativeDay, formatTime, formatTimeRange } from './dateFormat';
 import {
   type Instant,
@@ -42,6 +44,14 @@ export function createVenueFormat(
       const date = toLocalDate(instant, timezone);
       const time = formatTime(instant, timezone);
       return date === contextDate ? time : `${formatInlineDay(date, today)}, ${time}`;
+    },
+    /** To follow a verb: "at 09:12" today, otherwise "yesterday at 09:12". */
+    formatTimePhrase: (instant: Instant) => {
+      const date = toLocalDate(instant, timezone);
+      const time = formatTime(instant, timezone);
+      return date === today
+        ? i18n.t('dates.atTime', { time })
+        : i18n.t('dates.dayAtTime', { day: formatInlineDay(date, today), time });
     },
     formatCurrency: (amount: number, precision?: MoneyPrecision) =>
       formatCurrency(amount, currency, precision),

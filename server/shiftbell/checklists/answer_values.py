@@ -17,7 +17,7 @@ from shiftbell.venues.context import VenueContext
 
 QUANTITY_ADAPTER: TypeAdapter[Decimal] = TypeAdapter(Quantity)
 NUMBER_SYMBOLS = str.maketrans({",": ".", "−": "-"})
-NARROWED_RANGE_NOTE = "No note was asked for: the phone still showed an earlier range."
+NARROWED_RANGE_NOTE = "No note was asked for: the device still showed an earlier range."
 
 
 def build_value_columns(item: ChecklistItem, body: ChecklistAnswerCreate) -> dict[str, Any]:

@@ -21,7 +21,7 @@ from shiftbell.time_clock.timeline import Timeline
 class HoldReason(StrEnum):
     """Why a punch needs a manager. The value is shown on the request."""
 
-    OUT_OF_SEQUENCE = "Doesn't fit with the other punches."
+    OUT_OF_SEQUENCE = "Doesn't fit with the other clocked times."
     OTHER_DEVICE = "Says they clocked in on another device."
     TIMED_OUT = "More than 16 hours after clocking in."
     WEEK_APPROVED = "That week was already approved."

@@ -42,7 +42,7 @@ async def correct_punches(context: VenueContext, body: PunchCorrection) -> list[
     if member.id != context.member.id:
         context.require_supervision(*member.department_ids)
     if any(change.effective_at and change.effective_at > context.now for change in body.changes):
-        raise InvalidFieldError("changes", "A punch can't be in the future.")
+        raise InvalidFieldError("changes", "That time is in the future. Enter an earlier one.")
     originals = await context.get_records(Punch, set(body.list_punch_ids()))
     if any(original.member_id != member.id for original in originals.values()):
         raise NotFoundError

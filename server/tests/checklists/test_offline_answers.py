@@ -87,7 +87,7 @@ async def test_reading_outside_a_narrowed_range_is_kept_and_flagged(
     (answer,) = (await post_answer(venue.staff, cached_run, 4)).json()["answers"]
 
     assert (answer["value"], answer["outOfRange"]) == (4, True)
-    assert answer["note"] == "No note was asked for: the phone still showed an earlier range."
+    assert answer["note"] == "No note was asked for: the device still showed an earlier range."
 
 
 async def test_reading_is_flagged_although_its_range_was_widened(

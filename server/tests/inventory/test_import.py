@@ -97,7 +97,7 @@ async def test_one_row_error_applies_nothing(venue):
     response = await post_import(venue.manager, f"{CATALOGUE}Salt,,1")
 
     assert response.json()["rowErrors"] == [
-        {"row": 4, "message": "Salt needs a unit: kg, g, l, ml, each or case."}
+        {"row": 4, "message": "Salt needs a unit: kg, g, L, ml, each or case."}
     ]
     assert await list_stock(venue) == []
 

@@ -57,7 +57,7 @@ async def test_blank_reason_is_refused(driver, earlier_clock_out):
 async def test_future_time_is_refused(driver, recorded_punches):
     response = await driver.correct_punches(build_replacement(recorded_punches[1], "17:01"))
 
-    assert response.json()["message"] == "A punch can't be in the future."
+    assert response.json()["message"] == "That time is in the future. Enter an earlier one."
 
 
 @pytest.mark.usefixtures("recorded_punches")

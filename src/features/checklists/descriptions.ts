@@ -45,12 +45,16 @@ export function listDueTimes({
   return dueTime ? [dueTime, ...extraDueTimes] : [];
 }
 
-/** Returns "Mon, Thu at 10:00, 15:00". */
+function describeScheduleDays({ days, date }: ChecklistTiming['schedule']): string {
+  if (date) return formatDate(date);
+  if (days.length === 0) return t('schedule.everyDay');
+  return t('schedule.everyWeek', { weekdays: days.map((day) => formatWeekday(day)).join(', ') });
+}
+
+/** Returns "Every Mon, Thu at 10:00, 15:00". */
 export function describeSchedule(timing: ChecklistTiming): string {
-  const { kind, days, date } = timing.schedule;
-  if (kind === 'on_demand') return t('schedule.whenNeeded');
+  if (timing.schedule.kind === 'on_demand') return t('schedule.whenNeeded');
   const times = listDueTimes(timing).map((time) => formatLocalTime(time));
-  const weekdays = days.map((day) => formatWeekday(day)).join(', ');
-  const when = date ? formatDate(date) : weekdays || t('schedule.everyDay');
+  const when = describeScheduleDays(timing.schedule);
   return t('schedule.at', { when, times: times.join(', ') });
 }

@@ -12,7 +12,7 @@ import type { AttentionEntry } from './attentionEntries';
 
 export function AttentionRow({ entry }: { entry: AttentionEntry }) {
   const { t } = useTranslation('dashboard');
-  const { formatTimeOrDateTime } = useVenueFormat();
+  const { formatTimeOrDateTime, formatTimePhrase } = useVenueFormat();
 
   switch (entry.kind) {
     case 'reading': {
@@ -49,7 +49,7 @@ export function AttentionRow({ entry }: { entry: AttentionEntry }) {
           title={t('attention.late', { name: displayName })}
           subtitle={joinDetails(
             roleLabel,
-            t('attention.lateDetail', { time: formatTimeOrDateTime(start) }),
+            t('attention.lateDetail', { when: formatTimePhrase(start) }),
           )}
           onPress={() => router.push(`/shifts/${shiftId}`)}
         />

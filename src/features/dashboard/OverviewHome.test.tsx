@@ -134,7 +134,7 @@ describe('manager Home', () => {
       onShift: [{ ...member, id: 'session-1', clockInAt: start, breakMinutes: 0 } as OpenSession],
     });
 
-    expect(await screen.findByText('Shift started 08:00')).toBeOnTheScreen();
+    expect(await screen.findByText('Shift started at 08:00')).toBeOnTheScreen();
     expect(screen.getByText('Rostered · since 08:00')).toBeOnTheScreen();
   });
 

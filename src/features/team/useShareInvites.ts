@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { InviteRead } from '@/api/generated';
 import { useApiMutation } from '@/api/useApiMutation';
 import { useDeviceServices } from '@/device/useDeviceServices';
-import { formatDate } from '@/lib/dateFormat';
+import { formatPlainDate } from '@/lib/dateFormat';
 import { useActiveVenue } from '@/store/activeVenue';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
@@ -22,7 +22,7 @@ export function useShareInvites(): (invites: InviteRead[]) => void {
         count: invites.length,
         venue: venue.name,
         codes: invites.map(({ code }) => code).join('\n'),
-        date: formatDate(toLocalDate(firstInvite.expiresAt), 'long'),
+        date: formatPlainDate(toLocalDate(firstInvite.expiresAt), 'long'),
       }),
     );
   }

@@ -17,7 +17,7 @@ import { useClock } from './useClock';
 /** The clock for a manager's Home, where the venue's figures come first. */
 export function CompactClockCard() {
   const { t } = useTranslation('time_clock');
-  const { formatTime, formatTimeOrDateTime } = useVenueFormat();
+  const { formatTime, formatTimeOrDateTime, formatTimePhrase } = useVenueFormat();
   const clock = useClock();
   const { session, state, nextShift, nowMs } = clock;
   if (clock.isLoading) return <ListSkeleton rowCount={2} />;
@@ -27,9 +27,10 @@ export function CompactClockCard() {
     if (session) return t('compact.since', { time: formatTime(session.clockIn.effectiveAt) });
     if (!clock.query.data) return t('statusUnknown');
     if (!nextShift) return undefined;
-    const time = formatTimeOrDateTime(nextShift.start);
     const hasStarted = Date.parse(nextShift.start) <= nowMs;
-    return t(hasStarted ? 'compact.shiftStarted' : 'compact.nextShift', { time });
+    return hasStarted
+      ? t('compact.shiftStarted', { when: formatTimePhrase(nextShift.start) })
+      : t('compact.nextShift', { time: formatTimeOrDateTime(nextShift.start) });
   }
 
   return (

@@ -119,7 +119,7 @@ it('says when the hours start after a declined early clock-in', async () => {
 
 it.each([
   ['2027-01-12T09:00:00Z', 'Next shift: 09:04'],
-  ['2027-01-12T09:10:00Z', 'Your shift started 09:04'],
+  ['2027-01-12T09:10:00Z', 'Your shift started at 09:04'],
 ])('describes the shift on the compact card at %s', async (now, expectedText) => {
   await renderApp({
     now,

@@ -28,8 +28,7 @@ export function WeekSwitcher({ week, onChange }: WeekSwitcherProps) {
   });
 
   function describeWeek() {
-    // No-break spaces keep each date whole, so a long label wraps only after the dash.
-    const dates = formatDateRange(week).replace(/([^–]) /g, '$1\u00a0');
+    const dates = formatDateRange(week);
     if (week.startDate === currentWeekStart) return t('week.current', { dates });
     if (week.startDate === addDays(currentWeekStart, -7)) return t('week.last', { dates });
     const year = week.startDate.slice(0, 4);

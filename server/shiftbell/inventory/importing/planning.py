@@ -66,7 +66,7 @@ async def plan_rows(
 
 def plan_row(row: ParsedRow, item: Item | None, *, has_movements: bool) -> ImportedRow:
     if item is None and row.unit is None:
-        raise InvalidRowError(f"{row.name} needs a unit: kg, g, l, ml, each or case.")
+        raise InvalidRowError(f"{row.name} needs a unit: kg, g, L, ml, each or case.")
     # Stock that is already tracked changes by a count, never by an import.
     is_tracked = has_movements or (item is not None and item.last_counted_at is not None)
     opening_stock = None if is_tracked else row.on_hand or None

@@ -9,7 +9,7 @@ import { ChipRow } from '@/components/ChipRow';
 import { EmptyView } from '@/components/EmptyView';
 import { Screen } from '@/components/Screen';
 import { useDeviceServices } from '@/device/useDeviceServices';
-import { formatDate } from '@/lib/dateFormat';
+import { formatPlainDate } from '@/lib/dateFormat';
 import { formatDecimalInput, parseDecimal } from '@/lib/numbers';
 import { useActiveVenue } from '@/store/activeVenue';
 import { useVenueFormat } from '@/store/useVenueFormat';
@@ -42,7 +42,7 @@ function OrderList({ lowItems }: { lowItems: ItemRead[] }) {
     (total, item) => total + getQty(item) * item.costPerUnit,
     0,
   );
-  const heading = t('order.heading', { venue: venue.name, date: formatDate(today) });
+  const heading = t('order.heading', { venue: venue.name, date: formatPlainDate(today) });
   const share = useApiMutation({
     mutationFn: () => files.shareText(formatOrder(heading, orderedItems, getQty)),
   });
