@@ -67,6 +67,16 @@ defineScenes('kiosk', [
     }),
   },
   {
+    name: 'toast',
+    ...SETTINGS,
+    prepare: prepareKiosk(async (page) => {
+      await unlockAs(page, 'Agnieszka');
+      await pressButton(page, 'Time off');
+      await pressButton(page, 'Request time off');
+      await pressButton(page, 'Send request');
+    }),
+  },
+  {
     name: 'requests',
     ...SETTINGS,
     prepare: prepareKiosk(async (page) => {
