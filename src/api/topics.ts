@@ -27,7 +27,8 @@ const DEPENDENCIES_BY_TAG: Record<string, Topic[] | undefined> = {
   checklists: ['sops', 'team'],
   posts: ['team'],
   sops: ['team'],
-  time_clock: ['roster'],
+  // After a `team` event, the clock's refusal ends a kiosk session whose PIN was replaced.
+  time_clock: ['roster', 'team'],
   timesheets: ['roster', 'venues'],
 };
 

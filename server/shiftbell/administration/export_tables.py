@@ -28,6 +28,7 @@ TableFilters = dict[type[Base], ColumnElement[bool]]
 SECRET_COLUMN_NAMES = {
     "password_hash",
     "pin_hash",
+    "replaced_pin_hash",
     "pin_failure_count",
     "pin_locked_until",
     "payload",

@@ -82,6 +82,7 @@ class Member(VenueRecord):
     department_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
     payroll_id: Mapped[str | None]
     pin_hash: Mapped[str | None]
+    replaced_pin_hash: Mapped[str | None]
     pin_failure_count: Mapped[int] = mapped_column(default=0)
     pin_locked_until: Mapped[datetime | None]
     active: Mapped[bool] = mapped_column(default=True)

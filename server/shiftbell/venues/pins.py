@@ -19,6 +19,7 @@ def hash_pin(settings: Settings, member: Member, pin: str) -> str:
 
 
 def set_pin(settings: Settings, member: Member, pin: str | None) -> None:
+    member.replaced_pin_hash = None if pin is None else member.pin_hash
     member.pin_hash = None if pin is None else hash_pin(settings, member, pin)
     member.pin_failure_count = 0
     member.pin_locked_until = None
@@ -30,9 +31,14 @@ def check_pin(context: Context, member: Member, pin: str) -> ForbiddenError | No
         return PinNotSetError()
     if member.is_pin_locked(context.now):
         return PinLockedError()
-    if hmac.compare_digest(member.pin_hash, hash_pin(context.settings, member, pin)):
+    attempt_hash = hash_pin(context.settings, member, pin)
+    if hmac.compare_digest(member.pin_hash, attempt_hash):
         member.pin_failure_count = 0
         return None
+    # A kiosk's open session and queued entries still send the replaced PIN. Counting those
+    # requests would lock the new PIN.
+    if hmac.compare_digest(member.replaced_pin_hash or "", attempt_hash):
+        return WrongPinError()
 
     member.pin_failure_count += 1
     if member.pin_failure_count < MAX_PIN_FAILURES:

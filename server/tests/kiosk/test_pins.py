@@ -98,6 +98,30 @@ async def test_manager_resets_a_locked_pin(venue, kiosk, cook):
     assert (await verify_pin(kiosk, cook, "4321")).status_code == 200
 
 
+async def test_replaced_pin_is_refused(venue, kiosk, cook):
+    await venue.manager.patch(f"/members/{cook.member_id}", json={"pin": "4321"})
+
+    assert get_refusal(await verify_pin(kiosk, cook, "1234")) == (403, "WRONG_PIN")
+
+
+async def test_replaced_pin_does_not_lock_the_new_pin(venue, kiosk, cook):
+    await venue.manager.patch(f"/members/{cook.member_id}", json={"pin": "4321"})
+
+    for _ in range(5):
+        await verify_pin(kiosk, cook, "1234")
+
+    assert (await verify_pin(kiosk, cook, "4321")).status_code == 200
+
+
+async def test_replaced_pin_does_not_clear_the_failure_count(venue, kiosk, cook):
+    await venue.manager.patch(f"/members/{cook.member_id}", json={"pin": "4321"})
+    await send_wrong_pins(kiosk, cook, 4)
+
+    await verify_pin(kiosk, cook, "1234")
+
+    assert get_refusal(await verify_pin(kiosk, cook, "0000")) == (403, "PIN_LOCKED")
+
+
 async def test_managers_pin_grants_staff_rights_only(venue, kiosk):
     manager = await venue.add_member("manager", "Morgan Manager", pin="1234")
 

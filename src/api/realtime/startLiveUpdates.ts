@@ -14,16 +14,6 @@ const POLL_INTERVAL_MS = 30_000;
 /** True while live events are arriving. */
 export const useIsLive = create(() => false);
 
-/**
- * A `team` event can mean that a kiosk's active PIN was replaced, and parallel requests with the old
- * PIN would lock the new one. So the clock is refetched first: its refusal ends the PIN session.
- */
-async function refetchTopics(topics: string[]): Promise<void> {
-  const hasPinSession = useSessionStore.getState().kioskUnlock !== null;
-  if (hasPinSession && topics.includes('team')) await invalidateTopics(['time_clock']);
-  await invalidateTopics(topics);
-}
-
 /** Refetches the first event's topic at once, and those of a burst once per window. */
 function createTopicCoalescer() {
   const topics = new Set<string>();
@@ -31,7 +21,7 @@ function createTopicCoalescer() {
 
   function flushTopics() {
     windowTimer = topics.size > 0 ? setTimeout(flushTopics, COALESCING_WINDOW_MS) : undefined;
-    void refetchTopics([...topics]);
+    void invalidateTopics([...topics]);
     topics.clear();
   }
 

@@ -9,10 +9,7 @@ import { showMemberList } from './kioskStep';
 
 const PIN_REFUSAL_CODES = ['WRONG_PIN', 'PIN_LOCKED', 'PIN_NOT_SET', 'MEMBER_DEACTIVATED'];
 
-/**
- * Ends the PIN session when the server stops accepting its PIN. Otherwise each refetch would count
- * as a failed attempt, and lock the PIN that replaced it.
- */
+/** Ends the PIN session when the server stops accepting its PIN. */
 export function usePinRefusal(isUnlocked: boolean): void {
   useEffect(() => {
     if (!isUnlocked) return undefined;
