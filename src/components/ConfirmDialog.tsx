@@ -18,6 +18,7 @@ interface ConfirmDialogProps {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** Also blocks cancelling, which could not stop the request that is already sent. */
   isLoading?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
@@ -26,16 +27,21 @@ interface ConfirmDialogProps {
 export function ConfirmDialog(props: PropsWithChildren<ConfirmDialogProps>) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { title, message, onCancel } = props;
+  const { title, message, isLoading } = props;
   if (!props.isVisible) return null;
+
+  function handleCancel() {
+    if (!isLoading) props.onCancel();
+  }
+
   return (
-    <ModalLayer label={title} onRequestClose={onCancel}>
+    <ModalLayer label={title} onRequestClose={handleCancel}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View
           className="flex-1 items-center justify-center px-6"
           style={{ paddingTop: insets.top + GUTTER, paddingBottom: insets.bottom + GUTTER }}
         >
-          <Scrim onPress={onCancel} />
+          <Scrim onPress={handleCancel} />
           <View className="max-h-full w-full max-w-[400px] rounded-sheet bg-surface">
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 p-5">
               <View className="gap-1.5">
@@ -49,13 +55,14 @@ export function ConfirmDialog(props: PropsWithChildren<ConfirmDialogProps>) {
                 <Button
                   label={props.confirmLabel}
                   variant={props.isDestructive ? 'danger' : 'primary'}
-                  isLoading={props.isLoading}
+                  isLoading={isLoading}
                   onPress={props.onConfirm}
                 />
                 <Button
                   label={props.cancelLabel ?? t('actions.cancel')}
                   variant="secondary"
-                  onPress={onCancel}
+                  isDisabled={isLoading}
+                  onPress={handleCancel}
                 />
               </View>
             </ScrollView>

@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { addDayShift } from '@dev/testing/addDayShift';
 import { enterText, pressControl } from '@dev/testing/interactions';
-import { renderApp } from '@dev/testing/renderApp';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
 it('adds one shift on several days', async () => {
   await renderApp({ path: '/roster' });
@@ -105,4 +105,17 @@ it('moves a shift to another member without dragging', async () => {
     memberId: 'member-manager',
     start: '2027-01-13T09:00:00.000Z',
   });
+});
+
+it('does not offer to keep a shift whose cancellation is in progress', async () => {
+  const { api } = await renderApp({ path: '/roster' });
+  api.injectFault('cancelShift', { kind: 'delay', durationMs: 5000 });
+  await pressControl('Amara Okafor, Wed 13 Jan, 09:00 – 17:00');
+  await pressControl('Cancel shift');
+  const dialog = within(screen.getByLabelText('Cancel this shift?'));
+
+  fireEvent.press(dialog.getByRole('button', { name: 'Cancel shift' }));
+  await advanceTime(1000);
+
+  expect(dialog.getByRole('button', { name: 'Keep it' })).toBeDisabled();
 });
