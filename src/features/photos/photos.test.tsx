@@ -29,6 +29,25 @@ it('stores and uploads a photo from the camera', async () => {
   );
 });
 
+it('keeps the camera over the form until the photo is stored', async () => {
+  const { device } = await renderPhotoForm();
+  device.photos.savePhoto.mockReturnValue(new Promise(() => undefined));
+  await pressControl('Take photo');
+
+  await pressControl('Capture');
+
+  expect(screen.getByRole('button', { name: 'Capture' })).toBeDisabled();
+});
+
+it('closes the camera once the photo is stored', async () => {
+  await renderPhotoForm();
+  await pressControl('Take photo');
+
+  await pressControl('Capture');
+
+  expect(screen.queryByRole('button', { name: 'Capture' })).toBeNull();
+});
+
 it('offers the settings when the camera is denied', async () => {
   const { device } = await renderPhotoForm();
   device.camera.requestPermission.mockResolvedValue('denied');

@@ -47,9 +47,10 @@ export function usePhotoCapture({ label, onPhoto }: PhotoCaptureOptions) {
     else if (isDenied) await device.openSettings();
   }
 
-  function handleCapture(uri: string) {
+  /** Resizing is slow, so the camera stays open: the form must not be saved without the photo. */
+  async function handleCapture(uri: string) {
+    await addPhoto(uri);
     setIsCameraOpen(false);
-    void addPhoto(uri);
   }
 
   return {
