@@ -9,16 +9,24 @@ import { POST_KINDS } from './postKinds';
 
 export const WHOLE_VENUE = 'venue';
 
-/** One form serves every kind, so switching kinds keeps what was typed. */
-export const postFormSchema = z
-  .object({
-    kind: z.enum(POST_KINDS),
-    departmentId: z.string(),
-    title: createTextSchema(TEXT_LIMITS.name),
-    body: createTextSchema(TEXT_LIMITS.body),
-    photoId: z.string().nullable(),
-    isPinned: z.boolean(),
-  })
+const fieldsSchema = z.object({
+  kind: z.enum(POST_KINDS),
+  departmentId: z.string(),
+  title: z.string(),
+  body: z.string(),
+  photoId: z.string().nullable(),
+  isPinned: z.boolean(),
+});
+
+/** One form serves every kind, so switching keeps the text. A handover's hidden title is ignored. */
+export const postFormSchema = fieldsSchema
+  .transform((fields) => (fields.kind === 'handover' ? { ...fields, title: '' } : fields))
+  .pipe(
+    fieldsSchema.extend({
+      title: createTextSchema(TEXT_LIMITS.name),
+      body: createTextSchema(TEXT_LIMITS.body),
+    }),
+  )
   .refine(({ kind, title }) => kind === 'handover' || title !== '', {
     path: ['title'],
     message: i18n.t('posts:form.titleRequired'),
@@ -35,11 +43,10 @@ export const postFormSchema = z
 export type PostFormValues = z.infer<typeof postFormSchema>;
 
 export function buildPostBody(values: PostFormValues): PostCreate {
-  const { kind, departmentId, title, isPinned } = values;
+  const { kind, departmentId, isPinned } = values;
   return {
     ...values,
     departmentId: departmentId === WHOLE_VENUE ? null : departmentId,
-    title: kind === 'handover' ? '' : title,
     isPinned: kind === 'announcement' && isPinned,
   };
 }
