@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type RangePresetName, resolveRangePreset } from '@/lib/dateRanges';
+import {
+  type RangePresetName,
+  type RangeSelection,
+  resolveRange,
+  resolveRangePreset,
+} from '@/lib/dateRanges';
 import type { DateRange, LocalDate } from '@/lib/dates';
 
 import { Chip } from './Chip';
@@ -12,8 +17,8 @@ interface DateRangeChipsProps {
   presets: readonly RangePresetName[];
   today: LocalDate;
   weekStartDay: number;
-  value: DateRange;
-  onChange: (range: DateRange) => void;
+  value: RangeSelection;
+  onChange: (selection: RangeSelection) => void;
 }
 
 export function DateRangeChips({
@@ -25,23 +30,17 @@ export function DateRangeChips({
 }: DateRangeChipsProps) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const [lastPreset, setLastPreset] = useState<RangePresetName>();
-  const matchingPresets = presets.filter((preset) => {
+  const range = resolveRange(value, today, weekStartDay);
+  const matchingPreset = presets.find((preset) => {
     const { startDate, endDate } = resolveRangePreset(preset, today, weekStartDay);
-    return startDate === value.startDate && endDate === value.endDate;
+    return startDate === range.startDate && endDate === range.endDate;
   });
   // On the week's last day, "This week" and "7 days" are the same range.
-  const selectedPreset =
-    matchingPresets.find((preset) => preset === lastPreset) ?? matchingPresets[0];
+  const selectedPreset = typeof value === 'string' ? value : matchingPreset;
 
-  function selectPreset(preset: RangePresetName) {
-    setLastPreset(preset);
-    onChange(resolveRangePreset(preset, today, weekStartDay));
-  }
-
-  function applyCustomRange(range: DateRange) {
+  function applyCustomRange(customRange: DateRange) {
     setIsSheetOpen(false);
-    onChange(range);
+    onChange(customRange);
   }
 
   return (
@@ -52,7 +51,7 @@ export function DateRangeChips({
             key={preset}
             label={t(`ranges.${preset}`)}
             isSelected={preset === selectedPreset}
-            onPress={() => selectPreset(preset)}
+            onPress={() => onChange(preset)}
           />
         ))}
         <Chip
@@ -63,7 +62,7 @@ export function DateRangeChips({
       </ChipRow>
       {isSheetOpen && (
         <DateRangeSheet
-          initialRange={value}
+          initialRange={range}
           onApply={applyCustomRange}
           onClose={() => setIsSheetOpen(false)}
         />

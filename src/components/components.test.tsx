@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { Modal, Platform } from 'react-native';
 
 import { trackSystemSheet } from '@/device/systemSheet';
+import type { RangeSelection } from '@/lib/dateRanges';
 import { enterText, pickDate, pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
@@ -135,7 +136,7 @@ describe('fields', () => {
   });
 
   it('rejects a custom range that ends before it starts', async () => {
-    await renderControlled(
+    await renderControlled<RangeSelection>(
       { startDate: '2027-01-11', endDate: '2027-01-17' },
       (value, setValue) => (
         <DateRangeChips

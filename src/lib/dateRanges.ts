@@ -5,6 +5,9 @@ export const MAX_RANGE_DAY_COUNT = 366;
 export type RangePresetName =
   'today' | 'thisWeek' | 'lastWeek' | 'lastMonth' | 'last7Days' | 'last30Days';
 
+/** A preset follows the current date, and a custom range is fixed. */
+export type RangeSelection = RangePresetName | DateRange;
+
 function getMonthStart(date: LocalDate): LocalDate {
   return `${date.slice(0, 7)}-01`;
 }
@@ -30,4 +33,14 @@ export function resolveRangePreset(
     case 'last30Days':
       return { startDate: addDays(today, -29), endDate: today };
   }
+}
+
+export function resolveRange(
+  selection: RangeSelection,
+  today: LocalDate,
+  weekStartDay: number,
+): DateRange {
+  return typeof selection === 'string'
+    ? resolveRangePreset(selection, today, weekStartDay)
+    : selection;
 }

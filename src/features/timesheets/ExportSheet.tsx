@@ -10,6 +10,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SwitchRow } from '@/components/SwitchRow';
 import { formatDateRange } from '@/lib/dateFormat';
+import { type RangeSelection, resolveRange } from '@/lib/dateRanges';
 import type { DateRange } from '@/lib/dates';
 import { hasDecimalComma } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
@@ -25,7 +26,8 @@ export function ExportSheet({ initialRange, onClose }: ExportSheetProps) {
   const { t } = useTranslation('timesheets');
   const { today, weekStartDay } = useVenueFormat();
   const shareExport = useShareExport();
-  const [range, setRange] = useState(initialRange);
+  const [rangeSelection, setRangeSelection] = useState<RangeSelection>(initialRange);
+  const range = resolveRange(rangeSelection, today, weekStartDay);
   const [groupBy, setGroupBy] = useState<ExportGrouping>('work_session');
   const [usesSemicolons, setUsesSemicolons] = useState(hasDecimalComma);
 
@@ -53,8 +55,8 @@ export function ExportSheet({ initialRange, onClose }: ExportSheetProps) {
           presets={['lastWeek', 'thisWeek', 'lastMonth']}
           today={today}
           weekStartDay={weekStartDay}
-          value={range}
-          onChange={setRange}
+          value={rangeSelection}
+          onChange={setRangeSelection}
         />
       </Field>
       <Field label={t('export.rows')}>

@@ -12,7 +12,7 @@ import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
-import { resolveRangePreset } from '@/lib/dateRanges';
+import { type RangeSelection, resolveRange } from '@/lib/dateRanges';
 import { joinDetails } from '@/lib/joinDetails';
 import { formatMeasure } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
@@ -47,7 +47,8 @@ interface ItemTrendProps {
 export function ItemTrend({ templateId, item, itemPicker }: ItemTrendProps) {
   const { t } = useTranslation('checklists');
   const { today, weekStartDay } = useVenueFormat();
-  const [range, setRange] = useState(() => resolveRangePreset('last30Days', today, weekStartDay));
+  const [rangeSelection, setRangeSelection] = useState<RangeSelection>('last30Days');
+  const range = resolveRange(rangeSelection, today, weekStartDay);
   const query = useQuery(
     listChecklistReadingsOptions({
       path: { template_id: templateId, item_id: item.id },
@@ -80,8 +81,8 @@ export function ItemTrend({ templateId, item, itemPicker }: ItemTrendProps) {
             presets={RANGE_PRESETS}
             today={today}
             weekStartDay={weekStartDay}
-            value={range}
-            onChange={setRange}
+            value={rangeSelection}
+            onChange={setRangeSelection}
           />
           {chartedReadings.length > 0 && <TrendCard item={item} readings={chartedReadings} />}
           {omittedCount > 0 && (

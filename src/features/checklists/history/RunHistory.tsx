@@ -16,7 +16,7 @@ import { DropdownField } from '@/components/DropdownField';
 import { EmptyView } from '@/components/EmptyView';
 import { IconButton } from '@/components/IconButton';
 import { QueryView } from '@/components/QueryView';
-import { resolveRangePreset } from '@/lib/dateRanges';
+import { type RangeSelection, resolveRange } from '@/lib/dateRanges';
 import { buildDaySections } from '@/lib/daySections';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
@@ -47,7 +47,8 @@ export function RunHistory() {
   const { t } = useTranslation('checklists');
   const { today, weekStartDay } = useVenueFormat();
   const { data: templates = [] } = useTemplates();
-  const [range, setRange] = useState(() => resolveRangePreset('last7Days', today, weekStartDay));
+  const [rangeSelection, setRangeSelection] = useState<RangeSelection>('last7Days');
+  const range = resolveRange(rangeSelection, today, weekStartDay);
   const { templateId } = useLocalSearchParams<{ templateId?: string }>();
   const [outcome, setOutcome] = useState<ChecklistOutcome>();
 
@@ -70,8 +71,8 @@ export function RunHistory() {
         presets={RANGE_PRESETS}
         today={today}
         weekStartDay={weekStartDay}
-        value={range}
-        onChange={setRange}
+        value={rangeSelection}
+        onChange={setRangeSelection}
       />
       <View className="flex-row items-center gap-2">
         <DropdownField

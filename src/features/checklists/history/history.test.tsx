@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { ChecklistReading } from '@/api/generated';
 import { createTemplates } from '@dev/fakeApi/handlers/checklistFixtures';
 import { enterText, pressControl } from '@dev/testing/interactions';
-import { renderApp } from '@dev/testing/renderApp';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
 const HISTORY_PATH = '/checklists?segment=history';
 const FRIDGE_RUN_PATH = '/runs/fridges-2027-01-12';
@@ -69,6 +69,17 @@ describe('History', () => {
     await pressControl('Kitchen closing');
 
     expect(api.getRequests('listChecklistHistory').at(-1)?.query.templateId).toBe('closing');
+  });
+
+  it('advances a preset range at midnight', async () => {
+    const { api } = await renderApp({ path: HISTORY_PATH, now: '2027-01-12T23:59:30Z' });
+
+    await advanceTime(60_000);
+
+    expect(api.getRequests('listChecklistHistory').at(-1)?.query).toMatchObject({
+      startDate: '2027-01-07',
+      endDate: '2027-01-13',
+    });
   });
 
   it('shares the inspection record of the chosen dates', async () => {

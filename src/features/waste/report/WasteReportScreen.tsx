@@ -14,7 +14,7 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ListSkeleton, Skeleton } from '@/components/Skeleton';
 import { formatDateRange } from '@/lib/dateFormat';
-import { type RangePresetName, resolveRangePreset } from '@/lib/dateRanges';
+import { type RangePresetName, type RangeSelection, resolveRange } from '@/lib/dateRanges';
 import { useHasRole } from '@/store/activeVenue';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
@@ -41,7 +41,8 @@ function Report() {
   const { today, weekStartDay } = useVenueFormat();
   const params = useLocalSearchParams<{ range?: string }>();
   const initialPreset = RANGE_PRESETS.find((preset) => preset === params.range) ?? 'last7Days';
-  const [range, setRange] = useState(() => resolveRangePreset(initialPreset, today, weekStartDay));
+  const [rangeSelection, setRangeSelection] = useState<RangeSelection>(initialPreset);
+  const range = resolveRange(rangeSelection, today, weekStartDay);
   const query = useQuery(getWasteReportOptions({ query: range }));
   const shareExport = useShareExport();
 
@@ -68,8 +69,8 @@ function Report() {
         presets={RANGE_PRESETS}
         today={today}
         weekStartDay={weekStartDay}
-        value={range}
-        onChange={setRange}
+        value={rangeSelection}
+        onChange={setRangeSelection}
       />
       <QueryView query={query} skeleton={SKELETON}>
         {(report) =>
