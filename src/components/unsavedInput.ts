@@ -16,8 +16,8 @@ export function useUnsavedInput(isDirty: boolean, onDiscard: () => void): void {
     discardHandlers.add(handler);
     return () => {
       discardHandlers.delete(handler);
-      // A sign-out or a kiosk's idle timeout can remove the last form while the dialog is open.
-      if (discardHandlers.size === 0) settleDiscardRequest(false);
+      // A save or the end of the session can remove the last form while the dialog is open.
+      if (discardHandlers.size === 0) settleDiscardRequest(true);
     };
   }, [isDirty]);
 }
@@ -30,8 +30,8 @@ export function settleDiscardRequest(isConfirmed: boolean): void {
 }
 
 /**
- * Resolves to true when no input is unsaved, or the user agrees to discard it. Await it before a
- * push, a link or a change of venue. A later call resolves an unanswered one to false.
+ * Resolves to true once no input is unsaved, or the user agrees to discard it. Await it before a
+ * push, a link or a change of session, venue or role. A later call resolves a pending one to false.
  */
 export async function confirmDiscard(): Promise<boolean> {
   settleDiscardRequest(false);

@@ -4,7 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { navigateBack } from './AppBar';
 import { DiscardDialog } from './DiscardDialog';
-import { useUnsavedInput } from './unsavedInput';
+import { confirmDiscard, useUnsavedInput } from './unsavedInput';
 
 /**
  * Asks before the screen is left while `isDirty`. Render `discardDialog`, and call `leaveScreen`
@@ -15,13 +15,17 @@ export function useDiscardGuard(isDirty: boolean) {
   const isLeaveAllowed = useRef(false);
   const isDiscardConfirmed = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  // Set by a save that ends while another screen covers this one.
+  const [deferredNavigate, setDeferredNavigate] = useState<(() => void) | null>(null);
 
-  usePreventRemove(isDirty, ({ data }) => {
+  usePreventRemove(isDirty, async ({ data }) => {
     if (isLeaveAllowed.current || isDiscardConfirmed.current) navigation.dispatch(data.action);
-    else setBlockedAction(data.action);
+    else if (navigation.isFocused()) setBlockedAction(data.action);
+    // `discardDialog` is hidden while this screen is covered.
+    else if (await confirmDiscard()) navigation.dispatch(data.action);
   });
 
-  useUnsavedInput(isDirty, () => {
+  useUnsavedInput(isDirty && !deferredNavigate, () => {
     setBlockedAction(null);
     isDiscardConfirmed.current = true;
   });
@@ -31,14 +35,16 @@ export function useDiscardGuard(isDirty: boolean) {
     () =>
       navigation.addListener('focus', () => {
         isDiscardConfirmed.current = false;
+        deferredNavigate?.();
       }),
-    [navigation],
+    [navigation, deferredNavigate],
   );
 
   /** A slow save can end after the user has left, and must not close the screen that they are on. */
   function leaveScreen(navigate: () => void = navigateBack) {
     isLeaveAllowed.current = true;
     if (navigation.isFocused()) navigate();
+    else setDeferredNavigate(() => navigate);
   }
 
   function discardChanges() {

@@ -5,20 +5,24 @@ import { Linking } from 'react-native';
 import { Screen } from '@/components/Screen';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
 import { signOut } from '@/store/session';
-import { pressControl } from '@dev/testing/interactions';
+import { enterText, pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
 const MAGIC_LINK = 'shiftbell://magic?token=abc';
 
-/** Opens a form, and then delivers `url` as the system does to a running app. */
+/** Delivers `url` as the system does to a running app. */
+async function emitLink(url: string): Promise<void> {
+  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall ?? [];
+  await act(async () => void listener?.({ url }));
+  await advanceTime(50);
+}
+
 async function openLinkOverForm(url: string, { isDirty = true } = {}) {
   function Form() {
     return <Screen title="New post">{useDiscardGuard(isDirty).discardDialog}</Screen>;
   }
   const app = await renderApp({ component: Form });
-  const [, listener] = jest.mocked(Linking.addEventListener).mock.lastCall ?? [];
-  await act(async () => void listener?.({ url }));
-  await advanceTime(50);
+  await emitLink(url);
   return app;
 }
 
@@ -40,6 +44,18 @@ it('opens a link to a tab after one confirmation', async () => {
   const { getPathname } = await openLinkOverForm('shiftbell://more');
 
   await pressControl('Discard');
+
+  expect(getPathname()).toBe('/more');
+});
+
+it('opens a link when the form is saved before the user answers', async () => {
+  const { api, getPathname } = await renderApp({ path: '/noticeboard/new' });
+  api.injectFault('createPost', { kind: 'delay', durationMs: 5000 });
+  await enterText('Title', 'Fire drill');
+  await pressControl('Post announcement');
+  await emitLink('shiftbell://more');
+
+  await advanceTime(5000);
 
   expect(getPathname()).toBe('/more');
 });

@@ -5,11 +5,11 @@ import type { ComponentType } from 'react';
 import { BottomSheet } from '@/components/BottomSheet';
 import { Screen } from '@/components/Screen';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
-import { useSessionStore } from '@/store/session';
+import { signIn, signOut, useSessionStore } from '@/store/session';
 import { LEMONS_ID } from '@dev/fakeApi/items';
 import { VENUE_ID } from '@dev/fakeApi/state';
 import { getRecord } from '@dev/fakeApi/types';
-import { pressControl } from '@dev/testing/interactions';
+import { enterText, pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
 import { InboxButton } from './InboxButton';
@@ -23,6 +23,7 @@ const PUSH_DATA = {
 
 const TAB_PUSH_DATA = { ...PUSH_DATA, path: '/stock?filter=low' };
 const OTHER_VENUE_ID = 'venue-other';
+const SAVE_DURATION_MS = 5000;
 
 type TestApp = Awaited<ReturnType<typeof renderApp>>;
 
@@ -206,6 +207,47 @@ describe('a push tapped with unsaved input', () => {
       venueId,
       pathname,
     ]);
+  });
+
+  /** Submits a new post whose request takes `SAVE_DURATION_MS`. */
+  async function startSlowSave() {
+    const app = await renderApp({ path: '/noticeboard' });
+    app.api.injectFault('createPost', { kind: 'delay', durationMs: SAVE_DURATION_MS });
+    await pressControl('New post');
+    await enterText('Title', 'Fire drill');
+    await pressControl('Post announcement');
+    return app;
+  }
+
+  it('opens its tab when the form is saved before the user answers', async () => {
+    const app = await startSlowSave();
+    await emitPush(app, TAB_PUSH_DATA);
+
+    await advanceTime(SAVE_DURATION_MS);
+
+    expect(app.getPathname()).toBe('/stock');
+  });
+
+  it('opens its tab when a covered form is saved before the user answers', async () => {
+    const app = await startSlowSave();
+    await emitPush(app, PUSH_DATA);
+    await emitPush(app, TAB_PUSH_DATA);
+
+    await advanceTime(SAVE_DURATION_MS);
+
+    expect(app.getPathname()).toBe('/stock');
+  });
+
+  it('is dropped when the session ends before the user answers', async () => {
+    const app = await renderApp({ component: DirtyForm });
+    const { token, user, memberships } = useSessionStore.getState();
+    await emitPush(app, TAB_PUSH_DATA);
+
+    await act(async () => signOut());
+    await act(async () => token && user && signIn({ token, user }, memberships));
+    await advanceTime(50);
+
+    expect(app.getPathname()).toBe('/');
   });
 
   it('opens a stack screen without asking', async () => {

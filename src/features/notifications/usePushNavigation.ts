@@ -24,18 +24,25 @@ type OpenedPush = z.infer<typeof pushDataSchema> & { membership: MembershipRead 
 // Outside React state, because a change of venue remounts the screens and this hook with them.
 const useOpenedPush = create<OpenedPush | null>(() => null);
 
+function findMembership(venueId: string): MembershipRead | undefined {
+  return useSessionStore.getState().memberships.find(({ venue }) => venue.id === venueId);
+}
+
 async function handlePush(data: Record<string, unknown>): Promise<void> {
   const push = pushDataSchema.safeParse(data).data;
-  const { memberships, activeVenueId, kiosk } = useSessionStore.getState();
+  const { activeVenueId, kiosk } = useSessionStore.getState();
   if (!push || kiosk) return;
 
-  const membership = memberships.find(({ venue }) => venue.id === push.venueId);
-  if (!membership) return showErrorToast(i18n.t('notifications:venueUnavailable'));
+  if (!findMembership(push.venueId))
+    return showErrorToast(i18n.t('notifications:venueUnavailable'));
 
   // Any other screen opens above the current one, which keeps its input.
   const isClosingScreens = push.venueId !== activeVenueId || isTabPath(push.path);
   if (isClosingScreens && !(await confirmDiscard())) return;
-  useOpenedPush.setState({ ...push, membership }, true);
+
+  // The session or the membership can end while `confirmDiscard` is pending.
+  const membership = findMembership(push.venueId);
+  if (membership) useOpenedPush.setState({ ...push, membership }, true);
 }
 
 /** Opens the screen of a tapped push, after switching to its venue. A kiosk ignores pushes. */

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { buildPost } from '@dev/fakeApi/handlers/posts';
 import { FRONT_OF_HOUSE_ID, getMemberByRole, KITCHEN_ID } from '@dev/fakeApi/state';
@@ -109,6 +110,20 @@ describe('the new post form', () => {
     expect(getPathname()).toBe('/noticeboard');
   });
 
+  it('closes on return when its save ended while it was covered', async () => {
+    const { api, getPathname } = await renderApp({ path: '/noticeboard' });
+    api.injectFault('createPost', { kind: 'delay', durationMs: 5000 });
+    await pressControl('New post');
+    await enterText('Title', 'Fire drill');
+    await pressControl('Post announcement');
+    act(() => router.push('/sync'));
+    await advanceTime(5000);
+
+    await pressControl('Back');
+
+    expect(getPathname()).toBe('/noticeboard');
+  });
+
   it('keeps the text when saving fails', async () => {
     const { api } = await renderApp({ path: '/noticeboard/new' });
     api.injectFault('createPost', { kind: 'fail' });
@@ -186,6 +201,34 @@ describe('a post', () => {
     await renderApp({ path: '/noticeboard/post-deleted' });
 
     expect(await screen.findByText("This post isn't here")).toBeOnTheScreen();
+  });
+});
+
+describe('a deleted post above an edited form', () => {
+  async function pressOpenNoticeboard() {
+    const app = await renderApp({ path: '/noticeboard' });
+    await pressControl('New post');
+    await enterText('Title', 'Fire drill');
+    act(() => router.push('/noticeboard/post-deleted'));
+    await pressControl('Open the noticeboard');
+    return app;
+  }
+
+  it('opens the noticeboard when the user discards the input', async () => {
+    const { getPathname } = await pressOpenNoticeboard();
+
+    await pressControl('Discard');
+
+    expect(getPathname()).toBe('/noticeboard');
+  });
+
+  it('keeps the input when the user keeps editing', async () => {
+    await pressOpenNoticeboard();
+
+    await pressControl('Keep editing');
+    await pressControl('Back');
+
+    expect(screen.getByDisplayValue('Fire drill')).toBeOnTheScreen();
   });
 });
 
