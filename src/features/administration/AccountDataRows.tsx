@@ -6,6 +6,7 @@ import { exportMyData } from '@/api/generated';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { showErrorToast } from '@/components/toast';
+import { confirmDiscard } from '@/components/unsavedInput';
 
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { ExportRow } from './ExportRow';
@@ -18,6 +19,10 @@ export function AccountDataRows() {
 
   function openPrivacyPolicy(url: string) {
     Linking.openURL(url).catch(() => showErrorToast(t('privacyPolicy.failed', { url })));
+  }
+
+  async function openDeletionSheet() {
+    if (await confirmDiscard()) setIsDeleting(true);
   }
 
   return (
@@ -42,7 +47,7 @@ export function AccountDataRows() {
           title={t('deleteAccount.title')}
           titleColor="danger"
           subtitle={t('deleteAccount.description')}
-          onPress={() => setIsDeleting(true)}
+          onPress={openDeletionSheet}
         />
       </RowGroup>
       {isDeleting && <DeleteAccountSheet onClose={() => setIsDeleting(false)} />}

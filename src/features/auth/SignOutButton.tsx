@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { confirmDiscard } from '@/components/unsavedInput';
 import { useUnsyncedEntries } from '@/offline/useUnsyncedEntries';
 
 import { useSignOut } from './useSignOut';
@@ -13,13 +14,17 @@ export function SignOutButton() {
   const signOut = useSignOut();
   const unsyncedCount = useUnsyncedEntries().pendingEntries.length;
 
+  async function openConfirmation() {
+    if (await confirmDiscard()) setIsConfirming(true);
+  }
+
   return (
     <>
       <Button
         label={t('signOut.action')}
         variant="secondary"
         icon="log-out-outline"
-        onPress={() => setIsConfirming(true)}
+        onPress={openConfirmation}
       />
       <ConfirmDialog
         isVisible={isConfirming}

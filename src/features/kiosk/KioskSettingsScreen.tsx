@@ -12,6 +12,7 @@ import { PermissionGate } from '@/components/PermissionGate';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ListSkeleton } from '@/components/Skeleton';
+import { confirmDiscard } from '@/components/unsavedInput';
 import { MemberAvatar } from '@/features/team/MemberAvatar';
 import { canEditMember } from '@/features/team/permissions';
 import { PinSheet } from '@/features/team/PinSheet';
@@ -42,12 +43,16 @@ function KioskSettings() {
   const [isEnrolling, setIsEnrolling] = useState(false);
   const [selectedMember, setSelectedMember] = useState<TeamMemberRead | null>(null);
 
+  async function openEnrolmentSheet() {
+    if (await confirmDiscard()) setIsEnrolling(true);
+  }
+
   return (
     <Screen
       title={t('settings.title')}
       subtitle={t('settings.subtitle')}
       isScrollable={false}
-      footer={<Button label={t('enrolment.title')} onPress={() => setIsEnrolling(true)} />}
+      footer={<Button label={t('enrolment.title')} onPress={openEnrolmentSheet} />}
     >
       <QueryView query={query} skeleton={<ListSkeleton rowCount={2} />}>
         {(kiosks) => (

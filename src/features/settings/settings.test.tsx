@@ -194,6 +194,43 @@ describe('several venues', () => {
   });
 });
 
+describe('above an edited form', () => {
+  async function openAboveForm(path: string) {
+    const app = await renderApp({ role: 'owner', path: '/items/new' });
+    await enterText('Name', 'Limes');
+    act(() => router.push(path));
+    return app;
+  }
+
+  describe.each([
+    ['Sign out', '/settings'],
+    ['Delete my data', '/settings'],
+    ['Delete venue', '/settings'],
+    ['Transfer ownership', '/settings'],
+    ['Use this device as a kiosk', '/settings/kiosks'],
+  ])('"%s"', (label, path) => {
+    const labelPattern = new RegExp(label);
+
+    it('is cancelled when the user keeps editing', async () => {
+      await openAboveForm(path);
+      await pressControl(labelPattern);
+
+      await pressControl('Keep editing');
+
+      expect(screen.queryByRole('heading', { name: labelPattern })).toBeNull();
+    });
+
+    it('continues when the user discards the input', async () => {
+      await openAboveForm(path);
+      await pressControl(labelPattern);
+
+      await pressControl('Discard');
+
+      expect(screen.getByRole('heading', { name: labelPattern })).toBeOnTheScreen();
+    });
+  });
+});
+
 describe('personal data', () => {
   it('sends the download to the share sheet', async () => {
     const { device } = await renderSettings('staff');
