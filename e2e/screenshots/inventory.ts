@@ -107,5 +107,6 @@ defineScenes('inventory', [
   { name: 'stock-empty', role: 'owner', path: '/stock', state: 'empty' },
   { name: 'stock-loading', role: 'manager', path: '/stock', state: 'loading' },
   { name: 'stock-error', role: 'manager', path: '/stock', state: 'error' },
+  { name: 'count-empty-area', role: 'supervisor', path: '/stock-counts/new?area=Old cellar' },
   { name: 'count-no-permission', role: 'staff', path: '/stock-counts' },
 ]);

@@ -255,6 +255,14 @@ describe('a count', () => {
     expect(screen.getByText('Walk-in\nChicken breast, 7 kg\nLemons, 12')).toBeOnTheScreen();
   });
 
+  it('offers the other areas when its area has no items', async () => {
+    await renderApp({ role: 'supervisor', path: '/stock-counts/new?area=Old%20cellar' });
+
+    await pressControl('Choose an area');
+
+    expect(await screen.findByRole('button', { name: /Walk-in/ })).toBeOnTheScreen();
+  });
+
   it('keeps its lines across a restart with no signal', async () => {
     const { restartApp, setOnline } = await renderApp({ role: 'supervisor', path: COUNT_PATH });
     await enterText('Chicken breast', '7');

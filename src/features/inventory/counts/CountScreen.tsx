@@ -1,10 +1,11 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ItemRead } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { EmptyView } from '@/components/EmptyView';
 import { IconButton } from '@/components/IconButton';
 import { NoMatchesView } from '@/components/NoMatchesView';
 import { ProgressBar } from '@/components/ProgressBar';
@@ -21,6 +22,21 @@ import { deleteDraft, getDraftKey, parseDraft, useCountDrafts } from './countDra
 import { CountLines } from './CountLines';
 import { useSubmitCount } from './useSubmitCount';
 
+/** A notification can link to an area whose items have since been moved or archived. */
+function EmptyAreaScreen({ title }: { title: string }) {
+  const { t } = useTranslation('inventory');
+  return (
+    <Screen title={title}>
+      <EmptyView
+        icon="clipboard-outline"
+        title={t('count.emptyTitle')}
+        message={t('count.emptyMessage')}
+        action={{ label: t('count.emptyAction'), onPress: () => router.dismissTo('/stock-counts') }}
+      />
+    </Screen>
+  );
+}
+
 function CountForm({ allItems }: { allItems: ItemRead[] }) {
   const { t } = useTranslation('inventory');
   const { area = '' } = useLocalSearchParams<{ area?: string }>();
@@ -34,6 +50,7 @@ function CountForm({ allItems }: { allItems: ItemRead[] }) {
   const submitCount = useSubmitCount(area, draftKey, items);
 
   const { lines, errorsByItemId } = parseDraft(draft, items);
+  const title = area || t('noArea');
   const progress = t('count.progress', { count: lines.length, total: items.length });
   const closeDialog = () => setOpenDialog(undefined);
 
@@ -46,9 +63,11 @@ function CountForm({ allItems }: { allItems: ItemRead[] }) {
     else submitCount.mutate(lines);
   }
 
+  if (items.length === 0) return <EmptyAreaScreen title={title} />;
+
   return (
     <Screen
-      title={area || t('noArea')}
+      title={title}
       subtitle={progress}
       accessory={<ProgressBar label={progress} progress={lines.length / items.length} />}
       actions={
