@@ -6,3 +6,8 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* A multiline TextInput grows with its text on a phone. A textarea has a fixed row count. */
+textarea {
+  field-sizing: content;
+}

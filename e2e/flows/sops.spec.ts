@@ -44,6 +44,15 @@ test('dragging a step publishes a version in the new order', async ({ venue, ope
   await expect(page.getByText(/^(Rinse|Use soap)\.$/)).toHaveText(['Use soap.', 'Rinse.']);
 });
 
+test("a step's field grows to fit its text", async ({ venue, openApp }) => {
+  const page = await openApp(venue.owner, '/sops/new');
+  const stepField = page.getByLabel('Step 1 instructions');
+
+  await stepField.fill('Scrub between the fingers and under the nails. '.repeat(10));
+
+  expect(await stepField.evaluate((field) => field.scrollHeight - field.clientHeight)).toBe(0);
+});
+
 test('a procedure opens offline', async ({ venue, openApp }) => {
   await createSop({ client: venue.owner.client, body: HANDWASHING });
   const page = await openApp(await venue.addMember('staff'), '/sops');
