@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import delete, select, update
 
 from shiftbell.administration.errors import OwnsVenueError
-from shiftbell.approvals.models import ApprovalRequest
+from shiftbell.approvals.models import ApprovalKind, ApprovalRequest
 from shiftbell.auth.access import UserContext
 from shiftbell.auth.models import User
 from shiftbell.core.events import Topic
@@ -76,6 +76,12 @@ async def erase_personal_notes(context: VenueContext, member_id: UUID) -> None:
     session = context.session
     await session.execute(
         update(ApprovalRequest).filter_by(member_id=member_id).values(note="", decision_note="")
+    )
+    # The payload of a waste request is the whole movement, with a copy of the note.
+    await session.execute(
+        update(ApprovalRequest)
+        .filter_by(member_id=member_id, kind=ApprovalKind.WASTE_ABOVE_STOCK)
+        .values(payload=ApprovalRequest.payload.concat({"note": ""}))
     )
     for model in (Punch, WorkSession):
         await session.execute(

@@ -8,7 +8,7 @@ from shiftbell.core.models import load_metadata
 from shiftbell.venues.models import Member, Role
 from tests.checklists.helpers import add_run, complete_run
 from tests.factories import START_TIME
-from tests.inventory.helpers import add_item, get_report, post_waste
+from tests.inventory.helpers import add_item, get_report, post_decision, post_waste
 from tests.posts.helpers import add_comment, add_post
 from tests.roster.helpers import add_published_shift, get_assignee_id
 from tests.time_clock.helpers import build_replacement
@@ -96,6 +96,24 @@ async def test_account_deletion_erases_decision_notes(venue, driver, open_contex
     await venue.staff.delete("/me")
 
     assert "migraine" not in await dump_database(open_context)
+
+
+async def test_account_deletion_erases_the_note_of_declined_waste(venue, open_context):
+    request = (await post_waste(venue.staff, await add_item(venue), 50, note="Migraine")).json()
+    (await post_decision(venue.manager, request["id"], is_approved=False)).raise_for_status()
+
+    await venue.staff.delete("/me")
+
+    assert "migraine" not in await dump_database(open_context)
+
+
+async def test_pending_waste_of_a_deleted_member_can_be_approved(venue):
+    request = (await post_waste(venue.staff, await add_item(venue), 50, note="Migraine")).json()
+    await venue.staff.delete("/me")
+
+    await post_decision(venue.manager, request["id"])
+
+    assert (await get_report(venue))["totalCost"] == 200
 
 
 async def test_deleted_manager_leaves_the_reasons_for_correcting_a_colleague(venue, driver):
