@@ -1,6 +1,6 @@
 """Venue settings. Some are fixed once recorded data depends on them."""
 
-from sqlalchemy import exists, or_, select
+from sqlalchemy import exists, func, or_, select
 
 from shiftbell.administration.errors import CurrencyFixedError, WeekStartFixedError
 from shiftbell.administration.schemas import VenueUpdate
@@ -8,6 +8,7 @@ from shiftbell.checklists.templates import reschedule_runs
 from shiftbell.core.events import Topic
 from shiftbell.inventory.models import Item, StockMovement
 from shiftbell.team.models import MemberRate
+from shiftbell.time_clock.models import ApprovedWeek
 from shiftbell.venues.context import VenueContext
 
 
@@ -35,6 +36,9 @@ async def has_recorded_money(context: VenueContext) -> bool:
     venue_id = context.venue.id
     has_money = or_(
         exists().where(MemberRate.venue_id == venue_id),
+        exists().where(
+            ApprovedWeek.venue_id == venue_id, func.cardinality(ApprovedWeek.hourly_rates) > 0
+        ),
         exists().where(Item.venue_id == venue_id, Item.cost_per_unit > 0),
         exists().where(StockMovement.venue_id == venue_id, StockMovement.cost > 0),
     )

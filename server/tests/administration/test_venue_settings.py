@@ -35,6 +35,24 @@ async def test_currency_is_fixed_once_a_rate_is_set(venue):
     assert (await update_venue(venue, currency="EUR")).json()["code"] == "CURRENCY_FIXED"
 
 
+async def test_currency_stays_fixed_after_the_rate_of_an_approved_week_is_deleted(venue, driver):
+    await venue.add_rate(venue.staff, "12")
+    await driver.record_session("09:00", "17:00")
+    await driver.approve_week(8)
+    rates_path = f"/members/{venue.staff.member_id}/rates"
+    (rate,) = (await venue.manager.get(rates_path)).json()
+    (await venue.manager.delete(f"{rates_path}/{rate['id']}")).raise_for_status()
+
+    assert (await update_venue(venue, currency="EUR")).status_code == 409
+
+
+async def test_currency_changes_after_a_week_is_approved_without_a_rate(venue, driver):
+    await driver.record_session("09:00", "17:00")
+    await driver.approve_week(8)
+
+    assert (await update_venue(venue, currency="EUR")).status_code == 200
+
+
 async def test_resending_the_fixed_currency_is_accepted(venue):
     await add_item(venue)
 
