@@ -66,10 +66,10 @@ async def insert_runs(context: Context, occurrences: list[Occurrence]) -> None:
 
 
 async def refresh_runs(context: VenueContext, template: ChecklistTemplate) -> None:
-    """Apply `template` to its runs of today and tomorrow."""
-    tomorrow = context.today + ONE_DAY
-    template.generated_through = tomorrow
-    for local_date in list_dates(context.today, tomorrow):
+    """Apply `template` to its runs from today on, generating those of today and tomorrow."""
+    # After a change to a time zone with an earlier local date, runs exist beyond tomorrow.
+    template.generated_through = max(template.generated_through, context.today + ONE_DAY)
+    for local_date in list_dates(context.today, template.generated_through):
         runs = await context.session.scalars(
             select(ChecklistRun)
             .where(

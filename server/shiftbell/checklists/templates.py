@@ -56,7 +56,9 @@ async def list_venue_occurrences(
 
 
 async def create_template(context: VenueContext, body: ChecklistTemplateWrite) -> ChecklistTemplate:
-    template = ChecklistTemplate(id=uuid4(), venue_id=context.venue.id)
+    template = ChecklistTemplate(
+        id=uuid4(), venue_id=context.venue.id, generated_through=context.today
+    )
     await save_template(context, template, body)
     return template
 

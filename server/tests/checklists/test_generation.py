@@ -126,6 +126,16 @@ async def test_new_time_zone_moves_future_runs(venue, open_member_context):
     assert await list_due_times(venue.staff) == ["2027-01-12T15:00:00Z"]
 
 
+async def test_time_zone_with_an_earlier_date_moves_the_last_generated_run(venue, clock):
+    clock.set_time("2027-01-12T02:00Z")
+    await add_template(venue)
+
+    await venue.manager.patch("/venue", json={"timezone": "America/New_York"})
+
+    clock.advance_time(days=1)
+    assert await list_due_times(venue.staff, "2027-01-13") == ["2027-01-13T15:00:00Z"]
+
+
 @given(
     zone_name=st.sampled_from(["Europe/London", "America/Santiago", "Australia/Lord_Howe"]),
     due_time=st.builds(time, st.integers(0, 23), st.integers(0, 59)),
