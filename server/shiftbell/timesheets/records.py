@@ -8,6 +8,8 @@ from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import bindparam, func, select
+from sqlalchemy.dialects.postgresql import array
+from sqlalchemy.orm import aliased
 
 from shiftbell.core.local_time import get_range_bounds, get_week_end, get_week_start
 from shiftbell.roster.models import Shift, ShiftStatus
@@ -54,9 +56,16 @@ ROSTERED_DURATIONS = (
     .group_by(Shift.member_id)
     .subquery()
 )
-PENDING_DATES = select(Punch.work_date).where(
-    Punch.venue_id == Member.venue_id, Punch.member_id == Member.id, IS_PENDING
+REPLACED_PUNCH = aliased(Punch)
+REPLACED_DATE = (
+    select(REPLACED_PUNCH.work_date)
+    .where(REPLACED_PUNCH.id == Punch.replaced_punch_id)
+    .scalar_subquery()
 )
+# A correction can move a punch to another week, which changes the week that it leaves as well.
+PENDING_DATES = select(
+    func.unnest(array([Punch.work_date, func.coalesce(REPLACED_DATE, Punch.work_date)]))
+).where(Punch.venue_id == Member.venue_id, Punch.member_id == Member.id, IS_PENDING)
 MEMBERS_STATEMENT = (
     select(
         Member.id,

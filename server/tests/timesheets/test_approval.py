@@ -85,6 +85,14 @@ async def test_undecided_request_blocks_approval(driver, venue, earlier_clock_ou
     assert response.json()["message"] == "Sam Staff has a request waiting. Decide it first."
 
 
+async def test_request_to_move_a_session_to_the_next_week_blocks_approval(driver, venue):
+    clock_in, _ = await driver.record_session("2027-01-17T23:45", "2027-01-18T05:45")
+    change = build_replacement(clock_in, "2027-01-18T00:15")
+    (await driver.correct_punches(change, client=venue.staff)).raise_for_status()
+
+    assert (await driver.approve_week(14)).status_code == 409
+
+
 @pytest.mark.parametrize("totals", [{"hours": 7.5}, {"hours": 8, "cost": 80}])
 async def test_changed_totals_block_approval(driver, totals):
     assert get_refusal(await driver.approve_week(**totals)) == (409, "TIMESHEET_CHANGED")
