@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import Select, delete, or_, select
+from sqlalchemy import ColumnElement, Select, delete, or_, select
 
 from shiftbell.approvals.models import ApprovalKind, ApprovalRequest, ReviewStatus
 from shiftbell.approvals.service import close_request
@@ -31,11 +31,18 @@ async def withdraw_cover(context: VenueContext, shift_ids: Collection[UUID]) -> 
         .where(or_(ShiftOffer.shift_id.in_(shift_ids), ShiftOffer.swap_shift_id.in_(shift_ids)))
         .returning(ShiftOffer.shift_id)
     )
-    claims = await context.session.scalars(
-        select_pending_claims(context).where(
-            ApprovalRequest.subject_id.in_({*shift_ids, *offered_shift_ids})
-        )
+    await withdraw_claims(
+        context,
+        ApprovalRequest.subject_id.in_({*shift_ids, *offered_shift_ids}),
+        reason="The shift has changed or is no longer on offer.",
     )
+
+
+async def withdraw_claims(
+    context: VenueContext, condition: ColumnElement[bool], *, reason: str
+) -> None:
+    """Withdraw the pending claims that match `condition`, and send `reason` to both members."""
+    claims = await context.session.scalars(select_pending_claims(context).where(condition))
     for claim in claims.all():
         close_request(context, claim, ReviewStatus.WITHDRAWN)
         member_ids = {claim.member_id, claim.other_member_id} - {context.member.id}
@@ -44,6 +51,6 @@ async def withdraw_cover(context: VenueContext, shift_ids: Collection[UUID]) -> 
             member_ids=[member_id for member_id in member_ids if member_id],
             kind=NotificationKind.SHIFT_COVER,
             title="Shift request closed",
-            body="The shift has changed or is no longer on offer.",
+            body=reason,
             path=f"/shifts/{claim.subject_id}",
         )

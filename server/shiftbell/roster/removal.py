@@ -2,10 +2,9 @@ from uuid import UUID
 
 from sqlalchemy import delete, select, update
 
-from shiftbell.approvals.models import ApprovalKind, ApprovalRequest, ReviewStatus
-from shiftbell.approvals.service import close_request
+from shiftbell.approvals.models import ApprovalKind, ApprovalRequest
 from shiftbell.core.events import Topic
-from shiftbell.roster.cover_cleanup import select_pending_claims, withdraw_cover
+from shiftbell.roster.cover_cleanup import withdraw_claims, withdraw_cover
 from shiftbell.roster.models import Shift, ShiftStatus, Unavailability
 from shiftbell.roster.validation import lock_roster
 from shiftbell.venues.context import VenueContext
@@ -21,10 +20,11 @@ async def remove_member_from_roster(context: VenueContext, member_id: UUID) -> N
     await lock_roster(context)
     is_own_shift = (Shift.member_id == member_id) & (Shift.status != ShiftStatus.CANCELLED)
     await withdraw_cover(context, list(await session.scalars(select(Shift.id).where(is_own_shift))))
-    for claim in await session.scalars(
-        select_pending_claims(context).filter_by(member_id=member_id)
-    ):
-        close_request(context, claim, ReviewStatus.WITHDRAWN)
+    await withdraw_claims(
+        context,
+        ApprovalRequest.member_id == member_id,
+        reason="The person who asked for your shift has left the team. It's still yours.",
+    )
 
     await session.execute(
         update(Shift)

@@ -169,6 +169,14 @@ async def test_withdrawn_claim_notifies_the_offering_member(venue, colleague, of
     assert "Casey Cook can no longer take your shift" in await list_notification_titles(venue.staff)
 
 
+async def test_removing_the_claimant_notifies_the_offering_member(venue, colleague, offered_shift):
+    await claim_shift(colleague, offered_shift)
+
+    await venue.manager.delete(f"/members/{colleague.member_id}")
+
+    assert "Shift request closed" in await list_notification_titles(venue.staff)
+
+
 async def test_only_its_member_can_offer_a_shift(venue, colleague):
     shift = await add_published_shift(venue)
 
