@@ -55,7 +55,7 @@ class ApprovalRequest(VenueRecord):
         ForeignKey("members.id", ondelete="CASCADE")
     )
     note: Mapped[str] = mapped_column(default="")
-    # What the raising feature needs to apply an approval. It never leaves the server.
+    # What the raising feature needs to apply an approval. `ApprovalRequestRead` omits it.
     payload: Mapped[dict[str, Any]] = mapped_column(default=dict)
     created_at: Mapped[datetime]
     decided_at: Mapped[datetime | None]

@@ -1,4 +1,4 @@
-"""The stock ledger: every change of `Item.on_hand` goes through `record_movement`."""
+"""The stock ledger: every change of `Item.on_hand` goes through `append_movement`."""
 
 from collections.abc import Collection
 from datetime import datetime

@@ -41,7 +41,10 @@ def build_partial_index(*column_names: str, where: str) -> Index:
 
 
 class Punch(QueuedWriteColumns, VenueRecord):
-    """Append-only: only `review_status` changes. A punch counts while a work session lists it."""
+    """Append-only: a review sets `review_status`, and removing the member erases `edit_reason`.
+
+    A punch counts while a work session lists it.
+    """
 
     __tablename__ = "punches"
     __table_args__ = (
