@@ -1,10 +1,9 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
 import { z } from 'zod';
 
 import { toApiError } from '@/api/ApiError';
-import { getBackoffDelay } from '@/api/backoff';
 import { logOut } from '@/api/generated';
 import { createAuthHeaders } from '@/api/httpClient';
+import { startRetryLoop } from '@/api/startRetryLoop';
 import type { SecureStorage, Unsubscribe } from '@/device/DeviceServices';
 import { parseJson } from '@/lib/parseJson';
 import { useSessionStore } from '@/store/session';
@@ -34,35 +33,17 @@ async function revokeQueuedTokens(secureStorage: SecureStorage): Promise<void> {
 
 /** Revokes the queued tokens now, and on every sign-out, reconnect and return to the foreground. */
 export function startSessionRevocation(secureStorage: SecureStorage): Unsubscribe {
-  let lastFlush = Promise.resolve();
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let failureCount = 0;
-  let isStopped = false;
-
-  function flushTokens() {
-    lastFlush = lastFlush.then(async () => {
-      clearTimeout(retryTimer);
-      if (isStopped || !onlineManager.isOnline()) return;
-      try {
-        await revokeQueuedTokens(secureStorage);
-        failureCount = 0;
-      } catch {
-        failureCount += 1;
-        retryTimer = setTimeout(flushTokens, getBackoffDelay(failureCount));
-      }
-    });
-  }
-
-  const subscriptions = [
-    onlineManager.subscribe(flushTokens),
-    focusManager.subscribe(flushTokens),
-    useSessionStore.subscribe(({ token }) => token === null && flushTokens()),
-  ];
-  flushTokens();
+  const loop = startRetryLoop(() =>
+    revokeQueuedTokens(secureStorage).then(
+      () => true,
+      () => false,
+    ),
+  );
+  const unsubscribe = useSessionStore.subscribe(({ token }) => token === null && loop.flush());
+  loop.flush();
 
   return () => {
-    isStopped = true;
-    clearTimeout(retryTimer);
-    subscriptions.forEach((unsubscribe) => unsubscribe());
+    loop.stop();
+    unsubscribe();
   };
 }

@@ -1,8 +1,7 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
 import { millisecondsInDay } from 'date-fns/constants';
 import { Image } from 'expo-image';
 
-import { getBackoffDelay } from '@/api/backoff';
+import { startRetryLoop } from '@/api/startRetryLoop';
 import type { DeviceServices, Unsubscribe } from '@/device/DeviceServices';
 import type { WriteQueue } from '@/offline/WriteQueue';
 import { useSessionStore } from '@/store/session';
@@ -33,48 +32,30 @@ async function sendPendingUploads(device: DeviceServices, queue: WriteQueue): Pr
 
 /** Uploads stored photos apart from the write queue, so that a stuck photo delays no other write. */
 export function startPhotoUploads(device: DeviceServices, queue: WriteQueue): Unsubscribe {
-  let lastTask: Promise<unknown> = Promise.resolve();
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let failureCount = 0;
-  let isStopped = false;
-
-  function enqueueTask(task: () => Promise<unknown>) {
-    lastTask = lastTask
-      .then(task)
-      .catch((error: unknown) => console.warn('Failed to update the stored photos.', error));
-  }
-
-  function flushUploads() {
-    enqueueTask(async () => {
-      clearTimeout(retryTimer);
-      if (isStopped || !onlineManager.isOnline()) return;
-      failureCount = (await sendPendingUploads(device, queue)) ? 0 : failureCount + 1;
-      if (failureCount > 0) retryTimer = setTimeout(flushUploads, getBackoffDelay(failureCount));
-      await deleteLocalCopies(device, Date.now() - LOCAL_COPY_RETENTION_MS);
-    });
-  }
+  const loop = startRetryLoop(async () => {
+    const isComplete = await sendPendingUploads(device, queue);
+    loop.enqueueTask(() => deleteLocalCopies(device, Date.now() - LOCAL_COPY_RETENTION_MS));
+    return isComplete;
+  });
 
   const subscriptions = [
-    onlineManager.subscribe(flushUploads),
-    focusManager.subscribe(flushUploads),
     useUploadStore.subscribe(
-      (state, previous) => state.uploads.length > previous.uploads.length && flushUploads(),
+      (state, previous) => state.uploads.length > previous.uploads.length && loop.flush(),
     ),
     useSessionStore.subscribe(({ token }, previous) => {
       if (previous.token && token !== previous.token) {
-        enqueueTask(() =>
+        loop.enqueueTask(() =>
           Promise.all([deleteLocalCopies(device, Infinity), Image.clearDiskCache()]),
         );
       }
-      flushUploads();
+      loop.flush();
     }),
   ];
-  enqueueTask(loadUploads);
-  flushUploads();
+  loop.enqueueTask(loadUploads);
+  loop.flush();
 
   return () => {
-    isStopped = true;
-    clearTimeout(retryTimer);
+    loop.stop();
     subscriptions.forEach((unsubscribe) => unsubscribe());
   };
 }
