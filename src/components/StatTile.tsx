@@ -1,12 +1,13 @@
 import type { PropsWithChildren } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { ColorName } from '@/theme/tokens';
 
 import { Card } from './Card';
 import { Text } from './Text';
 
-/** The most characters that fit a half-width tile in the figure size, as in "1,010.25 h". */
-const MAX_FIGURE_LENGTH = 10;
+/** Points of window width per character that fits a half-width tile: 10 at 390 and 8 at 320. */
+const WINDOW_WIDTH_PER_CHARACTER = 39;
 
 interface StatTileProps {
   label: string;
@@ -25,13 +26,15 @@ export function StatTile({
   children,
   ...cardProps
 }: PropsWithChildren<StatTileProps>) {
+  const { width, fontScale } = useWindowDimensions();
+  const maxFigureLength = width / fontScale / WINDOW_WIDTH_PER_CHARACTER;
   return (
     <Card {...cardProps} className="flex-1" contentClassName="gap-0.5 px-3.5 py-3">
       <Text variant="overline" numberOfLines={1}>
         {label}
       </Text>
       <Text
-        variant={value.length > MAX_FIGURE_LENGTH ? 'heading' : 'figure'}
+        variant={value.length > maxFigureLength ? 'heading' : 'figure'}
         numberOfLines={1}
         adjustsFontSizeToFit
       >

@@ -70,7 +70,7 @@ export function LabourCard({ labour: { workedHours, rosteredHours, cost } }: { l
               label={t('labour.cost')}
               worked={cost.worked}
               rostered={cost.rostered}
-              formatValue={(amount) => formatCurrency(amount, 'whole')}
+              formatValue={formatCurrency}
             />
           )}
         </View>

@@ -85,6 +85,14 @@ describe('manager Home', () => {
     expect(await screen.findByText('23.10 h')).toBeOnTheScreen();
   });
 
+  it('does not round a small excess of labour cost to zero', async () => {
+    const cost = { worked: 120.3, rostered: 120, isRateMissing: false };
+
+    await renderOverview({ labour: { workedHours: 8.02, rosteredHours: 8, cost } });
+
+    expect(await screen.findByText('£0.30 over the roster')).toBeOnTheScreen();
+  });
+
   it.each([
     ['On shift', '/roster'],
     ['Checklists', '/checklists'],

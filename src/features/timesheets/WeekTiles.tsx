@@ -25,7 +25,6 @@ export function WeekTiles({ timesheets, caption }: WeekTilesProps) {
   const { formatCurrency } = useVenueFormat();
   const isManager = useHasRole('manager');
   const { hours, rosteredHours, breakMinutes, cost, missingRateCount } = sumTimesheets(timesheets);
-  const isTeamTotal = timesheets.length > 1;
   const rosterCaption =
     hours > rosteredHours
       ? t('tiles.overRoster', { hours: formatHours(hours - rosteredHours) })
@@ -41,7 +40,7 @@ export function WeekTiles({ timesheets, caption }: WeekTilesProps) {
       {isManager ? (
         <StatTile
           label={t('tiles.cost')}
-          value={cost === null ? '–' : formatCurrency(cost, isTeamTotal ? 'whole' : 'standard')}
+          value={cost === null ? '–' : formatCurrency(cost)}
           caption={
             missingRateCount ? t('tiles.ratesMissing', { count: missingRateCount }) : caption
           }
