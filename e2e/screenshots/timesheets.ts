@@ -1,6 +1,6 @@
 import { listMembers } from '@/api/generated';
 
-import { defineScenes, pressButtons } from '../support';
+import { defineScenes, pressButton, pressButtons } from '../support';
 
 const LAST_WEEK_PATH = '/timesheets?date=2027-01-04';
 
@@ -35,6 +35,18 @@ defineScenes('timesheets', [
   { name: 'supervisor', role: 'supervisor', path: '/timesheets' },
   { name: 'approved', role: 'manager', path: '/timesheets?date=2026-12-28' },
   { name: 'my-hours', role: 'staff', path: '/my-hours' },
+  {
+    name: 'my-hours-pending-sync',
+    role: 'staff',
+    path: '/clock',
+    state: 'offline',
+    async prepare(page) {
+      await pressButton(page, 'Start break');
+      await page.getByText(/saved on this device/).waitFor();
+      await page.goto('/my-hours');
+      await page.getByText(/pending sync/).waitFor();
+    },
+  },
   {
     name: 'history',
     role: 'manager',

@@ -9,11 +9,12 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { showInfoToast } from '@/components/toast';
 import type { DateRange } from '@/lib/dates';
-import { useHasRole } from '@/store/activeVenue';
+import { useActiveVenue, useHasRole } from '@/store/activeVenue';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { ApproveButton } from './ApproveButton';
 import { MemberWeek } from './MemberWeek';
+import { PendingPunchesNotice } from './PendingPunchesNotice';
 import { ReopenButton } from './ReopenButton';
 import type { SessionDraft } from './sessionForm';
 import { SessionSheet } from './SessionSheet';
@@ -45,6 +46,7 @@ export function MemberWeekScreen({ memberId, title }: MemberWeekScreenProps) {
   const { t } = useTranslation('timesheets');
   const { today } = useVenueFormat();
   const isManager = useHasRole('manager');
+  const isOwnTimesheet = useActiveVenue().member.id === memberId;
   const { week, selectDate } = useSelectedWeek();
   const query = useQuery(
     getMemberTimesheetOptions({
@@ -74,6 +76,7 @@ export function MemberWeekScreen({ memberId, title }: MemberWeekScreenProps) {
       footer={timesheet && canDecide ? <ApprovalFooter timesheet={timesheet} week={week} /> : null}
       onRefresh={query.refetch}
     >
+      {isOwnTimesheet && <PendingPunchesNotice week={week} />}
       <QueryView query={query} skeleton={<WeekSkeleton />}>
         {(data) => <MemberWeek timesheet={data} onEdit={openEditor} onAdd={addHours} />}
       </QueryView>

@@ -73,6 +73,23 @@ it('sends the totals that were confirmed, not those of a later live update', asy
   expect(api.getRequests('approveTimesheets')[0]?.body.timesheets[0]?.hours).toBe(8);
 });
 
+it("shows the team's cost with the precision of its rows", async () => {
+  await renderApp({
+    path: `/timesheets${LAST_WEEK}`,
+    arrange({ api }) {
+      arrangeLastWeek({ api });
+      const { listTimesheets } = createTimesheetsHandlers(api.state);
+      api.setHandler('listTimesheets', (request) =>
+        listTimesheets(request)
+          .slice(0, 2)
+          .map((timesheet) => ({ ...timesheet, cost: 100.3 })),
+      );
+    },
+  });
+
+  expect(await screen.findByText('£200.60')).toBeOnTheScreen();
+});
+
 it('shows a supervisor neither cost nor approval', async () => {
   await renderLastWeek('supervisor');
 
@@ -288,4 +305,57 @@ it('opens My hours offline without an earlier visit', async () => {
   await pressControl(/^My hours/);
 
   expect(await screen.findByText(/09:00 – 17:00/)).toBeOnTheScreen();
+});
+
+describe('queued punches', () => {
+  const NOTICE = /^1 punch is pending sync and isn't counted/;
+
+  /** Clocks in at `clockInAt`, queues a break start while offline at `now`, and opens My hours. */
+  async function renderQueuedPunch(clockInAt = '2027-01-12T08:00Z', now?: string) {
+    const app = await renderApp({
+      role: 'staff',
+      path: '/clock',
+      now,
+      arrange({ api }) {
+        addPunch(api.state, { memberId: 'member-staff', type: 'in', effectiveAt: clockInAt });
+      },
+    });
+    await advanceTime(1000);
+    await app.setOnline(false);
+    await pressControl('Start break');
+    await pressControl('My hours');
+    return app;
+  }
+
+  it('are reported on My hours as not counted', async () => {
+    await renderQueuedPunch();
+
+    expect(screen.getByText(NOTICE)).toBeOnTheScreen();
+  });
+
+  it('are linked from My hours', async () => {
+    const { getPathname } = await renderQueuedPunch();
+
+    await pressControl('Details');
+
+    expect(getPathname()).toBe('/sync');
+  });
+
+  it("are reported only in the week of their work session's clock-in", async () => {
+    await renderQueuedPunch('2027-01-10T22:00Z', '2027-01-11T02:00:00Z');
+    expect(screen.queryByText(NOTICE)).toBeNull();
+
+    await pressControl('Previous week');
+
+    expect(screen.getByText(NOTICE)).toBeOnTheScreen();
+  });
+
+  it('are no longer reported once they are synced', async () => {
+    const { setOnline } = await renderQueuedPunch();
+
+    await setOnline(true);
+    await advanceTime(1000);
+
+    expect(screen.queryByText(NOTICE)).toBeNull();
+  });
 });
