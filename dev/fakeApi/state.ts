@@ -14,13 +14,16 @@ import type {
 import { createItems } from './items';
 import { getRecord, Refusal } from './types';
 
+/** `otherMemberId` is the second member of a swap, who also sees the request. */
+export type StoredRequest = ApprovalRequestRead & { otherMemberId?: string | null };
+
 /** The data that several features share. A feature keeps its own records in its handler file. */
 export interface FakeState {
   venue: VenueRead;
   departments: DepartmentRead[];
   members: MemberRead[];
   shifts: ShiftRead[];
-  approvalRequests: ApprovalRequestRead[];
+  approvalRequests: StoredRequest[];
   punches: PunchRead[];
   items: ItemRead[];
   /** Oldest first. One with a `reviewStatus` has not changed the stock. */

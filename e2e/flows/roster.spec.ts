@@ -1,6 +1,13 @@
 import type { Page } from '@playwright/test';
 
-import { createShift, listShifts, publishShifts } from '@/api/generated';
+import {
+  claimShift,
+  createShift,
+  listShifts,
+  offerShift,
+  publishShifts,
+  updateVenue,
+} from '@/api/generated';
 
 import {
   countTaps,
@@ -112,6 +119,29 @@ test('filling next week from this one and publishing takes 5 taps', async ({ ven
   expect(tapCount).toBe(5);
   const { data: shifts } = await listShifts({ client: staff.client, query: NEXT_WEEK });
   expect(shifts).toMatchObject([{ start: '2027-01-20T09:00:00Z', status: 'published' }]);
+});
+
+test('a swap that is reviewed during its shift warns of overtime', async ({
+  venue,
+  openApp,
+  setTime,
+}) => {
+  const staff = await venue.addMember('staff');
+  const colleague = await venue.addMember('staff', { displayName: 'Casey Cook' });
+  const { client } = venue.owner;
+  await updateVenue({ client, body: { overtimeThresholdHours: 6 } });
+  const shift = await addPublishedShift(venue, staff, '2027-01-13');
+  const swapShift = await addPublishedShift(venue, colleague, '2027-01-20');
+  await publishShifts({ client, body: NEXT_WEEK });
+  const path = { shift_id: shift.id };
+  await offerShift({ client: staff.client, path, body: { swapShiftId: swapShift.id } });
+  await claimShift({ client: colleague.client, path });
+  await setTime('2027-01-13T10:00:00Z');
+
+  const page = await openApp(venue.owner, '/requests');
+  await getButton(page, /Shift swap/).click();
+
+  await expect(page.getByText(/^Casey Cook would have 8 h/)).toBeVisible();
 });
 
 test('a swap takes effect once the colleague accepts and a manager approves', async ({

@@ -111,4 +111,18 @@ defineScenes('roster', [
   { name: 'loading', role: 'manager', path: '/roster', state: 'loading' },
   { name: 'error', role: 'manager', path: '/roster', state: 'error' },
   { name: 'staff-week-offline', role: 'staff', path: '/roster?view=week', state: 'offline' },
+  // Last, because it changes a shift that the scenes above show.
+  {
+    name: 'proposed-swap',
+    role: 'staff',
+    path: getOwnShiftPath,
+    async prepare(page) {
+      await getButton(page, 'Swap').click();
+      await page.getByRole('dialog').getByRole('radio', { name: /Jan/ }).first().click();
+      await getButton(page, 'Ask to swap').click();
+      await getButton(page, 'Cancel swap').waitFor();
+      await page.goto('/requests');
+      await page.getByText('Waiting for a colleague').waitFor();
+    },
+  },
 ]);

@@ -1,17 +1,17 @@
 import type { ApprovalDecision, ApprovalRequestRead, MemberRead } from '@/api/generated';
 import { isRoleAtLeast } from '@/store/activeVenue';
 
-import type { FakeState } from '../state';
+import type { FakeState, StoredRequest } from '../state';
 import { getRecord, type Handlers, Refusal } from '../types';
 
 type NewRequest = Pick<ApprovalRequestRead, 'kind' | 'subjectId' | 'summary'> &
-  Partial<ApprovalRequestRead> & { member: MemberRead };
+  Partial<StoredRequest> & { member: MemberRead };
 
 export function addRequest(
   state: FakeState,
   { member, ...fields }: NewRequest,
 ): ApprovalRequestRead {
-  const request: ApprovalRequestRead = {
+  const request: StoredRequest = {
     id: `request-${state.approvalRequests.length + 1}`,
     status: 'pending',
     memberId: member.id,
@@ -50,8 +50,13 @@ export function listRequests(state: FakeState, member: MemberRead, isPending: bo
   const isManager = isRoleAtLeast(member.role, 'manager');
   return state.approvalRequests
     .filter(({ status }) => (status === 'pending') === isPending)
-    .filter(({ memberId }) => isManager || memberId === member.id)
-    .map((request) => ({ ...request, canDecide: isManager && isPending }));
+    .filter(
+      ({ memberId, otherMemberId }) => isManager || [memberId, otherMemberId].includes(member.id),
+    )
+    .map(({ otherMemberId: _otherMemberId, ...request }) => ({
+      ...request,
+      canDecide: isManager && isPending,
+    }));
 }
 
 export function createApprovalsHandlers(state: FakeState): Handlers<'approvals'> {

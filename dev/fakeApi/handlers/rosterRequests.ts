@@ -76,10 +76,15 @@ export function createCoverHandlers(state: FakeState) {
     };
   }
 
+  function isListed(shift: ShiftRead) {
+    const isClaimed = findPendingRequest(state, shift.id) !== undefined;
+    return isUpcoming(shift, new Date()) || (isClaimed && Date.parse(shift.end) > Date.now());
+  }
+
   return {
     listShiftCover: ({ member }) =>
       state.shifts
-        .filter((shift) => isUpcoming(shift, new Date()))
+        .filter(isListed)
         .filter(({ id, memberId }) => memberId === null || swapShiftsByOfferedId.has(id))
         .map((shift) => describeCover(shift, member)),
     offerShift({ path, body: { swapShiftId } }) {
@@ -92,9 +97,11 @@ export function createCoverHandlers(state: FakeState) {
     },
     claimShift({ member, path }) {
       const shift = getRecord(state.shifts, path.shift_id);
+      const isSwap = Boolean(swapShiftsByOfferedId.get(shift.id));
       const request = addRequest(state, {
-        kind: swapShiftsByOfferedId.get(shift.id) ? 'shift_swap' : 'shift_claim',
+        kind: isSwap ? 'shift_swap' : 'shift_claim',
         member,
+        otherMemberId: isSwap ? shift.memberId : null,
         subjectId: shift.id,
         summary: `Take ${formatShiftTime(shift, state.venue.timezone)}`,
       });

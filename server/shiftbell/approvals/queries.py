@@ -4,7 +4,7 @@ from collections.abc import Sequence
 
 from sqlalchemy import Select, bindparam, or_, select
 
-from shiftbell.approvals.models import ApprovalRequest, ReviewStatus
+from shiftbell.approvals.models import ApprovalKind, ApprovalRequest, ReviewStatus
 from shiftbell.approvals.schemas import ApprovalRequestRead
 from shiftbell.approvals.service import can_decide
 from shiftbell.core.pagination import Page, fetch_page
@@ -26,7 +26,11 @@ def select_visible_requests(context: VenueContext) -> Select[ApprovalRequest]:
     statement = select(ApprovalRequest).where(ApprovalRequest.venue_id == context.venue.id)
     if context.is_manager:
         return statement
-    is_own_request = ApprovalRequest.member_id == context.member.id
+    is_own_request = or_(
+        ApprovalRequest.member_id == context.member.id,
+        (ApprovalRequest.kind == ApprovalKind.SHIFT_SWAP)
+        & (ApprovalRequest.other_member_id == context.member.id),
+    )
     if not context.is_supervisor_or_above:
         return statement.where(is_own_request)
     is_supervised = ApprovalRequest.department_id.in_(context.member.department_ids)

@@ -8,10 +8,10 @@ from shiftbell.approvals.service import close_request, decide_request, submit_re
 from shiftbell.core.errors import ForbiddenError
 from shiftbell.core.events import Topic
 from shiftbell.notifications.models import NotificationKind
-from shiftbell.roster.cover_cleanup import COVER_KINDS, select_pending_claims, withdraw_cover
+from shiftbell.roster.cover_cleanup import COVER_KINDS, find_claim, withdraw_cover
 from shiftbell.roster.cover_queries import is_offered_to_caller
 from shiftbell.roster.errors import AlreadyClaimedError, ShiftUnavailableError
-from shiftbell.roster.formatting import format_shift_time
+from shiftbell.roster.formatting import build_claim_summary
 from shiftbell.roster.models import Shift
 from shiftbell.roster.notifications import notify_about_shift
 from shiftbell.roster.offers import (
@@ -23,22 +23,6 @@ from shiftbell.roster.offers import (
 from shiftbell.roster.queries import get_visible_shift
 from shiftbell.roster.validation import lock_roster
 from shiftbell.venues.context import VenueContext
-
-
-async def find_claim(context: VenueContext, shift: Shift) -> ApprovalRequest | None:
-    return await context.session.scalar(
-        select_pending_claims(context).where(ApprovalRequest.subject_id == shift.id)
-    )
-
-
-def build_claim_summary(context: VenueContext, shift: Shift, swap_shift: Shift | None) -> str:
-    shift_time = format_shift_time(shift, context.venue.zone)
-    if swap_shift:
-        swap_time = format_shift_time(swap_shift, context.venue.zone)
-        return f"Take {shift_time} from {{name}}, who takes {swap_time}"
-    if shift.member_id:
-        return f"Take {shift_time} from {{name}}"
-    return f"Take the open shift on {shift_time}"
 
 
 async def claim_shift(context: VenueContext, shift_id: UUID) -> ApprovalRequest:
@@ -63,7 +47,7 @@ async def claim_shift(context: VenueContext, shift_id: UUID) -> ApprovalRequest:
         other_member_id=shift.member_id,
         department_id=get_deciding_department_id(shift, swap_shift),
         subject_id=shift.id,
-        summary=build_claim_summary(context, shift, swap_shift),
+        summary=build_claim_summary(shift, swap_shift, context.venue.zone),
     )
     await submit_request(context, claim)
     await notify_about_shift(

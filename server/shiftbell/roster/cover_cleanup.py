@@ -9,7 +9,7 @@ from shiftbell.approvals.models import ApprovalKind, ApprovalRequest, ReviewStat
 from shiftbell.approvals.service import close_request
 from shiftbell.notifications.models import NotificationKind
 from shiftbell.notifications.service import notify_members
-from shiftbell.roster.models import ShiftOffer
+from shiftbell.roster.models import Shift, ShiftOffer
 from shiftbell.venues.context import VenueContext
 
 COVER_KINDS = (ApprovalKind.SHIFT_CLAIM, ApprovalKind.SHIFT_SWAP)
@@ -21,6 +21,12 @@ def select_pending_claims(context: VenueContext) -> Select[ApprovalRequest]:
         ApprovalRequest.venue_id == context.venue.id,
         ApprovalRequest.status == ReviewStatus.PENDING,
         ApprovalRequest.kind.in_(COVER_KINDS),
+    )
+
+
+async def find_claim(context: VenueContext, shift: Shift) -> ApprovalRequest | None:
+    return await context.session.scalar(
+        select_pending_claims(context).where(ApprovalRequest.subject_id == shift.id)
     )
 
 

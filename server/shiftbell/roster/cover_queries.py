@@ -3,6 +3,7 @@
 from sqlalchemy import or_, select
 from sqlalchemy.orm import aliased
 
+from shiftbell.approvals.models import ApprovalRequest
 from shiftbell.roster.cover_cleanup import select_pending_claims
 from shiftbell.roster.intervals import has_overlap
 from shiftbell.roster.models import MAX_SHIFT_DURATION, Shift, ShiftOffer, ShiftStatus
@@ -19,7 +20,11 @@ def is_offered_to_caller(context: VenueContext, shift: Shift, swap_shift: Shift 
 
 
 async def list_shift_cover(context: VenueContext) -> list[ShiftCover]:
-    """Return the upcoming open and offered shifts that concern the caller, in start order."""
+    """Return the open and offered shifts that concern the caller, in start order.
+
+    A shift is listed until it starts or, with a pending claim, for as long as that can be approved.
+    """
+    claimed_shift_ids = select_pending_claims(context).with_only_columns(ApprovalRequest.subject_id)
     swap_table = aliased(Shift)
     result = await context.session.execute(
         select(Shift, swap_table)
@@ -28,7 +33,9 @@ async def list_shift_cover(context: VenueContext) -> list[ShiftCover]:
         .where(
             Shift.venue_id == context.venue.id,
             Shift.status == ShiftStatus.PUBLISHED,
-            Shift.start > context.now,
+            Shift.start > context.now - MAX_SHIFT_DURATION,
+            Shift.end > context.now,
+            or_(Shift.start > context.now, Shift.id.in_(claimed_shift_ids)),
             or_(Shift.member_id.is_(None), ShiftOffer.id.is_not(None)),
         )
         .order_by(Shift.start, Shift.id)

@@ -4,16 +4,18 @@ from uuid import UUID
 
 from sqlalchemy import exists, or_, select
 
+from shiftbell.approvals.models import ApprovalKind, ApprovalRequest, ReviewStatus
+from shiftbell.approvals.service import close_request
 from shiftbell.core.errors import ForbiddenError, InvalidFieldError
 from shiftbell.core.events import Topic
 from shiftbell.notifications.models import NotificationKind
-from shiftbell.roster.cover_cleanup import withdraw_cover
+from shiftbell.roster.cover_cleanup import find_claim, withdraw_cover
 from shiftbell.roster.errors import (
     AlreadyOfferedError,
     OutsideDepartmentError,
     ShiftUnavailableError,
 )
-from shiftbell.roster.formatting import format_shift_time
+from shiftbell.roster.formatting import build_claim_summary, format_shift_time
 from shiftbell.roster.models import Shift, ShiftOffer, ShiftStatus
 from shiftbell.roster.notifications import notify_about_shift
 from shiftbell.roster.queries import get_visible_shift
@@ -101,6 +103,21 @@ async def offer_shift(context: VenueContext, shift_id: UUID, swap_shift_id: UUID
     context.publish_event(Topic.ROSTER)
 
 
+def record_declined_swap(context: VenueContext, shift: Shift, swap_shift: Shift) -> None:
+    """Store a request that the caller declined, so that the member of `shift` sees the outcome."""
+    request = ApprovalRequest(
+        venue_id=context.venue.id,
+        kind=ApprovalKind.SHIFT_SWAP,
+        member_id=shift.member_id,
+        other_member_id=context.member.id,
+        subject_id=swap_shift.id,
+        summary=build_claim_summary(swap_shift, shift, context.venue.zone),
+        created_at=context.now,
+    )
+    close_request(context, request, ReviewStatus.DECLINED)
+    context.session.add(request)
+
+
 async def end_offer(context: VenueContext, shift_id: UUID) -> None:
     """The shift's member takes the offer back, or the colleague turns the swap down."""
     await lock_roster(context)
@@ -113,6 +130,8 @@ async def end_offer(context: VenueContext, shift_id: UUID) -> None:
     if shift.member_id != context.member.id and not is_recipient:
         raise ForbiddenError("You can only take back your own offers.")
 
+    if swap_shift and is_recipient and await find_claim(context, shift) is None:
+        record_declined_swap(context, shift, swap_shift)
     await withdraw_cover(context, [shift.id])
     await notify_about_shift(
         context,

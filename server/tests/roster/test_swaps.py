@@ -23,6 +23,11 @@ async def swap_shifts(venue, colleague):
     return shift, swap_shift
 
 
+async def list_outcomes(client):
+    page = (await client.get("/approval-requests/history")).json()
+    return [(request["status"], request["decidedByName"]) for request in page["items"]]
+
+
 async def test_closed_swap_notifies_both_members(venue, colleague, swap_shifts):
     await claim_shift(colleague, swap_shifts[0])
 
@@ -79,6 +84,64 @@ async def test_declining_a_swap_notifies_the_proposing_member(venue, colleague, 
     await colleague.delete(f"/shifts/{swap_shifts[0]['id']}/offer")
 
     assert "Casey Cook can't swap with you" in await list_notification_titles(venue.staff)
+
+
+async def test_proposing_member_sees_the_accepted_swap(venue, colleague, swap_shifts):
+    request_id = await submit_claim(colleague, swap_shifts[0])
+
+    (request,) = (await venue.staff.get("/approval-requests")).json()
+    assert (request["id"], request["canDecide"]) == (request_id, False)
+
+
+async def test_uninvolved_member_does_not_see_the_swap(venue, colleague, swap_shifts):
+    await claim_shift(colleague, swap_shifts[0])
+    other_member = await venue.add_member()
+
+    assert (await other_member.get("/approval-requests")).json() == []
+
+
+async def test_proposing_member_sees_the_decision(venue, colleague, swap_shifts):
+    await post_decision(venue.supervisor, await submit_claim(colleague, swap_shifts[0]))
+
+    assert await list_outcomes(venue.staff) == [("approved", "Sofia Supervisor")]
+
+
+async def test_proposing_member_sees_that_the_colleague_declined(venue, colleague, swap_shifts):
+    await colleague.delete(f"/shifts/{swap_shifts[0]['id']}/offer")
+
+    assert await list_outcomes(venue.staff) == [("declined", "Casey Cook")]
+
+
+async def test_declining_an_accepted_swap_records_one_outcome(venue, colleague, swap_shifts):
+    await claim_shift(colleague, swap_shifts[0])
+
+    await colleague.delete(f"/shifts/{swap_shifts[0]['id']}/offer")
+
+    assert await list_outcomes(venue.staff) == [("withdrawn", "Casey Cook")]
+
+
+async def test_cancelling_an_unanswered_swap_records_no_outcome(venue, swap_shifts):
+    await venue.staff.delete(f"/shifts/{swap_shifts[0]['id']}/offer")
+
+    assert await list_outcomes(venue.staff) == []
+
+
+@pytest.mark.parametrize(("time", "expected_count"), [("10:00", 1), ("17:00", 0)])
+async def test_accepted_swap_is_listed_until_its_shift_ends(
+    venue, colleague, swap_shifts, clock, time, expected_count
+):
+    await claim_shift(colleague, swap_shifts[0])
+
+    clock.set_time(f"2027-01-13T{time}Z")
+
+    assert len(await list_cover(venue.manager)) == expected_count
+
+
+@pytest.mark.usefixtures("swap_shifts")
+async def test_unanswered_swap_is_not_listed_once_its_shift_starts(venue, clock):
+    clock.set_time("2027-01-13T09:00Z")
+
+    assert await list_cover(venue.manager) == []
 
 
 async def test_only_the_named_colleague_can_accept_a_swap(venue, swap_shifts):

@@ -10,33 +10,51 @@ import {
   listPendingRequestsOptions,
 } from '@/api/generated/@tanstack/react-query.gen';
 import { CURSOR_PAGINATION, listPageItems } from '@/api/pagination';
+import { invalidateTopics } from '@/api/topics';
 import { CardList } from '@/components/CardList';
 import { EmptyView } from '@/components/EmptyView';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { useShiftCover } from '@/features/roster/useShiftCover';
+import { useActiveVenue } from '@/store/activeVenue';
 
+import { type ProposedSwap, ProposedSwapRow } from './ProposedSwapRow';
 import { RequestRow } from './RequestRow';
 
 const TABS = ['pending', 'closed'] as const;
 
-const getKey = ({ id }: ApprovalRequestRead) => id;
-const renderRequest = (request: ApprovalRequestRead) => <RequestRow request={request} />;
+type RequestItem = ApprovalRequestRead | ProposedSwap;
+
+const getKey = ({ id }: RequestItem) => id;
+const renderRequest = (item: RequestItem) =>
+  'swapShift' in item ? <ProposedSwapRow swap={item} /> : <RequestRow request={item} />;
+
+function useProposedSwaps(): ProposedSwap[] {
+  const { member } = useActiveVenue();
+  return useShiftCover().flatMap(({ shift, swapShift, claimantId }) =>
+    shift.memberId === member.id && swapShift && !claimantId
+      ? [{ id: shift.id, shift, swapShift }]
+      : [],
+  );
+}
 
 function PendingRequests() {
   const { t } = useTranslation('approvals');
   const query = useQuery(listPendingRequestsOptions());
+  const proposedSwaps = useProposedSwaps();
   return (
     <QueryView query={query}>
       {(requests) => (
-        <CardList
+        <CardList<RequestItem>
           sections={[
             { title: t('sections.toDecide'), items: requests.filter(({ canDecide }) => canDecide) },
             { title: t('sections.waiting'), items: requests.filter(({ canDecide }) => !canDecide) },
+            { title: t('sections.proposed'), items: proposedSwaps },
           ]}
           getKey={getKey}
           renderItem={renderRequest}
-          onRefresh={query.refetch}
+          onRefresh={() => invalidateTopics(['approvals', 'roster'])}
           empty={
             <EmptyView
               icon="checkmark-done-outline"

@@ -3,8 +3,9 @@ import { screen } from '@testing-library/react-native';
 import type { ApprovalKind, Role } from '@/api/generated';
 import { addRequest } from '@dev/fakeApi/handlers/approvals';
 import { getMemberByRole } from '@dev/fakeApi/state';
+import { addDayShift } from '@dev/testing/addDayShift';
 import { enterText, pressControl } from '@dev/testing/interactions';
-import { renderApp } from '@dev/testing/renderApp';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
 function renderRequests(role: Role, kind: ApprovalKind = 'early_clock_in') {
   return renderApp({
@@ -69,4 +70,43 @@ it('shows the requester the state and no decision buttons', async () => {
 
   expect(screen.getByText(/A manager has been told/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
+});
+
+describe('a proposed swap', () => {
+  function renderProposedSwap(role: Role, claimantId: string | null) {
+    return renderApp({
+      role,
+      path: '/requests',
+      arrange({ api }) {
+        const shift = addDayShift(api, '2027-01-16', { id: 'proposed', status: 'published' });
+        const swapShift = addDayShift(api, '2027-01-20', { memberId: 'member-supervisor' });
+        api.setHandler('listShiftCover', () => [{ shift, swapShift, claimantId, canClaim: false }]);
+      },
+    });
+  }
+
+  it('is listed for the proposing member until the colleague answers', async () => {
+    await renderProposedSwap('staff', null);
+
+    expect(await screen.findByText('Waiting for a colleague')).toBeOnTheScreen();
+    expect(screen.getByText(/^Your Sat 16 Jan.* for their Wed 20 Jan/)).toBeOnTheScreen();
+  });
+
+  it('opens its shift', async () => {
+    const { getPathname } = await renderProposedSwap('staff', null);
+
+    await pressControl(/Shift swap · Ben Hartley/);
+
+    expect(getPathname()).toBe('/shifts/proposed');
+  });
+
+  it.each([
+    ['once it is accepted', 'staff', 'member-supervisor'],
+    ['for another member', 'manager', null],
+  ] as const)('is not listed as unanswered %s', async (_description, role, claimantId) => {
+    await renderProposedSwap(role, claimantId);
+    await advanceTime(1000);
+
+    expect(screen.getByText('Nothing is waiting')).toBeOnTheScreen();
+  });
 });
