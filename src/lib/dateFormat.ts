@@ -21,7 +21,7 @@ const MAX_UNBROKEN_LENGTH = 15;
 // A line can break after a dash even before U+00A0. The zero-width U+FEFF prevents that.
 const UNBROKEN_SEPARATOR = '\u00a0–\ufeff\u00a0';
 const BREAKABLE_SEPARATOR = '\u00a0– ';
-const SERVER_DATE_PATTERN = /\b\d\d? (Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)\b/g;
+const SERVER_DATE_PATTERN = /\b(?:Mon|Tue|Wed|Thu|Fri|Sat|Sun) (\d\d? [A-Z][a-z]{2})\b/g;
 const SERVER_TIME_RANGE_PATTERN = /\d\d:\d\d – \d\d:\d\d/g;
 const RELATIVE_DAY_KEYS: Record<number, 'yesterday' | 'today' | 'tomorrow'> = {
   [-1]: 'yesterday',
@@ -69,6 +69,12 @@ function joinRange(...formattedBounds: string[]): string {
   return canFitOneLine(breakableRange) ? bounds.join(UNBROKEN_SEPARATOR) : breakableRange;
 }
 
+/** Keeps `dateText` on one line if it is short, otherwise only its `dayAndMonth` if that is short. */
+function joinDate(dateText: string, dayAndMonth: string): string {
+  const unbrokenText = [dateText, dayAndMonth].find(canFitOneLine);
+  return unbrokenText ? dateText.replace(unbrokenText, replaceWithNoBreakSpaces) : dateText;
+}
+
 /** As `formatDate` without no-break spaces, for text that is shared with another app. */
 export function formatPlainDate(
   date: LocalDate,
@@ -78,7 +84,7 @@ export function formatPlainDate(
   return getFormatter(locale, DATE_STYLES[style]).format(parseWallClock(date));
 }
 
-/** A line can break between the day and its month only if the two are long. */
+/** The result contains no-break spaces, so it is only for display. */
 export function formatDate(
   date: LocalDate,
   style: DateStyle = 'medium',
@@ -87,8 +93,7 @@ export function formatDate(
   const text = formatPlainDate(date, style, locale);
   const { day, month }: Intl.DateTimeFormatOptions = DATE_STYLES[style];
   if (!month) return text;
-  const dayAndMonth = getFormatter(locale, { day, month }).format(parseWallClock(date));
-  return canFitOneLine(dayAndMonth) ? text.replace(dayAndMonth, replaceWithNoBreakSpaces) : text;
+  return joinDate(text, getFormatter(locale, { day, month }).format(parseWallClock(date)));
 }
 
 /** `weekday` is 0 for Monday to 6 for Sunday. */
@@ -144,7 +149,7 @@ export function formatTime(instant: Instant, timezone: string, locale = getLocal
  */
 export function rejoinTimeRanges(serverText: string): string {
   return serverText
-    .replace(SERVER_DATE_PATTERN, replaceWithNoBreakSpaces)
+    .replace(SERVER_DATE_PATTERN, joinDate)
     .replace(SERVER_TIME_RANGE_PATTERN, (range) => joinRange(...range.split(' – ')))
     .replaceAll(' → ', '\u00a0→\u00a0');
 }

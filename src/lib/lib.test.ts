@@ -140,6 +140,7 @@ describe('line breaks in dates', () => {
   afterEach(() => jest.spyOn(PixelRatio, 'getFontScale').mockRestore());
 
   it.each([
+    ['medium', 'en-GB', 1, 'Sun\u00a017\u00a0Jan'],
     ['medium', 'en-GB', 2, 'Sun 17\u00a0Jan'],
     ['medium', 'en-US', 2, 'Sun, Jan\u00a017'],
     ['long', 'en-GB', 1, 'Sunday 17\u00a0January'],
@@ -164,8 +165,10 @@ describe('line breaks in dates', () => {
     );
   });
 
-  it('joins the day and month of a date that the server wrote', () => {
-    expect(rejoinTimeRanges('Off on Sun 17 Jan.')).toBe('Off on Sun 17\u00a0Jan.');
+  it('has no line break opportunity in a date that the server wrote', () => {
+    jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(1);
+
+    expect(rejoinTimeRanges('Off on Sun 17 Jan.')).toBe('Off on Sun\u00a017\u00a0Jan.');
   });
 
   it('has only ordinary spaces in a plain date', () => {

@@ -38,7 +38,7 @@ describe('account', () => {
 
     await pressControl('Sign out');
 
-    expect(screen.getByText(/1 entry hasn't synced yet/)).toBeOnTheScreen();
+    expect(screen.getByText(/1 change hasn't synced yet/)).toBeOnTheScreen();
   });
 
   it('signs out without the server', async () => {
