@@ -16,7 +16,7 @@ from shiftbell.venues.members import list_manager_ids
 KIND_LABELS = {
     ApprovalKind.EARLY_CLOCK_IN: "Early clock-in",
     ApprovalKind.PUNCH_CORRECTION: "Time correction",
-    ApprovalKind.LATE_PUNCH: "Punch to review",
+    ApprovalKind.LATE_PUNCH: "Clocked time",
     ApprovalKind.WASTE_ABOVE_STOCK: "Waste above stock",
     ApprovalKind.TIME_OFF: "Time off",
     ApprovalKind.SHIFT_CLAIM: "Shift claim",
