@@ -24,9 +24,9 @@ import {
   parseDecimal,
   roundDecimal,
 } from './numbers';
-import { createVenueFormat } from './venueFormat';
 import { getDropIndex } from './reorder';
 import { matchesSearch } from './search';
+import { createVenueFormat } from './venueFormat';
 
 const LONDON = 'Europe/London';
 

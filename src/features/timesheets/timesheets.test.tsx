@@ -308,7 +308,7 @@ it('opens My hours offline without an earlier visit', async () => {
 });
 
 describe('queued punches', () => {
-  const NOTICE = /^1 punch is pending sync and isn't counted/;
+  const NOTICE = /^1 clocked time is pending sync and isn't counted/;
 
   /** Clocks in at `clockInAt`, queues a break start while offline at `now`, and opens My hours. */
   async function renderQueuedPunch(clockInAt = '2027-01-12T08:00Z', now?: string) {
