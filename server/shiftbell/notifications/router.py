@@ -13,30 +13,30 @@ from shiftbell.notifications.schemas import (
     PushTokenUpdate,
     UnreadCountRead,
 )
-from shiftbell.venues.access import StaffContext
+from shiftbell.venues.access import PersonalDeviceContext
 
 router = APIRouter(tags=["notifications"])
 
 
 @router.get("/notifications")
 async def list_notifications(
-    context: StaffContext, cursor: str | None = None
+    context: PersonalDeviceContext, cursor: str | None = None
 ) -> Page[NotificationRead]:
     return await inbox.list_notifications(context, cursor)
 
 
 @router.get("/notifications/unread-count")
-async def count_unread_notifications(context: StaffContext) -> UnreadCountRead:
+async def count_unread_notifications(context: PersonalDeviceContext) -> UnreadCountRead:
     return UnreadCountRead(unread_count=await inbox.count_unread_notifications(context))
 
 
 @router.post("/notifications/read", status_code=status.HTTP_204_NO_CONTENT)
-async def mark_all_notifications_read(context: StaffContext) -> None:
+async def mark_all_notifications_read(context: PersonalDeviceContext) -> None:
     await inbox.mark_notifications_read(context)
 
 
 @router.post("/notifications/{notification_id}/read", status_code=status.HTTP_204_NO_CONTENT)
-async def mark_notification_read(context: StaffContext, notification_id: UUID) -> None:
+async def mark_notification_read(context: PersonalDeviceContext, notification_id: UUID) -> None:
     await inbox.mark_notification_read(context, notification_id)
 
 

@@ -3,7 +3,6 @@
 from sqlalchemy import update
 
 from shiftbell.auth.access import UserContext
-from shiftbell.auth.errors import SharedDeviceError
 from shiftbell.team.events import publish_member_change
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import Member
@@ -23,7 +22,5 @@ async def rename_user(context: UserContext, display_name: str) -> None:
 
 
 def set_own_pin(context: VenueContext, pin: str | None) -> None:
-    if context.kiosk_id:
-        raise SharedDeviceError
     set_pin(context.settings, context.member, pin)
     publish_member_change(context, context.venue.id)

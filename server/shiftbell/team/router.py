@@ -17,7 +17,7 @@ from shiftbell.team.schemas import (
     ProfileUpdate,
     TeamMemberRead,
 )
-from shiftbell.venues.access import ManagerContext, StaffContext
+from shiftbell.venues.access import ManagerContext, PersonalDeviceContext, StaffContext
 from shiftbell.venues.models import Member
 from shiftbell.venues.schemas import MembershipRead
 
@@ -100,5 +100,5 @@ async def update_profile(context: SignedInContext, body: ProfileUpdate) -> UserR
 
 
 @router.put("/me/pin", status_code=status.HTTP_204_NO_CONTENT)
-async def update_own_pin(context: StaffContext, body: PinUpdate) -> None:
+async def update_own_pin(context: PersonalDeviceContext, body: PinUpdate) -> None:
     profile.set_own_pin(context, body.pin)

@@ -12,6 +12,7 @@ from fastapi import Depends, Request
 from sqlalchemy import bindparam, select
 
 from shiftbell.auth.access import BearerCredentials, get_token_claims
+from shiftbell.auth.errors import SharedDeviceError
 from shiftbell.auth.models import AuthSession, Kiosk
 from shiftbell.auth.tokens import TokenClaims, TokenKind
 from shiftbell.core.context import Context, PublicContext
@@ -144,3 +145,13 @@ StaffContext = Annotated[VenueContext, Depends(require_role(Role.STAFF))]
 SupervisorContext = Annotated[VenueContext, Depends(require_role(Role.SUPERVISOR))]
 ManagerContext = Annotated[VenueContext, Depends(require_role(Role.MANAGER))]
 OwnerContext = Annotated[VenueContext, Depends(require_role(Role.OWNER))]
+
+
+async def require_personal_device(context: StaffContext) -> VenueContext:
+    if context.kiosk_id:
+        raise SharedDeviceError
+    return context
+
+
+# A member of any role in their own session. A kiosk PIN is refused.
+PersonalDeviceContext = Annotated[VenueContext, Depends(require_personal_device)]

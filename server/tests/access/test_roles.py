@@ -89,3 +89,15 @@ async def test_pin_of_a_manager_grants_staff_operations_only(venue, ids):
     requests = ACCOUNT_REQUESTS | SUPERVISOR_REQUESTS | MANAGER_REQUESTS | OWNER_REQUESTS
 
     assert await list_unexpected_statuses(kiosk, requests, ids, {403}) == {}
+
+
+async def test_pin_is_forbidden_the_inbox(venue, ids):
+    kiosk = await venue.add_kiosk(member_id=venue.manager.member_id, pin=PIN)
+    requests = {
+        "list_notifications",
+        "count_unread_notifications",
+        "mark_notification_read",
+        "mark_all_notifications_read",
+    }
+
+    assert await list_unexpected_statuses(kiosk, requests, ids, {403}) == {}
