@@ -7,8 +7,12 @@ from shiftbell.venues.access import StaffContext
 from shiftbell.venues.context import VenueContext
 
 
+def has_stock_access(context: VenueContext) -> bool:
+    return context.is_supervisor_or_above or context.venue.staff_can_manage_stock
+
+
 def require_stock_access(context: VenueContext) -> None:
-    if not (context.is_supervisor_or_above or context.venue.staff_can_manage_stock):
+    if not has_stock_access(context):
         raise ForbiddenError("Only supervisors and managers can receive or count stock.")
 
 

@@ -7,11 +7,13 @@ from shiftbell.approvals.service import close_request
 from shiftbell.core.errors import DuplicateRecordError, ForbiddenError
 from shiftbell.core.queued_writes import QueuedWrite
 from shiftbell.inventory import ledger
+from shiftbell.inventory.access import has_stock_access, require_stock_access
 from shiftbell.inventory.errors import AlreadyReversedError, CountNotReversibleError
 from shiftbell.inventory.low_stock import watch_stock_levels
-from shiftbell.inventory.models import Item, StockMovement
+from shiftbell.inventory.models import Item, MovementKind, StockMovement
 from shiftbell.inventory.schemas import MovementRead
 from shiftbell.inventory.waste_requests import find_movement, get_requested_movement
+from shiftbell.photos.service import release_photos
 from shiftbell.venues.context import VenueContext
 
 
@@ -21,7 +23,8 @@ def has_reversal_rights(context: VenueContext, member_id: UUID) -> bool:
 
 def can_reverse(context: VenueContext, movement: StockMovement) -> bool:
     is_reversible = not movement.is_reversed and movement.count_id is None
-    return is_reversible and has_reversal_rights(context, movement.member_id)
+    has_access = movement.kind is MovementKind.WASTE or has_stock_access(context)
+    return is_reversible and has_access and has_reversal_rights(context, movement.member_id)
 
 
 async def reverse_movement(
@@ -34,6 +37,8 @@ async def reverse_movement(
         if reversal.reverses_id != movement_id:
             raise DuplicateRecordError
         return MovementRead.model_validate(reversal)
+    if target.kind is not MovementKind.WASTE:
+        require_stock_access(context)
     if not has_reversal_rights(context, target.member_id):
         raise ForbiddenError("You can only undo your own entries. Ask a supervisor.")
 
@@ -47,6 +52,7 @@ async def withdraw_request(context: VenueContext, request_id: UUID) -> MovementR
     request = await context.get_record(ApprovalRequest, request_id, lock=True)
     if request.status is ReviewStatus.PENDING:
         close_request(context, request, ReviewStatus.WITHDRAWN)
+        await release_photos(context, [get_requested_movement(request).photo_id])
     return get_requested_movement(request)
 
 

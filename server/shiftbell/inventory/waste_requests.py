@@ -6,11 +6,13 @@ from shiftbell.approvals.models import ApprovalKind, ApprovalRequest, ReviewStat
 from shiftbell.approvals.schemas import ApprovalDecision
 from shiftbell.approvals.service import decide_request, submit_request
 from shiftbell.core.errors import NotFoundError
+from shiftbell.core.money import round_money
 from shiftbell.inventory import ledger
 from shiftbell.inventory.formatting import format_quantity
 from shiftbell.inventory.low_stock import watch_stock_levels
 from shiftbell.inventory.models import Item, StockMovement
 from shiftbell.inventory.schemas import MovementRead
+from shiftbell.photos.service import release_photos
 from shiftbell.venues.context import VenueContext
 
 
@@ -54,11 +56,16 @@ async def decide_waste_request(
     request = await decide_request(
         context, request_id, decision, kinds=[ApprovalKind.WASTE_ABOVE_STOCK]
     )
+    requested = get_requested_movement(request)
     if request.status is ReviewStatus.APPROVED:
-        columns = get_requested_movement(request).model_dump(
+        columns = requested.model_dump(
             by_alias=False, exclude={"review_status", "is_synced_late", "photo_uri"}
         )
+        # The JSON payload does not keep the trailing zeros of `cost`.
+        columns["cost"] = round_money(requested.cost, context.venue.currency)
         movement = StockMovement(venue_id=context.venue.id, **columns)
         async with watch_stock_levels(context, [item]):
             await ledger.record_movement(context, item, movement)
+    else:
+        await release_photos(context, [requested.photo_id])
     return request

@@ -236,3 +236,15 @@ async def test_staff_cannot_reverse_the_entry_of_another_member(venue):
     movement = (await post_waste(venue.supervisor, await add_item(venue), 2)).json()
 
     assert get_refusal(await post_reversal(venue.staff, movement["id"])) == (403, "FORBIDDEN")
+
+
+@pytest.mark.parametrize(("staff_can_manage_stock", "expected_status"), [(False, 403), (True, 201)])
+async def test_reversing_a_delivery_under_a_pin_needs_the_staff_setting(
+    venue, staff_can_manage_stock, expected_status
+):
+    await venue.manager.patch("/venue", json={"staffCanManageStock": staff_can_manage_stock})
+    manager = await venue.add_member("manager", pin="1234")
+    kiosk = await venue.add_kiosk(member_id=manager.member_id, pin="1234")
+    delivery = (await post_movement(manager, await add_item(venue), "receive", 5)).json()
+
+    assert (await post_reversal(kiosk, delivery["id"])).status_code == expected_status

@@ -6,6 +6,7 @@ from PIL import ExifTags, Image
 
 from shiftbell.photos.service import attach_photos, release_photos
 from shiftbell.photos.tasks import delete_unreferenced_photos
+from tests.inventory.helpers import add_item, post_decision, post_reversal, post_waste
 from tests.photos.helpers import build_image, put_photo, upload_photo
 from tests.sops.helpers import add_sop
 
@@ -176,3 +177,31 @@ async def test_photo_uri_of_a_record_serves_the_photo(venue):
     response = await venue.staff.get(step["photoUri"])
 
     assert response.headers["Content-Type"] == "image/jpeg"
+
+
+class TestWasteRequestPhoto:
+    @pytest.fixture
+    async def photo_id(self, venue):
+        return await upload_photo(venue.staff)
+
+    @pytest.fixture
+    async def request_id(self, venue, photo_id):
+        response = await post_waste(venue.staff, await add_item(venue), 50, photoId=photo_id)
+        return response.json()["id"]
+
+    @pytest.mark.parametrize(("is_approved", "expected_status"), [(True, 200), (False, 404)])
+    async def test_photo_is_kept_only_if_approved(
+        self, venue, open_context, photo_id, request_id, is_approved, expected_status
+    ):
+        await post_decision(venue.manager, request_id, is_approved=is_approved)
+
+        assert await get_status_after_clean_up(venue, open_context, photo_id) == expected_status
+
+    @pytest.mark.parametrize("attempt_count", [1, 2])
+    async def test_withdrawal_releases_the_photo_once(
+        self, venue, open_context, photo_id, request_id, attempt_count
+    ):
+        for _ in range(attempt_count):
+            await post_reversal(venue.staff, request_id)
+
+        assert await get_status_after_clean_up(venue, open_context, photo_id) == 404

@@ -1,4 +1,5 @@
 import asyncio
+import csv
 
 import pytest
 
@@ -116,3 +117,13 @@ async def test_concurrent_waste_cannot_overdraw_stock(venue, item_id):
 
     assert sorted(response.status_code for response in responses) == [201, 201, 202, 202, 202]
     assert await get_on_hand(venue, item_id) == 0
+
+
+async def test_approved_waste_is_exported_with_the_currency_precision(venue, request_id):
+    await post_decision(venue.manager, request_id)
+
+    parameters = {"startDate": "2027-01-12", "endDate": "2027-01-12"}
+    response = await venue.manager.get("/reports/waste/export", params=parameters)
+
+    (row,) = csv.DictReader(response.text.splitlines())
+    assert row["Cost"] == "12.00"
