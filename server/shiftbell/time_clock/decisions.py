@@ -10,8 +10,10 @@ from shiftbell.approvals.models import ApprovalKind, ApprovalRequest
 from shiftbell.approvals.schemas import ApprovalDecision
 from shiftbell.approvals.service import decide_request
 from shiftbell.core.errors import NotFoundError
+from shiftbell.core.local_time import get_local_date
 from shiftbell.time_clock.corrections import apply_punches, build_edit
 from shiftbell.time_clock.models import Punch
+from shiftbell.time_clock.shift_matching import match_shift
 from shiftbell.time_clock.timeline import (
     Timeline,
     compute_changes,
@@ -58,7 +60,7 @@ async def decide_punch_request(
     elif decision.is_approved:
         await save_changes(context, compute_changes(timeline, []))
     else:
-        shift_start = datetime.fromisoformat(request.payload["shift_start"])
+        shift_start = await resolve_shift_start(context, request, punches[0])
         edits = build_shift_start_edits(context, timeline, punches[0], shift_start)
         await apply_punches(context, timeline, edits)
     return request
@@ -78,6 +80,19 @@ async def approve_early_clock_in(
     return punch
 
 
+async def resolve_shift_start(
+    context: VenueContext, request: ApprovalRequest, clock_in: Punch
+) -> datetime:
+    """Return the current start of the shift of `clock_in`, but no instant before `clock_in`.
+
+    If that shift no longer matches `clock_in`, return the start that `request` stored.
+    """
+    shift = await match_shift(context, clock_in)
+    if shift and shift.shift_id == clock_in.shift_id:
+        return max(shift.start, clock_in.effective_at)
+    return datetime.fromisoformat(request.payload["shift_start"])
+
+
 def build_shift_start_edits(
     context: VenueContext, timeline: Timeline, clock_in: Punch, shift_start: datetime
 ) -> list[Punch]:
@@ -86,7 +101,7 @@ def build_shift_start_edits(
     session, later_sessions = timeline.sessions[index], timeline.sessions[index + 1 :]
     ended_at = session.clock_out_at or (later_sessions[0].clock_in_at if later_sessions else None)
     has_ended_before_shift = ended_at is not None and ended_at <= shift_start
-    return [
+    edits = [
         build_edit(
             context,
             member_id=punch.member_id,
@@ -98,3 +113,7 @@ def build_shift_start_edits(
         for punch in timeline.counted_punches
         if punch.id in session.punch_ids and punch.effective_at <= shift_start
     ]
+    if not has_ended_before_shift:
+        for edit in edits:
+            edit.work_date = get_local_date(shift_start, context.venue.zone)
+    return edits

@@ -6,7 +6,7 @@ import pytest
 from shiftbell.roster.models import ShiftStatus
 from shiftbell.time_clock.decisions import approve_early_clock_in
 from shiftbell.venues.models import Member
-from tests.helpers import get_refusal
+from tests.helpers import format_instant, get_refusal
 from tests.time_clock.helpers import build_replacement
 
 
@@ -55,6 +55,37 @@ async def test_manager_needs_no_override(driver, venue):
     await driver.add_shift("09:00", "17:00", client=venue.manager)
 
     assert (await driver.post_punch("in", "07:00", client=venue.manager)).status_code == 201
+
+
+async def test_declining_across_midnight_moves_the_session_to_the_next_week(driver):
+    await driver.add_shift("2027-01-11T01:00", "2027-01-11T09:00")
+    await driver.record_session("2027-01-10T23:00", "2027-01-11T09:00")
+
+    await driver.post_decision(is_approved=False)
+
+    sessions = (await driver.get_timesheet())["workSessions"]
+    assert [(session["workDate"], session["hours"]) for session in sessions] == [("2027-01-11", 8)]
+
+
+@pytest.mark.parametrize(
+    ("start", "end", "expected_hours"),
+    [
+        ("08:00", "17:00", 9),
+        ("10:00", "17:00", 7),
+        ("06:00", "17:00", 10),
+        ("2027-01-14T10:00", "2027-01-14T17:00", 8),
+    ],
+)
+async def test_declining_follows_a_shift_that_moved_within_the_day(
+    driver, venue, shift_id, start, end, expected_hours
+):
+    await driver.record_session("07:00", "17:00")
+    body = {"start": format_instant(start), "end": format_instant(end)}
+    (await venue.manager.patch(f"/shifts/{shift_id}", json=body)).raise_for_status()
+
+    await driver.post_decision(is_approved=False)
+
+    assert (await driver.get_timesheet())["hours"] == expected_hours
 
 
 @pytest.mark.usefixtures("shift_id")
