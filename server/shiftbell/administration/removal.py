@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import case, delete, select, update
 
 from shiftbell.administration.errors import OwnsVenueError
 from shiftbell.approvals.models import ApprovalKind, ApprovalRequest
@@ -74,8 +74,10 @@ async def anonymize_member(context: VenueContext, member_id: UUID) -> None:
 async def erase_personal_notes(context: VenueContext, member_id: UUID) -> None:
     """Erase the free text on the requests and punch corrections of `member_id`, by any author."""
     session = context.session
+    # The note of a held punch is a `HoldReason`, which no person typed.
+    note = case((ApprovalRequest.kind == ApprovalKind.LATE_PUNCH, ApprovalRequest.note), else_="")
     await session.execute(
-        update(ApprovalRequest).filter_by(member_id=member_id).values(note="", decision_note="")
+        update(ApprovalRequest).filter_by(member_id=member_id).values(note=note, decision_note="")
     )
     # The payload of a waste request is the whole movement, with a copy of the note.
     await session.execute(

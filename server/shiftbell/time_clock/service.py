@@ -23,6 +23,7 @@ from shiftbell.time_clock.timeline import (
 )
 from shiftbell.time_clock.week_locks import is_any_date_locked
 from shiftbell.venues.context import VenueContext
+from shiftbell.venues.errors import MemberDeactivatedError
 
 
 async def record_punch(context: VenueContext, body: PunchCreate) -> Punch:
@@ -116,5 +117,6 @@ def check_access(context: VenueContext, punch: Punch) -> HoldReason | None:
     if member.active and punch.is_synced_late:
         return HoldReason.UNVERIFIED_PIN
     if not member.active and member.deactivated_at and punch.effective_at < member.deactivated_at:
-        return HoldReason.DEACTIVATED
+        is_verified = isinstance(context.access_error, MemberDeactivatedError)
+        return HoldReason.DEACTIVATED if is_verified else HoldReason.UNVERIFIED_PIN
     raise context.access_error

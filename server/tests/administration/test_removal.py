@@ -116,6 +116,15 @@ async def test_pending_waste_of_a_deleted_member_can_be_approved(venue):
     assert (await get_report(venue))["totalCost"] == 200
 
 
+async def test_account_deletion_keeps_the_hold_reason_of_a_punch(venue, driver):
+    await driver.post_punch("out", "17:00", clockedInElsewhere=True)
+
+    await venue.staff.delete("/me")
+
+    (request,) = await driver.list_requests()
+    assert request["note"] == "Says they clocked in on another device."
+
+
 async def test_deleted_manager_leaves_the_reasons_for_correcting_a_colleague(venue, driver):
     await correct_clock_out(driver, author=venue.manager, reason="Left early")
 

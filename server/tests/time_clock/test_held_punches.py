@@ -150,6 +150,22 @@ class TestDeactivatedMember:
     async def test_earlier_punch_is_held(self, driver):
         assert (await driver.post_punch("in", "09:00", synced="18:00")).status_code == 202
 
+    @pytest.mark.parametrize(
+        ("pin", "expected_note"),
+        [
+            ("1234", "Made before their access was turned off."),
+            ("0000", "Made on an offline kiosk, and the PIN wasn't accepted."),
+        ],
+    )
+    async def test_request_says_whether_the_pin_was_wrong(self, driver, venue, pin, expected_note):
+        await venue.manager.patch(f"/members/{venue.staff.member_id}", json={"pin": "1234"})
+        kiosk = await venue.add_kiosk(member_id=venue.staff.member_id, pin=pin)
+
+        await driver.post_punch("in", "09:00", synced="18:00", client=kiosk)
+
+        (request,) = await driver.list_requests()
+        assert request["note"] == expected_note
+
     async def test_later_punch_is_refused(self, driver):
         response = await driver.post_punch("in", "13:00", synced="18:00")
 
