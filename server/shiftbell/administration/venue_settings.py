@@ -6,7 +6,7 @@ from shiftbell.administration.errors import CurrencyFixedError, WeekStartFixedEr
 from shiftbell.administration.schemas import VenueUpdate
 from shiftbell.checklists.templates import reschedule_runs
 from shiftbell.core.events import Topic
-from shiftbell.inventory.models import Item, StockMovement
+from shiftbell.inventory.models import Item, PastItemCost, StockMovement
 from shiftbell.team.models import MemberRate
 from shiftbell.time_clock.models import ApprovedWeek
 from shiftbell.venues.context import VenueContext
@@ -40,6 +40,12 @@ async def has_recorded_money(context: VenueContext) -> bool:
             ApprovedWeek.venue_id == venue_id, func.cardinality(ApprovedWeek.hourly_rates) > 0
         ),
         exists().where(Item.venue_id == venue_id, Item.cost_per_unit > 0),
+        # A replaced cost still prices pending waste and movements that sync late.
+        exists().where(
+            Item.venue_id == venue_id,
+            PastItemCost.item_id == Item.id,
+            PastItemCost.cost_per_unit > 0,
+        ),
         exists().where(StockMovement.venue_id == venue_id, StockMovement.cost > 0),
     )
     return bool(await context.session.scalar(select(has_money)))

@@ -1,4 +1,4 @@
-from tests.inventory.helpers import add_item
+from tests.inventory.helpers import add_item, post_waste
 
 
 async def update_venue(venue, **fields):
@@ -44,6 +44,14 @@ async def test_currency_stays_fixed_after_the_rate_of_an_approved_week_is_delete
     (await venue.manager.delete(f"{rates_path}/{rate['id']}")).raise_for_status()
 
     assert (await update_venue(venue, currency="EUR")).status_code == 409
+
+
+async def test_currency_stays_fixed_after_the_cost_of_pending_waste_is_cleared(venue):
+    item_id = await add_item(venue, onHand=0)
+    await post_waste(venue.staff, item_id, 3)
+    (await venue.manager.patch(f"/items/{item_id}", json={"costPerUnit": 0})).raise_for_status()
+
+    assert (await update_venue(venue, currency="JPY")).status_code == 409
 
 
 async def test_currency_changes_after_a_week_is_approved_without_a_rate(venue, driver):
