@@ -160,6 +160,8 @@ async def cancel_time_off(context: VenueContext, time_off_id: UUID) -> None:
     if is_locked or time_off.request.status not in ACTIVE_STATUSES:
         raise TimeOffClosedError
     close_request(context, time_off.request, ReviewStatus.WITHDRAWN)
+    # The note belongs to the approval, whose author `decided_by` no longer names.
+    time_off.request.decision_note = ""
     await notify_absent_member(context, time_off, title="Time off cancelled")
     context.publish_event(Topic.ROSTER)
 

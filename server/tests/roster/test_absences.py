@@ -155,3 +155,14 @@ async def test_colleague_cannot_see_unavailability(venue, colleague):
     await venue.staff.put("/unavailability", json={"periods": [MONDAY_MORNING]})
 
     assert (await colleague.get("/unavailability")).json() == []
+
+
+async def test_cancellation_does_not_attribute_the_approval_note_to_the_member(venue):
+    request = await post_time_off(venue)
+    decision = {"isApproved": True, "note": "Enjoy it"}
+    await venue.manager.post(f"/roster-requests/{request['id']}/decision", json=decision)
+
+    await venue.staff.delete(f"/time-off/{request['subjectId']}")
+
+    (request,) = (await venue.staff.get("/approval-requests/history")).json()["items"]
+    assert (request["decidedByName"], request["decisionNote"]) == ("Sam Staff", "")
