@@ -159,6 +159,18 @@ async def test_first_proof_discards_the_password(account, anonymous, sign_in_by_
     assert (await log_in(anonymous)).status_code == 401
 
 
+async def test_first_sign_in_by_link_discards_the_password_after_an_identity_confirmation(
+    account, mailbox, open_context, sign_in_by_link
+):
+    _, code = await mailbox.request_secrets(account)
+    async with open_context() as context:
+        await confirm_identity(context, UUID(account.user_id), IdentityProof(code=code))
+
+    client = await sign_in_by_link()
+
+    assert (await client.get("/me")).json()["mustSetPassword"] is True
+
+
 async def test_later_proof_keeps_sessions_and_password(verified_account, sign_in_by_link):
     await sign_in_by_link()
 
