@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createSession, getMemberByRole } from '@dev/fakeApi/state';
 import type { Fault } from '@dev/fakeApi/types';
 import { enterText, pressControl } from '@dev/testing/interactions';
 import { renderApp } from '@dev/testing/renderApp';
@@ -108,6 +109,17 @@ describe('a sign-in link', () => {
     await pressControl('Stay signed in');
 
     expect(getPathname()).toBe('/');
+  });
+
+  it('revokes the session that it replaces', async () => {
+    const { api } = await renderApp({ role: 'staff', path: '/magic?token=abc' });
+    const { token } = createSession(getMemberByRole(api.state, 'staff'));
+
+    await pressControl('Sign in with this link');
+
+    expect(api.getRequests('logOut').map(({ headers }) => headers.Authorization)).toEqual([
+      `Bearer ${token}`,
+    ]);
   });
 
   it('asks for a new password after a reset link that starts the app', async () => {

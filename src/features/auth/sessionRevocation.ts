@@ -31,7 +31,7 @@ async function revokeQueuedTokens(secureStorage: SecureStorage): Promise<void> {
   }
 }
 
-/** Revokes the queued tokens now, and on every sign-out, reconnect and return to the foreground. */
+/** Revokes the queued tokens now and on a change of session, reconnect or return to the foreground. */
 export function startSessionRevocation(secureStorage: SecureStorage): Unsubscribe {
   const loop = startRetryLoop(() =>
     revokeQueuedTokens(secureStorage).then(
@@ -39,7 +39,9 @@ export function startSessionRevocation(secureStorage: SecureStorage): Unsubscrib
       () => false,
     ),
   );
-  const unsubscribe = useSessionStore.subscribe(({ token }) => token === null && loop.flush());
+  const unsubscribe = useSessionStore.subscribe(
+    ({ token }, previous) => token !== previous.token && loop.flush(),
+  );
   loop.flush();
 
   return () => {

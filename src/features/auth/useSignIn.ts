@@ -1,7 +1,10 @@
 import { listMemberships, type SessionRead } from '@/api/generated';
 import { createAuthHeaders } from '@/api/httpClient';
 import { useApiMutation } from '@/api/useApiMutation';
-import { signIn } from '@/store/session';
+import { useDeviceServices } from '@/device/useDeviceServices';
+import { signIn, useSessionStore } from '@/store/session';
+
+import { queueRevocation } from './sessionRevocation';
 
 async function loadMemberships(token: string) {
   try {
@@ -18,10 +21,17 @@ export function useSignIn<Body>(
   requestSession: (body: Body) => Promise<SessionRead>,
   successMessage?: string,
 ) {
+  const { secureStorage } = useDeviceServices();
   return useApiMutation({
     async mutationFn(body: Body) {
       const session = await requestSession(body);
-      signIn(session, await loadMemberships(session.token));
+      const memberships = await loadMemberships(session.token);
+      const { token: replacedToken } = useSessionStore.getState();
+      try {
+        if (replacedToken) await queueRevocation(secureStorage, replacedToken);
+      } finally {
+        signIn(session, memberships);
+      }
     },
     successMessage,
     handledErrorCodes: 'all',
