@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { advanceTime } from './renderApp';
 
@@ -30,4 +30,19 @@ export async function enterText(label: string, text: string): Promise<void> {
 export async function pickDate(date: Date): Promise<void> {
   fireEvent(await screen.findByTestId('date-time-picker'), 'valueChange', date);
   if (Platform.OS === 'ios') await pressControl('Done');
+}
+
+/** Returns a function that presses Android's back button. Call this before the app renders. */
+export function mockBackButton(): () => Promise<void> {
+  const listeners = new Set<Parameters<typeof BackHandler.addEventListener>[1]>();
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+
+  return async function pressBackButton() {
+    const event = { type: 'hardwareBackPress', timeStamp: Date.now() };
+    await act(async () => [...listeners].reverse().some((listener) => listener(event)));
+    await advanceTime(SETTLE_DURATION_MS);
+  };
 }

@@ -5,13 +5,20 @@ import type { ItemRead } from '@/api/generated';
 import type { FakeApi } from '@dev/fakeApi/FakeApi';
 import { buildItem, CHICKEN_ID, LEMONS_ID } from '@dev/fakeApi/items';
 import { VENUE_ID } from '@dev/fakeApi/state';
-import { getRecord } from '@dev/fakeApi/types';
-import { enterText, pressControl } from '@dev/testing/interactions';
+import { getRecord, Refusal } from '@dev/fakeApi/types';
+import { enterText, mockBackButton, pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
 import { parseDraft, useCountDrafts } from './counts/countDrafts';
 
 const COUNT_PATH = '/stock-counts/new?area=Walk-in';
+
+async function previewPastedRows() {
+  const app = await renderApp({ path: '/items/import' });
+  await enterText('Or paste rows, with their headings', 'Salt,kg');
+  await pressControl('Preview import');
+  return app;
+}
 
 /** Drops the drafts held in memory and reads them from storage, as a new process does. */
 async function reloadCountDrafts() {
@@ -117,6 +124,29 @@ describe('the catalogue', () => {
     await pressControl('Import 1 item');
 
     expect(api.getRequests('importItems').map(({ query }) => query.dryRun)).toEqual([true, false]);
+  });
+
+  it("returns from the preview to the first step on Android's back button", async () => {
+    const pressBackButton = mockBackButton();
+    await previewPastedRows();
+
+    await pressBackButton();
+
+    expect(screen.getByDisplayValue('Salt,kg')).toBeOnTheScreen();
+  });
+
+  it('reports an import that fails after its preview was closed', async () => {
+    const { api } = await previewPastedRows();
+    api.injectFault('importPastedItems', { kind: 'delay', durationMs: 5000 });
+    api.setHandler('importPastedItems', () => {
+      throw new Refusal('INVALID_INPUT', 'Those rows are no longer valid.');
+    });
+    await pressControl('Import 1 item');
+
+    await pressControl('Back');
+    await advanceTime(5100);
+
+    expect(screen.getByText('Those rows are no longer valid.')).toBeOnTheScreen();
   });
 
   it('keeps pasted rows that the server refuses', async () => {

@@ -1,10 +1,9 @@
-import { useFocusEffect } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
 
 import type { KioskMember, VenueRead } from '@/api/generated';
 import { IconButton } from '@/components/IconButton';
 import { QueryView } from '@/components/QueryView';
+import { useBackButton } from '@/components/useBackButton';
 import { useRestoredCacheScope } from '@/offline/cachePersistence';
 import { type KioskIdentity, useSessionStore } from '@/store/session';
 
@@ -60,20 +59,11 @@ function CurrentStep({ venue, members, onRefresh }: CurrentStepProps) {
   }
 }
 
-/** Android's back button returns to the name list instead of leaving the app. */
-function interceptBackButton(): () => void {
-  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-    showMemberList();
-    return true;
-  });
-  return () => subscription.remove();
-}
-
 function KioskView({ kiosk }: { kiosk: KioskIdentity }) {
   const { t } = useTranslation('kiosk');
   const query = useKioskMembers(kiosk.id);
   const stepName = useKioskStep(({ name }) => name);
-  useFocusEffect(interceptBackButton);
+  useBackButton(showMemberList);
   const exitButton = (
     <IconButton
       icon="lock-closed-outline"

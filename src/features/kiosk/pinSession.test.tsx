@@ -1,12 +1,11 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { BackHandler } from 'react-native';
 
 import { addRequest } from '@dev/fakeApi/handlers/approvals';
 import { addPunch } from '@dev/fakeApi/handlers/time_clock';
 import { getMemberByRole } from '@dev/fakeApi/state';
 import { addDayShift } from '@dev/testing/addDayShift';
-import { enterText, pressControl } from '@dev/testing/interactions';
+import { enterText, mockBackButton, pressControl } from '@dev/testing/interactions';
 import { enterPin, renderKiosk, unlockAsAmara } from '@dev/testing/kiosk';
 import { advanceTime } from '@dev/testing/renderApp';
 
@@ -29,12 +28,11 @@ describe('a PIN session', () => {
   });
 
   it("returns to the name list on Android's back button", async () => {
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    const pressBackButton = mockBackButton();
     await renderKiosk();
     await pressControl(/^Amara Okafor/);
-    const [, handleBackPress] = addListener.mock.lastCall ?? [];
 
-    await act(async () => handleBackPress?.({ type: 'hardwareBackPress', timeStamp: 0 }));
+    await pressBackButton();
 
     expect(await screen.findByText('Tap your name')).toBeOnTheScreen();
   });

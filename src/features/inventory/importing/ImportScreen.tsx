@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { FormError } from '@/components/FormFields';
 import { PermissionGate } from '@/components/PermissionGate';
 import { Screen } from '@/components/Screen';
+import { useBackButton } from '@/components/useBackButton';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
 import { useDeviceServices } from '@/device/useDeviceServices';
 import { useHasRole } from '@/store/activeVenue';
@@ -48,9 +49,12 @@ function ImportSteps() {
   }
 
   function closePreview() {
-    request.reset();
+    // An import in progress is not reset, so the first step shows its outcome.
+    if (request.isError) request.reset();
     setPreview(undefined);
   }
+
+  useBackButton(preview && closePreview);
 
   if (!preview) {
     const hasText = text.trim() !== '';
