@@ -33,7 +33,7 @@ export function ProposedSwapRow({ swap: { shift, swapShift } }: { swap: Proposed
       })}
       icon={REQUEST_KINDS.shift_swap.icon}
       iconTone="primary"
-      onPress={() => openShiftDetail(shift)}
+      onPress={() => openShiftDetail(shift.id)}
     >
       <ReviewBadge status="pending" />
     </ListRow>

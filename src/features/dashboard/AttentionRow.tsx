@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ListRow';
 import { RequestRow } from '@/features/approvals/RequestRow';
 import { KIND_APPEARANCES } from '@/features/posts/postKinds';
+import { openShiftDetail } from '@/features/roster/openShiftDetail';
 import { joinDetails } from '@/lib/joinDetails';
 import { formatMeasure } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
@@ -51,7 +52,7 @@ export function AttentionRow({ entry }: { entry: AttentionEntry }) {
             roleLabel,
             t('attention.lateDetail', { when: formatTimePhrase(start) }),
           )}
-          onPress={() => router.push(`/shifts/${shiftId}`)}
+          onPress={() => openShiftDetail(shiftId)}
         />
       );
     }

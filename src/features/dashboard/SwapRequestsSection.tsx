@@ -21,7 +21,7 @@ function SwapRequestRow({ shift }: { shift: ShiftRead }) {
       iconTone="warning"
       title={t('swaps.request', { name: getMemberName(shift.memberId) })}
       subtitle={`${formatDay(shift.date)}, ${formatTimeRange(shift.start, shift.end)}`}
-      onPress={() => openShiftDetail(shift)}
+      onPress={() => openShiftDetail(shift.id)}
     />
   );
 }

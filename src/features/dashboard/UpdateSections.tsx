@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
 import { PostRow } from '@/features/posts/PostRow';
+import { openShiftDetail } from '@/features/roster/openShiftDetail';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 const LEADING_ROW_COUNT = 3;
@@ -43,7 +44,7 @@ function OpenShiftRow({ shift }: { shift: ShiftRead }) {
       icon="hand-right-outline"
       title={`${formatDay(shift.date)}, ${formatTimeRange(shift.start, shift.end)}`}
       subtitle={shift.roleLabel}
-      onPress={() => router.push(`/shifts/${shift.id}`)}
+      onPress={() => openShiftDetail(shift.id)}
     />
   );
 }

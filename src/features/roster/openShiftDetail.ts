@@ -1,7 +1,5 @@
 import { router } from 'expo-router';
 
-import type { ShiftRead } from '@/api/generated';
-
-export function openShiftDetail(shift: ShiftRead): void {
-  router.push(`/shifts/${shift.id}`);
+export function openShiftDetail(shiftId: string): void {
+  router.push(`/shifts/${shiftId}`);
 }

@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { ShiftCover, ShiftRead } from '@/api/generated';
@@ -9,6 +8,7 @@ import { QueryView } from '@/components/QueryView';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
 import { ListSkeleton } from '@/components/Skeleton';
+import { openShiftDetail } from '@/features/roster/openShiftDetail';
 import { findCover, getCoverStatus, useShiftCover } from '@/features/roster/useShiftCover';
 import { ShiftBadge } from '@/features/roster/views/ShiftBadge';
 import { addDays } from '@/lib/dates';
@@ -21,7 +21,7 @@ function UpcomingShiftRow({ shift, cover }: { shift: ShiftRead; cover: ShiftCove
     <ListRow
       title={formatDay(shift.date)}
       subtitle={joinDetails(formatTimeRange(shift.start, shift.end), shift.roleLabel)}
-      onPress={() => router.push(`/shifts/${shift.id}`)}
+      onPress={() => openShiftDetail(shift.id)}
     >
       {getCoverStatus(cover) && <ShiftBadge shift={shift} cover={cover} />}
     </ListRow>

@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,6 +18,7 @@ import { ListSkeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { formatDateRange } from '@/lib/dateFormat';
 
+import { openShiftDetail } from '../openShiftDetail';
 import { groupWarnings } from './groupWarnings';
 import { useDraftAudience } from './useDraftAudience';
 import { WarningRow } from './WarningRow';
@@ -38,7 +38,7 @@ function WarningList({ warnings, onClose }: { warnings: RosterWarning[]; onClose
 
   function showShift(shiftId: string) {
     onClose();
-    router.push(`/shifts/${shiftId}`);
+    openShiftDetail(shiftId);
   }
 
   if (groups.length === 0) {

@@ -84,7 +84,7 @@ export function DayCell({ cell, name, timezone, isDraggable, onAdd }: DayCellPro
           key={slotIndex}
           role="button"
           aria-label={buildLabel(gridShift)}
-          onPress={() => openShiftDetail(gridShift.shift)}
+          onPress={() => openShiftDetail(gridShift.shift.id)}
           className="active:opacity-60"
         >
           <ShiftBlock {...gridShift} timezone={timezone} />

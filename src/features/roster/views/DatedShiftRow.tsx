@@ -43,7 +43,7 @@ export function DatedShiftRow({ shift, cover }: { shift: ShiftRead; cover?: Shif
               shift.roleLabel,
             )
       }
-      onPress={() => openShiftDetail(shift)}
+      onPress={() => openShiftDetail(shift.id)}
     >
       {(shift.status === 'draft' || getCoverStatus(cover)) && (
         <ShiftBadge shift={shift} cover={cover} />

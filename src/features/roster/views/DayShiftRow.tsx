@@ -40,7 +40,7 @@ export function DayShiftRow({ shift, cover, daySpan }: DayShiftRowProps) {
 
   return (
     <Touchable
-      onPress={() => openShiftDetail(shift)}
+      onPress={() => openShiftDetail(shift.id)}
       contentClassName="flex-row items-center gap-3 px-3.5 py-2.5"
     >
       {shift.memberId ? (
