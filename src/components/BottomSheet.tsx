@@ -23,6 +23,8 @@ interface BottomSheetProps {
   subtitle?: string;
   /** Asks before closing. */
   isDirty?: boolean;
+  /** Blocks closing, which could not stop the request that is already sent. */
+  isSaving?: boolean;
   /** The main action, kept in view while the content scrolls. */
   footer?: ReactNode;
   onClose: () => void;
@@ -33,6 +35,7 @@ export function BottomSheet({
   title,
   subtitle,
   isDirty = false,
+  isSaving = false,
   footer,
   onClose,
   children,
@@ -43,6 +46,7 @@ export function BottomSheet({
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   function requestClose() {
+    if (isSaving) return;
     if (isDirty) setIsConfirmingDiscard(true);
     else onClose();
   }
@@ -64,7 +68,12 @@ export function BottomSheet({
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
       </View>
-      <IconButton icon="close" label={t('actions.close')} onPress={requestClose} />
+      <IconButton
+        icon="close"
+        label={t('actions.close')}
+        isDisabled={isSaving}
+        onPress={requestClose}
+      />
     </View>
   );
 

@@ -13,6 +13,7 @@ interface FormSheetProps extends Omit<ComponentProps<typeof BottomSheet>, 'foote
 export function FormSheet({ submit, error, ...sheetProps }: FormSheetProps) {
   return (
     <BottomSheet
+      isSaving={submit.isLoading}
       {...sheetProps}
       footer={
         <>

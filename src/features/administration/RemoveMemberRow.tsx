@@ -4,18 +4,19 @@ import { useTranslation } from 'react-i18next';
 import type { MemberRead } from '@/api/generated';
 import { removeMemberMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
-import { navigateBack } from '@/components/AppBar';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { ListRow } from '@/components/ListRow';
+import { useLeaveScreen } from '@/components/useLeaveScreen';
 
 export function RemoveMemberRow({ member }: { member: MemberRead }) {
   const { t } = useTranslation(['administration', 'common']);
   const [isConfirming, setIsConfirming] = useState(false);
+  const leaveScreen = useLeaveScreen();
   const removal = useApiMutation({
     ...removeMemberMutation(),
     topics: ['team', 'roster', 'timesheets', 'posts'],
     successMessage: t('removeMember.removed'),
-    onSuccess: navigateBack,
+    onSuccess: leaveScreen,
     onSettled: () => setIsConfirming(false),
   });
 

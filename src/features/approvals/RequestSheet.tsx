@@ -84,6 +84,7 @@ export function RequestSheet({ request, hasTimesheetLink, onClose }: RequestShee
       title={t(`kinds.${request.kind}`)}
       subtitle={t('byline', { name: request.memberName, time: formatDateTime(request.createdAt) })}
       isDirty={note.trim() !== ''}
+      isSaving={mutation.isPending}
       footer={request.canDecide && decisionButtons}
       onClose={onClose}
     >

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 
 import { KioskPanel } from './KioskPanel';
-import { showMemberList } from './kioskStep';
+import { showMemberList, useKioskStep } from './kioskStep';
 import { PanelAvatar } from './PanelAvatar';
 import { PinForm } from './PinForm';
 
@@ -22,11 +22,13 @@ interface ManagerOverrideProps {
 export function ManagerOverride({ member, managers, punchId, onApproved }: ManagerOverrideProps) {
   const { t } = useTranslation('kiosk');
   const [manager, setManager] = useState(managers.length === 1 ? managers[0] : undefined);
+  const step = useKioskStep();
   const link = { label: t('override.skip'), onPress: showMemberList };
 
   async function submitPin(_pin: string, headers: Record<string, string>) {
     await overrideEarlyClockIn({ headers, body: { punchId } });
-    onApproved();
+    // The next member may already be at the kiosk.
+    if (useKioskStep.getState() === step) onApproved();
   }
 
   if (manager) {

@@ -61,7 +61,7 @@ describe('the clock on a kiosk', () => {
     expect(screen.queryByText(/That PIN isn't right/)).not.toBeOnTheScreen();
   });
 
-  it("approves an early clock-in with a manager's PIN", async () => {
+  async function clockInEarly() {
     const { api } = await renderKiosk();
     api.setHandler('createPunch', ({ body: { id, type, deviceAt }, member }) =>
       addPunch(api.state, {
@@ -75,6 +75,24 @@ describe('the clock on a kiosk', () => {
     );
     await unlockAsAmara();
     await pressControl('Clock In');
+    return api;
+  }
+
+  it("does not interrupt the next member with a manager's slow approval", async () => {
+    const api = await clockInEarly();
+    api.injectFault('overrideEarlyClockIn', { kind: 'delay', durationMs: 5000 });
+    await pressControl("Approve with a manager's PIN");
+    await pressControl(/Marcus Reid/);
+    await enterPin('1234');
+
+    await pressControl('Approve it later');
+    await advanceTime(5100);
+
+    expect(screen.getByText('Tap your name')).toBeOnTheScreen();
+  });
+
+  it("approves an early clock-in with a manager's PIN", async () => {
+    const api = await clockInEarly();
 
     await pressControl("Approve with a manager's PIN");
     await pressControl(/Marcus Reid/);

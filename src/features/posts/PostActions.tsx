@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { PostRead } from '@/api/generated';
 import { deletePostMutation, updatePostMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
-import { navigateBack } from '@/components/AppBar';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { IconButton } from '@/components/IconButton';
+import { useLeaveScreen } from '@/components/useLeaveScreen';
 
 /** The app bar's pin and delete buttons, each only for those who may use it. */
 export function PostActions({ post }: { post: PostRead }) {
@@ -19,12 +19,13 @@ export function PostActions({ post }: { post: PostRead }) {
     topics: ['posts'],
     successMessage: ({ isPinned }) => t(isPinned ? 'actions.pinned' : 'actions.unpinned'),
   });
+  const leaveScreen = useLeaveScreen();
   const deletePost = useApiMutation({
     ...deletePostMutation(),
     topics: ['posts'],
     successMessage: t('actions.deleted'),
     onSettled: () => setIsConfirmingDeletion(false),
-    onSuccess: navigateBack,
+    onSuccess: leaveScreen,
   });
 
   return (

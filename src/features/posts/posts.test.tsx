@@ -189,6 +189,19 @@ describe('a post', () => {
     expect(screen.queryByText('Wedding on Saturday')).toBeNull();
   });
 
+  it("does not close the next screen when its deletion's reply is slow", async () => {
+    const { api, getPathname } = await renderApp({ path: '/noticeboard' });
+    api.injectFault('deletePost', { kind: 'delayReply', durationMs: 5000 });
+    await pressControl(/Wedding on Saturday/);
+    await pressControl('Delete post');
+    await pressControl('Delete');
+    act(() => router.back());
+
+    await advanceTime(5100);
+
+    expect(getPathname()).toBe('/noticeboard');
+  });
+
   it('names who fixed a fault', async () => {
     await renderApp({ role: 'staff', path: '/noticeboard/post-leak' });
 

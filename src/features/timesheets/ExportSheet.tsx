@@ -42,6 +42,8 @@ export function ExportSheet({ initialRange, onClose }: ExportSheetProps) {
     <FormSheet
       title={t('export.title')}
       subtitle={formatDateRange(range)}
+      // A download changes nothing and can take minutes, so the sheet stays closable.
+      isSaving={false}
       onClose={onClose}
       submit={{
         label: t('export.share'),

@@ -3,17 +3,18 @@ import { useTranslation } from 'react-i18next';
 import type { ShiftRead } from '@/api/generated';
 import { cancelShiftMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
-import { navigateBack } from '@/components/AppBar';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { useLeaveScreen } from '@/components/useLeaveScreen';
 
 export function CancelShiftDialog({ shift, onClose }: { shift: ShiftRead; onClose: () => void }) {
   const { t } = useTranslation('roster');
   const kind = shift.status === 'draft' ? 'draft' : 'published';
+  const leaveScreen = useLeaveScreen();
   const cancelShift = useApiMutation({
     ...cancelShiftMutation(),
     topics: ['roster', 'approvals'],
     successMessage: t(`cancel.${kind}.done`),
-    onSuccess: navigateBack,
+    onSuccess: leaveScreen,
     onSettled: onClose,
   });
   return (

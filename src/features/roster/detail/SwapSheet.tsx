@@ -95,6 +95,7 @@ export function SwapSheet({ shift, onClose }: { shift: ShiftRead; onClose: () =>
     <BottomSheet
       title={t('swap.title')}
       subtitle={t('swap.subtitle', { time: formatShiftTime(shift, timezone) })}
+      isSaving={proposeSwap.isPending}
       footer={candidates.length > 0 && footer}
       onClose={onClose}
     >

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type ShiftRead, updateShift } from '@/api/generated';
 import { listShiftsOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { invalidateTopics } from '@/api/topics';
 import { useApiMutation } from '@/api/useApiMutation';
 import { showErrorToast, showSuccessToast } from '@/components/toast';
 import { useActiveVenue } from '@/store/activeVenue';
@@ -38,7 +39,11 @@ export function useMoveShift({ range, shifts }: RosterWeek) {
     mutationFn: ({ to: { id, memberId, start, end } }: Move) =>
       updateShift({ path: { shift_id: id }, body: { memberId, start, end }, throwOnError: true }),
     onMutate: ({ to }) => replaceCachedShift(to),
-    onError: (_error, { from }) => replaceCachedShift(from),
+    onError(_error, { from }) {
+      replaceCachedShift(from);
+      // The server may have saved a move whose reply was lost.
+      void invalidateTopics(['roster']);
+    },
   });
 
   function offerUndo({ from, to }: Move) {
