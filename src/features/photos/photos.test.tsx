@@ -39,6 +39,20 @@ it('keeps the camera over the form until the photo is stored', async () => {
   expect(screen.getByRole('button', { name: 'Capture' })).toBeDisabled();
 });
 
+it.each([
+  { path: '/noticeboard/new?kind=fault', openLabels: [], submitLabel: 'Report fault' },
+  { path: '/waste/new', openLabels: ['Add photo'], submitLabel: 'Save waste' },
+  { path: '/sops/new', openLabels: [], submitLabel: 'Publish' },
+])('disables submitting $path until a chosen photo is stored', async (form) => {
+  const { device } = await renderApp({ path: form.path });
+  device.photos.savePhoto.mockReturnValue(new Promise(() => undefined));
+  for (const label of form.openLabels) await pressControl(label);
+
+  await pressControl('Choose photo');
+
+  expect(screen.getByRole('button', { name: form.submitLabel })).toBeDisabled();
+});
+
 it('closes the camera once the photo is stored', async () => {
   await renderPhotoForm();
   await pressControl('Take photo');

@@ -1,3 +1,4 @@
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,10 +11,17 @@ import { CameraModal } from './CameraModal';
 import { saveUpload } from './uploadStore';
 import { useCameraPermission } from './useCameraPermission';
 
+const ADD_PHOTO_KEY = ['addPhoto'];
+
 interface PhotoCaptureOptions {
   /** What the photo shows. */
   label: string;
   onPhoto: (photoId: string) => void;
+}
+
+/** Resizing is slow, so a form with a PhotoField disables its submit button while this is true. */
+export function useIsAddingPhoto(): boolean {
+  return useIsMutating({ mutationKey: ADD_PHOTO_KEY }) > 0;
 }
 
 /** `onPhoto` receives a new photo's id once it is stored and queued. Render `cameraModal`. */
@@ -22,24 +30,24 @@ export function usePhotoCapture({ label, onPhoto }: PhotoCaptureOptions) {
   const device = useDeviceServices();
   const { isDenied, requestPermission } = useCameraPermission();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
-  const [isSaving, setIsSaving] = useState(false);
 
-  async function addPhoto(source: string | Promise<string | null>) {
-    try {
+  const addition = useMutation({
+    mutationKey: ADD_PHOTO_KEY,
+    async mutationFn(getSourceUri: () => Promise<string | null>) {
       const { author, pin } = getAuthor();
-      const sourceUri = await source;
-      if (sourceUri === null) return;
-      setIsSaving(true);
+      const sourceUri = await getSourceUri();
+      if (sourceUri === null) return null;
       const photoId = randomUUID();
       await device.photos.savePhoto(photoId, sourceUri);
       await saveUpload(device, { photoId, author, label, deviceAt: new Date().toISOString() }, pin);
-      onPhoto(photoId);
-    } catch {
-      showErrorToast(t('saveFailed'));
-    } finally {
-      setIsSaving(false);
-    }
-  }
+      return photoId;
+    },
+    onSuccess(photoId) {
+      if (photoId) onPhoto(photoId);
+    },
+    onError: () => showErrorToast(t('saveFailed')),
+    onSettled: () => setIsCameraOpen(false),
+  });
 
   /** Android may prompt again after a denial, so the settings open only if that fails too. */
   async function openCamera() {
@@ -47,19 +55,16 @@ export function usePhotoCapture({ label, onPhoto }: PhotoCaptureOptions) {
     else if (isDenied) await device.openSettings();
   }
 
-  /** Resizing is slow, so the camera stays open: the form must not be saved without the photo. */
-  async function handleCapture(uri: string) {
-    await addPhoto(uri);
-    setIsCameraOpen(false);
-  }
-
   return {
     takePhoto: () => void openCamera(),
-    choosePhoto: () => void addPhoto(device.photos.pickPhoto()),
+    choosePhoto: () => addition.mutate(() => device.photos.pickPhoto()),
     isCameraDenied: isDenied,
-    isSaving,
+    isSaving: addition.isPending,
     cameraModal: isCameraOpen && (
-      <CameraModal onCapture={handleCapture} onClose={() => setIsCameraOpen(false)} />
+      <CameraModal
+        onCapture={(uri) => addition.mutate(async () => uri)}
+        onClose={() => setIsCameraOpen(false)}
+      />
     ),
   };
 }

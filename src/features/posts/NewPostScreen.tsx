@@ -12,6 +12,7 @@ import { ChipRow } from '@/components/ChipRow';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
+import { useIsAddingPhoto } from '@/features/photos/usePhotoCapture';
 import { useDepartments } from '@/features/venues/useDepartments';
 import { useActiveVenue } from '@/store/activeVenue';
 
@@ -46,6 +47,7 @@ function PostEditor({ departments }: { departments: DepartmentRead[] }) {
   const { title, body, photoId } = form.formState.dirtyFields;
   const { discardDialog, leaveScreen } = useDiscardGuard(Boolean(title || body || photoId));
 
+  const isAddingPhoto = useIsAddingPhoto();
   const createPost = useApiMutation({
     ...createPostMutation(),
     topics: ['posts'],
@@ -82,6 +84,7 @@ function PostEditor({ departments }: { departments: DepartmentRead[] }) {
         <Button
           label={t(`form.${kind}.submit`)}
           isLoading={createPost.isPending}
+          isDisabled={isAddingPhoto}
           onPress={submitForm}
         />
       }

@@ -17,6 +17,7 @@ import { ItemsGate } from '@/features/inventory/ItemsGate';
 import { exceedsStock } from '@/features/inventory/stockRules';
 import { TotalFooter } from '@/features/inventory/TotalFooter';
 import { formatStock, getUnitLabel } from '@/features/inventory/units';
+import { useIsAddingPhoto } from '@/features/photos/usePhotoCapture';
 import { parseDecimal } from '@/lib/numbers';
 import { useHasRole } from '@/store/activeVenue';
 import { useVenueFormat } from '@/store/useVenueFormat';
@@ -51,6 +52,7 @@ function WasteForm({ items }: { items: ItemRead[] }) {
   const { discardDialog, leaveScreen } = useDiscardGuard(
     Object.keys(formState.dirtyFields).length > 0,
   );
+  const isAddingPhoto = useIsAddingPhoto();
   const waste = useLogWaste(leaveScreen);
 
   const item = items.find(({ id }) => id === itemField.value);
@@ -93,7 +95,12 @@ function WasteForm({ items }: { items: ItemRead[] }) {
               : t('form.cost')
           }
           total={formatCurrency(qty * (item?.costPerUnit ?? 0))}
-          action={{ label: t('form.save'), isLoading: waste.isPending, onPress: submitForm }}
+          action={{
+            label: t('form.save'),
+            isLoading: waste.isPending,
+            isDisabled: isAddingPhoto,
+            onPress: submitForm,
+          }}
         />
       }
     >
