@@ -134,6 +134,24 @@ it('shows a drag at once and takes it back when the server refuses it', async ()
   expect(screen.getByText('Amara Okafor is no longer on the team.')).toBeOnTheScreen();
 });
 
+it('shows a drag that the server saved although its reply was lost', async () => {
+  const { api } = await renderApp({ role: 'supervisor', path: '/roster' });
+  api.injectFault('updateShift', { kind: 'loseReply' });
+
+  await dragShift(getCellCenter(1, 2), getCellCenter(1, 5));
+
+  expect(screen.getByLabelText('Amara Okafor, Sat 16 Jan, 09:00 – 17:00')).toBeOnTheScreen();
+});
+
+it('follows the current date past midnight after Today is pressed', async () => {
+  await renderApp({ path: '/roster?view=day&date=2027-01-20', now: '2027-01-12T23:59:30Z' });
+  await pressControl('Today');
+
+  await advanceTime(60_000);
+
+  expect(screen.getByRole('heading', { name: 'Wed 13 Jan' })).toBeOnTheScreen();
+});
+
 describe('a week of 200 members and 1,000 shifts', () => {
   const rowRenders = jest.spyOn(rowLabelModule, 'RowLabel');
   const listRenderedNames = () => [...new Set(rowRenders.mock.calls.map(([{ row }]) => row.name))];

@@ -35,6 +35,13 @@ export function RosterScreen() {
   const [copyReport, setCopyReport] = useState<WeekCopyReport | null>(null);
   const { copyPreviousWeek, isCopying } = useCopyWeek(scope, setCopyReport);
 
+  // A sheet acts on the week on screen, which can change beneath it at midnight.
+  const [weekStart, setWeekStart] = useState(range.startDate);
+  if (weekStart !== range.startDate) {
+    setWeekStart(range.startDate);
+    setSheet(null);
+  }
+
   const shifts = (query.data?.shifts ?? []).filter(
     (shift) => !departmentId || shift.departmentId === departmentId,
   );

@@ -38,7 +38,8 @@ export function useRosterSelection() {
     setDepartmentId,
     selectView: (newView: RosterView) => router.setParams({ view: newView }),
     selectDay: (newDate: LocalDate) => router.setParams({ view: 'day', date: newDate }),
-    selectToday: () => router.setParams({ date: today }),
+    // Without `date`, the selection follows midnight.
+    selectToday: () => router.setParams({ date: undefined }),
     stepDate: (direction: -1 | 1) =>
       router.setParams({ date: addDays(date, direction * (view === 'day' ? 1 : 7)) }),
   };

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { PunchType } from '@/api/generated';
 import type { FakeApi } from '@dev/fakeApi/FakeApi';
@@ -28,6 +28,22 @@ function renderClock(...punches: [PunchType, string][]) {
 const listSentTypes = (api: FakeApi) => api.getRequests('createPunch').map(({ body }) => body.type);
 
 describe('Clock screen', () => {
+  it('does not reopen the clock-out sheet after the member clocks out and in elsewhere', async () => {
+    const { api } = await renderClock(['in', '12T06:00']);
+    await pressControl('Clock Out');
+
+    for (const punch of [
+      ['out', '12T08:00'],
+      ['in', '12T08:30'],
+    ] as [PunchType, string][]) {
+      arrangePunches(punch)({ api });
+      act(() => api.publishEvent('time_clock'));
+      await advanceTime(1000);
+    }
+
+    expect(screen.queryByRole('button', { name: 'Close' })).not.toBeOnTheScreen();
+  });
+
   it('runs the timer without the breaks', async () => {
     await renderClock(['in', '12T06:00'], ['break_start', '12T07:00'], ['break_end', '12T07:30']);
 

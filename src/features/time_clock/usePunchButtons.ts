@@ -32,6 +32,13 @@ export function usePunchButtons({ state, kioskMember, onSent }: PunchButtonOptio
   // `state` lags a tap until its punch is stored, and a second tap may come sooner.
   const storingTypeRef = useRef<PunchType | null>(null);
 
+  // A clock-out on another device closes the confirmation, or the next clock-in would show it.
+  const [previousState, setPreviousState] = useState(state);
+  if (state !== previousState) {
+    setPreviousState(state);
+    if (state === 'off') setDialog(null);
+  }
+
   function queuePunch(body: Pick<PunchCreate, 'type' | 'clockedInElsewhere'>) {
     storingTypeRef.current = body.type;
     const finishStoring = () => {
