@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { listChecklistTemplates } from '@/api/generated';
 import { doublePressButton, enterText, pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
@@ -233,6 +234,21 @@ describe('the template editor', () => {
       { id: 'item-1' },
       { id: 'item-0' },
     ]);
+  });
+
+  it('keeps a change to another field that arrives while the template is being edited', async () => {
+    const { api } = await renderApp({ path: '/templates/fridges' });
+    await pressControl('Move Door seals clean up');
+    const { data: templates } = await listChecklistTemplates();
+    api.setHandler('listChecklistTemplates', () =>
+      templates.map((template) => ({ ...template, name: 'Renamed' })),
+    );
+    act(() => api.publishEvent('checklists'));
+    await advanceTime(1000);
+
+    await pressControl('Save checklist');
+
+    expect(api.getRequests('updateChecklistTemplate')[0]?.body.name).toBe('Renamed');
   });
 
   it('saves a duplicate as a new template', async () => {

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -9,9 +10,11 @@ import { Button } from '@/components/Button';
 import { FormDropdownField, FormTextField } from '@/components/FormFields';
 import { Screen } from '@/components/Screen';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
+import { useIsAddingPhoto } from '@/features/photos/usePhotoCapture';
 import { useDepartmentOptions } from '@/features/venues/useDepartments';
+import { pickChangedValues } from '@/lib/pickChangedValues';
 
-import { getFormValues, hasContentChanged, sopFormSchema, WHOLE_VENUE } from './sopForm';
+import { getFormValues, hasContentChanged, sopFormSchema, toSopBody, WHOLE_VENUE } from './sopForm';
 import { storeSop } from './sopQueries';
 import { SopStepsEditor } from './SopStepsEditor';
 
@@ -26,12 +29,14 @@ async function saveSop(sopId: string | undefined, body: SopWrite): Promise<SopRe
 export function SopEditor({ sop }: { sop?: SopRead }) {
   const { t } = useTranslation('sops');
   const departmentOptions = useDepartmentOptions(sop?.departmentId);
+  const [initialSop] = useState(sop);
   const form = useForm({ resolver: zodResolver(sopFormSchema), defaultValues: getFormValues(sop) });
   const { control } = form;
   const { discardDialog, leaveScreen } = useDiscardGuard(form.formState.isDirty);
   const [title, steps] = useWatch({ control, name: ['title', 'steps'] });
-  const isNewVersion = sop !== undefined && hasContentChanged(sop, title, steps);
+  const isNewVersion = initialSop !== undefined && hasContentChanged(initialSop, title, steps);
 
+  const isAddingPhoto = useIsAddingPhoto();
   const mutation = useApiMutation({
     mutationFn: (body: SopWrite) => saveSop(sop?.id, body),
     topics: ['sops'],
@@ -44,6 +49,15 @@ export function SopEditor({ sop }: { sop?: SopRead }) {
       leaveScreen(() => (sop ? router.dismissTo(path) : router.replace(path)));
     },
   });
+
+  // `sop` follows live updates, so a field that was not edited keeps someone else's change.
+  const submitForm = form.handleSubmit((body) =>
+    mutation.mutate(
+      sop && initialSop
+        ? { ...toSopBody(sop), ...pickChangedValues(body, toSopBody(initialSop)) }
+        : body,
+    ),
+  );
 
   function getSubmitLabel(): string {
     if (!sop) return t('editor.publish');
@@ -60,7 +74,8 @@ export function SopEditor({ sop }: { sop?: SopRead }) {
         <Button
           label={getSubmitLabel()}
           isLoading={mutation.isPending}
-          onPress={form.handleSubmit((body) => mutation.mutate(body))}
+          isDisabled={isAddingPhoto}
+          onPress={submitForm}
         />
       }
     >
@@ -77,7 +92,7 @@ export function SopEditor({ sop }: { sop?: SopRead }) {
         options={[{ value: WHOLE_VENUE, label: t('wholeVenue') }, ...departmentOptions]}
       />
       <SopStepsEditor form={form} />
-      {isNewVersion && (
+      {(isNewVersion || form.formState.errors.changeNote) && (
         <FormTextField
           control={control}
           name="changeNote"

@@ -32,6 +32,11 @@ export function getFormValues(sop?: SopRead): SopFormValues {
   };
 }
 
+/** Returns the body that saving `sop` without edits would send. */
+export function toSopBody(sop: SopRead): SopFormOutput {
+  return { ...getFormValues(sop), departmentId: sop.departmentId };
+}
+
 /** True if saving `title` and `steps` publishes a new version of `sop`. */
 export function hasContentChanged(
   sop: SopRead,

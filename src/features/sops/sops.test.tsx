@@ -1,6 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { updateSop } from '@/api/generated';
+import { TEXT_LIMITS } from '@/lib/fieldSchemas';
 import { COOLING_SOP_ID } from '@dev/fakeApi/handlers/sops';
+import { FRONT_OF_HOUSE_ID } from '@dev/fakeApi/state';
 import { enterText, pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
@@ -114,6 +117,35 @@ describe('editor', () => {
     await enterText('Step 1 instructions', 'Use shallow trays.');
 
     expect(screen.getByRole('button', { name: 'Publish version 2' })).toBeOnTheScreen();
+  });
+
+  it('shows the error of a change note after the content change is reverted', async () => {
+    await renderApp({ path: `${READER_PATH}/edit` });
+    await enterText('Title', 'Chilling');
+    await enterText('What changed? (optional)', 'x'.repeat(TEXT_LIMITS.note + 1));
+    await enterText('Title', 'Cooling cooked food');
+
+    await pressControl('Save changes');
+
+    expect(screen.getByText(/2,?000/)).toBeOnTheScreen();
+  });
+
+  it('keeps a version that is published while only the department is being edited', async () => {
+    const { api } = await renderApp({ path: `${READER_PATH}/edit` });
+    await pressControl(/^Department/);
+    await pressControl('Front of house');
+    const steps = [{ text: 'Use the blast chiller.', photoId: null }];
+    await updateSop({ path: { sop_id: COOLING_SOP_ID }, body: { title: 'Chilling', steps } });
+    act(() => api.publishEvent('sops'));
+    await advanceTime(1000);
+
+    await pressControl(/^(Save changes|Publish version)/);
+
+    expect(api.getRequests('updateSop').at(-1)?.body).toMatchObject({
+      title: 'Chilling',
+      steps,
+      departmentId: FRONT_OF_HOUSE_ID,
+    });
   });
 
   it('rejects a blank step', async () => {

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -21,6 +22,7 @@ import { showErrorToast } from '@/components/toast';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
 import { useSops } from '@/features/sops/sopQueries';
 import { useDepartmentOptions } from '@/features/venues/useDepartments';
+import { pickChangedValues } from '@/lib/pickChangedValues';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { ItemFields } from './ItemFields';
@@ -34,9 +36,11 @@ export function TemplateEditor({ source }: { source: Partial<ChecklistTemplateRe
   const { today } = useVenueFormat();
   const departmentOptions = useDepartmentOptions(source.departmentId);
   const { data: sops = [] } = useSops();
+  const latestFields = toTemplateFields(source, today);
+  const [initialFields] = useState(latestFields);
   const form = useForm({
     resolver: zodResolver(templateSchema),
-    defaultValues: toTemplateFields(source, today),
+    defaultValues: initialFields,
   });
   const { control, formState, handleSubmit } = form;
   const { value: isActive, onChange: setIsActive } = useController({
@@ -56,7 +60,13 @@ export function TemplateEditor({ source }: { source: Partial<ChecklistTemplateRe
     onSuccess: () => leaveScreen(),
   });
   const saveTemplate = handleSubmit(
-    (fields) => mutation.mutate(toTemplateBody(fields)),
+    (fields) => {
+      // `source` follows live updates, so a field that was not edited keeps someone else's change.
+      const savedFields = templateId
+        ? { ...latestFields, ...pickChangedValues(fields, initialFields) }
+        : fields;
+      mutation.mutate(toTemplateBody(savedFields));
+    },
     () => showErrorToast(t('editor.invalid')),
   );
 

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ShiftRead } from '@/api/generated';
@@ -5,19 +6,21 @@ import { updateShiftMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
 import { FormDateTimeField } from '@/components/FormFields';
 import { FormSheet } from '@/components/FormSheet';
+import { pickChangedValues } from '@/lib/pickChangedValues';
 import { useActiveVenue } from '@/store/activeVenue';
 
 import { ShiftFields } from './ShiftFields';
-import { buildFormValues, buildShiftBody } from './shiftForm';
+import { buildFormValues, buildShiftBody, type ShiftFormValues } from './shiftForm';
 import { useShiftForm } from './useShiftForm';
 
 export function EditShiftSheet({ shift, onClose }: { shift: ShiftRead; onClose: () => void }) {
   const { t } = useTranslation('roster');
   const { timezone } = useActiveVenue().venue;
-  const form = useShiftForm({
+  const [initialValues] = useState(() => ({
     ...buildFormValues({ ...shift, template: shift }, timezone),
     note: shift.note,
-  });
+  }));
+  const form = useShiftForm(initialValues);
 
   const updateShift = useApiMutation({
     ...updateShiftMutation(),
@@ -26,8 +29,14 @@ export function EditShiftSheet({ shift, onClose }: { shift: ShiftRead; onClose: 
     successMessage: t('form.saved'),
     onSuccess: onClose,
   });
+
+  const buildBody = (values: ShiftFormValues) =>
+    buildShiftBody(values, values.dates[0] ?? shift.date, timezone);
   const submitForm = form.handleSubmit((values) => {
-    const body = buildShiftBody(values, values.dates[0] ?? shift.date, timezone);
+    const { start, end } = buildBody(values);
+    const changes = pickChangedValues(buildBody(values), buildBody(initialValues));
+    // `start` and `end` go together, since the shift may have moved to another day.
+    const body = changes.start || changes.end ? { ...changes, start, end } : changes;
     updateShift.mutate({ path: { shift_id: shift.id }, body });
   });
 

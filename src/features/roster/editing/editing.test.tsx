@@ -1,5 +1,7 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
+import { FRONT_OF_HOUSE_ID } from '@dev/fakeApi/state';
 import { addDayShift } from '@dev/testing/addDayShift';
 import { enterText, pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
@@ -101,9 +103,23 @@ it('moves a shift to another member without dragging', async () => {
   await pressControl('Marcus Reid');
   await pressControl('Save shift');
 
-  expect(api.getRequests('updateShift')[0]?.body).toMatchObject({
+  expect(api.getRequests('updateShift')[0]?.body).toEqual({
     memberId: 'member-manager',
+    departmentId: FRONT_OF_HOUSE_ID,
+  });
+});
+
+it('sends both times of a shift when one is edited', async () => {
+  const { api } = await renderApp({ path: '/roster' });
+  await pressControl('Amara Okafor, Wed 13 Jan, 09:00 – 17:00');
+  await pressControl('Edit or move');
+  await enterText('End', '18:00');
+
+  await pressControl('Save shift');
+
+  expect(api.getRequests('updateShift')[0]?.body).toEqual({
     start: '2027-01-13T09:00:00.000Z',
+    end: '2027-01-13T18:00:00.000Z',
   });
 });
 
@@ -118,4 +134,43 @@ it('does not offer to keep a shift whose cancellation is in progress', async () 
   await advanceTime(1000);
 
   expect(dialog.getByRole('button', { name: 'Keep it' })).toBeDisabled();
+});
+
+it('keeps a sheet open while its save is in progress', async () => {
+  const { api } = await renderApp({ path: '/roster' });
+  api.injectFault('createShifts', { kind: 'delay', durationMs: 5000 });
+  await pressControl('Add shift: Amara Okafor, Fri 15 Jan');
+  await pressControl('Add shift');
+
+  await pressControl('Close');
+
+  expect(screen.getByLabelText('Note (optional)')).toBeOnTheScreen();
+});
+
+it('keeps a reassignment that arrives while the shift is being edited', async () => {
+  const { api } = await renderApp({ path: '/roster' });
+  const shift = addDayShift(api, '2027-01-15');
+  act(() => router.push(`/shifts/${shift.id}`));
+  await pressControl('Edit or move');
+  await enterText('Note (optional)', 'Delivery at ten');
+  shift.memberId = 'member-server';
+  act(() => api.publishEvent('roster'));
+
+  await pressControl('Save shift');
+
+  expect(shift).toMatchObject({ memberId: 'member-server', note: 'Delivery at ten' });
+});
+
+it("closes the confirmation to delete a week's drafts when the next week begins", async () => {
+  await renderApp({
+    path: '/roster',
+    now: '2027-01-17T23:59:30Z',
+    arrange: ({ api }) => ['2027-01-17', '2027-01-18'].map((date) => addDayShift(api, date)),
+  });
+  await pressControl('More actions');
+  await pressControl(/^Delete drafts/);
+
+  await advanceTime(60_000);
+
+  expect(screen.queryByText('Published shifts stay as they are.')).not.toBeOnTheScreen();
 });
