@@ -2,7 +2,7 @@ import { AxiosError, type AxiosResponse, isAxiosError } from 'axios';
 import { z } from 'zod';
 
 import { i18n } from '@/i18n';
-import { rejoinTimeRanges } from '@/lib/dateFormat';
+import { preventLineBreaks } from '@/lib/dateFormat';
 
 import type { ErrorBody } from './generated';
 
@@ -23,7 +23,7 @@ export class ApiError extends AxiosError<ErrorBody> {
 
   /** `response` is present only when the API itself answered. */
   constructor(body: ErrorBody, response?: AxiosResponse) {
-    super(rejoinTimeRanges(body.message), body.code, undefined, undefined, response);
+    super(preventLineBreaks(body.message), body.code, undefined, undefined, response);
     this.fieldErrors = body.fieldErrors ?? {};
   }
 

@@ -147,7 +147,7 @@ export function formatTime(instant: Instant, timezone: string, locale = getLocal
  * Makes the dates and time ranges in `serverText` wrap as those of `formatDate` and
  * `formatTimeRange` do, and keeps a correction such as "17:00 → 16:00" on one line.
  */
-export function rejoinTimeRanges(serverText: string): string {
+export function preventLineBreaks(serverText: string): string {
   return serverText
     .replace(SERVER_DATE_PATTERN, joinDate)
     .replace(SERVER_TIME_RANGE_PATTERN, (range) => joinRange(...range.split(' – ')))

@@ -10,7 +10,7 @@ import {
   formatRelativeDay,
   formatTime,
   formatTimer,
-  rejoinTimeRanges,
+  preventLineBreaks,
 } from './dateFormat';
 import { resolveRangePreset } from './dateRanges';
 import { addDays, getMinutesBetween, getWeekStart, toInstant, toLocalDate } from './dates';
@@ -168,7 +168,7 @@ describe('line breaks in dates', () => {
   it('has no line break opportunity in a date that the server wrote', () => {
     jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(1);
 
-    expect(rejoinTimeRanges('Off on Sun 17 Jan.')).toBe('Off on Sun\u00a017\u00a0Jan.');
+    expect(preventLineBreaks('Off on Sun 17 Jan.')).toBe('Off on Sun\u00a017\u00a0Jan.');
   });
 
   it('has only ordinary spaces in a plain date', () => {
@@ -188,11 +188,11 @@ describe('time ranges', () => {
   it('has no line break opportunity in a range that the server wrote', () => {
     jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(1);
 
-    expect(rejoinTimeRanges('Take 09:00 – 17:00')).toBe('Take 09:00\u00a0–\ufeff\u00a017:00');
+    expect(preventLineBreaks('Take 09:00 – 17:00')).toBe('Take 09:00\u00a0–\ufeff\u00a017:00');
   });
 
   it('has no line break opportunity between the old and the new time of a correction', () => {
-    expect(rejoinTimeRanges('clock-out 17:00 → 16:00')).toBe('clock-out 17:00\u00a0→\u00a016:00');
+    expect(preventLineBreaks('clock-out 17:00 → 16:00')).toBe('clock-out 17:00\u00a0→\u00a016:00');
   });
 
   it.each([

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ApprovalRequestRead } from '@/api/generated';
 import { ListRow } from '@/components/ListRow';
-import { rejoinTimeRanges } from '@/lib/dateFormat';
+import { preventLineBreaks } from '@/lib/dateFormat';
 import { useActiveVenue } from '@/store/activeVenue';
 
 import { REQUEST_KINDS } from './requestKinds';
@@ -28,7 +28,7 @@ export function RequestRow({ request, isInTimesheet = false }: RequestRowProps) 
     <>
       <ListRow
         title={isNameShown ? t('rowTitle', { kind, name: request.memberName }) : kind}
-        subtitle={rejoinTimeRanges(request.summary)}
+        subtitle={preventLineBreaks(request.summary)}
         icon={REQUEST_KINDS[request.kind].icon}
         iconTone={request.status === 'pending' ? 'primary' : 'neutral'}
         onPress={() => setOpenRequestId(request.id)}

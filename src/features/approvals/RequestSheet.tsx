@@ -13,7 +13,7 @@ import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { TextLink } from '@/components/TextLink';
 import { ClaimOvertimeNotice } from '@/features/roster/detail/ClaimOvertimeNotice';
-import { rejoinTimeRanges } from '@/lib/dateFormat';
+import { preventLineBreaks } from '@/lib/dateFormat';
 import { TEXT_LIMITS } from '@/lib/fieldSchemas';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
@@ -90,7 +90,7 @@ export function RequestSheet({ request, hasTimesheetLink, onClose }: RequestShee
     >
       <FormError message={mutation.error?.message} />
       <Card contentClassName="items-start gap-1.5 p-4">
-        <Text variant="label">{rejoinTimeRanges(request.summary)}</Text>
+        <Text variant="label">{preventLineBreaks(request.summary)}</Text>
         {request.note ? <Text color="textMuted">{request.note}</Text> : null}
         {hasTimesheetLink && request.workDate !== null && (
           <TextLink label={t('openTimesheet')} onPress={openTimesheet} />

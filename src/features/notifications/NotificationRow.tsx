@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { NotificationRead } from '@/api/generated';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
-import { rejoinTimeRanges } from '@/lib/dateFormat';
+import { preventLineBreaks } from '@/lib/dateFormat';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { KIND_APPEARANCES } from './notificationKinds';
@@ -24,7 +24,7 @@ export function NotificationRow({ notification }: { notification: NotificationRe
       icon={icon}
       iconTone={isUnread ? tone : 'neutral'}
       title={title}
-      subtitle={rejoinTimeRanges(subtitle)}
+      subtitle={preventLineBreaks(subtitle)}
       accessibilityLabel={[isUnread && t('inbox.unread'), title, subtitle, time]
         .filter(Boolean)
         .join(', ')}
