@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from shiftbell.checklists.presets import list_presets
-from shiftbell.checklists.template_schemas import ChecklistDefinition, ChecklistTemplateWrite
+from shiftbell.checklists.template_schemas import ChecklistDefinition, ChecklistTemplateCreate
 from shiftbell.checklists.templates import create_template
 from shiftbell.sops.models import Sop, SopVersion
 from shiftbell.venues.context import VenueContext
@@ -58,7 +58,7 @@ async def create_templates(hotel: DemoHotel) -> None:
     context = hotel.create_context(hotel.get_member(MANAGER), created_at)
     for definition in list_definitions():
         department_name, sop_word = ASSIGNMENTS[definition.name]
-        body = ChecklistTemplateWrite(
+        body = ChecklistTemplateCreate(
             **definition.model_dump(),
             department_id=hotel.departments_by_name[department_name].id,
             sop_id=await find_sop_id(context, sop_word) if sop_word else None,

@@ -11,7 +11,7 @@ from shiftbell.photos.service import store_photo
 from shiftbell.posts.comments import create_comment
 from shiftbell.posts.models import Post, PostKind, PostReadReceipt
 from shiftbell.posts.permissions import select_audience
-from shiftbell.posts.schemas import PostCreate
+from shiftbell.posts.schemas import PostCommentCreate, PostCreate
 from shiftbell.posts.service import create_post, set_fault_state
 from shiftbell.venues.models import Member
 from shiftbell_dev.demo.hotel import DemoHotel
@@ -85,7 +85,7 @@ async def seed_post(hotel: DemoHotel, entry: DemoPost) -> None:
 
     for number, (author, body) in enumerate(entry.comments, start=1):
         context = hotel.create_context(members[author], created_at + number * COMMENT_INTERVAL)
-        await create_comment(context, post.id, body=body)
+        await create_comment(context, post.id, PostCommentCreate(body=body))
     if entry.fixed_by:
         context = hotel.create_context(members[entry.fixed_by], created_at + REPAIR_DURATION)
         await set_fault_state(context, post, is_fixed=True)

@@ -10,7 +10,7 @@ from pydantic import BaseModel
 from shiftbell.photos.service import store_photo
 from shiftbell.sops.models import Sop, SopAcknowledgement
 from shiftbell.sops.queries import get_version_record
-from shiftbell.sops.schemas import SopStepWrite, SopWrite
+from shiftbell.sops.schemas import SopCreate, SopStepWrite
 from shiftbell.sops.service import create_sop, update_sop
 from shiftbell_dev.demo.hotel import DemoHotel
 from shiftbell_dev.demo.people import MANAGER, STAFF
@@ -59,7 +59,7 @@ async def publish_procedure(hotel: DemoHotel, procedure: Procedure) -> Sop:
     manager, now = hotel.get_member(MANAGER), hotel.context.now
     department = hotel.departments_by_name.get(procedure.department_name or "")
     steps = [SopStepWrite(text=text) for text in procedure.steps]
-    body = SopWrite(
+    body = SopCreate(
         title=procedure.title,
         department_id=department.id if department else None,
         steps=steps[:-1] if procedure.change_note else steps,

@@ -17,6 +17,7 @@ from shiftbell.checklists.run_schemas import (
 )
 from shiftbell.checklists.template_schemas import (
     ChecklistPreset,
+    ChecklistTemplateCreate,
     ChecklistTemplateRead,
     ChecklistTemplateWrite,
 )
@@ -40,7 +41,7 @@ async def list_checklist_templates(context: StaffContext) -> list[ChecklistTempl
 
 @router.post("/checklist-templates", status_code=status.HTTP_201_CREATED)
 async def create_checklist_template(
-    context: ManagerContext, body: ChecklistTemplateWrite
+    context: ManagerContext, body: ChecklistTemplateCreate
 ) -> ChecklistTemplateRead:
     return templates.describe_template(await templates.create_template(context, body))
 

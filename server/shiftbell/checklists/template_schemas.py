@@ -6,7 +6,7 @@ from pydantic import Field, StringConstraints, field_validator, model_validator
 
 from shiftbell.checklists.items import ChecklistItem
 from shiftbell.checklists.models import ScheduleKind
-from shiftbell.core.schemas import ApiModel, LocalDate, Name
+from shiftbell.core.schemas import ApiModel, LocalDate, Name, RecordCreate
 
 MAX_ITEM_COUNT = 200
 MAX_DUE_TIME_COUNT = 24
@@ -59,6 +59,10 @@ class ChecklistTemplateWrite(ChecklistDefinition):
     department_id: UUID
     sop_id: UUID | None = None
     active: bool = True
+
+
+class ChecklistTemplateCreate(ChecklistTemplateWrite, RecordCreate):
+    pass
 
 
 class ChecklistTemplateRead(ChecklistTemplateWrite):

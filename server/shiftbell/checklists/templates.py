@@ -1,5 +1,5 @@
 from datetime import date
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import Select, func, select
 
@@ -10,6 +10,7 @@ from shiftbell.checklists.models import ChecklistTemplate, ScheduleKind
 from shiftbell.checklists.schedule import Occurrence, list_occurrences
 from shiftbell.checklists.template_schemas import (
     ChecklistSchedule,
+    ChecklistTemplateCreate,
     ChecklistTemplateRead,
     ChecklistTemplateWrite,
 )
@@ -55,9 +56,11 @@ async def list_venue_occurrences(
     return sorted(occurrences, key=lambda occurrence: occurrence.due_at)
 
 
-async def create_template(context: VenueContext, body: ChecklistTemplateWrite) -> ChecklistTemplate:
+async def create_template(
+    context: VenueContext, body: ChecklistTemplateCreate
+) -> ChecklistTemplate:
     template = ChecklistTemplate(
-        id=uuid4(), venue_id=context.venue.id, generated_through=context.today
+        id=body.id, venue_id=context.venue.id, generated_through=context.today
     )
     await save_template(context, template, body)
     return template

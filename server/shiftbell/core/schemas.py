@@ -3,7 +3,7 @@
 from datetime import UTC, date, datetime
 from decimal import Decimal
 from typing import Annotated, Self
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from fastapi import Query
 from pydantic import (
@@ -34,6 +34,12 @@ class ApiModel(BaseModel):
         allow_inf_nan=False,
         json_schema_serialization_defaults_required=True,
     )
+
+
+class RecordCreate(ApiModel):
+    """A client that sends `id` gets DUPLICATE_RECORD on a retry, instead of a second record."""
+
+    id: UUID = Field(default_factory=uuid4)
 
 
 def reject_nul(value: str) -> str:

@@ -7,7 +7,7 @@ from shiftbell.core.events import Topic
 from shiftbell.posts.models import PostComment
 from shiftbell.posts.notifications import notify_new_comment
 from shiftbell.posts.permissions import can_delete, get_visible_post
-from shiftbell.posts.schemas import PostCommentRead
+from shiftbell.posts.schemas import PostCommentCreate, PostCommentRead
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import Member
 
@@ -36,13 +36,16 @@ async def list_comments(context: VenueContext, post_id: UUID) -> list[PostCommen
     return [describe_comment(context, comment, author_name) for comment, author_name in rows]
 
 
-async def create_comment(context: VenueContext, post_id: UUID, *, body: str) -> PostCommentRead:
+async def create_comment(
+    context: VenueContext, post_id: UUID, body: PostCommentCreate
+) -> PostCommentRead:
     post = await get_visible_post(context, post_id, lock=True)
     comment = PostComment(
+        id=body.id,
         venue_id=post.venue_id,
         post_id=post.id,
         author_id=context.member.id,
-        body=body,
+        body=body.body,
         created_at=context.now,
     )
     context.session.add(comment)

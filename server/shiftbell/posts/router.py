@@ -77,7 +77,7 @@ async def list_post_comments(context: StaffContext, post_id: UUID) -> list[PostC
 async def create_post_comment(
     context: StaffContext, post_id: UUID, body: PostCommentCreate
 ) -> PostCommentRead:
-    return await comments.create_comment(context, post_id, body=body.body)
+    return await comments.create_comment(context, post_id, body)
 
 
 @router.delete("/post-comments/{comment_id}", status_code=status.HTTP_204_NO_CONTENT)

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, StringConstraints
 
-from shiftbell.core.schemas import ApiModel, RequiredNote, ShortText, reject_nul
+from shiftbell.core.schemas import ApiModel, RecordCreate, RequiredNote, ShortText, reject_nul
 from shiftbell.posts.models import PostKind
 
 PostBody = Annotated[
@@ -12,7 +12,7 @@ PostBody = Annotated[
 ]
 
 
-class PostCreate(ApiModel):
+class PostCreate(RecordCreate):
     """A handover note needs `departmentId` and `body`; the other kinds need `title`."""
 
     kind: PostKind
@@ -51,7 +51,7 @@ class PostRead(ApiModel):
     can_manage: bool
 
 
-class PostCommentCreate(ApiModel):
+class PostCommentCreate(RecordCreate):
     body: RequiredNote
 
 

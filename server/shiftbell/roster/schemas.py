@@ -7,7 +7,16 @@ from fastapi import Query
 from pydantic import AfterValidator, Field, PlainSerializer
 
 from shiftbell.approvals.models import ReviewStatus
-from shiftbell.core.schemas import ApiModel, DateRange, Instant, LocalDate, Note, Number, ShortText
+from shiftbell.core.schemas import (
+    ApiModel,
+    DateRange,
+    Instant,
+    LocalDate,
+    Note,
+    Number,
+    RecordCreate,
+    ShortText,
+)
 from shiftbell.roster.models import ShiftStatus
 
 MAX_BATCH_SIZE = 100
@@ -27,7 +36,7 @@ ClockTime = Annotated[
 ]
 
 
-class ShiftCreate(ApiModel):
+class ShiftCreate(RecordCreate):
     # None creates an open shift.
     member_id: UUID | None
     department_id: UUID

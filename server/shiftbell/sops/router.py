@@ -6,6 +6,7 @@ from fastapi import APIRouter, Path, status
 from shiftbell.sops import queries, service
 from shiftbell.sops.schemas import (
     SopArchiveUpdate,
+    SopCreate,
     SopRead,
     SopReaderRead,
     SopVersionSummary,
@@ -25,7 +26,7 @@ async def list_sops(context: StaffContext) -> list[SopRead]:
 
 
 @router.post("/sops", status_code=status.HTTP_201_CREATED)
-async def create_sop(context: ManagerContext, body: SopWrite) -> SopRead:
+async def create_sop(context: ManagerContext, body: SopCreate) -> SopRead:
     sop = await service.create_sop(context, body)
     return await queries.get_sop(context, sop.id)
 

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from shiftbell.core.schemas import ApiModel, LongText, Name, Note
+from shiftbell.core.schemas import ApiModel, LongText, Name, Note, RecordCreate
 from shiftbell.photos.schemas import PhotoReference
 
 MAX_STEP_COUNT = 200
@@ -21,6 +21,10 @@ class SopWrite(ApiModel):
     department_id: UUID | None = None
     steps: Annotated[list[SopStepWrite], Field(min_length=1, max_length=MAX_STEP_COUNT)]
     change_note: Note = ""
+
+
+class SopCreate(SopWrite, RecordCreate):
+    pass
 
 
 class SopArchiveUpdate(ApiModel):

@@ -10,7 +10,7 @@ from shiftbell.photos.service import attach_photos
 from shiftbell.sops.errors import SopArchivedError
 from shiftbell.sops.models import Sop, SopAcknowledgement, SopVersion
 from shiftbell.sops.queries import get_version_record, list_readers
-from shiftbell.sops.schemas import SopStepRead, SopStepWrite, SopWrite
+from shiftbell.sops.schemas import SopCreate, SopStepRead, SopStepWrite, SopWrite
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import Department
 
@@ -72,9 +72,9 @@ async def publish_version(context: VenueContext, sop: Sop, body: SopWrite) -> No
     await notify_readers(context, sop, body.title)
 
 
-async def create_sop(context: VenueContext, body: SopWrite) -> Sop:
+async def create_sop(context: VenueContext, body: SopCreate) -> Sop:
     await validate_department(context, body.department_id)
-    sop = Sop(venue_id=context.venue.id, department_id=body.department_id, version=1)
+    sop = Sop(id=body.id, venue_id=context.venue.id, department_id=body.department_id, version=1)
     context.session.add(sop)
     await context.session.flush()
     await publish_version(context, sop, body)

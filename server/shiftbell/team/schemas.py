@@ -11,6 +11,7 @@ from shiftbell.core.schemas import (
     LocalDate,
     Name,
     Number,
+    RecordCreate,
     ShortText,
     reject_nul,
 )
@@ -49,7 +50,7 @@ class TeamMemberRead(MemberRead):
     is_pin_locked: bool | None = None
 
 
-class MemberCreate(ApiModel):
+class MemberCreate(RecordCreate):
     """A member without an account, who clocks in on a kiosk."""
 
     display_name: Name

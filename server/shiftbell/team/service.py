@@ -25,6 +25,7 @@ SELF_SERVICE_FIELDS = {"pin", "department_ids"}
 async def create_member(context: VenueContext, body: MemberCreate) -> Member:
     require_grantable_role(context, body.role)
     member = Member(
+        id=body.id,
         venue_id=context.venue.id,
         display_name=body.display_name,
         role=body.role,

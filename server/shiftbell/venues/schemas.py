@@ -4,14 +4,14 @@ from uuid import UUID
 
 from pydantic import StringConstraints
 
-from shiftbell.core.schemas import ApiModel, Name, Number
+from shiftbell.core.schemas import ApiModel, Name, Number, RecordCreate
 from shiftbell.venues.locales import CurrencyCode, TimeZoneName
 from shiftbell.venues.models import Role, VenueType
 
 Color = Annotated[str, StringConstraints(pattern=r"^#[0-9a-fA-F]{6}$")]
 
 
-class VenueCreate(ApiModel):
+class VenueCreate(RecordCreate):
     name: Name
     type: VenueType
     timezone: TimeZoneName

@@ -159,6 +159,7 @@ describe('first venue', () => {
     await pressControl('Create venue');
 
     expect(api.getRequests('createVenue')[0]?.body).toEqual({
+      id: expect.any(String),
       name: 'La Plaza',
       type: 'bar',
       timezone: 'Europe/Madrid',

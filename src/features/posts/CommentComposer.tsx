@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,6 +15,8 @@ const INPUT_STYLE = { minHeight: 48, maxHeight: 120 };
 export function CommentComposer({ postId }: { postId: string }) {
   const { t } = useTranslation('posts');
   const [body, setBody] = useState('');
+  // A retry of the same text repeats the id, so a lost reply adds no copy.
+  const [commentId, setCommentId] = useState(() => randomUUID());
   const hasText = body.trim() !== '';
   const { discardDialog } = useDiscardGuard(hasText);
   const createComment = useApiMutation({
@@ -21,9 +24,16 @@ export function CommentComposer({ postId }: { postId: string }) {
     topics: ['posts'],
     successMessage: t('comments.sent'),
     // The member may have typed on while the comment was being sent.
-    onSuccess: (_comment, { body: sent }) =>
-      setBody((text) => text.replace(sent.body, '').trimStart()),
+    onSuccess(_comment, { body: sent }) {
+      setBody((text) => text.replace(sent.body, '').trimStart());
+      setCommentId(randomUUID());
+    },
   });
+
+  function changeBody(text: string) {
+    setBody(text);
+    setCommentId(randomUUID());
+  }
 
   return (
     <View className="flex-row items-center gap-2">
@@ -36,14 +46,16 @@ export function CommentComposer({ postId }: { postId: string }) {
         maxLength={TEXT_LIMITS.note}
         style={INPUT_STYLE}
         value={body}
-        onChangeText={setBody}
+        onChangeText={changeBody}
       />
       <IconButton
         variant="primary"
         icon="arrow-up"
         label={t('comments.send')}
         isDisabled={!hasText || createComment.isPending}
-        onPress={() => createComment.mutate({ path: { post_id: postId }, body: { body } })}
+        onPress={() =>
+          createComment.mutate({ path: { post_id: postId }, body: { id: commentId, body } })
+        }
       />
       {discardDialog}
     </View>

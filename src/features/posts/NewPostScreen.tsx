@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { DepartmentRead, PostKind } from '@/api/generated';
 import { createPostMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
+import { useRecordId } from '@/api/useRecordId';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
@@ -48,6 +49,7 @@ function PostEditor({ departments }: { departments: DepartmentRead[] }) {
   const { discardDialog, leaveScreen } = useDiscardGuard(Boolean(title || body || photoId));
 
   const isAddingPhoto = useIsAddingPhoto();
+  const recordId = useRecordId();
   const createPost = useApiMutation({
     ...createPostMutation(),
     topics: ['posts'],
@@ -56,7 +58,7 @@ function PostEditor({ departments }: { departments: DepartmentRead[] }) {
     onSuccess: () => leaveScreen(),
   });
   const submitForm = form.handleSubmit((values) =>
-    createPost.mutate({ body: buildPostBody(values) }),
+    createPost.mutate({ body: { ...buildPostBody(values), id: recordId } }),
   );
 
   function selectKind(nextKind: PostKind) {

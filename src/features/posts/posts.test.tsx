@@ -256,3 +256,29 @@ describe('a handover note', () => {
     expect(await screen.findByText('Kitchen handover')).toBeOnTheScreen();
   });
 });
+
+describe('a retry after a lost reply', () => {
+  it("repeats a post's id", async () => {
+    const { api } = await renderApp({ path: '/noticeboard/new?kind=fault' });
+    api.injectFault('createPost', { kind: 'loseReply' });
+    await enterText("What's wrong?", 'Leak');
+    await pressControl('Report fault');
+
+    await pressControl('Report fault');
+
+    const [firstId, retryId] = api.getRequests('createPost').map(({ body }) => body.id);
+    expect([firstId, retryId]).toEqual([expect.any(String), firstId]);
+  });
+
+  it("repeats a comment's id", async () => {
+    const { api } = await renderApp({ path: POST_PATH });
+    api.injectFault('createPostComment', { kind: 'loseReply' });
+    await enterText('Write a comment', 'On it');
+    await pressControl('Send comment');
+
+    await pressControl('Send comment');
+
+    const [firstId, retryId] = api.getRequests('createPostComment').map(({ body }) => body.id);
+    expect([firstId, retryId]).toEqual([expect.any(String), firstId]);
+  });
+});

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { createSop, type SopRead, type SopWrite, updateSop } from '@/api/generated';
 import { useApiMutation } from '@/api/useApiMutation';
+import { useRecordId } from '@/api/useRecordId';
 import { Button } from '@/components/Button';
 import { FormDropdownField, FormTextField } from '@/components/FormFields';
 import { Screen } from '@/components/Screen';
@@ -17,13 +18,6 @@ import { pickChangedValues } from '@/lib/pickChangedValues';
 import { getFormValues, hasContentChanged, sopFormSchema, toSopBody, WHOLE_VENUE } from './sopForm';
 import { storeSop } from './sopQueries';
 import { SopStepsEditor } from './SopStepsEditor';
-
-async function saveSop(sopId: string | undefined, body: SopWrite): Promise<SopRead> {
-  const response = await (sopId
-    ? updateSop({ path: { sop_id: sopId }, body })
-    : createSop({ body }));
-  return response.data;
-}
 
 /** Edits `sop`, or writes a new SOP when it is absent. */
 export function SopEditor({ sop }: { sop?: SopRead }) {
@@ -37,8 +31,14 @@ export function SopEditor({ sop }: { sop?: SopRead }) {
   const isNewVersion = initialSop !== undefined && hasContentChanged(initialSop, title, steps);
 
   const isAddingPhoto = useIsAddingPhoto();
+  const recordId = useRecordId();
   const mutation = useApiMutation({
-    mutationFn: (body: SopWrite) => saveSop(sop?.id, body),
+    async mutationFn(body: SopWrite) {
+      const response = await (sop
+        ? updateSop({ path: { sop_id: sop.id }, body })
+        : createSop({ body: { ...body, id: recordId } }));
+      return response.data;
+    },
     topics: ['sops'],
     form,
     successMessage: ({ version }) =>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { createMemberMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
+import { useRecordId } from '@/api/useRecordId';
 import { FormNumberField, FormTextField } from '@/components/FormFields';
 import { FormSheet } from '@/components/FormSheet';
 import { useVenueFormat } from '@/store/useVenueFormat';
@@ -19,6 +20,7 @@ export function AddMemberSheet({ onClose }: { onClose: () => void }) {
     resolver: zodResolver(newMemberSchema),
     defaultValues: { displayName: '', departmentIds: [], hourlyRate: '', pin: '' },
   });
+  const recordId = useRecordId();
   const creation = useApiMutation({
     ...createMemberMutation(),
     form,
@@ -36,7 +38,7 @@ export function AddMemberSheet({ onClose }: { onClose: () => void }) {
       submit={{
         label: t('add.submit'),
         isLoading: creation.isPending,
-        onPress: form.handleSubmit((body) => creation.mutate({ body })),
+        onPress: form.handleSubmit((body) => creation.mutate({ body: { ...body, id: recordId } })),
       }}
     >
       <FormProvider {...form}>

@@ -154,6 +154,7 @@ describe('invites', () => {
     await pressControl('Add to team');
 
     expect(api.getRequests('createMember')[0]?.body).toEqual({
+      id: expect.any(String),
       displayName: 'Kai',
       departmentIds: [],
       hourlyRate: null,

@@ -74,7 +74,7 @@ export function buildShiftBody(
   values: ShiftFormValues,
   date: LocalDate,
   timezone: string,
-): Required<ShiftCreate> {
+): Required<Omit<ShiftCreate, 'id'>> {
   const { memberId, departmentId, startTime, endTime, roleLabel, note } = values;
   return {
     memberId: memberId === OPEN_SHIFT ? null : memberId,
