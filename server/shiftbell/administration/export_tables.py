@@ -3,7 +3,8 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy import ColumnElement, Select, func, select
+from sqlalchemy.sql.elements import KeyedColumnElement
 
 from shiftbell.approvals.models import ApprovalRequest
 from shiftbell.auth.models import Kiosk, User
@@ -15,6 +16,7 @@ from shiftbell.checklists.models import (
 )
 from shiftbell.core.models import Base
 from shiftbell.inventory.models import Item, PastItemCost, StockCount, StockCountLine, StockMovement
+from shiftbell.notifications.inbox import NAME_PLACEHOLDER
 from shiftbell.notifications.models import MutedKind, Notification
 from shiftbell.posts.models import Post, PostComment, PostReadReceipt
 from shiftbell.roster.models import Shift, ShiftOffer, ShiftStatus, TimeOff, Unavailability
@@ -32,6 +34,12 @@ SECRET_COLUMN_NAMES = {
     "pin_failure_count",
     "pin_locked_until",
     "payload",
+}
+# Maps each column that may hold `NAME_PLACEHOLDER` to the column with that member's id.
+MEMBER_ID_COLUMN_NAMES = {
+    "approval_requests.summary": "other_member_id",
+    "notifications.title": "subject_member_id",
+    "notifications.body": "subject_member_id",
 }
 
 # Tables whose rows each belong to one member.
@@ -95,4 +103,14 @@ def build_user_filters(user_id: UUID) -> TableFilters:
 
 def select_exported_rows(model: type[Base], condition: ColumnElement[bool]) -> Select[Any]:
     columns = [column for column in model.__table__.c if column.name not in SECRET_COLUMN_NAMES]
-    return select(*columns).where(condition)
+    return select(*map(resolve_name_placeholder, columns)).where(condition)
+
+
+def resolve_name_placeholder(column: KeyedColumnElement[Any]) -> ColumnElement[Any]:
+    """Return `column`, with `NAME_PLACEHOLDER` replaced by the member's current name."""
+    id_column_name = MEMBER_ID_COLUMN_NAMES.get(f"{column.table.name}.{column.name}")
+    if id_column_name is None:
+        return column
+    name = select(Member.display_name).where(Member.id == column.table.c[id_column_name])
+    resolved_text = func.replace(column, NAME_PLACEHOLDER, name.scalar_subquery())
+    return func.coalesce(resolved_text, column).label(column.name)

@@ -8,7 +8,7 @@ from shiftbell.core.models import load_metadata
 from tests.inventory.helpers import add_item
 from tests.photos.helpers import upload_photo
 from tests.posts.helpers import add_post
-from tests.roster.helpers import add_draft
+from tests.roster.helpers import add_draft, add_published_shift, claim_shift, offer_shift
 
 
 async def download_archive(client, path):
@@ -93,3 +93,30 @@ async def test_personal_export_holds_no_draft_shift(venue):
     await add_draft(venue)
 
     assert read_column(await download_archive(venue.staff, "/me/export"), "shifts", "id") == []
+
+
+async def test_personal_export_names_the_subject_of_a_notification(venue):
+    await offer_shift(venue.staff, await add_published_shift(venue))
+
+    archive = await download_archive(venue.supervisor, "/me/export")
+
+    assert read_column(archive, "notifications", "title") == ["Sam Staff is offering a shift"]
+
+
+async def test_export_names_the_other_member_of_a_request(venue):
+    shift = await add_published_shift(venue)
+    await offer_shift(venue.staff, shift)
+    await claim_shift(venue.supervisor, shift)
+
+    archive = await download_archive(venue.owner, "/venue/export")
+
+    (summary,) = read_column(archive, "approval_requests", "summary")
+    assert summary.endswith("from Sam Staff")
+
+
+async def test_export_keeps_the_text_of_a_notification_without_a_subject(venue):
+    await add_published_shift(venue)
+
+    archive = await download_archive(venue.staff, "/me/export")
+
+    assert read_column(archive, "notifications", "title") == ["You have new shifts"]
