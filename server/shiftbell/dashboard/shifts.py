@@ -5,25 +5,17 @@ from datetime import datetime, timedelta
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, func, select
+from sqlalchemy import bindparam, select
 
 from shiftbell.core.local_time import get_range_bounds
 from shiftbell.dashboard.schemas import LateShift
 from shiftbell.roster.models import MAX_SHIFT_DURATION, Shift, ShiftStatus
-from shiftbell.time_clock.models import WorkSession
-from shiftbell.time_clock.sequence import CLOCK_OUT_TIMEOUT, MAX_SESSION_DURATION
+from shiftbell.time_clock.shift_matching import HAS_CLOCKED_IN
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import Member
 
 LATE_GRACE_PERIOD = timedelta(minutes=5)
 
-# A work session with no clock-out covers a shift only if the shift starts before its timeout.
-SESSION_END = func.coalesce(WorkSession.clock_out_at, WorkSession.clock_in_at + CLOCK_OUT_TIMEOUT)
-HAS_CLOCKED_IN = exists().where(
-    WorkSession.member_id == Shift.member_id,
-    WorkSession.clock_in_at > Shift.start - MAX_SESSION_DURATION,
-    Shift.start < SESSION_END,
-)
 SHIFTS_STATEMENT = (
     select(
         Shift.id,

@@ -6,12 +6,16 @@ from datetime import date, datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, exists, func, select
 
 from shiftbell.core.local_time import get_local_date
 from shiftbell.roster.models import Shift, ShiftStatus
-from shiftbell.time_clock.models import Punch, PunchType
-from shiftbell.time_clock.sequence import MAX_SESSION_DURATION, find_last_clock_in
+from shiftbell.time_clock.models import Punch, PunchType, WorkSession
+from shiftbell.time_clock.sequence import (
+    CLOCK_OUT_TIMEOUT,
+    MAX_SESSION_DURATION,
+    find_last_clock_in,
+)
 from shiftbell.venues.context import VenueContext
 
 EARLY_CLOCK_IN_ALLOWANCE = timedelta(minutes=60)
@@ -20,6 +24,15 @@ OVERRIDE_HORIZON = timedelta(hours=4)
 # Longer than any shift. It bounds the index scan for shifts under way.
 SHIFT_LOOKBACK = timedelta(days=1)
 
+# A work session with no clock-out covers a shift only if the shift starts before its timeout.
+SESSION_END = func.coalesce(WorkSession.clock_out_at, WorkSession.clock_in_at + CLOCK_OUT_TIMEOUT)
+# True for a shift that a work session of its member overlaps, whatever that session's `shift_id`.
+HAS_CLOCKED_IN = exists().where(
+    WorkSession.member_id == Shift.member_id,
+    WorkSession.clock_in_at > Shift.start - MAX_SESSION_DURATION,
+    WorkSession.clock_in_at < Shift.end,
+    Shift.start < SESSION_END,
+)
 NEXT_SHIFT_STATEMENT = (
     select(Shift.id, Shift.start)
     .where(

@@ -1,7 +1,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import exists, or_, select
+from sqlalchemy import or_, select
 
 from shiftbell.core.errors import ForbiddenError
 from shiftbell.core.local_time import (
@@ -12,6 +12,7 @@ from shiftbell.core.local_time import (
 from shiftbell.roster.models import Shift, ShiftStatus
 from shiftbell.time_clock.corrections import can_correct_punches
 from shiftbell.time_clock.models import Punch, WorkSession
+from shiftbell.time_clock.shift_matching import HAS_CLOCKED_IN
 from shiftbell.timesheets.calculation import BLOCKING_FLAGS, WeekCalculator
 from shiftbell.timesheets.records import can_read_timesheet, load_records
 from shiftbell.timesheets.schemas import (
@@ -111,7 +112,7 @@ async def list_missed_shifts(
             Shift.start >= start,
             Shift.start < end,
             Shift.end <= context.now,
-            ~exists().where(WorkSession.shift_id == Shift.id),
+            ~HAS_CLOCKED_IN,
         )
         .order_by(Shift.start)
     )
