@@ -6,7 +6,7 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, or_, select
 
 from shiftbell.core.local_time import get_instant
 from shiftbell.core.money import round_hours, round_money
@@ -16,6 +16,7 @@ from shiftbell.dashboard.shifts import AssignedShift
 from shiftbell.roster.models import Shift
 from shiftbell.team.rates import load_rate_history
 from shiftbell.time_clock.models import WorkSession
+from shiftbell.time_clock.queries import HAS_HELD_CLOCK_OUT
 from shiftbell.time_clock.sequence import has_timed_out
 from shiftbell.venues.context import VenueContext
 
@@ -33,6 +34,7 @@ SESSIONS_STATEMENT = (
         WorkSession.venue_id == bindparam("venue_id"),
         WorkSession.work_date == bindparam("work_date"),
         ~WorkSession.is_awaiting_override,
+        or_(WorkSession.clock_out_at.is_not(None), ~HAS_HELD_CLOCK_OUT),
     )
 )
 

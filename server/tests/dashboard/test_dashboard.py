@@ -92,6 +92,13 @@ async def test_labour_counts_an_open_session_without_its_break(venue, driver):
     }
 
 
+async def test_labour_excludes_a_session_whose_clock_out_is_held(venue, driver):
+    await driver.post_punch("out", "12:00", clockedInElsewhere=True)
+    await driver.post_punch("in", "09:00", synced="20:00")
+
+    assert (await get_overview(venue.manager))["labour"]["workedHours"] == 0
+
+
 async def test_labour_reports_a_missing_rate(venue, driver):
     await driver.record_session("09:00", "10:00")
 
