@@ -48,6 +48,16 @@ def has_timed_out(clock_in_at: datetime, instant: datetime) -> bool:
     return instant - clock_in_at >= CLOCK_OUT_TIMEOUT
 
 
+def follows_missing_clock_out(
+    sorted_punches: Sequence[Punch], tied_punches: Sequence[Punch]
+) -> bool:
+    """Return True if `tied_punches` start a work session and leave a timed-out one unclosed."""
+    punch_types = {punch.type for punch in tied_punches}
+    if PunchType.IN not in punch_types or PunchType.OUT in punch_types:
+        return False
+    return get_clock_state(sorted_punches, tied_punches[0].effective_at) is ClockState.OFF
+
+
 def sort_punches(punches: Iterable[Punch]) -> list[Punch]:
     """Sort `punches`, given in order of arrival, by `effective_at`.
 
@@ -55,10 +65,12 @@ def sort_punches(punches: Iterable[Punch]) -> list[Punch]:
     precede a clock-in of the same instant.
     """
     get_time = attrgetter("effective_at")
-    sorted_punches = []
+    sorted_punches: list[Punch] = []
     state = ClockState.OFF
     for _, group in groupby(sorted(punches, key=get_time), get_time):
         tied_punches = list(group)
+        if len(tied_punches) > 1 and follows_missing_clock_out(sorted_punches, tied_punches):
+            state = ClockState.OFF
         while tied_punches:
             legal_punches = [punch for punch in tied_punches if STATE_BEFORE[punch.type] is state]
             next_punch = (legal_punches or tied_punches)[0]

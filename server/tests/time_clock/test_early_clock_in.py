@@ -186,3 +186,18 @@ class TestOverride:
             await approve_early_clock_in(context, punch_id=UUID(clock_in["id"]), manager=manager)
 
         assert (await driver.get_timesheet())["hours"] == 10.0
+
+
+@pytest.mark.usefixtures("shift_id")
+@pytest.mark.parametrize("earlier_clock_in", ["2027-01-11T08:00", "2027-01-11T14:00"])
+async def test_decline_moves_a_break_despite_an_earlier_missing_clock_out(driver, earlier_clock_in):
+    await driver.post_punch("in", earlier_clock_in)
+    await driver.post_punch("in", "07:00")
+    await driver.post_punch("break_start", "08:30")
+    await driver.post_punch("break_end", "09:30")
+    await driver.post_punch("out", "17:00")
+
+    await driver.post_decision(is_approved=False)
+
+    sessions = (await driver.get_timesheet())["workSessions"]
+    assert [session["hours"] for session in sessions] == [None, 7.5]
