@@ -1,7 +1,7 @@
 """The stock ledger: every change of `Item.on_hand` goes through `append_movement`."""
 
 from collections.abc import Collection
-from datetime import datetime
+from datetime import UTC, datetime
 from decimal import Decimal
 from typing import Any
 from uuid import UUID
@@ -22,6 +22,7 @@ from shiftbell.inventory.models import (
 )
 from shiftbell.venues.context import VenueContext
 
+EARLIEST_INSTANT = datetime.min.replace(tzinfo=UTC)
 # Locking in id order prevents a deadlock between requests that share several items.
 LOCK_ITEMS_STATEMENT = (
     select(Item)
@@ -124,14 +125,15 @@ async def record_movement(context: VenueContext, item: Item, movement: StockMove
     """Add `movement` to the locked `item`.
 
     A count made after `movement.effective_at` already reflects the movement, so that count gets
-    an opposite adjustment and `on_hand` stays as counted.
+    an opposite adjustment and `on_hand` stays as counted. Opening stock precedes every count.
     """
     append_movement(context, item, movement)
-    if not is_counted_after(item, movement.effective_at):
+    instant = EARLIEST_INSTANT if movement.is_opening_stock else movement.effective_at
+    if not is_counted_after(item, instant):
         return
     later_lines = await context.session.scalars(
         select(StockCountLine)
-        .where(StockCountLine.item_id == item.id, StockCountLine.counted_at > movement.effective_at)
+        .where(StockCountLine.item_id == item.id, StockCountLine.counted_at > instant)
         .order_by(StockCountLine.counted_at)
         .limit(1)
     )

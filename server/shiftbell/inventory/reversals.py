@@ -74,6 +74,7 @@ async def record_reversal(
         cost_at_time=original.cost_at_time,
         reason=original.reason,
         reverses_id=original.id,
+        is_opening_stock=original.is_opening_stock,
         is_reversed=True,
         device_at=body.device_at,
         effective_at=original.effective_at,

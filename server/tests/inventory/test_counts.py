@@ -101,6 +101,24 @@ async def test_count_on_a_slow_clock_includes_the_opening_stock(venue, item_id):
     assert await get_on_hand(venue, item_id) == 9
 
 
+async def test_count_on_a_slow_clock_includes_reversed_opening_stock(venue, item_id):
+    (opening_stock,) = await list_movements(venue, item_id)
+    await post_reversal(venue.manager, opening_stock["id"])
+
+    await post_count(venue.supervisor, {item_id: 9}, time="08:59")
+
+    assert await get_on_hand(venue, item_id) == 9
+
+
+async def test_reversing_opening_stock_keeps_a_count_on_a_slow_clock(venue, item_id):
+    (opening_stock,) = await list_movements(venue, item_id)
+    await post_count(venue.supervisor, {item_id: 9}, time="08:59")
+
+    await post_reversal(venue.manager, opening_stock["id"])
+
+    assert await get_on_hand(venue, item_id) == 9
+
+
 async def test_clock_correction_keeps_a_count_after_earlier_waste_of_its_device(venue, item_id):
     device_id = str(uuid4())
     await post_waste(
