@@ -1,6 +1,6 @@
 """Reading open shifts, offers and swaps."""
 
-from sqlalchemy import or_, select
+from sqlalchemy import func, or_, select
 from sqlalchemy.orm import aliased
 
 from shiftbell.approvals.models import ApprovalRequest
@@ -10,6 +10,10 @@ from shiftbell.roster.models import MAX_SHIFT_DURATION, Shift, ShiftOffer, Shift
 from shiftbell.roster.queries import describe_shift, select_active_shifts
 from shiftbell.roster.schemas import ShiftCover, ShiftRead
 from shiftbell.venues.context import VenueContext
+
+SWAP_SHIFT = aliased(Shift)
+# An offer expires when its shift, or the one that it asks for in exchange, starts.
+FIRST_START = func.least(Shift.start, SWAP_SHIFT.start)
 
 
 def is_offered_to_caller(context: VenueContext, shift: Shift, swap_shift: Shift | None) -> bool:
@@ -22,20 +26,19 @@ def is_offered_to_caller(context: VenueContext, shift: Shift, swap_shift: Shift 
 async def list_shift_cover(context: VenueContext) -> list[ShiftCover]:
     """Return the open and offered shifts that concern the caller, in start order.
 
-    A shift is listed until it starts or, with a pending claim, for as long as that can be approved.
+    A shift is listed until `FIRST_START` or, with a pending claim, until it ends.
     """
     claimed_shift_ids = select_pending_claims(context).with_only_columns(ApprovalRequest.subject_id)
-    swap_table = aliased(Shift)
     result = await context.session.execute(
-        select(Shift, swap_table)
+        select(Shift, SWAP_SHIFT)
         .outerjoin(ShiftOffer, ShiftOffer.shift_id == Shift.id)
-        .outerjoin(swap_table, swap_table.id == ShiftOffer.swap_shift_id)
+        .outerjoin(SWAP_SHIFT, SWAP_SHIFT.id == ShiftOffer.swap_shift_id)
         .where(
             Shift.venue_id == context.venue.id,
             Shift.status == ShiftStatus.PUBLISHED,
             Shift.start > context.now - MAX_SHIFT_DURATION,
             Shift.end > context.now,
-            or_(Shift.start > context.now, Shift.id.in_(claimed_shift_ids)),
+            or_(context.now < FIRST_START, Shift.id.in_(claimed_shift_ids)),
             or_(Shift.member_id.is_(None), ShiftOffer.id.is_not(None)),
         )
         .order_by(Shift.start, Shift.id)

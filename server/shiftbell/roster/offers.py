@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import exists, or_, select
+from sqlalchemy import or_, select
 
 from shiftbell.approvals.models import ApprovalKind, ApprovalRequest, ReviewStatus
 from shiftbell.approvals.service import close_request
@@ -10,6 +10,7 @@ from shiftbell.core.errors import ForbiddenError, InvalidFieldError
 from shiftbell.core.events import Topic
 from shiftbell.notifications.models import NotificationKind
 from shiftbell.roster.cover_cleanup import find_claim, withdraw_cover
+from shiftbell.roster.cover_queries import FIRST_START, SWAP_SHIFT
 from shiftbell.roster.errors import (
     AlreadyOfferedError,
     OutsideDepartmentError,
@@ -65,10 +66,15 @@ async def validate_transfer(
 
 
 async def validate_not_offered(context: VenueContext, shift_ids: list[UUID]) -> None:
-    """A shift is in one offer at most. An offer whose shift has started no longer counts."""
+    """A shift is in one offer at most. An expired offer does not count."""
     is_involved = or_(ShiftOffer.shift_id.in_(shift_ids), ShiftOffer.swap_shift_id.in_(shift_ids))
-    is_upcoming = (Shift.id == ShiftOffer.shift_id) & (Shift.start > context.now)
-    if await context.session.scalar(select(exists().where(is_involved, is_upcoming))):
+    offer_ids = (
+        select(ShiftOffer.id)
+        .join(Shift, Shift.id == ShiftOffer.shift_id)
+        .outerjoin(SWAP_SHIFT, SWAP_SHIFT.id == ShiftOffer.swap_shift_id)
+        .where(is_involved, context.now < FIRST_START)
+    )
+    if await context.session.scalar(select(offer_ids.exists())):
         raise AlreadyOfferedError
 
 
@@ -78,6 +84,9 @@ async def offer_shift(context: VenueContext, shift_id: UUID, swap_shift_id: UUID
     if shift.member_id != context.member.id:
         raise ForbiddenError("You can only offer your own shifts.")
     await validate_not_offered(context, [shift.id, swap_shift_id or shift.id])
+    if await find_offer(context, shift):
+        # That offer has expired, and `ShiftOffer.shift_id` is unique.
+        await withdraw_cover(context, [shift.id])
 
     shift_time = format_shift_time(shift, context.venue.zone)
     if swap_shift_id:

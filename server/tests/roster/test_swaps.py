@@ -185,3 +185,28 @@ async def test_supervisor_cannot_decide_a_swap_across_two_departments(venue):
     response = await post_decision(venue.supervisor, await submit_claim(second, shift))
 
     assert response.status_code == 403
+
+
+@pytest.fixture
+async def expired_swap_shift(venue, colleague, clock):
+    """The staff member's shift, proposed for an earlier one that has started since."""
+    shift = await add_published_shift(venue, "15T09:00", "15T17:00")
+    swap_shift = await add_published_shift(
+        venue, "13T09:00", "13T17:00", memberId=colleague.member_id
+    )
+    await offer_shift(venue.staff, shift, swapShiftId=swap_shift["id"])
+    clock.set_time("2027-01-13T09:00Z")
+    return shift
+
+
+@pytest.mark.usefixtures("expired_swap_shift")
+async def test_unanswered_swap_is_unlisted_once_the_requested_shift_starts(colleague):
+    assert await list_cover(colleague) == []
+
+
+async def test_shift_of_an_expired_swap_can_be_offered_again(venue, colleague, expired_swap_shift):
+    await offer_shift(venue.staff, expired_swap_shift)
+
+    (cover,) = await list_cover(colleague)
+
+    assert (cover["swapShift"], cover["canClaim"]) == (None, True)
