@@ -1,9 +1,10 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback } from 'react';
 
 import { toApiError } from '@/api/ApiError';
 import type { OperationTypes } from '@/api/generated/operations.gen';
 import { showErrorToast } from '@/components/toast';
 import { i18n } from '@/i18n';
+import { useIsMountedRef } from '@/lib/useIsMountedRef';
 import { getActiveVenue } from '@/store/activeVenue';
 import { useSessionStore } from '@/store/session';
 
@@ -59,13 +60,7 @@ function showLateRefusal({ memberId }: Author, title: string, message: string): 
  */
 export function useQueuedWrite() {
   const queue = useWriteQueue();
-  const isMountedRef = useRef(false);
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-    };
-  }, []);
+  const isMountedRef = useIsMountedRef();
 
   return useCallback(
     <TOperation extends QueuedOperation>(
@@ -106,6 +101,6 @@ export function useQueuedWrite() {
           )
           .finally(stopWaiting);
       }),
-    [queue],
+    [isMountedRef, queue],
   );
 }

@@ -5,6 +5,7 @@ import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Field, type FieldProps } from '@/components/Field';
 import { IconButton } from '@/components/IconButton';
+import { useIsMountedRef } from '@/lib/useIsMountedRef';
 
 import { CameraOffBanner } from './CameraOffBanner';
 import { PhotoThumbnail } from './PhotoThumbnail';
@@ -29,9 +30,13 @@ function UploadBadge({ photoId }: { photoId: string }) {
 
 export function PhotoField({ value, onChange, ...fieldProps }: PhotoFieldProps) {
   const { t } = useTranslation('photos');
+  const isMountedRef = useIsMountedRef();
   const { takePhoto, choosePhoto, isCameraDenied, isSaving, cameraModal } = usePhotoCapture({
     label: fieldProps.label,
-    onPhoto: onChange,
+    onPhoto(photoId) {
+      // Once this field is removed from a list, `onChange` sets the field that took its index.
+      if (isMountedRef.current) onChange(photoId);
+    },
   });
   const buttonProps = {
     variant: 'secondary',

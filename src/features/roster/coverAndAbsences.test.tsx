@@ -1,12 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import type { ShiftRead } from '@/api/generated';
+import { listPendingRequests, type ShiftRead } from '@/api/generated';
 import type { FakeApi } from '@dev/fakeApi/FakeApi';
 import { addRequest } from '@dev/fakeApi/handlers/approvals';
 import { getMemberByRole } from '@dev/fakeApi/state';
 import { addDayShift } from '@dev/testing/addDayShift';
 import { enterText, pressControl } from '@dev/testing/interactions';
-import { renderApp } from '@dev/testing/renderApp';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
 const OPEN_SHIFT = { memberId: null, status: 'published' } as const;
 
@@ -74,6 +74,25 @@ describe('deciding a claim', () => {
     await pressControl(/Take the shift/);
 
     expect(await screen.findByText(/would have/)).toHaveTextContent(/^Ben Hartley would have 40 h/);
+  });
+
+  it('does not reopen the review for a claim that follows a withdrawn one', async () => {
+    const shiftFields = { ...OPEN_SHIFT, id: 'open' };
+    const { api } = await renderApp({
+      path: '/shifts/open',
+      arrange: ({ api }) =>
+        addClaim(api, 'shift_claim', addDayShift(api, '2027-01-15', shiftFields)),
+    });
+    const { data: requests } = await listPendingRequests();
+    await pressControl('Review request');
+
+    for (const pendingRequests of [[], requests]) {
+      api.setHandler('listPendingRequests', () => pendingRequests);
+      act(() => api.publishEvent('approvals'));
+      await advanceTime(1000);
+    }
+
+    expect(screen.queryByRole('button', { name: 'Approve' })).not.toBeOnTheScreen();
   });
 
   it('offers the review on a shift that has started', async () => {

@@ -148,6 +148,20 @@ describe('editor', () => {
     });
   });
 
+  it('drops a photo whose step is removed while it is being added', async () => {
+    const { device } = await renderApp({ path: '/sops/new' });
+    device.photos.pickPhoto.mockImplementation(
+      () => new Promise((resolve) => setTimeout(() => resolve('file:///cache/library.jpg'), 5000)),
+    );
+    await pressControl('Choose photo');
+    await pressControl(/^Add (a )?step/);
+
+    await pressControl('Remove step 1');
+    await advanceTime(5100);
+
+    expect(screen.queryByRole('button', { name: 'Remove photo' })).not.toBeOnTheScreen();
+  });
+
   it('rejects a blank step', async () => {
     await renderApp({ path: '/sops/new' });
 

@@ -42,6 +42,8 @@ export function ShiftDetail({ shift }: { shift: ShiftRead }) {
   const claimedShiftId = (cover?.shift ?? shift).id;
   const request = useDecidableRequests().find(({ subjectId }) => subjectId === claimedShiftId);
 
+  // The claim can be withdrawn or decided elsewhere, and the next one must not open by itself.
+  if (sheet === 'review' && !request) closeSheet();
   const canEdit = shift.status !== 'cancelled' && canEditDepartment(shift.departmentId);
   const editorButtons: ButtonProps[] = [
     {
