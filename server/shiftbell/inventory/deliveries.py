@@ -19,6 +19,9 @@ async def receive_delivery(context: VenueContext, body: DeliveryCreate) -> list[
 
     for line in body.lines:
         if line.id in movements:
+            # The line was edited after a lost reply, and a success would hide the earlier `qty`.
+            if movements[line.id].qty != line.qty:
+                raise DuplicateRecordError
             continue
         item = items[line.item_id]
         ledger.require_current_unit(item, line.unit)

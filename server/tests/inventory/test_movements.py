@@ -174,6 +174,15 @@ async def test_repeated_delivery_adds_nothing(venue):
     assert await get_on_hand(venue, line["itemId"]) == 15
 
 
+async def test_repeated_delivery_with_another_quantity_is_refused(venue):
+    line = {"id": str(uuid4()), "itemId": await add_item(venue)}
+    await post_delivery(venue.manager, line)
+
+    response = await post_delivery(venue.manager, line | {"qty": 6})
+
+    assert response.status_code == 409
+
+
 async def test_manager_receives_at_a_new_cost(venue):
     item_id = await add_item(venue)
 
