@@ -139,8 +139,12 @@ async def end_offer(context: VenueContext, shift_id: UUID) -> None:
     if shift.member_id != context.member.id and not is_recipient:
         raise ForbiddenError("You can only take back your own offers.")
 
-    if swap_shift and is_recipient and await find_claim(context, shift) is None:
-        record_declined_swap(context, shift, swap_shift)
+    if swap_shift and is_recipient:
+        if claim := await find_claim(context, shift):
+            # `withdraw_cover` would send a second notification for a pending claim.
+            close_request(context, claim, ReviewStatus.WITHDRAWN)
+        else:
+            record_declined_swap(context, shift, swap_shift)
     await withdraw_cover(context, [shift.id])
     await notify_about_shift(
         context,

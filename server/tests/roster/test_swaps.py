@@ -1,6 +1,6 @@
 import pytest
 
-from tests.helpers import list_notification_titles
+from tests.helpers import list_notification_titles, list_notifications
 from tests.roster.helpers import (
     add_published_shift,
     claim_shift,
@@ -118,6 +118,27 @@ async def test_declining_an_accepted_swap_records_one_outcome(venue, colleague, 
     await colleague.delete(f"/shifts/{swap_shifts[0]['id']}/offer")
 
     assert await list_outcomes(venue.staff) == [("withdrawn", "Casey Cook")]
+
+
+async def test_declining_an_accepted_swap_notifies_the_proposing_member_once(
+    venue, colleague, swap_shifts
+):
+    await claim_shift(colleague, swap_shifts[0])
+    await venue.staff.post("/notifications/read")
+
+    await colleague.delete(f"/shifts/{swap_shifts[0]['id']}/offer")
+
+    notifications = await list_notifications(venue.staff)
+    unread_titles = [entry["title"] for entry in notifications if entry["readAt"] is None]
+    assert unread_titles == ["Casey Cook can't swap with you"]
+
+
+async def test_cancelling_an_accepted_swap_notifies_the_colleague(venue, colleague, swap_shifts):
+    await claim_shift(colleague, swap_shifts[0])
+
+    await venue.staff.delete(f"/shifts/{swap_shifts[0]['id']}/offer")
+
+    assert "Shift request closed" in await list_notification_titles(colleague)
 
 
 async def test_cancelling_an_unanswered_swap_records_no_outcome(venue, swap_shifts):
