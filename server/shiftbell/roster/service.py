@@ -74,8 +74,9 @@ async def update_shift(context: VenueContext, shift_id: UUID, body: ShiftUpdate)
     for name, value in changes.items():
         setattr(shift, name, value)
     if shift.status is ShiftStatus.PUBLISHED:
-        if AGREED_FIELDS & changes.keys():
+        if "member_id" in changes or "start" in changes:
             shift.reminded_at = None
+        if AGREED_FIELDS & changes.keys():
             await withdraw_cover(context, [shift.id])
         await notifications.notify_shift_edited(context, shift, previous_member_id, previous_time)
     context.publish_event(Topic.ROSTER)

@@ -37,3 +37,12 @@ async def test_postponed_shift_gets_a_new_reminder(venue, count_reminders):
     await venue.manager.patch(f"/shifts/{shift['id']}", json={"start": "2027-01-13T12:00:00Z"})
 
     assert await count_reminders("2027-01-13T11:00Z") == 2
+
+
+async def test_changed_end_time_does_not_repeat_the_reminder(venue, count_reminders):
+    shift = await add_published_shift(venue, "13T09:00", "13T17:00")
+    await count_reminders("2027-01-13T08:00Z")
+
+    await venue.manager.patch(f"/shifts/{shift['id']}", json={"end": "2027-01-13T18:00:00Z"})
+
+    assert await count_reminders("2027-01-13T08:01Z") == 1
