@@ -18,9 +18,9 @@ async def receive_delivery(context: VenueContext, body: DeliveryCreate) -> list[
         raise DuplicateRecordError
 
     for line in body.lines:
-        if line.id in movements:
-            # The line was edited after a lost reply, and a success would hide the earlier `qty`.
-            if movements[line.id].qty != line.qty:
+        if movement := movements.get(line.id):
+            # The line was edited after a lost reply, and a success would hide the stored values.
+            if movement.qty != line.qty or line.cost_per_unit not in (None, movement.cost_at_time):
                 raise DuplicateRecordError
             continue
         item = items[line.item_id]

@@ -174,11 +174,12 @@ async def test_repeated_delivery_adds_nothing(venue):
     assert await get_on_hand(venue, line["itemId"]) == 15
 
 
-async def test_repeated_delivery_with_another_quantity_is_refused(venue):
+@pytest.mark.parametrize("changes", [{"qty": 6}, {"costPerUnit": 5}])
+async def test_repeated_delivery_with_another_quantity_or_cost_is_refused(venue, changes):
     line = {"id": str(uuid4()), "itemId": await add_item(venue)}
     await post_delivery(venue.manager, line)
 
-    response = await post_delivery(venue.manager, line | {"qty": 6})
+    response = await post_delivery(venue.manager, line | changes)
 
     assert response.status_code == 409
 
