@@ -8,7 +8,7 @@ from sqlalchemy import select
 from shiftbell.notifications.models import NotificationKind
 from shiftbell.notifications.service import notify_members
 from shiftbell.posts.models import Post, PostComment, PostKind
-from shiftbell.posts.permissions import select_audience
+from shiftbell.posts.permissions import select_audience, select_viewer_ids
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.members import list_manager_ids
 
@@ -35,7 +35,9 @@ async def notify_fixed_fault(context: VenueContext, post: Post) -> None:
 
 async def notify_new_comment(context: VenueContext, post: Post) -> None:
     commenter_ids = await context.session.scalars(
-        select(PostComment.author_id).where(PostComment.post_id == post.id)
+        select(PostComment.author_id).where(
+            PostComment.post_id == post.id, PostComment.author_id.in_(select_viewer_ids(post))
+        )
     )
     member_ids = [post.author_id, *commenter_ids]
     body = "From {name}"

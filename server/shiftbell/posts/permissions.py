@@ -7,7 +7,7 @@ from sqlalchemy import Select, or_, select
 from shiftbell.core.errors import NotFoundError
 from shiftbell.posts.models import Post, PostComment, PostKind
 from shiftbell.venues.context import VenueContext
-from shiftbell.venues.models import Member
+from shiftbell.venues.models import Member, Role
 
 
 def select_visible_posts(context: VenueContext) -> Select[Post]:
@@ -48,6 +48,20 @@ def select_audience(post: Post) -> Select[Member]:
     if post.department_id is None:
         return statement
     return statement.where(Member.department_ids.contains([post.department_id]))
+
+
+def select_viewer_ids(post: Post) -> Select[UUID]:
+    """Select the members for whom `filter_visible_posts` includes `post`."""
+    statement = select(Member.id).where(Member.venue_id == post.venue_id)
+    if post.department_id is None:
+        return statement
+    return statement.where(
+        or_(
+            Member.role.in_([Role.OWNER, Role.MANAGER]),
+            Member.department_ids.contains([post.department_id]),
+            Member.id == post.author_id,
+        )
+    )
 
 
 def can_delete(context: VenueContext, record: Post | PostComment) -> bool:

@@ -1,7 +1,11 @@
 import pytest
 
-from tests.helpers import list_notification_titles
+from tests.helpers import list_notification_titles, list_notifications
 from tests.posts.helpers import add_comment, add_post
+
+
+async def count_unread_notifications(client):
+    return sum(entry["readAt"] is None for entry in await list_notifications(client))
 
 
 async def test_comments_are_listed_oldest_first(venue, clock):
@@ -28,6 +32,22 @@ async def test_comment_notifies_the_author_and_earlier_commenters(venue):
     assert await list_notification_titles(venue.staff) == ["New comment", "New comment"]
     assert await list_notification_titles(colleague) == ["New comment"]
     assert await list_notification_titles(venue.supervisor) == []
+
+
+async def test_comment_notifies_only_members_who_still_see_the_post(venue):
+    colleague = await venue.add_member()
+    post = await add_post(venue.staff, kind="handover", departmentId=venue.department_id, body="Hi")
+    for client in (colleague, venue.manager):
+        await add_comment(client, post)
+    for client in (colleague, venue.manager, venue.staff):
+        await venue.owner.patch(f"/members/{client.member_id}", json={"departmentIds": []})
+        await client.post("/notifications/read")
+
+    await add_comment(venue.supervisor, post)
+
+    assert await count_unread_notifications(colleague) == 0
+    assert await count_unread_notifications(venue.manager) == 1
+    assert await count_unread_notifications(venue.staff) == 1
 
 
 async def test_comment_on_a_hidden_post_is_not_found(venue):
