@@ -3,6 +3,7 @@
 import csv
 import io
 import json
+import logging
 from collections.abc import Iterable, Iterator, Sequence
 from datetime import datetime
 from decimal import Decimal
@@ -24,6 +25,8 @@ from shiftbell.photos.storage import get_photo_path
 
 ROW_BATCH_SIZE = 1000
 CHUNK_BYTES = 256 * 1024
+
+logger = logging.getLogger(__name__)
 
 
 async def list_photo_paths(context: Context, venue_id: UUID) -> list[Path]:
@@ -49,8 +52,16 @@ async def write_archive(
                 async for rows in result.partitions(ROW_BATCH_SIZE):
                     await to_thread.run_sync(write_rows, text, rows)
         for path in photo_paths:
-            await to_thread.run_sync(archive.write, path, f"photos/{path.name}", ZIP_STORED)
+            await to_thread.run_sync(write_photo, archive, path)
     return read_chunks(file)
+
+
+def write_photo(archive: ZipFile, path: Path) -> None:
+    """Skip a missing `path`: a restored database can refer to a photo deleted after the dump."""
+    try:
+        archive.write(path, f"photos/{path.name}", ZIP_STORED)
+    except FileNotFoundError:
+        logger.error("Photo file %s does not exist and is omitted from the export", path)
 
 
 def write_rows(text: IO[str], rows: Iterable[Iterable[object]]) -> None:

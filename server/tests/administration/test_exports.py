@@ -60,6 +60,16 @@ async def test_venue_export_holds_referenced_photos(venue):
     assert f"photos/{photo_id}-full.jpg" in archive.namelist()
 
 
+async def test_venue_export_skips_a_photo_whose_file_is_missing(venue, settings):
+    photo_id = await upload_photo(venue.staff)
+    await add_post(venue.manager, photoId=photo_id)
+    (settings.photo_directory / venue.id / f"{photo_id}-full.jpg").unlink()
+
+    archive = await download_archive(venue.owner, "/venue/export")
+
+    assert read_column(archive, "posts", "photo_id") == [photo_id]
+
+
 async def test_venue_export_escapes_formulas(venue):
     await add_item(venue, name="=1+1")
 
