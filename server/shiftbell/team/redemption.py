@@ -20,9 +20,11 @@ from shiftbell.venues.service import add_user_to_venue, build_membership
 
 async def redeem_invite(context: UserContext, code: str) -> MembershipRead:
     await INVITE_THROTTLE.count_attempt(context, str(context.user.id))
-    invite = await lock_open_invite(context, code)
+    invite = await lock_invite(context, code)
     venue = await context.session.get_one(Venue, invite.venue_id)
+    # Checked first, so that a retry after a lost reply does not advise asking for a new code.
     await reject_existing_member(context, venue)
+    require_open_invite(context, invite)
 
     if invite.member_id:
         # The member keeps the name that the roster and past payroll exports show.
@@ -36,17 +38,20 @@ async def redeem_invite(context: UserContext, code: str) -> MembershipRead:
     return build_membership(venue, member)
 
 
-async def lock_open_invite(context: UserContext, code: str) -> Invite:
+async def lock_invite(context: UserContext, code: str) -> Invite:
     invite = await context.session.scalar(
         select(Invite).where(Invite.code == code).with_for_update()
     )
     if invite is None:
         raise UnknownInviteError
+    return invite
+
+
+def require_open_invite(context: UserContext, invite: Invite) -> None:
     if invite.used_by:
         raise InviteUsedError("That code has already been used. Ask your manager for a new one.")
     if invite.expires_at <= context.now:
         raise InviteExpiredError
-    return invite
 
 
 async def reject_existing_member(context: UserContext, venue: Venue) -> None:

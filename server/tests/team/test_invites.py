@@ -81,6 +81,15 @@ async def test_list_omits_used_and_expired_invites(venue, new_user, clock):
     assert (await venue.manager.get("/invites")).json() == [open_invite]
 
 
+async def test_repeated_redemption_reports_the_existing_membership(venue, new_user):
+    invite = await add_invite(venue.manager)
+    await redeem_code(new_user, invite["code"])
+
+    response = await redeem_code(new_user, invite["code"])
+
+    assert response.json()["code"] == "ALREADY_A_MEMBER"
+
+
 async def test_existing_member_does_not_consume_the_invite(venue, new_user):
     invite = await add_invite(venue.owner, "manager")
 
