@@ -24,12 +24,16 @@ const AGGREGATE_TAGS = ['dashboard', 'reports', 'kiosk'];
 
 /** The other topics that change a tag's replies: the clock, for one, lists the member's shifts. */
 const DEPENDENCIES_BY_TAG: Record<string, Topic[] | undefined> = {
+  approvals: ['team'],
   checklists: ['sops', 'team'],
-  posts: ['team'],
+  inventory: ['team'],
+  notifications: ['team'],
+  posts: ['team', 'venues'],
   sops: ['team'],
   // After a `team` event, the clock's refusal ends a kiosk session whose PIN was replaced.
-  time_clock: ['roster', 'team'],
+  time_clock: ['roster', 'team', 'venues'],
   timesheets: ['roster', 'venues'],
+  waste: ['team'],
 };
 
 export function getQueryTags({ queryKey }: Pick<Query, 'queryKey'>): string[] {
