@@ -109,6 +109,12 @@ async def test_pdf_prints_latin_greek_and_cyrillic_names(venue):
     assert name in await export_pdf_text(venue)
 
 
+async def test_pdf_marks_letters_that_its_font_lacks(venue):
+    await complete_run(venue.staff, await add_run(venue), value=8, note="已移走 stock")
+
+    assert "□□□ stock" in await export_pdf_text(venue)
+
+
 async def test_pdf_continues_a_long_answer_on_the_next_page(venue):
     long_text = "line\n" * 150 + uuid4().hex * 3 + " last"
     await complete_run(venue.staff, await add_run(venue, items=[TEXT]), value=long_text)

@@ -8,12 +8,14 @@ import unicodedata
 from collections.abc import Sequence
 from dataclasses import dataclass
 from pathlib import Path
-from typing import Literal
+from typing import Literal, cast
 
 from fpdf import FPDF
+from fpdf.fonts import TTFFont
 
 FONT_DIRECTORY = Path(__file__).parent / "fonts"
 FONT_FAMILY = "Inter"
+MISSING_GLYPH_MARKER = "□"
 
 TEXT_COLOR = "#0f172a"
 MUTED_COLOR = "#586780"
@@ -98,12 +100,23 @@ class Document(FPDF):
             if len(self.lines_by_cell) >= MAX_CACHED_CELL_COUNT:
                 self.lines_by_cell.clear()
             self.set_font(FONT_FAMILY, cell.style, font_size)
+            text = self.mark_missing_glyphs(unicodedata.normalize("NFC", cell.text))
             self.lines_by_cell[cell, font_size] = [
                 line
-                for paragraph in unicodedata.normalize("NFC", cell.text).splitlines()
+                for paragraph in text.splitlines()
                 for line in self.wrap_paragraph(paragraph, cell.width - 2 * CELL_PADDING)
             ]
         return self.lines_by_cell[cell, font_size]
+
+    def mark_missing_glyphs(self, text: str) -> str:
+        """Replace each letter or digit of `text` that the font lacks, which fpdf2 would omit."""
+        code_points = cast(TTFFont, self.current_font).cmap
+        return "".join(
+            character
+            if ord(character) in code_points or not character.isalnum()
+            else MISSING_GLYPH_MARKER
+            for character in text
+        )
 
     def wrap_paragraph(self, paragraph: str, width: float) -> list[str]:
         character_count = max(len(paragraph), 1)
