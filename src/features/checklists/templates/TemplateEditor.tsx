@@ -23,12 +23,17 @@ import { showErrorToast } from '@/components/toast';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
 import { useSops } from '@/features/sops/sopQueries';
 import { useDepartmentOptions } from '@/features/venues/useDepartments';
-import { pickChangedValues } from '@/lib/pickChangedValues';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { ItemFields } from './ItemFields';
 import { ScheduleFields } from './ScheduleFields';
-import { NO_SOP, templateSchema, toTemplateBody, toTemplateFields } from './templateForm';
+import {
+  mergeTemplateEdits,
+  NO_SOP,
+  templateSchema,
+  toTemplateBody,
+  toTemplateFields,
+} from './templateForm';
 
 /** A `source` with an id is edited; one without is the starting point of a new template. */
 export function TemplateEditor({ source }: { source: Partial<ChecklistTemplateRead> }) {
@@ -65,7 +70,7 @@ export function TemplateEditor({ source }: { source: Partial<ChecklistTemplateRe
     (fields) => {
       // `source` follows live updates, so a field that was not edited keeps someone else's change.
       const savedFields = templateId
-        ? { ...latestFields, ...pickChangedValues(fields, initialFields) }
+        ? mergeTemplateEdits(fields, initialFields, latestFields)
         : fields;
       mutation.mutate(toTemplateBody(savedFields));
     },

@@ -4,6 +4,7 @@ import type { ChecklistTemplateRead, ChecklistTemplateWrite } from '@/api/genera
 import { i18n } from '@/i18n';
 import { isLocalTime, type LocalDate } from '@/lib/dates';
 import { createRequiredTextSchema, TEXT_LIMITS } from '@/lib/fieldSchemas';
+import { pickChangedValues } from '@/lib/pickChangedValues';
 
 import { listDueTimes } from '../descriptions';
 import type { ChecklistItem } from '../itemRules';
@@ -59,6 +60,20 @@ export function toTemplateFields(
     items: source.items ?? [],
     active: source.active ?? true,
   };
+}
+
+/** Applies the edits from `initialFields` to `fields` on top of `latestFields`. */
+export function mergeTemplateEdits(
+  fields: TemplateFields,
+  initialFields: TemplateFields,
+  latestFields: TemplateFields,
+): TemplateFields {
+  const changes = pickChangedValues(fields, initialFields);
+  // The schedule is one value: an edited `kind` with the latest `dueTimes` may be nobody's choice.
+  const { kind, days, date, dueTimes } = fields;
+  const schedule = { kind, days, date, dueTimes };
+  const isScheduleEdited = Object.keys(schedule).some((name) => name in changes);
+  return { ...latestFields, ...changes, ...(isScheduleEdited && schedule) };
 }
 
 export function toTemplateBody(fields: TemplateFields): ChecklistTemplateWrite {
