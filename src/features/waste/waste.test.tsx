@@ -203,6 +203,12 @@ describe('the wastage report', () => {
     expect(screen.queryByText('09:00 · Spoiled')).toBeNull();
   });
 
+  it("opens today's entries for a link with malformed filters", async () => {
+    await renderApp({ path: '/waste/entries?startDate=x&endDate=2027-13-01&reason=x' });
+
+    expect(await screen.findByText('12 Jan')).toBeOnTheScreen();
+  });
+
   it.each([
     ['2027-01-01', 1, 1],
     ['2027-01-31', 31, 1],

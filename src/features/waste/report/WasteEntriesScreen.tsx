@@ -2,6 +2,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
 import type { MovementEntry } from '@/api/generated';
 import { listWasteEntriesInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
@@ -20,7 +21,14 @@ import { buildDaySections } from '@/lib/daySections';
 import { joinDetails } from '@/lib/joinDetails';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
-import type { EntryFilter } from './openEntries';
+import { WASTE_REASONS } from '../wasteSchema';
+
+const parametersSchema = z.object({
+  startDate: z.iso.date().optional().catch(undefined),
+  endDate: z.iso.date().optional().catch(undefined),
+  reason: z.enum(WASTE_REASONS).optional().catch(undefined),
+  itemId: z.string().optional().catch(undefined),
+});
 
 function EntryRow({ entry, onPress }: { entry: MovementEntry; onPress: () => void }) {
   const { formatCurrency, formatTime } = useVenueFormat();
@@ -49,7 +57,7 @@ export function WasteEntriesScreen() {
     endDate = today,
     reason,
     itemId,
-  } = useLocalSearchParams<Partial<EntryFilter>>();
+  } = parametersSchema.parse(useLocalSearchParams());
   const [openEntry, setOpenEntry] = useState<MovementEntry>();
   const options = { query: { startDate, endDate, reason, itemId } };
   const query = useInfiniteQuery({

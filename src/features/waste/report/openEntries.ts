@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { WasteReason } from '@/api/generated';
 import type { DateRange } from '@/lib/dates';
 
-export type EntryFilter = Pick<DateRange, 'startDate' | 'endDate'> & {
+type EntryFilter = Pick<DateRange, 'startDate' | 'endDate'> & {
   reason?: WasteReason;
   itemId?: string;
 };
