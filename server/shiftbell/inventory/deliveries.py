@@ -2,6 +2,7 @@ from sqlalchemy import select
 
 from shiftbell.core.errors import DuplicateRecordError, ForbiddenError
 from shiftbell.inventory import ledger
+from shiftbell.inventory.formatting import format_quantity
 from shiftbell.inventory.models import MovementKind, StockMovement
 from shiftbell.inventory.schemas import DeliveryCreate
 from shiftbell.venues.context import VenueContext
@@ -18,12 +19,15 @@ async def receive_delivery(context: VenueContext, body: DeliveryCreate) -> list[
         raise DuplicateRecordError
 
     for line in body.lines:
+        item = items[line.item_id]
         if movement := movements.get(line.id):
             # The line was edited after a lost reply, and a success would hide the stored values.
             if movement.qty != line.qty or line.cost_per_unit not in (None, movement.cost_at_time):
-                raise DuplicateRecordError
+                raise DuplicateRecordError(
+                    f"{item.name} was saved as {format_quantity(movement.qty, item.unit)} before "
+                    "your change. Remove it here, and undo it in its history if that was wrong."
+                )
             continue
-        item = items[line.item_id]
         ledger.require_current_unit(item, line.unit)
         if line.cost_per_unit is not None and line.cost_per_unit != item.cost_per_unit:
             if not context.is_manager:

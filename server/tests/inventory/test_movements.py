@@ -184,6 +184,15 @@ async def test_repeated_delivery_with_another_quantity_or_cost_is_refused(venue,
     assert response.status_code == 409
 
 
+async def test_refusal_of_an_edited_delivery_names_the_stored_quantity(venue):
+    line = {"id": str(uuid4()), "itemId": await add_item(venue)}
+    await post_delivery(venue.manager, line | {"qty": 5})
+
+    response = await post_delivery(venue.manager, line | {"qty": 6})
+
+    assert "was saved as 5 kg" in response.json()["message"]
+
+
 async def test_manager_receives_at_a_new_cost(venue):
     item_id = await add_item(venue)
 
