@@ -59,6 +59,8 @@ async def list_venue_occurrences(
 async def create_template(
     context: VenueContext, body: ChecklistTemplateCreate
 ) -> ChecklistTemplate:
+    if existing_template := await context.find_record(ChecklistTemplate, body.id):
+        return existing_template
     template = ChecklistTemplate(
         id=body.id, venue_id=context.venue.id, generated_through=context.today
     )

@@ -37,7 +37,7 @@ class ApiModel(BaseModel):
 
 
 class RecordCreate(ApiModel):
-    """A client that sends `id` gets DUPLICATE_RECORD on a retry, instead of a second record."""
+    """A client that sends `id` gets the first record on a retry, instead of a second one."""
 
     id: UUID = Field(default_factory=uuid4)
 

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from shiftbell.core.errors import ForbiddenError
+from shiftbell.core.errors import DuplicateRecordError, ForbiddenError
 from shiftbell.core.events import Topic
 from shiftbell.posts.models import PostComment
 from shiftbell.posts.notifications import notify_new_comment
@@ -40,6 +40,10 @@ async def create_comment(
     context: VenueContext, post_id: UUID, body: PostCommentCreate
 ) -> PostCommentRead:
     post = await get_visible_post(context, post_id, lock=True)
+    if existing_comment := await context.find_record(PostComment, body.id):
+        if existing_comment.author_id != context.member.id:
+            raise DuplicateRecordError
+        return describe_comment(context, existing_comment, context.member.display_name)
     comment = PostComment(
         id=body.id,
         venue_id=post.venue_id,

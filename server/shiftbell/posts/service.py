@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 
-from shiftbell.core.errors import ForbiddenError, InvalidFieldError
+from shiftbell.core.errors import DuplicateRecordError, ForbiddenError, InvalidFieldError
 from shiftbell.core.events import Topic
 from shiftbell.notifications.service import delete_path_notifications
 from shiftbell.photos.service import attach_photos, release_photos
@@ -38,6 +38,10 @@ def require_posting_right(context: VenueContext, body: PostCreate) -> None:
 
 
 async def create_post(context: VenueContext, body: PostCreate) -> Post:
+    if existing_post := await context.find_record(Post, body.id):
+        if existing_post.author_id != context.member.id:
+            raise DuplicateRecordError
+        return existing_post
     if body.department_id:
         await context.get_record(Department, body.department_id)
     require_posting_right(context, body)

@@ -30,6 +30,10 @@ async def create_shifts(context: VenueContext, drafts: Sequence[ShiftCreate]) ->
     await lock_roster(context)
     shifts = []
     for draft in drafts:
+        if existing_shift := await context.find_record(Shift, draft.id):
+            context.require_supervision(existing_shift.department_id)
+            shifts.append(existing_shift)
+            continue
         validate_duration(draft)
         await validate_department(context, draft.department_id)
         if draft.member_id:

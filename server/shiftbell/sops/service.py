@@ -73,6 +73,8 @@ async def publish_version(context: VenueContext, sop: Sop, body: SopWrite) -> No
 
 
 async def create_sop(context: VenueContext, body: SopCreate) -> Sop:
+    if existing_sop := await context.find_record(Sop, body.id):
+        return existing_sop
     await validate_department(context, body.department_id)
     sop = Sop(id=body.id, venue_id=context.venue.id, department_id=body.department_id, version=1)
     context.session.add(sop)

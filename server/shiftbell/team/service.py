@@ -23,6 +23,8 @@ SELF_SERVICE_FIELDS = {"pin", "department_ids"}
 
 
 async def create_member(context: VenueContext, body: MemberCreate) -> Member:
+    if existing_member := await context.find_record(Member, body.id):
+        return existing_member
     require_grantable_role(context, body.role)
     member = Member(
         id=body.id,

@@ -64,6 +64,11 @@ class VenueContext(Context):
             select(Venue.id).where(Venue.id == self.venue.id).with_for_update(key_share=True)
         )
 
+    async def find_record(self, model: type[RecordT], record_id: UUID) -> RecordT | None:
+        """Return this venue's record, or None."""
+        record = await self.session.get(model, record_id)
+        return record if record and record.venue_id == self.venue.id else None
+
     async def get_record(
         self, model: type[RecordT], record_id: UUID, *, lock: bool = False
     ) -> RecordT:

@@ -20,6 +20,9 @@ async def list_memberships(context: UserContext) -> list[MembershipRead]:
 
 
 async def create_venue(context: UserContext, body: VenueCreate) -> MembershipRead:
+    for membership in await list_memberships(context):
+        if membership.venue.id == body.id and membership.member.role is Role.OWNER:
+            return membership
     venue = Venue(**body.model_dump(by_alias=False), created_at=context.now)
     context.session.add(venue)
     await context.session.flush()

@@ -22,14 +22,46 @@ BODIES_BY_PATH = {
 }
 
 
-@pytest.mark.parametrize("path", BODIES_BY_PATH)
-async def test_repeated_id_is_refused_as_a_duplicate(venue, path):
+async def build_request(venue, path):
     url = path.format(post_id=(await add_post(venue.manager))["id"])
     department_id = await venue.add_department("Bar")
-    body = BODIES_BY_PATH[path] | {"id": str(uuid4()), "departmentId": department_id}
+    return url, BODIES_BY_PATH[path] | {"id": str(uuid4()), "departmentId": department_id}
+
+
+@pytest.mark.parametrize("path", BODIES_BY_PATH)
+async def test_repeated_id_returns_the_first_record(venue, path):
+    url, body = await build_request(venue, path)
     first_response = await venue.manager.post(url, json=body)
 
     retry_response = await venue.manager.post(url, json=body)
 
-    assert first_response.status_code == 201
-    assert retry_response.json().get("code") == "DUPLICATE_RECORD"
+    assert (retry_response.status_code, retry_response.json()) == (201, first_response.json())
+
+
+@pytest.mark.parametrize("path", ["/posts", "/posts/{post_id}/comments", "/venues"])
+async def test_id_of_another_authors_record_is_refused(venue, path):
+    url, body = await build_request(venue, path)
+    await venue.manager.post(url, json=body)
+
+    response = await venue.staff.post(url, json=body)
+
+    assert response.json().get("code") == "DUPLICATE_RECORD"
+
+
+async def test_repeated_shift_does_not_overlap_itself(venue):
+    url, body = await build_request(venue, "/shifts")
+    body["memberId"] = venue.staff.member_id
+    await venue.manager.post(url, json=body)
+
+    response = await venue.manager.post(url, json=body)
+
+    assert response.status_code == 201
+
+
+async def test_id_of_another_departments_shift_is_refused(venue):
+    url, body = await build_request(venue, "/shifts")
+    await venue.manager.post(url, json=body)
+
+    response = await venue.supervisor.post(url, json=body)
+
+    assert response.status_code == 403

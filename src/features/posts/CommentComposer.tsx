@@ -1,10 +1,10 @@
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createPostCommentMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
+import { useRecordIds } from '@/api/useRecordIds';
 import { IconButton } from '@/components/IconButton';
 import { TextField } from '@/components/TextField';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
@@ -15,8 +15,7 @@ const INPUT_STYLE = { minHeight: 48, maxHeight: 120 };
 export function CommentComposer({ postId }: { postId: string }) {
   const { t } = useTranslation('posts');
   const [body, setBody] = useState('');
-  // A retry of the same text repeats the id, so a lost reply adds no copy.
-  const [commentId, setCommentId] = useState(() => randomUUID());
+  const { addRecordId, clearRecordIds } = useRecordIds();
   const hasText = body.trim() !== '';
   const { discardDialog } = useDiscardGuard(hasText);
   const createComment = useApiMutation({
@@ -26,14 +25,9 @@ export function CommentComposer({ postId }: { postId: string }) {
     // The member may have typed on while the comment was being sent.
     onSuccess(_comment, { body: sent }) {
       setBody((text) => text.replace(sent.body, '').trimStart());
-      setCommentId(randomUUID());
+      clearRecordIds();
     },
   });
-
-  function changeBody(text: string) {
-    setBody(text);
-    setCommentId(randomUUID());
-  }
 
   return (
     <View className="flex-row items-center gap-2">
@@ -46,7 +40,7 @@ export function CommentComposer({ postId }: { postId: string }) {
         maxLength={TEXT_LIMITS.note}
         style={INPUT_STYLE}
         value={body}
-        onChangeText={changeBody}
+        onChangeText={setBody}
       />
       <IconButton
         variant="primary"
@@ -54,7 +48,7 @@ export function CommentComposer({ postId }: { postId: string }) {
         label={t('comments.send')}
         isDisabled={!hasText || createComment.isPending}
         onPress={() =>
-          createComment.mutate({ path: { post_id: postId }, body: { id: commentId, body } })
+          createComment.mutate({ path: { post_id: postId }, body: addRecordId({ body }) })
         }
       />
       {discardDialog}

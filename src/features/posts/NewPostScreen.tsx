@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { DepartmentRead, PostKind } from '@/api/generated';
 import { createPostMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
-import { useRecordId } from '@/api/useRecordId';
+import { useRecordIds } from '@/api/useRecordIds';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
@@ -49,7 +49,7 @@ function PostEditor({ departments }: { departments: DepartmentRead[] }) {
   const { discardDialog, leaveScreen } = useDiscardGuard(Boolean(title || body || photoId));
 
   const isAddingPhoto = useIsAddingPhoto();
-  const recordId = useRecordId();
+  const { addRecordId } = useRecordIds();
   const createPost = useApiMutation({
     ...createPostMutation(),
     topics: ['posts'],
@@ -58,7 +58,7 @@ function PostEditor({ departments }: { departments: DepartmentRead[] }) {
     onSuccess: () => leaveScreen(),
   });
   const submitForm = form.handleSubmit((values) =>
-    createPost.mutate({ body: { ...buildPostBody(values), id: recordId } }),
+    createPost.mutate({ body: addRecordId(buildPostBody(values)) }),
   );
 
   function selectKind(nextKind: PostKind) {

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { createSop, type SopRead, type SopWrite, updateSop } from '@/api/generated';
 import { useApiMutation } from '@/api/useApiMutation';
-import { useRecordId } from '@/api/useRecordId';
+import { useRecordIds } from '@/api/useRecordIds';
 import { Button } from '@/components/Button';
 import { FormDropdownField, FormTextField } from '@/components/FormFields';
 import { Screen } from '@/components/Screen';
@@ -31,12 +31,12 @@ export function SopEditor({ sop }: { sop?: SopRead }) {
   const isNewVersion = initialSop !== undefined && hasContentChanged(initialSop, title, steps);
 
   const isAddingPhoto = useIsAddingPhoto();
-  const recordId = useRecordId();
+  const { addRecordId } = useRecordIds();
   const mutation = useApiMutation({
     async mutationFn(body: SopWrite) {
       const response = await (sop
         ? updateSop({ path: { sop_id: sop.id }, body })
-        : createSop({ body: { ...body, id: recordId } }));
+        : createSop({ body: addRecordId(body) }));
       return response.data;
     },
     topics: ['sops'],

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { createMemberMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
-import { useRecordId } from '@/api/useRecordId';
+import { useRecordIds } from '@/api/useRecordIds';
 import { FormNumberField, FormTextField } from '@/components/FormFields';
 import { FormSheet } from '@/components/FormSheet';
 import { useVenueFormat } from '@/store/useVenueFormat';
@@ -20,7 +20,7 @@ export function AddMemberSheet({ onClose }: { onClose: () => void }) {
     resolver: zodResolver(newMemberSchema),
     defaultValues: { displayName: '', departmentIds: [], hourlyRate: '', pin: '' },
   });
-  const recordId = useRecordId();
+  const { addRecordId } = useRecordIds();
   const creation = useApiMutation({
     ...createMemberMutation(),
     form,
@@ -38,7 +38,7 @@ export function AddMemberSheet({ onClose }: { onClose: () => void }) {
       submit={{
         label: t('add.submit'),
         isLoading: creation.isPending,
-        onPress: form.handleSubmit((body) => creation.mutate({ body: { ...body, id: recordId } })),
+        onPress: form.handleSubmit((body) => creation.mutate({ body: addRecordId(body) })),
       }}
     >
       <FormProvider {...form}>

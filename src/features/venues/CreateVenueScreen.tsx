@@ -10,7 +10,7 @@ import {
   listTimeZonesOptions,
 } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
-import { useRecordId } from '@/api/useRecordId';
+import { useRecordIds } from '@/api/useRecordIds';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
@@ -30,7 +30,7 @@ export function CreateVenueScreen() {
       currency: '',
     },
   });
-  const recordId = useRecordId();
+  const { addRecordId } = useRecordIds();
   const creation = useApiMutation({ ...createVenueMutation(), form, onSuccess: selectVenue });
   // A success dismisses this whole navigator, which the guard's `leaveScreen` cannot replay.
   const isSubmitted = creation.isPending || creation.isSuccess;
@@ -52,9 +52,7 @@ export function CreateVenueScreen() {
         <Button
           label={t('create.submit')}
           isLoading={creation.isPending}
-          onPress={form.handleSubmit((body) =>
-            creation.mutate({ body: { ...body, id: recordId } }),
-          )}
+          onPress={form.handleSubmit((body) => creation.mutate({ body: addRecordId(body) }))}
         />
       }
     >

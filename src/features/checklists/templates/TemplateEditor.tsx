@@ -11,7 +11,7 @@ import {
   updateChecklistTemplate,
 } from '@/api/generated';
 import { useApiMutation } from '@/api/useApiMutation';
-import { useRecordId } from '@/api/useRecordId';
+import { useRecordIds } from '@/api/useRecordIds';
 import { Button } from '@/components/Button';
 import { FormDropdownField, FormTextField } from '@/components/FormFields';
 import { IconButton } from '@/components/IconButton';
@@ -55,12 +55,12 @@ export function TemplateEditor({ source }: { source: Partial<ChecklistTemplateRe
   }).field;
   const { discardDialog, leaveScreen } = useDiscardGuard(formState.isDirty);
 
-  const recordId = useRecordId();
+  const { addRecordId } = useRecordIds();
   const mutation = useApiMutation({
     mutationFn: (body: ChecklistTemplateWrite) =>
       templateId
         ? updateChecklistTemplate({ path: { template_id: templateId }, body })
-        : createChecklistTemplate({ body: { ...body, id: recordId } }),
+        : createChecklistTemplate({ body: addRecordId(body) }),
     topics: ['checklists'],
     form,
     successMessage: t('editor.saved'),

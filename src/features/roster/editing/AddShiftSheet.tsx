@@ -1,12 +1,11 @@
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { createShiftsMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
+import { useRecordIds } from '@/api/useRecordIds';
 import { FormSheet } from '@/components/FormSheet';
-import { getWeekRange, listDates } from '@/lib/dates';
+import { getWeekRange } from '@/lib/dates';
 import { useActiveVenue } from '@/store/activeVenue';
 
 import { useRosterLookups } from '../useRosterLookups';
@@ -26,9 +25,7 @@ export function AddShiftSheet({ newShift, onClose }: { newShift: NewShift; onClo
   );
   const { field: datesField, fieldState } = useController({ control: form.control, name: 'dates' });
 
-  const [range] = useState(getWeekRange(newShift.date, weekStartDay));
-  // A retry repeats the ids, so a lost reply adds no copy of an open shift.
-  const [idsByDate] = useState(() => new Map(listDates(range).map((date) => [date, randomUUID()])));
+  const { addRecordId } = useRecordIds();
   const createShifts = useApiMutation({
     ...createShiftsMutation(),
     topics: ['roster'],
@@ -37,10 +34,7 @@ export function AddShiftSheet({ newShift, onClose }: { newShift: NewShift; onClo
     onSuccess: onClose,
   });
   const submitForm = form.handleSubmit((values) => {
-    const shifts = values.dates.map((date) => ({
-      ...buildShiftBody(values, date, timezone),
-      id: idsByDate.get(date),
-    }));
+    const shifts = values.dates.map((date) => addRecordId(buildShiftBody(values, date, timezone)));
     createShifts.mutate({ body: { shifts } });
   });
 
@@ -62,7 +56,7 @@ export function AddShiftSheet({ newShift, onClose }: { newShift: NewShift; onClo
         dateField={
           <DayToggles
             label={t('form.days')}
-            range={range}
+            range={getWeekRange(newShift.date, weekStartDay)}
             value={datesField.value}
             error={fieldState.error?.message}
             onChange={datesField.onChange}
