@@ -47,6 +47,7 @@ async def open_transaction(engine: AsyncEngine) -> AsyncIterator[AsyncSession]:
             yield session
         except ApiError as error:
             if error.commits_transaction:
+                await send_pending_events(session)
                 await session.commit()
             raise
         await send_pending_events(session)

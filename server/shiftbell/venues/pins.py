@@ -6,6 +6,7 @@ from datetime import timedelta
 from shiftbell.auth.hashing import compute_keyed_hash
 from shiftbell.core.context import Context
 from shiftbell.core.errors import ForbiddenError
+from shiftbell.core.events import Topic, publish_event
 from shiftbell.core.settings import Settings
 from shiftbell.venues.errors import PinLockedError, PinNotSetError, WrongPinError
 from shiftbell.venues.models import Member
@@ -45,4 +46,5 @@ def check_pin(context: Context, member: Member, pin: str) -> ForbiddenError | No
         return WrongPinError()
     member.pin_failure_count = 0
     member.pin_locked_until = context.now + PIN_LOCK_DURATION
+    publish_event(context.session, member.venue_id, Topic.TEAM)
     return PinLockedError()

@@ -13,6 +13,7 @@ from websockets.asyncio.client import connect
 from shiftbell.core.errors import NotFoundError
 from shiftbell.core.events import Topic, publish_event
 from shiftbell.venues.models import Member
+from shiftbell.venues.pins import MAX_PIN_FAILURES
 
 RECEIVE_TIMEOUT_SECONDS = 30
 
@@ -64,6 +65,17 @@ async def test_committed_event_reaches_the_socket(staff_socket, venue, publish_t
     await publish_topic(venue, Topic.ROSTER)
 
     assert await receive_message(staff_socket) == {"topic": "roster"}
+
+
+async def test_pin_lockout_publishes_the_team_topic(staff_socket, venue, publish_topic):
+    cook = await venue.add_member(pin="1234")
+    kiosk = await venue.add_kiosk(member_id=cook.member_id, pin="0000")
+
+    for _ in range(MAX_PIN_FAILURES):
+        await kiosk.post("/kiosk/pin-check")
+    await publish_topic(venue, Topic.WASTE)
+
+    assert await receive_message(staff_socket) == {"topic": "team"}
 
 
 async def test_event_of_another_venue_is_not_sent(staff_socket, venue, other_venue, publish_topic):
