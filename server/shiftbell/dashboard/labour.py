@@ -6,16 +6,16 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import bindparam, or_, select
+from sqlalchemy import and_, bindparam, or_, select
 
-from shiftbell.core.local_time import get_instant
+from shiftbell.core.local_time import get_instant, get_week_start
 from shiftbell.core.money import round_hours, round_money
 from shiftbell.dashboard.schemas import Labour, LabourCost
 from shiftbell.dashboard.scope import Scope
 from shiftbell.dashboard.shifts import AssignedShift
 from shiftbell.roster.models import Shift
 from shiftbell.team.rates import load_rate_history
-from shiftbell.time_clock.models import WorkSession
+from shiftbell.time_clock.models import ApprovedWeek, WorkSession
 from shiftbell.time_clock.queries import HAS_HELD_CLOCK_OUT
 from shiftbell.time_clock.sequence import has_timed_out
 from shiftbell.venues.context import VenueContext
@@ -28,8 +28,17 @@ SESSIONS_STATEMENT = (
         WorkSession.break_started_at,
         WorkSession.break_minutes,
         Shift.department_id,
+        ApprovedWeek.hourly_rates.label("approved_rates"),
     )
     .outerjoin(Shift, Shift.id == WorkSession.shift_id)
+    .outerjoin(
+        ApprovedWeek,
+        and_(
+            ApprovedWeek.member_id == WorkSession.member_id,
+            ApprovedWeek.venue_id == bindparam("venue_id"),
+            ApprovedWeek.week_start == bindparam("week_start"),
+        ),
+    )
     .where(
         WorkSession.venue_id == bindparam("venue_id"),
         WorkSession.work_date == bindparam("work_date"),
@@ -42,6 +51,8 @@ SESSIONS_STATEMENT = (
 class MemberHours(NamedTuple):
     member_id: UUID
     hours: Decimal
+    # `ApprovedWeek.hourly_rates`, for work in an approved week.
+    approved_rates: list[Decimal] | None = None
 
 
 async def get_labour(
@@ -63,13 +74,17 @@ async def get_labour(
 
 async def list_worked_hours(context: VenueContext, scope: Scope) -> list[MemberHours]:
     """Return the hours of today's work sessions. One still open counts up to now."""
-    parameters = {"venue_id": context.venue.id, "work_date": context.today}
+    parameters = {
+        "venue_id": context.venue.id,
+        "work_date": context.today,
+        "week_start": get_week_start(context.today, context.venue.week_start_day),
+    }
     worked = []
     for row in await context.session.execute(SESSIONS_STATEMENT, parameters):
         if not scope.includes_work(row.member_id, row.department_id):
             continue
         if row.hours is not None:
-            worked.append(MemberHours(row.member_id, row.hours))
+            worked.append(MemberHours(row.member_id, row.hours, row.approved_rates))
         elif not has_timed_out(row.clock_in_at, context.now):
             elapsed = (row.break_started_at or context.now) - row.clock_in_at
             duration = max(elapsed - timedelta(minutes=row.break_minutes), timedelta(0))
@@ -82,14 +97,19 @@ async def price_labour(
 ) -> LabourCost:
     history = await load_rate_history(context, since=context.today)
     today, currency = context.today, context.venue.currency
-    rates = {member_id: history.get_rate(member_id, today) for member_id, _ in worked + rostered}
+    day_index = (today - get_week_start(today, context.venue.week_start_day)).days
+
+    def get_rate(entry: MemberHours) -> Decimal | None:
+        if entry.approved_rates is None:
+            return history.get_rate(entry.member_id, today)
+        return entry.approved_rates[day_index] if entry.approved_rates else None
 
     def sum_costs(entries: list[MemberHours]) -> Decimal:
-        costs = (hours * (rates[member_id] or 0) for member_id, hours in entries)
+        costs = (entry.hours * (get_rate(entry) or 0) for entry in entries)
         return sum((round_money(cost, currency) for cost in costs), Decimal(0))
 
     return LabourCost(
         worked=sum_costs(worked),
         rostered=sum_costs(rostered),
-        is_rate_missing=None in rates.values(),
+        is_rate_missing=None in map(get_rate, worked + rostered),
     )

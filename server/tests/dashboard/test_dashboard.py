@@ -99,6 +99,18 @@ async def test_labour_excludes_a_session_whose_clock_out_is_held(venue, driver):
     assert (await get_overview(venue.manager))["labour"]["workedHours"] == 0
 
 
+async def test_labour_keeps_the_rate_of_an_approved_week(venue, driver):
+    await venue.add_rate(venue.staff, "10")
+    await venue.add_rate(venue.staff, "15", "2027-01-12")
+    await venue.add_rate(venue.staff, "30", "2027-01-13")
+    await driver.record_session("09:00", "11:00")
+    await driver.approve_week(2)
+
+    await venue.manager.patch(f"/members/{venue.staff.member_id}", json={"hourlyRate": 20})
+
+    assert (await get_overview(venue.manager))["labour"]["cost"]["worked"] == 30
+
+
 async def test_labour_reports_a_missing_rate(venue, driver):
     await driver.record_session("09:00", "10:00")
 
