@@ -31,8 +31,8 @@ async def remove_member(context: VenueContext, member_id: UUID) -> None:
 
 async def delete_account(context: UserContext) -> None:
     session = context.session
-    # The lock makes a concurrent invite redemption or venue creation wait, and then fail.
-    await session.execute(select(User.id).where(User.id == context.user.id).with_for_update())
+    # Locking the user first would deadlock with a write that queues a push to them. If they join a
+    # venue meanwhile, the foreign key of that member rolls the deletion back.
     result = await session.execute(
         select(Venue, Member).join(Member).where(Member.user_id == context.user.id)
     )
@@ -50,11 +50,11 @@ async def delete_account(context: UserContext) -> None:
 
 
 async def anonymize_member(context: VenueContext, member_id: UUID) -> None:
-    await remove_member_from_roster(context, member_id)
     member = await lock_current_member(context, member_id)
     if member.role is Role.OWNER:
         raise OwnerRoleError("The owner can't be removed. Transfer ownership first.")
 
+    await remove_member_from_roster(context, member.id)
     await delete_member_content(context, member.id)
     await delete_member_notifications(context, member.id)
     await revoke_member_invites(context, member.id)

@@ -13,6 +13,7 @@ from shiftbell.venues.context import VenueContext
 
 
 async def update_venue(context: VenueContext, body: VenueUpdate) -> None:
+    await context.lock_venue()
     venue = context.venue
     values = body.model_dump(by_alias=False, exclude_none=True)
     if "overtime_threshold_hours" in body.model_fields_set:

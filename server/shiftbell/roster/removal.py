@@ -13,8 +13,8 @@ from shiftbell.venues.context import VenueContext
 async def remove_member_from_roster(context: VenueContext, member_id: UUID) -> None:
     """Open the member's future shifts and erase their time off, unavailability and offers.
 
-    Call it before locking or updating the member's row: roster writes wait for that row while they
-    hold the roster lock.
+    Call it after locking the member's row, the lock order of a kiosk request, and before clearing
+    its `user_id`: roster writes wait for that update while they hold the roster lock.
     """
     session = context.session
     await lock_roster(context)

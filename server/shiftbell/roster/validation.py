@@ -17,6 +17,7 @@ from shiftbell.roster.intervals import HasInterval
 from shiftbell.roster.models import MAX_SHIFT_DURATION, Shift
 from shiftbell.roster.queries import build_overlap_filter, can_see_shift, select_active_shifts
 from shiftbell.venues.context import VenueContext
+from shiftbell.venues.errors import NotAMemberError
 from shiftbell.venues.models import Department, Member
 
 
@@ -27,6 +28,10 @@ async def lock_roster(context: VenueContext) -> None:
     """
     lock_key = func.hashtextextended(f"roster:{context.venue.id}", 0)
     await context.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    # A removal of the caller may have committed since the access check.
+    await context.session.refresh(context.member, ["removed_at"])
+    if context.member.removed_at:
+        raise NotAMemberError
 
 
 def has_valid_duration(interval: HasInterval) -> bool:

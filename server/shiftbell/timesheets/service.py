@@ -41,6 +41,9 @@ async def approve_timesheets(context: VenueContext, body: TimesheetApproval) -> 
     if len(locked_ids.all()) != len(totals_by_member_id):
         raise NotFoundError
 
+    if context.venue.first_approval_at is None:
+        # `week_start_day` can still change concurrently.
+        await context.lock_venue()
     week_start = get_week_start(body.week_start, context.venue.week_start_day)
     records = await load_records(context, week_start, week_start)
     sessions_by_member_id = await load_week_sessions(context, week_start)

@@ -59,10 +59,8 @@ class VenueContext(Context):
         publish_event(self.session, self.venue.id, *topics)
 
     async def lock_venue(self) -> None:
-        """Serialize the edits that check a name for uniqueness in the venue, until the commit."""
-        await self.session.execute(
-            select(Venue.id).where(Venue.id == self.venue.id).with_for_update(key_share=True)
-        )
+        """Reload `venue` and lock it until the commit, to check a venue-wide rule."""
+        await self.session.refresh(self.venue, with_for_update={"key_share": True})
 
     async def find_record(self, model: type[RecordT], record_id: UUID) -> RecordT | None:
         """Return this venue's record, or None."""
