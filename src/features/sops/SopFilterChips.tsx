@@ -7,6 +7,13 @@ import { useActiveVenue, useHasRole } from '@/store/activeVenue';
 
 import { isUnread, type SopFilter } from './sopFilters';
 
+interface FilterOption {
+  filter: SopFilter;
+  label: string;
+  dotColor?: string;
+  isShown: boolean;
+}
+
 interface SopFilterChipsProps {
   sops: SopRead[];
   departments: DepartmentRead[];
@@ -19,16 +26,17 @@ export function SopFilterChips({ sops, departments, value, onChange }: SopFilter
   const { member } = useActiveVenue();
   const isManager = useHasRole('manager');
   const unreadCount = sops.filter((sop) => isUnread(sop, member)).length;
-  const options = [
+  const options: FilterOption[] = [
     { filter: 'all', label: t('library.all'), isShown: true },
     {
       filter: 'unread',
       label: t('library.unreadFilter', { count: unreadCount }),
       isShown: unreadCount > 0,
     },
-    ...departments.map(({ id, name }) => ({
+    ...departments.map(({ id, name, color }) => ({
       filter: id,
       label: name,
+      dotColor: color,
       isShown: sops.some((sop) => sop.departmentId === id && !sop.archived),
     })),
     {
@@ -41,10 +49,11 @@ export function SopFilterChips({ sops, departments, value, onChange }: SopFilter
     <ChipRow>
       {options
         .filter(({ filter, isShown }) => isShown || filter === value)
-        .map(({ filter, label }) => (
+        .map(({ filter, label, dotColor }) => (
           <Chip
             key={filter}
             label={label}
+            dotColor={dotColor}
             isSelected={filter === value}
             onPress={() => onChange(filter)}
           />
