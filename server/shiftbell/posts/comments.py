@@ -8,6 +8,7 @@ from shiftbell.posts.models import PostComment
 from shiftbell.posts.notifications import notify_new_comment
 from shiftbell.posts.permissions import can_delete, get_visible_post
 from shiftbell.posts.schemas import PostCommentCreate, PostCommentRead
+from shiftbell.team.permissions import lock_current_member
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import Member
 
@@ -39,6 +40,8 @@ async def list_comments(context: VenueContext, post_id: UUID) -> list[PostCommen
 async def create_comment(
     context: VenueContext, post_id: UUID, body: PostCommentCreate
 ) -> PostCommentRead:
+    # A concurrent removal of the author either erases this record or refuses it.
+    await lock_current_member(context, context.member.id)
     post = await get_visible_post(context, post_id, lock=True)
     if existing_comment := await context.find_record(PostComment, body.id):
         if existing_comment.author_id != context.member.id:

@@ -13,6 +13,7 @@ from shiftbell.posts import notifications
 from shiftbell.posts.models import Post, PostComment, PostKind, PostReadReceipt
 from shiftbell.posts.permissions import can_delete, can_manage, get_visible_post
 from shiftbell.posts.schemas import PostCreate, PostUpdate
+from shiftbell.team.permissions import lock_current_member
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import Department
 
@@ -38,6 +39,8 @@ def require_posting_right(context: VenueContext, body: PostCreate) -> None:
 
 
 async def create_post(context: VenueContext, body: PostCreate) -> Post:
+    # A concurrent removal of the author either erases this record or refuses it.
+    await lock_current_member(context, context.member.id)
     if existing_post := await context.find_record(Post, body.id):
         if existing_post.author_id != context.member.id:
             raise DuplicateRecordError

@@ -41,6 +41,9 @@ async def correct_punches(context: VenueContext, body: PunchCorrection) -> list[
     member = await context.get_record(Member, body.member_id, lock=True)
     if member.id != context.member.id:
         context.require_supervision(*member.department_ids)
+    elif member.removed_at:
+        # The removal committed after the access check, and would not erase `body.reason`.
+        raise NotFoundError
     if any(change.effective_at and change.effective_at > context.now for change in body.changes):
         raise InvalidFieldError("changes", "That time is in the future. Enter an earlier one.")
     originals = await context.get_records(Punch, set(body.list_punch_ids()))

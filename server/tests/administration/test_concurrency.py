@@ -10,13 +10,21 @@ from sqlalchemy import text
 from shiftbell.administration.errors import WeekStartFixedError
 from shiftbell.administration.schemas import VenueUpdate
 from shiftbell.administration.venue_settings import update_venue
+from shiftbell.core.errors import NotFoundError
+from shiftbell.posts.comments import create_comment
+from shiftbell.posts.schemas import PostCommentCreate, PostCreate
+from shiftbell.posts.service import create_post
 from shiftbell.roster.schemas import TimeOffCreate
 from shiftbell.roster.time_off import create_time_off
 from shiftbell.roster.validation import lock_roster
+from shiftbell.time_clock.corrections import correct_punches
+from shiftbell.time_clock.schemas import PunchCorrection
 from shiftbell.time_clock.timeline import lock_member
 from shiftbell.timesheets.schemas import ReviewedTotals, TimesheetApproval
 from shiftbell.timesheets.service import approve_timesheets
 from shiftbell.venues.errors import NotAMemberError
+from tests.posts.helpers import add_post
+from tests.time_clock.helpers import build_insertion
 
 BLOCK_TIMEOUT_SECONDS = 30
 POLL_INTERVAL_SECONDS = 0.01
@@ -71,6 +79,35 @@ async def test_roster_write_is_refused_after_a_concurrent_removal(venue, open_me
 
         with pytest.raises(NotAMemberError):
             await create_time_off(context, build_time_off(venue))
+
+
+async def test_post_is_refused_after_a_concurrent_removal(venue, open_member_context):
+    async with open_member_context(venue.staff) as context:
+        await venue.manager.delete(f"/members/{venue.staff.member_id}")
+
+        with pytest.raises(NotFoundError):
+            await create_post(context, PostCreate(kind="fault", title="Leaking tap"))
+
+
+async def test_comment_is_refused_after_a_concurrent_removal(venue, open_member_context):
+    post = await add_post(venue.manager)
+
+    async with open_member_context(venue.staff) as context:
+        await venue.manager.delete(f"/members/{venue.staff.member_id}")
+
+        with pytest.raises(NotFoundError):
+            await create_comment(context, UUID(post["id"]), PostCommentCreate(body="Thanks"))
+
+
+async def test_own_correction_is_refused_after_a_concurrent_removal(venue, open_member_context):
+    changes = [build_insertion("in", "08:00")]
+    body = PunchCorrection(member_id=venue.staff.member_id, reason="Forgot", changes=changes)
+
+    async with open_member_context(venue.staff) as context:
+        await venue.manager.delete(f"/members/{venue.staff.member_id}")
+
+        with pytest.raises(NotFoundError):
+            await correct_punches(context, body)
 
 
 async def test_week_start_is_fixed_by_a_concurrent_approval(venue, driver, open_member_context):
