@@ -14,6 +14,14 @@ it('rejects a fault whose title is over the limit', () => {
   expect(error?.issues).toMatchObject([{ path: ['title'] }]);
 });
 
+it('rejects an empty fault title with the message for faults', () => {
+  const { error } = postFormSchema.safeParse({ ...valuesWithLongTitle, kind: 'fault', title: '' });
+
+  expect(error?.issues).toMatchObject([
+    { path: ['title'], message: "Say what's wrong in a few words" },
+  ]);
+});
+
 it('ignores the hidden title of a handover note', () => {
   const { data } = postFormSchema.safeParse({ ...valuesWithLongTitle, kind: 'handover' });
 

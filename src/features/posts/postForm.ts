@@ -27,9 +27,13 @@ export const postFormSchema = fieldsSchema
       body: createTextSchema(TEXT_LIMITS.body),
     }),
   )
-  .refine(({ kind, title }) => kind === 'handover' || title !== '', {
+  .refine(({ kind, title }) => kind !== 'announcement' || title !== '', {
     path: ['title'],
-    message: i18n.t('posts:form.titleRequired'),
+    message: i18n.t('posts:form.announcement.titleRequired'),
+  })
+  .refine(({ kind, title }) => kind !== 'fault' || title !== '', {
+    path: ['title'],
+    message: i18n.t('posts:form.fault.titleRequired'),
   })
   .refine(({ kind, body }) => kind !== 'handover' || body !== '', {
     path: ['body'],
