@@ -12,6 +12,8 @@ const WINDOW_WIDTH_PER_CHARACTER = 39;
 interface StatTileProps {
   label: string;
   value: string;
+  /** The adjacent tile's value. The longer of the two sets the font size, so that they match. */
+  siblingValue?: string;
   caption?: string;
   captionColor?: ColorName;
   onPress?: () => void;
@@ -21,6 +23,7 @@ interface StatTileProps {
 export function StatTile({
   label,
   value,
+  siblingValue = '',
   caption,
   captionColor,
   children,
@@ -28,13 +31,14 @@ export function StatTile({
 }: PropsWithChildren<StatTileProps>) {
   const { width, fontScale } = useWindowDimensions();
   const maxFigureLength = width / fontScale / WINDOW_WIDTH_PER_CHARACTER;
+  const figureLength = Math.max(value.length, siblingValue.length);
   return (
     <Card {...cardProps} className="flex-1" contentClassName="gap-0.5 px-3.5 py-3">
       <Text variant="overline" numberOfLines={1}>
         {label}
       </Text>
       <Text
-        variant={value.length > maxFigureLength ? 'heading' : 'figure'}
+        variant={figureLength > maxFigureLength ? 'heading' : 'figure'}
         numberOfLines={1}
         adjustsFontSizeToFit
       >

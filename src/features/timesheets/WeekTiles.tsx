@@ -29,25 +29,35 @@ export function WeekTiles({ timesheets, caption }: WeekTilesProps) {
     hours > rosteredHours
       ? t('tiles.overRoster', { hours: formatHours(hours - rosteredHours) })
       : t('tiles.ofRoster', { hours: formatPlannedHours(rosteredHours) });
+  const hoursText = formatHours(hours);
+  const costText = cost === null ? '–' : formatCurrency(cost);
+  const breaksText = formatMinutes(breakMinutes);
 
   return (
     <View className="flex-row gap-3">
       <StatTile
         label={t('tiles.hours')}
-        value={formatHours(hours)}
+        value={hoursText}
+        siblingValue={isManager ? costText : breaksText}
         caption={rosteredHours > 0 ? rosterCaption : t('tiles.notRostered')}
       />
       {isManager ? (
         <StatTile
           label={t('tiles.cost')}
-          value={cost === null ? '–' : formatCurrency(cost)}
+          value={costText}
+          siblingValue={hoursText}
           caption={
             missingRateCount ? t('tiles.ratesMissing', { count: missingRateCount }) : caption
           }
           captionColor={missingRateCount ? 'warning' : undefined}
         />
       ) : (
-        <StatTile label={t('tiles.breaks')} value={formatMinutes(breakMinutes)} caption={caption} />
+        <StatTile
+          label={t('tiles.breaks')}
+          value={breaksText}
+          siblingValue={hoursText}
+          caption={caption}
+        />
       )}
     </View>
   );

@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import type { MemberTimesheet, Role } from '@/api/generated';
+import { typography } from '@/theme/tokens';
 import type { FakeApi } from '@dev/fakeApi/FakeApi';
 import { addPunch } from '@dev/fakeApi/handlers/time_clock';
 import { createTimesheetsHandlers } from '@dev/fakeApi/handlers/timesheets';
@@ -88,6 +90,22 @@ it("shows the team's cost with the precision of its rows", async () => {
   });
 
   expect(await screen.findByText('£200.60')).toBeOnTheScreen();
+});
+
+describe('in a window 320 points wide', () => {
+  afterEach(() => jest.spyOn(Dimensions, 'get').mockRestore());
+
+  it('reduces the font size of both tiles when only the cost is too long', async () => {
+    jest
+      .spyOn(Dimensions, 'get')
+      .mockReturnValue({ width: 320, height: 568, scale: 2, fontScale: 1 });
+
+    await renderMemberWeek('manager', { hours: 40, cost: 1200 });
+
+    const { fontSize } = typography.heading;
+    expect(await screen.findByText('£1,200.00')).toHaveStyle({ fontSize });
+    expect(screen.getByText('40.00 h')).toHaveStyle({ fontSize });
+  });
 });
 
 it('shows a supervisor neither cost nor approval', async () => {
