@@ -54,7 +54,7 @@ export function AddMemberSheet({ onClose }: { onClose: () => void }) {
         <FormNumberField
           control={form.control}
           name="hourlyRate"
-          label={t('fields.rate')}
+          label={t('fields.optionalRate')}
           hint={t('fields.rateHint')}
           prefix={currencySymbol}
         />

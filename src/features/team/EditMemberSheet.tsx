@@ -61,7 +61,7 @@ export function EditMemberSheet({ member, onClose }: EditMemberSheetProps) {
         <FormTextField
           control={form.control}
           name="payrollId"
-          label={t('fields.payrollId')}
+          label={t('fields.optionalPayrollId')}
           hint={t('fields.payrollIdHint')}
           autoCapitalize="characters"
           autoCorrect={false}
