@@ -7,6 +7,7 @@ const INPUT_STYLE = {
   padding: '0 14px',
   border: '1px solid GrayText',
   borderRadius: 12,
+  background: 'transparent',
   color: 'FieldText',
   colorScheme: 'light dark',
   font: '17px Inter_400Regular, sans-serif',
