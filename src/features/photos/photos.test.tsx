@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import { signIn } from '@/store/session';
 import { createSession, getMemberByRole } from '@dev/fakeApi/state';
-import { pressControl } from '@dev/testing/interactions';
+import { doublePressButton, pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
 import { PhotoField } from './PhotoField';
@@ -51,6 +51,14 @@ it.each([
   await pressControl('Choose photo');
 
   expect(screen.getByRole('button', { name: form.submitLabel })).toBeDisabled();
+});
+
+it('opens one picker for a double tap', async () => {
+  const { device } = await renderPhotoForm();
+
+  await doublePressButton('Choose photo');
+
+  expect(device.photos.pickPhoto).toHaveBeenCalledTimes(1);
 });
 
 it('closes the camera once the photo is stored', async () => {

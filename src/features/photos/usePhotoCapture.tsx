@@ -1,8 +1,9 @@
-import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useIsMutating } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useApiMutation } from '@/api/useApiMutation';
 import { showErrorToast } from '@/components/toast';
 import { useDeviceServices } from '@/device/useDeviceServices';
 import { getAuthor } from '@/offline/useQueuedWrite';
@@ -31,11 +32,12 @@ export function usePhotoCapture({ label, onPhoto }: PhotoCaptureOptions) {
   const { isDenied, requestPermission } = useCameraPermission();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
 
-  const addition = useMutation({
+  // `useApiMutation` ignores a double tap. On iOS a second picker leaves the first call unsettled.
+  const addition = useApiMutation({
     mutationKey: ADD_PHOTO_KEY,
-    async mutationFn(getSourceUri: () => Promise<string | null>) {
+    async mutationFn(capturedUri: string | null) {
       const { author, pin } = getAuthor();
-      const sourceUri = await getSourceUri();
+      const sourceUri = capturedUri ?? (await device.photos.pickPhoto());
       if (sourceUri === null) return null;
       const photoId = randomUUID();
       await device.photos.savePhoto(photoId, sourceUri);
@@ -45,6 +47,7 @@ export function usePhotoCapture({ label, onPhoto }: PhotoCaptureOptions) {
     onSuccess(photoId) {
       if (photoId) onPhoto(photoId);
     },
+    handledErrorCodes: 'all',
     onError: () => showErrorToast(t('saveFailed')),
     onSettled: () => setIsCameraOpen(false),
   });
@@ -57,12 +60,12 @@ export function usePhotoCapture({ label, onPhoto }: PhotoCaptureOptions) {
 
   return {
     takePhoto: () => void openCamera(),
-    choosePhoto: () => addition.mutate(() => device.photos.pickPhoto()),
+    choosePhoto: () => addition.mutate(null),
     isCameraDenied: isDenied,
     isSaving: addition.isPending,
     cameraModal: isCameraOpen && (
       <CameraModal
-        onCapture={(uri) => addition.mutate(async () => uri)}
+        onCapture={(uri) => addition.mutate(uri)}
         onClose={() => setIsCameraOpen(false)}
       />
     ),
