@@ -29,6 +29,12 @@ export function CommentComposer({ postId }: { postId: string }) {
     },
   });
 
+  function changeBody(text: string) {
+    setBody(text);
+    // The next text is a new comment, even if it equals one whose reply was lost.
+    if (text.trim() === '') clearRecordIds();
+  }
+
   return (
     <View className="flex-row items-center gap-2">
       <TextField
@@ -40,7 +46,7 @@ export function CommentComposer({ postId }: { postId: string }) {
         maxLength={TEXT_LIMITS.note}
         style={INPUT_STYLE}
         value={body}
-        onChangeText={setBody}
+        onChangeText={changeBody}
       />
       <IconButton
         variant="primary"

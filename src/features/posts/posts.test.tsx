@@ -282,3 +282,32 @@ describe('a retry after a lost reply', () => {
     expect([firstId, retryId]).toEqual([expect.any(String), firstId]);
   });
 });
+
+describe('a second comment with the same text', () => {
+  async function sendComment() {
+    await enterText('Write a comment', 'Done');
+    await pressControl('Send comment');
+  }
+
+  it('has a new id after the first was sent', async () => {
+    const { api } = await renderApp({ path: POST_PATH });
+    await sendComment();
+
+    await sendComment();
+
+    const ids = api.getRequests('createPostComment').map(({ body }) => body.id);
+    expect(new Set(ids).size).toBe(2);
+  });
+
+  it('has a new id after the first lost its reply and the field was cleared', async () => {
+    const { api } = await renderApp({ path: POST_PATH });
+    api.injectFault('createPostComment', { kind: 'loseReply' });
+    await sendComment();
+    await enterText('Write a comment', '');
+
+    await sendComment();
+
+    const ids = api.getRequests('createPostComment').map(({ body }) => body.id);
+    expect(new Set(ids).size).toBe(2);
+  });
+});
