@@ -6,17 +6,17 @@ import { removeMemberMutation } from '@/api/generated/@tanstack/react-query.gen'
 import { useApiMutation } from '@/api/useApiMutation';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { ListRow } from '@/components/ListRow';
-import { useLeaveScreen } from '@/components/useLeaveScreen';
+import { useNavigateBackIfFocused } from '@/components/useNavigateBackIfFocused';
 
 export function RemoveMemberRow({ member }: { member: MemberRead }) {
   const { t } = useTranslation(['administration', 'common']);
   const [isConfirming, setIsConfirming] = useState(false);
-  const leaveScreen = useLeaveScreen();
+  const navigateBackIfFocused = useNavigateBackIfFocused();
   const removal = useApiMutation({
     ...removeMemberMutation(),
     topics: ['team', 'roster', 'timesheets', 'posts'],
     successMessage: t('removeMember.removed'),
-    onSuccess: leaveScreen,
+    onSuccess: navigateBackIfFocused,
     onSettled: () => setIsConfirming(false),
   });
 

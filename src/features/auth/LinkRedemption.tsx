@@ -21,7 +21,7 @@ export function LinkRedemption({ token, isPasswordReset }: LinkRedemptionProps) 
   const [initialUser] = useState(() => useSessionStore.getState().user);
   const { mutate: signIn, error, isPending } = useMagicLinkSignIn({ isPasswordReset });
   const isRefused = error !== null && toApiError(error).isRefusal;
-  const leaveScreen = () => router.dismissTo(initialUser ? '/' : '/sign-in');
+  const dismissScreen = () => router.dismissTo(initialUser ? '/' : '/sign-in');
 
   useEffect(() => {
     if (!initialUser) signIn({ token });
@@ -33,11 +33,11 @@ export function LinkRedemption({ token, isPasswordReset }: LinkRedemptionProps) 
       subtitle={initialUser ? t('link.signedInAs', { email: initialUser.email }) : undefined}
       link={{
         label: t(initialUser ? 'link.cancel' : 'link.back'),
-        onPress: leaveScreen,
+        onPress: dismissScreen,
       }}
     >
       <FormError message={error?.message} />
-      {isRefused && !initialUser && <Button label={t('link.requestNew')} onPress={leaveScreen} />}
+      {isRefused && !initialUser && <Button label={t('link.requestNew')} onPress={dismissScreen} />}
       {!isRefused && (
         <Button label={t('link.submit')} isLoading={isPending} onPress={() => signIn({ token })} />
       )}

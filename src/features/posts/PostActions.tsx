@@ -6,7 +6,7 @@ import { deletePostMutation, updatePostMutation } from '@/api/generated/@tanstac
 import { useApiMutation } from '@/api/useApiMutation';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { IconButton } from '@/components/IconButton';
-import { useLeaveScreen } from '@/components/useLeaveScreen';
+import { useNavigateBackIfFocused } from '@/components/useNavigateBackIfFocused';
 
 /** The app bar's pin and delete buttons, each only for those who may use it. */
 export function PostActions({ post }: { post: PostRead }) {
@@ -19,13 +19,13 @@ export function PostActions({ post }: { post: PostRead }) {
     topics: ['posts'],
     successMessage: ({ isPinned }) => t(isPinned ? 'actions.pinned' : 'actions.unpinned'),
   });
-  const leaveScreen = useLeaveScreen();
+  const navigateBackIfFocused = useNavigateBackIfFocused();
   const deletePost = useApiMutation({
     ...deletePostMutation(),
     topics: ['posts'],
     successMessage: t('actions.deleted'),
     onSettled: () => setIsConfirmingDeletion(false),
-    onSuccess: leaveScreen,
+    onSuccess: navigateBackIfFocused,
   });
 
   return (

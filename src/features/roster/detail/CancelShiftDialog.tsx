@@ -4,17 +4,17 @@ import type { ShiftRead } from '@/api/generated';
 import { cancelShiftMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { useLeaveScreen } from '@/components/useLeaveScreen';
+import { useNavigateBackIfFocused } from '@/components/useNavigateBackIfFocused';
 
 export function CancelShiftDialog({ shift, onClose }: { shift: ShiftRead; onClose: () => void }) {
   const { t } = useTranslation('roster');
   const kind = shift.status === 'draft' ? 'draft' : 'published';
-  const leaveScreen = useLeaveScreen();
+  const navigateBackIfFocused = useNavigateBackIfFocused();
   const cancelShift = useApiMutation({
     ...cancelShiftMutation(),
     topics: ['roster', 'approvals'],
     successMessage: t(`cancel.${kind}.done`),
-    onSuccess: leaveScreen,
+    onSuccess: navigateBackIfFocused,
     onSettled: onClose,
   });
   return (
