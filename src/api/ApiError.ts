@@ -2,7 +2,7 @@ import { AxiosError, type AxiosResponse, isAxiosError } from 'axios';
 import { z } from 'zod';
 
 import { i18n } from '@/i18n';
-import { preventLineBreaks } from '@/lib/dateFormat';
+import { preventLineBreaks } from '@/lib/lineBreaks';
 
 import type { ErrorBody } from './generated';
 

@@ -1,5 +1,3 @@
-import { PixelRatio } from 'react-native';
-
 import { i18n } from '@/i18n';
 
 import {
@@ -12,17 +10,11 @@ import {
   parseWallClock,
   toLocalTime,
 } from './dates';
+import { joinDate, joinRange } from './lineBreaks';
 import { getLocale } from './locale';
 import { memoizeFunction } from './memoizeFunction';
 
 const REFERENCE_MONDAY = '2024-01-01';
-/** The characters, at font scale 1, that fit one line of the narrowest column of dates or times. */
-const MAX_UNBROKEN_LENGTH = 15;
-// A line can break after a dash even before U+00A0. The zero-width U+FEFF prevents that.
-const UNBROKEN_SEPARATOR = '\u00a0–\ufeff\u00a0';
-const BREAKABLE_SEPARATOR = '\u00a0– ';
-const SERVER_DATE_PATTERN = /\b(?:Mon|Tue|Wed|Thu|Fri|Sat|Sun) (\d\d? [A-Z][a-z]{2})\b/g;
-const SERVER_TIME_RANGE_PATTERN = /\d\d:\d\d – \d\d:\d\d/g;
 const RELATIVE_DAY_KEYS: Record<number, 'yesterday' | 'today' | 'tomorrow'> = {
   [-1]: 'yesterday',
   0: 'today',
@@ -53,27 +45,6 @@ const getFormatter = memoizeFunction(
   (locale: string, options: Intl.DateTimeFormatOptions) =>
     new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' }),
 );
-
-function canFitOneLine(text: string): boolean {
-  return text.length * PixelRatio.getFontScale() <= MAX_UNBROKEN_LENGTH;
-}
-
-function replaceWithNoBreakSpaces(text: string): string {
-  return text.replaceAll(' ', '\u00a0');
-}
-
-/** A line can break in the result only if it is long, and only after the dash. */
-function joinRange(...formattedBounds: string[]): string {
-  const bounds = formattedBounds.map(replaceWithNoBreakSpaces);
-  const breakableRange = bounds.join(BREAKABLE_SEPARATOR);
-  return canFitOneLine(breakableRange) ? bounds.join(UNBROKEN_SEPARATOR) : breakableRange;
-}
-
-/** Keeps `dateText` on one line if it is short, otherwise only its `dayAndMonth` if that is short. */
-function joinDate(dateText: string, dayAndMonth: string): string {
-  const unbrokenText = [dateText, dayAndMonth].find(canFitOneLine);
-  return unbrokenText ? dateText.replace(unbrokenText, replaceWithNoBreakSpaces) : dateText;
-}
 
 /** As `formatDate` without no-break spaces, for text that is shared with another app. */
 export function formatPlainDate(
@@ -141,17 +112,6 @@ export function formatLocalTime(time: LocalTime, locale = getLocale()): string {
 
 export function formatTime(instant: Instant, timezone: string, locale = getLocale()): string {
   return formatLocalTime(toLocalTime(instant, timezone), locale);
-}
-
-/**
- * Makes the dates and time ranges in `serverText` wrap as those of `formatDate` and
- * `formatTimeRange` do, and keeps a correction such as "17:00 → 16:00" on one line.
- */
-export function preventLineBreaks(serverText: string): string {
-  return serverText
-    .replace(SERVER_DATE_PATTERN, joinDate)
-    .replace(SERVER_TIME_RANGE_PATTERN, (range) => joinRange(...range.split(' – ')))
-    .replaceAll(' → ', '\u00a0→\u00a0');
 }
 
 /** Returns "09:00 – 17:00". */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ApprovalRequestRead } from '@/api/generated';
 import { ListRow } from '@/components/ListRow';
-import { preventLineBreaks } from '@/lib/dateFormat';
+import { preventLineBreaks } from '@/lib/lineBreaks';
 import { useActiveVenue } from '@/store/activeVenue';
 
 import { REQUEST_KINDS } from './requestKinds';

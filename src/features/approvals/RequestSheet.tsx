@@ -13,8 +13,8 @@ import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { TextLink } from '@/components/TextLink';
 import { ClaimOvertimeNotice } from '@/features/roster/detail/ClaimOvertimeNotice';
-import { preventLineBreaks } from '@/lib/dateFormat';
 import { TEXT_LIMITS } from '@/lib/fieldSchemas';
+import { preventLineBreaks } from '@/lib/lineBreaks';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { REQUEST_KINDS } from './requestKinds';

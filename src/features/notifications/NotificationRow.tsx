@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { NotificationRead } from '@/api/generated';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
-import { preventLineBreaks } from '@/lib/dateFormat';
+import { preventLineBreaks } from '@/lib/lineBreaks';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { KIND_APPEARANCES } from './notificationKinds';
