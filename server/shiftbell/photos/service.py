@@ -68,4 +68,8 @@ async def find_photo_file(context: VenueContext, photo_id: UUID, size: PhotoSize
     photo = await context.get_record(Photo, photo_id)
     if not photo.is_uploaded:
         raise NotFoundError("This photo hasn't finished uploading yet.")
-    return get_photo_path(context.settings, photo, size)
+    path = get_photo_path(context.settings, photo, size)
+    # A restored database can refer to a photo that was deleted after the dump.
+    if not await to_thread.run_sync(path.exists):
+        raise NotFoundError("This photo is no longer available.")
+    return path

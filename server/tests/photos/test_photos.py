@@ -28,6 +28,13 @@ async def test_png_is_served_as_jpeg(venue):
     assert (await download_image(venue.manager, photo_id)).format == "JPEG"
 
 
+async def test_photo_without_its_file_is_not_found(venue, settings):
+    photo_id = await upload_photo(venue.staff, build_image())
+    next(settings.photo_directory.rglob(f"{photo_id}-full.jpg")).unlink()
+
+    assert (await venue.staff.get(f"/photos/{photo_id}")).status_code == 404
+
+
 async def test_transparency_becomes_white(venue):
     photo_id = await upload_photo(venue.staff, build_image(image_format="PNG", mode="RGBA"))
 
