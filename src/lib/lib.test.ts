@@ -20,7 +20,7 @@ import {
   roundDecimal,
 } from './numbers';
 import { getDropIndex } from './reorder';
-import { matchesSearch } from './search';
+import { createSearch, matchesSearch } from './search';
 import { createVenueFormat } from './venueFormat';
 
 const LONDON = 'Europe/London';
@@ -201,6 +201,12 @@ describe('search', () => {
 
   it('requires every word', () => {
     expect(matchesSearch('oat milk', 'Whole milk')).toBe(false);
+  });
+
+  it('lists prefix matches first', () => {
+    const searchNames = createSearch(['Brioche', 'Cheddar', 'Chicken', 'Milk'], (name) => name);
+
+    expect(searchNames('ch')).toEqual(['Cheddar', 'Chicken', 'Brioche']);
   });
 });
 

@@ -33,15 +33,21 @@ export function matchesSearch(
   return words.every((word) => content.includes(word));
 }
 
-/** Returns a search that matches as `matchesSearch` does, and normalises each entry only once. */
+/**
+ * Returns a search that matches as `matchesSearch` does, and normalises each entry only once.
+ * Entries that start with the first search word come first.
+ */
 export function createSearch<Entry>(entries: readonly Entry[], getText: (entry: Entry) => string) {
   let index: { entry: Entry; content: string }[] | undefined;
   return function searchEntries(searchText: string): readonly Entry[] {
     const words = splitWords(searchText);
-    if (words.length === 0) return entries;
+    const [firstWord] = words;
+    if (firstWord === undefined) return entries;
     index ??= entries.map((entry) => ({ entry, content: normalizeText(getText(entry)) }));
-    return index
-      .filter(({ content }) => words.every((word) => content.includes(word)))
-      .map(({ entry }) => entry);
+    const matches = index.filter(({ content }) => words.every((word) => content.includes(word)));
+    return [
+      ...matches.filter(({ content }) => content.startsWith(firstWord)),
+      ...matches.filter(({ content }) => !content.startsWith(firstWord)),
+    ].map(({ entry }) => entry);
   };
 }
