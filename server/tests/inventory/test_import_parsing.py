@@ -125,6 +125,20 @@ def test_row_error_names_the_row_and_the_cause(row, expected_message):
     assert parse_errors(f"Item;Unit;Cost\nPepper;kg;9\n\n{row}") == [(4, expected_message)]
 
 
+@pytest.mark.parametrize("later_rows", ["", "\nOil,l,", '\nOil,l,\n"Rice, long",kg,'])
+def test_unclosed_quotation_mark_is_refused(later_rows):
+    content = f'Item,Unit,Notes\nFlour,kg,"strong{later_rows}'.encode()
+
+    with pytest.raises(ApiError, match=r"line 2\. Check for an unclosed quotation mark"):
+        read_file(content)
+
+
+def test_quoted_line_break_stays_in_its_row():
+    items = parse_items(b'Item,Unit,Notes\nFlour,kg,"strong\nwhite"\nOil,l,"Extra" virgin')
+
+    assert [name for name, *_ in items] == ["Flour", "Oil"]
+
+
 def test_unquoted_decimal_comma_is_not_read_as_two_values():
     ((_, message),) = parse_errors("Item,Unit,Cost\nSalt,kg,4,50")
 

@@ -15,7 +15,11 @@ from openpyxl import load_workbook
 from shiftbell.core.body_limit import MEGABYTE
 from shiftbell.core.errors import ApiError, InvalidInputError, TooLargeError
 from shiftbell.inventory.importing.columns import Header, parse_header
-from shiftbell.inventory.importing.errors import MissingHeaderError, UnreadableFileError
+from shiftbell.inventory.importing.errors import (
+    MissingHeaderError,
+    UnreadableFileError,
+    UnreadableLineError,
+)
 
 MAX_FILE_MEGABYTES = 5
 MAX_UNZIPPED_MEGABYTES = 20
@@ -69,6 +73,7 @@ def read_text(text: str) -> Table:
     """The delimiter is the one under which a header row is found."""
     for delimiter in DELIMITERS:
         if table := find_table(split_rows(text, delimiter), delimiter):
+            require_closed_quotes(text, delimiter)
             return table
     raise MissingHeaderError
 
@@ -78,8 +83,26 @@ def split_rows(text: str, delimiter: str) -> Iterator[list[str]]:
     try:
         yield from reader
     except csv.Error as error:
-        message = f"We couldn't read line {reader.line_num}. Check for an unclosed quotation mark."
-        raise InvalidInputError(message) from error
+        raise UnreadableLineError(reader.line_num) from error
+
+
+def require_closed_quotes(text: str, delimiter: str) -> None:
+    """Refuse an unclosed quote, after which `csv.reader` puts the following rows in one cell.
+
+    Only a row that spans lines is parsed strictly, because strict mode refuses `"Extra" virgin`.
+    """
+    # The added line makes an unclosed quote in the last row span lines too.
+    lines = [*io.StringIO(text, newline=""), "\n"]
+    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True)
+    start_index = 0
+    try:
+        for _ in reader:
+            row_lines = lines[start_index : reader.line_num]
+            if len(row_lines) > 1:
+                next(csv.reader(row_lines, reader.dialect, strict=True))
+            start_index = reader.line_num
+    except csv.Error as error:
+        raise UnreadableLineError(start_index + 1) from error
 
 
 def read_workbook(content: bytes) -> Table:
