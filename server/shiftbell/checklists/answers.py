@@ -16,10 +16,11 @@ from shiftbell.checklists.items import (
     list_missing_items,
     parse_items,
 )
-from shiftbell.checklists.models import ChecklistAnswer, ChecklistRun, ChecklistSubmission
+from shiftbell.checklists.models import ChecklistAnswer, ChecklistRun, ChecklistSubmission, RunEntry
 from shiftbell.checklists.notifications import notify_out_of_range
-from shiftbell.checklists.run_schemas import ChecklistAnswerCreate
-from shiftbell.checklists.runs import pin_sop_version, require_assignment
+from shiftbell.checklists.run_responses import describe_run
+from shiftbell.checklists.run_schemas import ChecklistAnswerCreate, ChecklistRunRead
+from shiftbell.checklists.runs import is_assigned, pin_sop_version, require_assignment
 from shiftbell.core.events import Topic
 from shiftbell.core.queued_writes import QueuedWrite
 from shiftbell.photos.service import attach_photos
@@ -31,7 +32,8 @@ async def record_answer(
 ) -> ChecklistRun:
     run = await context.get_record(ChecklistRun, run_id, lock=True)
     answers = await list_answers(context, run)
-    if any(answer.id == body.id for answer in answers):
+    if stored_answer := next((answer for answer in answers if answer.id == body.id), None):
+        require_replay_access(context, run, stored_answer)
         return run
     require_assignment(context, run.department_id)
     entry_columns = build_entry_columns(context, run, body, answers)
@@ -66,6 +68,7 @@ async def submit_run(context: VenueContext, run_id: UUID, body: QueuedWrite) -> 
     run = await context.get_record(ChecklistRun, run_id, lock=True)
     stored_submission = await context.session.get(ChecklistSubmission, body.id)
     if stored_submission and stored_submission.run_id == run.id:
+        require_replay_access(context, run, stored_submission)
         return run
     require_assignment(context, run.department_id)
     answers = await list_answers(context, run)
@@ -80,6 +83,22 @@ async def submit_run(context: VenueContext, run_id: UUID, body: QueuedWrite) -> 
     await pin_sop_version(context, run, opened_at=submission.effective_at)
     context.publish_event(Topic.CHECKLISTS)
     return run
+
+
+def require_replay_access(context: VenueContext, run: ChecklistRun, entry: RunEntry) -> None:
+    """The author of `entry` may repeat it even after leaving the department of `run`."""
+    if entry.member_id != context.member.id:
+        require_assignment(context, run.department_id)
+
+
+async def describe_written_run(context: VenueContext, run: ChecklistRun) -> ChecklistRunRead:
+    """Describe `run`, without other members' answers if the caller is not assigned to it."""
+    description = await describe_run(context, run)
+    if not is_assigned(context, run.department_id):
+        description.subject = ""
+        for answers in (description.answers, description.earlier_answers):
+            answers[:] = [answer for answer in answers if answer.member_id == context.member.id]
+    return description
 
 
 def update_progress(run: ChecklistRun, answers: list[ChecklistAnswer]) -> None:

@@ -85,14 +85,16 @@ async def open_checklist_run(context: StaffContext, run_id: UUID) -> ChecklistRu
 async def create_checklist_answer(
     context: StaffContext, run_id: UUID, body: ChecklistAnswerCreate
 ) -> ChecklistRunRead:
-    return await describe_run(context, await answers.record_answer(context, run_id, body))
+    run = await answers.record_answer(context, run_id, body)
+    return await answers.describe_written_run(context, run)
 
 
 @router.post("/checklist-runs/{run_id}/submit")
 async def submit_checklist_run(
     context: StaffContext, run_id: UUID, body: QueuedWrite
 ) -> ChecklistRunRead:
-    return await describe_run(context, await answers.submit_run(context, run_id, body))
+    run = await answers.submit_run(context, run_id, body)
+    return await answers.describe_written_run(context, run)
 
 
 @router.get("/checklist-history")

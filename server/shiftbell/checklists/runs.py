@@ -106,6 +106,7 @@ async def start_run(context: VenueContext, body: ChecklistRunStart) -> Checklist
     if existing_run := await context.session.get(ChecklistRun, body.id):
         if existing_run.template_id != template.id:
             raise DuplicateRecordError
+        require_assignment(context, existing_run.department_id)
         return existing_run
     earlier_columns = {}
     if not is_assigned(context, template.department_id):

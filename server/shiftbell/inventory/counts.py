@@ -28,7 +28,9 @@ from shiftbell.venues.context import VenueContext
 async def create_count(context: VenueContext, body: CountCreate) -> None:
     """Store the count and adjust each counted item. A repeated `body.id` changes nothing."""
     items = await ledger.lock_items(context, {line.item_id for line in body.lines})
-    if await context.session.get(StockCount, body.id):
+    if existing_count := await context.session.get(StockCount, body.id):
+        if existing_count.member_id != context.member.id:
+            require_stock_access(context)
         return
     require_stock_access(context)
     require_recordable_line(body, items)

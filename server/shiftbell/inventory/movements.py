@@ -8,6 +8,7 @@ from sqlalchemy import bindparam, exists, or_, select
 
 from shiftbell.approvals.models import ApprovalRequest
 from shiftbell.checklists.models import ChecklistAnswer
+from shiftbell.core.errors import DuplicateRecordError
 from shiftbell.inventory import ledger
 from shiftbell.inventory.access import require_stock_access
 from shiftbell.inventory.errors import WasteExceedsStockError
@@ -32,7 +33,10 @@ async def create_movement(context: VenueContext, body: MovementCreate) -> Moveme
     # The lock comes first, so that a concurrent retry waits and then sees the first result.
     item = await ledger.lock_item(context, body.item_id)
     if await context.session.scalar(IS_ID_USED_STATEMENT, {"id": body.id}):
-        return await find_movement(context, body.id)
+        existing_movement = await find_movement(context, body.id)
+        if existing_movement.member_id != context.member.id:
+            raise DuplicateRecordError
+        return existing_movement
 
     if body.kind is not MovementKind.WASTE:
         require_stock_access(context)

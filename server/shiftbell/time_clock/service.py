@@ -1,7 +1,6 @@
 """Records the punches that members make."""
 
 from collections.abc import Sequence
-from uuid import UUID
 
 from shiftbell.core.errors import DuplicateRecordError
 from shiftbell.time_clock.admission import (
@@ -33,7 +32,7 @@ async def record_punch(context: VenueContext, body: PunchCreate) -> Punch:
     """
     instants = [body.get_effective_at(context.now)]
     punches = await load_punches(context, context.member.id, instants, punch_id=body.id)
-    if existing_punch := find_existing_punch(context, punches, body.id):
+    if existing_punch := find_existing_punch(context, punches, body):
         return existing_punch
 
     timeline = build_timeline(punches)
@@ -70,11 +69,14 @@ async def record_punch(context: VenueContext, body: PunchCreate) -> Punch:
 
 
 def find_existing_punch(
-    context: VenueContext, punches: Sequence[Punch], punch_id: UUID
+    context: VenueContext, punches: Sequence[Punch], body: PunchCreate
 ) -> Punch | None:
-    punch = next((punch for punch in punches if punch.id == punch_id), None)
+    punch = next((punch for punch in punches if punch.id == body.id), None)
     if punch and punch.member_id != context.member.id:
         raise context.access_error or DuplicateRecordError()
+    # A caller without access may repeat a write, but not read a punch by its id alone.
+    if punch and context.access_error and punch.device_at != body.device_at:
+        raise context.access_error
     return punch
 
 
