@@ -18,6 +18,7 @@ from shiftbell.venues.models import Member, Role, Venue
 
 async def lock_confirmed_owner(context: VenueContext, proof: IdentityProof) -> Member:
     await confirm_identity(context, context.member.user_id, proof)
+    await context.lock_venue()
     owner = await lock_current_member(context, context.member.id)
     # A concurrent transfer may have committed since the role was checked.
     if owner.role is not Role.OWNER:

@@ -11,7 +11,7 @@ from shiftbell.auth.tokens import TokenKind
 from shiftbell.core.context import Context, PublicContext
 from shiftbell.kiosk.errors import NotAKioskError
 from shiftbell.venues.access import StaffContext, get_kiosk_venue
-from shiftbell.venues.context import VenueContext
+from shiftbell.venues.context import VenueContext, lock_venue
 from shiftbell.venues.models import Venue
 
 
@@ -41,3 +41,8 @@ async def require_pin(context: StaffContext) -> VenueContext:
 
 LockedKioskContext = Annotated[KioskContext, Depends(resolve_kiosk_context)]
 PinContext = Annotated[VenueContext, Depends(require_pin)]
+
+
+async def lock_kiosk_venue(context: LockedKioskContext) -> None:
+    """A route that locks a second member runs this before `PinContext` locks the first."""
+    await lock_venue(context, context.venue.id)

@@ -1,11 +1,11 @@
 from uuid import UUID
 
-from fastapi import APIRouter, status
+from fastapi import APIRouter, Depends, status
 
 from shiftbell.auth.access import SignedInContext
 from shiftbell.auth.schemas import LoginRequest
 from shiftbell.kiosk import queries, service
-from shiftbell.kiosk.access import LockedKioskContext, PinContext
+from shiftbell.kiosk.access import LockedKioskContext, PinContext, lock_kiosk_venue
 from shiftbell.kiosk.schemas import (
     KioskCreate,
     KioskEnrolment,
@@ -48,7 +48,11 @@ async def verify_kiosk_pin(context: PinContext) -> MemberRead:
     return MemberRead.model_validate(context.member)
 
 
-@router.post("/kiosk/overrides", status_code=status.HTTP_204_NO_CONTENT)
+@router.post(
+    "/kiosk/overrides",
+    status_code=status.HTTP_204_NO_CONTENT,
+    dependencies=[Depends(lock_kiosk_venue)],
+)
 async def override_early_clock_in(context: PinContext, body: KioskOverride) -> None:
     """Approve an early clock-in. The member and PIN headers are the manager's."""
     await service.override_early_clock_in(context, body.punch_id)

@@ -28,9 +28,9 @@ async def lock_roster(context: VenueContext) -> None:
     """
     lock_key = func.hashtextextended(f"roster:{context.venue.id}", 0)
     await context.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
-    # A removal of the caller may have committed since the access check.
-    await context.session.refresh(context.member, ["removed_at"])
-    if context.member.removed_at:
+    # A removal of the caller or of the venue may have committed since the access check.
+    statement = select(Member.id).where(Member.id == context.member.id, Member.removed_at.is_(None))
+    if await context.session.scalar(statement) is None:
         raise NotAMemberError
 
 

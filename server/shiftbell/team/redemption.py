@@ -39,6 +39,11 @@ async def redeem_invite(context: UserContext, code: str) -> MembershipRead:
 
 
 async def lock_invite(context: UserContext, code: str) -> Invite:
+    # A change to a member locks that member and then deletes their invites: use the same order.
+    member_id = select(Invite.member_id).where(Invite.code == code).scalar_subquery()
+    await context.session.execute(
+        select(Member.id).where(Member.id == member_id).with_for_update(key_share=True)
+    )
     invite = await context.session.scalar(
         select(Invite).where(Invite.code == code).with_for_update()
     )

@@ -31,19 +31,16 @@ BLOCKER_PHRASES = {
 async def approve_timesheets(context: VenueContext, body: TimesheetApproval) -> list[TimesheetWeek]:
     """Approve every listed timesheet, or none. Approving one twice changes nothing."""
     totals_by_member_id = {totals.member_id: totals for totals in body.timesheets}
-    # Locking in id order keeps two overlapping approvals from deadlocking.
+    # The lock also keeps `week_start_day` from changing during the first approval.
+    await context.lock_venue()
     locked_ids = await context.session.scalars(
         select(Member.id)
         .where(Member.venue_id == context.venue.id, Member.id.in_(totals_by_member_id))
-        .order_by(Member.id)
         .with_for_update(key_share=True)
     )
     if len(locked_ids.all()) != len(totals_by_member_id):
         raise NotFoundError
 
-    if context.venue.first_approval_at is None:
-        # `week_start_day` can still change concurrently.
-        await context.lock_venue()
     week_start = get_week_start(body.week_start, context.venue.week_start_day)
     records = await load_records(context, week_start, week_start)
     sessions_by_member_id = await load_week_sessions(context, week_start)

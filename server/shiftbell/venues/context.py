@@ -10,9 +10,19 @@ from shiftbell.core.errors import ApiError, ForbiddenError, NotFoundError
 from shiftbell.core.events import Topic, publish_event
 from shiftbell.core.local_time import get_local_date
 from shiftbell.core.models import VenueRecord
+from shiftbell.venues.errors import NotAMemberError
 from shiftbell.venues.models import Member, Role, Venue
 
 RecordT = TypeVar("RecordT", bound=VenueRecord)
+
+
+async def lock_venue(context: Context, venue_id: UUID) -> None:
+    """Lock and reload the venue, or raise NotAMemberError if it was deleted concurrently."""
+    venue = await context.session.get(
+        Venue, venue_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+    if venue is None:
+        raise NotAMemberError
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -59,8 +69,11 @@ class VenueContext(Context):
         publish_event(self.session, self.venue.id, *topics)
 
     async def lock_venue(self) -> None:
-        """Reload `venue` and lock it until the commit, to check a venue-wide rule."""
-        await self.session.refresh(self.venue, with_for_update={"key_share": True})
+        """Reload `venue` and lock it until the commit, to check a venue-wide rule.
+
+        A transaction that locks several members takes this lock first, to prevent a deadlock.
+        """
+        await lock_venue(self, self.venue.id)
 
     async def find_record(self, model: type[RecordT], record_id: UUID) -> RecordT | None:
         """Return this venue's record, or None."""

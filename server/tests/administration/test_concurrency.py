@@ -1,13 +1,15 @@
-"""Removals and venue settings against a write whose transaction is already open."""
+"""Writes that overlap with another write whose transaction is already open."""
 
 import asyncio
 from datetime import date
+from operator import attrgetter
 from uuid import UUID
 
 import pytest
 from sqlalchemy import text
 
 from shiftbell.administration.errors import WeekStartFixedError
+from shiftbell.administration.removal import remove_member
 from shiftbell.administration.schemas import VenueUpdate
 from shiftbell.administration.venue_settings import update_venue
 from shiftbell.core.errors import NotFoundError
@@ -17,31 +19,62 @@ from shiftbell.posts.service import create_post
 from shiftbell.roster.schemas import TimeOffCreate
 from shiftbell.roster.time_off import create_time_off
 from shiftbell.roster.validation import lock_roster
+from shiftbell.team.errors import UnknownInviteError
 from shiftbell.time_clock.corrections import correct_punches
 from shiftbell.time_clock.schemas import PunchCorrection
 from shiftbell.time_clock.timeline import lock_member
 from shiftbell.timesheets.schemas import ReviewedTotals, TimesheetApproval
 from shiftbell.timesheets.service import approve_timesheets
+from shiftbell.venues.context import VenueContext
 from shiftbell.venues.errors import NotAMemberError
+from shiftbell.venues.models import Member, Role
+from tests.auth.helpers import sign_up
 from tests.posts.helpers import add_post
 from tests.time_clock.helpers import build_insertion
 
 BLOCK_TIMEOUT_SECONDS = 30
 POLL_INTERVAL_SECONDS = 0.01
-IS_BLOCKING_STATEMENT = text(
-    "SELECT EXISTS (SELECT FROM pg_locks"
-    " WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid)))"
+BLOCKED_COUNT_STATEMENT = text(
+    "SELECT count(*) FROM pg_locks WHERE NOT granted AND pid IN (SELECT pid FROM pg_locks"
+    " JOIN pg_database ON pg_database.oid = database WHERE datname = current_database())"
 )
 
 
 async def start_blocked_request(context, request):
-    """Return the task of `request` once it waits for a lock that `context` holds."""
+    """Return the task of `request` once it waits for a lock."""
+    initial_count = await context.session.scalar(BLOCKED_COUNT_STATEMENT)
     task = asyncio.create_task(request)
     async with asyncio.timeout(BLOCK_TIMEOUT_SECONDS):
         while True:
-            if await context.session.scalar(IS_BLOCKING_STATEMENT):
+            if await context.session.scalar(BLOCKED_COUNT_STATEMENT) > initial_count:
                 return task
             await asyncio.sleep(POLL_INTERVAL_SECONDS)
+
+
+@pytest.fixture
+def send_concurrently(open_context):
+    """Block `requests` in order behind the lock of `member_id`, then return their status codes."""
+
+    async def send_requests(member_id, *requests):
+        async with open_context() as context:
+            await lock_member(context, UUID(member_id))
+            tasks = [await start_blocked_request(context, request) for request in requests]
+        return [response.status_code for response in await asyncio.gather(*tasks)]
+
+    return send_requests
+
+
+@pytest.fixture
+async def sorted_managers(venue):
+    """Two managers with the PIN 1234, in id order."""
+    managers = [await venue.add_member("manager", pin="1234") for _ in range(2)]
+    return sorted(managers, key=attrgetter("member_id"))
+
+
+def post_bulk_approval(venue, clients):
+    timesheets = [{"memberId": client.member_id, "hours": 0} for client in clients]
+    body = {"weekStart": "2027-01-04", "timesheets": timesheets}
+    return venue.manager.post("/timesheets/approve", json=body)
 
 
 def build_time_off(venue):
@@ -132,3 +165,64 @@ async def test_first_approval_uses_a_concurrently_changed_week_start(
         await approve_timesheets(context, approval)
 
     assert (await driver.get_timesheet())["status"] == "approved"
+
+
+async def test_kiosk_override_does_not_deadlock_with_a_bulk_approval(
+    venue, driver, sorted_managers, send_concurrently
+):
+    requester, approver = sorted_managers
+    requester_kiosk = await venue.add_kiosk(member_id=requester.member_id, pin="1234")
+    approver_kiosk = await venue.add_kiosk(member_id=approver.member_id, pin="1234")
+    await driver.add_shift("11:00", "17:00", client=requester)
+    punch = (await driver.post_punch("in", "09:00", client=requester_kiosk)).json()
+
+    status_codes = await send_concurrently(
+        requester.member_id,
+        post_bulk_approval(venue, sorted_managers),
+        approver_kiosk.post("/kiosk/overrides", json={"punchId": punch["id"]}),
+    )
+
+    assert status_codes == [200, 204]
+
+
+async def test_ownership_transfer_does_not_deadlock_with_a_bulk_approval(
+    venue, sorted_managers, send_concurrently
+):
+    successor, owner = sorted_managers
+    await venue.update_record(Member, venue.owner.member_id, role=Role.MANAGER)
+    await venue.update_record(Member, owner.member_id, role=Role.OWNER)
+    await venue.set_password(owner, "owner-password")
+    body = {"memberId": successor.member_id, "password": "owner-password"}
+
+    status_codes = await send_concurrently(
+        successor.member_id,
+        post_bulk_approval(venue, sorted_managers),
+        owner.post("/venue/transfer", json=body),
+    )
+
+    assert status_codes == [200, 204]
+
+
+async def test_invite_redemption_does_not_deadlock_with_a_removal(app, venue, open_member_context):
+    member = (await venue.manager.post("/members", json={"displayName": "Ana"})).json()
+    invite = (await venue.manager.post(f"/members/{member['id']}/invite")).json()
+    new_user = await sign_up(app)
+
+    async with open_member_context(venue.manager) as context:
+        await lock_member(context, UUID(member["id"]))
+        request = new_user.post("/invites/redeem", json={"code": invite["code"]})
+        redemption = await start_blocked_request(context, request)
+        await remove_member(context, UUID(member["id"]))
+
+    assert (await redemption).json()["code"] == UnknownInviteError.code
+
+
+@pytest.mark.parametrize("acquire_lock", [VenueContext.lock_venue, lock_roster])
+async def test_lock_is_refused_after_a_concurrent_venue_deletion(
+    venue, owner_proof, open_member_context, acquire_lock
+):
+    async with open_member_context(venue.manager) as context:
+        (await venue.owner.post("/venue/deletion", json=owner_proof)).raise_for_status()
+
+        with pytest.raises(NotAMemberError):
+            await acquire_lock(context)
