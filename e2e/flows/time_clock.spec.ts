@@ -66,6 +66,16 @@ test(
   },
 );
 
+test('the clock-out confirmation stays open after a double tap', async ({ venue, openApp }) => {
+  const page = await openApp(await venue.addMember('staff'), '/clock');
+  await pressButton(page, 'Clock In');
+  await expect(page.getByText('Synced')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Clock Out' }).dblclick();
+
+  await expect(page.getByRole('dialog')).toBeVisible();
+});
+
 test(
   'an offline clock-in is pending, then synced and on the dashboard',
   { tag: '@acceptance' },

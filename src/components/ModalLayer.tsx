@@ -7,6 +7,7 @@ import { ThemeScope } from '@/theme/ThemeScope';
 
 import { ScreenPaddingContext } from './screenContexts';
 import { ToastHost } from './ToastHost';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 import { useIsLayerCovered } from './useIsLayerCovered';
 
 type ModalLayerProps = PropsWithChildren<{
@@ -56,6 +57,19 @@ function DialogWindow({ label, onRequestClose, isHidden, children }: WindowProps
 
 const NativeWindow = Platform.OS === 'ios' ? OverlayWindow : DialogWindow;
 
+/** Intercepts the second tap of a double tap, which would close the layer or press its button. */
+function DoubleTapBlocker() {
+  const { isGuardActive } = useDoubleTapGuard({ isInitiallyActive: true });
+  if (!isGuardActive) return null;
+  return (
+    <View
+      collapsable={false}
+      style={StyleSheet.absoluteFill}
+      onStartShouldSetResponder={() => true}
+    />
+  );
+}
+
 /** A transparent native window above the screen, shown while mounted and not covered. */
 export function ModalLayer({ children, ...windowProps }: ModalLayerProps) {
   const isHidden = useIsLayerCovered();
@@ -66,6 +80,7 @@ export function ModalLayer({ children, ...windowProps }: ModalLayerProps) {
           <ScreenPaddingContext value>{children}</ScreenPaddingContext>
           {!isHidden && <ToastHost isInModal />}
         </ThemeScope>
+        <DoubleTapBlocker />
       </GestureHandlerRootView>
     </NativeWindow>
   );
