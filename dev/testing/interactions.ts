@@ -13,10 +13,12 @@ export async function pressControl(name: string | RegExp, role = 'button'): Prom
 }
 
 /** Presses a button twice before the app can render again, as taps do on a busy JavaScript thread. */
-export async function doublePressButton(name: string): Promise<void> {
+export async function doublePressButton(name: string | RegExp): Promise<void> {
   const button = await screen.findByRole('button', { name });
-  fireEvent.press(button);
-  fireEvent.press(button);
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
   await advanceTime(SETTLE_DURATION_MS);
 }
 

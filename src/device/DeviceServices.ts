@@ -34,6 +34,8 @@ export interface CameraPreviewProps {
   ref: Ref<CameraHandle>;
   style?: StyleProp<ViewStyle>;
   onReady(): void;
+  /** The camera failed to start, for example because another app is using it. */
+  onError(): void;
 }
 
 export interface CameraService {

@@ -3,7 +3,7 @@ import { useImperativeHandle, useRef } from 'react';
 
 import type { CameraPreviewProps, CameraService } from '../DeviceServices';
 
-function CameraPreview({ ref, style, onReady }: CameraPreviewProps) {
+function CameraPreview({ ref, style, onReady, onError }: CameraPreviewProps) {
   const cameraRef = useRef<CameraView>(null);
   useImperativeHandle(ref, () => ({
     async takePhoto() {
@@ -12,7 +12,15 @@ function CameraPreview({ ref, style, onReady }: CameraPreviewProps) {
       return picture.uri;
     },
   }));
-  return <CameraView ref={cameraRef} style={style} facing="back" onCameraReady={onReady} />;
+  return (
+    <CameraView
+      ref={cameraRef}
+      style={style}
+      facing="back"
+      onCameraReady={onReady}
+      onMountError={onError}
+    />
+  );
 }
 
 export const camera: CameraService = {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useApiMutation } from '@/api/useApiMutation';
 import { Banner } from '@/components/Banner';
 import { useDeviceServices } from '@/device/useDeviceServices';
 
@@ -9,7 +10,6 @@ export function NotificationsOffBanner() {
   const { t } = useTranslation('notifications');
   const device = useDeviceServices();
   const isDenied = useNotificationPermission() === 'denied';
-  if (!isDenied) return null;
 
   // The system shows its prompt only once or twice; after that only its settings can allow them.
   async function enableNotifications() {
@@ -18,11 +18,14 @@ export function NotificationsOffBanner() {
     if (permission !== 'granted') await device.openSettings();
   }
 
+  const permissionRequest = useApiMutation({ mutationFn: enableNotifications });
+  if (!isDenied) return null;
+
   return (
     <Banner
       icon="notifications-off-outline"
       message={t('banner.message')}
-      action={{ label: t('banner.action'), onPress: enableNotifications }}
+      action={{ label: t('banner.action'), onPress: () => permissionRequest.mutate() }}
     />
   );
 }

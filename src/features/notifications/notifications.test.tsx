@@ -9,7 +9,7 @@ import { signIn, signOut, useSessionStore } from '@/store/session';
 import { LEMONS_ID } from '@dev/fakeApi/items';
 import { VENUE_ID } from '@dev/fakeApi/state';
 import { getRecord } from '@dev/fakeApi/types';
-import { enterText, pressControl } from '@dev/testing/interactions';
+import { doublePressButton, enterText, pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
 import { InboxButton } from './InboxButton';
@@ -279,6 +279,14 @@ describe('permission', () => {
     await pressControl('Turn on');
 
     expect(screen.queryByText('Notifications are off.')).toBeNull();
+  });
+
+  it('requests it once for a double tap', async () => {
+    const { device } = await renderDeniedInbox();
+
+    await doublePressButton('Turn on');
+
+    expect(device.notifications.requestPermission).toHaveBeenCalledTimes(1);
   });
 
   it('opens the system settings when it stays denied', async () => {

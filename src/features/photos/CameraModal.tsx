@@ -21,15 +21,25 @@ export function CameraModal({ onCapture, onClose }: CameraModalProps) {
   const cameraRef = useRef<CameraHandle>(null);
   const [status, setStatus] = useState<'starting' | 'ready' | 'capturing' | 'failed'>('starting');
   const handleReady = useCallback(() => setStatus('ready'), []);
-  const isBusy = status === 'starting' || status === 'capturing';
+  // Separate from `status`, because iOS reports a camera as ready after it has failed to start.
+  const [hasStartFailed, setHasStartFailed] = useState(false);
+  // `status` lags a tap until the next render, and a second tap may come sooner.
+  const isCapturingRef = useRef(false);
+  const isBusy = hasStartFailed || status === 'starting' || status === 'capturing';
 
   function capturePhoto() {
+    if (isCapturingRef.current) return;
+    isCapturingRef.current = true;
     setStatus('capturing');
-    cameraRef.current?.takePhoto().then(onCapture, () => setStatus('failed'));
+    cameraRef.current?.takePhoto().then(onCapture, () => {
+      isCapturingRef.current = false;
+      setStatus('failed');
+    });
   }
 
   const footer = (
     <View className="gap-3 p-5">
+      {hasStartFailed && <FormError message={t('startFailed')} />}
       {status === 'failed' && <FormError message={t('captureFailed')} />}
       <Pressable
         role="button"
@@ -48,7 +58,12 @@ export function CameraModal({ onCapture, onClose }: CameraModalProps) {
 
   return (
     <MediaModal title={t('camera')} footer={footer} onClose={onClose}>
-      <Preview ref={cameraRef} style={StyleSheet.absoluteFill} onReady={handleReady} />
+      <Preview
+        ref={cameraRef}
+        style={StyleSheet.absoluteFill}
+        onReady={handleReady}
+        onError={() => setHasStartFailed(true)}
+      />
     </MediaModal>
   );
 }

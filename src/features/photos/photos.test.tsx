@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useImperativeHandle, useState } from 'react';
 
+import type { CameraService } from '@/device/DeviceServices';
 import { signIn } from '@/store/session';
 import { createSession, getMemberByRole } from '@dev/fakeApi/state';
 import { doublePressButton, pressControl } from '@dev/testing/interactions';
@@ -15,6 +16,13 @@ function PhotoForm() {
 }
 
 const renderPhotoForm = () => renderApp({ role: 'staff', component: PhotoForm });
+
+function renderWithPreview(Preview: CameraService['Preview']) {
+  return renderApp({
+    component: PhotoForm,
+    arrange: ({ device }) => Object.assign(device.camera, { Preview }),
+  });
+}
 
 it('stores and uploads a photo from the camera', async () => {
   const { api, device } = await renderPhotoForm();
@@ -59,6 +67,39 @@ it('opens one picker for a double tap', async () => {
   await doublePressButton('Choose photo');
 
   expect(device.photos.pickPhoto).toHaveBeenCalledTimes(1);
+});
+
+it('requests the camera permission once for a double tap', async () => {
+  const { device } = await renderPhotoForm();
+
+  await doublePressButton('Take photo');
+
+  expect(device.camera.requestPermission).toHaveBeenCalledTimes(1);
+});
+
+it('captures one photo for a double tap', async () => {
+  const takePhoto = jest.fn(async () => 'file:///cache/camera.jpg');
+  await renderWithPreview(function Preview({ ref, onReady }) {
+    useImperativeHandle(ref, () => ({ takePhoto }));
+    useEffect(onReady, [onReady]);
+    return null;
+  });
+  await pressControl('Take photo');
+
+  await doublePressButton('Capture');
+
+  expect(takePhoto).toHaveBeenCalledTimes(1);
+});
+
+it('shows an error when the camera fails to start', async () => {
+  await renderWithPreview(function Preview({ onError }) {
+    useEffect(() => onError(), [onError]);
+    return null;
+  });
+
+  await pressControl('Take photo');
+
+  expect(screen.getByText(/The camera didn't start/)).toBeOnTheScreen();
 });
 
 it('closes the camera once the photo is stored', async () => {

@@ -58,8 +58,11 @@ export function usePhotoCapture({ label, onPhoto }: PhotoCaptureOptions) {
     else if (isDenied) await device.openSettings();
   }
 
+  // Android queues a second permission request, and a second denial disables the prompt.
+  const cameraRequest = useApiMutation({ mutationFn: openCamera });
+
   return {
-    takePhoto: () => void openCamera(),
+    takePhoto: () => cameraRequest.mutate(),
     choosePhoto: () => addition.mutate(null),
     isCameraDenied: isDenied,
     isSaving: addition.isPending,
