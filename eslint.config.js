@@ -69,6 +69,14 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
       // Metro bundles all of a package's index, so these are imported by subpath.
       'no-restricted-imports': ['error', 'date-fns', '@expo/vector-icons'],
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'router',
+          property: 'push',
+          message: 'A double tap pushes the screen twice. Use router.navigate.',
+        },
+      ],
     },
   },
   {

@@ -60,7 +60,7 @@ export function RequestSheet({ request, hasTimesheetLink, onClose }: RequestShee
 
   function openTimesheet() {
     onClose();
-    router.push(`/timesheets/${request.memberId}?date=${request.workDate}`);
+    router.navigate(`/timesheets/${request.memberId}?date=${request.workDate}`);
   }
 
   const decisionButtons = (

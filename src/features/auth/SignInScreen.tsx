@@ -38,7 +38,7 @@ export function SignInScreen() {
       link={{
         prompt: t('signIn.signUpPrompt'),
         label: t('signIn.signUp'),
-        onPress: () => router.push('/sign-up'),
+        onPress: () => router.navigate('/sign-up'),
       }}
     >
       <FormProvider {...form}>

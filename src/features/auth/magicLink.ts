@@ -23,7 +23,7 @@ export function useMailRequest() {
     mutationFn: (body: MagicLinkRequest) => requestMagicLink({ body }),
     onSuccess(_, request) {
       useMailRequestStore.setState({ request });
-      router.push('/magic');
+      router.navigate('/magic');
     },
   });
 }

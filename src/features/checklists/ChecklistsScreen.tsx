@@ -21,7 +21,7 @@ function AddTemplateButton() {
     <IconButton
       icon="add"
       label={t('templates.new')}
-      onPress={() => router.push('/templates/new')}
+      onPress={() => router.navigate('/templates/new')}
     />
   );
 }

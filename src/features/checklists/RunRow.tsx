@@ -40,7 +40,7 @@ export function RunRow({ run, contextDate }: RunRowProps) {
       icon={style?.icon ?? getChecklistIcon(run.items)}
       iconTone={style?.tone}
       trailing={outcome && <Badge label={t(`status.${outcome}`)} tone={style?.tone} />}
-      onPress={() => router.push(`/runs/${run.id}`)}
+      onPress={() => router.navigate(`/runs/${run.id}`)}
     >
       {(run.hasOutOfRangeAnswer || run.isPendingSync) && (
         <>

@@ -25,7 +25,7 @@ function NoRunsView() {
   const isManager = useHasRole('manager');
   const isUnassigned = role === 'staff' && member.departmentIds.length === 0;
   const staffMessage = t(isUnassigned ? 'today.noDepartment' : 'today.emptyStaff');
-  const action = { label: t('templates.create'), onPress: () => router.push('/templates/new') };
+  const action = { label: t('templates.create'), onPress: () => router.navigate('/templates/new') };
 
   return (
     <EmptyView

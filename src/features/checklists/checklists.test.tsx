@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { listChecklistTemplates } from '@/api/generated';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/components/useDoubleTapGuard';
 import { doublePressButton, enterText, pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
@@ -17,6 +19,7 @@ async function submitDeliveryCheck() {
   await pressControl(/Delivery check/);
   await enterText('Supplier', 'Harbour Fish');
   await pressControl('Save answer');
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
   await pressControl('Submit');
 }
 
@@ -81,10 +84,54 @@ describe('a run', () => {
     const { api } = await enterReading('3');
     await pressControl('Save reading');
     await pressControl('Door seals clean', 'checkbox');
+    await advanceTime(DOUBLE_TAP_INTERVAL_MS);
 
     await doublePressButton('Submit');
 
     expect(api.getRequests('submitChecklistRun')).toHaveLength(1);
+  });
+
+  it.each([
+    { label: 'Save reading', reading: '3' },
+    { label: 'Log waste', reading: '8' },
+  ])('sends one answer for a double tap on $label', async ({ label, reading }) => {
+    const { api } = await enterReading(reading);
+
+    await doublePressButton(label);
+
+    expect(api.getRequests('createChecklistAnswer')).toHaveLength(1);
+  });
+
+  it('ignores a second tap on Submit as it replaces Save reading', async () => {
+    const { api } = await renderApp({ role: 'staff', path: FRIDGE_RUN_PATH });
+    await pressControl('Door seals clean', 'checkbox');
+    await enterText('Walk-in fridge', '3');
+    await pressControl('Save reading');
+
+    await pressControl('Submit');
+
+    expect(api.getRequests('submitChecklistRun')).toEqual([]);
+  });
+
+  it('opens one on-demand run for a double tap', async () => {
+    const { getPathname } = await renderApp({ role: 'staff', path: '/checklists' });
+    await doublePressButton(/Delivery check/);
+
+    act(() => router.back());
+
+    expect(getPathname()).toBe('/checklists');
+  });
+
+  it('opens each on-demand run with a new id', async () => {
+    const { getPathname } = await renderApp({ role: 'staff', path: '/checklists' });
+    await pressControl(/Delivery check/);
+    const firstPathname = getPathname();
+    await pressControl('Back');
+
+    await pressControl(/Delivery check/);
+
+    expect(getPathname()).toMatch(/^\/runs\//);
+    expect(getPathname()).not.toBe(firstPathname);
   });
 });
 

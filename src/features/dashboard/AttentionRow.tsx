@@ -24,7 +24,7 @@ export function AttentionRow({ entry }: { entry: AttentionEntry }) {
           iconTone="danger"
           title={t('attention.reading', { label, value: formatMeasure(value, unit) })}
           subtitle={joinDetails(`${memberName}, ${formatTimeOrDateTime(effectiveAt)}`, note)}
-          onPress={() => router.push(`/runs/${runId}`)}
+          onPress={() => router.navigate(`/runs/${runId}`)}
         />
       );
     }
@@ -37,7 +37,7 @@ export function AttentionRow({ entry }: { entry: AttentionEntry }) {
           iconTone="danger"
           title={t('attention.overdue', { name })}
           subtitle={t('attention.overdueDetail', { time: formatTimeOrDateTime(dueAt), progress })}
-          onPress={() => router.push(`/runs/${id}`)}
+          onPress={() => router.navigate(`/runs/${id}`)}
         />
       );
     }
@@ -67,7 +67,9 @@ export function AttentionRow({ entry }: { entry: AttentionEntry }) {
           iconTone="warning"
           title={t('attention.missingClockOut', { name: displayName })}
           subtitle={t('attention.missingClockOutDetail', { time })}
-          onPress={() => router.push(`/timesheets/${memberId}?date=${workDate}&sessionId=${id}`)}
+          onPress={() =>
+            router.navigate(`/timesheets/${memberId}?date=${workDate}&sessionId=${id}`)
+          }
         />
       );
     }
@@ -80,7 +82,7 @@ export function AttentionRow({ entry }: { entry: AttentionEntry }) {
           iconTone={KIND_APPEARANCES.fault.tone}
           title={title}
           subtitle={t('attention.faultDetail', { name: authorName, time })}
-          onPress={() => router.push(`/noticeboard/${id}`)}
+          onPress={() => router.navigate(`/noticeboard/${id}`)}
         />
       );
     }

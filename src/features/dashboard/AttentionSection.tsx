@@ -17,7 +17,7 @@ export function AttentionSection({ attention }: { attention: Attention }) {
   const leadingEntries = selectLeadingEntries(entries, MIN_LEADING_ENTRY_COUNT);
   const seeAll = {
     label: t('seeAll', { count: entries.length }),
-    onPress: () => router.push('/attention'),
+    onPress: () => router.navigate('/attention'),
   };
 
   return (

@@ -56,7 +56,7 @@ export function LabourCard({ labour: { workedHours, rosteredHours, cost } }: { l
   return (
     <>
       <SectionHeader title={t('labour.title')} />
-      <Card onPress={() => router.push(`/timesheets?date=${today}`)}>
+      <Card onPress={() => router.navigate(`/timesheets?date=${today}`)}>
         <View className="flex-row gap-4">
           <Comparison
             label={t('labour.hours')}

@@ -77,7 +77,7 @@ function WasteTile({ stock }: { stock: StockSummary }) {
       label={t('tiles.wasteToday')}
       value={formatCurrency(stock.wasteCostToday)}
       caption={t('tiles.wasteThisWeek', { cost: formatCurrency(stock.wasteCostThisWeek) })}
-      onPress={() => router.push('/waste/report?range=thisWeek')}
+      onPress={() => router.navigate('/waste/report?range=thisWeek')}
     />
   );
 }

@@ -40,7 +40,7 @@ export function OnShiftRow({ session }: { session: OpenSession }) {
         time: formatTime(session.clockInAt),
       })}
       trailing={<SessionBadge session={session} />}
-      onPress={hasTimesheetLink ? () => router.push(timesheetPath) : undefined}
+      onPress={hasTimesheetLink ? () => router.navigate(timesheetPath) : undefined}
     />
   );
 }

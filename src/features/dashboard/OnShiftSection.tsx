@@ -14,7 +14,7 @@ export function OnShiftSection({ sessions }: { sessions: OpenSession[] }) {
   const { t } = useTranslation('dashboard');
   const seeAll = {
     label: t('seeAll', { count: sessions.length }),
-    onPress: () => router.push('/on-shift'),
+    onPress: () => router.navigate('/on-shift'),
   };
 
   return (

@@ -17,7 +17,7 @@ export function Shortcuts() {
         size={size}
         icon="trash-outline"
         label={t('shortcuts.logWaste')}
-        onPress={() => router.push('/waste/new')}
+        onPress={() => router.navigate('/waste/new')}
       />
       <Button
         className="grow"
@@ -25,7 +25,7 @@ export function Shortcuts() {
         size={size}
         icon="book-outline"
         label={t('shortcuts.procedures')}
-        onPress={() => router.push('/sops')}
+        onPress={() => router.navigate('/sops')}
       />
     </View>
   );

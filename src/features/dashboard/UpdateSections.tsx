@@ -70,7 +70,7 @@ export function UpdateSections({ updates }: { updates: Updates }) {
             icon="book-outline"
             title={title}
             subtitle={version === 1 ? t('updates.newSop') : t('updates.changedSop', { version })}
-            onPress={() => router.push(`/sops/${id}`)}
+            onPress={() => router.navigate(`/sops/${id}`)}
           />
         )}
       />

@@ -25,7 +25,7 @@ export const ItemRow = memo(function ItemRow({ item }: { item: ItemRead }) {
       title={item.name}
       titleAccessory={isLowStock && <Badge tone="warning" label={t('low')} />}
       subtitle={joinDetails(par > 0 && t('par', { quantity: formatStock(par, unit) }), cost)}
-      onPress={() => router.push(`/items/${item.id}`)}
+      onPress={() => router.navigate(`/items/${item.id}`)}
       trailing={
         <View className="min-w-[72px] items-end gap-1.5">
           <Text variant="label" isTabular color={onHand < 0 ? 'danger' : 'text'}>

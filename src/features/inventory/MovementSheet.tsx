@@ -34,12 +34,13 @@ export function MovementSheet({ movement, onClose }: MovementSheetProps) {
   function confirmUndo() {
     onClose();
     const quantity = formatStock(Math.abs(qty), unit);
-    void reverseMovement(movement.id, t('itemQuantity', { name: itemName, quantity }));
+    const description = t('itemQuantity', { name: itemName, quantity });
+    reverseMovement({ movementId: movement.id, description });
   }
 
   function openCount() {
     onClose();
-    router.push(`/stock-counts/${countId}`);
+    router.navigate(`/stock-counts/${countId}`);
   }
 
   return (

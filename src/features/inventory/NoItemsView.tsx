@@ -15,13 +15,17 @@ export function NoItemsView() {
       icon="cube-outline"
       title={t('empty.title')}
       message={t('empty.forManagers')}
-      action={{ label: t('empty.addItem'), icon: 'add', onPress: () => router.push('/items/new') }}
+      action={{
+        label: t('empty.addItem'),
+        icon: 'add',
+        onPress: () => router.navigate('/items/new'),
+      }}
     >
       <Button
         variant="text"
         size="small"
         label={t('import.open')}
-        onPress={() => router.push('/items/import')}
+        onPress={() => router.navigate('/items/import')}
       />
     </EmptyView>
   );

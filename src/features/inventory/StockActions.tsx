@@ -22,7 +22,7 @@ export function StockActions() {
         variant="soft"
         icon="trash-outline"
         label={t('actions.logWaste')}
-        onPress={() => router.push('/waste/new')}
+        onPress={() => router.navigate('/waste/new')}
       />
     );
   }
@@ -33,7 +33,7 @@ export function StockActions() {
           key={name}
           icon={icon}
           label={t(`actions.${name}`)}
-          onPress={() => router.push(path)}
+          onPress={() => router.navigate(path)}
         />
       ))}
     </View>

@@ -46,7 +46,7 @@ export function StockScreen() {
             <IconButton
               icon="bar-chart-outline"
               label={t('stock.wastageReport')}
-              onPress={() => router.push('/waste/report')}
+              onPress={() => router.navigate('/waste/report')}
             />
           )}
           {isManager && (

@@ -1,14 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
+import { useApiMutation } from '@/api/useApiMutation';
 import { showSuccessToast } from '@/components/toast';
 import { useQueuedWrite } from '@/offline/useQueuedWrite';
 
+interface Reversal {
+  movementId: string;
+  description: string;
+}
+
 /** Returns a function that undoes a movement. It queues behind the movement, so it works offline. */
-export function useReverseMovement() {
+export function useReverseMovement(): (reversal: Reversal) => void {
   const { t } = useTranslation('inventory');
   const submitWrite = useQueuedWrite();
 
-  return async function reverseMovement(movementId: string, description: string): Promise<void> {
+  async function reverseMovement({ movementId, description }: Reversal): Promise<void> {
     const { status } = await submitWrite({
       operation: 'reverseMovement',
       path: { movement_id: movementId },
@@ -18,5 +24,7 @@ export function useReverseMovement() {
       detail: description,
     });
     if (status !== 'refused') showSuccessToast(t('movement.undoneToast', { description }));
-  };
+  }
+
+  return useApiMutation({ mutationFn: reverseMovement }).mutate;
 }

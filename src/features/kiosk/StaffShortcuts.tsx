@@ -33,7 +33,7 @@ export function StaffShortcuts() {
               key={name}
               icon={icon}
               label={t(`actions.${name}`)}
-              onPress={() => router.push(path)}
+              onPress={() => router.navigate(path)}
             />
           ))}
         </View>

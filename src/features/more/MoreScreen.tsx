@@ -21,7 +21,7 @@ function ModuleCard({ name, icon, path, count }: ModuleLink & { count: number })
   return (
     <Card
       accessibilityLabel={count > 0 ? t('titleWithCount', { title, count }) : title}
-      onPress={() => router.push(path)}
+      onPress={() => router.navigate(path)}
       className="grow basis-[40%]"
       contentClassName="gap-2.5 p-3.5"
     >
@@ -48,13 +48,13 @@ export function MoreScreen() {
           leading={<MemberAvatar memberId={member.id} name={member.displayName} />}
           title={member.displayName}
           subtitle={t(`common:roles.${role}`)}
-          onPress={() => router.push(`/team/${member.id}`)}
+          onPress={() => router.navigate(`/team/${member.id}`)}
         />
         <ListRow
           icon="business-outline"
           title={t('switchVenue')}
           subtitle={t('switchVenueHint')}
-          onPress={() => router.push('/venues')}
+          onPress={() => router.navigate('/venues')}
         />
       </RowGroup>
       <View className="flex-row flex-wrap gap-3">

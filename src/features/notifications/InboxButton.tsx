@@ -13,7 +13,7 @@ export function InboxButton() {
       icon="notifications-outline"
       label={count > 0 ? t('inbox.buttonWithUnread', { count }) : t('inbox.title')}
       badgeCount={count}
-      onPress={() => router.push('/inbox')}
+      onPress={() => router.navigate('/inbox')}
     />
   );
 }

@@ -54,7 +54,7 @@ export function InboxScreen() {
           <IconButton
             icon="options-outline"
             label={t('inbox.settings')}
-            onPress={() => router.push('/settings/notifications')}
+            onPress={() => router.navigate('/settings/notifications')}
           />
         </>
       }

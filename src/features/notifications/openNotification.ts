@@ -16,9 +16,13 @@ export function openTab(path: string): void {
 }
 
 /** Opens a notification of the active venue, and marks it as read if the server can be reached. */
-export function openNotification(notificationId: string, path: string): void {
+export function openNotification(
+  notificationId: string,
+  path: string,
+  method: 'navigate' | 'push' = 'navigate',
+): void {
   if (isTabPath(path)) openTab(path);
-  else router.push(path);
+  else router[method](path);
 
   markNotificationRead({ path: { notification_id: notificationId } }).then(
     () => invalidateTopics(['notifications']),

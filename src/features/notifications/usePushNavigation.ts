@@ -66,6 +66,7 @@ export function usePushNavigation(): void {
       return;
     }
     useOpenedPush.setState(null, true);
-    openNotification(notificationId, path);
+    // `navigate` would reuse an open screen with the same path, and change the parameters of its form.
+    openNotification(notificationId, path, 'push');
   }, [openedPush, mountedVenueId]);
 }

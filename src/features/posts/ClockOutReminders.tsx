@@ -44,7 +44,7 @@ export function ClockOutReminders() {
         variant="soft"
         size="small"
         icon="create-outline"
-        onPress={() => router.push('/noticeboard/new?kind=handover')}
+        onPress={() => router.navigate('/noticeboard/new?kind=handover')}
       />
     </View>
   );

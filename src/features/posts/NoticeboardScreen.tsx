@@ -67,7 +67,9 @@ export function NoticeboardScreen() {
         <Button
           icon="add"
           label={t('newPost')}
-          onPress={() => router.push({ pathname: '/noticeboard/new', params: kind && { kind } })}
+          onPress={() =>
+            router.navigate({ pathname: '/noticeboard/new', params: kind && { kind } })
+          }
         />
       }
     >

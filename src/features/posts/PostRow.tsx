@@ -21,7 +21,7 @@ export function PostRow({ post }: { post: PostRead }) {
 
   return (
     <Touchable
-      onPress={() => router.push(`/noticeboard/${post.id}`)}
+      onPress={() => router.navigate(`/noticeboard/${post.id}`)}
       contentClassName="flex-row gap-3 px-3.5 py-3"
     >
       <IconTile icon={icon} tone={post.fixedAt ? 'neutral' : tone} />

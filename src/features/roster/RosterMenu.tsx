@@ -27,7 +27,7 @@ export function RosterMenu({ isEditor, hasDrafts, onClose, ...handlers }: Roster
     label: t('menu.timeOff'),
     description: t('menu.timeOffDescription'),
     icon: 'sunny-outline',
-    onPress: () => router.push('/time-off'),
+    onPress: () => router.navigate('/time-off'),
   };
   const deleteAction: SheetAction = {
     label: t('deleteDrafts.action'),

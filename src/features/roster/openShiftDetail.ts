@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
 
 export function openShiftDetail(shiftId: string): void {
-  router.push(`/shifts/${shiftId}`);
+  router.navigate(`/shifts/${shiftId}`);
 }

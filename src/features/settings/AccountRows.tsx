@@ -38,7 +38,7 @@ export function AccountRows({ user }: { user: UserRead }) {
           icon="notifications-outline"
           title={t('rows.notifications')}
           subtitle={t('rows.notificationsDescription')}
-          onPress={() => router.push('/settings/notifications')}
+          onPress={() => router.navigate('/settings/notifications')}
         />
       </RowGroup>
       {openSheet === 'profile' && (

@@ -10,7 +10,7 @@ import { useActiveVenue, useHasRole } from '@/store/activeVenue';
 
 /** A push can open Settings above an edited form, which a change of venue unmounts. */
 async function openVenuePicker(): Promise<void> {
-  if (await confirmDiscard()) router.push('/venues');
+  if (await confirmDiscard()) router.navigate('/venues');
 }
 
 export function VenueRows() {
@@ -27,14 +27,14 @@ export function VenueRows() {
           city: getZoneCity(venue.timezone),
           currency: venue.currency,
         })}
-        onPress={isManager ? () => router.push('/settings/venue') : undefined}
+        onPress={isManager ? () => router.navigate('/settings/venue') : undefined}
       />
       {isManager && (
         <ListRow
           icon="albums-outline"
           title={t('rows.departments')}
           subtitle={t('rows.departmentsDescription')}
-          onPress={() => router.push('/departments')}
+          onPress={() => router.navigate('/departments')}
         />
       )}
       {isManager && (
@@ -42,7 +42,7 @@ export function VenueRows() {
           icon="tablet-portrait-outline"
           title={t('rows.kiosk')}
           subtitle={t('rows.kioskDescription')}
-          onPress={() => router.push('/settings/kiosks')}
+          onPress={() => router.navigate('/settings/kiosks')}
         />
       )}
       <ListRow

@@ -35,7 +35,7 @@ export function SopActions({ sop }: { sop: SopRead }) {
   const historyAction: SheetAction = {
     label: t('versions.title'),
     icon: 'time-outline',
-    onPress: () => router.push(`/sops/${sop.id}/versions`),
+    onPress: () => router.navigate(`/sops/${sop.id}/versions`),
   };
   if (sop.version < sop.currentVersion) return null;
   if (!isManager) return sop.version > 1 && <IconButton {...historyAction} />;
@@ -44,7 +44,7 @@ export function SopActions({ sop }: { sop: SopRead }) {
     {
       label: t('readers.title'),
       icon: 'people-outline',
-      onPress: () => router.push(`/sops/${sop.id}/readers`),
+      onPress: () => router.navigate(`/sops/${sop.id}/readers`),
     },
     historyAction,
     sop.archived
@@ -68,7 +68,7 @@ export function SopActions({ sop }: { sop: SopRead }) {
         <IconButton
           icon="create-outline"
           label={t('reader.edit')}
-          onPress={() => router.push(`/sops/${sop.id}/edit`)}
+          onPress={() => router.navigate(`/sops/${sop.id}/edit`)}
         />
       )}
       <IconButton

@@ -41,7 +41,10 @@ export function SopContent({ sop, onRefresh }: { sop: SopRead; onRefresh: () => 
           isInline
           icon="time-outline"
           message={t('reader.earlierVersion')}
-          action={{ label: t('reader.openCurrent'), onPress: () => router.push(`/sops/${sop.id}`) }}
+          action={{
+            label: t('reader.openCurrent'),
+            onPress: () => router.navigate(`/sops/${sop.id}`),
+          }}
         />
       )}
       <View className="gap-1">

@@ -18,7 +18,7 @@ import { SopFilterChips } from './SopFilterChips';
 import { filterSops, groupSops, isUnread, type SopFilter } from './sopFilters';
 import { useSops } from './sopQueries';
 
-const openEditor = () => router.push('/sops/new');
+const openEditor = () => router.navigate('/sops/new');
 
 /** The app bar action of a screen that shows the library. */
 export function AddSopButton() {
@@ -38,7 +38,7 @@ function SopRow({ sop, isMarkedUnread }: { sop: SopRead; isMarkedUnread: boolean
         t('version', { version: sop.version }),
       )}
       trailing={isMarkedUnread && <Badge tone="warning" label={t('library.unread')} />}
-      onPress={() => router.push(`/sops/${sop.id}`)}
+      onPress={() => router.navigate(`/sops/${sop.id}`)}
     />
   );
 }

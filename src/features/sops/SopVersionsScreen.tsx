@@ -36,7 +36,7 @@ export function SopVersionsScreen() {
                   )
                 }
                 subtitle={joinDetails(updatedByName, formatDateTime(updatedAt))}
-                onPress={() => router.push(`/sops/${id}?version=${version}`)}
+                onPress={() => router.navigate(`/sops/${id}?version=${version}`)}
               >
                 {changeNote && (
                   <Text numberOfLines={3} className="shrink">

@@ -13,7 +13,7 @@ export function SyncBanner({ hasLink = true }: { hasLink?: boolean }) {
   const isRetrying = useQueueStore(({ failureCount }) => failureCount > 0);
   const { pendingEntries, refusedEntries } = useUnsyncedEntries();
   const action = hasLink
-    ? { label: t('banner.view'), onPress: () => router.push('/sync') }
+    ? { label: t('banner.view'), onPress: () => router.navigate('/sync') }
     : undefined;
 
   if (hasLink && refusedEntries.length > 0) {

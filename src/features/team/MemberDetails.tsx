@@ -57,7 +57,7 @@ export function MemberDetails({ member, canEdit, onEdit }: MemberDetailsProps) {
         icon="time-outline"
         title={t('member.timesheet')}
         subtitle={t('member.timesheetDescription')}
-        onPress={() => router.push(`/timesheets/${member.id}`)}
+        onPress={() => router.navigate(`/timesheets/${member.id}`)}
       />
     </RowGroup>
   );

@@ -28,7 +28,7 @@ export function MemberRow({ member, departments }: MemberRowProps) {
       subtitle={describeAssignment(member, departments)}
       trailing={isRateMissing && <Badge label={t('noRate')} tone="warning" />}
       hasChevron
-      onPress={() => router.push(`/team/${member.id}`)}
+      onPress={() => router.navigate(`/team/${member.id}`)}
     />
   );
 }

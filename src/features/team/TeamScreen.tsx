@@ -60,7 +60,7 @@ export function TeamScreen() {
           <Button
             label={t('invite.title')}
             icon="person-add-outline"
-            onPress={() => router.push('/team/invite')}
+            onPress={() => router.navigate('/team/invite')}
           />
         )
       }

@@ -83,7 +83,7 @@ export function ClockHeroCard() {
           <TextLink
             label={t('hero.open')}
             color="onBrandMuted"
-            onPress={() => router.push('/clock')}
+            onPress={() => router.navigate('/clock')}
           />
           {clock.isPendingSync && (
             <Text variant="caption" color="onBrandMuted">

@@ -28,7 +28,7 @@ function MissingClockOutNotice({ clockIn }: { clockIn: ClockPunch }) {
       message={t('missingClockOut', { time: formatTimeOrDateTime(clockIn.effectiveAt) })}
       action={{
         label: t('fixMissingClockOut'),
-        onPress: () => router.push(`/my-hours?date=${date}&sessionId=${clockIn.id}`),
+        onPress: () => router.navigate(`/my-hours?date=${date}&sessionId=${clockIn.id}`),
       }}
     />
   );

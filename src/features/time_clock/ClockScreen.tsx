@@ -77,7 +77,7 @@ function ClockContent({ clock }: { clock: Clock }) {
         <Text variant="caption" className="shrink">
           {query.data && t(weekHoursKey, { hours: formatHours(query.data.weekHours) })}
         </Text>
-        <TextLink label={t('myHours')} onPress={() => router.push('/my-hours')} />
+        <TextLink label={t('myHours')} onPress={() => router.navigate('/my-hours')} />
       </View>
       {session && HandoverNotes && <HandoverNotes />}
     </>

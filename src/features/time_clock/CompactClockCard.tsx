@@ -48,7 +48,7 @@ export function CompactClockCard() {
               </Text>
             )
           }
-          onPress={() => router.push('/clock')}
+          onPress={() => router.navigate('/clock')}
         />
         <View className="px-3.5 pb-3.5">
           <QuickPunchButtons

@@ -68,7 +68,7 @@ export function MemberWeek({ timesheet, onEdit, onAdd }: MemberWeekProps) {
           message={t('rateMissingNotice')}
           action={{
             label: t('setRate'),
-            onPress: () => router.push(`/team/${timesheet.memberId}`),
+            onPress: () => router.navigate(`/team/${timesheet.memberId}`),
           }}
         />
       )}

@@ -35,7 +35,7 @@ export function OtherMemberButton({ weekStart }: { weekStart: LocalDate }) {
 
   function openTimesheet(memberId: string) {
     setIsChoosing(false);
-    router.push(`/timesheets/${memberId}?date=${weekStart}`);
+    router.navigate(`/timesheets/${memberId}?date=${weekStart}`);
   }
 
   return (

@@ -32,7 +32,7 @@ export function PendingPunchesNotice({ week }: { week: DateRange }) {
       tone="primary"
       icon="cloud-upload-outline"
       message={t('pendingPunches', { count: punchCount })}
-      action={{ label: t('seePendingPunches'), onPress: () => router.push('/sync') }}
+      action={{ label: t('seePendingPunches'), onPress: () => router.navigate('/sync') }}
     />
   );
 }

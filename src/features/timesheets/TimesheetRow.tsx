@@ -47,7 +47,9 @@ export function TimesheetRow({ timesheet }: { timesheet: TimesheetWeek }) {
       }
       value={formatHours(timesheet.hours)}
       valueCaption={cost === null ? undefined : formatCurrency(cost)}
-      onPress={() => router.push(`/timesheets/${timesheet.memberId}?date=${timesheet.weekStart}`)}
+      onPress={() =>
+        router.navigate(`/timesheets/${timesheet.memberId}?date=${timesheet.weekStart}`)
+      }
     >
       {badges.length > 0 && badges}
     </ListRow>

@@ -83,13 +83,13 @@ export function VenuePickerScreen() {
           icon="key-outline"
           title={t('picker.join')}
           subtitle={t('picker.joinDescription')}
-          onPress={() => router.push('/venues/join')}
+          onPress={() => router.navigate('/venues/join')}
         />
         <ListRow
           icon="add-circle-outline"
           title={t('picker.create')}
           subtitle={t('picker.createDescription')}
-          onPress={() => router.push('/venues/new')}
+          onPress={() => router.navigate('/venues/new')}
         />
       </RowGroup>
       {activeVenueId === undefined && (

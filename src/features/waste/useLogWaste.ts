@@ -55,7 +55,7 @@ export function useLogWaste(onLogged: () => void) {
       return;
     }
     showSuccessToast(t(`form.outcomes.${outcome.status}`, { description }), {
-      onUndo: () => void reverseMovement(id, description),
+      onUndo: () => reverseMovement({ movementId: id, description }),
     });
     setIsLogged(true);
     onLogged();

@@ -97,12 +97,30 @@ describe('logging waste', () => {
     expect(api.getRequests('createMovement')).toMatchObject([{ body: { qty: 2, unit: 'kg' } }]);
   });
 
+  it('opens one form for a double tap', async () => {
+    const { getPathname } = await renderApp({ role: 'staff', path: '/stock' });
+    await doublePressButton('Log waste');
+
+    await pressControl('Back');
+
+    expect(getPathname()).toBe('/stock');
+  });
+
   it('logs one entry for a double tap', async () => {
     const { api } = await fillForm('staff', '2');
 
     await doublePressButton('Save waste');
 
     expect(api.getRequests('createMovement')).toHaveLength(1);
+  });
+
+  it('sends one reversal for a double tap on Undo', async () => {
+    const { api } = await fillForm('staff', '2');
+    await pressControl('Save waste');
+
+    await doublePressButton('Undo');
+
+    expect(api.getRequests('reverseMovement')).toHaveLength(1);
   });
 
   it('undoes an entry that has not synced yet', async () => {

@@ -33,7 +33,7 @@ function ReadingRow({ reading }: { reading: ChecklistReading }) {
       icon={reading.outOfRange ? 'warning-outline' : undefined}
       iconTone="danger"
       value={formatMeasure(reading.value, reading.unit)}
-      onPress={() => router.push(`/runs/${reading.runId}`)}
+      onPress={() => router.navigate(`/runs/${reading.runId}`)}
     />
   );
 }

@@ -37,7 +37,7 @@ export function TrendsButton() {
     <IconButton
       icon="bar-chart-outline"
       label={t('trend.title')}
-      onPress={() => router.push({ pathname: '/templates/trend', params: { templateId } })}
+      onPress={() => router.navigate({ pathname: '/templates/trend', params: { templateId } })}
     />
   );
 }

@@ -56,7 +56,7 @@ function TrendView() {
       icon="pulse-outline"
       title={t('trend.noItemsTitle')}
       message={t('trend.noItemsMessage')}
-      action={{ label: t('templates.create'), onPress: () => router.push('/templates/new') }}
+      action={{ label: t('templates.create'), onPress: () => router.navigate('/templates/new') }}
     />
   );
   return (

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { showErrorToast, showInfoToast } from '@/components/toast';
+import { useDoubleTapGuard } from '@/components/useDoubleTapGuard';
 import { useCameraPermission } from '@/features/photos/useCameraPermission';
 
 import { listIncompleteItems } from '../itemRules';
@@ -20,6 +21,13 @@ export function RunFooter({ run, editor, onSubmit }: RunFooterProps) {
   const { isDenied: isCameraDenied } = useCameraPermission();
   const remainingItems = listIncompleteItems(run).filter(({ required }) => required);
   const [nextItem] = remainingItems;
+  const { isGuardActive, startGuard } = useDoubleTapGuard();
+
+  /** Submit replaces the Save button after the last required answer, and cannot be undone. */
+  function saveAnswer() {
+    startGuard();
+    editor.moveToNextItem();
+  }
 
   function explainRemainingItems() {
     if (!editor.moveToItem(nextItem)) return;
@@ -32,11 +40,11 @@ export function RunFooter({ run, editor, onSubmit }: RunFooterProps) {
 
   if (editor.isDirty && (editor.isValid || !nextItem)) {
     const label = t(editor.draft?.item.kind === 'number' ? 'run.saveReading' : 'run.saveAnswer');
-    return <Button label={label} onPress={editor.moveToNextItem} />;
+    return <Button label={label} onPress={saveAnswer} />;
   }
   if (nextItem) {
     const label = t('run.itemsLeft', { count: remainingItems.length });
     return <Button variant="muted" label={label} onPress={explainRemainingItems} />;
   }
-  return <Button label={t('run.submit')} onPress={onSubmit} />;
+  return <Button label={t('run.submit')} isDisabled={isGuardActive} onPress={onSubmit} />;
 }

@@ -27,7 +27,7 @@ export function RunItems({ run, editor }: RunItemsProps) {
     if (isReadOnly) {
       const trendPath = `/templates/trend?templateId=${run.templateId}&itemId=${item.id}`;
       const hasTrend = item.kind === 'number' && template?.items.some(({ id }) => id === item.id);
-      return isManager && hasTrend ? () => router.push(trendPath) : undefined;
+      return isManager && hasTrend ? () => router.navigate(trendPath) : undefined;
     }
     if (item.kind !== 'tick') return () => editor.moveToItem(item);
     return () => saveUntypedAnswer(item, { value: !isItemComplete(run, item) });

@@ -34,7 +34,7 @@ function RunView({ run, isUnstarted, onRefresh }: RunViewProps) {
 
   function openProcedure() {
     const versionQuery = run.sopVersion ? `?version=${run.sopVersion}` : '';
-    router.push(`/sops/${run.sopId}${versionQuery}`);
+    router.navigate(`/sops/${run.sopId}${versionQuery}`);
   }
 
   function leaveSubmittedRun() {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { playHaptic } from '@/lib/haptics';
@@ -13,7 +13,7 @@ import type { SaveAnswer } from './useRunWrites';
 export type AnswerEditor = ReturnType<typeof useAnswerEditor>;
 
 export function openWasteForm(answerId: string): void {
-  router.push(`/waste/new?answerId=${answerId}`);
+  router.navigate(`/waste/new?answerId=${answerId}`);
 }
 
 /**
@@ -25,6 +25,8 @@ export function useAnswerEditor(run: Run, saveAnswer: SaveAnswer) {
   const [chosenDraft, setChosenDraft] = useState<AnswerDraft | null>(null);
   const [isEdited, setIsEdited] = useState(false);
   const [areErrorsShown, setAreErrorsShown] = useState(false);
+  // A second tap can arrive before the saved draft has closed.
+  const savedDraftRef = useRef<AnswerDraft | null>(null);
 
   const incompleteItems = listIncompleteItems(run);
   const createTypedDraft = (item: ChecklistItem | undefined) =>
@@ -42,6 +44,7 @@ export function useAnswerEditor(run: Run, saveAnswer: SaveAnswer) {
   }
 
   function editDraft(nextDraft: AnswerDraft) {
+    savedDraftRef.current = null;
     setChosenDraft(nextDraft);
     setIsEdited(true);
   }
@@ -58,7 +61,10 @@ export function useAnswerEditor(run: Run, saveAnswer: SaveAnswer) {
       setAreErrorsShown(true);
       return false;
     }
-    if (isDirty) void saveDraft(draft);
+    if (isDirty && draft !== savedDraftRef.current) {
+      savedDraftRef.current = draft;
+      void saveDraft(draft);
+    }
     selectDraft(createTypedDraft(item));
     return true;
   }
@@ -75,6 +81,8 @@ export function useAnswerEditor(run: Run, saveAnswer: SaveAnswer) {
   }
 
   function saveAndLogWaste(wasteDraft: AnswerDraft) {
+    if (wasteDraft === savedDraftRef.current) return;
+    savedDraftRef.current = wasteDraft;
     const answerId = randomUUID();
     const note = appendSentence(wasteDraft.note, t('run.wasteNote'));
     void saveDraft({ ...wasteDraft, note }, answerId);

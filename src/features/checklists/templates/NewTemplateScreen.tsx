@@ -35,7 +35,10 @@ function NewTemplateSteps() {
         icon="albums-outline"
         title={t('presets.noDepartmentsTitle')}
         message={t('presets.noDepartmentsMessage')}
-        action={{ label: t('presets.addDepartments'), onPress: () => router.push('/departments') }}
+        action={{
+          label: t('presets.addDepartments'),
+          onPress: () => router.navigate('/departments'),
+        }}
       />
     ) : (
       <PresetPicker onPick={setPreset} />

@@ -46,7 +46,7 @@ export function TemplateList() {
       icon="checkbox-outline"
       title={t('templates.emptyTitle')}
       message={t('templates.emptyMessage')}
-      action={{ label: t('templates.create'), onPress: () => router.push('/templates/new') }}
+      action={{ label: t('templates.create'), onPress: () => router.navigate('/templates/new') }}
     />
   );
 
@@ -62,7 +62,7 @@ export function TemplateList() {
               subtitle={describeSchedule(template)}
               icon={getChecklistIcon(template.items)}
               iconTone={template.active ? 'primary' : 'neutral'}
-              onPress={() => router.push(`/templates/${template.id}`)}
+              onPress={() => router.navigate(`/templates/${template.id}`)}
             />
           )}
           header={

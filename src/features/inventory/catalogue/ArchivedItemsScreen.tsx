@@ -39,7 +39,7 @@ export function ArchivedItemsScreen() {
               <ListRow
                 title={item.name}
                 subtitle={formatOnHand(item)}
-                onPress={() => router.push(`/items/${item.id}`)}
+                onPress={() => router.navigate(`/items/${item.id}`)}
                 actions={
                   isManager && (
                     <Button

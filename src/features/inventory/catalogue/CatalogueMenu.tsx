@@ -20,12 +20,12 @@ export function CatalogueMenu(sheetProps: CatalogueMenuProps) {
       {...sheetProps}
       title={t('menu.title')}
       actions={[
-        { label: t('form.newTitle'), icon: 'add', onPress: () => router.push('/items/new') },
+        { label: t('form.newTitle'), icon: 'add', onPress: () => router.navigate('/items/new') },
         {
           label: t('import.open'),
           description: t('menu.importDescription'),
           icon: 'document-text-outline',
-          onPress: () => router.push('/items/import'),
+          onPress: () => router.navigate('/items/import'),
         },
         {
           label: t('menu.export'),
@@ -36,7 +36,7 @@ export function CatalogueMenu(sheetProps: CatalogueMenuProps) {
         {
           label: t('archive.title'),
           icon: 'archive-outline',
-          onPress: () => router.push('/items/archived'),
+          onPress: () => router.navigate('/items/archived'),
         },
       ]}
     />

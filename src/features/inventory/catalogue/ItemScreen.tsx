@@ -31,14 +31,14 @@ function ItemActions({ itemId }: { itemId: string }) {
           variant="secondary"
           icon="download-outline"
           label={t('actions.receive')}
-          onPress={() => router.push({ pathname: '/deliveries/new', params })}
+          onPress={() => router.navigate({ pathname: '/deliveries/new', params })}
           className="grow"
         />
       )}
       <Button
         icon="trash-outline"
         label={t('actions.logWaste')}
-        onPress={() => router.push({ pathname: '/waste/new', params })}
+        onPress={() => router.navigate({ pathname: '/waste/new', params })}
         className="grow"
       />
     </View>

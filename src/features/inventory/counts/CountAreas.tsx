@@ -43,7 +43,7 @@ export function CountAreas({ items }: { items: ItemRead[] }) {
                 )
               }
               hasChevron
-              onPress={() => router.push({ pathname: '/stock-counts/new', params: { area } })}
+              onPress={() => router.navigate({ pathname: '/stock-counts/new', params: { area } })}
             />
           );
         })}

@@ -51,7 +51,7 @@ function CountList({ items }: { items: ItemRead[] }) {
             subtitle={joinDetails(formatDateTime(count.completedAt), count.memberName)}
             value={formatCurrency(count.varianceCost)}
             valueCaption={t('itemCount', { count: count.lineCount })}
-            onPress={() => router.push(`/stock-counts/${count.id}`)}
+            onPress={() => router.navigate(`/stock-counts/${count.id}`)}
           />
         )}
       />

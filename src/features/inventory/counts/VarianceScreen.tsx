@@ -20,7 +20,10 @@ function VarianceRow({ line }: { line: CountLineRead }) {
   const { formatCurrency } = useVenueFormat();
   const counted = formatUnbrokenStock(line.counted, line.unit);
   const expected = formatUnbrokenStock(line.expected, line.unit);
-  const rowProps = { title: line.itemName, onPress: () => router.push(`/items/${line.itemId}`) };
+  const rowProps = {
+    title: line.itemName,
+    onPress: () => router.navigate(`/items/${line.itemId}`),
+  };
   if (line.variance === 0) return <ListRow {...rowProps} value={counted} />;
   return (
     <ListRow

@@ -33,7 +33,7 @@ export function RowLabel({ row, width }: { row: MemberRow; width: number }) {
       role="link"
       aria-label={joinDetails(row.name, hours)}
       disabled={!row.hasProfile}
-      onPress={() => router.push(`/team/${row.memberId}`)}
+      onPress={() => router.navigate(`/team/${row.memberId}`)}
       className="justify-center pl-2.5 active:opacity-60"
       style={{ width, height: SLOT_HEIGHT }}
     >

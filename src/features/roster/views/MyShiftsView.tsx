@@ -65,7 +65,7 @@ export function MyShiftsView({ week, onRefresh }: { week: RosterWeek; onRefresh:
             icon="sunny-outline"
             title={t('menu.timeOff')}
             subtitle={t('menu.timeOffDescription')}
-            onPress={() => router.push('/time-off')}
+            onPress={() => router.navigate('/time-off')}
           />
         </RowGroup>
       }

@@ -39,7 +39,10 @@ export function WeekView({ week, departmentId, ...gridProps }: WeekViewProps) {
           icon="business-outline"
           title={t('empty.noDepartmentsTitle')}
           message={t('empty.noDepartmentsMessage')}
-          action={{ label: t('empty.addDepartments'), onPress: () => router.push('/departments') }}
+          action={{
+            label: t('empty.addDepartments'),
+            onPress: () => router.navigate('/departments'),
+          }}
         />
       ) : (
         <EmptyView

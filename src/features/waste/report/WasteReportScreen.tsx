@@ -85,7 +85,7 @@ function Report() {
               tone="success"
               title={t('report.emptyTitle')}
               message={t('report.emptyMessage')}
-              action={{ label: t('form.title'), onPress: () => router.push('/waste/new') }}
+              action={{ label: t('form.title'), onPress: () => router.navigate('/waste/new') }}
             />
           )
         }

@@ -9,5 +9,5 @@ type EntryFilter = Pick<DateRange, 'startDate' | 'endDate'> & {
 };
 
 export function openEntries(filter: EntryFilter): void {
-  router.push({ pathname: '/waste/entries', params: filter });
+  router.navigate({ pathname: '/waste/entries', params: filter });
 }
