@@ -176,4 +176,17 @@ describe('first venue', () => {
 
     expect(screen.getByText("We don't recognise that code.")).toBeOnTheScreen();
   });
+
+  it('lists the venue of a redemption whose reply was lost', async () => {
+    const { api } = await signUp();
+    await pressControl(/Join with a code/);
+    await enterText('Invite code', 'aaaa 2222');
+    api.injectFault('redeemInvite', { kind: 'fail' });
+    api.setHandler('listMemberships', ({ member }) => [{ venue: api.state.venue, member }]);
+
+    await pressControl('Join');
+    await pressControl('Back');
+
+    expect(screen.getByText(api.state.venue.name)).toBeOnTheScreen();
+  });
 });

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { redeemInviteMutation } from '@/api/generated/@tanstack/react-query.gen';
+import { invalidateTopics } from '@/api/topics';
 import { useApiMutation } from '@/api/useApiMutation';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
@@ -20,7 +21,11 @@ export function JoinVenueScreen() {
     successMessage: ({ venue }) => t('join.joined', { name: venue.name }),
     handledErrorCodes: 'all',
     onSuccess: selectVenue,
-    onError: ({ message }) => setError(message),
+    onError({ message }) {
+      setError(message);
+      // After a lost reply the membership exists, and the venue picker below has to list it.
+      void invalidateTopics(['venues']);
+    },
   });
 
   function changeCode(text: string) {
