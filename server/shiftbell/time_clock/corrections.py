@@ -2,13 +2,13 @@
 
 from collections.abc import Sequence
 from datetime import datetime
-from uuid import UUID, uuid4
+from uuid import UUID, uuid5
 
 from sqlalchemy import select
 
 from shiftbell.approvals.models import ApprovalKind, ApprovalRequest, ReviewStatus
 from shiftbell.approvals.service import close_request, submit_request
-from shiftbell.core.errors import InvalidFieldError, NotFoundError
+from shiftbell.core.errors import DuplicateRecordError, InvalidFieldError, NotFoundError
 from shiftbell.roster.models import Shift
 from shiftbell.time_clock.errors import InvalidSequenceError, PunchChangedError, WeekApprovedError
 from shiftbell.time_clock.formatting import describe_punches, describe_sequence_error
@@ -44,6 +44,11 @@ async def correct_punches(context: VenueContext, body: PunchCorrection) -> list[
     elif member.removed_at:
         # The removal committed after the access check, and would not erase `body.reason`.
         raise NotFoundError
+    edit_ids = [uuid5(body.id, str(index)) for index in range(len(body.changes))]
+    if first_edit := await context.find_record(Punch, edit_ids[0]):
+        if first_edit.edited_by != context.member.id or first_edit.member_id != member.id:
+            raise DuplicateRecordError
+        return [await context.get_record(Punch, edit_id) for edit_id in edit_ids]
     if any(change.effective_at and change.effective_at > context.now for change in body.changes):
         raise InvalidFieldError("changes", "That time is in the future. Enter an earlier one.")
     originals = await context.get_records(Punch, set(body.list_punch_ids()))
@@ -53,13 +58,14 @@ async def correct_punches(context: VenueContext, body: PunchCorrection) -> list[
     edits = [
         build_edit(
             context,
+            edit_id=edit_id,
             member_id=member.id,
             punch_type=change.type,
             effective_at=change.effective_at,
             original=originals[change.punch_id] if change.punch_id else None,
             reason=body.reason,
         )
-        for change in body.changes
+        for edit_id, change in zip(edit_ids, body.changes, strict=True)
     ]
     instants = [punch.effective_at for punch in [*edits, *originals.values()]]
     timeline = await load_timeline(context, member.id, instants)
@@ -99,6 +105,7 @@ async def find_reviewing_department_id(
 def build_edit(
     context: VenueContext,
     *,
+    edit_id: UUID,
     member_id: UUID,
     punch_type: PunchType,
     effective_at: datetime | None,
@@ -107,7 +114,7 @@ def build_edit(
 ) -> Punch:
     """Return an edit that inserts, replaces `original`, or voids it if `effective_at` is None."""
     edit = Punch(
-        id=uuid4(),
+        id=edit_id,
         venue_id=context.venue.id,
         member_id=member_id,
         type=punch_type,

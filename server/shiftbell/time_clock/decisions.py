@@ -2,7 +2,7 @@
 
 from dataclasses import replace
 from datetime import datetime
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
@@ -104,6 +104,7 @@ def build_shift_start_edits(
     edits = [
         build_edit(
             context,
+            edit_id=uuid4(),
             member_id=punch.member_id,
             punch_type=punch.type,
             effective_at=None if has_ended_before_shift else shift_start,

@@ -6,7 +6,7 @@ from pydantic import Field, model_validator
 
 from shiftbell.approvals.models import ReviewStatus
 from shiftbell.core.queued_writes import QueuedWrite
-from shiftbell.core.schemas import ApiModel, Instant, Number, RequiredNote
+from shiftbell.core.schemas import ApiModel, Instant, Number, RecordCreate, RequiredNote
 from shiftbell.time_clock.models import PunchSource, PunchType
 from shiftbell.time_clock.sequence import ClockState
 
@@ -33,7 +33,7 @@ class PunchChange(ApiModel):
         return self
 
 
-class PunchCorrection(ApiModel):
+class PunchCorrection(RecordCreate):
     member_id: UUID
     reason: RequiredNote
     changes: list[PunchChange] = Field(min_length=1, max_length=MAX_CHANGE_COUNT)

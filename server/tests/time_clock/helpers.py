@@ -46,9 +46,9 @@ class TimeClockDriver:
         await self.venue.insert_records(shift)
         return str(shift.id)
 
-    async def correct_punches(self, *changes, client=None, member=None, reason="Forgot"):
+    async def correct_punches(self, *changes, client=None, member=None, reason="Forgot", **fields):
         member_id = (member or self.venue.staff).member_id
-        body = {"memberId": member_id, "reason": reason, "changes": changes}
+        body = {"memberId": member_id, "reason": reason, "changes": changes} | fields
         return await (client or self.venue.manager).post("/punch-corrections", json=body)
 
     async def list_requests(self):

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from tests.helpers import get_refusal
@@ -39,6 +41,34 @@ async def test_correction_appends_a_row_and_keeps_the_original(driver, earlier_c
         ("edit", "Marco Manager", "Left early", True),
         ("self", None, None, False),
     ]
+
+
+async def test_repeated_id_returns_the_first_edits(driver):
+    changes = [build_insertion("in", "07:00"), build_insertion("out", "08:00")]
+    correction_id = str(uuid4())
+    first_response = await driver.correct_punches(*changes, id=correction_id)
+
+    retry_response = await driver.correct_punches(*changes, id=correction_id)
+
+    assert (retry_response.status_code, retry_response.json()) == (201, first_response.json())
+
+
+async def test_repeated_id_raises_one_request(venue, driver, earlier_clock_out):
+    correction_id = str(uuid4())
+
+    for _ in range(2):
+        await driver.correct_punches(earlier_clock_out, client=venue.staff, id=correction_id)
+
+    assert len(await driver.list_requests()) == 1
+
+
+async def test_id_of_another_authors_correction_is_refused(venue, driver, earlier_clock_out):
+    correction_id = str(uuid4())
+    await driver.correct_punches(earlier_clock_out, id=correction_id)
+
+    response = await driver.correct_punches(earlier_clock_out, client=venue.staff, id=correction_id)
+
+    assert response.json()["code"] == "DUPLICATE_RECORD"
 
 
 async def test_clock_out_before_the_clock_in_is_refused(driver, recorded_punches):

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { MemberTimesheet, PunchChange } from '@/api/generated';
 import { correctPunchesMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
+import { useRecordIds } from '@/api/useRecordIds';
 import { Button } from '@/components/Button';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { FormTextField } from '@/components/FormFields';
@@ -38,6 +39,7 @@ export function SessionSheet({ timesheet, draft, onClose }: SessionSheetProps) {
     resolver: zodResolver(createSessionSchema(draft, timezone)),
     defaultValues: createSessionValues(draft, timezone),
   });
+  const { addRecordId } = useRecordIds();
   const mutation = useApiMutation({
     ...correctPunchesMutation(),
     topics: ['timesheets', 'time_clock', 'approvals'],
@@ -53,8 +55,9 @@ export function SessionSheet({ timesheet, draft, onClose }: SessionSheetProps) {
 
   function sendChanges(changes: PunchChange[]) {
     setIsConfirmingRemoval(false);
+    const body = { memberId, changes, reason: form.getValues('reason') };
     if (changes.length === 0) form.setError('root', { message: t('editor.errors.unchanged') });
-    else mutation.mutate({ body: { memberId, changes, reason: form.getValues('reason') } });
+    else mutation.mutate({ body: addRecordId(body) });
   }
 
   async function requestRemoval() {

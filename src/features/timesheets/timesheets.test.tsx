@@ -204,6 +204,18 @@ it('keeps what was typed when a correction is refused', async () => {
   expect(screen.getByDisplayValue('Left early')).toBeOnTheScreen();
 });
 
+it('repeats the id of a correction after a lost reply', async () => {
+  const { api } = await renderLastWeek('manager', MEMBER_PATH);
+  api.injectFault('correctPunches', { kind: 'loseReply' });
+  await changeClockOut('16:00');
+
+  await pressControl('Save');
+  await pressControl('Save');
+
+  const [firstBody, retryBody] = api.getRequests('correctPunches').map(({ body }) => body);
+  expect(retryBody).toEqual({ ...firstBody, id: expect.any(String) });
+});
+
 it('opens no editor in an approved week', async () => {
   await renderMemberWeek('manager', { status: 'approved' });
 
