@@ -16,10 +16,9 @@ import { EmptyView } from '@/components/EmptyView';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { useShiftCover } from '@/features/roster/useShiftCover';
-import { useActiveVenue } from '@/store/activeVenue';
+import { type ProposedSwap, useProposedSwaps } from '@/features/roster/useShiftCover';
 
-import { type ProposedSwap, ProposedSwapRow } from './ProposedSwapRow';
+import { ProposedSwapRow } from './ProposedSwapRow';
 import { RequestRow } from './RequestRow';
 
 const TABS = ['pending', 'closed'] as const;
@@ -30,27 +29,21 @@ const getKey = ({ id }: RequestItem) => id;
 const renderRequest = (item: RequestItem) =>
   'swapShift' in item ? <ProposedSwapRow swap={item} /> : <RequestRow request={item} />;
 
-function useProposedSwaps(): ProposedSwap[] {
-  const { member } = useActiveVenue();
-  return useShiftCover().flatMap(({ shift, swapShift, claimantId }) =>
-    shift.memberId === member.id && swapShift && !claimantId
-      ? [{ id: shift.id, shift, swapShift }]
-      : [],
-  );
-}
-
 function PendingRequests() {
   const { t } = useTranslation('approvals');
   const query = useQuery(listPendingRequestsOptions());
-  const proposedSwaps = useProposedSwaps();
+  const { sentSwaps, receivedSwaps } = useProposedSwaps();
   return (
     <QueryView query={query}>
       {(requests) => (
         <CardList<RequestItem>
           sections={[
-            { title: t('sections.toDecide'), items: requests.filter(({ canDecide }) => canDecide) },
+            {
+              title: t('sections.toDecide'),
+              items: [...receivedSwaps, ...requests.filter(({ canDecide }) => canDecide)],
+            },
             { title: t('sections.waiting'), items: requests.filter(({ canDecide }) => !canDecide) },
-            { title: t('sections.proposed'), items: proposedSwaps },
+            { title: t('sections.proposed'), items: sentSwaps },
           ]}
           getKey={getKey}
           renderItem={renderRequest}

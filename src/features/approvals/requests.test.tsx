@@ -92,6 +92,13 @@ describe('a proposed swap', () => {
     expect(screen.getByText(/^Your Sat 16 Jan.* for their Wed 20 Jan/)).toBeOnTheScreen();
   });
 
+  it('is listed for the colleague to decide', async () => {
+    await renderProposedSwap('supervisor', null);
+
+    expect(await screen.findByText('For you to decide')).toBeOnTheScreen();
+    expect(screen.getByText(/^Your Wed 20 Jan.* for their Sat 16 Jan/)).toBeOnTheScreen();
+  });
+
   it('opens its shift', async () => {
     const { getPathname } = await renderProposedSwap('staff', null);
 

@@ -6,8 +6,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
 import { openShiftDetail } from '@/features/roster/openShiftDetail';
 import { useRosterLookups } from '@/features/roster/useRosterLookups';
-import { useShiftCover } from '@/features/roster/useShiftCover';
-import { useActiveVenue } from '@/store/activeVenue';
+import { useProposedSwaps } from '@/features/roster/useShiftCover';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 function SwapRequestRow({ shift }: { shift: ShiftRead }) {
@@ -29,17 +28,14 @@ function SwapRequestRow({ shift }: { shift: ShiftRead }) {
 /** The swaps that the member has neither accepted nor declined. */
 export function SwapRequestsSection() {
   const { t } = useTranslation('dashboard');
-  const { member } = useActiveVenue();
-  const entries = useShiftCover().filter(
-    ({ swapShift, claimantId }) => swapShift?.memberId === member.id && !claimantId,
-  );
-  if (entries.length === 0) return null;
+  const { receivedSwaps } = useProposedSwaps();
+  if (receivedSwaps.length === 0) return null;
 
   return (
     <>
       <SectionHeader title={t('swaps.title')} />
       <RowGroup>
-        {entries.map(({ shift }) => (
+        {receivedSwaps.map(({ shift }) => (
           <SwapRequestRow key={shift.id} shift={shift} />
         ))}
       </RowGroup>

@@ -1,10 +1,30 @@
 import { useQuery } from '@tanstack/react-query';
 
-import type { ShiftCover } from '@/api/generated';
+import type { ShiftCover, ShiftRead } from '@/api/generated';
 import { listShiftCoverOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { useActiveVenue } from '@/store/activeVenue';
+
+/** A swap that has no approval request until the member of `swapShift` answers. */
+export interface ProposedSwap {
+  id: string;
+  shift: ShiftRead;
+  swapShift: ShiftRead;
+}
 
 export function useShiftCover(): ShiftCover[] {
   return useQuery(listShiftCoverOptions()).data ?? [];
+}
+
+/** Returns the unanswered swaps that the member has sent and received. */
+export function useProposedSwaps(): { sentSwaps: ProposedSwap[]; receivedSwaps: ProposedSwap[] } {
+  const { member } = useActiveVenue();
+  const swaps = useShiftCover().flatMap(({ shift, swapShift, claimantId }) =>
+    swapShift && !claimantId ? [{ id: shift.id, shift, swapShift }] : [],
+  );
+  return {
+    sentSwaps: swaps.filter(({ shift }) => shift.memberId === member.id),
+    receivedSwaps: swaps.filter(({ swapShift }) => swapShift.memberId === member.id),
+  };
 }
 
 /** Returns the entry in which `shiftId` is the offered shift, or the one asked for in exchange. */
