@@ -25,7 +25,11 @@ def require_grantable_role(context: VenueContext, role: Role) -> None:
 
 
 async def lock_current_member(context: VenueContext, member_id: UUID) -> Member:
-    """Lock and return the member, or raise NotFoundError if they have been removed."""
+    """Lock and return the member, or raise NotFoundError if they have been removed.
+
+    Punches and timesheets outlive a removal, so their writers take the same row lock with
+    `context.get_record(Member, member_id, lock=True)`.
+    """
     member = await context.get_record(Member, member_id, lock=True)
     if member.removed_at:
         raise NotFoundError

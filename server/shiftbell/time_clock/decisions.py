@@ -18,7 +18,6 @@ from shiftbell.time_clock.timeline import (
     Timeline,
     compute_changes,
     load_timeline,
-    lock_member,
     publish_punch_event,
     save_changes,
 )
@@ -38,7 +37,7 @@ async def decide_punch_request(
 ) -> ApprovalRequest:
     # A punch locks the member and then the request, so the same order avoids a deadlock.
     member_id = (await context.get_record(ApprovalRequest, request_id)).member_id
-    await lock_member(context, member_id)
+    await context.get_record(Member, member_id, lock=True)
     request = await decide_request(context, request_id, decision, kinds=PUNCH_REQUEST_KINDS)
 
     statement = select(Punch).where(Punch.request_id == request.id).order_by(Punch.arrival_index)

@@ -8,18 +8,13 @@ from uuid import UUID
 from sqlalchemy import Uuid, bindparam, delete, func, select, union_all
 from sqlalchemy.dialects.postgresql import insert
 
-from shiftbell.core.context import Context
 from shiftbell.core.events import Topic
 from shiftbell.time_clock.models import IS_PENDING, Punch, PunchSource, WorkSession
 from shiftbell.time_clock.sequence import MAX_SESSION_DURATION, sort_punches
 from shiftbell.time_clock.work_sessions import DerivedSession, derive_work_sessions
 from shiftbell.venues.context import VenueContext
-from shiftbell.venues.models import Member
 
 # Every punch runs these statements, so they are built once.
-LOCK_STATEMENT = (
-    select(Member.id).where(Member.id == bindparam("member_id")).with_for_update(key_share=True)
-)
 PREVIOUS_CLOCK_IN_AT = (
     select(func.coalesce(func.max(WorkSession.clock_in_at), bindparam("start")))
     .where(
@@ -100,11 +95,6 @@ class SessionChanges:
     @property
     def work_dates(self) -> set[date]:
         return {session.work_date for session in [*self.old_sessions, *self.new_sessions]}
-
-
-async def lock_member(context: Context, member_id: UUID) -> None:
-    """Serialize all changes to the punches and week locks of `member_id`."""
-    await context.session.execute(LOCK_STATEMENT, {"member_id": member_id})
 
 
 async def load_timeline(

@@ -22,7 +22,6 @@ from shiftbell.roster.validation import lock_roster
 from shiftbell.team.errors import UnknownInviteError
 from shiftbell.time_clock.corrections import correct_punches
 from shiftbell.time_clock.schemas import PunchCorrection
-from shiftbell.time_clock.timeline import lock_member
 from shiftbell.timesheets.schemas import ReviewedTotals, TimesheetApproval
 from shiftbell.timesheets.service import approve_timesheets
 from shiftbell.venues.context import VenueContext
@@ -38,6 +37,10 @@ BLOCKED_COUNT_STATEMENT = text(
     "SELECT count(*) FROM pg_locks WHERE NOT granted AND pid IN (SELECT pid FROM pg_locks"
     " JOIN pg_database ON pg_database.oid = database WHERE datname = current_database())"
 )
+
+
+async def lock_member(context, member_id):
+    await context.session.get_one(Member, member_id, with_for_update={"key_share": True})
 
 
 async def start_blocked_request(context, request):
