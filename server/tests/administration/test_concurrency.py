@@ -12,7 +12,13 @@ from shiftbell.administration.errors import WeekStartFixedError
 from shiftbell.administration.removal import remove_member
 from shiftbell.administration.schemas import VenueUpdate
 from shiftbell.administration.venue_settings import update_venue
+from shiftbell.checklists.answers import record_answer
+from shiftbell.checklists.models import ChecklistRun
+from shiftbell.checklists.run_schemas import ChecklistAnswerCreate
 from shiftbell.core.errors import NotFoundError
+from shiftbell.inventory.ledger import lock_item
+from shiftbell.inventory.movements import create_movement
+from shiftbell.inventory.schemas import MovementCreate
 from shiftbell.posts.comments import create_comment
 from shiftbell.posts.schemas import PostCommentCreate, PostCreate
 from shiftbell.posts.service import create_post
@@ -21,13 +27,17 @@ from shiftbell.roster.time_off import create_time_off
 from shiftbell.roster.validation import lock_roster
 from shiftbell.team.errors import UnknownInviteError
 from shiftbell.time_clock.corrections import correct_punches
-from shiftbell.time_clock.schemas import PunchCorrection
+from shiftbell.time_clock.schemas import PunchCorrection, PunchCreate
+from shiftbell.time_clock.service import record_punch
 from shiftbell.timesheets.schemas import ReviewedTotals, TimesheetApproval
 from shiftbell.timesheets.service import approve_timesheets
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.errors import NotAMemberError
 from shiftbell.venues.models import Member, Role
 from tests.auth.helpers import sign_up
+from tests.checklists.helpers import add_run
+from tests.helpers import build_queued_write
+from tests.inventory.helpers import add_item
 from tests.posts.helpers import add_post
 from tests.time_clock.helpers import build_insertion
 
@@ -229,3 +239,65 @@ async def test_lock_is_refused_after_a_concurrent_venue_deletion(
 
         with pytest.raises(NotAMemberError):
             await acquire_lock(context)
+
+
+@pytest.fixture
+def start_venue_deletion(venue, owner_proof):
+    """Return the task of the deletion once it waits for a lock that `context` holds."""
+
+    def start_deletion(context):
+        return start_blocked_request(context, venue.owner.post("/venue/deletion", json=owner_proof))
+
+    return start_deletion
+
+
+async def test_venue_deletion_does_not_deadlock_with_a_punch(
+    venue, open_member_context, start_venue_deletion
+):
+    body = PunchCreate.model_validate(build_queued_write("09:00", type="in"))
+
+    async with open_member_context(venue.staff) as context:
+        await lock_member(context, context.member.id)
+        deletion = await start_venue_deletion(context)
+        await record_punch(context, body)
+
+    assert (await deletion).status_code == 204
+
+
+async def test_venue_deletion_does_not_deadlock_with_a_waste_entry(
+    venue, open_member_context, start_venue_deletion
+):
+    fields = {"itemId": await add_item(venue), "kind": "waste", "qty": 1, "reason": "spoiled"}
+    body = MovementCreate.model_validate(build_queued_write("09:00", **fields))
+
+    async with open_member_context(venue.staff) as context:
+        await lock_item(context, body.item_id)
+        deletion = await start_venue_deletion(context)
+        await create_movement(context, body)
+
+    assert (await deletion).status_code == 204
+
+
+async def test_venue_deletion_does_not_deadlock_with_a_checklist_answer(
+    venue, open_member_context, start_venue_deletion
+):
+    run = await add_run(venue)
+    fields = build_queued_write("09:00", itemId=run["items"][0]["id"], value=3)
+
+    async with open_member_context(venue.staff) as context:
+        await context.get_record(ChecklistRun, UUID(run["id"]), lock=True)
+        deletion = await start_venue_deletion(context)
+        await record_answer(context, UUID(run["id"]), ChecklistAnswerCreate.model_validate(fields))
+
+    assert (await deletion).status_code == 204
+
+
+async def test_venue_deletion_waits_for_a_roster_write(
+    venue, open_member_context, start_venue_deletion
+):
+    async with open_member_context(venue.manager) as context:
+        await lock_roster(context)
+        deletion = await start_venue_deletion(context)
+        await create_time_off(context, build_time_off(venue))
+
+    assert (await deletion).status_code == 204
