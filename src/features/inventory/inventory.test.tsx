@@ -126,6 +126,22 @@ describe('the catalogue', () => {
     expect(api.getRequests('importItems').map(({ query }) => query.dryRun)).toEqual([true, false]);
   });
 
+  it('confirms an import that an earlier attempt already applied', async () => {
+    const { api } = await previewPastedRows();
+    api.setHandler('importPastedItems', () => ({
+      isApplied: true,
+      createdCount: 0,
+      updatedCount: 0,
+      rows: [],
+      rowErrors: [],
+      ignoredColumns: [],
+    }));
+
+    await pressControl('Import 1 item');
+
+    expect(await screen.findByText('All of these items are imported')).toBeOnTheScreen();
+  });
+
   it("returns from the preview to the first step on Android's back button", async () => {
     const pressBackButton = mockBackButton();
     await previewPastedRows();

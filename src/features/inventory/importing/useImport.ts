@@ -34,7 +34,11 @@ export function useImport(onApplied: () => void) {
     handledErrorCodes: 'all',
     onSuccess({ isApplied, createdCount, updatedCount }) {
       if (!isApplied) return;
-      showSuccessToast(t('import.done', { createdCount, updatedCount }));
+      // A retry after a lost reply finds every row already imported.
+      const hasChanges = createdCount + updatedCount > 0;
+      showSuccessToast(
+        hasChanges ? t('import.done', { createdCount, updatedCount }) : t('import.upToDate'),
+      );
       onApplied();
     },
   });
