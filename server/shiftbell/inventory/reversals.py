@@ -34,7 +34,7 @@ async def reverse_movement(
     target = await find_movement(context, movement_id)
     item = await ledger.lock_item(context, target.item_id)
     if reversal := await context.session.get(StockMovement, body.id):
-        if reversal.reverses_id != movement_id:
+        if reversal.reverses_id != movement_id or reversal.member_id != context.member.id:
             raise DuplicateRecordError
         return MovementRead.model_validate(reversal)
     if target.kind is not MovementKind.WASTE:

@@ -6,7 +6,7 @@ import pytest
 
 from tests.checklists.helpers import add_run, add_template, post_answer
 from tests.helpers import build_queued_write, get_refusal
-from tests.inventory.helpers import add_item, post_count, post_waste
+from tests.inventory.helpers import add_item, post_count, post_reversal, post_waste
 
 
 @pytest.fixture
@@ -64,6 +64,16 @@ async def test_id_of_another_members_waste_request_is_refused(venue):
     response = await post_waste(venue.staff, item_id, 1, id=request["id"])
 
     assert response.json().get("code") == "DUPLICATE_RECORD"
+
+
+async def test_id_of_another_members_reversal_is_refused(venue):
+    item_id = await add_item(venue)
+    waste = (await post_waste(venue.supervisor, item_id, 1)).json()
+    reversal = (await post_reversal(venue.supervisor, waste["id"])).json()
+
+    response = await post_reversal(venue.staff, waste["id"], id=reversal["id"])
+
+    assert get_refusal(response) == (409, "DUPLICATE_RECORD")
 
 
 async def test_punch_id_with_a_wrong_pin_and_another_device_time_is_refused(venue, driver):
