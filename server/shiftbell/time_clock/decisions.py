@@ -65,9 +65,7 @@ async def decide_punch_request(
     return request
 
 
-async def approve_early_clock_in(
-    context: VenueContext, *, punch_id: UUID, manager: Member
-) -> Punch:
+async def approve_early_clock_in(context: VenueContext, *, punch_id: UUID, manager: Member) -> None:
     """Approve the early clock-in `punch_id` as `manager`, whose PIN the caller has verified."""
     punch = await context.get_record(Punch, punch_id)
     if not punch.is_early or punch.request_id is None:
@@ -76,7 +74,6 @@ async def approve_early_clock_in(
     await decide_punch_request(
         manager_context, punch.request_id, ApprovalDecision(is_approved=True)
     )
-    return punch
 
 
 async def resolve_shift_start(
