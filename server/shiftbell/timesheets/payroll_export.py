@@ -85,6 +85,11 @@ def generate_rows(
             session = group[0].session
             shift_department_ids = [entry.session.department_id for entry in group]
             department_ids = list(filter(None, shift_department_ids)) or member.department_ids
+            has_pending_request = any(
+                query.start_date <= day <= query.end_date
+                for day in member.pending_dates
+                if is_by_member or day == session.work_date
+            )
             yield {
                 "Payroll ID": member.payroll_id,
                 "Name": member.display_name,
@@ -96,7 +101,7 @@ def generate_rows(
                 else None,
                 "From": query.start_date,
                 "To": query.end_date,
-                **sum_sessions(context, group),
+                **sum_sessions(context, group, has_pending_request=has_pending_request),
             }
 
 
@@ -118,7 +123,9 @@ def list_member_sessions(
     return entries
 
 
-def sum_sessions(context: VenueContext, entries: Sequence[ExportedSession]) -> CsvRow:
+def sum_sessions(
+    context: VenueContext, entries: Sequence[ExportedSession], *, has_pending_request: bool
+) -> CsvRow:
     """A total that is unknown stays blank: it is never exported as zero."""
     sessions = [entry.session for entry in entries]
     known_hours = [session.hours for session in sessions if session.hours is not None]
@@ -128,6 +135,8 @@ def sum_sessions(context: VenueContext, entries: Sequence[ExportedSession]) -> C
     cost = sum((session.cost or 0 for session in sessions), Decimal(0))
     is_rate_missing = context.is_manager and None in rates
     statuses = [describe_status(entry) for entry in entries]
+    if has_pending_request:
+        statuses.append(INCOMPLETE_LABELS[TimesheetFlag.PENDING_REQUEST])
     return {
         "Break minutes": sum(session.break_minutes for session in sessions),
         "Hours": hours if known_hours else None,

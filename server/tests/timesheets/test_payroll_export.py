@@ -42,6 +42,22 @@ class TestWorkedWeek:
             "Approved;Left early"
         ]
 
+    async def test_member_row_reports_a_held_punch_in_an_approved_week(self, driver, venue):
+        await driver.approve_week(15.5)
+        await driver.record_session("2027-01-13T09:00", "2027-01-13T17:00")
+
+        (_, row) = await export_lines(venue.manager, groupBy="member")
+
+        assert row.endswith(",193.75,Approved / Waiting for approval,Left early")
+
+    async def test_member_row_ignores_a_request_outside_the_range(self, driver, venue):
+        await driver.approve_week(15.5)
+        await driver.record_session("2027-01-13T09:00", "2027-01-13T17:00")
+
+        (_, row) = await export_lines(venue.manager, groupBy="member", endDate="2027-01-12")
+
+        assert row.endswith(",193.75,Approved,Left early")
+
     async def test_overtime_counts_the_days_before_the_range(self, venue):
         (_, row) = await export_lines(venue.manager, startDate="2027-01-12")
 
@@ -67,6 +83,17 @@ async def test_unknown_hours_and_cost_stay_blank(driver, venue):
         ",Sam Staff,Kitchen,2027-01-11,09:00,,0,,,,,,Missing clock-out / Rate missing,",
         ",Sam Staff,Kitchen,2027-01-12,09:00,17:00,0,8.00,8.00,0.00,,,Open / Rate missing,",
     ]
+
+
+async def test_pending_correction_marks_only_the_row_of_its_date(driver, venue):
+    await venue.add_rate(venue.staff, "10")
+    await driver.record_session("2027-01-11T09:00", "2027-01-11T17:00")
+    _, clock_out = await driver.record_session("09:00", "17:00")
+    await driver.correct_punches(build_replacement(clock_out, "16:00"), client=venue.staff)
+
+    rows = (await export_lines(venue.manager))[1:]
+
+    assert [row.split(",")[-2] for row in rows] == ["Open", "Open / Waiting for approval"]
 
 
 async def test_name_is_not_a_formula(driver, venue):
