@@ -47,6 +47,7 @@ export function RequestSheet({ request, hasTimesheetLink, onClose }: RequestShee
   const { t } = useTranslation('approvals');
   const { formatDateTime } = useVenueFormat();
   const [note, setNote] = useState('');
+  const hasNote = note.trim() !== '';
   const { sendDecision, topics } = REQUEST_KINDS[request.kind];
   const isClaim = request.kind === 'shift_claim' || request.kind === 'shift_swap';
   const mutation = useApiMutation({
@@ -59,7 +60,8 @@ export function RequestSheet({ request, hasTimesheetLink, onClose }: RequestShee
   });
 
   function openTimesheet() {
-    onClose();
+    // A sheet that stays open is hidden until this screen has the focus again, and keeps `note`.
+    if (!hasNote) onClose();
     router.navigate(`/timesheets/${request.memberId}?date=${request.workDate}`);
   }
 
@@ -83,7 +85,7 @@ export function RequestSheet({ request, hasTimesheetLink, onClose }: RequestShee
     <BottomSheet
       title={t(`kinds.${request.kind}`)}
       subtitle={t('byline', { name: request.memberName, time: formatDateTime(request.createdAt) })}
-      isDirty={note.trim() !== ''}
+      isDirty={hasNote}
       isSaving={mutation.isPending}
       footer={request.canDecide && decisionButtons}
       onClose={onClose}

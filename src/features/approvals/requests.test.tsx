@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import type { ApprovalKind, Role } from '@/api/generated';
 import { addRequest } from '@dev/fakeApi/handlers/approvals';
@@ -13,7 +14,8 @@ function renderRequests(role: Role, kind: ApprovalKind = 'early_clock_in') {
     path: '/requests',
     arrange({ api: { state } }) {
       const member = getMemberByRole(state, 'staff');
-      addRequest(state, { kind, member, subjectId: 'subject-1', summary: 'What was asked' });
+      const summary = 'What was asked';
+      addRequest(state, { kind, member, summary, subjectId: 'subject-1', workDate: '2027-01-12' });
     },
   });
 }
@@ -44,6 +46,17 @@ it('moves a declined request to Decided, with the reply', async () => {
   await pressControl(/What was asked/);
 
   expect(screen.getByText('Not needed that early')).toBeOnTheScreen();
+});
+
+it('keeps a typed reply while the timesheet is open', async () => {
+  await renderRequests('manager');
+  await pressControl(/What was asked/);
+  await enterText('Reply (optional)', 'Not needed that early');
+
+  await pressControl('Open timesheet');
+  act(() => router.back());
+
+  expect(await screen.findByDisplayValue('Not needed that early')).toBeOnTheScreen();
 });
 
 it('opens on Decided from the link of a decision', async () => {
