@@ -102,6 +102,16 @@ describe('the catalogue', () => {
     expect(api.getRequests('updateItem')[0]?.body).toEqual({ name: 'Limes' });
   });
 
+  it('saves the edits of an item that is archived from its form', async () => {
+    const { api } = await renderApp({ path: `/items/${LEMONS_ID}` });
+    await pressControl('Edit item');
+    await enterText('Name', 'Old lemons');
+
+    await pressControl('Archive item');
+
+    expect(api.getRequests('updateItem')[0]?.body).toEqual({ name: 'Old lemons', archived: true });
+  });
+
   it('restores an archived item', async () => {
     const { api } = await renderApp({ path: `/items/${LEMONS_ID}` });
     await pressControl('Edit item');

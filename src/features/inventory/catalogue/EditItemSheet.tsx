@@ -37,6 +37,12 @@ export function EditItemSheet({ item, onClose }: EditItemSheetProps) {
   const submitForm = form.handleSubmit((values) =>
     update.mutate({ path: { item_id: item.id }, body: pickDirtyValues(values, dirtyFields) }),
   );
+  const archiveItem = form.handleSubmit((values) =>
+    setArchived.mutate(
+      { ...pickDirtyValues(values, dirtyFields), id: item.id, archived: true },
+      { onSuccess: onClose },
+    ),
+  );
 
   return (
     <FormSheet
@@ -58,9 +64,7 @@ export function EditItemSheet({ item, onClose }: EditItemSheetProps) {
             icon="archive-outline"
             label={t('archive.archive')}
             isLoading={setArchived.isPending}
-            onPress={() =>
-              setArchived.mutate({ id: item.id, archived: true }, { onSuccess: onClose })
-            }
+            onPress={archiveItem}
           />
           <Text variant="caption">{t('archive.hint')}</Text>
         </>
