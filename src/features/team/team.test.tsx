@@ -189,6 +189,16 @@ describe('departments', () => {
     expect(colors).toEqual(['#a855f7', '#22c55e']);
   });
 
+  it('sends only the edited fields of a department', async () => {
+    const { api } = await renderApp({ path: '/departments' });
+    await pressControl(/Kitchen/);
+
+    await pressControl('Teal', 'radio');
+    await pressControl('Save');
+
+    expect(api.getRequests('updateDepartment')[0]?.body).toEqual({ color: '#14b8a6' });
+  });
+
   it('moves an archived department to its own section', async () => {
     await renderApp({ path: '/departments' });
     await pressControl(/Kitchen/);

@@ -20,6 +20,7 @@ import { FormSheet } from '@/components/FormSheet';
 import { Text } from '@/components/Text';
 import { i18n } from '@/i18n';
 import { createRequiredTextSchema, TEXT_LIMITS } from '@/lib/fieldSchemas';
+import { pickDirtyValues } from '@/lib/pickDirtyValues';
 import { departmentPalette, findNearestDepartmentColor } from '@/theme/departmentColors';
 
 const departmentSchema = z.object({
@@ -41,11 +42,15 @@ export function DepartmentSheet({ department, defaultColor, onClose }: Departmen
     defaultValues: { name: department?.name ?? '', color: department?.color ?? defaultColor },
   });
   const { field: colorField } = useController({ control: form.control, name: 'color' });
+  const { isDirty, dirtyFields } = form.formState;
   const save = useApiMutation({
-    mutationFn: (body: DepartmentCreate & DepartmentUpdate) =>
+    mutationFn: ({ archived, ...values }: DepartmentCreate & DepartmentUpdate) =>
       department
-        ? updateDepartment({ path: { department_id: department.id }, body })
-        : createDepartment({ body }),
+        ? updateDepartment({
+            path: { department_id: department.id },
+            body: { ...pickDirtyValues(values, dirtyFields), archived },
+          })
+        : createDepartment({ body: values }),
     form,
     topics: ['venues'],
     successMessage: ({ data: { name, archived } }) =>
@@ -56,7 +61,7 @@ export function DepartmentSheet({ department, defaultColor, onClose }: Departmen
   return (
     <FormSheet
       title={t(department ? 'departments.edit' : 'departments.add')}
-      isDirty={form.formState.isDirty}
+      isDirty={isDirty}
       onClose={onClose}
       submit={{
         label: t('common:actions.save'),
