@@ -68,6 +68,17 @@ describe('reader', () => {
     expect(screen.getByText('Chill within 90 minutes.')).toBeOnTheScreen();
   });
 
+  it('opens the latest version from an earlier one', async () => {
+    const { restartApp } = await renderApp({ path: `${READER_PATH}/edit` });
+    await enterText('Step 2 instructions', 'Use the blast chiller.');
+    await pressControl('Publish version 2');
+    await restartApp(`${READER_PATH}?version=1`);
+
+    await pressControl('Read the latest');
+
+    expect(await screen.findByText('Use the blast chiller.')).toBeOnTheScreen();
+  });
+
   it('explains a link to a procedure that does not exist', async () => {
     await renderApp({ role: 'staff', path: '/sops/unknown' });
 
