@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ChecklistTemplateRead } from '@/api/generated';
@@ -7,6 +6,7 @@ import { CardList, type CardListSection } from '@/components/CardList';
 import { EmptyView } from '@/components/EmptyView';
 import { QueryView } from '@/components/QueryView';
 import { DepartmentChips } from '@/features/venues/DepartmentChips';
+import { useDepartmentFilter } from '@/features/venues/useDepartmentFilter';
 import { useDepartments } from '@/features/venues/useDepartments';
 import { useNow } from '@/lib/useNow';
 import { useActiveVenue, useHasRole } from '@/store/activeVenue';
@@ -43,12 +43,12 @@ export function TodayRuns() {
   const query = useRuns(useVenueFormat().today);
   const { data: templates = [] } = useTemplates();
   const { data: allDepartments = [] } = useDepartments();
-  const [departmentId, setDepartmentId] = useState<string>();
 
   const activeTemplates = templates.filter(({ active }) => active);
   const departments = allDepartments.filter(({ id }) =>
     activeTemplates.some((template) => template.departmentId === id),
   );
+  const { hasFilter, departmentId, setDepartmentId } = useDepartmentFilter(departments);
   const matchesFilter = (record: { departmentId: string }) =>
     departmentId === undefined || record.departmentId === departmentId;
   const onDemandTemplates = activeTemplates.filter(
@@ -66,7 +66,7 @@ export function TodayRuns() {
     ];
   }
 
-  const departmentFilter = departments.length > 1 && (
+  const departmentFilter = hasFilter && (
     <DepartmentChips
       departments={departments}
       allLabel={t('all')}

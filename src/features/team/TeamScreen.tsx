@@ -11,6 +11,7 @@ import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { DepartmentChips } from '@/features/venues/DepartmentChips';
+import { useDepartmentFilter } from '@/features/venues/useDepartmentFilter';
 import { useDepartments } from '@/features/venues/useDepartments';
 import { matchesSearch } from '@/lib/search';
 import { useHasRole } from '@/store/activeVenue';
@@ -25,7 +26,7 @@ export function TeamScreen() {
   const query = useMembers({ includeInactive: isManager });
   const { data: departments = [] } = useDepartments();
   const [searchText, setSearchText] = useState('');
-  const [departmentId, setDepartmentId] = useState<string>();
+  const { hasFilter, departmentId, setDepartmentId } = useDepartmentFilter(departments);
   const activeCount = query.data?.filter(({ active }) => active).length;
 
   function matchesFilters(member: TeamMemberRead) {
@@ -39,7 +40,7 @@ export function TeamScreen() {
   const filters = (
     <>
       <SearchField label={t('search')} value={searchText} onChangeText={setSearchText} />
-      {departments.length > 1 && (
+      {hasFilter && (
         <DepartmentChips
           departments={departments}
           allLabel={t('allDepartments')}
