@@ -12,12 +12,12 @@ beforeEach(() => {
   loop = startRetryLoop(sendPending);
 });
 
-afterEach(() => loop.stop());
+afterEach(() => loop.stopLoop());
 
 it('repeats a failed attempt until one succeeds', async () => {
   sendPending.mockResolvedValueOnce(false).mockResolvedValueOnce(false);
 
-  loop.flush();
+  loop.flushPending();
   await jest.advanceTimersByTimeAsync(60_000);
 
   expect(sendPending).toHaveBeenCalledTimes(3);
@@ -26,7 +26,7 @@ it('repeats a failed attempt until one succeeds', async () => {
 it('makes no attempt while offline', async () => {
   onlineManager.setOnline(false);
 
-  loop.flush();
+  loop.flushPending();
   await jest.advanceTimersByTimeAsync(60_000);
 
   expect(sendPending).not.toHaveBeenCalled();
@@ -34,10 +34,10 @@ it('makes no attempt while offline', async () => {
 
 it('does not retry after it is stopped', async () => {
   sendPending.mockResolvedValue(false);
-  loop.flush();
+  loop.flushPending();
   await jest.advanceTimersByTimeAsync(0);
 
-  loop.stop();
+  loop.stopLoop();
   await jest.advanceTimersByTimeAsync(60_000);
 
   expect(sendPending).toHaveBeenCalledTimes(1);

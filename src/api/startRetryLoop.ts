@@ -3,8 +3,9 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { getBackoffDelay } from './backoff';
 
 /**
- * Calls `sendPending` while online: on `flush`, on reconnect and on return to the foreground. It is
- * repeated with backoff until it resolves to true, and never overlaps a task of `enqueueTask`.
+ * Calls `sendPending` while online: on `flushPending`, on reconnect and on return to the
+ * foreground. It is repeated with backoff until it resolves to true, and never overlaps a task of
+ * `enqueueTask`.
  */
 export function startRetryLoop(sendPending: () => Promise<boolean>) {
   let lastTask: Promise<unknown> = Promise.resolve();
@@ -18,22 +19,25 @@ export function startRetryLoop(sendPending: () => Promise<boolean>) {
       .catch((error: unknown) => console.warn('A task of the retry loop failed.', error));
   }
 
-  function flush() {
+  function flushPending() {
     enqueueTask(async () => {
       clearTimeout(retryTimer);
       if (isStopped || !onlineManager.isOnline()) return;
       failureCount = (await sendPending()) ? 0 : failureCount + 1;
-      if (failureCount > 0) retryTimer = setTimeout(flush, getBackoffDelay(failureCount));
+      if (failureCount > 0) retryTimer = setTimeout(flushPending, getBackoffDelay(failureCount));
     });
   }
 
-  const subscriptions = [onlineManager.subscribe(flush), focusManager.subscribe(flush)];
+  const subscriptions = [
+    onlineManager.subscribe(flushPending),
+    focusManager.subscribe(flushPending),
+  ];
 
-  function stop() {
+  function stopLoop() {
     isStopped = true;
     clearTimeout(retryTimer);
     subscriptions.forEach((unsubscribe) => unsubscribe());
   }
 
-  return { enqueueTask, flush, stop };
+  return { enqueueTask, flushPending, stopLoop };
 }

@@ -40,12 +40,12 @@ export function startSessionRevocation(secureStorage: SecureStorage): Unsubscrib
     ),
   );
   const unsubscribe = useSessionStore.subscribe(
-    ({ token }, previous) => token !== previous.token && loop.flush(),
+    ({ token }, previous) => token !== previous.token && loop.flushPending(),
   );
-  loop.flush();
+  loop.flushPending();
 
   return () => {
-    loop.stop();
+    loop.stopLoop();
     unsubscribe();
   };
 }

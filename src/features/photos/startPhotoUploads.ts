@@ -40,7 +40,7 @@ export function startPhotoUploads(device: DeviceServices, queue: WriteQueue): Un
 
   const subscriptions = [
     useUploadStore.subscribe(
-      (state, previous) => state.uploads.length > previous.uploads.length && loop.flush(),
+      (state, previous) => state.uploads.length > previous.uploads.length && loop.flushPending(),
     ),
     useSessionStore.subscribe(({ token }, previous) => {
       if (previous.token && token !== previous.token) {
@@ -48,14 +48,14 @@ export function startPhotoUploads(device: DeviceServices, queue: WriteQueue): Un
           Promise.all([deleteLocalCopies(device, Infinity), Image.clearDiskCache()]),
         );
       }
-      loop.flush();
+      loop.flushPending();
     }),
   ];
   loop.enqueueTask(loadUploads);
-  loop.flush();
+  loop.flushPending();
 
   return () => {
-    loop.stop();
+    loop.stopLoop();
     subscriptions.forEach((unsubscribe) => unsubscribe());
   };
 }
