@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
 import { SelectList } from 'react-native-dropdown-select-list';
 
 import { createSearch } from '@/lib/search';
@@ -45,6 +46,15 @@ function OptionLabel({ option, isSelected }: { option: DropdownOption; isSelecte
   );
 }
 
+/**
+ * SelectList's ScrollView takes no `keyboardShouldPersistTaps`, so it captures the first tap while
+ * an input has the focus. A parent's capture handler runs first, and removes that focus.
+ */
+function dismissKeyboardWithoutCapture(): boolean {
+  Keyboard.dismiss();
+  return false;
+}
+
 /** The open state of a DropdownField. SelectList's own search throws on "(", so it is off. */
 export function OptionList<Value extends string>({
   options,
@@ -68,23 +78,25 @@ export function OptionList<Value extends string>({
           {t(searchText ? 'states.noMatches' : 'fields.noOptions')}
         </Text>
       ) : (
-        <SelectList
-          dropdownShown
-          search={false}
-          data={matches.slice(0, MAX_VISIBLE_COUNT).map((option) => ({
-            key: option.value,
-            value: <OptionLabel option={option} isSelected={option.value === value} />,
-          }))}
-          setSelected={onChange}
-          boxStyles={{ display: 'none' }}
-          dropdownStyles={{ maxHeight: '100%', marginTop: -10, borderWidth: 0, borderRadius: 0 }}
-          dropdownItemStyles={{
-            paddingHorizontal: 2,
-            paddingVertical: 15,
-            borderBottomWidth: 1,
-            borderColor: colors.border,
-          }}
-        />
+        <View onStartShouldSetResponderCapture={dismissKeyboardWithoutCapture}>
+          <SelectList
+            dropdownShown
+            search={false}
+            data={matches.slice(0, MAX_VISIBLE_COUNT).map((option) => ({
+              key: option.value,
+              value: <OptionLabel option={option} isSelected={option.value === value} />,
+            }))}
+            setSelected={onChange}
+            boxStyles={{ display: 'none' }}
+            dropdownStyles={{ maxHeight: '100%', marginTop: -10, borderWidth: 0, borderRadius: 0 }}
+            dropdownItemStyles={{
+              paddingHorizontal: 2,
+              paddingVertical: 15,
+              borderBottomWidth: 1,
+              borderColor: colors.border,
+            }}
+          />
+        </View>
       )}
       {hiddenCount > 0 && (
         <Text variant="caption" className="text-center">

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { Modal, Platform } from 'react-native';
+import { Keyboard, Modal, Platform } from 'react-native';
 
 import { trackSystemSheet } from '@/device/systemSheet';
 import type { RangeSelection } from '@/lib/dateRanges';
@@ -106,6 +106,23 @@ describe('fields', () => {
     await pressControl('Milk (79 l)');
 
     expect(onChange).toHaveBeenLastCalledWith('item-79');
+  });
+
+  it("dismisses the keyboard before a dropdown's list can capture a touch", async () => {
+    await renderControlled('', (value, setValue) => (
+      <DropdownField
+        label="Item"
+        options={[{ value: 'milk', label: 'Milk' }]}
+        value={value}
+        onChange={setValue}
+      />
+    ));
+    await pressControl('Item');
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    fireEvent(screen.getByText('Milk'), 'startShouldSetResponderCapture');
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
 
   it('reports a picked date as a local date', async () => {
