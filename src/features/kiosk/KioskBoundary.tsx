@@ -1,6 +1,6 @@
 import { router, usePathname } from 'expo-router';
 import { type PropsWithChildren, useCallback, useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { AppState, View } from 'react-native';
 import { useFocusedInputHandler } from 'react-native-keyboard-controller';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -28,17 +28,29 @@ const ALLOWED_PATH_PREFIXES = [
 /** Returns to the name list after `IDLE_TIMEOUT_MS` without a call to the returned function. */
 function useIdleTimeout(isEnabled: boolean): () => void {
   const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const deadlineRef = useRef(0);
   const step = useKioskStep();
 
-  const restartTimer = useCallback(() => {
+  const scheduleTimer = useCallback(() => {
     clearTimeout(timerRef.current);
-    if (isEnabled) timerRef.current = setTimeout(showMemberList, IDLE_TIMEOUT_MS);
+    if (isEnabled) timerRef.current = setTimeout(showMemberList, deadlineRef.current - Date.now());
   }, [isEnabled]);
 
+  const restartTimer = useCallback(() => {
+    deadlineRef.current = Date.now() + IDLE_TIMEOUT_MS;
+    scheduleTimer();
+  }, [scheduleTimer]);
+
   useEffect(() => {
-    if (step.name !== 'memberList') restartTimer();
-    return () => clearTimeout(timerRef.current);
-  }, [step, restartTimer]);
+    if (step.name === 'memberList') return () => clearTimeout(timerRef.current);
+    restartTimer();
+    // Android's timers use a clock that stops while the device sleeps.
+    const subscription = AppState.addEventListener('change', scheduleTimer);
+    return () => {
+      clearTimeout(timerRef.current);
+      subscription.remove();
+    };
+  }, [step, restartTimer, scheduleTimer]);
 
   return restartTimer;
 }

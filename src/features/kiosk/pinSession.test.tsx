@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { AppState } from 'react-native';
 
 import { addRequest } from '@dev/fakeApi/handlers/approvals';
 import { addPunch } from '@dev/fakeApi/handlers/time_clock';
@@ -45,6 +46,19 @@ describe('a PIN session', () => {
     await advanceTime(59_000);
     expect(getPathname()).toBe('/sops');
     await advanceTime(1000);
+
+    expect(screen.getByText('Tap your name')).toBeOnTheScreen();
+  });
+
+  it('counts the time that the device was asleep as idle time', async () => {
+    await renderKiosk();
+    const { mock } = jest.mocked(AppState.addEventListener).mockClear();
+    await unlockAsAmara();
+
+    // Moves the date without running the timers.
+    jest.setSystemTime(Date.now() + 60_000);
+    act(() => mock.calls.forEach(([_eventName, listener]) => listener('active')));
+    await advanceTime(50);
 
     expect(screen.getByText('Tap your name')).toBeOnTheScreen();
   });
