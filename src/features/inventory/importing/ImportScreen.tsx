@@ -12,6 +12,7 @@ import { useDiscardGuard } from '@/components/useDiscardGuard';
 import { useDeviceServices } from '@/device/useDeviceServices';
 import { useHasRole } from '@/store/activeVenue';
 
+import { getDisplayName } from './getDisplayName';
 import { ImportPreview } from './ImportPreview';
 import { ImportSourceForm } from './ImportSourceForm';
 import { type ImportSource, useImport } from './useImport';
@@ -88,7 +89,7 @@ function ImportSteps() {
   return (
     <Screen
       title={t('import.previewTitle')}
-      subtitle={'file' in source ? source.file.name : t('import.pastedRows')}
+      subtitle={'file' in source ? getDisplayName(source.file) : t('import.pastedRows')}
       onBack={closePreview}
       isScrollable={false}
       footer={
