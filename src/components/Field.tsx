@@ -3,6 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -19,6 +20,15 @@ export function getInputBoxClassName(hasError: boolean, isFocused = false): stri
   return clsx(
     'min-h-[50px] rounded-control border bg-surface',
     hasError ? 'border-danger' : borderClassName,
+  );
+}
+
+export function FieldError({ label, error }: { label: string; error: string }) {
+  useAnnouncement(`${label}. ${error}`);
+  return (
+    <Text role="alert" variant="caption" color="danger">
+      {error}
+    </Text>
   );
 }
 
@@ -46,11 +56,7 @@ export function Field({
         </Text>
       )}
       {children}
-      {error ? (
-        <Text role="alert" aria-live="polite" variant="caption" color="danger">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <FieldError label={label} error={error} /> : null}
       {hint && !error ? <Text variant="caption">{hint}</Text> : null}
     </View>
   );

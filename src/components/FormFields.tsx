@@ -6,6 +6,7 @@ import { DropdownField, type DropdownFieldProps } from './DropdownField';
 import { NumberField, type NumberFieldProps } from './NumberField';
 import { TextField, type TextFieldProps } from './TextField';
 import { TimeField, type TimeFieldProps } from './TimeField';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Binding<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -73,5 +74,6 @@ export function FormDateTimeField<Values extends FieldValues, Output>({
 
 /** A failure that belongs to no single field, such as the server's refusal. */
 export function FormError({ message }: { message: string | null | undefined }) {
+  useAnnouncement(message);
   return message ? <Banner isInline tone="danger" icon="alert-circle" message={message} /> : null;
 }

@@ -7,6 +7,7 @@ import { playHaptic } from '@/lib/haptics';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 import { useIsCompactHeight } from './useIsCompactHeight';
 
 export const PIN_LENGTH = 4;
@@ -29,6 +30,7 @@ export function PinKeypad({ value, onChange, error, isDisabled }: PinKeypadProps
   const { t } = useTranslation();
   const isCompact = useIsCompactHeight();
   const keyClassName = clsx('rounded-full', isCompact ? 'h-14 w-14' : 'h-[76px] w-[76px]');
+  useAnnouncement(error);
 
   function appendDigit(digit: string) {
     if (value.length >= PIN_LENGTH) return;

@@ -5,6 +5,7 @@ import type { KioskMember } from '@/api/generated';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { IconTile } from '@/components/IconTile';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { formatTime } from '@/lib/dateFormat';
 
 import { KioskPanel } from './KioskPanel';
@@ -35,6 +36,12 @@ export function PunchConfirmation({
   const { t } = useTranslation(['kiosk', 'common', 'time_clock']);
   const { type, at, status, earlyPunchId } = result;
   const isPendingReview = status === 'pendingReview';
+  const title = t('time_clock:outcomes.saved', {
+    punch: t(`time_clock:punches.${type}`),
+    time: formatTime(at, timezone),
+  });
+  const notice = status === 'saved' ? '' : t(`confirmation.${earlyPunchId ? 'early' : status}`);
+  useAnnouncement(notice ? `${title}. ${notice}` : title);
 
   useEffect(() => {
     const timer = setTimeout(
@@ -54,19 +61,10 @@ export function PunchConfirmation({
           isRound
         />
       }
-      title={t('time_clock:outcomes.saved', {
-        punch: t(`time_clock:punches.${type}`),
-        time: formatTime(at, timezone),
-      })}
+      title={title}
       message={member.displayName}
     >
-      {status !== 'saved' && (
-        <Banner
-          isInline
-          tone={BANNER_TONES[status]}
-          message={t(`confirmation.${earlyPunchId ? 'early' : status}`)}
-        />
-      )}
+      {status !== 'saved' && <Banner isInline tone={BANNER_TONES[status]} message={notice} />}
       {earlyPunchId && canOverride && (
         <Button
           label={t('override.start')}

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildPost } from '@dev/fakeApi/handlers/posts';
 import { addPunch } from '@dev/fakeApi/handlers/time_clock';
@@ -15,6 +16,7 @@ describe('the clock on a kiosk', () => {
     await pressControl('Clock In');
 
     expect(screen.getByText('Clocked in at 09:00')).toBeOnTheScreen();
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Clocked in at 09:00');
   });
 
   it('returns to the updated names 3 seconds after a punch', async () => {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ActionTile } from '@/components/ActionTile';
+import { FieldError } from '@/components/Field';
 import { Text } from '@/components/Text';
 import { getReasonLabel, WASTE_REASON_ICONS } from '@/features/inventory/movementLabels';
 
@@ -18,17 +19,14 @@ export function ReasonField({
 }) {
   const { t } = useTranslation('waste');
   const { field, fieldState } = useController({ control, name: 'reason' });
+  const error = fieldState.error?.message;
 
   return (
     <View className="gap-1.5">
       {/* The error is beside the label, since a small phone's footer hides what follows the tiles. */}
       <View className="flex-row flex-wrap gap-x-2">
         <Text variant="captionStrong">{t('form.reason')}</Text>
-        {fieldState.error && (
-          <Text role="alert" aria-live="polite" variant="caption" color="danger">
-            {fieldState.error.message}
-          </Text>
-        )}
+        {error ? <FieldError label={t('form.reason')} error={error} /> : null}
       </View>
       <View role="radiogroup" aria-label={t('form.reason')} className="gap-2">
         {REASON_ROWS.map((reasons) => (
