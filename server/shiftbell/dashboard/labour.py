@@ -1,12 +1,12 @@
 """Today's hours and cost so far, against the roster."""
 
 from collections.abc import Sequence
-from datetime import time, timedelta
+from datetime import datetime, time, timedelta
 from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, or_, select
+from sqlalchemy import and_, bindparam, select
 
 from shiftbell.core.local_time import get_instant, get_week_start
 from shiftbell.core.money import round_hours, round_money
@@ -16,17 +16,13 @@ from shiftbell.dashboard.shifts import AssignedShift
 from shiftbell.roster.models import Shift
 from shiftbell.team.rates import load_rate_history
 from shiftbell.time_clock.models import ApprovedWeek, WorkSession
-from shiftbell.time_clock.queries import HAS_HELD_CLOCK_OUT
-from shiftbell.time_clock.sequence import has_timed_out
+from shiftbell.time_clock.schemas import OpenSession
 from shiftbell.venues.context import VenueContext
 
-SESSIONS_STATEMENT = (
+CLOSED_SESSIONS_STATEMENT = (
     select(
         WorkSession.member_id,
         WorkSession.hours,
-        WorkSession.clock_in_at,
-        WorkSession.break_started_at,
-        WorkSession.break_minutes,
         Shift.department_id,
         ApprovedWeek.hourly_rates.label("approved_rates"),
     )
@@ -42,8 +38,7 @@ SESSIONS_STATEMENT = (
     .where(
         WorkSession.venue_id == bindparam("venue_id"),
         WorkSession.work_date == bindparam("work_date"),
-        ~WorkSession.is_awaiting_override,
-        or_(WorkSession.clock_out_at.is_not(None), ~HAS_HELD_CLOCK_OUT),
+        WorkSession.hours.is_not(None),
     )
 )
 
@@ -56,9 +51,12 @@ class MemberHours(NamedTuple):
 
 
 async def get_labour(
-    context: VenueContext, scope: Scope, shifts: Sequence[AssignedShift]
+    context: VenueContext,
+    scope: Scope,
+    shifts: Sequence[AssignedShift],
+    on_shift: Sequence[OpenSession],
 ) -> Labour:
-    worked = await list_worked_hours(context, scope)
+    worked = await list_closed_hours(context, scope) + list_open_hours(context, on_shift)
     day_start = get_instant(context.today, time.min, context.venue.zone)
     rostered = [
         MemberHours(shift.member_id, round_hours(shift.end - shift.start))
@@ -72,24 +70,32 @@ async def get_labour(
     )
 
 
-async def list_worked_hours(context: VenueContext, scope: Scope) -> list[MemberHours]:
-    """Return the hours of today's work sessions. One still open counts up to now."""
+async def list_closed_hours(context: VenueContext, scope: Scope) -> list[MemberHours]:
     parameters = {
         "venue_id": context.venue.id,
         "work_date": context.today,
         "week_start": get_week_start(context.today, context.venue.week_start_day),
     }
-    worked = []
-    for row in await context.session.execute(SESSIONS_STATEMENT, parameters):
-        if not scope.includes_work(row.member_id, row.department_id):
-            continue
-        if row.hours is not None:
-            worked.append(MemberHours(row.member_id, row.hours, row.approved_rates))
-        elif not has_timed_out(row.clock_in_at, context.now):
-            elapsed = (row.break_started_at or context.now) - row.clock_in_at
-            duration = max(elapsed - timedelta(minutes=row.break_minutes), timedelta(0))
-            worked.append(MemberHours(row.member_id, round_hours(duration)))
-    return worked
+    return [
+        MemberHours(row.member_id, row.hours, row.approved_rates)
+        for row in await context.session.execute(CLOSED_SESSIONS_STATEMENT, parameters)
+        if scope.includes_work(row.member_id, row.department_id)
+    ]
+
+
+def list_open_hours(context: VenueContext, on_shift: Sequence[OpenSession]) -> list[MemberHours]:
+    """Return the hours up to now of today's open work sessions that await no override."""
+    today = context.today
+    return [
+        MemberHours(session.member_id, calculate_hours_until(session, context.now))
+        for session in on_shift
+        if session.work_date == today and not session.is_awaiting_override
+    ]
+
+
+def calculate_hours_until(session: OpenSession, now: datetime) -> Decimal:
+    elapsed = (session.break_started_at or now) - session.clock_in_at
+    return round_hours(max(elapsed - timedelta(minutes=session.break_minutes), timedelta(0)))
 
 
 async def price_labour(
@@ -104,12 +110,14 @@ async def price_labour(
             return history.get_rate(entry.member_id, today)
         return entry.approved_rates[day_index] if entry.approved_rates else None
 
-    def sum_costs(entries: list[MemberHours]) -> Decimal:
-        costs = (entry.hours * (get_rate(entry) or 0) for entry in entries)
-        return sum((round_money(cost, currency) for cost in costs), Decimal(0))
+    def calculate_cost(entry: MemberHours) -> Decimal | None:
+        rate = get_rate(entry)
+        return None if rate is None else round_money(entry.hours * rate, currency)
 
+    worked_costs = [calculate_cost(entry) for entry in worked]
+    rostered_costs = [calculate_cost(entry) for entry in rostered]
     return LabourCost(
-        worked=sum_costs(worked),
-        rostered=sum_costs(rostered),
-        is_rate_missing=None in map(get_rate, worked + rostered),
+        worked=sum(filter(None, worked_costs), Decimal(0)),
+        rostered=sum(filter(None, rostered_costs), Decimal(0)),
+        is_rate_missing=any(cost is None for cost in worked_costs + rostered_costs),
     )

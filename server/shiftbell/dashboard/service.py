@@ -46,21 +46,22 @@ async def get_overview(context: VenueContext) -> Overview:
     setup, stock = await get_metrics(context)
     shifts = await list_current_shifts(context)
     open_sessions = await list_open_sessions(context, context.venue.id)
+    on_shift = [
+        session
+        for session in open_sessions
+        if not session.is_missing_clock_out
+        and scope.includes_work(session.member_id, session.department_id)
+    ]
     runs = await list_supervised_runs(context)
     readings = await list_out_of_range_readings(
         context, since=context.now - READING_ATTENTION_PERIOD
     )
     return Overview(
         setup=setup,
-        on_shift=[
-            session
-            for session in open_sessions
-            if not session.is_missing_clock_out
-            and scope.includes_work(session.member_id, session.department_id)
-        ],
+        on_shift=on_shift,
         checklists=summarize_progress(context, runs),
         stock=stock,
-        labour=await get_labour(context, scope, shifts),
+        labour=await get_labour(context, scope, shifts, on_shift),
         attention=Attention(
             out_of_range_readings=readings,
             overdue_runs=[run for run in runs if run.status is ChecklistRunStatus.OVERDUE],
@@ -79,7 +80,8 @@ async def get_overview(context: VenueContext) -> Overview:
 
 def summarize_progress(context: VenueContext, runs: list[ChecklistRunSummary]) -> ChecklistProgress:
     """Count today's runs. `runs` also holds yesterday's unfinished ones."""
-    todays_runs = [run for run in runs if run.date == context.today]
+    today = context.today
+    todays_runs = [run for run in runs if run.date == today]
     done_count = sum(run.status is ChecklistRunStatus.DONE for run in todays_runs)
     due_times = [run.due_at for run in runs if not run.completed_at and run.due_at > context.now]
     return ChecklistProgress(

@@ -102,6 +102,7 @@ class OpenSession(ApiModel):
     work_date: date
     clock_in_at: datetime
     break_minutes: int
+    break_started_at: datetime | None = Field(exclude=True)
     state: ClockState
     is_missing_clock_out: bool
     is_awaiting_override: bool
