@@ -4,7 +4,7 @@ from collections.abc import Collection
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, exists, func, select
+from sqlalchemy import any_, bindparam, delete, exists, func, select
 
 from shiftbell.auth.models import AuthSession
 from shiftbell.core.context import Context
@@ -16,6 +16,17 @@ from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import Member
 
 RETENTION = timedelta(days=90)
+
+IS_MUTED = exists().where(MutedKind.user_id == Member.user_id, MutedKind.kind == bindparam("kind"))
+PUSH_TOKEN_IDS = (
+    select(func.array_agg(PushToken.id))
+    .join(AuthSession)
+    .where(AuthSession.user_id == Member.user_id, ~IS_MUTED.correlate(Member))
+    .scalar_subquery()
+)
+RECIPIENTS_STATEMENT = select(
+    Member.id, Member.venue_id, Member.user_id, PUSH_TOKEN_IDS.label("token_ids")
+).where(Member.id == any_(bindparam("member_ids")), Member.active, Member.user_id.is_not(None))
 
 
 async def notify_members(
@@ -35,18 +46,8 @@ async def notify_members(
     Pushes cross a third party: `title` and `body` must hold no pay, notes or readings.
     `private_detail` is shown in the inbox only.
     """
-    is_muted = exists().where(MutedKind.user_id == Member.user_id, MutedKind.kind == kind)
-    push_token_ids = (
-        select(func.array_agg(PushToken.id))
-        .join(AuthSession)
-        .where(AuthSession.user_id == Member.user_id, ~is_muted.correlate(Member))
-        .scalar_subquery()
-    )
-    recipients = await context.session.execute(
-        select(Member.id, Member.venue_id, Member.user_id, push_token_ids.label("token_ids")).where(
-            Member.id.in_(member_ids), Member.active, Member.user_id.is_not(None)
-        )
-    )
+    parameters = {"member_ids": list(member_ids), "kind": kind}
+    recipients = await context.session.execute(RECIPIENTS_STATEMENT, parameters)
     for recipient in recipients:
         notification = Notification(
             id=uuid4(),

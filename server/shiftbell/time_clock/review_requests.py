@@ -15,6 +15,7 @@ from shiftbell.venues.context import VenueContext
 
 
 async def request_override(context: VenueContext, clock_in: Punch, shift: ShiftMatch) -> None:
+    """Mark `clock_in` as early and pending. The caller stores it with its work session."""
     request = ApprovalRequest(
         kind=ApprovalKind.EARLY_CLOCK_IN,
         member_id=clock_in.member_id,
@@ -24,7 +25,8 @@ async def request_override(context: VenueContext, clock_in: Punch, shift: ShiftM
         payload={"shift_start": shift.start.isoformat()},
     )
     await submit_request(context, request)
-    add_pending_punches(context, request, [clock_in])
+    clock_in.is_early = True
+    mark_punch_pending(clock_in, request)
 
 
 async def hold_punch(
@@ -61,7 +63,11 @@ def add_pending_punches(
     context: VenueContext, request: ApprovalRequest, punches: Sequence[Punch]
 ) -> None:
     for punch in punches:
-        punch.review_status = ReviewStatus.PENDING
-        punch.request_id = request.id
+        mark_punch_pending(punch, request)
     context.session.add_all(punches)
     publish_punch_event(context)
+
+
+def mark_punch_pending(punch: Punch, request: ApprovalRequest) -> None:
+    punch.review_status = ReviewStatus.PENDING
+    punch.request_id = request.id

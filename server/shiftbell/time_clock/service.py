@@ -59,12 +59,10 @@ async def record_punch(context: VenueContext, body: PunchCreate) -> Punch:
 
     if hold_reason:
         await hold_punch(context, timeline, punch, hold_reason)
-    elif shift and shift.is_early and not context.is_manager:
-        punch.is_early = True
+        return punch
+    if shift and shift.is_early and not context.is_manager:
         await request_override(context, punch, shift)
-        await save_changes(context, compute_changes(timeline, [punch]))
-    else:
-        await save_changes(context, compute_changes(timeline, [punch]), new_punch=punch)
+    await save_changes(context, compute_changes(timeline, [punch]), new_punch=punch)
     return punch
 
 

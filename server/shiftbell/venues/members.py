@@ -2,10 +2,22 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, and_, or_, select
+from sqlalchemy import Select, and_, bindparam, or_, select
 
 from shiftbell.core.context import Context
 from shiftbell.venues.models import Member, Role
+
+MANAGER_IDS_STATEMENT = select(Member.id).where(
+    Member.venue_id == bindparam("venue_id"),
+    Member.active,
+    or_(
+        Member.role.in_([Role.OWNER, Role.MANAGER]),
+        and_(
+            Member.role == Role.SUPERVISOR,
+            Member.department_ids.overlap(bindparam("department_ids")),
+        ),
+    ),
+)
 
 
 async def get_member_names(context: Context, venue_id: UUID) -> dict[UUID, str]:
@@ -19,17 +31,8 @@ async def list_manager_ids(
     context: Context, venue_id: UUID, *, department_id: UUID | None = None
 ) -> list[UUID]:
     """Return the active owner and managers, plus the supervisors of `department_id` if given."""
-    has_role = Member.role.in_([Role.OWNER, Role.MANAGER])
-    is_department_supervisor = and_(
-        Member.role == Role.SUPERVISOR, Member.department_ids.contains([department_id])
-    )
-    member_ids = await context.session.scalars(
-        select(Member.id).where(
-            Member.venue_id == venue_id,
-            Member.active,
-            or_(has_role, is_department_supervisor) if department_id else has_role,
-        )
-    )
+    parameters = {"venue_id": venue_id, "department_ids": [department_id] if department_id else []}
+    member_ids = await context.session.scalars(MANAGER_IDS_STATEMENT, parameters)
     return list(member_ids)
 
 
