@@ -1,7 +1,9 @@
 """The payroll CSV, by work session or by member."""
 
 from collections.abc import Iterator, Mapping, Sequence
+from datetime import date
 from decimal import Decimal
+from operator import attrgetter
 from typing import NamedTuple
 from uuid import UUID
 
@@ -13,7 +15,7 @@ from shiftbell.core.formatting import format_time
 from shiftbell.core.local_time import get_week_start, list_dates
 from shiftbell.core.money import round_money
 from shiftbell.timesheets.calculation import ZERO, WeekCalculator
-from shiftbell.timesheets.records import TimesheetRecords, load_records
+from shiftbell.timesheets.records import MemberRow, TimesheetRecords, load_records
 from shiftbell.timesheets.schemas import (
     ExportGrouping,
     TimesheetExportQuery,
@@ -44,6 +46,14 @@ class ExportedSession(NamedTuple):
     is_approved: bool
 
 
+class RowGroup(NamedTuple):
+    """What one CSV row covers. `entries` is empty if all of its punches are pending."""
+
+    first_date: date
+    entries: list[ExportedSession]
+    has_pending_request: bool
+
+
 async def export_payroll(context: VenueContext, query: TimesheetExportQuery) -> bytes:
     records = await load_records(context, query.start_date, query.end_date)
     sessions_by_week = await load_detailed_sessions(context, query.start_date, query.end_date)
@@ -60,7 +70,7 @@ async def export_payroll(context: VenueContext, query: TimesheetExportQuery) -> 
         *["Status", "Edit reason"],
     ]
     rows = generate_rows(context, query, records, sessions_by_week, department_names)
-    cells = ([row[column] for column in header] for row in rows)
+    cells = ([row.get(column) for column in header] for row in rows)
     # A year of rows takes seconds, so a thread keeps the event loop answering other requests.
     return await to_thread.run_sync(encode_csv, header, cells, query.csv_format)
 
@@ -72,7 +82,6 @@ def generate_rows(
     sessions_by_week: SessionsByWeek,
     department_names: Mapping[UUID, str],
 ) -> Iterator[CsvRow]:
-    zone = context.venue.zone
     first_week_start = get_week_start(query.start_date, context.venue.week_start_day)
     calculators = [
         WeekCalculator(context, records, week_start)
@@ -80,29 +89,50 @@ def generate_rows(
     ]
     for member in records.members:
         entries = list_member_sessions(query, calculators, sessions_by_week, member.id)
-        is_by_member = query.group_by is ExportGrouping.MEMBER
-        for group in [entries] if is_by_member and entries else [[entry] for entry in entries]:
-            session = group[0].session
-            shift_department_ids = [entry.session.department_id for entry in group]
+        for group in group_sessions(query, member, entries):
+            shift_department_ids = [entry.session.department_id for entry in group.entries]
             department_ids = list(filter(None, shift_department_ids)) or member.department_ids
-            has_pending_request = any(
-                query.start_date <= day <= query.end_date
-                for day in member.pending_dates
-                if is_by_member or day == session.work_date
-            )
             yield {
                 "Payroll ID": member.payroll_id,
                 "Name": member.display_name,
                 "Department": join_distinct([department_names.get(key) for key in department_ids]),
-                "Date": session.work_date,
-                "Clock in": format_time(session.clock_in_at, zone),
-                "Clock out": format_time(session.clock_out_at, zone)
-                if session.clock_out_at
-                else None,
+                "Date": group.first_date,
                 "From": query.start_date,
                 "To": query.end_date,
-                **sum_sessions(context, group, has_pending_request=has_pending_request),
+                **describe_group(context, group),
             }
+
+
+def group_sessions(
+    query: TimesheetExportQuery, member: MemberRow, entries: list[ExportedSession]
+) -> list[RowGroup]:
+    """Pending punches always have a row, so that payroll does not overlook `member`."""
+    pending_dates = {
+        day for day in member.pending_dates if query.start_date <= day <= query.end_date
+    }
+    if query.group_by is ExportGrouping.MEMBER:
+        has_work = entries or pending_dates
+        return [RowGroup(query.start_date, entries, bool(pending_dates))] if has_work else []
+    groups = [
+        RowGroup(entry.session.work_date, [entry], entry.session.work_date in pending_dates)
+        for entry in entries
+    ]
+    dates_without_session = pending_dates - {group.first_date for group in groups}
+    groups += [RowGroup(day, [], has_pending_request=True) for day in dates_without_session]
+    return sorted(groups, key=attrgetter("first_date"))
+
+
+def describe_group(context: VenueContext, group: RowGroup) -> CsvRow:
+    """Return the times, figures and status of `group`. An omitted column is exported blank."""
+    if not group.entries:
+        return {"Status": INCOMPLETE_LABELS[TimesheetFlag.PENDING_REQUEST]}
+    session = group.entries[0].session
+    zone = context.venue.zone
+    return {
+        "Clock in": format_time(session.clock_in_at, zone),
+        "Clock out": format_time(session.clock_out_at, zone) if session.clock_out_at else None,
+        **sum_sessions(context, group.entries, has_pending_request=group.has_pending_request),
+    }
 
 
 def list_member_sessions(

@@ -3,7 +3,7 @@ from decimal import Decimal
 import pytest
 
 from shiftbell.venues.models import Member, Venue
-from tests.time_clock.helpers import build_replacement
+from tests.time_clock.helpers import build_insertion, build_replacement
 
 
 async def export_lines(client, **parameters):
@@ -94,6 +94,38 @@ async def test_pending_correction_marks_only_the_row_of_its_date(driver, venue):
     rows = (await export_lines(venue.manager))[1:]
 
     assert [row.split(",")[-2] for row in rows] == ["Open", "Open / Waiting for approval"]
+
+
+async def request_session(driver, venue, start, end):
+    changes = [build_insertion("in", start), build_insertion("out", end)]
+    (await driver.correct_punches(*changes, client=venue.staff)).raise_for_status()
+
+
+async def test_member_with_only_pending_work_has_a_totals_row(driver, venue):
+    await request_session(driver, venue, "2027-01-11T09:00", "2027-01-11T17:00")
+
+    assert (await export_lines(venue.manager, groupBy="member"))[1:] == [
+        ",Sam Staff,Kitchen,2027-01-11,2027-01-17,,,,,,,Waiting for approval,"
+    ]
+
+
+async def test_date_with_only_pending_work_has_one_row_in_date_order(driver, venue):
+    await driver.record_session("09:00", "17:00")
+    await request_session(driver, venue, "2027-01-11T22:00", "2027-01-12T06:00")
+
+    assert (await export_lines(venue.manager))[1:] == [
+        ",Sam Staff,Kitchen,2027-01-11,,,,,,,,,Waiting for approval,",
+        ",Sam Staff,Kitchen,2027-01-12,09:00,17:00,0,8.00,8.00,0.00,,,Open / Rate missing,",
+    ]
+
+
+@pytest.mark.parametrize("group_by", ["work_session", "member"])
+async def test_pending_work_outside_the_range_has_no_row(driver, venue, group_by):
+    await request_session(driver, venue, "2027-01-11T09:00", "2027-01-11T17:00")
+
+    lines = await export_lines(venue.manager, groupBy=group_by, startDate="2027-01-12")
+
+    assert lines[1:] == []
 
 
 async def test_name_is_not_a_formula(driver, venue):
