@@ -102,6 +102,30 @@ async def test_one_row_error_applies_nothing(venue):
     assert await list_stock(venue) == []
 
 
+async def test_row_error_combines_cell_and_catalogue_problems(venue):
+    response = await post_import(venue.manager, "Item,Unit,Cost,On hand\nSalt,,cheap,-1")
+
+    (error,) = response.json()["rowErrors"]
+    assert error["message"].splitlines() == [
+        "Cost per unit “cheap” isn't a number.",
+        "Salt needs a unit: kg, g, L, ml, each or case.",
+        "Opening stock can't be negative.",
+    ]
+
+
+async def test_unknown_unit_is_not_also_reported_as_missing(venue):
+    response = await post_import(venue.manager, "Item,Unit\nSalt,sack")
+
+    (error,) = response.json()["rowErrors"]
+    assert error["message"] == "Unit “sack” isn't a unit we know. Use kg, g, L, ml, each or case."
+
+
+async def test_dry_run_does_not_count_a_row_with_an_invalid_cell(venue):
+    response = await post_import(venue.manager, f"{CATALOGUE}Salt,kg,cheap", dry_run=True)
+
+    assert get_counts(response) == (2, 0)
+
+
 async def test_import_cannot_change_a_fixed_unit(venue):
     await add_item(venue)
 

@@ -125,7 +125,34 @@ def test_row_error_names_the_row_and_the_cause(row, expected_message):
     assert parse_errors(f"Item;Unit;Cost\nPepper;kg;9\n\n{row}") == [(4, expected_message)]
 
 
-@pytest.mark.parametrize("later_rows", ["", "\nOil,l,", '\nOil,l,\n"Rice, long",kg,'])
+def test_row_error_names_every_problem_of_the_row():
+    ((_, message),) = parse_errors("Item;Unit;Cost;Par\n;sack;cheap;-1")
+
+    assert message.splitlines() == [
+        "The item's name is missing.",
+        "Unit “sack” isn't a unit we know. Use kg, g, L, ml, each or case.",
+        "Cost per unit “cheap” isn't a number.",
+        "Par level “-1” can't be negative.",
+    ]
+
+
+def test_duplicate_of_an_invalid_row_is_reported():
+    assert parse_errors("Item;Cost\nSalt;cheap\nSalt;-1") == [
+        (2, "Cost per unit “cheap” isn't a number."),
+        (3, "Cost per unit “-1” can't be negative.\nSalt is also on row 2."),
+    ]
+
+
+def test_number_is_not_checked_against_an_unknown_unit():
+    assert parse_errors("Item;Unit;Cost\nSalt;kgg;2/kg") == [
+        (2, "Unit “kgg” isn't a unit we know. Use kg, g, L, ml, each or case.")
+    ]
+
+
+@pytest.mark.parametrize(
+    "later_rows",
+    ["", "\nOil,l,", '\nOil,l,\n"Rice, long",kg,', '\n" Rice" ,kg,', '\n12" pizza,each,'],
+)
 def test_unclosed_quotation_mark_is_refused(later_rows):
     content = f'Item,Unit,Notes\nFlour,kg,"strong{later_rows}'.encode()
 
@@ -137,6 +164,16 @@ def test_quoted_line_break_stays_in_its_row():
     items = parse_items(b'Item,Unit,Notes\nFlour,kg,"strong\nwhite"\nOil,l,"Extra" virgin')
 
     assert [name for name, *_ in items] == ["Flour", "Oil"]
+
+
+@pytest.mark.parametrize("delimiter", [",", ";", "\t", "|"])
+@pytest.mark.parametrize(
+    "row", ['"Strong\nflour" ,kg,\n', 'Strong flour,kg,"a\nb"  \r\n', 'Strong flour,kg,"a\nb" ']
+)
+def test_multi_line_cell_may_have_spaces_after_its_closing_quote(row, delimiter):
+    text = f"Item,Unit,Notes\n{row}".replace(",", delimiter)
+
+    assert parse_items(text.encode()) == [("Strong flour", "kg", None, None)]
 
 
 def test_unquoted_decimal_comma_is_not_read_as_two_values():

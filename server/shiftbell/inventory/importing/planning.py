@@ -1,5 +1,6 @@
 """Comparing an import's rows with the venue's catalogue. Nothing here writes."""
 
+from collections.abc import Mapping
 from dataclasses import dataclass
 from decimal import Decimal
 from typing import Any
@@ -7,9 +8,11 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from shiftbell.core.errors import ApiError
 from shiftbell.inventory import catalogue
 from shiftbell.inventory.formatting import format_unit
-from shiftbell.inventory.importing.rows import InvalidRowError, ParsedRow
+from shiftbell.inventory.importing.columns import Column
+from shiftbell.inventory.importing.rows import ParsedRow, build_row_error
 from shiftbell.inventory.importing.schemas import ImportAction, ImportedRow, RowError
 from shiftbell.inventory.models import Item
 from shiftbell.venues.context import VenueContext
@@ -52,27 +55,33 @@ async def plan_rows(
     plan, errors = [], []
     for name_key, row in rows_by_name_key.items():
         item = items.get(name_key)
-        has_movements = item is not None and item.id in ids_with_movements
-        try:
-            if item and (unit_error := unit_errors.get(item.id)):
-                unit_label = format_unit(item.unit)
-                raise InvalidRowError(f"{item.name} is kept in {unit_label}. {unit_error.message}")
-            outcome = plan_row(row, item, has_movements=has_movements)
-            plan.append(PlannedRow(outcome, item.id if item else None))
-        except InvalidRowError as error:
-            errors.append(RowError(row=row.number, message=str(error)))
+        # Stock that is already tracked changes by a count, never by an import.
+        is_tracked = item and (item.id in ids_with_movements or item.last_counted_at)
+        opening_stock = None if is_tracked else row.on_hand or None
+        if problems := list_problems(row, item, opening_stock, unit_errors):
+            errors.append(build_row_error(row.number, problems))
+        elif not row.invalid_columns:
+            plan.append(PlannedRow(plan_row(row, item, opening_stock), item.id if item else None))
     return plan, errors
 
 
-def plan_row(row: ParsedRow, item: Item | None, *, has_movements: bool) -> ImportedRow:
-    if item is None and row.unit is None:
-        raise InvalidRowError(f"{row.name} needs a unit: kg, g, L, ml, each or case.")
-    # Stock that is already tracked changes by a count, never by an import.
-    is_tracked = has_movements or (item is not None and item.last_counted_at is not None)
-    opening_stock = None if is_tracked else row.on_hand or None
+def list_problems(
+    row: ParsedRow,
+    item: Item | None,
+    opening_stock: Decimal | None,
+    unit_errors: Mapping[UUID, ApiError],
+) -> list[str]:
+    problems = []
+    if item is None and row.unit is None and Column.UNIT not in row.invalid_columns:
+        problems.append(f"{row.name} needs a unit: kg, g, L, ml, each or case.")
+    if item and (unit_error := unit_errors.get(item.id)):
+        problems.append(f"{item.name} is kept in {format_unit(item.unit)}. {unit_error.message}")
     if opening_stock and opening_stock < 0:
-        raise InvalidRowError("Opening stock can't be negative.")
+        problems.append("Opening stock can't be negative.")
+    return problems
 
+
+def plan_row(row: ParsedRow, item: Item | None, opening_stock: Decimal | None) -> ImportedRow:
     current_values = (
         {name: getattr(item, name) for name in DEFAULT_VALUES} if item else DEFAULT_VALUES
     )

@@ -11,6 +11,7 @@ from shiftbell.inventory.importing.schemas import RowError
 from shiftbell.inventory.importing.tables import Cell, Table
 from shiftbell.inventory.importing.values import (
     CellError,
+    UnitMismatchError,
     find_decimal_separators,
     parse_number,
     parse_unit,
@@ -25,15 +26,15 @@ DECIMAL_PLACES = {Column.COST_PER_UNIT: 6, Column.PAR: 3, Column.ON_HAND: 3}
 BLANK_MARKERS = {"", "-", "–", "—", "n/a"}
 TOTAL_ROW_NAMES = {"total", "totals", "subtotal", "grand total"}
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f\x7f]")
-
-
-class InvalidRowError(ValueError):
-    """A row cannot be imported. The message is shown to the user."""
+EXCESS_CELLS_MESSAGE = (
+    "This row has more values than there are headings. "
+    "Put quotation marks around a value that contains “{delimiter}”."
+)
 
 
 @dataclass(slots=True)
 class ParsedRow:
-    """A blank cell is None, which leaves an existing item's value as it is."""
+    """A blank or invalid cell is None, which leaves an existing item's value as it is."""
 
     number: int
     name: str
@@ -43,11 +44,13 @@ class ParsedRow:
     on_hand: Decimal | None
     area: str | None
     supplier: str | None
+    invalid_columns: tuple[Column, ...]
 
 
 @dataclass
 class ParsedTable:
     ignored_columns: list[str]
+    # Includes rows with an invalid cell, so that planning can report their other problems.
     rows_by_name_key: dict[str, ParsedRow] = field(default_factory=dict)
     errors: list[RowError] = field(default_factory=list)
 
@@ -59,15 +62,22 @@ def parse_table(table: Table) -> ParsedTable:
         cells = get_filled_cells(table, row_number)
         if is_total_row(cells):
             continue
-        try:
-            require_row_width(table, row_number)
-            row = parse_row(row_number, cells, decimal_separator)
-            first_row = parsed.rows_by_name_key.setdefault(get_name_key(row.name), row)
-            if first_row is not row:
-                raise InvalidRowError(f"{row.name} is also on row {first_row.number}.")
-        except InvalidRowError as error:
-            parsed.errors.append(RowError(row=row_number, message=str(error)))
+        if has_excess_cells(table, row_number):
+            # Its cells may be in the wrong columns, so any other message would mislead.
+            problems = [EXCESS_CELLS_MESSAGE.format(delimiter=table.delimiter)]
+        else:
+            row, problems = parse_row(row_number, cells, decimal_separator)
+            if row.name:
+                first_row = parsed.rows_by_name_key.setdefault(get_name_key(row.name), row)
+                if first_row is not row:
+                    problems.append(f"{row.name} is also on row {first_row.number}.")
+        if problems:
+            parsed.errors.append(build_row_error(row_number, problems))
     return parsed
+
+
+def build_row_error(row_number: int, problems: list[str]) -> RowError:
+    return RowError(row=row_number, message="\n".join(problems))
 
 
 def get_filled_cells(table: Table, row_number: int) -> dict[Column, Cell]:
@@ -99,17 +109,16 @@ def is_total_row(cells: dict[Column, Cell]) -> bool:
     return name in TOTAL_ROW_NAMES and Column.UNIT not in cells
 
 
-def require_row_width(table: Table, row_number: int) -> None:
-    if table.delimiter and any(table.rows[row_number][table.header.cell_count :]):
-        raise InvalidRowError(
-            "This row has more values than there are headings. "
-            f"Put quotation marks around a value that contains “{table.delimiter}”."
-        )
+def has_excess_cells(table: Table, row_number: int) -> bool:
+    return table.delimiter is not None and any(table.rows[row_number][table.header.cell_count :])
 
 
 def parse_row(
     row_number: int, cells: dict[Column, Cell], decimal_separator: str | None
-) -> ParsedRow:
+) -> tuple[ParsedRow, list[str]]:
+    """Return the row and a message for each problem. A missing or invalid name is empty."""
+    problems = [] if Column.NAME in cells else ["The item's name is missing."]
+    invalid_columns: list[Column] = []
     unit: Unit | None = None
     texts: dict[Column, str] = {}
     numbers: dict[Column, Decimal] = {}
@@ -123,20 +132,22 @@ def parse_row(
             else:
                 texts[column] = parse_text(str(cell))
         except CellError as error:
-            quoted_value = " ".join(str(cell)[:MAX_QUOTED_LENGTH].split())
-            raise InvalidRowError(f"{column} “{quoted_value}” {error}") from error
-    if Column.NAME not in texts:
-        raise InvalidRowError("The item's name is missing.")
-    return ParsedRow(
+            invalid_columns.append(column)
+            if not (isinstance(error, UnitMismatchError) and Column.UNIT in invalid_columns):
+                quoted_value = " ".join(str(cell)[:MAX_QUOTED_LENGTH].split())
+                problems.append(f"{column} “{quoted_value}” {error}")
+    row = ParsedRow(
         number=row_number,
-        name=texts[Column.NAME],
+        name=texts.get(Column.NAME, ""),
         unit=unit,
         cost_per_unit=numbers.get(Column.COST_PER_UNIT),
         par=numbers.get(Column.PAR),
         on_hand=numbers.get(Column.ON_HAND),
         area=texts.get(Column.AREA),
         supplier=texts.get(Column.SUPPLIER),
+        invalid_columns=tuple(invalid_columns),
     )
+    return row, problems
 
 
 def parse_text(cell: str) -> str:

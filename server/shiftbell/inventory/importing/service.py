@@ -1,6 +1,8 @@
 """Previewing and applying an import."""
 
 from collections.abc import Callable, Collection
+from itertools import groupby
+from operator import attrgetter
 from typing import TypeVar
 
 from anyio import CapacityLimiter, to_thread
@@ -10,8 +12,8 @@ from shiftbell.core.errors import InvalidInputError
 from shiftbell.core.events import Topic
 from shiftbell.inventory import catalogue
 from shiftbell.inventory.importing.planning import PlannedRow, plan_rows
-from shiftbell.inventory.importing.rows import ParsedTable
-from shiftbell.inventory.importing.schemas import ImportAction, ImportedRow, ImportResult
+from shiftbell.inventory.importing.rows import ParsedTable, build_row_error
+from shiftbell.inventory.importing.schemas import ImportAction, ImportedRow, ImportResult, RowError
 from shiftbell.inventory.models import Item
 from shiftbell.inventory.names import unify_spellings
 from shiftbell.inventory.schemas import ItemCreate, ItemUpdate
@@ -56,9 +58,18 @@ async def import_items(
         created_count=actions.count(ImportAction.CREATE),
         updated_count=actions.count(ImportAction.UPDATE),
         rows=[row.outcome for row in plan],
-        row_errors=sorted(errors, key=lambda error: error.row),
+        row_errors=merge_row_errors(errors),
         ignored_columns=parsed.ignored_columns,
     )
+
+
+def merge_row_errors(errors: list[RowError]) -> list[RowError]:
+    """Return one error per row, in row order."""
+    get_row_number = attrgetter("row")
+    return [
+        build_row_error(row_number, [error.message for error in row_errors])
+        for row_number, row_errors in groupby(sorted(errors, key=get_row_number), get_row_number)
+    ]
 
 
 def split_batches(entries: list[EntryT]) -> list[list[EntryT]]:

@@ -2,6 +2,7 @@
 
 import csv
 import io
+import re
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from datetime import date
@@ -92,7 +93,7 @@ def require_closed_quotes(text: str, delimiter: str) -> None:
     Only a row that spans lines is parsed strictly, because strict mode refuses `"Extra" virgin`.
     """
     # The added line makes an unclosed quote in the last row span lines too.
-    lines = [*io.StringIO(text, newline=""), "\n"]
+    lines = [*io.StringIO(strip_quote_padding(text, delimiter), newline=""), "\n"]
     reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True)
     start_index = 0
     try:
@@ -103,6 +104,12 @@ def require_closed_quotes(text: str, delimiter: str) -> None:
             start_index = reader.line_num
     except csv.Error as error:
         raise UnreadableLineError(start_index + 1) from error
+
+
+def strip_quote_padding(text: str, delimiter: str) -> str:
+    """Remove whitespace between a quote and the end of its cell, which strict mode refuses."""
+    terminators = re.escape(f"{delimiter}\r\n")
+    return re.sub(rf'"[^\S{terminators}]+(?=[{terminators}]|\Z)', '"', text)
 
 
 def read_workbook(content: bytes) -> Table:

@@ -40,6 +40,10 @@ class CellError(ValueError):
     """A cell cannot be read. The message completes a sentence that starts with its value."""
 
 
+class UnitMismatchError(CellError):
+    """A number is followed by a unit other than the row's."""
+
+
 def parse_unit(text: str) -> Unit:
     unit = UNITS_BY_SPELLING.get(normalize_heading(text))
     if unit is None:
@@ -94,7 +98,7 @@ def parse_number(text: str, *, decimal_separator: str | None, unit: Unit | None)
     if not interpretations or len(text) > MAX_NUMBER_LENGTH:
         raise CellError("isn't a number.")
     if unit_text and (unit is None or UNITS_BY_SPELLING.get(unit_text.casefold()) is not unit):
-        raise CellError("isn't in the item's unit. Enter just the number.")
+        raise UnitMismatchError("isn't in the item's unit. Enter just the number.")
     values = sorted(set(interpretations.values()))
     if len(values) == 1:
         return values[0]
