@@ -16,7 +16,7 @@ from shiftbell.team.errors import OwnerRoleError
 from shiftbell.team.invites import revoke_member_invites
 from shiftbell.team.permissions import lock_current_member, require_authority
 from shiftbell.time_clock.models import Punch, WorkSession
-from shiftbell.venues.context import VenueContext
+from shiftbell.venues.context import VenueContext, build_venue_context
 from shiftbell.venues.models import FORMER_MEMBER_NAME, Member, Role, Venue
 from shiftbell.venues.pins import set_pin
 
@@ -41,9 +41,7 @@ async def delete_account(context: UserContext) -> None:
         raise OwnsVenueError(sorted(owned_names))
 
     for venue, member in memberships:
-        venue_context = VenueContext(
-            session=session, now=context.now, settings=context.settings, venue=venue, member=member
-        )
+        venue_context = build_venue_context(context, venue=venue, member=member)
         await anonymize_member(venue_context, member.id)
     # Sessions, push tokens, magic links and unsent mail cascade from the user.
     await session.execute(delete(User).where(User.id == context.user.id))

@@ -14,7 +14,7 @@ from shiftbell.kiosk.access import KioskContext
 from shiftbell.kiosk.errors import ManagerRequiredError
 from shiftbell.kiosk.schemas import KioskEnrolment, KioskExit, KioskRead
 from shiftbell.time_clock.decisions import approve_early_clock_in
-from shiftbell.venues.context import VenueContext
+from shiftbell.venues.context import VenueContext, build_venue_context
 from shiftbell.venues.models import Member, Role
 from shiftbell.venues.service import build_membership
 
@@ -57,13 +57,7 @@ async def exit_kiosk(context: KioskContext, body: LoginRequest) -> KioskExit:
     if member is None or not member.role.is_at_least(Role.MANAGER):
         raise ManagerRequiredError
 
-    manager_context = VenueContext(
-        session=context.session,
-        now=context.now,
-        settings=context.settings,
-        venue=context.venue,
-        member=member,
-    )
+    manager_context = build_venue_context(context, venue=context.venue, member=member)
     await revoke_kiosk(manager_context, context.kiosk_id)
     return KioskExit(
         token=auth_session.token,

@@ -17,7 +17,7 @@ from shiftbell.auth.models import AuthSession, Kiosk
 from shiftbell.auth.tokens import TokenClaims, TokenKind
 from shiftbell.core.context import Context, PublicContext
 from shiftbell.core.errors import ForbiddenError, InvalidFieldError, UnauthenticatedError
-from shiftbell.venues.context import VenueContext
+from shiftbell.venues.context import VenueContext, build_venue_context
 from shiftbell.venues.errors import MemberDeactivatedError, NotAMemberError
 from shiftbell.venues.models import Member, Role, Venue
 from shiftbell.venues.pins import check_pin
@@ -43,7 +43,7 @@ async def resolve_session_member(
         raise NotAMemberError if is_signed_in else UnauthenticatedError
     member, venue = row
     access_error = None if member.active else MemberDeactivatedError()
-    return VenueContext(**vars(context), venue=venue, member=member, access_error=access_error)
+    return build_venue_context(context, venue=venue, member=member, access_error=access_error)
 
 
 async def get_kiosk_venue(context: Context, kiosk_id: UUID) -> Venue:
@@ -72,8 +72,8 @@ async def resolve_kiosk_member(
     access_error = check_pin(context, member, pin)
     if access_error is None and not member.active:
         access_error = MemberDeactivatedError()
-    return VenueContext(
-        **vars(context), venue=venue, member=member, kiosk_id=kiosk_id, access_error=access_error
+    return build_venue_context(
+        context, venue=venue, member=member, kiosk_id=kiosk_id, access_error=access_error
     )
 
 

@@ -103,3 +103,23 @@ class VenueContext(Context):
         if len(records_by_id) != len(record_ids):
             raise NotFoundError
         return records_by_id
+
+
+def build_venue_context(
+    context: Context,
+    *,
+    venue: Venue,
+    member: Member,
+    kiosk_id: UUID | None = None,
+    access_error: ApiError | None = None,
+) -> VenueContext:
+    """Act as `member` in the transaction of `context`. The fields of a subclass are not copied."""
+    return VenueContext(
+        session=context.session,
+        now=context.now,
+        settings=context.settings,
+        venue=venue,
+        member=member,
+        kiosk_id=kiosk_id,
+        access_error=access_error,
+    )
