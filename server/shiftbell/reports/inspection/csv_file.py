@@ -52,10 +52,10 @@ def build_run_cells(run: ChecklistRunRead, zone: ZoneInfo) -> list[CsvValue]:
     return [
         run.date,
         run.name,
-        format_instant(run.due_at, zone),
+        format_numeric_date_time(run.due_at, zone),
         describe_outcome(run),
         run.completed_by_name,
-        format_instant(run.completed_at, zone) if run.completed_at else None,
+        format_numeric_date_time(run.completed_at, zone) if run.completed_at else None,
     ]
 
 
@@ -77,13 +77,13 @@ def build_answer_cells(line: InspectionLine, zone: ZoneInfo) -> list[CsvValue]:
         line.answer.note,
         line.waste,
         line.answer.member_name,
-        format_instant(line.answer.effective_at, zone),
+        format_numeric_date_time(line.answer.effective_at, zone),
         format_flag(line.is_replaced),
         format_flag(line.answer.is_synced_late),
     ]
 
 
-def format_instant(instant: datetime, zone: ZoneInfo) -> str:
+def format_numeric_date_time(instant: datetime, zone: ZoneInfo) -> str:
     return instant.astimezone(zone).strftime("%Y-%m-%d %H:%M")
 
 

@@ -73,7 +73,7 @@ def create_document(context: VenueContext, query: ChecklistHistoryRange, scope: 
     document.add_row([Cell("INSPECTION RECORD", color=PRIMARY_COLOR, style="B")], font_size=9)
     document.add_row([Cell(venue.name, style="B")], font_size=20)
     document.add_row([Cell(f"{period} · {scope}")], font_size=11)
-    created_at = format_instant(context.now, venue.zone)
+    created_at = format_day_and_time(context.now, venue.zone)
     origin = f"Made with Shiftbell on {created_at}. Times are local to {venue.zone.key}."
     document.add_row([Cell(origin, color=MUTED_COLOR)])
     return document
@@ -105,7 +105,7 @@ def add_out_of_range_readings(
 ) -> None:
     rows = [
         [
-            format_instant(line.answer.effective_at, zone),
+            format_day_and_time(line.answer.effective_at, zone),
             f"{line.item.label}\n{entry.run.name}",
             f"{describe_value(line.item, line.answer)}\nAllowed: {describe_range(line.item)}",
             line.answer.member_name,
@@ -137,7 +137,7 @@ def add_run(
     document.add_row(
         [
             Cell(run.name, 72, style="B"),
-            Cell(f"Due {format_instant(run.due_at, zone)}", 50),
+            Cell(f"Due {format_day_and_time(run.due_at, zone)}", 50),
             Cell(outcome, 58, TEXT_COLOR if is_on_time else DANGER_COLOR, "B"),
         ],
         is_filled=True,
@@ -178,7 +178,7 @@ def format_date(local_date: date) -> str:
     return f"{local_date.day} {local_date:%B %Y}"
 
 
-def format_instant(instant: datetime, zone: ZoneInfo) -> str:
+def format_day_and_time(instant: datetime, zone: ZoneInfo) -> str:
     local_date = get_local_date(instant, zone)
     return f"{format_day(local_date)} {local_date.year}, {format_time(instant, zone)}"
 
@@ -187,4 +187,4 @@ def format_run_time(run: ChecklistRunRead, instant: datetime, zone: ZoneInfo) ->
     """Return the time alone if `instant` is on the date of `run`, and with its date otherwise."""
     if get_local_date(instant, zone) == run.date:
         return format_time(instant, zone)
-    return format_instant(instant, zone)
+    return format_day_and_time(instant, zone)
