@@ -19,7 +19,11 @@ from shiftbell.checklists.items import (
 from shiftbell.checklists.models import ChecklistAnswer, ChecklistRun, ChecklistSubmission, RunEntry
 from shiftbell.checklists.notifications import notify_out_of_range
 from shiftbell.checklists.run_responses import describe_run
-from shiftbell.checklists.run_schemas import ChecklistAnswerCreate, ChecklistRunRead
+from shiftbell.checklists.run_schemas import (
+    ChecklistAnswerCreate,
+    ChecklistAnswerRead,
+    ChecklistRunRead,
+)
 from shiftbell.checklists.runs import is_assigned, pin_sop_version, require_assignment
 from shiftbell.core.events import Topic
 from shiftbell.core.queued_writes import QueuedWrite
@@ -94,11 +98,21 @@ def require_replay_access(context: VenueContext, run: ChecklistRun, entry: RunEn
 async def describe_written_run(context: VenueContext, run: ChecklistRun) -> ChecklistRunRead:
     """Describe `run`, without other members' answers if the caller is not assigned to it."""
     description = await describe_run(context, run)
-    if not is_assigned(context, run.department_id):
-        description.subject = ""
-        for answers in (description.answers, description.earlier_answers):
-            answers[:] = [answer for answer in answers if answer.member_id == context.member.id]
-    return description
+    if is_assigned(context, run.department_id):
+        return description
+    return description.model_copy(
+        update={
+            "subject": "",
+            "answers": filter_own_answers(context, description.answers),
+            "earlier_answers": filter_own_answers(context, description.earlier_answers),
+        }
+    )
+
+
+def filter_own_answers(
+    context: VenueContext, answers: list[ChecklistAnswerRead]
+) -> list[ChecklistAnswerRead]:
+    return [answer for answer in answers if answer.member_id == context.member.id]
 
 
 def update_progress(run: ChecklistRun, answers: list[ChecklistAnswer]) -> None:
