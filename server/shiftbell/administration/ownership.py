@@ -15,6 +15,7 @@ from shiftbell.notifications.models import NotificationKind
 from shiftbell.notifications.service import notify_members
 from shiftbell.photos.models import Photo
 from shiftbell.posts.models import Post
+from shiftbell.roster.models import Shift
 from shiftbell.roster.validation import lock_roster
 from shiftbell.sops.models import Sop
 from shiftbell.team.events import publish_member_change
@@ -24,8 +25,18 @@ from shiftbell.team.permissions import lock_current_member
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import Member, Role, Venue
 
-# The rows that writes lock after members and the roster, in the order that they lock them.
-LOCKED_MODELS = (ChecklistTemplate, ChecklistRun, Item, Post, Sop, Invite, ApprovalRequest, Photo)
+# The rows that writes and tasks lock after members and the roster, in their lock order.
+LOCKED_MODELS = (
+    Shift,
+    ChecklistTemplate,
+    ChecklistRun,
+    Item,
+    Post,
+    Sop,
+    Invite,
+    ApprovalRequest,
+    Photo,
+)
 
 
 async def lock_confirmed_owner(context: VenueContext, proof: IdentityProof) -> Member:

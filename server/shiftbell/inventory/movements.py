@@ -17,6 +17,7 @@ from shiftbell.inventory.models import Item, MovementKind, StockMovement
 from shiftbell.inventory.schemas import MovementCreate, MovementRead
 from shiftbell.inventory.waste_requests import find_movement, request_waste_approval
 from shiftbell.photos.service import attach_photos
+from shiftbell.team.permissions import lock_current_member
 from shiftbell.venues.context import VenueContext
 
 STOCK_TOLERANCE = Decimal("0.001")
@@ -30,7 +31,10 @@ IS_ID_USED_STATEMENT = select(
 
 
 async def create_movement(context: VenueContext, body: MovementCreate) -> MovementRead:
-    # The lock comes first, so that a concurrent retry waits and then sees the first result.
+    if body.note:
+        # The note may go into a request, which a concurrent removal of its author must erase.
+        await lock_current_member(context, context.member.id)
+    # The item is locked before the id check, so that a concurrent retry sees the first result.
     item = await ledger.lock_item(context, body.item_id)
     if await context.session.scalar(IS_ID_USED_STATEMENT, {"id": body.id}):
         existing_movement = await find_movement(context, body.id)

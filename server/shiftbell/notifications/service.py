@@ -95,6 +95,10 @@ async def delete_member_notifications(context: Context, member_id: UUID) -> None
 
 
 async def delete_expired_notifications(context: Context) -> None:
-    await context.session.execute(
-        delete(Notification).where(Notification.created_at < context.now - RETENTION)
+    expired_ids = (
+        select(Notification.id)
+        .where(Notification.created_at < context.now - RETENTION)
+        # Waiting for a locked row could deadlock with the deletion of its venue.
+        .with_for_update(skip_locked=True)
     )
+    await context.session.execute(delete(Notification).where(Notification.id.in_(expired_ids)))

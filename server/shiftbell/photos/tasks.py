@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 
 from shiftbell.core.context import Context
 from shiftbell.core.periodic_tasks import PeriodicTask
@@ -9,10 +9,14 @@ from shiftbell.photos.storage import delete_photo_files
 
 
 async def delete_unreferenced_photos(context: Context) -> None:
-    photos = await context.session.scalars(
-        delete(Photo)
+    expired_ids = (
+        select(Photo.id)
         .where(Photo.reference_count == 0, Photo.keep_until <= context.now)
-        .returning(Photo)
+        # Waiting for a locked row could deadlock with the deletion of its venue.
+        .with_for_update(skip_locked=True)
+    )
+    photos = await context.session.scalars(
+        delete(Photo).where(Photo.id.in_(expired_ids)).returning(Photo)
     )
     for photo in photos:
         delete_photo_files(context.settings, photo)
