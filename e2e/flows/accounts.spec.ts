@@ -87,7 +87,7 @@ test(
 
     await getButton(page, /Delete my data/).click();
     await page.getByRole('checkbox', { name: /permanent/ }).click();
-    await getButton(page, 'Delete my account').click();
+    await getButton(page, 'Delete my data').click();
 
     await signIn(page, staff.user.email);
     await expect(page.getByText(/email and password don't match/)).toBeVisible();

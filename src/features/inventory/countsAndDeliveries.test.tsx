@@ -37,7 +37,7 @@ describe('a delivery', () => {
     await enterText('Quantity of Chicken breast', '5');
     await pressControl('Lemons');
     await enterText('Quantity of Lemons', '40');
-    await enterText('New unit cost of Lemons', '0.25');
+    await enterText('New cost per unit of Lemons', '0.25');
 
     await pressControl('Save delivery');
 

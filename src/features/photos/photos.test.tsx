@@ -200,7 +200,7 @@ it('deletes a waiting photo with the account of its author', async () => {
 
   await pressControl(/Delete my data/);
   await pressControl(/permanent/, 'checkbox');
-  await pressControl('Delete my account');
+  await pressControl('Delete my data');
 
   expect(device.photos.deletePhoto).toHaveBeenCalledTimes(1);
 });

@@ -96,7 +96,7 @@ describe('personal data', () => {
     await pressControl(/Delete my data/);
     await pressControl(/permanent/, 'checkbox');
 
-    await pressControl('Delete my account');
+    await pressControl('Delete my data');
 
     expect(useSessionStore.getState().token).toBeNull();
   });
@@ -117,7 +117,7 @@ describe('personal data', () => {
     await pressControl(/Delete my data/);
 
     expect(screen.getByText(/You own The Harbour Hotel/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
+    expect(screen.getAllByRole('button', { name: 'Delete my data' }).at(-1)).toBeDisabled();
   });
 });
 
