@@ -94,6 +94,22 @@ test(
   },
 );
 
+test('a toast is below the offline banner', async ({ venue, openApp }) => {
+  const page = await openApp(await venue.addMember('staff'), '/clock');
+  await expect(page.getByText("You haven't clocked in today")).toBeVisible();
+  await goOffline(page);
+
+  await pressButton(page, 'Clock In');
+
+  const banner = page.getByText(/^You're offline/).last();
+  const toast = page.getByRole('alert').filter({ hasText: 'saved on this device' });
+  const getBannerBottom = () => banner.evaluate((node) => node.getBoundingClientRect().bottom);
+  const getToastTop = () => toast.evaluate((node) => node.getBoundingClientRect().top);
+  await expect
+    .poll(async () => (await getToastTop()) - (await getBannerBottom()))
+    .toBeGreaterThan(0);
+});
+
 test("a member's correction is decided in 2 taps from Home", async ({ venue, openApp }) => {
   const staff = await venue.addMember('staff');
   await recordPunch(staff, 'in', '2027-01-11T09:00:00Z');

@@ -17,6 +17,7 @@ import {
   ScreenPaddingContext,
   TabBarHeightContext,
 } from './screenContexts';
+import { ToastAnchor } from './ToastAnchor';
 import { useRefreshState } from './useRefreshState';
 
 interface ScreenProps extends AppBarProps {
@@ -52,11 +53,13 @@ export function Screen({
       className="flex-1 bg-background"
       style={{ paddingLeft: insets.left, paddingRight: insets.right }}
     >
-      <AppBar {...appBarProps} />
-      <FullWidthBannerContext value={isFullWidth}>
-        {sharedBanner}
-        {banner}
-      </FullWidthBannerContext>
+      <ToastAnchor>
+        <AppBar {...appBarProps} />
+        <FullWidthBannerContext value={isFullWidth}>
+          {sharedBanner}
+          {banner}
+        </FullWidthBannerContext>
+      </ToastAnchor>
       <ScreenPaddingContext value={isScrollable}>
         {isScrollable ? (
           <KeyboardAwareScrollView

@@ -5,10 +5,12 @@ import Toast from 'react-native-toast-message';
 import { create } from 'zustand';
 
 import { hideToast, type ToastMessage, useToastStore } from './toast';
+import { useToastAnchorStore } from './ToastAnchor';
 import { ToastCard } from './ToastCard';
 
-const APP_BAR_CLEARANCE = 76;
-const SESSION_BAR_HEIGHT = 44;
+/** The distance from the top inset in a modal, and on a screen without a ToastAnchor. */
+const DEFAULT_OFFSET = 76;
+const ANCHOR_GAP = 8;
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
 
@@ -25,8 +27,10 @@ function registerHost(hostId: string, isInModal: boolean): () => void {
   };
 }
 
-function ActiveToast({ toast, marginTop }: { toast: ToastMessage; marginTop: number }) {
+function ActiveToast({ toast, isInModal }: { toast: ToastMessage; isInModal: boolean }) {
   const insets = useSafeAreaInsets();
+  const { anchor } = useToastAnchorStore();
+  const marginTop = anchor && !isInModal ? anchor.height + ANCHOR_GAP : insets.top + DEFAULT_OFFSET;
 
   useEffect(() => {
     const isBrief = toast.kind !== 'error' && !toast.onUndo;
@@ -45,28 +49,15 @@ function ActiveToast({ toast, marginTop }: { toast: ToastMessage; marginTop: num
     </View>
   );
 
-  return (
-    <Toast
-      type="card"
-      config={{ card: renderCard }}
-      topOffset={insets.top + APP_BAR_CLEARANCE}
-      swipeable={false}
-    />
-  );
-}
-
-interface ToastHostProps {
-  isInModal?: boolean;
-  /** True while a session bar pushes the app bar down. */
-  hasSessionBar?: boolean;
+  return <Toast type="card" config={{ card: renderCard }} topOffset={0} swipeable={false} />;
 }
 
 /** A modal covers the app's root, so each has a host, and the topmost one draws the toast. */
-export function ToastHost({ isInModal = false, hasSessionBar = false }: ToastHostProps) {
+export function ToastHost({ isInModal = false }: { isInModal?: boolean }) {
   const hostId = useId();
   const isTopmost = useHostStore(({ hostIds }) => hostIds.at(-1) === hostId);
   const { toast } = useToastStore();
   useEffect(() => registerHost(hostId, isInModal), [hostId, isInModal]);
   if (!isTopmost || !toast) return null;
-  return <ActiveToast toast={toast} marginTop={hasSessionBar ? SESSION_BAR_HEIGHT : 0} />;
+  return <ActiveToast toast={toast} isInModal={isInModal} />;
 }

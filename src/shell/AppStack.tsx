@@ -1,4 +1,4 @@
-import { Stack, ThemeProvider as NavigationThemeProvider, usePathname } from 'expo-router';
+import { Stack, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
@@ -9,12 +9,6 @@ import { getSessionStage, useSessionStore } from '@/store/session';
 import { useNavigationTheme } from '@/theme/useNavigationTheme';
 
 import { getStackOptions } from './stackOptions';
-
-/** Under a PIN, every screen but the kiosk's own has a session bar. */
-function RootToastHost({ isKioskUnlocked }: { isKioskUnlocked: boolean }) {
-  const pathname = usePathname();
-  return <ToastHost hasSessionBar={isKioskUnlocked && pathname !== '/kiosk'} />;
-}
 
 /** When a guard closes the current group, the router opens the first group that is still open. */
 export function AppStack() {
@@ -37,7 +31,7 @@ export function AppStack() {
           </Stack.Protected>
         </Stack>
         <DiscardDialogHost />
-        <RootToastHost isKioskUnlocked={isKioskUnlocked} />
+        <ToastHost />
       </KioskBoundary>
     </NavigationThemeProvider>
   );
