@@ -10,11 +10,14 @@ interface BadgeProps {
   label: string;
   tone?: StatusTone;
   icon?: IconName;
+  /** Fills the badge with the tone's strong colour, for a screen's main status. */
+  isSolid?: boolean;
 }
 
-export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
+export function Badge({ label, tone = 'neutral', icon, isSolid = false }: BadgeProps) {
   const { soft, strong } = toneColorNames[tone];
-  const backgroundColor = useColorTokens()[soft];
+  const [fillColor, textColor] = isSolid ? [strong, soft] : [soft, strong];
+  const backgroundColor = useColorTokens()[fillColor];
   return (
     // The outer row stops a column parent from stretching the badge.
     <View className="max-w-full flex-row">
@@ -22,8 +25,8 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
         className="shrink flex-row items-center gap-1 rounded-badge px-2 py-[3px]"
         style={{ backgroundColor }}
       >
-        {icon && <Icon name={icon} size={13} color={strong} />}
-        <Text variant="small" color={strong} numberOfLines={1} className="shrink">
+        {icon && <Icon name={icon} size={13} color={textColor} />}
+        <Text variant="small" color={textColor} numberOfLines={1} className="shrink">
           {label}
         </Text>
       </View>

@@ -3,7 +3,9 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ColorName } from '@/theme/tokens';
 import { useColorTokens } from '@/theme/useColorTokens';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+import { PushpinIcon } from './PushpinIcon';
+
+export type IconName = keyof typeof Ionicons.glyphMap | 'pushpin' | 'pushpin-outline';
 
 interface IconProps {
   name: IconName;
@@ -13,5 +15,9 @@ interface IconProps {
 
 /** Decorative: the enclosing control or adjacent text carries the accessible name. */
 export function Icon({ name, size = 20, color = 'text' }: IconProps) {
-  return <Ionicons name={name} size={size} color={useColorTokens()[color]} aria-hidden />;
+  const colorValue = useColorTokens()[color];
+  if (name === 'pushpin' || name === 'pushpin-outline') {
+    return <PushpinIcon size={size} color={colorValue} isFilled={name === 'pushpin'} />;
+  }
+  return <Ionicons name={name} size={size} color={colorValue} aria-hidden />;
 }

@@ -32,7 +32,7 @@ export function PostActions({ post }: { post: PostRead }) {
     <>
       {post.canManage && (
         <IconButton
-          icon={post.isPinned ? 'pin' : 'pin-outline'}
+          icon={post.isPinned ? 'pushpin' : 'pushpin-outline'}
           variant={post.isPinned ? 'soft' : 'muted'}
           label={t(post.isPinned ? 'actions.unpin' : 'actions.pin')}
           isDisabled={updatePost.isPending}

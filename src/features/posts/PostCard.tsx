@@ -12,7 +12,7 @@ import { getPostTitle, isOpenFault } from './postKinds';
 
 function PostStateBadge({ post }: { post: PostRead }) {
   const { t } = useTranslation('posts');
-  if (post.isPinned) return <Badge tone="warning" icon="pin" label={t('badges.pinned')} />;
+  if (post.isPinned) return <Badge tone="warning" icon="pushpin" label={t('badges.pinned')} />;
   if (isOpenFault(post)) return <Badge tone="danger" label={t('badges.open')} />;
   return null;
 }

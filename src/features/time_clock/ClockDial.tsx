@@ -82,7 +82,7 @@ export function ClockDial({ clock }: { clock: Clock }) {
           )}
         </Svg>
       </View>
-      <Badge label={t(`states.${state}`)} tone={STATE_TONES[state]} />
+      <Badge label={t(`states.${state}`)} tone={STATE_TONES[state]} isSolid />
       <Text
         role="timer"
         variant={size === COMPACT_SIZE ? 'figure' : 'display'}
