@@ -43,6 +43,24 @@ defineScenes('time_clock', [
       await pressButton(page, 'Clock Out');
     },
   },
+  {
+    name: 'overnight-from-last-week',
+    role: 'staff',
+    path: '/clock',
+    state: 'empty',
+    async prepare(page, { setTime }) {
+      await setTime('2027-01-17T22:00:00Z');
+      await page.reload();
+      await pressButton(page, 'Clock In');
+      await page.getByText('Synced').waitFor();
+      await setTime('2027-01-18T06:00:00Z');
+      await page.reload();
+      await pressButton(page, 'Clock Out');
+      await page.getByRole('dialog').getByRole('button', { name: 'Clock Out' }).click();
+      await page.getByText('Synced').nth(1).waitFor();
+      await page.getByText(/counts in last week/).scrollIntoViewIfNeeded();
+    },
+  },
   { name: 'requests', role: 'manager', path: '/requests' },
   {
     name: 'request',

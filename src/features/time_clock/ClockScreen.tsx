@@ -11,6 +11,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { ListSkeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { TextLink } from '@/components/TextLink';
+import { getWeekStart } from '@/lib/dates';
 import { joinDetails } from '@/lib/joinDetails';
 import { formatHours } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
@@ -36,7 +37,7 @@ function ClockButtons({ clock }: { clock: Clock }) {
 
 function ClockContent({ clock }: { clock: Clock }) {
   const { t } = useTranslation('time_clock');
-  const { today, toLocalDate } = useVenueFormat();
+  const { today, weekStartDay, toLocalDate } = useVenueFormat();
   const { HandoverNotes } = use(ClockSlotsContext);
   const { query, session, lastSession } = clock;
   const isToday = ({ effectiveAt }: ClockPunch) => toLocalDate(effectiveAt) === today;
@@ -46,6 +47,10 @@ function ClockContent({ clock }: { clock: Clock }) {
   const punches = clock.punches.filter(
     (punch) => isToday(punch) || punch.isPendingSync || sessionPunches.includes(punch),
   );
+  // A work session counts in the week of its clock-in.
+  const [clockIn] = sessionPunches;
+  const isSessionInLastWeek =
+    clockIn && toLocalDate(clockIn.effectiveAt) < getWeekStart(today, weekStartDay);
   // `weekHours` has only the work sessions that the server knows to be finished.
   const weekHoursKey = session || clock.isPendingSync ? 'earlierWeekHours' : 'weekHours';
   return (
@@ -59,7 +64,7 @@ function ClockContent({ clock }: { clock: Clock }) {
       )}
       <ClockDial clock={clock} />
       <ClockNotices clock={clock} />
-      <SectionHeader title={t('today')} />
+      <SectionHeader title={t(punches.every(isToday) ? 'today' : 'latestPunches')} />
       <RowGroup>
         {punches.map((punch) => (
           <PunchRow key={punch.id} punch={punch} />
@@ -73,6 +78,11 @@ function ClockContent({ clock }: { clock: Clock }) {
           />
         )}
       </RowGroup>
+      {isSessionInLastWeek && (
+        <Text variant="caption" className="px-1">
+          {t('sessionInLastWeek')}
+        </Text>
+      )}
       <View className="flex-row items-center justify-between gap-3 px-1">
         <Text variant="caption" className="shrink">
           {query.data && t(weekHoursKey, { hours: formatHours(query.data.weekHours) })}

@@ -22,10 +22,10 @@ function SyncBadge({ punch }: { punch: ClockPunch }) {
 
 export function PunchRow({ punch }: { punch: ClockPunch }) {
   const { t } = useTranslation('time_clock');
-  const { formatTimeOrDateTime } = useVenueFormat();
+  const { today, toLocalDate, formatTime, formatDateTime } = useVenueFormat();
   const { type, effectiveAt } = punch;
   const details = [
-    formatTimeOrDateTime(effectiveAt),
+    toLocalDate(effectiveAt) === today ? formatTime(effectiveAt) : formatDateTime(effectiveAt),
     punch.isUnscheduled && t('marks.unscheduled'),
     punch.source === 'edit' && t('marks.edited'),
   ];

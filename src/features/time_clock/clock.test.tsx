@@ -56,8 +56,38 @@ describe('Clock screen', () => {
   it('lists the clock-in of an overnight work session that ended today', async () => {
     await renderClock(['in', '11T22:00'], ['out', '12T06:00']);
 
-    expect(await screen.findByText(/yesterday, 22:00/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Yesterday, 22:00/)).toBeOnTheScreen();
   });
+
+  it.each([
+    ['Today', '12T01:00'],
+    ['Latest times', '11T22:00'],
+  ])('has the heading "%s" after a clock-in at %s', async (expectedHeading, clockInTime) => {
+    await renderClock(['in', clockInTime], ['out', '12T06:00']);
+
+    await screen.findByText('Clocked out');
+    expect(screen.getByText(expectedHeading)).toBeOnTheScreen();
+  });
+
+  it.each([
+    { weekStartDay: 0, expectedCount: 0 },
+    { weekStartDay: 1, expectedCount: 1 },
+  ])(
+    'has $expectedCount notes about last week for a Monday night when weekStartDay is $weekStartDay',
+    async ({ weekStartDay, expectedCount }) => {
+      await renderApp({
+        role: 'staff',
+        path: '/clock',
+        arrange({ api }) {
+          api.state.venue.weekStartDay = weekStartDay;
+          arrangePunches(['in', '11T22:00'], ['out', '12T06:00'])({ api });
+        },
+      });
+
+      await screen.findByText('Clocked out');
+      expect(screen.queryAllByText(/counts in last week/)).toHaveLength(expectedCount);
+    },
+  );
 
   it("says that the week's hours leave out the work session under way", async () => {
     await renderClock(['in', '11T09:00'], ['out', '11T17:00'], ['in', '12T08:00']);
