@@ -4,12 +4,15 @@ import {
   listDepartments,
   listShiftCover,
   listShifts,
+  offerShift,
   publishShifts,
   updateVenue,
 } from '@/api/generated';
 
 import { defineScenes, getButton, pressButtons, type TestMember } from '../support';
 import { holdAndDrag } from '../support/holdAndDrag';
+import type { TestServer } from '../support/server';
+import { signInToDemo } from '../support/venue';
 
 const THURSDAY = { startDate: '2027-01-14', endDate: '2027-01-14' };
 
@@ -37,6 +40,36 @@ async function addOvertimeClaim({ client }: TestMember): Promise<string> {
   await publishShifts({ client, body: THURSDAY });
   await claimShift({ client, path: { shift_id: shift.id } });
   return `/shifts/${shift.id}`;
+}
+
+async function addPublishedShift(server: TestServer, { member }: TestMember, date: string) {
+  const { client } = await signInToDemo(server, 'manager');
+  const times = { start: `${date}T09:00:00Z`, end: `${date}T17:00:00Z` };
+  const body = { memberId: member.id, departmentId: member.departmentIds[0] ?? '', ...times };
+  const { data: shift } = await createShift({ client, body });
+  await publishShifts({ client, body: { startDate: date, endDate: date } });
+  return shift;
+}
+
+/** `sender` offers a new shift on `date`, in exchange for `swapShiftId` if it is given. */
+async function offerNewShift(
+  server: TestServer,
+  sender: TestMember,
+  date: string,
+  swapShiftId?: string,
+) {
+  const shift = await addPublishedShift(server, sender, date);
+  await offerShift({ client: sender.client, path: { shift_id: shift.id }, body: { swapShiftId } });
+  return shift;
+}
+
+async function addReceivedSwap(server: TestServer): Promise<void> {
+  const swapShift = await addPublishedShift(
+    server,
+    await signInToDemo(server, 'staff'),
+    '2027-02-01',
+  );
+  await offerNewShift(server, await signInToDemo(server, 'hartley'), '2027-02-02', swapShift.id);
 }
 
 defineScenes('roster', [
@@ -111,7 +144,16 @@ defineScenes('roster', [
   { name: 'loading', role: 'manager', path: '/roster', state: 'loading' },
   { name: 'error', role: 'manager', path: '/roster', state: 'error' },
   { name: 'staff-week-offline', role: 'staff', path: '/roster?view=week', state: 'offline' },
-  // Last, because it changes a shift that the scenes above show.
+  // These come last, because they change shifts that the scenes above show.
+  {
+    name: 'received-swap',
+    role: 'staff',
+    path: '/requests',
+    async prepare(page, { server }) {
+      await addReceivedSwap(server);
+      await page.getByText('For you to decide').waitFor();
+    },
+  },
   {
     name: 'proposed-swap',
     role: 'staff',

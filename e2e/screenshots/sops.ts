@@ -1,7 +1,7 @@
 import { listSops } from '@/api/generated';
 
 import { defineScenes, type TestMember } from '../support';
-import { denyCamera } from '../support/camera';
+import { denyCamera, failCameraStart } from '../support/camera';
 
 function createSopPath(suffix = '') {
   return async ({ client }: TestMember) => {
@@ -74,6 +74,16 @@ defineScenes('sops', [
     async prepare(page) {
       await denyCamera(page);
       await page.getByRole('button', { name: 'Take photo' }).click();
+    },
+  },
+  {
+    name: 'camera-failed',
+    role: 'manager',
+    path: '/sops/new',
+    async prepare(page) {
+      await failCameraStart(page);
+      await page.getByRole('button', { name: 'Take photo' }).click();
+      await page.getByText(/The camera didn't start/).waitFor();
     },
   },
   { name: 'editor-no-permission', role: 'staff', path: '/sops/new' },

@@ -16,8 +16,8 @@ export function ProposedSwapRow({ swap: { shift, swapShift } }: { swap: Proposed
   const { timezone } = useVenueFormat();
   const { getMemberName } = useRosterLookups();
   const { member } = useActiveVenue();
-  const [ownShift, colleagueShift] =
-    shift.memberId === member.id ? [shift, swapShift] : [swapShift, shift];
+  const isSent = shift.memberId === member.id;
+  const [ownShift, colleagueShift] = isSent ? [shift, swapShift] : [swapShift, shift];
   return (
     <ListRow
       title={t('rowTitle', {
@@ -32,7 +32,7 @@ export function ProposedSwapRow({ swap: { shift, swapShift } }: { swap: Proposed
       iconTone="primary"
       onPress={() => openShiftDetail(shift.id)}
     >
-      <ReviewBadge status="pending" />
+      {isSent && <ReviewBadge status="pending" />}
     </ListRow>
   );
 }
