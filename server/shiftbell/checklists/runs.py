@@ -69,8 +69,7 @@ async def list_runs(context: VenueContext, local_date: date) -> list[ChecklistRu
 
 
 async def list_supervised_runs(context: VenueContext) -> list[ChecklistRunSummary]:
-    """Return today's runs that the caller oversees, reading neither items nor answers."""
-    await generate_runs(context, context.venue)
+    """Return today's generated runs that the caller oversees, reading neither items nor answers."""
     parameters = build_date_parameters(context, context.today)
     rows = await context.session.execute(SUMMARIES_STATEMENT, parameters)
     return [

@@ -1,12 +1,14 @@
-"""The set-up state and the stock metrics, read together in one statement."""
+"""The dashboard's single values, read together in one statement."""
 
 from datetime import time
 from decimal import Decimal
+from typing import NamedTuple
 
 from sqlalchemy import ScalarSelect, bindparam, exists, func, or_, select
 
+from shiftbell.checklists.generation import IS_GENERATION_DUE
 from shiftbell.checklists.models import ChecklistTemplate
-from shiftbell.core.local_time import get_instant, get_week_start
+from shiftbell.core.local_time import ONE_DAY, get_instant, get_week_start
 from shiftbell.dashboard.schemas import SetupProgress, StockSummary
 from shiftbell.inventory.models import Item, StockMovement
 from shiftbell.inventory.queries import IS_LOW_STOCK
@@ -42,6 +44,9 @@ METRICS_STATEMENT = select(
     ).label("has_team"),
     exists().where(Item.venue_id == VENUE_ID).label("has_items"),
     exists().where(ChecklistTemplate.venue_id == VENUE_ID).label("has_checklists"),
+    exists()
+    .where(ChecklistTemplate.venue_id == VENUE_ID, IS_GENERATION_DUE)
+    .label("is_run_generation_due"),
     exists().where(Shift.venue_id == VENUE_ID).label("has_shifts"),
     select(func.count()).where(*LOW_STOCK_CONDITIONS).label("low_stock_count"),
     func.array(
@@ -56,13 +61,24 @@ METRICS_STATEMENT = select(
 )
 
 
-async def get_metrics(context: VenueContext) -> tuple[SetupProgress, StockSummary]:
+class Metrics(NamedTuple):
+    setup: SetupProgress
+    stock: StockSummary
+    is_run_generation_due: bool
+
+
+async def get_metrics(context: VenueContext) -> Metrics:
     venue = context.venue
     week_start = get_week_start(context.today, venue.week_start_day)
     parameters = {
         "venue_id": venue.id,
+        "tomorrow": context.today + ONE_DAY,
         "day_start": get_instant(context.today, time.min, venue.zone),
         "week_start": get_instant(week_start, time.min, venue.zone),
     }
     row = (await context.session.execute(METRICS_STATEMENT, parameters)).one()
-    return SetupProgress.model_validate(row), StockSummary.model_validate(row)
+    return Metrics(
+        SetupProgress.model_validate(row),
+        StockSummary.model_validate(row),
+        row.is_run_generation_due,
+    )

@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 from shiftbell.approvals.queries import list_decidable_requests
+from shiftbell.checklists.generation import generate_runs
 from shiftbell.checklists.readings import list_out_of_range_readings
 from shiftbell.checklists.run_schemas import ChecklistRunStatus, ChecklistRunSummary
 from shiftbell.checklists.runs import list_supervised_runs
@@ -43,7 +44,9 @@ async def get_updates(context: VenueContext) -> Updates:
 
 async def get_overview(context: VenueContext) -> Overview:
     scope = await load_scope(context)
-    setup, stock = await get_metrics(context)
+    metrics = await get_metrics(context)
+    if metrics.is_run_generation_due:
+        await generate_runs(context, context.venue)
     shifts = await list_current_shifts(context)
     open_sessions = await list_open_sessions(context, context.venue.id)
     on_shift = [
@@ -57,10 +60,10 @@ async def get_overview(context: VenueContext) -> Overview:
         context, since=context.now - READING_ATTENTION_PERIOD
     )
     return Overview(
-        setup=setup,
+        setup=metrics.setup,
         on_shift=on_shift,
         checklists=summarize_progress(context, runs),
-        stock=stock,
+        stock=metrics.stock,
         labour=await get_labour(context, scope, shifts, on_shift),
         attention=Attention(
             out_of_range_readings=readings,

@@ -173,6 +173,13 @@ async def test_run_is_overdue_at_its_due_time(venue, driver):
     assert await list_attention(venue.manager, "overdueRuns", "name") == ["Fridge check"]
 
 
+async def test_dashboard_generates_the_runs_that_the_worker_missed(venue, driver):
+    await add_run(venue, dueTime="10:00")
+    driver.clock.advance_time(days=3)
+
+    assert (await get_overview(venue.manager))["checklists"]["runCount"] == 1
+
+
 async def test_out_of_range_reading_needs_attention(venue):
     await complete_run(venue.staff, await add_run(venue), value=8, note="Moved food")
 
@@ -240,4 +247,4 @@ async def test_manager_dashboard_runs_a_fixed_number_of_queries(venue, driver, r
     with record_queries() as queries:
         await get_dashboard(venue.manager)
 
-    assert len(queries) <= 12
+    assert len(queries) <= 11
