@@ -3,6 +3,9 @@ import { i18n } from '@/i18n';
 import { getLocale } from './locale';
 import { memoizeFunction } from './memoizeFunction';
 
+/** The server stores numbers whose absolute value is below this limit. */
+export const NUMBER_LIMIT = 1e9;
+
 const getFormatter = memoizeFunction(
   (locale: string, options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, options),
 );

@@ -1,5 +1,5 @@
 import type { ChecklistAnswerRead, ChecklistItemOutput, ChecklistRunRead } from '@/api/generated';
-import { roundDecimal } from '@/lib/numbers';
+import { NUMBER_LIMIT, roundDecimal } from '@/lib/numbers';
 
 export type ChecklistItem = ChecklistItemOutput;
 export type Range = Pick<ChecklistItem, 'min' | 'max'>;
@@ -7,7 +7,7 @@ type AnsweredItems = Pick<ChecklistRunRead, 'items' | 'answers'>;
 
 /** The server stores up to 9 digits and 3 decimals. */
 export function isStorableNumber(value: number): boolean {
-  return Math.abs(value) < 1e9 && roundDecimal(value, 3) === value;
+  return Math.abs(value) < NUMBER_LIMIT && roundDecimal(value, 3) === value;
 }
 
 /** Both bounds are inclusive, and either may be absent. */

@@ -3,12 +3,11 @@ import { z } from 'zod';
 import type { ItemRead, Unit } from '@/api/generated';
 import { i18n } from '@/i18n';
 import { decimalSchema } from '@/lib/fieldSchemas';
-import { formatNumber, formatMeasure, roundDecimal } from '@/lib/numbers';
+import { formatNumber, formatMeasure, NUMBER_LIMIT, roundDecimal } from '@/lib/numbers';
 
 export const UNITS = ['kg', 'g', 'l', 'ml', 'each', 'case'] as const satisfies Unit[];
 export const QUANTITY_DIGITS = 3;
 const UNIT_COST_DIGITS = 6;
-const NUMBER_LIMIT = 1e9;
 
 export function getUnitLabel(unit: Unit, qty = 2): string {
   return i18n.t(`inventory:units.${unit}`, { count: Math.abs(qty) });

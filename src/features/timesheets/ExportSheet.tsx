@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type ExportGrouping, exportTimesheets } from '@/api/generated';
-import { useShareExport } from '@/api/useShareExport';
+import { getCsvFormat, useShareExport } from '@/api/useShareExport';
 import { DateRangeChips } from '@/components/DateRangeChips';
 import { Field } from '@/components/Field';
 import { FormSheet } from '@/components/FormSheet';
@@ -12,7 +12,6 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { formatDateRange } from '@/lib/dateFormat';
 import { type RangeSelection, resolveRange } from '@/lib/dateRanges';
 import type { DateRange } from '@/lib/dates';
-import { hasDecimalComma } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 const GROUPINGS: ExportGrouping[] = ['work_session', 'member'];
@@ -29,10 +28,10 @@ export function ExportSheet({ initialRange, onClose }: ExportSheetProps) {
   const [rangeSelection, setRangeSelection] = useState<RangeSelection>(initialRange);
   const range = resolveRange(rangeSelection, today, weekStartDay);
   const [groupBy, setGroupBy] = useState<ExportGrouping>('work_session');
-  const [usesSemicolons, setUsesSemicolons] = useState(hasDecimalComma);
+  const [csvFormat, setCsvFormat] = useState(getCsvFormat);
 
   function shareCsv() {
-    const query = { ...range, groupBy, csvFormat: usesSemicolons ? 'semicolon' : 'comma' } as const;
+    const query = { ...range, groupBy, csvFormat };
     shareExport.mutate((options) => exportTimesheets({ ...options, query }), {
       onSuccess: onClose,
     });
@@ -72,8 +71,8 @@ export function ExportSheet({ initialRange, onClose }: ExportSheetProps) {
         <SwitchRow
           title={t('export.semicolons')}
           subtitle={t('export.semicolonsHint')}
-          value={usesSemicolons}
-          onChange={setUsesSemicolons}
+          value={csvFormat === 'semicolon'}
+          onChange={(usesSemicolons) => setCsvFormat(usesSemicolons ? 'semicolon' : 'comma')}
         />
       </RowGroup>
     </FormSheet>
