@@ -1,4 +1,5 @@
 import { createItem, type ItemCreate, listItemMovements } from '@/api/generated';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/components/useDoubleTapGuard';
 
 import {
   countTaps,
@@ -89,6 +90,7 @@ test(
     });
     expect(data.items[0]).toMatchObject({ kind: 'count_adjust', qty: -1 });
     await page.getByRole('button', { name: 'Back' }).click();
+    await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
     await page.getByRole('button', { name: 'Back' }).click();
     await page.getByRole('radio', { name: 'Low stock · 1' }).click();
     await expect(page.getByRole('button', { name: /^Chicken breast Low/ })).toContainText('7 kg');

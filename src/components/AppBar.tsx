@@ -8,6 +8,7 @@ import { ContentColumn } from './ContentColumn';
 import { IconButton } from './IconButton';
 import { SessionBarContext, TabBarHeightContext } from './screenContexts';
 import { Text } from './Text';
+import { BackTapFilterContext } from './useRepeatedTapFilter';
 
 export interface AppBarProps {
   title: string;
@@ -44,13 +45,19 @@ export function AppBar({
   const sessionBar = use(SessionBarContext);
   const isInTabs = use(TabBarHeightContext) > 0;
   const isBackButtonShown = hasBackButton ?? !isInTabs;
+  const isRepeatedTap = use(BackTapFilterContext);
+
+  function handleBackPress() {
+    if (!isRepeatedTap('back')) onBack();
+  }
+
   return (
     <View className="border-b border-border bg-surface" style={{ paddingTop: insets.top }}>
       {sessionBar}
       <ContentColumn isFullWidth={isFullWidth} className="gap-2.5 px-4 py-3">
         <View className="min-h-11 flex-row items-center gap-3">
           {isBackButtonShown && (
-            <IconButton icon="chevron-back" label={t('actions.back')} onPress={onBack} />
+            <IconButton icon="chevron-back" label={t('actions.back')} onPress={handleBackPress} />
           )}
           <View className="flex-1">
             <Text

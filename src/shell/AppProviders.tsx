@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { queryClient } from '@/api/queryClient';
+import { BackTapFilterContext, useRepeatedTapFilter } from '@/components/useRepeatedTapFilter';
 import { DeviceServicesContext } from '@/device/useDeviceServices';
 import { WriteQueueContext } from '@/offline/useWriteQueue';
 import { ThemeProvider } from '@/theme/ThemeProvider';
@@ -16,13 +17,16 @@ import { useAppRuntime } from './useAppRuntime';
 /** Renders `children` once the stored session and write queue are loaded. */
 export function AppProviders({ services, children }: PropsWithChildren<{ services: AppServices }>) {
   const queue = useAppRuntime(services);
+  const backTapFilter = useRepeatedTapFilter();
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
         <DeviceServicesContext value={services.device}>
           <QueryClientProvider client={queryClient}>
             <WriteQueueContext value={queue}>
-              <ThemeProvider>{queue && children}</ThemeProvider>
+              <BackTapFilterContext value={backTapFilter}>
+                <ThemeProvider>{queue && children}</ThemeProvider>
+              </BackTapFilterContext>
             </WriteQueueContext>
           </QueryClientProvider>
         </DeviceServicesContext>

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { RowGroup } from '@/components/RowGroup';
+import { useRepeatedTapFilter } from '@/components/useRepeatedTapFilter';
 import { useHasRole } from '@/store/activeVenue';
 
 import { type ChecklistItem, isItemComplete } from '../itemRules';
@@ -22,6 +23,12 @@ export function RunItems({ run, editor }: RunItemsProps) {
   const template = useTemplates().data?.find(({ id }) => id === run.templateId);
   const { draft, isReadOnly, saveUntypedAnswer } = editor;
   const openIndex = run.items.findIndex(({ id }) => id === draft?.item.id);
+  const isRepeatedTap = useRepeatedTapFilter();
+
+  function toggleTick(item: ChecklistItem) {
+    if (isRepeatedTap(item.id)) return;
+    void saveUntypedAnswer(item, { value: !isItemComplete(run, item) });
+  }
 
   function getPressHandler(item: ChecklistItem) {
     if (isReadOnly) {
@@ -30,7 +37,7 @@ export function RunItems({ run, editor }: RunItemsProps) {
       return isManager && hasTrend ? () => router.navigate(trendPath) : undefined;
     }
     if (item.kind !== 'tick') return () => editor.moveToItem(item);
-    return () => saveUntypedAnswer(item, { value: !isItemComplete(run, item) });
+    return () => toggleTick(item);
   }
 
   function renderRow(item: ChecklistItem) {
