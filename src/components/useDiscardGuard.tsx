@@ -6,11 +6,13 @@ import { navigateBack } from './AppBar';
 import { DiscardDialog } from './DiscardDialog';
 import { confirmDiscard, useUnsavedInput } from './unsavedInput';
 
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
 /**
  * Asks before the screen is left while `isDirty`. Render `discardDialog`, and call `leaveScreen`
- * after a save.
+ * after a save. With `onStepBack`, every back button and gesture calls it instead of leaving.
  */
-export function useDiscardGuard(isDirty: boolean) {
+export function useDiscardGuard(isDirty: boolean, onStepBack?: () => void) {
   const navigation = useNavigation();
   const isLeaveAllowed = useRef(false);
   const isDiscardConfirmed = useRef(false);
@@ -18,8 +20,14 @@ export function useDiscardGuard(isDirty: boolean) {
   // Set by a save that ends while another screen covers this one.
   const [deferredNavigate, setDeferredNavigate] = useState<(() => void) | null>(null);
 
-  usePreventRemove(isDirty, async ({ data }) => {
+  function performAction(action: NavigationAction) {
+    if (onStepBack && BACK_ACTION_TYPES.includes(action.type)) onStepBack();
+    else navigation.dispatch(action);
+  }
+
+  usePreventRemove(isDirty || onStepBack !== undefined, async ({ data }) => {
     if (isLeaveAllowed.current || isDiscardConfirmed.current) navigation.dispatch(data.action);
+    else if (!isDirty) performAction(data.action);
     else if (navigation.isFocused()) setBlockedAction(data.action);
     // `discardDialog` is hidden while this screen is covered.
     else if (await confirmDiscard()) navigation.dispatch(data.action);
@@ -49,7 +57,7 @@ export function useDiscardGuard(isDirty: boolean) {
 
   function discardChanges() {
     setBlockedAction(null);
-    if (blockedAction) navigation.dispatch(blockedAction);
+    if (blockedAction) performAction(blockedAction);
   }
 
   const discardDialog = (

@@ -26,7 +26,12 @@ function NewTemplateSteps() {
   }
   if (preset) {
     const departmentId = departments?.length === 1 ? departments[0]?.id : undefined;
-    return <TemplateEditor source={{ ...preset, departmentId }} />;
+    return (
+      <TemplateEditor
+        source={{ ...preset, departmentId }}
+        onStepBack={() => setPreset(undefined)}
+      />
+    );
   }
 
   const content =

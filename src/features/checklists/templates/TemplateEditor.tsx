@@ -35,8 +35,14 @@ import {
   toTemplateFields,
 } from './templateForm';
 
-/** A `source` with an id is edited; one without is the starting point of a new template. */
-export function TemplateEditor({ source }: { source: Partial<ChecklistTemplateRead> }) {
+interface TemplateEditorProps {
+  /** With an id it is edited; without one it is the starting point of a new template. */
+  source: Partial<ChecklistTemplateRead>;
+  /** Called on Back, instead of closing the screen. */
+  onStepBack?: () => void;
+}
+
+export function TemplateEditor({ source, onStepBack }: TemplateEditorProps) {
   const { t } = useTranslation('checklists');
   const { id: templateId } = source;
   const { today } = useVenueFormat();
@@ -53,7 +59,7 @@ export function TemplateEditor({ source }: { source: Partial<ChecklistTemplateRe
     control,
     name: 'active',
   }).field;
-  const { discardDialog, leaveScreen } = useDiscardGuard(formState.isDirty);
+  const { discardDialog, leaveScreen } = useDiscardGuard(formState.isDirty, onStepBack);
 
   const { addRecordId } = useRecordIds();
   const mutation = useApiMutation({
