@@ -7,7 +7,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, Numeric, UniqueConstr
 from sqlalchemy.orm import Mapped, mapped_column
 
 from shiftbell.core.models import Base, VenueRecord
-from shiftbell.core.queued_writes import QueuedWriteColumns
+from shiftbell.core.queued_writes import QueuedWriteColumns, is_synced_late
 
 QUANTITY_TYPE = Numeric(20, 3)
 UNIT_COST_TYPE = Numeric(15, 6)
@@ -140,3 +140,9 @@ class StockMovement(QueuedWriteColumns, VenueRecord):
     reverses_id: Mapped[UUID | None]
     # True on both a reversed movement and its reversal. Totals exclude the pair.
     is_reversed: Mapped[bool] = mapped_column(default=False)
+
+    @property
+    def is_synced_late(self) -> bool:
+        """A reversal has its original's `effective_at`, so its delay counts from `device_at`."""
+        made_at = self.device_at if self.reverses_id else self.effective_at
+        return is_synced_late(effective_at=made_at, at=self.at)
