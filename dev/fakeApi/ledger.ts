@@ -33,6 +33,7 @@ export function addMovement(state: FakeState, member: MemberRead, fields: NewMov
     isOpeningStock: false,
     isReversed: false,
     isSyncedLate: false,
+    isCountedAfter: false,
     canReverse: !fields.countId && !fields.reversesId,
     at: now,
     deviceAt: now,

@@ -18,7 +18,7 @@ export type ServerOutcome<TData = unknown> =
 /** Returns true when it has shown a refusal to the user, which keeps it out of "Not saved". */
 type OutcomeListener = (outcome: ServerOutcome) => boolean;
 
-type NewEntry = Pick<QueueEntry, 'operation' | 'topics' | 'title' | 'detail'> & {
+type NewEntry = Pick<QueueEntry, 'operation' | 'topics' | 'title' | 'detail' | 'stockChange'> & {
   path?: object;
   body: { id?: string };
   author: Author;

@@ -11,6 +11,11 @@ export type QueuedOperation = {
   [TOperation in OperationName]: BodyOf<TOperation> extends { id: string } ? TOperation : never;
 }[OperationName];
 
+/** A write's signed effect on stock, where its `body` does not state it. It is never sent. */
+const stockChangeSchema = z.object({ itemId: z.string(), qty: z.number() });
+
+export type StockChange = z.infer<typeof stockChangeSchema>;
+
 export type WriteRequest<TOperation extends QueuedOperation> = {
   operation: TOperation;
   /** The queue adds `id`, `deviceAt`, `deviceId` and `sentAt`. */
@@ -21,6 +26,7 @@ export type WriteRequest<TOperation extends QueuedOperation> = {
   title: string;
   /** What the user entered, for example "2 kg of tomatoes, spoiled". */
   detail?: string;
+  stockChange?: StockChange;
 } & (undefined extends PathOf<TOperation> ? { path?: never } : { path: PathOf<TOperation> });
 
 /** The stored format. A change that old entries do not satisfy needs a new `version`. */
@@ -34,6 +40,7 @@ export const queueEntrySchema = z.object({
   topics: z.array(z.string()),
   title: z.string(),
   detail: z.string().optional(),
+  stockChange: stockChangeSchema.optional(),
   author: z.object({
     /** A user's id, or a kiosk's when `isKiosk` is true. */
     ownerId: z.string(),

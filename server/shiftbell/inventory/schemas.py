@@ -15,6 +15,7 @@ from shiftbell.core.schemas import (
     Note,
     Number,
     Quantity,
+    RecordCreate,
     RowId,
     ShortText,
 )
@@ -31,7 +32,7 @@ EnteredUnit = Annotated[
 ]
 
 
-class ItemCreate(ApiModel):
+class ItemCreate(RecordCreate):
     name: Name
     unit: Unit
     cost_per_unit: UnitCost
@@ -138,6 +139,9 @@ class MovementEntry(MovementRead):
     unit: Unit
     member_name: str
     can_reverse: bool
+    is_counted_after: bool = Field(
+        description="The item was counted later, so a reversal leaves its stock unchanged."
+    )
 
 
 class DeliveryLine(ApiModel):

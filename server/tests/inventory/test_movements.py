@@ -239,6 +239,32 @@ async def test_repeated_reversal_id_returns_the_first_result(venue):
     assert response.json() == reversal
 
 
+@pytest.mark.parametrize(("delay_minutes", "expected"), [(0, False), (10, True)])
+async def test_reversal_is_synced_late_by_its_own_delay(venue, clock, delay_minutes, expected):
+    movement = (await post_waste(venue.staff, await add_item(venue), 2)).json()
+    clock.advance_time(hours=1)
+    device_at = clock.now.isoformat()
+    clock.advance_time(minutes=delay_minutes)
+
+    response = await post_reversal(venue.staff, movement["id"], deviceAt=device_at)
+
+    assert response.json()["isSyncedLate"] is expected
+
+
+async def test_history_marks_the_movements_that_precede_a_count(venue, clock):
+    item_id = await add_item(venue)
+    clock.advance_time(hours=1)
+    await post_count(venue.manager, {item_id: 10}, time="09:30")
+    await post_waste(venue.staff, item_id, 2, time="09:45")
+
+    history = (await venue.manager.get(f"/items/{item_id}/movements")).json()["items"]
+
+    assert [(entry["qty"], entry["isCountedAfter"]) for entry in history] == [
+        (-2, False),
+        (10, True),
+    ]
+
+
 async def test_concurrent_reversals_undo_a_movement_once(venue):
     item_id = await add_item(venue)
     movement = (await post_waste(venue.staff, item_id, 2)).json()

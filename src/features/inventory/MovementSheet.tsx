@@ -29,13 +29,14 @@ export function MovementSheet({ movement, onClose }: MovementSheetProps) {
   const canManageStock = useCanManageStock();
   const reverseMovement = useReverseMovement();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { itemName, qty, unit, countId } = movement;
+  const { itemId, itemName, qty, unit, countId } = movement;
 
   function confirmUndo() {
     onClose();
     const quantity = formatStock(Math.abs(qty), unit);
     const description = t('itemQuantity', { name: itemName, quantity });
-    reverseMovement({ movementId: movement.id, description });
+    const stockChange = movement.isCountedAfter ? undefined : { itemId, qty: -qty };
+    reverseMovement({ movementId: movement.id, description, stockChange });
   }
 
   function openCount() {

@@ -1,4 +1,4 @@
-import type { ItemRead } from '@/api/generated';
+import type { ItemRead, MovementCreate } from '@/api/generated';
 import { groupBy } from '@/lib/collections';
 import { roundDecimal } from '@/lib/numbers';
 
@@ -8,6 +8,13 @@ const STOCK_TOLERANCE = 0.001;
 
 export function exceedsStock(item: ItemRead, wastedQty: number): boolean {
   return roundDecimal(wastedQty - item.onHand, QUANTITY_DIGITS) > STOCK_TOLERANCE;
+}
+
+export function needsWasteApproval(
+  item: ItemRead,
+  { qty, isConfirmed }: Pick<MovementCreate, 'qty' | 'isConfirmed'>,
+): boolean {
+  return exceedsStock(item, qty) && !isConfirmed;
 }
 
 export function setOnHand(item: ItemRead, qty: number): ItemRead {

@@ -6,7 +6,7 @@ import type { ItemRead, Unit } from '@/api/generated';
 import { useApiMutation } from '@/api/useApiMutation';
 import { showSuccessToast } from '@/components/toast';
 import { getReasonLabel } from '@/features/inventory/movementLabels';
-import { exceedsStock } from '@/features/inventory/stockRules';
+import { needsWasteApproval } from '@/features/inventory/stockRules';
 import { formatStock } from '@/features/inventory/units';
 import { useReverseMovement } from '@/features/inventory/useReverseMovement';
 import { joinDetails } from '@/lib/joinDetails';
@@ -33,7 +33,7 @@ export function useLogWaste(onLogged: () => void) {
 
   async function submitEntry(entry: WasteEntry): Promise<void> {
     const { item, values } = entry;
-    if (isManager && !values.isConfirmed && exceedsStock(item, values.qty)) {
+    if (isManager && needsWasteApproval(item, values)) {
       return setUnconfirmedEntry(entry);
     }
     const id = randomUUID();
@@ -54,8 +54,13 @@ export function useLogWaste(onLogged: () => void) {
       if (outcome.error.code === EXCEEDS_STOCK_CODE) setUnconfirmedEntry(entry);
       return;
     }
+    const needsApproval =
+      outcome.status === 'queued'
+        ? needsWasteApproval(item, values)
+        : outcome.status === 'pendingReview';
+    const stockChange = needsApproval ? undefined : { itemId: item.id, qty: values.qty };
     showSuccessToast(t(`form.outcomes.${outcome.status}`, { description }), {
-      onUndo: () => reverseMovement({ movementId: id, description }),
+      onUndo: () => reverseMovement({ movementId: id, description, stockChange }),
     });
     setIsLogged(true);
     onLogged();

@@ -17,6 +17,7 @@ import { getMovementTitle, MOVEMENT_APPEARANCES } from '../movementLabels';
 import { MovementSheet } from '../MovementSheet';
 import { UndoneBadge } from '../UndoneBadge';
 import { formatStockChange } from '../units';
+import { useMovementEntries } from '../useMovementEntries';
 
 interface ItemHistoryProps {
   itemId: string;
@@ -34,7 +35,7 @@ export function ItemHistory({ itemId, header }: ItemHistoryProps) {
     initialPageParam: { path },
     select: listPageItems,
   });
-  const movements = query.data ?? [];
+  const movements = useMovementEntries(query);
 
   return (
     <>

@@ -16,6 +16,7 @@ import { Screen } from '@/components/Screen';
 import { getReasonLabel, WASTE_REASON_ICONS } from '@/features/inventory/movementLabels';
 import { MovementSheet } from '@/features/inventory/MovementSheet';
 import { formatStock } from '@/features/inventory/units';
+import { useMovementEntries } from '@/features/inventory/useMovementEntries';
 import { formatDateRange } from '@/lib/dateFormat';
 import { buildDaySections } from '@/lib/daySections';
 import { joinDetails } from '@/lib/joinDetails';
@@ -67,7 +68,7 @@ export function WasteEntriesScreen() {
     select: listPageItems,
   });
 
-  const entries = query.data ?? [];
+  const entries = useMovementEntries(query).filter(({ isReversed }) => !isReversed);
   const filterLabels = [
     formatDateRange({ startDate, endDate }),
     reason && getReasonLabel(reason),
