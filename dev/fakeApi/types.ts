@@ -51,9 +51,17 @@ export class Refusal extends Error {
   }
 }
 
+/** Returns the record with `id`. A creation handler answers a repeated `id` with it. */
+export function findRecord<TRecord extends { id: string }>(
+  records: TRecord[],
+  id: string | undefined,
+): TRecord | undefined {
+  return records.find((record) => record.id === id);
+}
+
 /** Returns the record with `id`, or refuses with 404. */
 export function getRecord<TRecord extends { id: string }>(records: TRecord[], id: string): TRecord {
-  const record = records.find((candidate) => candidate.id === id);
+  const record = findRecord(records, id);
   if (!record)
     throw new Refusal('NOT_FOUND', "We couldn't find that. It may have been removed.", 404);
   return record;

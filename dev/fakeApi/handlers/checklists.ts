@@ -9,7 +9,7 @@ import {
 import { addDays, getWeekday, toInstant, toLocalDate } from '@/lib/dates';
 
 import type { FakeState } from '../state';
-import { getRecord, type Handlers, Refusal } from '../types';
+import { findRecord, getRecord, type Handlers, Refusal } from '../types';
 import { buildTemplate, createTemplates } from './checklistFixtures';
 
 const OUTCOME_PREDICATES: Record<ChecklistOutcome, (run: ChecklistRunRead) => boolean> = {
@@ -64,7 +64,9 @@ export function createChecklistsHandlers(state: FakeState): Handlers<'checklists
       })),
     listChecklistTemplates: () => templates,
     createChecklistTemplate({ body }) {
-      const template = buildTemplate(`template-${templates.length}`, body);
+      const existingTemplate = findRecord(templates, body.id);
+      if (existingTemplate) return existingTemplate;
+      const template = buildTemplate(body.id ?? `template-${templates.length}`, body);
       templates.push(template);
       return template;
     },

@@ -6,7 +6,7 @@ import { isRoleAtLeast } from '@/store/activeVenue';
 import { buildItem } from '../items';
 import { addMovement, listMovements } from '../ledger';
 import type { FakeState } from '../state';
-import { getRecord, type Handlers, Refusal } from '../types';
+import { findRecord, getRecord, type Handlers, Refusal } from '../types';
 import { addRequest } from './approvals';
 
 function buildImportResult(dryRun = false): ImportResult {
@@ -56,7 +56,7 @@ function addWaste(state: FakeState, member: MemberRead, write: Omit<MovementCrea
 
 export function createInventoryHandlers(state: FakeState): Handlers<'inventory'> {
   const counts: CountRead[] = [];
-  const findMovement = (movementId: string) => state.movements.find(({ id }) => id === movementId);
+  const findMovement = (movementId: string) => findRecord(state.movements, movementId);
   const listItemMovements = (itemId: string) =>
     listMovements(state).filter((movement) => movement.itemId === itemId);
 
@@ -65,11 +65,14 @@ export function createInventoryHandlers(state: FakeState): Handlers<'inventory'>
       state.items
         .filter((item) => item.archived === archived)
         .sort((left, right) => left.name.localeCompare(right.name)),
-    createItem({ body: { onHand, ...fields }, member }) {
+    createItem({ body, member }) {
+      const existingItem = findRecord(state.items, body.id);
+      if (existingItem) return existingItem;
+      const { onHand, ...fields } = body;
       const item = buildItem({
         ...fields,
         venueId: state.venue.id,
-        id: `item-${state.items.length + 1}`,
+        id: body.id ?? `item-${state.items.length + 1}`,
       });
       state.items.push(item);
       if (onHand) {

@@ -3,7 +3,7 @@ import { isOpenFault } from '@/features/posts/postKinds';
 import { isRoleAtLeast } from '@/store/activeVenue';
 
 import type { FakeState } from '../state';
-import { getRecord, type Handlers } from '../types';
+import { findRecord, getRecord, type Handlers } from '../types';
 
 export function buildPost(fields: Partial<PostRead> = {}): PostRead {
   return {
@@ -50,9 +50,11 @@ export function createPostsHandlers(state: FakeState): Handlers<'posts'> {
       return { ...post, canManage, canDelete: isManager || post.authorId === member.id };
     },
     createPost({ body, member }) {
+      const existingPost = findRecord(posts, body.id);
+      if (existingPost) return existingPost;
       const post = buildPost({
         ...body,
-        id: `post-${++recordCount}`,
+        id: body.id ?? `post-${++recordCount}`,
         departmentName: state.departments.find(({ id }) => id === body.departmentId)?.name ?? null,
         authorId: member.id,
         authorName: member.displayName,
@@ -84,9 +86,11 @@ export function createPostsHandlers(state: FakeState): Handlers<'posts'> {
         })),
     listPostComments: ({ path }) => comments.filter(({ postId }) => postId === path.post_id),
     createPostComment({ path, body, member }) {
+      const existingComment = findRecord(comments, body.id);
+      if (existingComment) return existingComment;
       const comment = {
         ...body,
-        id: `comment-${++recordCount}`,
+        id: body.id ?? `comment-${++recordCount}`,
         postId: path.post_id,
         authorId: member.id,
         authorName: member.displayName,

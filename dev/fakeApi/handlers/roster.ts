@@ -9,7 +9,7 @@ import { addDays, getDaysBetween, getWeekRange, listDates, toLocalDate } from '@
 import { isRoleAtLeast } from '@/store/activeVenue';
 
 import { type FakeState, FRONT_OF_HOUSE_ID, KITCHEN_ID } from '../state';
-import { getRecord, type Handlers, Refusal } from '../types';
+import { findRecord, getRecord, type Handlers, Refusal } from '../types';
 import { createAbsenceHandlers, createCoverHandlers } from './rosterRequests';
 
 const DEFAULT_SHIFTS = [
@@ -60,6 +60,8 @@ function rejectOverlap(state: FakeState, shift: ShiftRead): ShiftRead {
 }
 
 export function addShift(state: FakeState, fields: ShiftCreate & Partial<ShiftRead>): ShiftRead {
+  const existingShift = findRecord(state.shifts, fields.id);
+  if (existingShift) return existingShift;
   const shift = rejectOverlap(state, buildShift(state, fields));
   state.shifts.push(shift);
   return shift;

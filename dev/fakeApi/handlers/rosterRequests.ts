@@ -5,7 +5,7 @@ import { formatDateRange } from '@/lib/dateFormat';
 import { isRoleAtLeast } from '@/store/activeVenue';
 
 import type { FakeState } from '../state';
-import { getRecord, type Handlers } from '../types';
+import { findRecord, getRecord, type Handlers } from '../types';
 import { addRequest, decideRequest } from './approvals';
 
 function findPendingRequest(state: FakeState, subjectId: string) {
@@ -38,8 +38,10 @@ export function createAbsenceHandlers(state: FakeState) {
       listTimeOff(member).filter(({ reviewStatus }) => reviewStatus !== 'declined'),
     listUpcomingTimeOff: ({ member }) => listTimeOff(member),
     createTimeOff({ member, body }) {
+      const existingPeriod = findRecord(listTimeOff(member), body.id);
+      if (existingPeriod) return existingPeriod;
       const absentMember = getRecord(state.members, body.memberId ?? member.id);
-      const id = `time-off-${timeOff.length + 1}`;
+      const id = body.id ?? `time-off-${timeOff.length + 1}`;
       const period = { note: '', decisionNote: '', ...body, id, memberId: absentMember.id };
       const request = addRequest(state, {
         kind: 'time_off',

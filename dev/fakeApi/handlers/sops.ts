@@ -1,7 +1,7 @@
 import type { MemberRead, SopRead, SopWrite } from '@/api/generated';
 
 import { type FakeState, getMemberByRole, KITCHEN_ID } from '../state';
-import { getRecord, type Handlers } from '../types';
+import { findRecord, getRecord, type Handlers } from '../types';
 
 export const COOLING_SOP_ID = 'sop-1';
 
@@ -84,7 +84,8 @@ export function createSopsHandlers(state: FakeState): Handlers<'sops'> {
       versions
         .map((sop) => describeSop(sop, member))
         .filter((sop) => sop.version === sop.currentVersion),
-    createSop: ({ body, member }) => publishVersion(body, member),
+    createSop: ({ body, member }) =>
+      findRecord(versions, body.id) ?? publishVersion(body, member, body.id),
     getSop: ({ path, member }) => describeSop(getRecord(versions, path.sop_id), member),
     updateSop: ({ path, body, member }) => publishVersion(body, member, path.sop_id),
     setSopArchived: ({ path, body, member }) =>

@@ -9,7 +9,7 @@ import type {
 import { isRoleAtLeast } from '@/store/activeVenue';
 
 import { createSession, type FakeState, getEmail } from '../state';
-import { getRecord, type Handlers, Refusal } from '../types';
+import { findRecord, getRecord, type Handlers, Refusal } from '../types';
 
 const INVITE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 const STARTING_RATE = { id: 'rate-starting', effectiveDate: '2026-01-05', hourlyRate: 14 };
@@ -46,10 +46,15 @@ export function createTeamHandlers(state: FakeState): Handlers<'team'> {
     return Object.assign(member, fields);
   }
 
-  function addInvite({ role, departmentIds = [] }: InviteCreate, memberId: string | null = null) {
+  function addInvite(
+    { id, role, departmentIds = [] }: InviteCreate,
+    memberId: string | null = null,
+  ) {
+    const existingInvite = findRecord(invites, id);
+    if (existingInvite) return existingInvite;
     inviteCount += 1;
     const invite: InviteRead = {
-      id: `invite-${inviteCount}`,
+      id: id ?? `invite-${inviteCount}`,
       venueId: state.venue.id,
       code: `HARB${2221 + inviteCount}`,
       role,
@@ -68,8 +73,10 @@ export function createTeamHandlers(state: FakeState): Handlers<'team'> {
     getMember: ({ path, member }) =>
       describeMember(getRecord(state.members, path.member_id), member),
     createMember({ body, member: caller }) {
+      const existingMember = findRecord(state.members, body.id);
+      if (existingMember) return describeMember(existingMember, caller);
       const member: MemberRead = {
-        id: `member-${state.members.length}`,
+        id: body.id ?? `member-${state.members.length}`,
         venueId: state.venue.id,
         userId: null,
         displayName: body.displayName,
@@ -90,9 +97,14 @@ export function createTeamHandlers(state: FakeState): Handlers<'team'> {
     },
     listInvites: () => invites,
     createInvite: ({ body }) => addInvite(body),
-    createInvites: ({ body }) => Array.from({ length: body.count }, () => addInvite(body)),
-    createMemberInvite: ({ path }) =>
-      addInvite(getRecord(state.members, path.member_id), path.member_id),
+    createInvites: ({ body }) =>
+      Array.from({ length: body.count }, (_, index) =>
+        addInvite({ ...body, id: body.id && `${body.id}-${index}` }),
+      ),
+    createMemberInvite({ path }) {
+      const { id, role, departmentIds } = getRecord(state.members, path.member_id);
+      return addInvite({ role, departmentIds }, id);
+    },
     redeemInvite({ body, member }) {
       if (invites.some(({ code }) => code === body.code)) return { venue: state.venue, member };
       throw new Refusal('UNKNOWN_INVITE', "We don't recognise that code.", 404);

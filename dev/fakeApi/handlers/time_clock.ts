@@ -92,9 +92,13 @@ export function createTimeClockHandlers(state: FakeState): Handlers<'time_clock'
     return punch;
   }
 
+  const editsByCorrectionId = new Map<string, PunchRead[]>();
+
   return {
     createPunch: ({ body, member }) => recordPunch(member, body),
     correctPunches({ body, member }) {
+      const existingEdits = body.id && editsByCorrectionId.get(body.id);
+      if (existingEdits) return existingEdits;
       const edits = body.changes.map(({ type, punchId, effectiveAt }) =>
         addPunch(state, {
           type,
@@ -109,6 +113,7 @@ export function createTimeClockHandlers(state: FakeState): Handlers<'time_clock'
       );
       const isRequest = body.memberId === member.id && !isRoleAtLeast(member.role, 'manager');
       if (isRequest) requestPunchReview(member, edits);
+      if (body.id) editsByCorrectionId.set(body.id, edits);
       return edits;
     },
     decidePunchRequest({ path, body, member }) {

@@ -1,5 +1,5 @@
 import type { FakeState } from '../state';
-import { getRecord, type Handlers } from '../types';
+import { findRecord, getRecord, type Handlers } from '../types';
 
 export function createVenuesHandlers(state: FakeState): Handlers<'venues'> {
   return {
@@ -17,7 +17,9 @@ export function createVenuesHandlers(state: FakeState): Handlers<'venues'> {
     ],
     listDepartments: () => state.departments,
     createDepartment({ body }) {
-      const id = `department-${state.departments.length}`;
+      const existingDepartment = findRecord(state.departments, body.id);
+      if (existingDepartment) return existingDepartment;
+      const id = body.id ?? `department-${state.departments.length}`;
       const department = { ...body, id, venueId: state.venue.id, archived: false };
       state.departments.push(department);
       return department;

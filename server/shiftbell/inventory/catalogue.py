@@ -2,7 +2,7 @@
 
 from collections.abc import Collection
 from decimal import Decimal
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import exists, select
 
@@ -63,7 +63,6 @@ async def find_unit_change_errors(
 
 def build_item(context: VenueContext, values: ItemCreate) -> Item:
     return Item(
-        id=uuid4(),
         venue_id=context.venue.id,
         name_key=get_name_key(values.name),
         on_hand=Decimal(0),
@@ -94,6 +93,8 @@ def apply_changes(context: VenueContext, item: Item, changes: ItemUpdate) -> Non
 
 async def create_item(context: VenueContext, body: ItemCreate) -> Item:
     await context.lock_venue()
+    if existing_item := await context.find_record(Item, body.id):
+        return existing_item
     await require_unused_name(context, body.name)
     await unify_spellings(context, [body])
     item = build_item(context, body)

@@ -129,7 +129,7 @@ class PlannedCost(ApiModel):
     member_ids_without_rate: list[UUID]
 
 
-class TimeOffCreate(DateRange):
+class TimeOffCreate(DateRange, RecordCreate):
     # A manager may record time off for another member.
     member_id: UUID | None = None
     note: Note = ""

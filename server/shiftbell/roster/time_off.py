@@ -2,14 +2,19 @@
 
 from collections.abc import Sequence
 from datetime import date
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, or_, select, true
 from sqlalchemy.orm import QueryableAttribute, contains_eager
 
 from shiftbell.approvals.models import ApprovalKind, ApprovalRequest, ReviewStatus
 from shiftbell.approvals.service import close_request, submit_request
-from shiftbell.core.errors import ForbiddenError, InvalidFieldError, NotFoundError
+from shiftbell.core.errors import (
+    DuplicateRecordError,
+    ForbiddenError,
+    InvalidFieldError,
+    NotFoundError,
+)
 from shiftbell.core.events import Topic
 from shiftbell.core.formatting import format_day_range
 from shiftbell.notifications.models import NotificationKind
@@ -121,10 +126,14 @@ async def create_time_off(context: VenueContext, body: TimeOffCreate) -> TimeOff
     """A manager's entry is approved at once; anyone else's waits for a manager."""
     member_id = body.member_id or context.member.id
     await lock_roster(context)
+    if existing_time_off := await context.find_record(TimeOff, body.id):
+        if not can_manage_absence(context, existing_time_off.member_id):
+            raise DuplicateRecordError
+        return existing_time_off
     await validate_time_off(context, member_id, body)
 
     time_off = TimeOff(
-        id=uuid4(),
+        id=body.id,
         venue_id=context.venue.id,
         member_id=member_id,
         start_date=body.start_date,

@@ -2,7 +2,7 @@
 
 import secrets
 from datetime import timedelta
-from uuid import UUID, uuid4
+from uuid import UUID, uuid4, uuid5
 
 from sqlalchemy import delete, or_, select
 
@@ -28,9 +28,22 @@ INVITE_LIFETIME = timedelta(days=7)
 
 
 async def create_invites(context: VenueContext, body: InviteCreate, *, count: int) -> list[Invite]:
+    """The invites' ids are derived from `body.id`, so a retry returns the same codes."""
+    invite_ids = [body.id, *(uuid5(body.id, str(index)) for index in range(1, count))]
+    if existing_invites := await find_invites(context, invite_ids):
+        return existing_invites
     require_grantable_role(context, body.role)
     department_ids = await validate_department_ids(context, body.department_ids)
-    return [add_invite(context, body.role, department_ids) for _ in range(count)]
+    return [add_invite(context, invite_id, body.role, department_ids) for invite_id in invite_ids]
+
+
+async def find_invites(context: VenueContext, invite_ids: list[UUID]) -> list[Invite]:
+    """Return those of `invite_ids` that exist, in order, if the caller may read their codes."""
+    statement = select(Invite).where(Invite.venue_id == context.venue.id, Invite.id.in_(invite_ids))
+    invites = (await context.session.scalars(statement)).all()
+    for invite in invites:
+        require_authority(context, invite.role)
+    return sorted(invites, key=lambda invite: invite_ids.index(invite.id))
 
 
 async def create_member_invite(context: VenueContext, member_id: UUID) -> Invite:
@@ -40,14 +53,16 @@ async def create_member_invite(context: VenueContext, member_id: UUID) -> Invite
     if member.user_id or not member.active:
         raise MemberNotInvitableError
     await revoke_member_invites(context, member.id)
-    invite = add_invite(context, member.role, member.department_ids)
+    invite = add_invite(context, uuid4(), member.role, member.department_ids)
     invite.member_id = member.id
     return invite
 
 
-def add_invite(context: VenueContext, role: Role, department_ids: list[UUID]) -> Invite:
+def add_invite(
+    context: VenueContext, invite_id: UUID, role: Role, department_ids: list[UUID]
+) -> Invite:
     invite = Invite(
-        id=uuid4(),
+        id=invite_id,
         venue_id=context.venue.id,
         code="".join(secrets.choice(CODE_ALPHABET) for _ in range(CODE_LENGTH)),
         role=role,

@@ -94,7 +94,7 @@ class PinUpdate(ApiModel):
     pin: Pin | None
 
 
-class InviteCreate(ApiModel):
+class InviteCreate(RecordCreate):
     role: Role
     department_ids: DepartmentIds = Field(default_factory=list)
 

@@ -1,6 +1,6 @@
 """Departments are archived, never deleted, because past shifts and runs refer to them."""
 
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import exists, func, select
 
@@ -21,7 +21,9 @@ async def list_departments(context: VenueContext) -> list[Department]:
 
 
 async def create_department(context: VenueContext, body: DepartmentCreate) -> Department:
-    department = Department(id=uuid4(), venue_id=context.venue.id, name=body.name, color=body.color)
+    if existing_department := await context.find_record(Department, body.id):
+        return existing_department
+    department = Department(id=body.id, venue_id=context.venue.id, name=body.name, color=body.color)
     await save_department(context, department)
     return department
 

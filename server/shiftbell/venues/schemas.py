@@ -48,7 +48,7 @@ class MembershipRead(ApiModel):
     member: MemberRead
 
 
-class DepartmentCreate(ApiModel):
+class DepartmentCreate(RecordCreate):
     name: Name
     color: Color
 

@@ -9,6 +9,7 @@ import {
   listInvitesOptions,
 } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
+import { useRecordIds } from '@/api/useRecordIds';
 import { Button } from '@/components/Button';
 import { ListRow } from '@/components/ListRow';
 import { PermissionGate } from '@/components/PermissionGate';
@@ -52,7 +53,13 @@ function InviteTabs() {
     defaultValues: { role: 'staff' as const, departmentIds: [], count: '1' },
   });
   const count = useController({ control: form.control, name: 'count' });
-  const creation = useApiMutation({ ...createInvitesMutation(), form, topics: ['team'] });
+  const { addRecordId, clearRecordIds } = useRecordIds();
+  const creation = useApiMutation({
+    ...createInvitesMutation(),
+    form,
+    topics: ['team'],
+    onSuccess: clearRecordIds,
+  });
   const openLabel = openCount
     ? t('invite.openTabWithCount', { count: openCount })
     : t('invite.openTab');
@@ -77,7 +84,7 @@ function InviteTabs() {
           <Button
             label={t('invite.submit', { count: parseDecimal(count.field.value) ?? 1 })}
             isLoading={creation.isPending}
-            onPress={form.handleSubmit((body) => creation.mutate({ body }))}
+            onPress={form.handleSubmit((body) => creation.mutate({ body: addRecordId(body) }))}
           />
         )
       }

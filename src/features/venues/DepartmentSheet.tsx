@@ -11,6 +11,7 @@ import {
   updateDepartment,
 } from '@/api/generated';
 import { useApiMutation } from '@/api/useApiMutation';
+import { useRecordIds } from '@/api/useRecordIds';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
@@ -43,6 +44,7 @@ export function DepartmentSheet({ department, defaultColor, onClose }: Departmen
   });
   const { field: colorField } = useController({ control: form.control, name: 'color' });
   const { isDirty, dirtyFields } = form.formState;
+  const { addRecordId } = useRecordIds();
   const save = useApiMutation({
     mutationFn: ({ archived, ...values }: DepartmentCreate & DepartmentUpdate) =>
       department
@@ -50,7 +52,7 @@ export function DepartmentSheet({ department, defaultColor, onClose }: Departmen
             path: { department_id: department.id },
             body: { ...pickDirtyValues(values, dirtyFields), archived },
           })
-        : createDepartment({ body: values }),
+        : createDepartment({ body: addRecordId(values) }),
     form,
     topics: ['venues'],
     successMessage: ({ data: { name, archived } }) =>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { DepartmentRead } from '@/api/generated';
 import { createDepartmentMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
+import { useRecordIds } from '@/api/useRecordIds';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
 import { SectionHeader } from '@/components/SectionHeader';
@@ -17,10 +18,12 @@ const HOTEL_KEYS = [...COMMON_KEYS, 'housekeeping', 'reception'] as const;
 export function DepartmentSuggestions({ departments }: { departments: DepartmentRead[] }) {
   const { t } = useTranslation('venues');
   const { venue } = useActiveVenue();
+  const { addRecordId, clearRecordIds } = useRecordIds();
   const creation = useApiMutation({
     ...createDepartmentMutation(),
     topics: ['venues'],
     successMessage: ({ name }) => t('departments.saved', { name }),
+    onSuccess: clearRecordIds,
   });
   const existingNames = departments.map(({ name }) => name.toLowerCase());
   const suggestedNames = (venue.type === 'hotel' ? HOTEL_KEYS : COMMON_KEYS)
@@ -29,7 +32,7 @@ export function DepartmentSuggestions({ departments }: { departments: Department
 
   // Each suggestion has its own colour, since the next tap can come before the refetch.
   function addDepartment(name: string, index: number) {
-    creation.mutate({ body: { name, color: getUnusedColor(departments, index) } });
+    creation.mutate({ body: addRecordId({ name, color: getUnusedColor(departments, index) }) });
   }
 
   if (suggestedNames.length === 0) return null;

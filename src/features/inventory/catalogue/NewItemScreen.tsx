@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { createItemMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
+import { useRecordIds } from '@/api/useRecordIds';
 import { Button } from '@/components/Button';
 import { PermissionGate } from '@/components/PermissionGate';
 import { Screen } from '@/components/Screen';
@@ -18,11 +19,13 @@ function NewItemForm() {
   const { t } = useTranslation('inventory');
   const form = useForm({ resolver: zodResolver(itemSchema), defaultValues: getItemFormValues() });
   const { discardDialog, leaveScreen } = useDiscardGuard(form.formState.isDirty);
+  const { addRecordId, clearRecordIds } = useRecordIds();
   const create = useApiMutation({
     ...createItemMutation(),
     form,
     topics: ['inventory'],
     successMessage: ({ name }) => t('form.added', { name }),
+    onSuccess: clearRecordIds,
   });
 
   function startNextItem({ area, supplier }: ItemValues) {
@@ -31,7 +34,9 @@ function NewItemForm() {
   }
 
   function saveItem(onSaved: (values: ItemValues) => void) {
-    void form.handleSubmit((body) => create.mutate({ body }, { onSuccess: () => onSaved(body) }))();
+    void form.handleSubmit((body) =>
+      create.mutate({ body: addRecordId(body) }, { onSuccess: () => onSaved(body) }),
+    )();
   }
 
   const footer = (

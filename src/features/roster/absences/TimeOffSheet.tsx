@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { createTimeOffMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
+import { useRecordIds } from '@/api/useRecordIds';
 import { DateTimeField } from '@/components/DateTimeField';
 import { FormDateTimeField, FormDropdownField, FormTextField } from '@/components/FormFields';
 import { FormSheet } from '@/components/FormSheet';
@@ -42,6 +43,7 @@ export function TimeOffSheet({ onClose }: { onClose: () => void }) {
   const { control } = form;
   const { field: startField } = useController({ control, name: 'startDate' });
 
+  const { addRecordId } = useRecordIds();
   const createTimeOff = useApiMutation({
     ...createTimeOffMutation(),
     topics: ['roster', 'approvals'],
@@ -65,7 +67,7 @@ export function TimeOffSheet({ onClose }: { onClose: () => void }) {
       submit={{
         label: t(`timeOff.${kind}.submit`),
         isLoading: createTimeOff.isPending,
-        onPress: form.handleSubmit((body) => createTimeOff.mutate({ body })),
+        onPress: form.handleSubmit((body) => createTimeOff.mutate({ body: addRecordId(body) })),
       }}
     >
       {isManager && (
