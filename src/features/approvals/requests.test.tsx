@@ -112,6 +112,13 @@ describe('a proposed swap', () => {
     expect(screen.getByText(/^Your Wed 20 Jan.* for their Sat 16 Jan/)).toBeOnTheScreen();
   });
 
+  it('has no Waiting badge for the colleague', async () => {
+    await renderProposedSwap('supervisor', null);
+
+    const row = await screen.findByRole('button', { name: /Shift swap/ });
+    expect(row).not.toHaveTextContent(/Waiting/);
+  });
+
   it('opens its shift', async () => {
     const { getPathname } = await renderProposedSwap('staff', null);
 
