@@ -1,6 +1,7 @@
 import {
   claimShift,
   createShift,
+  decideRosterRequest,
   listDepartments,
   listShiftCover,
   listShifts,
@@ -70,6 +71,26 @@ async function addReceivedSwap(server: TestServer): Promise<void> {
     '2027-02-01',
   );
   await offerNewShift(server, await signInToDemo(server, 'hartley'), '2027-02-02', swapShift.id);
+}
+
+/** Adds an approved swap and an approved claim, both on shifts that the staff member offered. */
+async function addApprovedCover(server: TestServer): Promise<void> {
+  const sender = await signInToDemo(server, 'staff');
+  const colleague = await signInToDemo(server, 'hartley');
+  const { client } = await signInToDemo(server, 'manager');
+  const swapShift = await addPublishedShift(server, colleague, '2027-02-03');
+  const shifts = [
+    await offerNewShift(server, sender, '2027-02-04', swapShift.id),
+    await offerNewShift(server, sender, '2027-02-05'),
+  ];
+  for (const { id } of shifts) {
+    const { data: claim } = await claimShift({ client: colleague.client, path: { shift_id: id } });
+    await decideRosterRequest({
+      client,
+      path: { request_id: claim.requestId },
+      body: { isApproved: true },
+    });
+  }
 }
 
 defineScenes('roster', [
@@ -152,6 +173,15 @@ defineScenes('roster', [
     async prepare(page, { server }) {
       await addReceivedSwap(server);
       await page.getByText('For you to decide').waitFor();
+    },
+  },
+  {
+    name: 'decided-cover',
+    role: 'staff',
+    path: '/requests?tab=closed',
+    async prepare(page, { server }) {
+      await addApprovedCover(server);
+      await page.getByText('Shift claim · Ben Hartley').waitFor();
     },
   },
   {

@@ -8,6 +8,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from shiftbell.core.models import VenueRecord
 
+# The key in `payload` of the summary for `other_member_id`. Older requests have none.
+OTHER_SUMMARY_KEY = "other_summary"
+
 
 class ApprovalKind(StrEnum):
     EARLY_CLOCK_IN = "early_clock_in"

@@ -1,10 +1,16 @@
 """Reading approval requests, as the caller may see them."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
+from uuid import UUID
 
 from sqlalchemy import Select, bindparam, or_, select
 
-from shiftbell.approvals.models import ApprovalKind, ApprovalRequest, ReviewStatus
+from shiftbell.approvals.models import (
+    OTHER_SUMMARY_KEY,
+    ApprovalKind,
+    ApprovalRequest,
+    ReviewStatus,
+)
 from shiftbell.approvals.schemas import ApprovalRequestRead
 from shiftbell.approvals.service import can_decide
 from shiftbell.core.pagination import Page, fetch_page
@@ -28,8 +34,7 @@ def select_visible_requests(context: VenueContext) -> Select[ApprovalRequest]:
         return statement
     is_own_request = or_(
         ApprovalRequest.member_id == context.member.id,
-        (ApprovalRequest.kind == ApprovalKind.SHIFT_SWAP)
-        & (ApprovalRequest.other_member_id == context.member.id),
+        ApprovalRequest.other_member_id == context.member.id,
     )
     if not context.is_supervisor_or_above:
         return statement.where(is_own_request)
@@ -66,6 +71,22 @@ async def list_closed_requests(
     return Page(items=await describe_requests(context, requests), next_cursor=next_cursor)
 
 
+def get_summary(context: VenueContext, request: ApprovalRequest, names: Mapping[UUID, str]) -> str:
+    if request.other_member_id is None:
+        return request.summary
+    if request.other_member_id == context.member.id and OTHER_SUMMARY_KEY in request.payload:
+        return str(request.payload[OTHER_SUMMARY_KEY])
+    return request.summary.replace(NAME_PLACEHOLDER, names[request.other_member_id])
+
+
+def can_read_reply(context: VenueContext, request: ApprovalRequest) -> bool:
+    """The reply to a claim is for its claimant, not for the member who offered the shift."""
+    is_offering_member = (
+        request.kind is ApprovalKind.SHIFT_CLAIM and request.other_member_id == context.member.id
+    )
+    return context.is_manager or not is_offering_member
+
+
 async def describe_request(context: VenueContext, request: ApprovalRequest) -> ApprovalRequestRead:
     (description,) = await describe_requests(context, [request])
     return description
@@ -86,16 +107,12 @@ async def describe_requests(
             member_name=names[request.member_id],
             subject_id=request.subject_id,
             work_date=request.work_date,
-            summary=(
-                request.summary.replace(NAME_PLACEHOLDER, names[request.other_member_id])
-                if request.other_member_id
-                else request.summary
-            ),
+            summary=get_summary(context, request, names),
             note=request.note,
             created_at=request.created_at,
             decided_at=request.decided_at,
             decided_by_name=names[request.decided_by] if request.decided_by else None,
-            decision_note=request.decision_note,
+            decision_note=request.decision_note if can_read_reply(context, request) else "",
             can_decide=request.status is ReviewStatus.PENDING and can_decide(context, request),
         )
         for request in requests

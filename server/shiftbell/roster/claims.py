@@ -2,7 +2,12 @@
 
 from uuid import UUID
 
-from shiftbell.approvals.models import ApprovalKind, ApprovalRequest, ReviewStatus
+from shiftbell.approvals.models import (
+    OTHER_SUMMARY_KEY,
+    ApprovalKind,
+    ApprovalRequest,
+    ReviewStatus,
+)
 from shiftbell.approvals.schemas import ApprovalDecision
 from shiftbell.approvals.service import close_request, decide_request, submit_request
 from shiftbell.core.errors import ForbiddenError
@@ -11,7 +16,7 @@ from shiftbell.notifications.models import NotificationKind
 from shiftbell.roster.cover_cleanup import COVER_KINDS, find_claim, withdraw_cover
 from shiftbell.roster.cover_queries import is_offered_to_caller
 from shiftbell.roster.errors import AlreadyClaimedError, ShiftUnavailableError
-from shiftbell.roster.formatting import build_claim_summary
+from shiftbell.roster.formatting import build_claim_summary, build_offer_summary
 from shiftbell.roster.models import Shift
 from shiftbell.roster.notifications import notify_about_shift
 from shiftbell.roster.offers import (
@@ -48,6 +53,7 @@ async def claim_shift(context: VenueContext, shift_id: UUID) -> ApprovalRequest:
         department_id=get_deciding_department_id(shift, swap_shift),
         subject_id=shift.id,
         summary=build_claim_summary(shift, swap_shift, context.venue.zone),
+        payload={OTHER_SUMMARY_KEY: build_offer_summary(shift, swap_shift, context.venue.zone)},
     )
     await submit_request(context, claim)
     await notify_about_shift(

@@ -19,3 +19,11 @@ def build_claim_summary(shift: Shift, swap_shift: Shift | None, zone: ZoneInfo) 
     if shift.member_id:
         return f"Take {shift_time} from {{name}}"
     return f"Take the open shift on {shift_time}"
+
+
+def build_offer_summary(shift: Shift, swap_shift: Shift | None, zone: ZoneInfo) -> str:
+    """Return the counterpart of `build_claim_summary`, addressed to the member of `shift`."""
+    shift_time = format_shift_time(shift, zone)
+    if swap_shift:
+        return f"Your {shift_time} for their {format_shift_time(swap_shift, zone)}"
+    return f"Cover for your {shift_time}"

@@ -4,7 +4,12 @@ from uuid import UUID
 
 from sqlalchemy import or_, select
 
-from shiftbell.approvals.models import ApprovalKind, ApprovalRequest, ReviewStatus
+from shiftbell.approvals.models import (
+    OTHER_SUMMARY_KEY,
+    ApprovalKind,
+    ApprovalRequest,
+    ReviewStatus,
+)
 from shiftbell.approvals.service import close_request
 from shiftbell.core.errors import ForbiddenError, InvalidFieldError
 from shiftbell.core.events import Topic
@@ -16,7 +21,7 @@ from shiftbell.roster.errors import (
     OutsideDepartmentError,
     ShiftUnavailableError,
 )
-from shiftbell.roster.formatting import build_claim_summary, format_shift_time
+from shiftbell.roster.formatting import build_claim_summary, build_offer_summary, format_shift_time
 from shiftbell.roster.models import Shift, ShiftOffer, ShiftStatus
 from shiftbell.roster.notifications import notify_about_shift
 from shiftbell.roster.queries import get_visible_shift
@@ -121,6 +126,7 @@ def record_declined_swap(context: VenueContext, shift: Shift, swap_shift: Shift)
         other_member_id=context.member.id,
         subject_id=swap_shift.id,
         summary=build_claim_summary(swap_shift, shift, context.venue.zone),
+        payload={OTHER_SUMMARY_KEY: build_offer_summary(swap_shift, shift, context.venue.zone)},
         created_at=context.now,
     )
     close_request(context, request, ReviewStatus.DECLINED)

@@ -34,9 +34,13 @@ async def get_assignee_id(venue, shift):
     return (await venue.manager.get(f"/shifts/{shift['id']}")).json()["memberId"]
 
 
-async def post_decision(client, request_id, *, is_approved=True):
+async def post_decision(client, request_id, *, is_approved=True, note=""):
     path = f"/roster-requests/{request_id}/decision"
-    return await client.post(path, json={"isApproved": is_approved})
+    return await client.post(path, json={"isApproved": is_approved, "note": note})
+
+
+async def list_closed_requests(client):
+    return (await client.get("/approval-requests/history")).json()["items"]
 
 
 async def add_time_off(venue, start_date, end_date):

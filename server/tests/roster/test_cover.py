@@ -8,6 +8,7 @@ from tests.roster.helpers import (
     add_published_shift,
     claim_shift,
     get_assignee_id,
+    list_closed_requests,
     list_cover,
     offer_shift,
     post_decision,
@@ -189,3 +190,31 @@ async def test_taking_an_offer_back_withdraws_its_claim(venue, colleague, offere
     await venue.staff.delete(f"/shifts/{offered_shift['id']}/offer")
 
     assert (await venue.manager.get("/approval-requests")).json() == []
+
+
+async def test_offering_member_sees_the_pending_claim(venue, colleague, offered_shift):
+    await claim_shift(colleague, offered_shift)
+
+    (request,) = (await venue.staff.get("/approval-requests")).json()
+    assert (request["memberName"], request["canDecide"]) == ("Casey Cook", False)
+
+
+async def test_offering_member_sees_the_decision(venue, colleague, offered_shift):
+    await post_decision(venue.manager, await submit_claim(colleague, offered_shift))
+
+    (request,) = await list_closed_requests(venue.staff)
+    assert (request["status"], request["summary"]) == (
+        "approved",
+        "Cover for your Wed 13 Jan, 09:00 – 17:00",
+    )
+
+
+async def test_reply_to_a_claim_is_hidden_from_the_offering_member(venue, colleague, offered_shift):
+    request_id = await submit_claim(colleague, offered_shift)
+
+    await post_decision(venue.manager, request_id, is_approved=False, note="Too many hours")
+
+    (claimant_request,) = await list_closed_requests(colleague)
+    (offering_request,) = await list_closed_requests(venue.staff)
+    assert claimant_request["decisionNote"] == "Too many hours"
+    assert offering_request["decisionNote"] == ""

@@ -5,6 +5,7 @@ from tests.roster.helpers import (
     add_published_shift,
     claim_shift,
     get_assignee_id,
+    list_closed_requests,
     list_cover,
     offer_shift,
     post_decision,
@@ -24,8 +25,8 @@ async def swap_shifts(venue, colleague):
 
 
 async def list_outcomes(client):
-    page = (await client.get("/approval-requests/history")).json()
-    return [(request["status"], request["decidedByName"]) for request in page["items"]]
+    requests = await list_closed_requests(client)
+    return [(request["status"], request["decidedByName"]) for request in requests]
 
 
 async def test_closed_swap_notifies_both_members(venue, colleague, swap_shifts):
@@ -104,6 +105,35 @@ async def test_proposing_member_sees_the_decision(venue, colleague, swap_shifts)
     await post_decision(venue.supervisor, await submit_claim(colleague, swap_shifts[0]))
 
     assert await list_outcomes(venue.staff) == [("approved", "Sofia Supervisor")]
+
+
+@pytest.mark.parametrize(
+    ("reader", "expected_summary"),
+    [
+        ("proposer", "Your Wed 13 Jan, 09:00 – 17:00 for their Wed 13 Jan, 12:00 – 20:00"),
+        (
+            "colleague",
+            "Take Wed 13 Jan, 09:00 – 17:00 from Sam Staff, who takes Wed 13 Jan, 12:00 – 20:00",
+        ),
+    ],
+)
+async def test_approved_swap_is_addressed_to_its_reader(
+    venue, colleague, swap_shifts, reader, expected_summary
+):
+    await post_decision(venue.manager, await submit_claim(colleague, swap_shifts[0]))
+
+    client = {"proposer": venue.staff, "colleague": colleague}[reader]
+    (request,) = await list_closed_requests(client)
+    assert request["summary"] == expected_summary
+
+
+async def test_declined_swap_is_addressed_to_the_colleague_who_reads_it(colleague, swap_shifts):
+    await colleague.delete(f"/shifts/{swap_shifts[0]['id']}/offer")
+
+    (request,) = await list_closed_requests(colleague)
+    assert request["summary"] == (
+        "Your Wed 13 Jan, 12:00 – 20:00 for their Wed 13 Jan, 09:00 – 17:00"
+    )
 
 
 async def test_proposing_member_sees_that_the_colleague_declined(venue, colleague, swap_shifts):
