@@ -7,7 +7,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, Numeric, UniqueConstr
 from sqlalchemy.orm import Mapped, mapped_column
 
 from shiftbell.core.models import Base, VenueRecord
-from shiftbell.core.queued_writes import QueuedWriteColumns, is_synced_late
+from shiftbell.core.queued_writes import QueuedWriteColumns
 
 QUANTITY_TYPE = Numeric(20, 3)
 UNIT_COST_TYPE = Numeric(15, 6)
@@ -143,6 +143,5 @@ class StockMovement(QueuedWriteColumns, VenueRecord):
 
     @property
     def is_synced_late(self) -> bool:
-        """A reversal has its original's `effective_at`, so its delay counts from `device_at`."""
-        made_at = self.device_at if self.reverses_id else self.effective_at
-        return is_synced_late(effective_at=made_at, at=self.at)
+        """A reversal has its original's `effective_at`, so its delay changes no figure."""
+        return self.reverses_id is None and super().is_synced_late
