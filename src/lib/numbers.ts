@@ -67,8 +67,13 @@ export function formatPlannedHours(hours: number): string {
 
 /** Formats `ratio` 0.6 as "60%". */
 export function formatPercent(ratio: number, locale = getLocale()): string {
-  return getFormatter(locale, { style: 'percent' }).format(ratio);
+  return getFormatter(locale, { style: 'percent' }).format(roundDecimal(ratio, 2));
 }
+
+const getMaximumFractionDigits = memoizeFunction(
+  (locale: string, options: Intl.NumberFormatOptions) =>
+    getFormatter(locale, options).resolvedOptions().maximumFractionDigits ?? 0,
+);
 
 const MONEY_PRECISIONS = {
   /** The currency's minor unit: £4.00 */
@@ -87,12 +92,10 @@ export function formatCurrency(
   precision: MoneyPrecision = 'standard',
   locale = getLocale(),
 ): string {
-  const formatter = getFormatter(locale, {
-    style: 'currency',
-    currency,
-    ...MONEY_PRECISIONS[precision],
-  });
-  return formatter.format(roundDecimal(amount, 9) || 0).replace('-', '−');
+  const options = { style: 'currency', currency, ...MONEY_PRECISIONS[precision] } as const;
+  // Hermes on iOS would round half to even, unlike the server.
+  const roundedAmount = roundDecimal(amount, getMaximumFractionDigits(locale, options)) || 0;
+  return getFormatter(locale, options).format(roundedAmount).replace('-', '−');
 }
 
 /** Returns "£" for GBP. Hermes on iOS has no `NumberFormat.formatToParts`. */
