@@ -27,3 +27,8 @@ def round_money(amount: Decimal, currency: str) -> Decimal:
 def round_hours(duration: timedelta) -> Decimal:
     """Return `duration` in hours, to 2 decimal places."""
     return round_half_up((duration // MILLISECOND) / MILLISECONDS_PER_HOUR, 2)
+
+
+def compute_labour_cost(hours: Decimal, hourly_rate: Decimal, currency: str) -> Decimal:
+    """Price one shift or work session. `hours` is the result of `round_hours`."""
+    return round_money(hours * hourly_rate, currency)

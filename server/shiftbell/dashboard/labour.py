@@ -9,7 +9,7 @@ from uuid import UUID
 from sqlalchemy import and_, bindparam, select
 
 from shiftbell.core.local_time import get_instant, get_week_start
-from shiftbell.core.money import round_hours, round_money
+from shiftbell.core.money import compute_labour_cost, round_hours
 from shiftbell.dashboard.schemas import Labour, LabourCost
 from shiftbell.dashboard.scope import Scope
 from shiftbell.dashboard.shifts import AssignedShift
@@ -87,13 +87,13 @@ def list_open_hours(context: VenueContext, on_shift: Sequence[OpenSession]) -> l
     """Return the hours up to now of today's open work sessions that await no override."""
     today = context.today
     return [
-        MemberHours(session.member_id, calculate_hours_until(session, context.now))
+        MemberHours(session.member_id, compute_hours_until(session, context.now))
         for session in on_shift
         if session.work_date == today and not session.is_awaiting_override
     ]
 
 
-def calculate_hours_until(session: OpenSession, now: datetime) -> Decimal:
+def compute_hours_until(session: OpenSession, now: datetime) -> Decimal:
     elapsed = (session.break_started_at or now) - session.clock_in_at
     return round_hours(max(elapsed - timedelta(minutes=session.break_minutes), timedelta(0)))
 
@@ -110,12 +110,12 @@ async def price_labour(
             return history.get_rate(entry.member_id, today)
         return entry.approved_rates[day_index] if entry.approved_rates else None
 
-    def calculate_cost(entry: MemberHours) -> Decimal | None:
+    def compute_cost(entry: MemberHours) -> Decimal | None:
         rate = get_rate(entry)
-        return None if rate is None else round_money(entry.hours * rate, currency)
+        return None if rate is None else compute_labour_cost(entry.hours, rate, currency)
 
-    worked_costs = [calculate_cost(entry) for entry in worked]
-    rostered_costs = [calculate_cost(entry) for entry in rostered]
+    worked_costs = [compute_cost(entry) for entry in worked]
+    rostered_costs = [compute_cost(entry) for entry in rostered]
     return LabourCost(
         worked=sum(filter(None, worked_costs), Decimal(0)),
         rostered=sum(filter(None, rostered_costs), Decimal(0)),

@@ -4,7 +4,7 @@ from datetime import date
 from decimal import Decimal
 
 from shiftbell.core.local_time import get_local_date
-from shiftbell.core.money import round_hours, round_money
+from shiftbell.core.money import compute_labour_cost, round_hours
 from shiftbell.roster.models import Shift
 from shiftbell.roster.queries import list_shifts
 from shiftbell.roster.schemas import DailyCost, PlannedCost, RosterRange
@@ -25,8 +25,8 @@ def compute_planned_cost(shifts: Iterable[Shift], rates: RateHistory, venue: Ven
         if hourly_rate is None:
             member_ids_without_rate.add(shift.member_id)
             continue
-        cost = round_hours(shift.end - shift.start) * hourly_rate
-        costs_by_date[shift_date] += round_money(cost, venue.currency)
+        hours = round_hours(shift.end - shift.start)
+        costs_by_date[shift_date] += compute_labour_cost(hours, hourly_rate, venue.currency)
     return PlannedCost(
         total_cost=sum(costs_by_date.values(), Decimal(0)),
         by_day=[DailyCost(date=day, cost=cost) for day, cost in costs_by_date.items()],

@@ -6,7 +6,7 @@ from decimal import Decimal
 from uuid import UUID, uuid5
 
 from shiftbell.core.local_time import get_week_end, list_dates
-from shiftbell.core.money import round_hours, round_money
+from shiftbell.core.money import compute_labour_cost, round_hours
 from shiftbell.time_clock.sequence import has_timed_out
 from shiftbell.timesheets.records import MemberRow, PayTerms, TimesheetRecords
 from shiftbell.timesheets.schemas import (
@@ -94,7 +94,7 @@ class WeekCalculator:
         rate = self.get_rate(session, terms)
         if rate is None or session.hours is None:
             return None
-        return round_money(session.hours * rate, self.currency)
+        return compute_labour_cost(session.hours, rate, self.currency)
 
     def describe_sessions(
         self, member_id: UUID, sessions: Sequence[DetailedSessionRow]
