@@ -2,13 +2,9 @@ import { View } from 'react-native';
 
 import { findNearestDepartmentColor } from '@/theme/departmentColors';
 
-export function DepartmentDot({
-  color,
-  size = 8,
-}: {
-  color: string | null | undefined;
-  size?: number;
-}) {
+const SIZE = 8;
+
+export function DepartmentDot({ color }: { color: string | null | undefined }) {
   const backgroundColor = findNearestDepartmentColor(color).color;
-  return <View className="rounded-full" style={{ width: size, height: size, backgroundColor }} />;
+  return <View className="rounded-full" style={{ width: SIZE, height: SIZE, backgroundColor }} />;
 }

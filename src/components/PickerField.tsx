@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -9,7 +8,6 @@ import { Touchable } from './Touchable';
 
 export interface PickerFieldProps extends FieldProps {
   placeholder?: string;
-  isDisabled?: boolean;
 }
 
 interface PickerDisplayProps {
@@ -26,7 +24,6 @@ export function PickerField({
   icon,
   onPress,
   placeholder,
-  isDisabled,
   ...fieldProps
 }: PickerFieldProps & PickerDisplayProps) {
   const { t } = useTranslation();
@@ -35,15 +32,11 @@ export function PickerField({
       <Touchable
         aria-label={fieldProps.label}
         accessibilityValue={{ text: valueText }}
-        isDisabled={isDisabled}
         onPress={() => {
           Keyboard.dismiss();
           onPress();
         }}
-        className={clsx(
-          getInputBoxClassName(Boolean(fieldProps.error)),
-          isDisabled && 'opacity-60',
-        )}
+        className={getInputBoxClassName(Boolean(fieldProps.error))}
         contentClassName="flex-row items-center gap-2 px-3.5 py-2"
       >
         <Text color={valueText ? 'text' : 'textMuted'} numberOfLines={1} className="flex-1">
