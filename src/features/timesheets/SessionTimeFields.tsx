@@ -10,6 +10,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
 import { TextLink } from '@/components/TextLink';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { getDurationMs, splitIntoSessions } from '@/features/time_clock/clockState';
 import { formatHours, roundDecimal } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
@@ -50,6 +51,9 @@ export function SessionTimeFields({ form, draft }: SessionTimeFieldsProps) {
     });
   }
 
+  const totalText = describeTotal();
+  useAnnouncement(totalText);
+
   return (
     <>
       <FormDateTimeField
@@ -89,8 +93,8 @@ export function SessionTimeFields({ form, draft }: SessionTimeFieldsProps) {
           label={t('editor.addBreak')}
           onPress={() => breaks.append({ start: { time: '' }, end: { time: '' } })}
         />
-        <Text variant="captionStrong" aria-live="polite" className="shrink text-right">
-          {describeTotal()}
+        <Text variant="captionStrong" className="shrink text-right">
+          {totalText}
         </Text>
       </View>
       {isLongSession(punches) && (

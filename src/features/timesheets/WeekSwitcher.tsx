@@ -5,6 +5,7 @@ import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { useDateTimePicker } from '@/components/useDateTimePicker';
 import { formatDateRange } from '@/lib/dateFormat';
 import { addDays, type DateRange, getWeekStart, type LocalDate } from '@/lib/dates';
@@ -37,6 +38,9 @@ export function WeekSwitcher({ week, onChange }: WeekSwitcherProps) {
     return needsYear ? t('week.withYear', { dates, year }) : dates;
   }
 
+  const weekLabel = describeWeek();
+  useAnnouncement(weekLabel);
+
   return (
     <View className="flex-row items-center rounded-control bg-surface-muted">
       <IconButton
@@ -51,8 +55,8 @@ export function WeekSwitcher({ week, onChange }: WeekSwitcherProps) {
         contentClassName="min-h-11 flex-row items-center justify-center gap-1.5"
       >
         <Icon name="calendar-outline" size={18} color="primary" />
-        <Text variant="label" aria-live="polite" className="shrink text-center">
-          {describeWeek()}
+        <Text variant="label" className="shrink text-center">
+          {weekLabel}
         </Text>
       </Touchable>
       <IconButton

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { addPunch } from '@dev/fakeApi/handlers/time_clock';
 import { pressControl } from '@dev/testing/interactions';
@@ -9,6 +10,16 @@ it('names the year of a week in an earlier year', async () => {
   await renderLastWeek('staff', '/my-hours?date=2026-11-11');
 
   expect(await screen.findByText('9 – 15 Nov 2026')).toBeOnTheScreen();
+});
+
+it('announces the chosen week to a screen reader', async () => {
+  await renderLastWeek('staff', '/my-hours?date=2026-11-11');
+
+  await pressControl('Previous week');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringMatching(/^2\s–\s8\sNov\s2026$/),
+  );
 });
 
 it('shows a member their overtime', async () => {
