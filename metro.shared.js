@@ -16,6 +16,8 @@ process.env.EXPO_ROUTER_DISABLE_NATIVE_TABS_MD = '1';
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [__dirname];
+  // Metro's default is one worker on a 2-core machine, which leaves the other core idle.
+  config.maxWorkers = Math.max(config.maxWorkers, 2);
   config.resolver.blockList = [
     config.resolver.blockList,
     SERVER_DIRECTORY_PATTERN,
