@@ -7,7 +7,7 @@ export default defineConfig({
   globalSetup: './e2e/support/exportApp.ts',
   forbidOnly: Boolean(process.env.CI),
   // Each worker runs its own server and database; `--workers` adds more.
-  workers: 1,
+  workers: process.env.CI ? 2 : 1,
   fullyParallel: true,
   timeout: 90_000,
   expect: { timeout: 15_000 },
