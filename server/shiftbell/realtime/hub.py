@@ -16,6 +16,13 @@ logger = logging.getLogger(__name__)
 RECONNECT_DELAY_SECONDS = 1
 HEALTH_CHECK_INTERVAL_SECONDS = 2
 CONNECTION_TIMEOUT_SECONDS = 10
+CONNECTION_ERRORS = (
+    OSError,
+    asyncpg.PostgresError,
+    asyncpg.InterfaceError,
+    # Raised by a query between the server's FATAL message and the closure of the socket.
+    asyncpg.InternalClientError,
+)
 
 
 class Subscription:
@@ -67,7 +74,7 @@ class EventHub:
         while True:
             try:
                 await self._listen_until_disconnected()
-            except (OSError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
+            except CONNECTION_ERRORS as error:
                 logger.warning("Event listener disconnected: %s", type(error).__name__)
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
