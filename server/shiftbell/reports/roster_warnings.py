@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
+from datetime import datetime
 from uuid import UUID
 
 from shiftbell.checklists.templates import list_venue_occurrences
@@ -23,11 +24,11 @@ WORKLOAD_KINDS = (RosterWarningKind.SHORT_REST, RosterWarningKind.OVERTIME)
 async def list_surrounding_shifts(
     context: VenueContext, roster_range: RosterRange
 ) -> Sequence[Shift]:
-    """Return assigned shifts: whole weeks for overtime, and two days before for rest."""
+    """Return assigned shifts: whole weeks for overtime, and two days on each side for rest."""
     first_week_start = get_week_start(roster_range.start_date, context.venue.week_start_day)
     last_week_start = get_week_start(roster_range.end_date, context.venue.week_start_day)
     statement = select_shifts_between(
-        context, first_week_start - 2 * ONE_DAY, get_week_end(last_week_start)
+        context, first_week_start - 2 * ONE_DAY, get_week_end(last_week_start) + 2 * ONE_DAY
     )
     shifts = await context.session.scalars(
         statement.where(Shift.member_id.is_not(None), build_visibility_filter(context))
@@ -56,6 +57,26 @@ async def list_member_warnings(
         warnings += rules.find_short_rests(member_shifts, zone)
         warnings += rules.find_overtime(member_shifts, context.venue)
     return warnings
+
+
+def filter_by_time(
+    warnings: Sequence[RosterWarning], shifts: Sequence[Shift], start: datetime, end: datetime
+) -> list[RosterWarning]:
+    """Keep the warnings from `start` to `end`, and a short rest before each member's next shift."""
+    next_shift_ids: dict[UUID | None, UUID] = {}
+    for shift in shifts:
+        if shift.start >= end:
+            next_shift_ids.setdefault(shift.member_id, shift.id)
+
+    def is_rest_before_next_shift(warning: RosterWarning) -> bool:
+        is_next_shift = warning.shift_id == next_shift_ids.get(warning.member_id)
+        return warning.kind is RosterWarningKind.SHORT_REST and is_next_shift
+
+    return [
+        warning
+        for warning in warnings
+        if start <= warning.at and (warning.at < end or is_rest_before_next_shift(warning))
+    ]
 
 
 def filter_by_department(
@@ -91,17 +112,12 @@ async def list_roster_warnings(
     )
     warnings = await list_member_warnings(context, roster_range, shifts)
     warnings += rules.find_unstaffed_checklists(occurrences, shifts)
-    warnings = filter_by_department(context, roster_range.department_id, warnings, shifts)
 
     range_start, range_end = get_range_bounds(
         roster_range.start_date, roster_range.end_date, context.venue.zone
     )
+    warnings = filter_by_time(warnings, shifts, max(range_start, context.now), range_end)
+    earlier_shifts = [shift for shift in shifts if shift.start < range_end]
+    warnings = filter_by_department(context, roster_range.department_id, warnings, earlier_shifts)
     kinds = list(RosterWarningKind)
-    return sorted(
-        (
-            warning
-            for warning in warnings
-            if max(range_start, context.now) <= warning.at < range_end
-        ),
-        key=lambda warning: (kinds.index(warning.kind), warning.at),
-    )
+    return sorted(warnings, key=lambda warning: (kinds.index(warning.kind), warning.at))

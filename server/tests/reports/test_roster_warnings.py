@@ -65,6 +65,22 @@ async def test_rest_under_11_hours_is_reported(venue):
     assert (warning["kind"], warning["hours"]) == ("short_rest", 8.0)
 
 
+async def test_short_rest_after_the_last_shift_of_the_week_is_reported(venue):
+    await add_published_shift(venue, "18T06:00", "18T14:00")
+    await add_draft(venue, "17T16:00", "17T23:30")
+
+    (warning,) = await list_warnings(venue.manager)
+
+    assert (warning["at"], warning["hours"]) == ("2027-01-18T06:00:00Z", 6.5)
+
+
+async def test_short_rest_between_two_shifts_of_the_next_week_is_omitted(venue):
+    await add_draft(venue, "18T15:00", "18T23:00")
+    await add_draft(venue, "19T07:00", "19T15:00")
+
+    assert await list_kinds(venue) == []
+
+
 async def test_rest_of_exactly_11_hours_has_no_warning(venue):
     await add_draft(venue, "13T15:00", "13T23:00")
     await add_draft(venue, "14T10:00", "14T15:00")
