@@ -3,7 +3,7 @@
 import secrets
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, delete
+from sqlalchemy import ColumnElement, delete, exists, select
 
 from shiftbell.auth.errors import InvalidLinkError, WrongCodeError
 from shiftbell.auth.hashing import compute_keyed_hash
@@ -53,6 +53,12 @@ async def issue_magic_link(context: Context, body: MagicLinkRequest) -> None:
         },
         time_to_live=MAGIC_LINK_LIFETIME,
     )
+
+
+async def is_token_current(context: Context, token: str) -> bool:
+    """Return False once the link of `token` has been replaced or consumed."""
+    has_link = exists().where(MagicLink.token_hash == compute_keyed_hash(context.settings, token))
+    return bool(await context.session.scalar(select(has_link)))
 
 
 async def redeem_magic_link(context: Context, body: MagicLinkRedemption) -> SessionRead:

@@ -11,6 +11,7 @@ from string import Template
 
 from anyio import to_thread
 
+from shiftbell.auth.magic_links import is_token_current
 from shiftbell.core.context import Context
 from shiftbell.core.outbox import claim_due_messages, schedule_retry
 from shiftbell.core.outbox_models import OutboxKind
@@ -25,6 +26,10 @@ logger = logging.getLogger(__name__)
 
 async def send_pending_mail(context: Context) -> None:
     for message in await claim_due_messages(context, kind=OutboxKind.MAIL, limit=BATCH_SIZE):
+        # A retry could otherwise deliver an invalid code after the one that replaced it.
+        if not await is_token_current(context, message.payload["token"]):
+            await context.session.delete(message)
+            continue
         mail = build_sign_in_mail(context, **message.payload)
         try:
             await to_thread.run_sync(send_mail, context.settings, mail)

@@ -6,19 +6,29 @@ from pydantic import AfterValidator, StringConstraints, model_validator
 
 from shiftbell.core.schemas import ApiModel, Name
 
+INVALID_EMAIL_MESSAGE = "Enter an email address, like name@example.com."
+
 
 def normalize_email(value: str) -> str:
     try:
         # `test_environment` only admits the reserved .test domain, which staging servers use.
         address = validate_email(value, allow_smtputf8=False, test_environment=True)
     except EmailNotValidError as error:
-        raise ValueError("Enter an email address, like name@example.com.") from error
+        raise ValueError(INVALID_EMAIL_MESSAGE) from error
     return f"{address.local_part}@{address.ascii_domain}".lower()
+
+
+def reject_encoded_word(value: str) -> str:
+    """`EmailMessage` decodes a leading RFC 2047 word, which changes the recipient or raises."""
+    if value.startswith("=?"):
+        raise ValueError(INVALID_EMAIL_MESSAGE)
+    return value
 
 
 Email = Annotated[
     str, StringConstraints(strip_whitespace=True, max_length=254), AfterValidator(normalize_email)
 ]
+RecipientEmail = Annotated[Email, AfterValidator(reject_encoded_word)]
 NewPassword = Annotated[str, StringConstraints(min_length=8, max_length=128)]
 EnteredPassword = Annotated[str, StringConstraints(min_length=1, max_length=128)]
 MailedSecret = Annotated[
@@ -39,7 +49,7 @@ class SessionRead(ApiModel):
 
 
 class SignupRequest(ApiModel):
-    email: Email
+    email: RecipientEmail
     password: NewPassword
     display_name: Name
 
@@ -55,7 +65,7 @@ class MagicLinkRequest(ApiModel):
     With `isPasswordReset`, the mailed link makes the app ask for a new password.
     """
 
-    email: Email
+    email: RecipientEmail
     display_name: Name | None = None
     is_password_reset: bool = False
 

@@ -1,8 +1,9 @@
+import pytest
 from sqlalchemy import select
 
 from shiftbell.auth.mail import send_pending_mail
 from shiftbell.core.outbox_models import OutboxMessage
-from tests.auth.helpers import EMAIL, sign_up
+from tests.auth.helpers import EMAIL, PASSWORD, sign_up
 
 
 async def test_mail_carries_the_link_and_the_code(account, mailbox):
@@ -55,6 +56,31 @@ async def test_mail_is_not_sent_in_clear_text_when_starttls_is_missing(account, 
     await mailbox.deliver_mail(smtp_security="starttls")
 
     assert mailbox.messages == []
+
+
+@pytest.mark.parametrize("path", ["/auth/magic", "/auth/signup"])
+@pytest.mark.parametrize("email", ["=?utf-8?q?ben?=@example.com", "=?utf-8?q??=@example.com"])
+async def test_address_that_starts_with_an_encoded_word_is_refused(anonymous, path, email):
+    body = {"email": email, "displayName": "Ben", "password": PASSWORD}
+
+    response = await anonymous.post(path, json=body)
+
+    assert (response.status_code, list(response.json().get("fieldErrors", []))) == (422, ["email"])
+
+
+async def test_replaced_link_is_not_mailed_after_an_smtp_outage(
+    account, mailbox, open_context, clock
+):
+    await account.post("/auth/magic", json={"email": EMAIL})
+    async with open_context() as context:
+        await send_pending_mail(context)
+    _, code = await mailbox.request_secrets(account)
+
+    clock.advance_time(seconds=5)
+    await mailbox.deliver_mail()
+
+    subjects = [message["Subject"] for message in mailbox.messages]
+    assert subjects == [f"{code} is your Shiftbell code"]
 
 
 async def test_expired_link_is_not_mailed(account, mailbox, clock):
