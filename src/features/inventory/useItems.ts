@@ -1,28 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import type { CountCreate, ItemRead, MovementCreate } from '@/api/generated';
 import { listItemsOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { queryClient } from '@/api/queryClient';
-import type { StockChange } from '@/offline/queueEntry';
 import { usePendingWrites } from '@/offline/usePendingWrites';
 
-import { needsWasteApproval, setOnHand } from './stockRules';
-
-type StockWrite = MovementCreate | CountCreate | StockChange;
+import { applyStockWrites, type StockWrite } from './queuedStock';
 
 export function prefetchItems(): Promise<void> {
   return queryClient.prefetchQuery(listItemsOptions());
-}
-
-function applyWrite(item: ItemRead, write: StockWrite): ItemRead {
-  if ('lines' in write) {
-    const counted = write.lines.find(({ itemId }) => itemId === item.id)?.counted;
-    return typeof counted === 'number' ? setOnHand(item, counted) : item;
-  }
-  if (write.itemId !== item.id) return item;
-  if (!('kind' in write) || write.kind !== 'waste') return setOnHand(item, item.onHand + write.qty);
-  return needsWasteApproval(item, write) ? item : setOnHand(item, item.onHand - write.qty);
 }
 
 /** Returns the queued stock writes that data fetched at `dataUpdatedAt` lacks, in order. */
@@ -50,7 +36,7 @@ export function useItems() {
   const { data, dataUpdatedAt, error, fetchStatus, refetch } = useQuery(listItemsOptions());
   const writes = usePendingStockWrites(dataUpdatedAt);
   const items = useMemo(
-    () => (writes.length > 0 ? data?.map((item) => writes.reduce(applyWrite, item)) : data),
+    () => (data && writes.length > 0 ? applyStockWrites(data, writes) : data),
     [data, writes],
   );
   return { data: items, error, fetchStatus, refetch };
