@@ -9,7 +9,9 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { usePendingWrites } from '@/offline/usePendingWrites';
 import { useQueuedWrite } from '@/offline/useQueuedWrite';
+import { selectVenue } from '@/store/session';
 import type { FakeApi } from '@dev/fakeApi/FakeApi';
+import { getMemberByRole } from '@dev/fakeApi/state';
 import { pressControl } from '@dev/testing/interactions';
 import { recordPunches } from '@dev/testing/recordPunches';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
@@ -193,6 +195,23 @@ describe('the sync screen', () => {
 
     expect(await screen.findByText('Early shift')).toBeOnTheScreen();
     expect(screen.getByText('Already clocked in')).toBeOnTheScreen();
+  });
+
+  it("shows another venue's write with that venue's name and local time", async () => {
+    const { api, setOnline, restartApp } = await renderCounter();
+    await setOnline(false);
+    await pressControl('Punch');
+    const { venue } = api.state;
+
+    await act(async () =>
+      selectVenue({
+        venue: { ...venue, id: 'venue-other', name: 'Bodega', timezone: 'Europe/Madrid' },
+        member: { ...getMemberByRole(api.state, 'staff'), id: 'member-other' },
+      }),
+    );
+    await restartApp('/sync');
+
+    expect(await screen.findByText(`${venue.name} · Today, 09:00`)).toBeOnTheScreen();
   });
 
   it('removes a late refusal that is dismissed', async () => {
