@@ -7,17 +7,21 @@ import { QueryView } from '@/components/QueryView';
 import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { useHasRole } from '@/store/activeVenue';
+import { isRoleAtLeast } from '@/store/activeVenue';
+import { useSessionStore } from '@/store/session';
 
-import { SUPERVISOR_KINDS } from './notificationKinds';
+import { MANAGER_KINDS } from './notificationKinds';
 import { NotificationsOffBanner } from './NotificationsOffBanner';
 import { PreferenceRow } from './PreferenceRow';
 
 export function NotificationSettingsScreen() {
   const { t } = useTranslation('notifications');
   const query = useQuery(listNotificationPreferencesOptions());
-  const isSupervisor = useHasRole('supervisor');
-  const canReceive = (kind: NotificationKind) => isSupervisor || !SUPERVISOR_KINDS.includes(kind);
+  // A preference applies to every venue of the user, whichever is active.
+  const managesAnyVenue = useSessionStore(({ memberships }) =>
+    memberships.some(({ member }) => isRoleAtLeast(member.role, 'manager')),
+  );
+  const canReceive = (kind: NotificationKind) => managesAnyVenue || !MANAGER_KINDS.includes(kind);
 
   return (
     <Screen

@@ -15,5 +15,5 @@ export const KIND_APPEARANCES: Record<NotificationKind, { icon: IconName; tone: 
   fault: { icon: 'construct-outline', tone: 'danger' },
 };
 
-/** The kinds that only supervisors and managers receive. */
-export const SUPERVISOR_KINDS: NotificationKind[] = ['reading_out_of_range', 'low_stock'];
+/** The kinds that only managers receive. */
+export const MANAGER_KINDS: NotificationKind[] = ['reading_out_of_range', 'low_stock'];

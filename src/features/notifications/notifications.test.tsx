@@ -109,11 +109,28 @@ describe('settings', () => {
     expect(isReminderSwitchOn()).toBe(true);
   });
 
-  it('hide the kinds that staff never receive', async () => {
-    await renderApp({ role: 'staff', path: '/settings/notifications' });
+  it.each(['staff', 'supervisor'] as const)("hide the managers' kinds from %s", async (role) => {
+    await renderApp({ role, path: '/settings/notifications' });
 
     await screen.findByText('Shift reminders');
 
     expect(screen.queryByText('Low stock')).toBeNull();
+  });
+
+  it("list the managers' kinds for staff who manage another venue", async () => {
+    await renderApp({
+      role: 'staff',
+      path: '/settings/notifications',
+      arrange: ({ api }) =>
+        api.setHandler('listMemberships', ({ member }) => [
+          { venue: api.state.venue, member },
+          {
+            venue: { ...api.state.venue, id: 'venue-other' },
+            member: { ...member, id: 'member-other', role: 'manager' as const },
+          },
+        ]),
+    });
+
+    expect(await screen.findByText('Low stock')).toBeOnTheScreen();
   });
 });
