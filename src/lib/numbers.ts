@@ -21,12 +21,13 @@ export function parseDecimal(text: string): number | null {
 /** The inverse of `parseDecimal`: the text of a number field that holds `value`. */
 export function formatDecimalInput(value: number | null | undefined): string {
   if (value === null || value === undefined) return '';
-  return getFormatter('en', { maximumFractionDigits: 6, useGrouping: false }).format(value);
+  const text = getFormatter('en', { maximumFractionDigits: 6, useGrouping: false }).format(value);
+  return hasDecimalComma() ? text.replace('.', ',') : text;
 }
 
 /** As `formatDecimalInput`, with 20.8 written as "20.80". */
 export function formatMoneyInput(amount: number | null | undefined): string {
-  return formatDecimalInput(amount).replace(/\.\d$/, '$&0');
+  return formatDecimalInput(amount).replace(/[.,]\d$/, '$&0');
 }
 
 /** Rounds half away from zero, as the server does. `toPrecision` removes binary rounding error. */
@@ -103,7 +104,6 @@ export function getCurrencySymbol(currency: string): string {
   return formatCurrency(0, currency, 'whole').replace(formatNumber(0), '').trim();
 }
 
-/** Spreadsheets in such a locale expect semicolons between the columns of a CSV file. */
 export function hasDecimalComma(): boolean {
   return formatNumber(0.5).includes(',');
 }
