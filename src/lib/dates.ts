@@ -55,15 +55,24 @@ export function toLocalTime(instant: Instant, timezone: string): LocalTime {
   return toWallClock(instant, timezone).toISOString().slice(11, 16);
 }
 
+/** Returns the timestamps at which `time` occurs on `date`: none if skipped, two if repeated. */
+export function listOccurrences(date: LocalDate, time: LocalTime, timezone: string): number[] {
+  const wallClockMs = parseWallClock(date, time).getTime();
+  const candidates = [-millisecondsInDay, millisecondsInDay].map(
+    (deltaMs) => wallClockMs - getOffsetMs(wallClockMs + deltaMs, timezone),
+  );
+  return [...new Set(candidates)].filter(
+    (candidate) => toWallClock(candidate, timezone).getTime() === wallClockMs,
+  );
+}
+
 /** Returns an ISO instant. A skipped local time moves forward; a repeated one takes the first. */
 export function toInstant(date: LocalDate, time: LocalTime, timezone: string): string {
   const wallClockMs = parseWallClock(date, time).getTime();
-  const withOffsetBefore = wallClockMs - getOffsetMs(wallClockMs - millisecondsInDay, timezone);
-  const withOffsetAfter = wallClockMs - getOffsetMs(wallClockMs + millisecondsInDay, timezone);
-  const timestamp = [withOffsetBefore, withOffsetAfter].find(
-    (candidate) => toWallClock(candidate, timezone).getTime() === wallClockMs,
-  );
-  return new Date(timestamp ?? withOffsetBefore).toISOString();
+  const timestamp =
+    listOccurrences(date, time, timezone)[0] ??
+    wallClockMs - getOffsetMs(wallClockMs - millisecondsInDay, timezone);
+  return new Date(timestamp).toISOString();
 }
 
 export function isLocalTime(text: string): boolean {

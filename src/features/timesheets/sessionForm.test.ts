@@ -52,6 +52,35 @@ it('puts an earlier time on the next day, across a clock change', () => {
   ]);
 });
 
+describe('in the hour that repeats when the clocks go back', () => {
+  // The break is from 01:45 BST to 01:15 GMT.
+  const draft: SessionDraft = {
+    date: '2027-10-30',
+    punches: [
+      { id: 'in', type: 'in', effectiveAt: '2027-10-30T22:00:00Z' },
+      { id: 'start', type: 'break_start', effectiveAt: '2027-10-31T00:45:00Z' },
+      { id: 'end', type: 'break_end', effectiveAt: '2027-10-31T01:15:00Z' },
+      { id: 'out', type: 'out', effectiveAt: '2027-10-31T07:00:00Z' },
+    ],
+  };
+
+  it('keeps a break that spans the clock change', () => {
+    const clockOut = { punchId: 'out', time: '06:00' };
+
+    expect(listChanges({ ...createSessionValues(draft, ZONE), clockOut }, draft, ZONE)).toEqual([
+      { punchId: 'out', type: 'out', effectiveAt: '2027-10-31T06:00:00.000Z' },
+    ]);
+  });
+
+  it('takes the second occurrence of a time whose first precedes the previous punch', () => {
+    const clockOut = { punchId: 'out', time: '01:50' };
+
+    expect(listChanges({ ...createSessionValues(draft, ZONE), clockOut }, draft, ZONE)).toEqual([
+      { punchId: 'out', type: 'out', effectiveAt: '2027-10-31T01:50:00.000Z' },
+    ]);
+  });
+});
+
 it('never fills a missing clock-out from the roster', () => {
   const shift = { start: '2027-01-11T09:00:00Z', end: '2027-01-11T17:00:00Z' };
   const draft = { ...DRAFT, punches: DRAFT.punches.slice(0, 1), shift };

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 
 import type {
@@ -13,7 +14,9 @@ import { i18n } from '@/i18n';
 import {
   addDays,
   isLocalTime,
+  listOccurrences,
   type LocalDate,
+  type LocalTime,
   toInstant,
   toLocalDate,
   toLocalTime,
@@ -85,25 +88,40 @@ function listFields({ clockIn, breaks, clockOut }: SessionTimes) {
   ];
 }
 
+interface ResolvedTime {
+  date: LocalDate;
+  time: LocalTime;
+  instantMs: number;
+}
+
+/** A `time` earlier than `previous` is on the next day, unless a clock change repeats it sooner. */
+function resolveNextTime(time: LocalTime, previous: ResolvedTime, timezone: string) {
+  const sameDayMs = listOccurrences(previous.date, time, timezone).find(
+    (timestamp) => timestamp + millisecondsInMinute > previous.instantMs,
+  );
+  const isNextDay = time < previous.time && sameDayMs === undefined;
+  const date = isNextDay ? addDays(previous.date, 1) : previous.date;
+  const instantMs = sameDayMs ?? Date.parse(toInstant(date, time, timezone));
+  return { date, instantMs: Math.max(instantMs, previous.instantMs) };
+}
+
 /**
- * Returns the punches that the valid times describe. A time earlier than the one before it is on
- * the next day. An unchanged time keeps its original instant, seconds included.
+ * Returns the punches that the valid times describe. An unchanged time keeps its original instant,
+ * seconds included.
  */
 export function resolvePunches(times: SessionTimes, draft: SessionDraft, timezone: string) {
-  let previous = { date: times.date, time: '00:00', instantMs: 0 };
+  let previous: ResolvedTime = { date: times.date, time: '00:00', instantMs: 0 };
   return listFields(times)
     .filter(({ time }) => isLocalTime(time))
     .map((field) => {
       const { time } = field;
-      const date = time < previous.time ? addDays(previous.date, 1) : previous.date;
+      const { date, instantMs: enteredMs } = resolveNextTime(time, previous, timezone);
       const originalAt = draft.punches.find(({ id }) => id === field.punchId)?.effectiveAt;
       const isUnchanged =
         originalAt !== undefined &&
         toLocalDate(originalAt, timezone) === date &&
         toLocalTime(originalAt, timezone) === time;
-      const instantMs = isUnchanged
-        ? Date.parse(originalAt)
-        : Math.max(Date.parse(toInstant(date, time, timezone)), previous.instantMs);
+      const instantMs = isUnchanged ? Date.parse(originalAt) : enteredMs;
       previous = { date, time, instantMs };
       return { ...field, date, isUnchanged, effectiveAt: new Date(instantMs).toISOString() };
     });
