@@ -45,7 +45,10 @@ def describe_punch(punch: Punch, zone: ZoneInfo, replaced_punches: Mapping[UUID,
         return f"{label} {time}"
     if punch.is_void:
         return f"remove {label} {time}"
-    old_time = format_time(replaced_punches[punch.replaced_punch_id].effective_at, zone)
+    old_instant = replaced_punches[punch.replaced_punch_id].effective_at
+    old_date, old_time = get_local_date(old_instant, zone), format_time(old_instant, zone)
+    if old_date != get_local_date(punch.effective_at, zone):
+        return f"{label} {time} (was {format_day(old_date)}, {old_time})"
     return f"{label} {old_time} → {time}"
 
 

@@ -181,6 +181,22 @@ async def test_correction_request_names_the_change_and_reason(driver, venue, ear
     assert request["note"] == "Left early"
 
 
+async def test_correction_request_names_the_original_date(driver, venue, recorded_punches):
+    clock_in, clock_out = recorded_punches
+    await driver.correct_punches(
+        build_replacement(clock_in, "2027-01-11T09:00"),
+        build_replacement(clock_out, "2027-01-11T17:00"),
+        client=venue.staff,
+    )
+
+    (request,) = await driver.list_requests()
+
+    assert request["summary"] == (
+        "Mon 11 Jan: clock-in 09:00 (was Tue 12 Jan, 09:00),"
+        " clock-out 17:00 (was Tue 12 Jan, 17:00)"
+    )
+
+
 async def test_undecided_correction_leaves_the_hours(driver, venue, earlier_clock_out):
     await driver.correct_punches(earlier_clock_out, client=venue.staff)
 

@@ -5,6 +5,7 @@ import { DateTile } from '@/components/DateTile';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { ReviewBadge } from '@/features/approvals/ReviewBadge';
+import { formatDate } from '@/lib/dateFormat';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 interface HistoryRowProps {
@@ -22,11 +23,20 @@ function getChangeKind({ punch, original }: HistoryRowProps) {
 
 export function HistoryRow({ punch, original }: HistoryRowProps) {
   const { t } = useTranslation('timesheets');
-  const { formatTime, formatDateTime } = useVenueFormat();
+  const { formatTime, formatDateTime, toLocalDate } = useVenueFormat();
+  const hasDateChanged =
+    original && toLocalDate(original.effectiveAt) !== toLocalDate(punch.effectiveAt);
+
+  function formatPunchTime({ effectiveAt }: PunchHistoryEntry): string {
+    const time = formatTime(effectiveAt);
+    if (!hasDateChanged) return time;
+    return `${formatDate(toLocalDate(effectiveAt), 'weekdayShort')}\u00a0${time}`;
+  }
+
   const title = t(`history.${getChangeKind({ punch, original })}`, {
     type: t(`history.types.${punch.type}`),
-    time: formatTime(punch.effectiveAt),
-    oldTime: original && formatTime(original.effectiveAt),
+    time: formatPunchTime(punch),
+    oldTime: original && formatPunchTime(original),
   });
   // Only an edit that was requested has a review status, and its editor is the requester.
   const bylineKey = punch.reviewStatus ? 'history.requestByline' : 'history.byline';

@@ -28,6 +28,21 @@ it('saves a correction and shows it in the history', async () => {
   expect(screen.getAllByText('7.00 h')).toHaveLength(2);
 });
 
+it('names both days in the history of a punch that moved to another date', async () => {
+  const { api } = await renderLastWeek('manager', MEMBER_PATH);
+  addPunch(api.state, {
+    memberId: 'member-staff',
+    type: 'in',
+    source: 'edit',
+    effectiveAt: '2027-01-06T09:00Z',
+    replacedPunchId: api.state.punches[0]?.id,
+  });
+
+  await act(async () => api.publishEvent('timesheets'));
+
+  expect(await screen.findByText('Clock-in: Mon 09:00 → Wed 09:00')).toBeOnTheScreen();
+});
+
 it('names the requester of an approved correction as such', async () => {
   const { api } = await renderLastWeek('manager', MEMBER_PATH);
   const edit = { source: 'edit', editedBy: 'member-staff', reviewStatus: 'approved' } as const;
