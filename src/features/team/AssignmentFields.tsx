@@ -41,19 +41,23 @@ export function RoleField() {
 /** The `departmentIds` of the enclosing FormProvider. */
 export function DepartmentsField() {
   const { t } = useTranslation('team');
-  const { control } = useFormContext<AssignmentValues>();
+  const { control, formState } = useFormContext<AssignmentValues>();
   const { field } = useController({ control, name: 'departmentIds' });
-  const { data: departments = [] } = useDepartments();
+  const { data: allDepartments = [] } = useDepartments({ includeArchived: true });
+  // Archiving keeps a department's members, so it stays listed for them until it is deselected.
+  const departments = allDepartments.filter(
+    ({ id, archived }) => !archived || formState.defaultValues?.departmentIds?.includes(id),
+  );
 
   if (departments.length === 0) return null;
   return (
     <Field label={t('fields.departments')} hint={t('fields.departmentsHint')}>
       <ChipRow isWrapped>
-        {departments.map(({ id, name, color }) => (
+        {departments.map(({ id, name, color, archived }) => (
           <Chip
             key={id}
             role="checkbox"
-            label={name}
+            label={archived ? t('fields.archivedDepartment', { name }) : name}
             dotColor={color}
             isSelected={field.value.includes(id)}
             onPress={() => field.onChange(toggleValue(field.value, id))}

@@ -75,6 +75,22 @@ describe('member profile', () => {
     expect(api.getRequests('updateMember')[0]?.body).toEqual({ departmentIds: [] });
   });
 
+  it('removes a member from an archived department', async () => {
+    const { api } = await renderApp({
+      path: STAFF_PROFILE_PATH,
+      arrange({ api: { state } }) {
+        for (const department of state.departments) department.archived = true;
+      },
+    });
+    await pressControl('Edit details');
+    expect(screen.queryByRole('checkbox', { name: /Front of house/ })).toBeNull();
+    await pressControl('Kitchen (archived)', 'checkbox');
+
+    await pressControl('Save');
+
+    expect(api.getRequests('updateMember')[0]?.body).toEqual({ departmentIds: [] });
+  });
+
   it('dates a new rate today and keeps the earlier one', async () => {
     const { api } = await renderApp({ path: STAFF_PROFILE_PATH });
     await pressControl('Change hourly rate');
