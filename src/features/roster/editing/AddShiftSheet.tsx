@@ -5,6 +5,7 @@ import { createShiftsMutation } from '@/api/generated/@tanstack/react-query.gen'
 import { useApiMutation } from '@/api/useApiMutation';
 import { useRecordIds } from '@/api/useRecordIds';
 import { FormSheet } from '@/components/FormSheet';
+import { useMembers } from '@/features/team/useMembers';
 import { getWeekRange } from '@/lib/dates';
 import { useActiveVenue } from '@/store/activeVenue';
 
@@ -18,8 +19,11 @@ export function AddShiftSheet({ newShift, onClose }: { newShift: NewShift; onClo
   const { t } = useTranslation('roster');
   const { timezone, weekStartDay } = useActiveVenue().venue;
   const { editableDepartments } = useRosterLookups();
+  const member = useMembers().data?.find(({ id }) => id === newShift.memberId);
   const department =
-    editableDepartments.find(({ id }) => id === newShift.departmentId) ?? editableDepartments[0];
+    editableDepartments.find(({ id }) => id === newShift.departmentId) ??
+    editableDepartments.find(({ id }) => member?.departmentIds.includes(id)) ??
+    editableDepartments[0];
   const form = useShiftForm(
     buildFormValues({ ...newShift, departmentId: department?.id }, timezone),
   );

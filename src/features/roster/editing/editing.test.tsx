@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { FRONT_OF_HOUSE_ID } from '@dev/fakeApi/state';
+import { FRONT_OF_HOUSE_ID, getMemberByRole, KITCHEN_ID } from '@dev/fakeApi/state';
 import { addDayShift } from '@dev/testing/addDayShift';
 import { enterText, pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
@@ -16,6 +16,46 @@ it('adds one shift on several days', async () => {
 
   expect(screen.getByLabelText('Amara Okafor, Fri 15 Jan, 15:00 – 23:00, draft')).toBeOnTheScreen();
   expect(screen.getByText('2 draft shifts')).toBeOnTheScreen();
+});
+
+it("lets a supervisor add a shift in a member's second department", async () => {
+  const { api } = await renderApp({
+    role: 'supervisor',
+    path: '/roster',
+    arrange({ api: { state } }) {
+      getMemberByRole(state, 'staff').departmentIds = [FRONT_OF_HOUSE_ID, KITCHEN_ID];
+    },
+  });
+
+  await pressControl('Add shift: Amara Okafor, Fri 15 Jan');
+  await pressControl('Add shift');
+
+  expect(api.getRequests('createShifts')).toMatchObject([
+    { body: { shifts: [{ departmentId: KITCHEN_ID }] } },
+  ]);
+});
+
+it("defaults to a member's second department when the first is archived", async () => {
+  const { api } = await renderApp({
+    path: '/roster',
+    arrange({ api: { state } }) {
+      state.departments.push({
+        id: 'bar',
+        venueId: state.venue.id,
+        name: 'Bar',
+        color: '#0ea5e9',
+        archived: true,
+      });
+      getMemberByRole(state, 'staff').departmentIds = ['bar', FRONT_OF_HOUSE_ID];
+    },
+  });
+
+  await pressControl('Add shift: Amara Okafor, Fri 15 Jan');
+  await pressControl('Add shift');
+
+  expect(api.getRequests('createShifts')).toMatchObject([
+    { body: { shifts: [{ departmentId: FRONT_OF_HOUSE_ID }] } },
+  ]);
 });
 
 it('keeps the form and shows the reason when the server refuses a shift', async () => {

@@ -50,7 +50,8 @@ export function WeekGrid({ week, rows, onAddShift, onRefresh }: WeekGridProps) {
 
   function canAddTo(row: GridRow): boolean {
     if (!isEditor || row.kind === 'heading' || !row.isAssignable) return false;
-    return row.departmentId === undefined || canEditDepartment(row.departmentId);
+    if (row.departmentId === undefined) return true;
+    return [row.departmentId, ...row.memberDepartmentIds].some(canEditDepartment);
   }
 
   return (

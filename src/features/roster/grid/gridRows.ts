@@ -18,7 +18,9 @@ export interface MemberRow {
   key: string;
   /** Null for a department's row of open shifts. */
   memberId: string | null;
+  /** The section's department. */
   departmentId: string | undefined;
+  memberDepartmentIds: string[];
   name: string;
   /** The name for a narrow column, in one or two lines. */
   nameLines: string[];
@@ -73,6 +75,7 @@ function buildSection(
     key: member?.id ?? `open:${sectionKey}`,
     memberId: member?.id ?? null,
     departmentId: department?.id,
+    memberDepartmentIds: member?.departmentIds ?? [],
     name: member?.displayName ?? i18n.t('roster:openShift'),
     nameLines: member
       ? getNameLines(member, week.members)
