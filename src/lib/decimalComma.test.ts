@@ -7,6 +7,10 @@ describe('a number field in a locale with a decimal comma', () => {
     expect(formatDecimalInput(1.125)).toBe('1,125');
   });
 
+  it('rejects a point that could group thousands', () => {
+    expect(parseDecimal('1.500')).toBeNull();
+  });
+
   it('pads an amount to two decimals', () => {
     expect(formatMoneyInput(20.8)).toBe('20,80');
   });

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { i18n } from '@/i18n';
 
 import { isLocalTime } from './dates';
-import { parseDecimal } from './numbers';
+import { describeInvalidDecimal, parseDecimal } from './numbers';
 
 /** The server's limits, in characters. */
 export const TEXT_LIMITS = { name: 120, note: 2000, body: 5000 };
@@ -19,16 +19,15 @@ export function createRequiredTextSchema(
   return createTextSchema(limit).min(1, message);
 }
 
-/** Converts a NumberField's text to a number. Add bounds with `.pipe(z.number().min(…))`. */
-export const decimalSchema = z
-  .string()
-  .transform(parseDecimal)
-  .pipe(z.number(i18n.t('validation.number')));
-
-/** As `decimalSchema`, with blank text converted to null. */
+/** Converts a NumberField's text to a number, and blank text to null. */
 export const optionalDecimalSchema = z
   .string()
-  .refine((text) => text.trim() === '' || parseDecimal(text) !== null, i18n.t('validation.number'))
+  .refine((text) => text.trim() === '' || parseDecimal(text) !== null, {
+    error: ({ input }) => describeInvalidDecimal(String(input)),
+  })
   .transform(parseDecimal);
+
+/** As `optionalDecimalSchema`, but required. Add bounds with `.pipe(z.number().min(…))`. */
+export const decimalSchema = optionalDecimalSchema.pipe(z.number(i18n.t('validation.number')));
 
 export const localTimeSchema = z.string().refine(isLocalTime, i18n.t('validation.time'));

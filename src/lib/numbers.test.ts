@@ -14,6 +14,8 @@ it.each([
   ['−18', -18],
   [' 0 ', 0],
   ['.5', 0.5],
+  ['1.500', 1.5],
+  ['0,250', 0.25],
 ])('parses "%s" as %d', (text, expected) => {
   expect(parseDecimal(text)).toBe(expected);
 });
@@ -24,6 +26,10 @@ it.each(['', '-', '1,000.5', '1e3', '2 kg'])('rejects "%s"', (text) => {
 
 it('requires a number in a decimal field', () => {
   expect(decimalSchema.safeParse('').error?.issues[0]?.message).toBe('Enter a number');
+});
+
+it('asks which number is meant when a comma could group thousands', () => {
+  expect(decimalSchema.safeParse('1,500').error?.issues[0]?.message).toBe('Type 1500 or 1.5');
 });
 
 it('reads a blank optional decimal as null', () => {

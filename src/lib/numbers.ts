@@ -10,12 +10,29 @@ const getFormatter = memoizeFunction(
   (locale: string, options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, options),
 );
 
-/** Parses typed text with a decimal point or comma and any minus sign; null if blank or invalid. */
+/** Returns each number that `text` can mean: two if its separator could also group thousands. */
+function listReadings(text: string): number[] {
+  const signedText = text.trim().replace(/^[−–]/, '-');
+  const decimal = Number(signedText.replace(',', '.'));
+  if (!/^[-+]?(\d+[.,]?\d*|[.,]\d+)$/.test(signedText) || !Number.isFinite(decimal)) return [];
+  const groupedPattern = hasDecimalComma()
+    ? /^[-+]?[1-9]\d{0,2}\.\d{3}$/
+    : /^[-+]?[1-9]\d{0,2},\d{3}$/;
+  return groupedPattern.test(signedText) ? [Math.round(decimal * 1000), decimal] : [decimal];
+}
+
+/** Parses typed text. Returns null if it is blank, invalid, or ambiguous like "1,500" in English. */
 export function parseDecimal(text: string): number | null {
-  const normalizedText = text.trim().replace(/^[−–]/, '-').replace(',', '.');
-  if (!/^[-+]?(\d+\.?\d*|\.\d+)$/.test(normalizedText)) return null;
-  const value = Number(normalizedText);
-  return Number.isFinite(value) ? value : null;
+  const [value = null, otherValue] = listReadings(text);
+  return otherValue === undefined ? value : null;
+}
+
+/** Returns the error message for `text` that `parseDecimal` rejects. */
+export function describeInvalidDecimal(text: string): string {
+  const [integer, decimal] = listReadings(text).map(formatDecimalInput);
+  return decimal
+    ? i18n.t('validation.ambiguousNumber', { integer, decimal })
+    : i18n.t('validation.number');
 }
 
 /** The inverse of `parseDecimal`: the text of a number field that holds `value`. */

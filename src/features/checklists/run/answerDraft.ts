@@ -1,5 +1,5 @@
 import { i18n } from '@/i18n';
-import { formatDecimalInput, parseDecimal } from '@/lib/numbers';
+import { describeInvalidDecimal, formatDecimalInput, parseDecimal } from '@/lib/numbers';
 
 import { type ChecklistItem, findAnswer, isOutOfRange, isStorableNumber } from '../itemRules';
 import type { Run } from '../runRules';
@@ -32,7 +32,7 @@ export function parseDraft({ item, text, note }: AnswerDraft) {
   }
   const value = parseDecimal(text);
   if (value === null || !isStorableNumber(value)) {
-    errors.text = value === null ? i18n.t('validation.number') : t('numberLimit');
+    errors.text = value === null ? describeInvalidDecimal(text) : t('numberLimit');
     return { input: {}, errors, isOutOfRange: false };
   }
   const needsNote = isOutOfRange(item, value);

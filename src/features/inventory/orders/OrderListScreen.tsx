@@ -10,7 +10,7 @@ import { EmptyView } from '@/components/EmptyView';
 import { Screen } from '@/components/Screen';
 import { useDeviceServices } from '@/device/useDeviceServices';
 import { formatPlainDate } from '@/lib/dateFormat';
-import { formatDecimalInput, parseDecimal } from '@/lib/numbers';
+import { describeInvalidDecimal, formatDecimalInput, parseDecimal } from '@/lib/numbers';
 import { useActiveVenue } from '@/store/activeVenue';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
@@ -108,7 +108,7 @@ function OrderList({ lowItems }: { lowItems: ItemRead[] }) {
               par: formatUnbrokenStock(item.par, item.unit),
             })}
             value={getText(item)}
-            error={isInvalid(item) ? t('common:validation.number') : undefined}
+            error={isInvalid(item) ? describeInvalidDecimal(getText(item)) : undefined}
             onChangeText={(text) => setTextsByItemId({ ...textsByItemId, [item.id]: text })}
           />
         )}
