@@ -9,6 +9,8 @@ from shiftbell.approvals.models import ApprovalKind, ApprovalRequest
 from shiftbell.auth.access import UserContext
 from shiftbell.auth.models import User
 from shiftbell.core.events import Topic
+from shiftbell.core.outbox_models import OutboxMessage
+from shiftbell.notifications.models import PushTicket
 from shiftbell.notifications.service import delete_member_notifications
 from shiftbell.posts.service import delete_member_content
 from shiftbell.roster.removal import remove_member_from_roster
@@ -34,7 +36,11 @@ async def delete_account(context: UserContext) -> None:
     # Locking the user first would deadlock with a write that queues a push to them. If they join a
     # venue meanwhile, the foreign key of that member rolls the deletion back.
     result = await session.execute(
-        select(Venue, Member).join(Member).where(Member.user_id == context.user.id)
+        select(Venue, Member)
+        .join(Member)
+        .where(Member.user_id == context.user.id)
+        # Concurrent deletions must lock the rosters of their shared venues in the same order.
+        .order_by(Venue.id)
     )
     memberships = result.all()
     if owned_names := [venue.name for venue, member in memberships if member.role is Role.OWNER]:
@@ -43,7 +49,11 @@ async def delete_account(context: UserContext) -> None:
     for venue, member in memberships:
         venue_context = build_venue_context(context, venue=venue, member=member)
         await anonymize_member(venue_context, member.id)
-    # Sessions, push tokens, magic links and unsent mail cascade from the user.
+    # A worker that holds a ticket or a message inserts the other kind of row, which references the
+    # user. Waiting for it in the cascade, with the user locked, would deadlock.
+    for model in (PushTicket, OutboxMessage):
+        await session.execute(delete(model).where(model.user_id == context.user.id))
+    # Sessions, push tokens and magic links cascade from the user.
     await session.execute(delete(User).where(User.id == context.user.id))
 
 

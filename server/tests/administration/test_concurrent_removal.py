@@ -1,5 +1,7 @@
 """Writes that overlap with the removal of a member or the deletion of an account."""
 
+from dataclasses import replace
+from operator import attrgetter
 from uuid import UUID
 
 import pytest
@@ -34,6 +36,25 @@ async def test_account_deletion_does_not_deadlock_with_a_push_to_that_user(
         await lock_roster(context)
         deletion = await start_blocked_request(context, venue.staff.delete("/me"))
         await create_time_off(context, build_time_off(venue))
+
+    assert (await deletion).status_code == 204
+
+
+async def test_account_deletion_locks_rosters_in_venue_id_order(
+    venue, other_venue, open_member_context
+):
+    first_venue, second_venue = sorted([venue, other_venue], key=attrgetter("id"))
+    invite = (await first_venue.manager.post("/invites", json={"role": "staff"})).json()
+    redemption = await second_venue.staff.post("/invites/redeem", json={"code": invite["code"]})
+    redemption.raise_for_status()
+
+    async with (
+        open_member_context(second_venue.manager) as second_context,
+        open_member_context(first_venue.manager) as first_context,
+    ):
+        await lock_roster(first_context)
+        deletion = await start_blocked_request(first_context, second_venue.staff.delete("/me"))
+        await lock_roster(replace(second_context, session=first_context.session))
 
     assert (await deletion).status_code == 204
 
