@@ -1,6 +1,7 @@
 """Re-encodes an upload as JPEG, which drops its metadata, including the location."""
 
 import io
+from contextlib import suppress
 from enum import StrEnum
 
 from PIL import Image, ImageOps
@@ -59,14 +60,29 @@ def decode_image(content: bytes) -> Image.Image:
             raise TooManyPixelsError
         max_edge = MAX_EDGE_PIXELS[PhotoSize.FULL]
         source.thumbnail((max_edge, max_edge), reducing_gap=1)
-        ImageOps.exif_transpose(source, in_place=True)
+        apply_exif_orientation(source)
         image = Image.new("RGB", source.size, "white")
         if source.format == "PNG":
-            foreground = source.convert("RGBA")
+            foreground = convert_to_rgba(source)
             image.paste(foreground, mask=foreground)
         else:
             image.paste(source)
     return image
+
+
+def apply_exif_orientation(image: Image.Image) -> None:
+    # Loading first keeps an error in the pixel data from being suppressed.
+    image.load()
+    # Pillow raises arbitrary exception types for malformed EXIF, which is discarded anyway.
+    with suppress(Exception):
+        ImageOps.exif_transpose(image, in_place=True)
+
+
+def convert_to_rgba(image: Image.Image) -> Image.Image:
+    if image.mode == "I;16":
+        # `convert` clamps 16-bit samples to 255 instead of scaling them.
+        image = image.point(lambda sample: sample / 256)
+    return image.convert("RGBA")
 
 
 def encode_jpeg(image: Image.Image, max_edge: int) -> bytes:

@@ -87,6 +87,26 @@ async def test_exif_orientation_is_applied(venue):
     assert (await download_image(venue.staff, photo_id)).size == (20, 40)
 
 
+async def test_photo_with_malformed_exif_is_accepted_and_rotated(venue):
+    exif = build_exif(ExifTags.Base.Orientation, 6)
+    exif[ExifTags.Base.Make] = "Camera"
+    # The first IFD entry is Make (0x010f). As ImageWidth (0x0100), its ASCII type is invalid.
+    exif_bytes = exif.tobytes().replace(b"\x01\x0f\x00\x02", b"\x01\x00\x00\x02")
+
+    photo_id = await upload_photo(venue.staff, build_image((40, 20), exif=exif_bytes))
+
+    assert (await download_image(venue.staff, photo_id)).size == (20, 40)
+
+
+async def test_16_bit_grayscale_png_keeps_its_brightness(venue):
+    buffer = io.BytesIO()
+    Image.new("I;16", (40, 20), 0x8080).save(buffer, "PNG")
+
+    photo_id = await upload_photo(venue.staff, buffer.getvalue())
+
+    assert (await download_image(venue.staff, photo_id)).getpixel((0, 0)) == (128, 128, 128)
+
+
 async def test_second_upload_keeps_the_first_photo(venue):
     photo_id = await upload_photo(venue.staff, build_image((40, 20)))
 
