@@ -115,6 +115,20 @@ async def test_pdf_marks_letters_that_its_font_lacks(venue):
     assert "□□□ stock" in await export_pdf_text(venue)
 
 
+@pytest.mark.parametrize(("value", "expected"), [("👎", "□"), ("\uff0d5", "□5")])
+async def test_pdf_marks_symbols_that_its_font_lacks(venue, value, expected):
+    await complete_run(venue.staff, await add_run(venue, items=[TEXT]), value=value)
+
+    assert f"Supplier {expected} Sam Staff" in await export_pdf_text(venue)
+
+
+@pytest.mark.parametrize(("name", "expected"), [("金龙 Inn", "□□ Inn"), ("{nb} Inn", "{nb} Inn")])
+async def test_pdf_footer_prints_the_venue_name_as_the_heading_does(venue, name, expected):
+    await venue.manager.patch("/venue", json={"name": name})
+
+    assert (await export_pdf_text(venue)).endswith(f"31 January 2027 · {expected}")
+
+
 async def test_pdf_continues_a_long_answer_on_the_next_page(venue):
     long_text = "line\n" * 150 + uuid4().hex * 3 + " last"
     await complete_run(venue.staff, await add_run(venue, items=[TEXT]), value=long_text)

@@ -16,6 +16,8 @@ from fpdf.fonts import TTFFont
 FONT_DIRECTORY = Path(__file__).parent / "fonts"
 FONT_FAMILY = "Inter"
 MISSING_GLYPH_MARKER = "□"
+# Unicode categories with no glyph of their own: control, format, combining mark and separator.
+UNMARKED_CATEGORIES = ("Cc", "Cf", "M", "Z")
 
 TEXT_COLOR = "#0f172a"
 MUTED_COLOR = "#586780"
@@ -49,6 +51,8 @@ class Document(FPDF):
         self.lines_by_cell: dict[tuple[Cell, float], list[str]] = {}
         self.add_font(FONT_FAMILY, "", FONT_DIRECTORY / "Inter-Regular.ttf")
         self.add_font(FONT_FAMILY, "B", FONT_DIRECTORY / "Inter-SemiBold.ttf")
+        # By default fpdf2 replaces "{nb}" in `footer_text` with the page count.
+        self.alias_nb_pages("")
         self.set_margin(MARGIN)
         self.set_draw_color(BORDER_COLOR)
         self.add_page()
@@ -57,7 +61,8 @@ class Document(FPDF):
         self.set_y(CONTENT_BOTTOM + 5)
         self.set_font(FONT_FAMILY, size=8)
         self.set_text_color(MUTED_COLOR)
-        self.cell(text=f"Page {self.page_no()} · {textwrap.shorten(self.footer_text, 100)}")
+        text = self.mark_missing_glyphs(textwrap.shorten(self.footer_text, 100))
+        self.cell(text=f"Page {self.page_no()} · {text}")
 
     def reserve_height(self, height: float) -> None:
         if self.y + height > CONTENT_BOTTOM:
@@ -109,11 +114,12 @@ class Document(FPDF):
         return self.lines_by_cell[cell, font_size]
 
     def mark_missing_glyphs(self, text: str) -> str:
-        """Replace each letter or digit of `text` that the font lacks, which fpdf2 would omit."""
+        """Replace each visible character of `text` that the font lacks, which fpdf2 would omit."""
         code_points = cast(TTFFont, self.current_font).cmap
         return "".join(
             character
-            if ord(character) in code_points or not character.isalnum()
+            if ord(character) in code_points
+            or unicodedata.category(character).startswith(UNMARKED_CATEGORIES)
             else MISSING_GLYPH_MARKER
             for character in text
         )
