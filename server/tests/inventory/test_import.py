@@ -1,4 +1,5 @@
 import asyncio
+import json
 
 import pytest
 
@@ -37,6 +38,17 @@ async def test_dry_run_lists_the_action_of_each_row(venue):
     response = await post_import(venue.manager, CATALOGUE, dry_run=True)
 
     assert [row["action"] for row in response.json()["rows"]] == ["update", "create"]
+
+
+async def test_pasted_text_with_an_unpaired_surrogate_is_refused(venue):
+    response = await venue.manager.post(
+        "/items/import/pasted",
+        content=json.dumps({"text": "Item,Unit\nMilk \ud83e,l"}),
+        headers={"Content-Type": "application/json"},
+    )
+
+    assert response.status_code == 422
+    assert response.json()["message"] == "This contains a character that can't be saved."
 
 
 async def test_dry_run_changes_nothing(venue):

@@ -1,14 +1,24 @@
 from dataclasses import dataclass
 from enum import StrEnum
+from typing import Annotated
 
-from pydantic import with_config
+from pydantic import AfterValidator, with_config
 
 from shiftbell.core.schemas import ApiModel, Number
 from shiftbell.inventory.models import Unit
 
 
+def reject_surrogates(text: str) -> str:
+    """JSON can escape an unpaired surrogate, which UTF-8 cannot encode."""
+    try:
+        text.encode()
+    except UnicodeEncodeError as error:
+        raise ValueError("This contains a character that can't be saved.") from error
+    return text
+
+
 class PastedRows(ApiModel):
-    text: str
+    text: Annotated[str, AfterValidator(reject_surrogates)]
 
 
 class ImportAction(StrEnum):
