@@ -76,6 +76,12 @@ def test_workbook_reads_the_first_sheet_with_headings():
     assert parse_items(build_workbook([["Instructions"]], rows)) == CLEAN_ITEMS
 
 
+def test_item_number_column_is_not_read_as_the_name():
+    text = "Item #,Description,Cost\n10234,Salt,4"
+
+    assert parse_items(text.encode()) == [("Salt", None, Decimal(4), None)]
+
+
 def test_utf_8_is_not_read_as_windows_text():
     assert parse_items("Item,Cost\nSmør€,£4".encode()) == [("Smør€", None, Decimal(4), None)]
 

@@ -50,6 +50,8 @@ HEADINGS = {
 def normalize_heading(heading: str) -> str:
     """Keep only the letters outside brackets: "Cost_per unit (£)" becomes "costperunit"."""
     folded_heading = unicodedata.normalize("NFKC", heading).casefold()
+    # "Item #" heads a column of codes, not of names.
+    folded_heading = re.sub(r"(item|product)\s*#", r"\1 number", folded_heading)
     return re.sub(r"\([^()]*\)|\[[^\[\]]*]|[\W_]", "", folded_heading)
 
 
