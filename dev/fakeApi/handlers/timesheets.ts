@@ -97,6 +97,8 @@ export function createTimesheetsHandlers(state: FakeState): Handlers<'timesheets
         workSessionId:
           sessions.find((session) => session.punches.includes(punch))?.clockIn.id ?? null,
         editedByName: punch.editedBy && getRecord(state.members, punch.editedBy).displayName,
+        replacedEffectiveAt:
+          punch.replacedPunchId && getRecord(state.punches, punch.replacedPunchId).effectiveAt,
       })),
       missedShifts: [],
       canCorrect: isManager || caller.id !== memberId,

@@ -2,6 +2,7 @@ from datetime import date
 from uuid import UUID
 
 from sqlalchemy import or_, select
+from sqlalchemy.orm import aliased
 
 from shiftbell.core.errors import ForbiddenError
 from shiftbell.core.local_time import (
@@ -84,17 +85,20 @@ async def list_punch_history(
     is_in_week = (Punch.member_id == timesheet.member_id) & Punch.work_date.between(
         timesheet.week_start, week_end
     )
-    punches = await context.session.scalars(
-        select(Punch)
+    replaced_punch = aliased(Punch)
+    rows = await context.session.execute(
+        select(Punch, replaced_punch.effective_at)
+        .outerjoin(replaced_punch, replaced_punch.id == Punch.replaced_punch_id)
         .where(or_(is_in_week, Punch.id.in_(session_ids_by_punch_id)))
         .order_by(Punch.arrival_index)
     )
     names = await get_member_names(context, context.venue.id)
     entries_by_id = {}
-    for punch in punches:
+    for punch, replaced_effective_at in rows:
         entry = entries_by_id[punch.id] = PunchHistoryEntry.model_validate(punch)
         entry.work_session_id = session_ids_by_punch_id.get(punch.id)
         entry.edited_by_name = names[punch.edited_by] if punch.edited_by else None
+        entry.replaced_effective_at = replaced_effective_at
     counted_entries = [entries_by_id.pop(punch_id) for punch_id in session_ids_by_punch_id]
     return [*counted_entries, *entries_by_id.values()]
 

@@ -74,6 +74,8 @@ class PunchHistoryEntry(PunchRead):
     # None for a punch that does not count: replaced, voided, pending or declined.
     work_session_id: UUID | None = None
     edited_by_name: str | None = None
+    # The time of `replaced_punch_id`, which can belong to another week.
+    replaced_effective_at: datetime | None = None
 
 
 class RosteredShift(ApiModel):

@@ -1,3 +1,4 @@
+import { daysInWeek } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 
 import type { PunchHistoryEntry } from '@/api/generated';
@@ -6,37 +7,40 @@ import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { ReviewBadge } from '@/features/approvals/ReviewBadge';
 import { formatDate } from '@/lib/dateFormat';
+import { getDaysBetween } from '@/lib/dates';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 interface HistoryRowProps {
   /** An edit, or a punch that a manager reviewed. */
   punch: PunchHistoryEntry;
-  /** The punch that it replaces. */
-  original: PunchHistoryEntry | undefined;
+  /** The time of the punch that it replaces. */
+  originalAt: string | undefined;
 }
 
-function getChangeKind({ punch, original }: HistoryRowProps) {
+function getChangeKind({ punch, originalAt }: HistoryRowProps) {
   if (punch.isVoid) return 'removed';
-  if (original) return 'changed';
+  if (originalAt) return 'changed';
   return punch.source === 'edit' && !punch.replacedPunchId ? 'added' : 'reviewed';
 }
 
-export function HistoryRow({ punch, original }: HistoryRowProps) {
+export function HistoryRow({ punch, originalAt }: HistoryRowProps) {
   const { t } = useTranslation('timesheets');
   const { formatTime, formatDateTime, toLocalDate } = useVenueFormat();
-  const hasDateChanged =
-    original && toLocalDate(original.effectiveAt) !== toLocalDate(punch.effectiveAt);
+  const movedDayCount = originalAt
+    ? Math.abs(getDaysBetween(toLocalDate(originalAt), toLocalDate(punch.effectiveAt)))
+    : 0;
 
-  function formatPunchTime({ effectiveAt }: PunchHistoryEntry): string {
+  function formatPunchTime(effectiveAt: string): string {
     const time = formatTime(effectiveAt);
-    if (!hasDateChanged) return time;
-    return `${formatDate(toLocalDate(effectiveAt), 'weekdayShort')}\u00a0${time}`;
+    if (movedDayCount === 0) return time;
+    const dateStyle = movedDayCount < daysInWeek ? 'weekdayShort' : 'medium';
+    return `${formatDate(toLocalDate(effectiveAt), dateStyle)}\u00a0${time}`;
   }
 
-  const title = t(`history.${getChangeKind({ punch, original })}`, {
+  const title = t(`history.${getChangeKind({ punch, originalAt })}`, {
     type: t(`history.types.${punch.type}`),
-    time: formatPunchTime(punch),
-    oldTime: original && formatPunchTime(original),
+    time: formatPunchTime(punch.effectiveAt),
+    oldTime: originalAt && formatPunchTime(originalAt),
   });
   // Only an edit that was requested has a review status, and its editor is the requester.
   const bylineKey = punch.reviewStatus ? 'history.requestByline' : 'history.byline';
