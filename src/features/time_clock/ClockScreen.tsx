@@ -49,8 +49,10 @@ function ClockContent({ clock }: { clock: Clock }) {
   );
   // A work session counts in the week of its clock-in.
   const [clockIn] = sessionPunches;
-  const isSessionInLastWeek =
-    clockIn && toLocalDate(clockIn.effectiveAt) < getWeekStart(today, weekStartDay);
+  const weekStart = getWeekStart(today, weekStartDay);
+  const isSessionInLastWeek = clockIn && toLocalDate(clockIn.effectiveAt) < weekStart;
+  // A status that was fetched before `weekStart` has the total of an earlier week.
+  const isStatusFromThisWeek = toLocalDate(query.dataUpdatedAt) >= weekStart;
   // `weekHours` has only the work sessions that the server knows to be finished.
   const weekHoursKey = session || clock.isPendingSync ? 'earlierWeekHours' : 'weekHours';
   return (
@@ -85,7 +87,9 @@ function ClockContent({ clock }: { clock: Clock }) {
       )}
       <View className="flex-row items-center justify-between gap-3 px-1">
         <Text variant="caption" className="shrink">
-          {query.data && t(weekHoursKey, { hours: formatHours(query.data.weekHours) })}
+          {query.data &&
+            isStatusFromThisWeek &&
+            t(weekHoursKey, { hours: formatHours(query.data.weekHours) })}
         </Text>
         <TextLink label={t('myHours')} onPress={() => router.navigate('/my-hours')} />
       </View>

@@ -95,6 +95,21 @@ describe('Clock screen', () => {
     expect(await screen.findByText('Earlier this week: 8.00 h')).toBeOnTheScreen();
   });
 
+  it("hides the week's hours when the week changes offline", async () => {
+    const { setOnline } = await renderApp({
+      role: 'staff',
+      path: '/clock',
+      now: '2027-01-17T23:59:00Z',
+      arrange: arrangePunches(['in', '11T09:00'], ['out', '11T17:00']),
+    });
+    await screen.findByText('This week: 8.00 h');
+    await setOnline(false);
+
+    await advanceTime(120_000);
+
+    expect(screen.queryByText(/This week/)).toBeNull();
+  });
+
   it('says why a muted button does not apply, and sends nothing', async () => {
     const { api } = await renderClock(['in', '12T08:00']);
 
