@@ -5,7 +5,7 @@ import { Avatar } from '@/components/Avatar';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
-import { getWeekRange } from '@/lib/dates';
+import { addDays, getWeekRange } from '@/lib/dates';
 import { joinDetails } from '@/lib/joinDetails';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
@@ -13,14 +13,25 @@ import { hasOverlap } from '../shiftRules';
 import { useRosterLookups } from '../useRosterLookups';
 import { useWeekShifts } from '../useRosterWeek';
 
+/** Returns the shifts of the one or two weeks in which a shift that overlaps `shift` can start. */
+function useNearbyShifts(shift: ShiftRead): ShiftRead[] {
+  const { weekStartDay, toLocalDate } = useVenueFormat();
+  const firstWeek = getWeekRange(addDays(shift.date, -1), weekStartDay);
+  const lastWeek = getWeekRange(toLocalDate(shift.end), weekStartDay);
+  const { data: firstWeekShifts = [] } = useWeekShifts(firstWeek);
+  const { data: lastWeekShifts = [] } = useWeekShifts(lastWeek);
+  if (firstWeek.startDate === lastWeek.startDate) return firstWeekShifts;
+  return [...firstWeekShifts, ...lastWeekShifts];
+}
+
 /** Who else in the department works during `shift`. */
 export function ColleagueList({ shift }: { shift: ShiftRead }) {
   const { t } = useTranslation('roster');
-  const { weekStartDay, formatTimeRange } = useVenueFormat();
+  const { formatTimeRange } = useVenueFormat();
   const { getMemberName, getDepartment } = useRosterLookups();
-  const { data: weekShifts = [] } = useWeekShifts(getWeekRange(shift.date, weekStartDay));
+  const nearbyShifts = useNearbyShifts(shift);
   const color = getDepartment(shift.departmentId)?.color;
-  const colleagueShifts = weekShifts.filter(
+  const colleagueShifts = nearbyShifts.filter(
     (other) =>
       other.id !== shift.id &&
       other.memberId !== null &&
