@@ -1,7 +1,11 @@
+import { useQueries } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { deleteAccountMutation } from '@/api/generated/@tanstack/react-query.gen';
+import {
+  deleteAccountMutation,
+  getClockStatusOptions,
+} from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
 import { Banner } from '@/components/Banner';
 import { CheckRow } from '@/components/CheckRow';
@@ -20,6 +24,25 @@ import { Consequences } from './Consequences';
 function ClockedInBanner() {
   const { t } = useTranslation('administration');
   return useClock().state !== 'off' && <Banner isInline message={t('deleteAccount.clockedIn')} />;
+}
+
+function OtherVenuesClockedInBanner() {
+  const { t } = useTranslation('administration');
+  const { memberships, activeVenueId } = useSessionStore();
+  const venues = memberships.map(({ venue }) => venue).filter(({ id }) => id !== activeVenueId);
+  const statuses = useQueries({
+    queries: venues.map(({ id }) => ({
+      ...getClockStatusOptions({ headers: { 'X-Venue-Id': id } }),
+      // Live events cover only the active venue, so these replies are not reused.
+      gcTime: 0,
+    })),
+  });
+  const names = venues
+    .filter((_, index) => (statuses[index]?.data?.state ?? 'off') !== 'off')
+    .map(({ name }) => name);
+
+  if (names.length === 0) return null;
+  return <Banner isInline message={t('deleteAccount.clockedInAt', { names: names.join(', ') })} />;
 }
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
@@ -67,6 +90,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
         />
       )}
       {hasActiveVenue && !isOwner && <ClockedInBanner />}
+      {!isOwner && <OtherVenuesClockedInBanner />}
       {unsyncedCount > 0 && (
         <Banner isInline message={t('deleteAccount.unsynced', { count: unsyncedCount })} />
       )}

@@ -111,6 +111,31 @@ describe('personal data', () => {
     expect(screen.getByText(/still clocked in/)).toBeOnTheScreen();
   });
 
+  it('names another venue where the member is on shift', async () => {
+    await renderApp({
+      role: 'staff',
+      path: '/settings',
+      arrange({ api }) {
+        const { venue } = api.state;
+        const otherVenue = { ...venue, id: 'venue-quay', name: 'Quay Cafe' };
+        api.setHandler('listMemberships', ({ member }) => [
+          { venue, member },
+          { venue: otherVenue, member: { ...member, id: 'member-quay', venueId: otherVenue.id } },
+        ]);
+        api.setHandler('getClockStatus', ({ headers }) => ({
+          state: headers['X-Venue-Id'] === otherVenue.id ? ('on_shift' as const) : ('off' as const),
+          punches: [],
+          shifts: [],
+          weekHours: 0,
+        }));
+      },
+    });
+
+    await pressControl(/Delete my data/);
+
+    expect(await screen.findByText(/still clocked in at Quay Cafe\./)).toBeOnTheScreen();
+  });
+
   it('tells an owner to transfer the venue first', async () => {
     await renderSettings('owner');
 
