@@ -1,0 +1,29 @@
+import { screen } from '@testing-library/react-native';
+
+import * as localeModule from '@/lib/locale';
+import { renderApp } from '@dev/testing/renderApp';
+
+import { TimeField } from './TimeField';
+
+async function renderTimeField(value: string, is12HourClock: boolean) {
+  jest.spyOn(localeModule, 'has12HourClock').mockReturnValue(is12HourClock);
+  await renderApp({
+    component: () => <TimeField label="End" hint="8 h" value={value} onChangeText={jest.fn()} />,
+  });
+}
+
+it.each([
+  ['05:00', '5:00 AM · 8 h'],
+  ['17:00', '5:00 PM · 8 h'],
+  ['05', '24-hour time · 8 h'],
+])('describes "%s" as "%s" on a 12-hour device', async (value, expectedHint) => {
+  await renderTimeField(value, true);
+
+  expect(screen.getByText(expectedHint)).toBeOnTheScreen();
+});
+
+it('shows only the given hint on a 24-hour device', async () => {
+  await renderTimeField('05:00', false);
+
+  expect(screen.getByText('8 h')).toBeOnTheScreen();
+});
