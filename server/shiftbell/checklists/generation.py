@@ -1,7 +1,7 @@
 """Creating runs from templates, and keeping future runs in step with an edited template."""
 
 from collections.abc import Sequence
-from datetime import datetime, time, timedelta
+from datetime import date, datetime, time, timedelta
 from itertools import product, zip_longest
 from typing import Any
 
@@ -65,11 +65,13 @@ async def insert_runs(context: Context, occurrences: list[Occurrence]) -> None:
         await context.session.execute(insert(ChecklistRun).on_conflict_do_nothing(), rows)
 
 
-async def refresh_runs(context: VenueContext, template: ChecklistTemplate) -> None:
-    """Apply `template` to its runs from today on, generating those of today and tomorrow."""
+async def refresh_runs(
+    context: VenueContext, template: ChecklistTemplate, *, start_date: date
+) -> None:
+    """Apply `template` to its runs from `start_date` on, generating them through tomorrow."""
     # After a change to a time zone with an earlier local date, runs exist beyond tomorrow.
     template.generated_through = max(template.generated_through, context.today + ONE_DAY)
-    for local_date in list_dates(context.today, template.generated_through):
+    for local_date in list_dates(start_date, template.generated_through):
         runs = await context.session.scalars(
             select(ChecklistRun)
             .where(

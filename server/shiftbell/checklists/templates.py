@@ -16,6 +16,7 @@ from shiftbell.checklists.template_schemas import (
 )
 from shiftbell.core.errors import InvalidFieldError
 from shiftbell.core.events import Topic
+from shiftbell.core.local_time import ONE_DAY
 from shiftbell.sops.models import Sop
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import Department
@@ -99,15 +100,17 @@ async def save_template(
     template.items = serialize_items(body.items)
     template.active = body.active
     context.session.add(template)
-    await refresh_runs(context, template)
+    await refresh_runs(context, template, start_date=context.today)
     context.publish_event(Topic.CHECKLISTS)
 
 
 async def reschedule_runs(context: VenueContext) -> None:
     """Move unanswered future runs to their local due times in the venue's new time zone."""
     await generate_runs(context, context.venue)
+    # Time zones differ by up to 26 hours, so the local date can advance by two days.
+    start_date = context.today - 2 * ONE_DAY
     for template in await context.session.scalars(select_templates(context)):
-        await refresh_runs(context, template)
+        await refresh_runs(context, template, start_date=start_date)
     context.publish_event(Topic.CHECKLISTS)
 
 

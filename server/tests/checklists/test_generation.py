@@ -136,6 +136,25 @@ async def test_time_zone_with_an_earlier_date_moves_the_last_generated_run(venue
     assert await list_due_times(venue.staff, "2027-01-13") == ["2027-01-13T15:00:00Z"]
 
 
+async def test_time_zone_with_a_later_date_withdraws_the_run_of_the_earlier_date(venue, clock):
+    clock.set_time("2027-01-12T14:00Z")
+    await add_template(venue, dueTime="22:00")
+
+    await venue.manager.patch("/venue", json={"timezone": "Australia/Sydney"})
+
+    runs = await list_runs(venue.staff, "2027-01-13")
+    assert [(run["date"], run["dueAt"]) for run in runs] == [("2027-01-13", "2027-01-13T11:00:00Z")]
+
+
+async def test_time_zone_with_a_later_date_keeps_an_overdue_run(venue, clock):
+    await add_template(venue)
+    clock.set_time("2027-01-12T14:00Z")
+
+    await venue.manager.patch("/venue", json={"timezone": "Australia/Sydney"})
+
+    assert await list_due_times(venue.staff) == ["2027-01-12T10:00:00Z"]
+
+
 @given(
     zone_name=st.sampled_from(["Europe/London", "America/Santiago", "Australia/Lord_Howe"]),
     due_time=st.builds(time, st.integers(0, 23), st.integers(0, 59)),
