@@ -113,6 +113,11 @@ def is_counted_after(item: Item, instant: datetime) -> bool:
     return item.last_counted_at is not None and item.last_counted_at > instant
 
 
+def get_ledger_instant(movement: StockMovement) -> datetime:
+    """Return the instant that orders `movement` among counts. Opening stock precedes them all."""
+    return EARLIEST_INSTANT if movement.is_opening_stock else movement.effective_at
+
+
 def append_movement(context: VenueContext, item: Item, movement: StockMovement) -> None:
     context.session.add(movement)
     item.on_hand += movement.qty
@@ -125,10 +130,10 @@ async def record_movement(context: VenueContext, item: Item, movement: StockMove
     """Add `movement` to the locked `item`.
 
     A count made after `movement.effective_at` already reflects the movement, so that count gets
-    an opposite adjustment and `on_hand` stays as counted. Opening stock precedes every count.
+    an opposite adjustment and `on_hand` stays as counted.
     """
     append_movement(context, item, movement)
-    instant = EARLIEST_INSTANT if movement.is_opening_stock else movement.effective_at
+    instant = get_ledger_instant(movement)
     if not is_counted_after(item, instant):
         return
     later_lines = await context.session.scalars(

@@ -20,7 +20,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from shiftbell.core.local_time import get_instant, list_dates
 from shiftbell.core.pagination import Page, fetch_page
 from shiftbell.inventory.catalogue import filter_ids_with_movements
-from shiftbell.inventory.ledger import is_counted_after
+from shiftbell.inventory.ledger import get_ledger_instant, is_counted_after
 from shiftbell.inventory.models import Item, StockMovement
 from shiftbell.inventory.reversals import can_reverse
 from shiftbell.inventory.schemas import (
@@ -133,7 +133,9 @@ async def fetch_movement_page(
             unit=items[movement.item_id].unit,
             member_name=names[movement.member_id],
             can_reverse=can_reverse(context, movement),
-            is_counted_after=is_counted_after(items[movement.item_id], movement.effective_at),
+            is_counted_after=is_counted_after(
+                items[movement.item_id], get_ledger_instant(movement)
+            ),
         )
         for movement in movements
     ]

@@ -262,6 +262,15 @@ async def test_history_marks_the_movements_that_precede_a_count(venue, clock):
     ]
 
 
+async def test_history_marks_opening_stock_as_preceding_a_count_on_a_slow_clock(venue):
+    item_id = await add_item(venue)
+    await post_count(venue.manager, {item_id: 10}, time="08:59")
+
+    (opening_stock,) = (await venue.manager.get(f"/items/{item_id}/movements")).json()["items"]
+
+    assert opening_stock["isCountedAfter"] is True
+
+
 async def test_concurrent_reversals_undo_a_movement_once(venue):
     item_id = await add_item(venue)
     movement = (await post_waste(venue.staff, item_id, 2)).json()
