@@ -2,11 +2,17 @@
 
 import re
 import unicodedata
-from collections.abc import Sequence
-from dataclasses import dataclass
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass, replace
 from enum import StrEnum
 
 from shiftbell.core.errors import InvalidInputError
+from shiftbell.inventory.importing.values import (
+    BRACKETED_TEXT_PATTERN,
+    CURRENCY_SIGN_PATTERN,
+    find_heading_unit,
+)
+from shiftbell.inventory.models import Unit
 
 MAX_HEADING_LENGTH = 120
 
@@ -27,12 +33,12 @@ class Column(StrEnum):
 HEADINGS = {
     Column.NAME: (
         "item name, product name, name, item, product, ingredient, stock item, item description, "
-        "description"
+        "product description, description"
     ),
     Column.UNIT: "unit, units, unit of measure, uom, measure, stock unit, count unit",
     Column.COST_PER_UNIT: (
-        "cost per unit, unit cost, cost/unit, cost price, cost, price per unit, unit price, "
-        "price/unit, purchase price, price"
+        "cost per unit, unit cost, cost/unit, default unit cost, cost price, cost, "
+        "price per unit, unit price, price/unit, purchase price, price"
     ),
     Column.PAR: (
         "par level, par, par qty, par stock, minimum stock, min stock, reorder level, "
@@ -45,6 +51,20 @@ HEADINGS = {
     Column.AREA: "storage area, area, storage location, location, storage",
     Column.SUPPLIER: "supplier, supplier name, vendor, vendor name",
 }
+QUANTITY_COLUMNS = (Column.PAR, Column.ON_HAND)
+NUMBER_COLUMNS = (Column.COST_PER_UNIT, *QUANTITY_COLUMNS)
+
+# These hold normalized headings.
+UNIT_PRICE_HEADINGS = ("priceperunit", "unitprice", "priceunit")
+PACK_SIZE_HEADINGS = ("packsize", "pack", "packqty", "casesize", "caseqty", "unitspercase")
+NAME_OR_CODE_HEADINGS = ("item", "product", "stockitem")
+DESCRIPTION_HEADINGS = ("itemdescription", "productdescription", "description")
+
+# A qualifier that gives a known heading another meaning, as in "Cost %" or "Stock (value)".
+OTHER_MEANING_PATTERN = re.compile(
+    r"%|[(\[]\s*(in )?(p|pence|cents|value|total|code|sku|id|no\.?|number)\s*[)\]]", re.IGNORECASE
+)
+ITEM_CODE_PATTERN = re.compile(r"[A-Z]*[-_.]?\d{3}[\dA-Z_.-]*")
 
 
 def normalize_heading(heading: str) -> str:
@@ -52,7 +72,7 @@ def normalize_heading(heading: str) -> str:
     folded_heading = unicodedata.normalize("NFKC", heading).casefold()
     # "Item #" heads a column of codes, not of names.
     folded_heading = re.sub(r"(item|product)\s*#", r"\1 number", folded_heading)
-    return re.sub(r"\([^()]*\)|\[[^\[\]]*]|[\W_]", "", folded_heading)
+    return re.sub(r"[\W_]", "", BRACKETED_TEXT_PATTERN.sub("", folded_heading))
 
 
 COLUMNS_BY_HEADING = {
@@ -64,27 +84,93 @@ COLUMNS_BY_HEADING = {
 
 @dataclass(frozen=True)
 class Header:
+    cells: list[str]
     indexes: dict[Column, int]
-    ignored_headings: list[str]
-    cell_count: int
+    # The unit that a number column's heading states, as in "Cost (per case)".
+    units: dict[Column, Unit]
+    # Set only if the cost column's heading does not say that it is per unit.
+    pack_size_index: int | None
+
+    @property
+    def ignored_headings(self) -> list[str]:
+        used_indexes = self.indexes.values()
+        return [cell for index, cell in enumerate(self.cells) if cell and index not in used_indexes]
+
+    def get_heading(self, column: Column) -> str:
+        return self.cells[self.indexes[column]]
+
+
+def is_known_heading(cell: str) -> bool:
+    return normalize_heading(cell[:MAX_HEADING_LENGTH]) in COLUMNS_BY_HEADING
+
+
+def parse_heading(cell: str) -> str:
+    """Return the normalized heading, or "" if a qualifier rules out the column that it names."""
+    heading = normalize_heading(cell)
+    is_quantity = COLUMNS_BY_HEADING.get(heading) in QUANTITY_COLUMNS
+    if OTHER_MEANING_PATTERN.search(cell) or (is_quantity and CURRENCY_SIGN_PATTERN.search(cell)):
+        return ""
+    return heading
+
+
+def find_heading_index(headings: list[str], candidates: Iterable[str]) -> int | None:
+    return next((headings.index(heading) for heading in candidates if heading in headings), None)
 
 
 def parse_header(cells: Sequence[str]) -> Header | None:
     """Return None unless `cells` name the item column and at least one other."""
     cells = [cell[:MAX_HEADING_LENGTH] for cell in cells]
-    headings = [normalize_heading(cell) for cell in cells]
+    headings = [parse_heading(cell) for cell in cells]
     indexes: dict[Column, int] = {}
     for heading, column in COLUMNS_BY_HEADING.items():
         if heading in headings:
             indexes.setdefault(column, headings.index(heading))
     if Column.NAME not in indexes or len(indexes) < 2:
         return None
+    require_unambiguous_columns(cells, headings, indexes)
+    units = {
+        column: unit
+        for column, index in indexes.items()
+        if column in NUMBER_COLUMNS and (unit := find_heading_unit(cells[index]))
+    }
+    cost_index = indexes.get(Column.COST_PER_UNIT)
+    is_cost_per_unit = (
+        cost_index is None
+        or Column.COST_PER_UNIT in units
+        or "unit" in cells[cost_index].casefold()
+    )
+    pack_size_index = None if is_cost_per_unit else find_heading_index(headings, PACK_SIZE_HEADINGS)
+    return Header(cells, indexes, units, pack_size_index)
+
+
+def require_unambiguous_columns(
+    cells: list[str], headings: list[str], indexes: dict[Column, int]
+) -> None:
     for index in indexes.values():
         if headings.count(headings[index]) > 1:
             raise InvalidInputError(
                 f"More than one column is headed “{cells[index]}”. Rename or remove one."
             )
-    ignored_headings = [
-        cell for index, cell in enumerate(cells) if cell and index not in indexes.values()
-    ]
-    return Header(indexes, ignored_headings, len(cells))
+    # Beside a quantity and a unit price, "Cost" is the line total on an invoice, but the purchase
+    # price in a till's export.
+    price_index = find_heading_index(headings, UNIT_PRICE_HEADINGS)
+    if price_index is not None and Column.ON_HAND in indexes:
+        cost_index = indexes[Column.COST_PER_UNIT]
+        if headings[cost_index] == "cost":
+            raise InvalidInputError(
+                f"Either “{cells[cost_index]}” or “{cells[price_index]}” could be what you pay "
+                "for one unit. Rename the right one “Cost per unit”."
+            )
+
+
+def replace_code_column(header: Header, names: Iterable[str]) -> Header:
+    """Take the names from a description column if most of `names` are item codes."""
+    headings = [parse_heading(cell) for cell in header.cells]
+    description_index = find_heading_index(headings, DESCRIPTION_HEADINGS)
+    name_heading = headings[header.indexes[Column.NAME]]
+    if description_index is None or name_heading not in NAME_OR_CODE_HEADINGS:
+        return header
+    code_flags = [bool(ITEM_CODE_PATTERN.fullmatch(name)) for name in names if name]
+    if sum(code_flags) * 2 <= len(code_flags):
+        return header
+    return replace(header, indexes=header.indexes | {Column.NAME: description_index})

@@ -11,10 +11,11 @@ from sqlalchemy import select
 from shiftbell.core.errors import ApiError
 from shiftbell.inventory import catalogue
 from shiftbell.inventory.formatting import format_unit
-from shiftbell.inventory.importing.columns import Column
+from shiftbell.inventory.importing.columns import Column, Header
 from shiftbell.inventory.importing.rows import ParsedRow, build_row_error
 from shiftbell.inventory.importing.schemas import ImportAction, ImportedRow, RowError
-from shiftbell.inventory.models import Item
+from shiftbell.inventory.importing.values import is_multiple_of_unit
+from shiftbell.inventory.models import Item, Unit
 from shiftbell.venues.context import VenueContext
 
 DEFAULT_VALUES: dict[str, Any] = {
@@ -34,7 +35,7 @@ class PlannedRow:
 
 
 async def plan_rows(
-    context: VenueContext, rows_by_name_key: dict[str, ParsedRow]
+    context: VenueContext, header: Header, rows_by_name_key: dict[str, ParsedRow]
 ) -> tuple[list[PlannedRow], list[RowError]]:
     statement = select(Item).where(
         Item.venue_id == context.venue.id, Item.name_key.in_(rows_by_name_key)
@@ -58,7 +59,11 @@ async def plan_rows(
         # Stock that is already tracked changes by a count, never by an import.
         is_tracked = item and (item.id in ids_with_movements or item.last_counted_at)
         opening_stock = None if is_tracked else row.on_hand or None
-        if problems := list_problems(row, item, opening_stock, unit_errors):
+        problems = list_problems(row, item, opening_stock, unit_errors)
+        unit = row.unit or (item.unit if item else None)
+        if unit and Column.UNIT not in row.invalid_columns:
+            problems += list_unit_problems(header, row, unit, opening_stock)
+        if problems:
             errors.append(build_row_error(row.number, problems))
         elif not row.invalid_columns:
             plan.append(PlannedRow(plan_row(row, item, opening_stock), item.id if item else None))
@@ -74,11 +79,41 @@ def list_problems(
     problems = []
     if item is None and row.unit is None and Column.UNIT not in row.invalid_columns:
         problems.append(f"{row.name} needs a unit: kg, g, L, ml, each or case.")
+        if resembles_section_row(row):
+            problems.append("If this row is a heading or a total, delete it.")
     if item and (unit_error := unit_errors.get(item.id)):
         problems.append(f"{item.name} is kept in {format_unit(item.unit)}. {unit_error.message}")
     if opening_stock and opening_stock < 0:
         problems.append("Opening stock can't be negative.")
     return problems
+
+
+def list_unit_problems(
+    header: Header, row: ParsedRow, unit: Unit, opening_stock: Decimal | None
+) -> list[str]:
+    """Report each number that, by its heading or the row's pack size, may not be in `unit`."""
+    numbers = {
+        Column.COST_PER_UNIT: row.cost_per_unit,
+        Column.PAR: row.par,
+        Column.ON_HAND: opening_stock,
+    }
+    problems = [
+        f"“{header.get_heading(column)}” isn't in this item's unit, {format_unit(unit)}."
+        for column, heading_unit in header.units.items()
+        if numbers[column] and heading_unit != unit
+    ]
+    if row.cost_per_unit and is_multiple_of_unit(row.pack_size, unit):
+        problems.append(
+            f"“{header.get_heading(Column.COST_PER_UNIT)}” may be for the whole pack "
+            f"({row.pack_size}). Give the cost of one unit, in a column headed “Cost per unit”."
+        )
+    return problems
+
+
+def resembles_section_row(row: ParsedRow) -> bool:
+    """Such a row is not skipped, because "Total Greek yoghurt" or a bare name can be an item."""
+    has_numbers = any((row.cost_per_unit, row.par, row.on_hand, row.invalid_columns))
+    return not has_numbers or "total" in row.name.casefold()
 
 
 def plan_row(row: ParsedRow, item: Item | None, opening_stock: Decimal | None) -> ImportedRow:

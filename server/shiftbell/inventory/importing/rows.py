@@ -6,8 +6,9 @@ from decimal import Decimal
 
 from shiftbell.core.csv_export import FORMULA_PREFIXES
 from shiftbell.core.money import round_half_up
-from shiftbell.inventory.importing.columns import Column
+from shiftbell.inventory.importing.columns import QUANTITY_COLUMNS, Column, Header
 from shiftbell.inventory.importing.schemas import RowError
+from shiftbell.inventory.importing.sheets import UNCALCULATED_FORMULA
 from shiftbell.inventory.importing.tables import Cell, Table
 from shiftbell.inventory.importing.values import (
     CellError,
@@ -15,6 +16,7 @@ from shiftbell.inventory.importing.values import (
     find_decimal_separators,
     parse_number,
     parse_unit,
+    strip_currency,
 )
 from shiftbell.inventory.models import Unit
 from shiftbell.inventory.names import get_name_key
@@ -24,7 +26,8 @@ MAX_QUOTED_LENGTH = 40
 NUMBER_LIMIT = 10**9
 DECIMAL_PLACES = {Column.COST_PER_UNIT: 6, Column.PAR: 3, Column.ON_HAND: 3}
 BLANK_MARKERS = {"", "-", "–", "—", "n/a"}
-TOTAL_ROW_NAMES = {"total", "totals", "subtotal", "grand total"}
+TOTAL_ROW_NAMES = {"total", "totals", "subtotal", "sub total", "sub-total", "grand total"}
+FORMULA_ERRORS = {"#N/A", "#REF!", "#VALUE!", "#NAME?", "#DIV/0!", "#NUM!", "#NULL!"}
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f\x7f]")
 EXCESS_CELLS_MESSAGE = (
     "This row has more values than there are headings. "
@@ -45,18 +48,23 @@ class ParsedRow:
     area: str | None
     supplier: str | None
     invalid_columns: tuple[Column, ...]
+    pack_size: str = ""
 
 
 @dataclass
 class ParsedTable:
-    ignored_columns: list[str]
+    header: Header
     # Includes rows with an invalid cell, so that planning can report their other problems.
     rows_by_name_key: dict[str, ParsedRow] = field(default_factory=dict)
     errors: list[RowError] = field(default_factory=list)
 
+    @property
+    def ignored_columns(self) -> list[str]:
+        return self.header.ignored_headings
+
 
 def parse_table(table: Table) -> ParsedTable:
-    parsed = ParsedTable(table.header.ignored_headings)
+    parsed = ParsedTable(table.header)
     decimal_separator = infer_decimal_separator(table)
     for row_number in table.rows:
         cells = get_filled_cells(table, row_number)
@@ -67,6 +75,7 @@ def parse_table(table: Table) -> ParsedTable:
             problems = [EXCESS_CELLS_MESSAGE.format(delimiter=table.delimiter)]
         else:
             row, problems = parse_row(row_number, cells, decimal_separator)
+            row.pack_size = get_pack_size(table, row_number)
             if row.name:
                 first_row = parsed.rows_by_name_key.setdefault(get_name_key(row.name), row)
                 if first_row is not row:
@@ -110,7 +119,16 @@ def is_total_row(cells: dict[Column, Cell]) -> bool:
 
 
 def has_excess_cells(table: Table, row_number: int) -> bool:
-    return table.delimiter is not None and any(table.rows[row_number][table.header.cell_count :])
+    return table.delimiter is not None and any(table.rows[row_number][len(table.header.cells) :])
+
+
+def get_pack_size(table: Table, row_number: int) -> str:
+    index, cells = table.header.pack_size_index, table.rows[row_number]
+    return "" if index is None or index >= len(cells) else quote_cell(cells[index])
+
+
+def quote_cell(cell: Cell) -> str:
+    return " ".join(str(cell)[:MAX_QUOTED_LENGTH].split())
 
 
 def parse_row(
@@ -124,7 +142,15 @@ def parse_row(
     numbers: dict[Column, Decimal] = {}
     # The unit precedes the numbers in `cells`, whatever the file's column order.
     for column, cell in cells.items():
+        if cell == UNCALCULATED_FORMULA:
+            invalid_columns.append(column)
+            problems.append(
+                f"{column} is a formula with no result. Open the file in Excel and save it again."
+            )
+            continue
         try:
+            if cell in FORMULA_ERRORS:
+                raise CellError("is a formula error.")
             if column is Column.UNIT:
                 unit = parse_unit(str(cell))
             elif column in DECIMAL_PLACES:
@@ -134,8 +160,7 @@ def parse_row(
         except CellError as error:
             invalid_columns.append(column)
             if not (isinstance(error, UnitMismatchError) and Column.UNIT in invalid_columns):
-                quoted_value = " ".join(str(cell)[:MAX_QUOTED_LENGTH].split())
-                problems.append(f"{column} “{quoted_value}” {error}")
+                problems.append(f"{column} “{quote_cell(cell)}” {error}")
     row = ParsedRow(
         number=row_number,
         name=texts.get(Column.NAME, ""),
@@ -168,6 +193,8 @@ def parse_amount(
         if isinstance(cell, str)
         else cell
     )
+    if column in QUANTITY_COLUMNS and isinstance(cell, str) and strip_currency(cell) != cell:
+        raise CellError("is money, not a quantity.")
     if abs(value) > NUMBER_LIMIT - 1:
         raise CellError("is too large.")
     # An export can show negative stock, which is ignored for an item that has movements.

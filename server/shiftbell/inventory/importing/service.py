@@ -39,7 +39,7 @@ async def import_items(
     await unify_spellings(context, parsed.rows_by_name_key.values())
     plan, errors = [], list(parsed.errors)
     for rows in split_batches(list(parsed.rows_by_name_key.items())):
-        planned_rows, plan_errors = await plan_rows(context, dict(rows))
+        planned_rows, plan_errors = await plan_rows(context, parsed.header, dict(rows))
         plan += planned_rows
         errors += plan_errors
 

@@ -11,16 +11,22 @@ from itertools import islice
 from zipfile import ZipFile
 
 from charset_normalizer import from_bytes
-from openpyxl import load_workbook
 
 from shiftbell.core.body_limit import MEGABYTE
 from shiftbell.core.errors import ApiError, InvalidInputError, TooLargeError
-from shiftbell.inventory.importing.columns import Header, parse_header
+from shiftbell.inventory.importing.columns import (
+    Column,
+    Header,
+    is_known_heading,
+    parse_header,
+    replace_code_column,
+)
 from shiftbell.inventory.importing.errors import (
     MissingHeaderError,
     UnreadableFileError,
     UnreadableLineError,
 )
+from shiftbell.inventory.importing.sheets import iterate_visible_sheets
 
 MAX_FILE_MEGABYTES = 5
 MAX_UNZIPPED_MEGABYTES = 20
@@ -35,6 +41,8 @@ TOO_MANY_ROWS_MESSAGE = f"Import at most {MAX_ROW_COUNT:,} rows at a time."
 DELIMITERS = ",;\t|"
 SPREADSHEET_ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 ZIP_SIGNATURE = b"PK\x03\x04"
+# Excel 97 or encrypted workbooks, PDF, and the HTML or XML that some programs save as ".xls".
+UNSUPPORTED_SIGNATURES = (b"\xd0\xcf\x11\xe0", b"%pdf", b"<html", b"<!doctype", b"<?xml")
 
 # A workbook's numeric cell is a Decimal, which has no separators to interpret.
 Cell = str | Decimal
@@ -52,6 +60,8 @@ class Table:
 def read_file(content: bytes) -> Table:
     if len(content) > MAX_FILE_MEGABYTES * MEGABYTE:
         raise TooLargeError(f"That file is too large. The limit is {MAX_FILE_MEGABYTES} MB.")
+    if content.lower().startswith(UNSUPPORTED_SIGNATURES):
+        raise UnreadableFileError
     return read_workbook(content) if is_workbook(content) else read_text(decode_text(content))
 
 
@@ -116,12 +126,8 @@ def read_workbook(content: bytes) -> Table:
     """Read the first visible sheet that has a header row."""
     try:
         require_workbook_size(content)
-        workbook = load_workbook(io.BytesIO(content), read_only=True, data_only=True)
-        for sheet in workbook.worksheets:
-            # Some programs record a sheet's size wrongly, which would truncate it.
-            sheet.reset_dimensions()
-            rows = map(strip_padding, sheet.iter_rows(max_col=MAX_COLUMN_COUNT, values_only=True))
-            if sheet.sheet_state == "visible" and (table := find_table(rows, None)):
+        for rows in iterate_visible_sheets(content, MAX_COLUMN_COUNT):
+            if table := find_table(rows, None):
                 return table
     except ApiError:
         raise
@@ -129,12 +135,6 @@ def read_workbook(content: bytes) -> Table:
         # openpyxl has no error class of its own for a damaged workbook.
         raise UnreadableFileError from error
     raise MissingHeaderError
-
-
-def strip_padding(values: Sequence[object]) -> Sequence[object]:
-    """Drop the trailing None values with which openpyxl fills each row to `max_col`."""
-    filled_indexes = (index for index, value in enumerate(values) if value is not None)
-    return values[: max(filled_indexes, default=-1) + 1]
 
 
 def require_workbook_size(content: bytes) -> None:
@@ -157,12 +157,34 @@ def find_table(raw_rows: Iterable[Sequence[object]], delimiter: str | None) -> T
     filled_rows = iterate_filled_rows(raw_rows)
     for _, header_cells in islice(filled_rows, MAX_ROWS_ABOVE_HEADER + 1):
         if header := parse_header([str(cell) for cell in header_cells]):
-            data_rows = ((number, cells) for number, cells in filled_rows if cells != header_cells)
+            data_rows = skip_repeated_headers(filled_rows, header)
             rows = dict(islice(data_rows, MAX_ROW_COUNT + 1))
             if len(rows) > MAX_ROW_COUNT:
                 raise InvalidInputError(TOO_MANY_ROWS_MESSAGE)
-            return Table(header, rows, delimiter)
+            names = (get_name(cells, header) for cells in rows.values())
+            return Table(replace_code_column(header, names), rows, delimiter)
     return None
+
+
+def get_name(cells: list[Cell], header: Header) -> str:
+    index = header.indexes[Column.NAME]
+    return str(cells[index]) if index < len(cells) else ""
+
+
+def skip_repeated_headers(
+    rows: Iterable[tuple[int, list[Cell]]], header: Header
+) -> Iterator[tuple[int, list[Cell]]]:
+    """Refuse a later header row with other columns, since its rows would be read by `header`."""
+    for row_number, cells in rows:
+        is_candidate = is_known_heading(get_name(cells, header))
+        later_header = parse_header([str(cell) for cell in cells]) if is_candidate else None
+        if later_header is None:
+            yield row_number, cells
+        elif (later_header.indexes, later_header.units) != (header.indexes, header.units):
+            raise InvalidInputError(
+                f"Row {row_number} has different column headings. "
+                "Use one row of headings for the whole list."
+            )
 
 
 def iterate_filled_rows(raw_rows: Iterable[Sequence[object]]) -> Iterator[tuple[int, list[Cell]]]:

@@ -5,7 +5,8 @@ import unicodedata
 from collections.abc import Iterable
 from decimal import Decimal
 
-from shiftbell.inventory.importing.columns import normalize_heading
+from babel.numbers import is_currency
+
 from shiftbell.inventory.models import Unit
 
 UNIT_SPELLINGS = {
@@ -23,10 +24,20 @@ UNITS_BY_SPELLING = {
     for plural_suffix in ("", "s")
 }
 
+# "Cost (each)" and "Stock (units)" suit any unit.
+UNITS_BY_HEADING_WORD = {
+    spelling: unit for spelling, unit in UNITS_BY_SPELLING.items() if unit is not Unit.EACH
+} | dict.fromkeys(("pack", "packs", "box", "boxes"), Unit.CASE)
+MEASURED_UNITS = (Unit.KG, Unit.G, Unit.L, Unit.ML)
+MINOR_CURRENCY_SUFFIXES = ("p", "c")
+
+BRACKETED_TEXT_PATTERN = re.compile(r"\([^()]*\)|\[[^\[\]]*]")
+CURRENCY_SIGN_PATTERN = re.compile(r"[$£¥\u20a0-\u20c0]")
 CURRENCY_PATTERN = re.compile(
-    r"\b[A-Z]{1,3}\$|[$£¥\u20a0-\u20c0]|^(?:[A-Z]{3}|R|kr|Fr)(?![A-Za-z])\.?"
-    r"|(?<=[\d\s])(?:(?!KGS|LTR|PCS|MLS|GMS)[A-Z]{3}|kr\.?|zł|Kč)$"
+    rf"\b[A-Z]{{1,3}}\$|{CURRENCY_SIGN_PATTERN.pattern}|^(?:R|kr|Fr)(?![A-Za-z])\.?"
+    r"|(?<=[\d\s])(?:kr\.?|zł|Kč)$"
 )
+CURRENCY_CODE_PATTERN = re.compile(r"^[A-Z]{3}(?![A-Za-z])\.?|(?<=[\d\s])(?!KGS)[A-Z]{3}$")
 UNIT_SUFFIX_PATTERN = re.compile(r"(?:/|\bper\b)?\s*([A-Za-z]+)\.?$")
 GROUPING_PATTERN = re.compile(r"(?<=\d)[\s'’](?=\d{3}(?!\d))")
 NUMBER_PATTERNS = {
@@ -45,16 +56,43 @@ class UnitMismatchError(CellError):
 
 
 def parse_unit(text: str) -> Unit:
-    unit = UNITS_BY_SPELLING.get(normalize_heading(text))
+    folded_text = unicodedata.normalize("NFKC", text).casefold()
+    unit = UNITS_BY_SPELLING.get(re.sub(r"[\W_]", "", BRACKETED_TEXT_PATTERN.sub("", folded_text)))
     if unit is None:
         raise CellError("isn't a unit we know. Use kg, g, L, ml, each or case.")
+    if unit in MEASURED_UNITS and re.search(r"\d", folded_text):
+        raise CellError("includes a pack size. Use each or case for a whole pack.")
     return unit
+
+
+def find_heading_unit(heading: str) -> Unit | None:
+    words = re.findall(r"[a-z]+", heading.casefold())
+    units = (UNITS_BY_HEADING_WORD[word] for word in words if word in UNITS_BY_HEADING_WORD)
+    return next(units, None)
+
+
+def is_multiple_of_unit(pack_size: str, unit: Unit) -> bool:
+    """Return whether a pack such as "16kg" or "24 x 330ml" can hold other than one `unit`."""
+    if unit is Unit.EACH:
+        count_match = re.match(r"(\d+)\s*(?:[x*/\u00d7]|$)", pack_size.casefold())
+        return count_match is not None and count_match[1] != "1"
+    if unit in MEASURED_UNITS:
+        return any(number != "1" for number in re.findall(r"[\d.,]*\d", pack_size))
+    return False
+
+
+def strip_currency(text: str) -> str:
+    """Three capitals are a currency only if they are an ISO 4217 code, unlike "LBS" or "DOZ"."""
+    return CURRENCY_CODE_PATTERN.sub(
+        lambda match: "" if is_currency(match[0].rstrip(".")) else match[0],
+        CURRENCY_PATTERN.sub("", text),
+    )
 
 
 def split_number(text: str) -> tuple[str, str | None]:
     """Return the number in `text` without currency or spaces, and the unit written after it."""
     plain_text = unicodedata.normalize("NFKC", text[:MAX_NUMBER_LENGTH]).replace("−", "-")
-    number_text = CURRENCY_PATTERN.sub("", plain_text).strip()
+    number_text = strip_currency(plain_text).strip()
     unit_match = UNIT_SUFFIX_PATTERN.search(number_text)
     if unit_match:
         number_text = number_text[: unit_match.start()].strip()
@@ -97,6 +135,8 @@ def parse_number(text: str, *, decimal_separator: str | None, unit: Unit | None)
     interpretations = list_interpretations(number_text)
     if not interpretations or len(text) > MAX_NUMBER_LENGTH:
         raise CellError("isn't a number.")
+    if unit_text in MINOR_CURRENCY_SUFFIXES:
+        raise CellError("looks like pence or cents. Write it as a decimal, such as 0.45.")
     if unit_text and (unit is None or UNITS_BY_SPELLING.get(unit_text.casefold()) is not unit):
         raise UnitMismatchError("isn't in the item's unit. Enter just the number.")
     values = sorted(set(interpretations.values()))
