@@ -1,7 +1,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import func, or_, select
 from sqlalchemy.orm import aliased
 
 from shiftbell.core.errors import ForbiddenError
@@ -85,11 +85,16 @@ async def list_punch_history(
     is_in_week = (Punch.member_id == timesheet.member_id) & Punch.work_date.between(
         timesheet.week_start, week_end
     )
+    # Matches an edit that moved a punch to another week. With an array, the planner uses the index.
+    week_punch_ids = func.array(
+        select(Punch.id).where(is_in_week).correlate(None).scalar_subquery()
+    )
+    replaces_week_punch = Punch.replaced_punch_id == func.any(week_punch_ids)
     replaced_punch = aliased(Punch)
     rows = await context.session.execute(
         select(Punch, replaced_punch.effective_at)
         .outerjoin(replaced_punch, replaced_punch.id == Punch.replaced_punch_id)
-        .where(or_(is_in_week, Punch.id.in_(session_ids_by_punch_id)))
+        .where(or_(is_in_week, replaces_week_punch, Punch.id.in_(session_ids_by_punch_id)))
         .order_by(Punch.arrival_index)
     )
     names = await get_member_names(context, context.venue.id)

@@ -139,6 +139,15 @@ async def test_punch_moved_to_another_week_has_its_original_time(driver):
     assert [punch["replacedEffectiveAt"] for punch in punches] == ["2027-01-11T00:30:00Z", None]
 
 
+async def test_week_lists_the_edit_that_moved_its_punch_away(driver):
+    clock_in, _ = await driver.record_session("2027-01-11T00:30", "2027-01-11T07:00")
+
+    await driver.correct_punches(build_replacement(clock_in, "2027-01-10T23:00"))
+
+    punches = (await driver.get_timesheet("2027-01-11"))["punches"]
+    assert [punch["replacedPunchId"] for punch in punches] == [None, None, clock_in["id"]]
+
+
 async def test_replaced_punch_cannot_be_corrected_again(driver, earlier_clock_out):
     await driver.correct_punches(earlier_clock_out)
 

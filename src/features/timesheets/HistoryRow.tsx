@@ -13,19 +13,18 @@ import { useVenueFormat } from '@/store/useVenueFormat';
 interface HistoryRowProps {
   /** An edit, or a punch that a manager reviewed. */
   punch: PunchHistoryEntry;
-  /** The time of the punch that it replaces. */
-  originalAt: string | undefined;
 }
 
-function getChangeKind({ punch, originalAt }: HistoryRowProps) {
+function getChangeKind(punch: PunchHistoryEntry) {
   if (punch.isVoid) return 'removed';
-  if (originalAt) return 'changed';
-  return punch.source === 'edit' && !punch.replacedPunchId ? 'added' : 'reviewed';
+  if (punch.replacedPunchId) return 'changed';
+  return punch.source === 'edit' ? 'added' : 'reviewed';
 }
 
-export function HistoryRow({ punch, originalAt }: HistoryRowProps) {
+export function HistoryRow({ punch }: HistoryRowProps) {
   const { t } = useTranslation('timesheets');
   const { formatTime, formatDateTime, toLocalDate } = useVenueFormat();
+  const originalAt = punch.replacedEffectiveAt;
   const movedDayCount = originalAt
     ? Math.abs(getDaysBetween(toLocalDate(originalAt), toLocalDate(punch.effectiveAt)))
     : 0;
@@ -37,7 +36,7 @@ export function HistoryRow({ punch, originalAt }: HistoryRowProps) {
     return `${formatDate(toLocalDate(effectiveAt), dateStyle)}\u00a0${time}`;
   }
 
-  const title = t(`history.${getChangeKind({ punch, originalAt })}`, {
+  const title = t(`history.${getChangeKind(punch)}`, {
     type: t(`history.types.${punch.type}`),
     time: formatPunchTime(punch.effectiveAt),
     oldTime: originalAt && formatPunchTime(originalAt),

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { MemberTimesheet, PunchHistoryEntry } from '@/api/generated';
+import type { MemberTimesheet } from '@/api/generated';
 import { listPendingRequestsOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { Banner } from '@/components/Banner';
 import { DateTile } from '@/components/DateTile';
@@ -35,12 +35,6 @@ function Section({ title, children }: { title: string; children: ReactElement[] 
       <RowGroup>{children}</RowGroup>
     </>
   );
-}
-
-/** A reply from version 0.4.0 or earlier has no `replacedEffectiveAt`. */
-function getOriginalTime(punch: PunchHistoryEntry, punches: PunchHistoryEntry[]) {
-  const original = punches.find(({ id }) => id === punch.replacedPunchId);
-  return punch.replacedEffectiveAt ?? original?.effectiveAt;
 }
 
 export function MemberWeek({ timesheet, onEdit, onAdd }: MemberWeekProps) {
@@ -120,7 +114,7 @@ export function MemberWeek({ timesheet, onEdit, onAdd }: MemberWeekProps) {
       </Section>
       <Section title={t('sections.history')}>
         {changes.map((punch) => (
-          <HistoryRow key={punch.id} punch={punch} originalAt={getOriginalTime(punch, punches)} />
+          <HistoryRow key={punch.id} punch={punch} />
         ))}
       </Section>
     </>
