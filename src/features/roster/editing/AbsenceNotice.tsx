@@ -1,8 +1,10 @@
+import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import { listTimeOffOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { Banner } from '@/components/Banner';
 import { formatDate, formatWeekday } from '@/lib/dateFormat';
-import { getWeekday, getWeekRange, type LocalDate } from '@/lib/dates';
+import { addDays, getWeekday, getWeekRange, type LocalDate, toInstant } from '@/lib/dates';
 import { useActiveVenue } from '@/store/activeVenue';
 
 import { describeUnavailability, findUnavailabilityClash } from '../absences/unavailability';
@@ -21,14 +23,24 @@ export function AbsenceNotice({ memberId, date, interval }: AbsenceNoticeProps) 
   const { t } = useTranslation('roster');
   const { weekStartDay, timezone } = useActiveVenue().venue;
   const { data: week } = useRosterWeek(getWeekRange(date, weekStartDay));
+  const nextDate = addDays(date, 1);
+  const midnight = toInstant(nextDate, '00:00', timezone);
+  const isOvernight = interval && Date.parse(interval.end) > Date.parse(midnight);
+  const lastDate = isOvernight ? nextDate : date;
+  // `lastDate` can be in the next week.
+  const { data: lastDateTimeOff = [] } = useQuery(
+    listTimeOffOptions({ query: getWeekRange(lastDate, weekStartDay) }),
+  );
   if (!week) return null;
 
-  const timeOff = week.timeOff.find(
-    (period) => period.memberId === memberId && isOnTimeOff(period, date),
+  const timeOff = [...week.timeOff, ...lastDateTimeOff].find(
+    (period) =>
+      period.memberId === memberId && (isOnTimeOff(period, date) || isOnTimeOff(period, lastDate)),
   );
   if (timeOff) {
     const text = t(timeOff.reviewStatus === 'pending' ? 'form.askedOff' : 'form.onTimeOff');
-    return <Banner isInline icon="warning-outline" message={`${formatDate(date)}: ${text}`} />;
+    const dateText = formatDate(isOnTimeOff(timeOff, date) ? date : lastDate);
+    return <Banner isInline icon="warning-outline" message={`${dateText}: ${text}`} />;
   }
 
   const periods = week.unavailability.filter((period) => period.memberId === memberId);

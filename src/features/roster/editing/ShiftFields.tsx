@@ -30,6 +30,11 @@ export function ShiftFields({ form, dateField }: { form: ShiftForm; dateField: R
   const memberId = memberField.value;
   const { data: members = [] } = useMembers();
   const { editableDepartments, getDepartment } = useRosterLookups();
+  // An existing shift can stay in a department that has since been archived.
+  const initialDepartment = getDepartment(form.formState.defaultValues?.departmentId ?? '');
+  const departments = initialDepartment?.archived
+    ? [...editableDepartments, initialDepartment]
+    : editableDepartments;
 
   const memberOptions = [
     { value: OPEN_SHIFT, label: t('openShift'), detail: t('form.openShiftDetail') },
@@ -69,7 +74,7 @@ export function ShiftFields({ form, dateField }: { form: ShiftForm; dateField: R
           control={control}
           name="departmentId"
           label={t('form.department')}
-          options={editableDepartments.map(({ id, name }) => ({ value: id, label: name }))}
+          options={departments.map(({ id, name }) => ({ value: id, label: name }))}
           className="flex-1"
         />
         <FormTextField

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import type { TimeOffRead } from '@/api/generated';
 import { FRONT_OF_HOUSE_ID, getMemberByRole, KITCHEN_ID } from '@dev/fakeApi/state';
 import { addDayShift } from '@dev/testing/addDayShift';
 import { enterText, pressControl } from '@dev/testing/interactions';
@@ -161,6 +162,48 @@ it('sends both times of a shift when one is edited', async () => {
     start: '2027-01-13T09:00:00.000Z',
     end: '2027-01-13T18:00:00.000Z',
   });
+});
+
+it('names the archived department of the shift being edited', async () => {
+  await renderApp({
+    path: '/roster',
+    arrange({ api: { state } }) {
+      for (const department of state.departments)
+        department.archived = department.id === KITCHEN_ID;
+    },
+  });
+  await pressControl('Amara Okafor, Wed 13 Jan, 09:00 – 17:00');
+
+  await pressControl('Edit or move');
+
+  expect(screen.getByLabelText('Department')).toHaveAccessibilityValue({ text: 'Kitchen' });
+});
+
+it('warns of time off only once a shift runs past midnight into it', async () => {
+  const mondayOff: TimeOffRead = {
+    id: 'time-off-1',
+    memberId: 'member-staff',
+    startDate: '2027-01-18',
+    endDate: '2027-01-18',
+    reviewStatus: 'approved',
+    note: '',
+    decisionNote: '',
+  };
+  await renderApp({
+    path: '/roster',
+    arrange: ({ api }) =>
+      api.setHandler('listTimeOff', ({ query }) =>
+        query.endDate >= mondayOff.startDate ? [mondayOff] : [],
+      ),
+  });
+  await pressControl('Add shift: Amara Okafor, Sun 17 Jan');
+  await enterText('Start', '22:00');
+  await enterText('End', '00:00');
+  expect(screen.queryByText(/On leave/)).not.toBeOnTheScreen();
+
+  await enterText('End', '06:00');
+
+  expect(await screen.findByText('Mon 18 Jan: On leave')).toBeOnTheScreen();
 });
 
 it('does not offer to keep a shift whose cancellation is in progress', async () => {
