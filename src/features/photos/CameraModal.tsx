@@ -3,6 +3,7 @@ import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/Button';
 import { FormError } from '@/components/FormFields';
 import type { CameraHandle } from '@/device/DeviceServices';
 import { useDeviceServices } from '@/device/useDeviceServices';
@@ -16,7 +17,7 @@ interface CameraModalProps {
 }
 
 export function CameraModal({ onCapture, onClose }: CameraModalProps) {
-  const { t } = useTranslation('photos');
+  const { t } = useTranslation(['photos', 'common']);
   const { Preview } = useDeviceServices().camera;
   const cameraRef = useRef<CameraHandle>(null);
   const [status, setStatus] = useState<'starting' | 'ready' | 'capturing' | 'failed'>('starting');
@@ -25,7 +26,7 @@ export function CameraModal({ onCapture, onClose }: CameraModalProps) {
   const [hasStartFailed, setHasStartFailed] = useState(false);
   // `status` lags a tap until the next render, and a second tap may come sooner.
   const isCapturingRef = useRef(false);
-  const isBusy = hasStartFailed || status === 'starting' || status === 'capturing';
+  const isBusy = status === 'starting' || status === 'capturing';
 
   function capturePhoto() {
     if (isCapturingRef.current) return;
@@ -37,9 +38,18 @@ export function CameraModal({ onCapture, onClose }: CameraModalProps) {
     });
   }
 
-  const footer = (
+  function restartCamera() {
+    setStatus('starting');
+    setHasStartFailed(false);
+  }
+
+  const footer = hasStartFailed ? (
     <View className="gap-3 p-5">
-      {hasStartFailed && <FormError message={t('startFailed')} />}
+      <FormError message={t('startFailed')} />
+      <Button label={t('common:actions.retry')} icon="refresh" onPress={restartCamera} />
+    </View>
+  ) : (
+    <View className="gap-3 p-5">
       {status === 'failed' && <FormError message={t('captureFailed')} />}
       <Pressable
         role="button"
@@ -58,12 +68,14 @@ export function CameraModal({ onCapture, onClose }: CameraModalProps) {
 
   return (
     <MediaModal title={t('camera')} footer={footer} onClose={onClose}>
-      <Preview
-        ref={cameraRef}
-        style={StyleSheet.absoluteFill}
-        onReady={handleReady}
-        onError={() => setHasStartFailed(true)}
-      />
+      {!hasStartFailed && (
+        <Preview
+          ref={cameraRef}
+          style={StyleSheet.absoluteFill}
+          onReady={handleReady}
+          onError={() => setHasStartFailed(true)}
+        />
+      )}
     </MediaModal>
   );
 }

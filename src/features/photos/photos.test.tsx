@@ -102,6 +102,20 @@ it('shows an error when the camera fails to start', async () => {
   expect(screen.getByText(/The camera didn't start/)).toBeOnTheScreen();
 });
 
+it('restarts a camera that failed to start on Retry', async () => {
+  let isCameraAvailable = false;
+  await renderWithPreview(function Preview({ onReady, onError }) {
+    useEffect(() => (isCameraAvailable ? onReady() : onError()), [onReady, onError]);
+    return null;
+  });
+  await pressControl('Take photo');
+  isCameraAvailable = true;
+
+  await pressControl('Retry');
+
+  expect(screen.getByRole('button', { name: 'Capture' })).toBeEnabled();
+});
+
 it('closes the camera once the photo is stored', async () => {
   await renderPhotoForm();
   await pressControl('Take photo');
