@@ -95,7 +95,7 @@ defineScenes('inventory', [
     name: 'import-problems',
     role: 'manager',
     path: '/items/import',
-    prepare: previewRows('Item;Unit;Cost\nSaffron;g;1,250\nSemolina;sack;9\nCapers;kg;7'),
+    prepare: previewRows('Item;Unit;Cost\nSaffron;g;1,250\nSemolina;sack;ask\nCapers;kg;7'),
   },
   {
     name: 'import-refused',

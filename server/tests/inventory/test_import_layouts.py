@@ -78,6 +78,16 @@ def test_heading_with_another_meaning_is_ignored(heading):
     assert parsed.ignored_columns == [heading]
 
 
+@pytest.mark.parametrize(
+    "heading",
+    ["Cost (£)", "Price (ex VAT)", "Cost (inc 20% VAT)", "Par (kg)", "Qty (no.)", "Stock (total)"],
+)
+def test_heading_with_a_harmless_qualifier_is_read(heading):
+    parsed = parse_file(f"Item,Unit,{heading}\nFlour,kg,22".encode())
+
+    assert parsed.ignored_columns == []
+
+
 def test_default_unit_cost_is_preferred_to_the_selling_price():
     content = b"Item Name,Price,Default Unit Cost\nCola,3,1"
 
@@ -180,6 +190,30 @@ async def test_heading_unit_must_match_the_stored_unit(venue):
     messages = await preview_messages(venue, "Item,Price (per kg)\nSaffron,4000\nFlour,1")
 
     assert messages == ["“Price (per kg)” isn't in this item's unit, g."]
+
+
+async def test_heading_may_state_several_units(venue):
+    text = "Item,Unit,Par (kg/L/each)\nFlour,kg,5\nMilk,l,5\nEgg,each,5\nSaffron,g,5"
+
+    assert await preview_messages(venue, text) == [
+        "“Par (kg/L/each)” isn't in this item's unit, g."
+    ]
+
+
+@pytest.mark.parametrize(("qualifier", "unit"), [("case of 12 units", "each"), ("per 100g", "g")])
+async def test_heading_with_a_pack_size_is_reported(venue, qualifier, unit):
+    (message,) = await preview_messages(venue, f"Item,Unit,Cost ({qualifier})\nTea,{unit},5")
+
+    assert "isn't in this item's unit" in message
+
+
+async def test_suffix_must_match_the_stored_unit_in_a_row_without_a_unit(venue):
+    await add_item(venue, name="Saffron", unit="g")
+    await add_item(venue, name="Flour", unit="kg")
+
+    messages = await preview_messages(venue, "Item,Par\nSaffron,5 kg\nFlour,5 kg")
+
+    assert messages == ["Par level is in kg, not this item's unit, g."]
 
 
 @pytest.mark.parametrize("row", ["SPIRITS,,", "Total spirits,,70"])

@@ -76,6 +76,39 @@ def test_workbook_reads_the_first_sheet_with_headings():
     assert parse_items(build_workbook([["Instructions"]], rows)) == CLEAN_ITEMS
 
 
+@pytest.mark.parametrize(
+    "other_rows",
+    [
+        [["How to fill this in"], ["Column", "Description"], ["Item", "What you call it"]],
+        [["Unit", "Description", None, "Area", "Description"], ["kg", "Kilogram", None, "Bar"]],
+        [["Name", "Location"], ["Dairy Direct", "Leeds"]],
+        [["Unit", "Area", "Supplier"], ["kg", "Bar", "Dairy Direct"]],
+        [["Item", "Unit", "Cost"]],
+    ],
+    ids=["instructions", "units", "suppliers", "drop-down lists", "headings only"],
+)
+def test_sheet_without_items_is_skipped(other_rows):
+    rows = [["Item", "Unit", "Cost", "Par"], ["Crème fraîche", "l", 4.5, 1200]]
+
+    assert parse_items(build_workbook(other_rows, rows, other_rows)) == CLEAN_ITEMS
+
+
+@pytest.mark.parametrize(
+    ("first_header", "second_header"),
+    [
+        (["Item", "Unit", "Cost"], ["Product", "Qty"]),
+        (["Item", "Unit", "Cost"], ["Name", "Unit"]),
+        (["Item", "Unit", "Cost"], ["Wine", "Unit", "Cost"]),
+        (["Item", "Area"], ["Item", "Area"]),
+    ],
+)
+def test_items_on_several_sheets_are_refused_by_sheet_name(first_header, second_header):
+    content = build_workbook([first_header, ["Salt"]], [["Notes"]], [second_header, ["Rioja"]])
+
+    with pytest.raises(ApiError, match="More than one sheet lists items: “Sheet”, “Sheet2”"):
+        read_file(content)
+
+
 def test_item_number_column_is_not_read_as_the_name():
     text = "Item #,Description,Cost\n10234,Salt,4"
 
@@ -186,6 +219,35 @@ def test_unquoted_decimal_comma_is_not_read_as_two_values():
     ((_, message),) = parse_errors("Item,Unit,Cost\nSalt,kg,4,50")
 
     assert message.startswith("This row has more values than there are headings.")
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_number"),
+    [
+        ("Item,Cost,\nSalt,4,50", "4,50"),
+        ("Item,Cost,,\nSalt,£1,250.00,keep dry", "£1,250.00"),
+        ("Item,Cost,Par,\nSalt,4,50,10", "4,50"),
+        ("Item,Cost,Supplier,\nSalt,4,50 €,Dairy Direct", "4,50 €"),
+    ],
+)
+def test_number_split_into_an_unheaded_column_is_reported(text, expected_number):
+    ((_, message),) = parse_errors(text)
+
+    assert message.startswith(f"“{expected_number}” could be one number or two.")
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Item,Cost,Par,\nSalt,4,50,keep dry",
+        "Item,Cost,Par,\nSalt,4,50,2 left",
+        "Item,Cost,Par,\nSalt,4,50,",
+        "Item,Cost,Par,Area,\nSalt,4,50,Bar,12",
+        "Item;Cost;Par;\nSalt;4;50;12",
+    ],
+)
+def test_note_in_an_unheaded_column_is_ignored(text):
+    assert parse_items(text.encode()) == [("Salt", None, 4, 50)]
 
 
 @pytest.mark.parametrize(

@@ -10,7 +10,7 @@ from shiftbell.core.errors import InvalidInputError
 from shiftbell.inventory.importing.values import (
     BRACKETED_TEXT_PATTERN,
     CURRENCY_SIGN_PATTERN,
-    find_heading_unit,
+    find_heading_units,
 )
 from shiftbell.inventory.models import Unit
 
@@ -61,9 +61,12 @@ NAME_OR_CODE_HEADINGS = ("item", "product", "stockitem")
 DESCRIPTION_HEADINGS = ("itemdescription", "productdescription", "description")
 
 # A qualifier that gives a known heading another meaning, as in "Cost %" or "Stock (value)".
+# A rate, as in "Cost (inc 20% VAT)", does not.
 OTHER_MEANING_PATTERN = re.compile(
-    r"%|[(\[]\s*(in )?(p|pence|cents|value|total|code|sku|id|no\.?|number)\s*[)\]]", re.IGNORECASE
+    r"(?<!\d)(?<!\d )%|[(\[]\s*(in )?(p|pence|cents|value|code|sku|id)\s*[)\]]", re.IGNORECASE
 )
+# These change the meaning of "Cost (total)" and "Item (no.)", but not of a quantity's heading.
+COUNT_QUALIFIER_PATTERN = re.compile(r"[(\[]\s*(total|no\.?|number)\s*[)\]]", re.IGNORECASE)
 ITEM_CODE_PATTERN = re.compile(r"[A-Z]*[-_.]?\d{3}[\dA-Z_.-]*")
 
 
@@ -86,8 +89,8 @@ COLUMNS_BY_HEADING = {
 class Header:
     cells: list[str]
     indexes: dict[Column, int]
-    # The unit that a number column's heading states, as in "Cost (per case)".
-    units: dict[Column, Unit]
+    # The units that a number column's heading states, as in "Cost (per case)" or "Par (kg/L)".
+    units: dict[Column, set[Unit]]
     # Set only if the cost column's heading does not say that it is per unit.
     pack_size_index: int | None
 
@@ -108,30 +111,40 @@ def parse_heading(cell: str) -> str:
     """Return the normalized heading, or "" if a qualifier rules out the column that it names."""
     heading = normalize_heading(cell)
     is_quantity = COLUMNS_BY_HEADING.get(heading) in QUANTITY_COLUMNS
-    if OTHER_MEANING_PATTERN.search(cell) or (is_quantity and CURRENCY_SIGN_PATTERN.search(cell)):
-        return ""
-    return heading
+    column_pattern = CURRENCY_SIGN_PATTERN if is_quantity else COUNT_QUALIFIER_PATTERN
+    return "" if OTHER_MEANING_PATTERN.search(cell) or column_pattern.search(cell) else heading
 
 
 def find_heading_index(headings: list[str], candidates: Iterable[str]) -> int | None:
     return next((headings.index(heading) for heading in candidates if heading in headings), None)
 
 
-def parse_header(cells: Sequence[str]) -> Header | None:
-    """Return None unless `cells` name the item column and at least one other."""
-    cells = [cell[:MAX_HEADING_LENGTH] for cell in cells]
-    headings = [parse_heading(cell) for cell in cells]
+def find_column_indexes(cells: Sequence[str]) -> dict[Column, int]:
+    headings = [parse_heading(cell[:MAX_HEADING_LENGTH]) for cell in cells]
     indexes: dict[Column, int] = {}
     for heading, column in COLUMNS_BY_HEADING.items():
         if heading in headings:
             indexes.setdefault(column, headings.index(heading))
-    if Column.NAME not in indexes or len(indexes) < 2:
+    return indexes
+
+
+def is_header(cells: Sequence[str]) -> bool:
+    """Return whether `cells` name the item column and at least one other."""
+    indexes = find_column_indexes(cells)
+    return Column.NAME in indexes and len(indexes) > 1
+
+
+def parse_header(cells: Sequence[str]) -> Header | None:
+    if not is_header(cells):
         return None
+    cells = [cell[:MAX_HEADING_LENGTH] for cell in cells]
+    headings = [parse_heading(cell) for cell in cells]
+    indexes = find_column_indexes(cells)
     require_unambiguous_columns(cells, headings, indexes)
     units = {
-        column: unit
+        column: heading_units
         for column, index in indexes.items()
-        if column in NUMBER_COLUMNS and (unit := find_heading_unit(cells[index]))
+        if column in NUMBER_COLUMNS and (heading_units := find_heading_units(cells[index]))
     }
     cost_index = indexes.get(Column.COST_PER_UNIT)
     is_cost_per_unit = (

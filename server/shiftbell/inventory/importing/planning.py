@@ -91,7 +91,7 @@ def list_problems(
 def list_unit_problems(
     header: Header, row: ParsedRow, unit: Unit, opening_stock: Decimal | None
 ) -> list[str]:
-    """Report each number that, by its heading or the row's pack size, may not be in `unit`."""
+    """Report each number that, by its heading, suffix or pack size, may not be in `unit`."""
     numbers = {
         Column.COST_PER_UNIT: row.cost_per_unit,
         Column.PAR: row.par,
@@ -99,8 +99,13 @@ def list_unit_problems(
     }
     problems = [
         f"“{header.get_heading(column)}” isn't in this item's unit, {format_unit(unit)}."
-        for column, heading_unit in header.units.items()
-        if numbers[column] and heading_unit != unit
+        for column, heading_units in header.units.items()
+        if numbers[column] and unit not in heading_units
+    ]
+    problems += [
+        f"{column} is in {format_unit(suffix_unit)}, not this item's unit, {format_unit(unit)}."
+        for column, suffix_unit in row.suffix_units
+        if numbers[column] and suffix_unit != unit
     ]
     if row.cost_per_unit and is_multiple_of_unit(row.pack_size, unit):
         problems.append(

@@ -9,11 +9,14 @@ from shiftbell.core.money import round_half_up
 from shiftbell.inventory.importing.columns import QUANTITY_COLUMNS, Column, Header
 from shiftbell.inventory.importing.schemas import RowError
 from shiftbell.inventory.importing.sheets import UNCALCULATED_FORMULA
+from shiftbell.inventory.importing.split_cells import describe_split_cell
 from shiftbell.inventory.importing.tables import Cell, Table
 from shiftbell.inventory.importing.values import (
+    BLANK_MARKERS,
     CellError,
     UnitMismatchError,
     find_decimal_separators,
+    find_suffix_unit,
     parse_number,
     parse_unit,
     strip_currency,
@@ -25,14 +28,9 @@ MAX_TEXT_LENGTH = 120
 MAX_QUOTED_LENGTH = 40
 NUMBER_LIMIT = 10**9
 DECIMAL_PLACES = {Column.COST_PER_UNIT: 6, Column.PAR: 3, Column.ON_HAND: 3}
-BLANK_MARKERS = {"", "-", "–", "—", "n/a"}
 TOTAL_ROW_NAMES = {"total", "totals", "subtotal", "sub total", "sub-total", "grand total"}
 FORMULA_ERRORS = {"#N/A", "#REF!", "#VALUE!", "#NAME?", "#DIV/0!", "#NUM!", "#NULL!"}
 CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f\x7f]")
-EXCESS_CELLS_MESSAGE = (
-    "This row has more values than there are headings. "
-    "Put quotation marks around a value that contains “{delimiter}”."
-)
 
 
 @dataclass(slots=True)
@@ -48,6 +46,8 @@ class ParsedRow:
     area: str | None
     supplier: str | None
     invalid_columns: tuple[Column, ...]
+    # In a row with no unit, the unit written after each number, for planning to check.
+    suffix_units: tuple[tuple[Column, Unit], ...]
     pack_size: str = ""
 
 
@@ -70,9 +70,9 @@ def parse_table(table: Table) -> ParsedTable:
         cells = get_filled_cells(table, row_number)
         if is_total_row(cells):
             continue
-        if has_excess_cells(table, row_number):
+        if split_message := describe_split_cell(table, row_number):
             # Its cells may be in the wrong columns, so any other message would mislead.
-            problems = [EXCESS_CELLS_MESSAGE.format(delimiter=table.delimiter)]
+            problems = [split_message]
         else:
             row, problems = parse_row(row_number, cells, decimal_separator)
             row.pack_size = get_pack_size(table, row_number)
@@ -118,10 +118,6 @@ def is_total_row(cells: dict[Column, Cell]) -> bool:
     return name in TOTAL_ROW_NAMES and Column.UNIT not in cells
 
 
-def has_excess_cells(table: Table, row_number: int) -> bool:
-    return table.delimiter is not None and any(table.rows[row_number][len(table.header.cells) :])
-
-
 def get_pack_size(table: Table, row_number: int) -> str:
     index, cells = table.header.pack_size_index, table.rows[row_number]
     return "" if index is None or index >= len(cells) else quote_cell(cells[index])
@@ -140,6 +136,7 @@ def parse_row(
     unit: Unit | None = None
     texts: dict[Column, str] = {}
     numbers: dict[Column, Decimal] = {}
+    suffix_units = {} if Column.UNIT in cells else find_suffix_units(cells)
     # The unit precedes the numbers in `cells`, whatever the file's column order.
     for column, cell in cells.items():
         if cell == UNCALCULATED_FORMULA:
@@ -154,7 +151,8 @@ def parse_row(
             if column is Column.UNIT:
                 unit = parse_unit(str(cell))
             elif column in DECIMAL_PLACES:
-                numbers[column] = parse_amount(column, cell, decimal_separator, unit)
+                number_unit = suffix_units.get(column, unit)
+                numbers[column] = parse_amount(column, cell, decimal_separator, number_unit)
             else:
                 texts[column] = parse_text(str(cell))
         except CellError as error:
@@ -171,8 +169,17 @@ def parse_row(
         area=texts.get(Column.AREA),
         supplier=texts.get(Column.SUPPLIER),
         invalid_columns=tuple(invalid_columns),
+        suffix_units=tuple(suffix_units.items()),
     )
     return row, problems
+
+
+def find_suffix_units(cells: dict[Column, Cell]) -> dict[Column, Unit]:
+    return {
+        column: unit
+        for column, cell in cells.items()
+        if column in DECIMAL_PLACES and isinstance(cell, str) and (unit := find_suffix_unit(cell))
+    }
 
 
 def parse_text(cell: str) -> str:

@@ -27,7 +27,10 @@ class SheetLayout:
     uncalculated_indexes: dict[int, set[int]] = field(default_factory=lambda: defaultdict(set))
 
 
-def iterate_visible_sheets(content: bytes, max_column_count: int) -> Iterator[Iterator[Row]]:
+def iterate_visible_sheets(
+    content: bytes, max_column_count: int
+) -> Iterator[tuple[str, Iterator[Row]]]:
+    """Yield each sheet's name and rows."""
     reader = ExcelReader(io.BytesIO(content), read_only=True, data_only=True)
     reader.read()
     paths = {sheet.name: relation.target for sheet, relation in reader.parser.find_sheets()}
@@ -37,7 +40,8 @@ def iterate_visible_sheets(content: bytes, max_column_count: int) -> Iterator[It
         # Some programs record a sheet's size wrongly, which would truncate it.
         sheet.reset_dimensions()
         layout = read_layout(reader.archive.read(paths[sheet.title]))
-        yield apply_layout(sheet.iter_rows(max_col=max_column_count, values_only=True), layout)
+        rows = sheet.iter_rows(max_col=max_column_count, values_only=True)
+        yield sheet.title, apply_layout(rows, layout)
 
 
 def read_layout(sheet_xml: bytes) -> SheetLayout:

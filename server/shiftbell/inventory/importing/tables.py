@@ -7,7 +7,7 @@ from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
-from itertools import islice
+from itertools import chain, islice
 from zipfile import ZipFile
 
 from charset_normalizer import from_bytes
@@ -26,6 +26,7 @@ from shiftbell.inventory.importing.errors import (
     UnreadableFileError,
     UnreadableLineError,
 )
+from shiftbell.inventory.importing.sheet_selection import select_item_sheet
 from shiftbell.inventory.importing.sheets import iterate_visible_sheets
 
 MAX_FILE_MEGABYTES = 5
@@ -46,6 +47,7 @@ UNSUPPORTED_SIGNATURES = (b"\xd0\xcf\x11\xe0", b"%pdf", b"<html", b"<!doctype", 
 
 # A workbook's numeric cell is a Decimal, which has no separators to interpret.
 Cell = str | Decimal
+NumberedRow = tuple[int, list[Cell]]
 
 
 @dataclass(frozen=True)
@@ -83,7 +85,7 @@ def decode_text(content: bytes) -> str:
 def read_text(text: str) -> Table:
     """The delimiter is the one under which a header row is found."""
     for delimiter in DELIMITERS:
-        if table := find_table(split_rows(text, delimiter), delimiter):
+        if table := find_table(iterate_filled_rows(split_rows(text, delimiter)), delimiter):
             require_closed_quotes(text, delimiter)
             return table
     raise MissingHeaderError
@@ -123,18 +125,27 @@ def strip_quote_padding(text: str, delimiter: str) -> str:
 
 
 def read_workbook(content: bytes) -> Table:
-    """Read the first visible sheet that has a header row."""
     try:
         require_workbook_size(content)
-        for rows in iterate_visible_sheets(content, MAX_COLUMN_COUNT):
-            if table := find_table(rows, None):
-                return table
+        if table := find_table(read_item_sheet(content), None):
+            return table
     except ApiError:
         raise
     except Exception as error:
         # openpyxl has no error class of its own for a damaged workbook.
         raise UnreadableFileError from error
     raise MissingHeaderError
+
+
+def read_item_sheet(content: bytes) -> Iterator[NumberedRow]:
+    rows_by_sheet, top_rows_by_sheet = {}, {}
+    for name, raw_rows in iterate_visible_sheets(content, MAX_COLUMN_COUNT):
+        rows = iterate_filled_rows(raw_rows)
+        # The rows above the header, the header and one item.
+        top_rows = list(islice(rows, MAX_ROWS_ABOVE_HEADER + 2))
+        top_rows_by_sheet[name] = [[str(cell) for cell in cells] for _, cells in top_rows]
+        rows_by_sheet[name] = chain(top_rows, rows)
+    return rows_by_sheet[select_item_sheet(top_rows_by_sheet)]
 
 
 def require_workbook_size(content: bytes) -> None:
@@ -153,8 +164,7 @@ def require_workbook_size(content: bytes) -> None:
         raise TooLargeError("That workbook has too many cells. Save the items as CSV.")
 
 
-def find_table(raw_rows: Iterable[Sequence[object]], delimiter: str | None) -> Table | None:
-    filled_rows = iterate_filled_rows(raw_rows)
+def find_table(filled_rows: Iterator[NumberedRow], delimiter: str | None) -> Table | None:
     for _, header_cells in islice(filled_rows, MAX_ROWS_ABOVE_HEADER + 1):
         if header := parse_header([str(cell) for cell in header_cells]):
             data_rows = skip_repeated_headers(filled_rows, header)
@@ -171,9 +181,7 @@ def get_name(cells: list[Cell], header: Header) -> str:
     return str(cells[index]) if index < len(cells) else ""
 
 
-def skip_repeated_headers(
-    rows: Iterable[tuple[int, list[Cell]]], header: Header
-) -> Iterator[tuple[int, list[Cell]]]:
+def skip_repeated_headers(rows: Iterable[NumberedRow], header: Header) -> Iterator[NumberedRow]:
     """Refuse a later header row with other columns, since its rows would be read by `header`."""
     for row_number, cells in rows:
         is_candidate = is_known_heading(get_name(cells, header))
@@ -187,7 +195,7 @@ def skip_repeated_headers(
             )
 
 
-def iterate_filled_rows(raw_rows: Iterable[Sequence[object]]) -> Iterator[tuple[int, list[Cell]]]:
+def iterate_filled_rows(raw_rows: Iterable[Sequence[object]]) -> Iterator[NumberedRow]:
     for row_number, values in enumerate(raw_rows, start=1):
         if row_number > MAX_ROW_COUNT_WITH_BLANKS:
             raise InvalidInputError(TOO_MANY_ROWS_MESSAGE)

@@ -24,12 +24,12 @@ UNITS_BY_SPELLING = {
     for plural_suffix in ("", "s")
 }
 
-# "Cost (each)" and "Stock (units)" suit any unit.
-UNITS_BY_HEADING_WORD = {
-    spelling: unit for spelling, unit in UNITS_BY_SPELLING.items() if unit is not Unit.EACH
-} | dict.fromkeys(("pack", "packs", "box", "boxes"), Unit.CASE)
+UNITS_BY_HEADING_WORD = UNITS_BY_SPELLING | dict.fromkeys(
+    ("pack", "packs", "box", "boxes"), Unit.CASE
+)
 MEASURED_UNITS = (Unit.KG, Unit.G, Unit.L, Unit.ML)
 MINOR_CURRENCY_SUFFIXES = ("p", "c")
+BLANK_MARKERS = {"", "-", "–", "—", "n/a"}
 
 BRACKETED_TEXT_PATTERN = re.compile(r"\([^()]*\)|\[[^\[\]]*]")
 CURRENCY_SIGN_PATTERN = re.compile(r"[$£¥\u20a0-\u20c0]")
@@ -65,10 +65,28 @@ def parse_unit(text: str) -> Unit:
     return unit
 
 
-def find_heading_unit(heading: str) -> Unit | None:
-    words = re.findall(r"[a-z]+", heading.casefold())
-    units = (UNITS_BY_HEADING_WORD[word] for word in words if word in UNITS_BY_HEADING_WORD)
-    return next(units, None)
+def find_heading_units(heading: str) -> set[Unit]:
+    """Return an empty set if `heading` suits any unit, as "Cost (each)" and "Stock (units)" do."""
+    # The "unit" of "Cost per unit (kg)" does not mean each.
+    qualifier = " ".join(BRACKETED_TEXT_PATTERN.findall(heading)).casefold()
+    # "Cost (case of 12 units)" and "Cost (per 100g)" are for a pack.
+    amounts = re.findall(r"(\d+)\s*([a-z]+)", qualifier)
+    if any(count != "1" and word in UNITS_BY_SPELLING for count, word in amounts):
+        return {Unit.CASE}
+    words = re.findall(r"[a-z]+", qualifier)
+    units = {UNITS_BY_HEADING_WORD[word] for word in words if word in UNITS_BY_HEADING_WORD}
+    return set() if units == {Unit.EACH} else units
+
+
+def find_suffix_unit(text: str) -> Unit | None:
+    _, unit_text = split_number(text)
+    return UNITS_BY_SPELLING.get(unit_text.casefold()) if unit_text else None
+
+
+def is_number(text: str) -> bool:
+    """A known unit may follow the number, so "5 kg" is one and "2 left" is not."""
+    number_text, unit_text = split_number(text)
+    return bool(list_interpretations(number_text) and (not unit_text or find_suffix_unit(text)))
 
 
 def is_multiple_of_unit(pack_size: str, unit: Unit) -> bool:
@@ -137,7 +155,7 @@ def parse_number(text: str, *, decimal_separator: str | None, unit: Unit | None)
         raise CellError("isn't a number.")
     if unit_text in MINOR_CURRENCY_SUFFIXES:
         raise CellError("looks like pence or cents. Write it as a decimal, such as 0.45.")
-    if unit_text and (unit is None or UNITS_BY_SPELLING.get(unit_text.casefold()) is not unit):
+    if unit_text and (unit is None or find_suffix_unit(text) is not unit):
         raise UnitMismatchError("isn't in the item's unit. Enter just the number.")
     values = sorted(set(interpretations.values()))
     if len(values) == 1:
