@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import {
   createItem,
   createMember,
+  createPost,
   createShift,
   getClockStatus,
   listItems,
@@ -88,6 +89,25 @@ test('a member without an email address asks to correct a missing clock-out', as
   await expect
     .poll(async () => (await listPendingRequests({ client })).data)
     .toMatchObject([{ kind: 'punch_correction', memberName: 'Pat Porter' }]);
+});
+
+test('a tablet in landscape shows a handover note and every shortcut without scrolling', async ({
+  venue,
+  openApp,
+}) => {
+  const { client } = venue.owner;
+  const departmentId = venue.department.id;
+  await venue.addMember('staff', { pin: '1234' });
+  await createPost({ client, body: { kind: 'handover', departmentId, body: 'Out of lemons' } });
+  const page = await openApp(await venue.addMember('manager'), '/settings/kiosks');
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await startKiosk(page);
+
+  await page.getByRole('button', { name: 'Sam Stewart' }).click();
+  await enterPin(page, '1234');
+
+  await expect(page.getByText('Out of lemons')).toBeInViewport();
+  await expect(page.getByRole('button', { name: 'Requests' })).toBeInViewport({ ratio: 1 });
 });
 
 test("a manager's PIN approves an early clock-in", async ({ venue, openApp }) => {

@@ -13,6 +13,7 @@ interface KioskPanelProps {
   title: string;
   message?: string;
   link?: { label: string; onPress: () => void };
+  isWide?: boolean;
 }
 
 /** The centred column that every step after the name list uses. */
@@ -21,6 +22,7 @@ export function KioskPanel({
   title,
   message,
   link,
+  isWide = false,
   children,
 }: PropsWithChildren<KioskPanelProps>) {
   const isTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
@@ -35,7 +37,8 @@ export function KioskPanel({
         onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
         onContentSizeChange={(_width, height) => setContentHeight(height)}
         contentContainerClassName={clsx(
-          'w-full max-w-[440px] gap-3 self-center px-4 pb-2',
+          'w-full gap-3 self-center px-4 pb-2',
+          isWide ? 'max-w-[720px]' : 'max-w-[440px]',
           isTall ? 'pt-32' : 'pt-4',
         )}
       >

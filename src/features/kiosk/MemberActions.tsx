@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { KioskMember } from '@/api/generated';
 import { useIsOnline } from '@/api/useIsOnline';
@@ -15,6 +15,7 @@ import { type SentPunch, usePunchButtons } from '@/features/time_clock/usePunchB
 import { formatTime } from '@/lib/dateFormat';
 import { playHaptic } from '@/lib/haptics';
 import { useSessionStore } from '@/store/session';
+import { MAX_CONTENT_WIDTH } from '@/theme/tokens';
 
 import { KioskPanel } from './KioskPanel';
 import { setKioskStep, showMemberList, useKioskStep } from './kioskStep';
@@ -25,6 +26,12 @@ import { StaffShortcuts } from './StaffShortcuts';
 function useHasStaffAccess(): boolean {
   const isUnlocked = useSessionStore(({ kioskUnlock }) => kioskUnlock !== null);
   return useIsOnline() && isUnlocked;
+}
+
+/** A tablet in landscape is too short for the phone's column, so the actions use fewer rows. */
+function useIsLandscapeTablet(): boolean {
+  const { width, height } = useWindowDimensions();
+  return width > height && width > MAX_CONTENT_WIDTH;
 }
 
 /** Requires a verified PIN, since it reads the member's own data. */
@@ -47,6 +54,7 @@ export function MemberActions({ member, pin, timezone }: MemberActionsProps) {
   const { t } = useTranslation(['kiosk', 'time_clock']);
   const step = useKioskStep();
   const hasStaffAccess = useHasStaffAccess();
+  const isWide = useIsLandscapeTablet();
   const { id, displayName, state, clockInAt } = member;
   const actions = usePunchButtons({
     state,
@@ -72,14 +80,15 @@ export function MemberActions({ member, pin, timezone }: MemberActionsProps) {
       title={displayName}
       message={t(`actions.${state}`, { time: clockInAt ? formatTime(clockInAt, timezone) : '' })}
       link={{ label: t('backToNames'), onPress: showMemberList }}
+      isWide={isWide}
     >
       <View className="gap-2 pt-1">
-        <ClockButtonGrid state={state} actions={actions} />
+        <ClockButtonGrid state={state} actions={actions} columnCount={isWide ? 4 : 2} />
       </View>
       {hasStaffAccess ? (
         <>
           <MemberNotices />
-          <StaffShortcuts />
+          <StaffShortcuts columnCount={isWide ? 4 : 3} />
         </>
       ) : (
         <Text variant="caption" className="text-center">

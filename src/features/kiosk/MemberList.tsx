@@ -12,6 +12,7 @@ import { NoMatchesView } from '@/components/NoMatchesView';
 import { MIN_SEARCHABLE_COUNT, SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';
 import { STATE_TONES } from '@/features/time_clock/punchStyles';
+import { splitIntoRows } from '@/lib/collections';
 import { matchesSearch } from '@/lib/search';
 import { useUnsyncedEntries } from '@/offline/useUnsyncedEntries';
 
@@ -20,9 +21,9 @@ import { setKioskStep } from './kioskStep';
 const MIN_COLUMN_WIDTH = 340;
 
 /** Returns rows of `columnCount` cells; the last row is padded with undefined. */
-function splitIntoRows(members: KioskMember[], columnCount: number) {
-  return Array.from({ length: Math.ceil(members.length / columnCount) }, (_row, rowIndex) =>
-    Array.from({ length: columnCount }, (_cell, index) => members[rowIndex * columnCount + index]),
+function buildPaddedRows(members: KioskMember[], columnCount: number) {
+  return splitIntoRows(members, columnCount).map((row) =>
+    Array.from({ length: columnCount }, (_cell, index) => row[index]),
   );
 }
 
@@ -62,7 +63,7 @@ export function MemberList({ members, onRefresh }: MemberListProps) {
 
   return (
     <CardList
-      sections={[{ items: splitIntoRows(matches, columnCount) }]}
+      sections={[{ items: buildPaddedRows(matches, columnCount) }]}
       getKey={(row) => row.map((member) => member?.id).join()}
       renderItem={(row) => (
         <View className="flex-row">
