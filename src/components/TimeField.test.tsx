@@ -5,10 +5,12 @@ import { renderApp } from '@dev/testing/renderApp';
 
 import { TimeField } from './TimeField';
 
-async function renderTimeField(value: string, is12HourClock: boolean) {
+async function renderTimeField(value: string, is12HourClock: boolean, error?: string) {
   jest.spyOn(localeModule, 'has12HourClock').mockReturnValue(is12HourClock);
   await renderApp({
-    component: () => <TimeField label="End" hint="8 h" value={value} onChangeText={jest.fn()} />,
+    component: () => (
+      <TimeField label="End" hint="8 h" value={value} error={error} onChangeText={jest.fn()} />
+    ),
   });
 }
 
@@ -26,4 +28,20 @@ it('shows only the given hint on a 24-hour device', async () => {
   await renderTimeField('05:00', false);
 
   expect(screen.getByText('8 h')).toBeOnTheScreen();
+});
+
+it.each([
+  ['05:00', 'Too long. 05:00 is 5:00 AM, and 17:00 is 5:00 PM.'],
+  ['12:30', 'Too long. 12:30 is 12:30 PM, and 00:30 is 12:30 AM.'],
+  ['05', 'Too long'],
+])('shows the error of "%s" as "%s" on a 12-hour device', async (value, expectedError) => {
+  await renderTimeField(value, true, 'Too long');
+
+  expect(screen.getByText(expectedError)).toBeOnTheScreen();
+});
+
+it('shows only the given error on a 24-hour device', async () => {
+  await renderTimeField('05:00', false, 'Too long');
+
+  expect(screen.getByText('Too long')).toBeOnTheScreen();
 });

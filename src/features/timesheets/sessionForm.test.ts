@@ -104,6 +104,6 @@ it('refuses a time in the future', () => {
 
 it('needs the end of a break that a clock-out follows', () => {
   expect(listErrors({ breaks: [{ start: { time: '12:00' }, end: { time: '' } }] })).toEqual([
-    'breaks.0.end.time: Enter a time like 09:30',
+    'breaks.0.end.time: Enter a time like 09:30 or 14:30',
   ]);
 });
