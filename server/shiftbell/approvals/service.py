@@ -39,7 +39,7 @@ async def submit_request(context: VenueContext, request: ApprovalRequest) -> Non
         member_ids=set(decider_ids) - {request.member_id, request.other_member_id},
         kind=NotificationKind.REQUEST,
         title=KIND_LABELS[request.kind],
-        body="{name} is waiting for your decision.",
+        body="{name} sent a request.",
         subject_member_id=request.member_id,
         path="/requests",
     )

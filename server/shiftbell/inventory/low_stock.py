@@ -17,12 +17,12 @@ async def watch_stock_levels(context: VenueContext, items: Iterable[Item]) -> As
     if not low_items:
         return
     is_single_item = len(low_items) == 1
-    subject = f"{low_items[0].name} is" if is_single_item else f"{len(low_items)} items are"
+    subject = low_items[0].name if is_single_item else f"{len(low_items)} items"
     await notify_members(
         context,
         member_ids=await list_manager_ids(context, context.venue.id),
         kind=NotificationKind.LOW_STOCK,
         title="Low stock",
-        body=f"{subject} below par.",
+        body=f"{subject} fell below par.",
         path=f"/items/{low_items[0].id}" if is_single_item else "/stock?filter=low",
     )

@@ -90,7 +90,7 @@ async def test_request_notifies_those_who_can_decide(venue, create_request, role
 
     (notification,) = await list_notifications(getattr(venue, role))
 
-    assert notification["body"] == "Sam Staff is waiting for your decision."
+    assert notification["body"] == "Sam Staff sent a request."
 
 
 async def test_request_does_not_notify_its_requester(venue, create_request):

@@ -119,7 +119,7 @@ async def test_managers_are_notified_once_per_fall_below_par(venue):
     await post_movement(venue.manager, item_id, "receive", 4)
     await post_waste(venue.staff, item_id, 2)
 
-    assert await list_notification_bodies(venue.manager) == ["Tomatoes is below par."] * 2
+    assert await list_notification_bodies(venue.manager) == ["Tomatoes fell below par."] * 2
 
 
 async def test_count_sends_one_notification_for_all_low_items(venue):
@@ -127,7 +127,7 @@ async def test_count_sends_one_notification_for_all_low_items(venue):
 
     await post_count(venue.supervisor, dict.fromkeys(item_ids, 1))
 
-    assert await list_notification_bodies(venue.manager) == ["2 items are below par."]
+    assert await list_notification_bodies(venue.manager) == ["2 items fell below par."]
 
 
 @pytest.mark.parametrize(
