@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { ContentColumn } from '@/components/ContentColumn';
 import { FormError } from '@/components/FormFields';
 import type { CameraHandle } from '@/device/DeviceServices';
 import { useDeviceServices } from '@/device/useDeviceServices';
@@ -44,12 +45,12 @@ export function CameraModal({ onCapture, onClose }: CameraModalProps) {
   }
 
   const footer = hasStartFailed ? (
-    <View className="gap-3 p-5">
+    <ContentColumn className="gap-3 p-5">
       <FormError message={t('startFailed')} />
       <Button label={t('common:actions.retry')} icon="refresh" onPress={restartCamera} />
-    </View>
+    </ContentColumn>
   ) : (
-    <View className="gap-3 p-5">
+    <ContentColumn className="gap-3 p-5">
       {status === 'failed' && <FormError message={t('captureFailed')} />}
       <Pressable
         role="button"
@@ -63,7 +64,7 @@ export function CameraModal({ onCapture, onClose }: CameraModalProps) {
       >
         <View className="flex-1 rounded-full bg-on-brand" />
       </Pressable>
-    </View>
+    </ContentColumn>
   );
 
   return (
