@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
@@ -234,6 +235,20 @@ describe('Today', () => {
     expect(api.getRequests('createChecklistAnswer')).toMatchObject([
       { body: { value: 'Harbour Fish' } },
     ]);
+  });
+
+  it('starts an on-demand run on a retry after its first writes could not be stored', async () => {
+    const { api } = await renderApp({ role: 'staff', path: '/checklists' });
+    await pressControl(/Delivery check/);
+    await enterText('Supplier', 'Harbour Fish');
+    await advanceTime(2000);
+    const error = new Error('SQLITE_FULL');
+    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(error).mockRejectedValueOnce(error);
+    await pressControl('Save answer');
+
+    await pressControl('Save answer');
+
+    expect(api.getRequests('startChecklistRun')).toHaveLength(1);
   });
 
   it('leaves no record of an on-demand run that was only opened', async () => {

@@ -23,23 +23,25 @@ export function useRunWrites(run: Run, isUnstarted: boolean) {
   const isSubmittingRef = useRef(false);
   const path = { run_id: run.id };
 
-  function startRun() {
+  async function startRun() {
     if (!isUnstarted || isStartQueuedRef.current) return;
     isStartQueuedRef.current = true;
-    void submitWrite({
+    const outcome = await submitWrite({
       operation: 'startChecklistRun',
       body: { id: run.id, templateId: run.templateId },
       topics: ['checklists'],
       title: getRunTitle(run),
       detail: t('run.started'),
     });
+    // The server refuses every write to a run that does not exist, so the next one retries the start.
+    if (outcome.status === 'refused') isStartQueuedRef.current = false;
   }
 
   async function saveAnswer(item: ChecklistItem, input: AnswerInput): Promise<boolean> {
     const { value, note } = input;
     const text = typeof value === 'number' ? formatMeasure(value, item.unit) : value;
     playHaptic('selection');
-    startRun();
+    void startRun();
     const outcome = await submitWrite({
       operation: 'createChecklistAnswer',
       path,
@@ -55,7 +57,7 @@ export function useRunWrites(run: Run, isUnstarted: boolean) {
   async function submitRun(onStored: () => void) {
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
-    startRun();
+    void startRun();
     await submitWrite(
       {
         operation: 'submitChecklistRun',
