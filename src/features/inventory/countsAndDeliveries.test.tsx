@@ -97,6 +97,18 @@ describe('a count', () => {
     ]);
   });
 
+  it('limits "No difference" to the value when an item with no cost is short', async () => {
+    const { api } = await renderApp({ role: 'supervisor', path: COUNT_PATH });
+    await changeChicken(api, { costPerUnit: 0 });
+    await enterText('Chicken breast', '0');
+
+    await pressControl('Finish count');
+    await pressControl('Finish anyway');
+
+    expect(await screen.findByText('Short')).toBeOnTheScreen();
+    expect(screen.getByText('No difference in value')).toBeOnTheScreen();
+  });
+
   it('names a line that is not a number and sends nothing', async () => {
     const { api } = await renderApp({ role: 'supervisor', path: COUNT_PATH });
     await enterText('Chicken breast', '7');
