@@ -60,6 +60,8 @@ async def decide_punch_request(
         await save_changes(context, compute_changes(timeline, []))
     else:
         shift_start = await resolve_shift_start(context, request, punches[0])
+        # At `shift_start`, the clock-in can conflict with work sessions beyond `timeline`.
+        timeline = await load_timeline(context, member_id, [*instants, shift_start])
         edits = build_shift_start_edits(context, timeline, punches[0], shift_start)
         await apply_punches(context, timeline, edits)
     return request

@@ -7,7 +7,7 @@ from shiftbell.roster.models import ShiftStatus
 from shiftbell.time_clock.decisions import approve_early_clock_in
 from shiftbell.venues.models import Member
 from tests.helpers import format_instant, get_refusal
-from tests.time_clock.helpers import build_replacement
+from tests.time_clock.helpers import build_insertion, build_replacement
 
 
 @pytest.fixture
@@ -201,3 +201,25 @@ async def test_decline_moves_a_break_despite_an_earlier_missing_clock_out(driver
 
     sessions = (await driver.get_timesheet())["workSessions"]
     assert [session["hours"] for session in sessions] == [None, 7.5]
+
+
+class TestDeclineWithinTheTimeoutOfTheNextClockIn:
+    """The next clock-in is 30 hours after the early one, and 15 after the shift's start."""
+
+    @pytest.fixture(autouse=True)
+    async def clock_in_twice(self, driver):
+        await driver.add_shift("22:00", "2027-01-13T06:00")
+        await driver.post_punch("in", "07:00")
+        await driver.post_punch("in", "2027-01-13T13:00")
+
+    async def test_is_refused_while_the_clock_out_is_missing(self, driver):
+        response = await driver.post_decision(is_approved=False)
+
+        assert get_refusal(response) == (409, "INVALID_SEQUENCE")
+
+    async def test_succeeds_once_the_clock_out_is_added(self, driver):
+        await driver.correct_punches(build_insertion("out", "2027-01-13T06:00"))
+
+        await driver.post_decision(is_approved=False)
+
+        assert (await driver.get_timesheet())["hours"] == 8.0
