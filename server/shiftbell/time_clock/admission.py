@@ -61,11 +61,21 @@ def find_hold_reason(
 
 
 def fits_sequence(timeline: Timeline, punch: Punch) -> bool:
+    # Past the timeout, a clock-in is legal but would take over that work session's clock-out.
+    if punch.type is PunchType.IN and is_within_closed_session(timeline, punch):
+        return False
     try:
         split_into_sessions([*timeline.counted_punches, punch])
     except SequenceError:
         return False
     return True
+
+
+def is_within_closed_session(timeline: Timeline, punch: Punch) -> bool:
+    return any(
+        session.clock_out_at and session.clock_in_at < punch.effective_at < session.clock_out_at
+        for session in timeline.sessions
+    )
 
 
 def find_recent_punch(timeline: Timeline, punch: Punch) -> Punch | None:

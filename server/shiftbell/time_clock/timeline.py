@@ -1,5 +1,6 @@
 """Loads the punches around an instant and stores the work sessions that a change gives."""
 
+import math
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
@@ -76,13 +77,15 @@ class Timeline:
         return [punch for punch in punches if until is None or punch.effective_at <= until]
 
     def merge_punches(self, new_punches: Sequence[Punch]) -> list[Punch]:
-        """Return the punches that would count once `new_punches` are applied."""
+        """Return the punches that would count once `new_punches` are applied.
+
+        They are in order of arrival, as in a later load. An unsaved punch has no `arrival_index`.
+        """
+        punches = sorted(
+            [*self.counted_punches, *new_punches], key=lambda punch: punch.arrival_index or math.inf
+        )
         replaced_ids = {punch.replaced_punch_id for punch in new_punches}
-        return [
-            punch
-            for punch in [*self.counted_punches, *new_punches]
-            if punch.id not in replaced_ids and not punch.is_void
-        ]
+        return [punch for punch in punches if punch.id not in replaced_ids and not punch.is_void]
 
 
 @dataclass(frozen=True)

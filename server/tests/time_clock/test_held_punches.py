@@ -221,3 +221,38 @@ async def test_inserted_clock_out_may_share_the_instant_of_the_next_clock_in(dri
     await driver.correct_punches(build_insertion("out", "09:00"))
 
     assert (await driver.get_timesheet())["hours"] == 24.0
+
+
+class TestLateClockInDuringAConfirmedLongSession:
+    """The work session runs for 17 hours from Sunday, and the clock-in is in the next week."""
+
+    @pytest.fixture(autouse=True)
+    async def clock_in(self, driver):
+        driver.set_time("2027-01-18T10:00")
+        await driver.correct_punches(
+            build_insertion("in", "2027-01-17T14:00"), build_insertion("out", "2027-01-18T07:00")
+        )
+        await driver.approve_week(17)
+        return await driver.post_punch("in", "2027-01-18T06:30", synced="2027-01-18T11:00")
+
+    async def test_is_held(self, clock_in):
+        assert clock_in.status_code == 202
+
+    async def test_leaves_the_approved_hours(self, driver):
+        assert (await driver.get_timesheet())["hours"] == 17.0
+
+    async def test_cannot_be_approved_while_the_week_is_locked(self, driver):
+        assert get_refusal(await driver.post_decision()) == (409, "WEEK_APPROVED")
+
+
+async def test_approval_validates_equal_times_in_order_of_arrival(driver, venue):
+    await driver.post_punch("in", "06:00")
+    await driver.post_punch("out", "23:00")
+    await driver.correct_punches(
+        build_insertion("break_start", "23:00"), build_insertion("break_end", "23:00")
+    )
+
+    response = await driver.post_decision()
+
+    assert (await venue.staff.get("/clock")).status_code == 200
+    assert get_refusal(response) == (409, "INVALID_SEQUENCE")
