@@ -107,7 +107,7 @@ defineScenes('roster', [
       ),
   },
   {
-    name: 'requested-leave',
+    name: 'requested-time-off',
     role: 'manager',
     path: '/roster',
     prepare: (page) => getButton(page, /Asked for time off$/).scrollIntoViewIfNeeded(),

@@ -199,11 +199,11 @@ it('warns of time off only once a shift runs past midnight into it', async () =>
   await pressControl('Add shift: Amara Okafor, Sun 17 Jan');
   await enterText('Start', '22:00');
   await enterText('End', '00:00');
-  expect(screen.queryByText(/On leave/)).not.toBeOnTheScreen();
+  expect(screen.queryByText(/Has time off/)).not.toBeOnTheScreen();
 
   await enterText('End', '06:00');
 
-  expect(await screen.findByText('Mon 18 Jan: On leave')).toBeOnTheScreen();
+  expect(await screen.findByText('Mon 18 Jan: Has time off')).toBeOnTheScreen();
 });
 
 it('does not offer to keep a shift whose cancellation is in progress', async () => {
