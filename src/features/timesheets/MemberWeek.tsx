@@ -53,9 +53,7 @@ export function MemberWeek({ timesheet, onEdit, onAdd }: MemberWeekProps) {
     .filter(({ reviewStatus }) => reviewStatus !== 'pending')
     .sort((left, right) => Date.parse(right.at) - Date.parse(left.at));
   const caption =
-    overtimeHours > 0
-      ? t('overtime', { hours: formatHours(overtimeHours) })
-      : t('shiftCount', { count: workSessions.length });
+    overtimeHours > 0 ? t('overtime', { hours: formatHours(overtimeHours) }) : undefined;
 
   return (
     <>

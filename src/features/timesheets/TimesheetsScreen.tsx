@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { TimesheetWeek } from '@/api/generated';
 import { listTimesheetsOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { Button } from '@/components/Button';
 import { CardList } from '@/components/CardList';
 import { EmptyView } from '@/components/EmptyView';
 import { IconButton } from '@/components/IconButton';
@@ -14,7 +15,7 @@ import { useHasRole } from '@/store/activeVenue';
 
 import { ApproveButton } from './ApproveButton';
 import { ExportSheet } from './ExportSheet';
-import { OtherMemberButton } from './OtherMemberButton';
+import { MemberPickerSheet } from './MemberPickerSheet';
 import { TimesheetRow } from './TimesheetRow';
 import { useSelectedWeek } from './useSelectedWeek';
 import { WeekSwitcher } from './WeekSwitcher';
@@ -34,8 +35,10 @@ function TeamTimesheetsScreen() {
   const isManager = useHasRole('manager');
   const { week, selectDate } = useSelectedWeek();
   const [isExporting, setIsExporting] = useState(false);
+  const [isPickingMember, setIsPickingMember] = useState(false);
   const query = useQuery(listTimesheetsOptions({ query: { weekStart: week.startDate } }));
   const readyTimesheets = query.data?.filter(({ isReadyToApprove }) => isReadyToApprove) ?? [];
+  const addHoursAction = { label: t('addForMember'), onPress: () => setIsPickingMember(true) };
 
   function describeProgress(timesheets: TimesheetWeek[]) {
     const count = timesheets.filter(({ status }) => status === 'approved').length;
@@ -85,13 +88,23 @@ function TeamTimesheetsScreen() {
               )
             }
             empty={
-              <EmptyView icon="time-outline" title={t('emptyTitle')} message={t('emptyMessage')} />
+              <EmptyView
+                icon="time-outline"
+                title={t('emptyTitle')}
+                message={t('emptyMessage')}
+                action={{ ...addHoursAction, variant: 'soft' }}
+              />
             }
-            footer={<OtherMemberButton weekStart={week.startDate} />}
+            footer={
+              timesheets.length > 0 && <Button {...addHoursAction} variant="text" icon="add" />
+            }
             onRefresh={query.refetch}
           />
         )}
       </QueryView>
+      {isPickingMember && (
+        <MemberPickerSheet weekStart={week.startDate} onClose={() => setIsPickingMember(false)} />
+      )}
       {isExporting && <ExportSheet initialRange={week} onClose={() => setIsExporting(false)} />}
     </Screen>
   );

@@ -15,7 +15,7 @@ const TILE_HEIGHT = 92;
 
 interface WeekTilesProps {
   timesheets: readonly TimesheetWeek[];
-  /** The second tile's caption. */
+  /** The second tile's caption. Defaults to the number of shifts worked. */
   caption?: string;
 }
 
@@ -24,11 +24,13 @@ export function WeekTiles({ timesheets, caption }: WeekTilesProps) {
   const { t } = useTranslation('timesheets');
   const { formatCurrency } = useVenueFormat();
   const isManager = useHasRole('manager');
-  const { hours, rosteredHours, breakMinutes, cost, missingRateCount } = sumTimesheets(timesheets);
+  const { hours, rosteredHours, breakMinutes, workSessionCount, cost, missingRateCount } =
+    sumTimesheets(timesheets);
   const rosterCaption =
     hours > rosteredHours
       ? t('tiles.overRoster', { hours: formatHours(hours - rosteredHours) })
       : t('tiles.ofRoster', { hours: formatPlannedHours(rosteredHours) });
+  const secondCaption = caption ?? t('shiftCount', { count: workSessionCount });
   const hoursText = formatHours(hours);
   const costText = cost === null ? '–' : formatCurrency(cost);
   const breaksText = formatMinutes(breakMinutes);
@@ -47,7 +49,7 @@ export function WeekTiles({ timesheets, caption }: WeekTilesProps) {
           value={costText}
           siblingValue={hoursText}
           caption={
-            missingRateCount ? t('tiles.ratesMissing', { count: missingRateCount }) : caption
+            missingRateCount ? t('tiles.ratesMissing', { count: missingRateCount }) : secondCaption
           }
           captionColor={missingRateCount ? 'warning' : undefined}
         />
@@ -56,7 +58,7 @@ export function WeekTiles({ timesheets, caption }: WeekTilesProps) {
           label={t('tiles.breaks')}
           value={breaksText}
           siblingValue={hoursText}
-          caption={caption}
+          caption={secondCaption}
         />
       )}
     </View>

@@ -80,6 +80,22 @@ it('shows a supervisor neither cost nor approval', async () => {
   expect(screen.queryByText(/£|Labour cost|^Approve|approved$/)).toBeNull();
 });
 
+it("captions a supervisor's break total with the number of shifts", async () => {
+  await renderLastWeek('supervisor');
+
+  expect(await screen.findByText('2 shifts')).toBeOnTheScreen();
+});
+
+it("opens a member's week from the action of an empty week", async () => {
+  const { getPathname } = await renderApp({ path: '/timesheets?date=2026-09-14' });
+  expect(await screen.findByText('No hours recorded')).toBeOnTheScreen();
+
+  await pressControl('Add hours for someone');
+  await pressControl('Amara Okafor');
+
+  expect(getPathname()).toBe('/timesheets/member-staff');
+});
+
 it('explains to staff that timesheets are not theirs to open', async () => {
   await renderLastWeek('staff');
 

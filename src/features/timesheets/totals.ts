@@ -1,7 +1,7 @@
 import type { TimesheetWeek } from '@/api/generated';
 import { roundDecimal } from '@/lib/numbers';
 
-type NumericField = 'hours' | 'rosteredHours' | 'breakMinutes' | 'cost';
+type NumericField = 'hours' | 'rosteredHours' | 'breakMinutes' | 'workSessionCount' | 'cost';
 
 export function sumTimesheets(timesheets: readonly TimesheetWeek[]) {
   const sumField = (field: NumericField) =>
@@ -13,6 +13,7 @@ export function sumTimesheets(timesheets: readonly TimesheetWeek[]) {
     hours: sumField('hours'),
     rosteredHours: sumField('rosteredHours'),
     breakMinutes: sumField('breakMinutes'),
+    workSessionCount: sumField('workSessionCount'),
     /** Null when nobody's cost is known. */
     cost: timesheets.some(({ cost }) => cost !== null) ? sumField('cost') : null,
     missingRateCount: timesheets.filter(({ flags }) => flags.includes('rate_missing')).length,

@@ -1,9 +1,7 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '@/components/BottomSheet';
-import { Button } from '@/components/Button';
 import { OptionList } from '@/components/OptionList';
 import { QueryView } from '@/components/QueryView';
 import { useMembers } from '@/features/team/useMembers';
@@ -28,31 +26,23 @@ function MemberOptions({ onSelect }: { onSelect: (memberId: string) => void }) {
   );
 }
 
+interface MemberPickerSheetProps {
+  weekStart: LocalDate;
+  onClose: () => void;
+}
+
 /** Opens the week of any member, including one with no shift and no punch in it. */
-export function OtherMemberButton({ weekStart }: { weekStart: LocalDate }) {
+export function MemberPickerSheet({ weekStart, onClose }: MemberPickerSheetProps) {
   const { t } = useTranslation('timesheets');
-  const [isChoosing, setIsChoosing] = useState(false);
 
   function openTimesheet(memberId: string) {
-    setIsChoosing(false);
+    onClose();
     router.navigate(`/timesheets/${memberId}?date=${weekStart}`);
   }
 
   return (
-    <>
-      <Button
-        label={t('addForMember')}
-        variant="text"
-        icon="add"
-        onPress={() => setIsChoosing(true)}
-      />
-      <BottomSheet
-        isVisible={isChoosing}
-        title={t('chooseMember')}
-        onClose={() => setIsChoosing(false)}
-      >
-        <MemberOptions onSelect={openTimesheet} />
-      </BottomSheet>
-    </>
+    <BottomSheet title={t('chooseMember')} onClose={onClose}>
+      <MemberOptions onSelect={openTimesheet} />
+    </BottomSheet>
   );
 }
