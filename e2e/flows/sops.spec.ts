@@ -1,8 +1,16 @@
 import { createSop } from '@/api/generated';
 
 import { expect, expectAccessible, goOffline, test } from '../support';
+import { applyFontScale } from '../support/fontScale';
 
 const HANDWASHING = { title: 'Handwashing', steps: [{ text: 'Rinse.' }, { text: 'Use soap.' }] };
+
+/** Runs in the page. Equal for two texts of one font size that share a baseline. */
+function getTextBottom(element: HTMLElement): number {
+  const range = document.createRange();
+  range.selectNodeContents(element);
+  return range.getBoundingClientRect().bottom;
+}
 
 test('a procedure with a photo reaches staff, and the manager sees that they read it', async ({
   venue,
@@ -51,6 +59,21 @@ test("a step's field grows to fit its text", async ({ venue, openApp }) => {
   await stepField.fill('Scrub between the fingers and under the nails. '.repeat(10));
 
   expect(await stepField.evaluate((field) => field.scrollHeight - field.clientHeight)).toBe(0);
+});
+
+test("a step's number shares the baseline of its text at 200% text size", async ({
+  venue,
+  openApp,
+}) => {
+  const { data: sop } = await createSop({ client: venue.owner.client, body: HANDWASHING });
+  const page = await openApp(venue.owner, `/sops/${sop.id}`);
+  const stepText = page.getByText('Rinse.');
+  await expect(stepText).toBeVisible();
+
+  await applyFontScale(page, 2);
+
+  const numberBottom = await page.getByText('1', { exact: true }).evaluate(getTextBottom);
+  expect(numberBottom).toBeCloseTo(await stepText.evaluate(getTextBottom), 0);
 });
 
 test('a procedure opens offline', async ({ venue, openApp }) => {

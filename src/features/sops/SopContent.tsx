@@ -14,13 +14,13 @@ function StepRow({ step }: { step: SopStepRead }) {
   const label = t('step', { number: step.order });
   return (
     <View className="gap-3 p-4">
-      <View accessible className="flex-row items-start gap-3.5">
+      <View accessible className="flex-row items-baseline gap-3.5">
         <View className="min-h-9 min-w-9 items-center justify-center rounded-full bg-primary-soft px-1.5">
           <Text variant="heading" color="primary" isTabular>
             {step.order}
           </Text>
         </View>
-        <Text variant="reading" className="flex-1 pt-[5px]">
+        <Text variant="reading" className="flex-1">
           {step.text}
         </Text>
       </View>
