@@ -13,7 +13,7 @@ it("exports in the locale's CSV format until the switch is changed", async () =>
   });
   await pressControl('Share CSV');
 
-  fireEvent(screen.getByRole('switch'), 'valueChange', true);
+  fireEvent(screen.getByLabelText('Use semicolons'), 'valueChange', true);
   await pressControl('Share CSV');
 
   const formats = api.getRequests('exportTimesheets').map(({ query }) => query.csvFormat);
