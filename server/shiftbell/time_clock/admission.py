@@ -1,5 +1,6 @@
 """Decides whether a new punch is applied, held for review or refused. Every function is pure."""
 
+import operator
 from enum import StrEnum
 
 from shiftbell.core.errors import RuleError
@@ -13,9 +14,8 @@ from shiftbell.time_clock.sequence import (
     SequenceError,
     get_clock_state,
     has_timed_out,
-    split_into_sessions,
 )
-from shiftbell.time_clock.timeline import Timeline
+from shiftbell.time_clock.timeline import Timeline, compute_changes
 
 
 class HoldReason(StrEnum):
@@ -61,21 +61,12 @@ def find_hold_reason(
 
 
 def fits_sequence(timeline: Timeline, punch: Punch) -> bool:
-    # Past the timeout, a clock-in is legal but would take over that work session's clock-out.
-    if punch.type is PunchType.IN and is_within_closed_session(timeline, punch):
-        return False
+    """Return True if `punch` gives a legal sequence and changes no closed work session."""
     try:
-        split_into_sessions([*timeline.counted_punches, punch])
+        changes = compute_changes(timeline, [punch])
     except SequenceError:
         return False
-    return True
-
-
-def is_within_closed_session(timeline: Timeline, punch: Punch) -> bool:
-    return any(
-        session.clock_out_at and session.clock_in_at < punch.effective_at < session.clock_out_at
-        for session in timeline.sessions
-    )
+    return not any(session.clock_out_at for session in changes.old_sessions)
 
 
 def find_recent_punch(timeline: Timeline, punch: Punch) -> Punch | None:
@@ -95,8 +86,12 @@ def is_after_held_punch(timeline: Timeline, punch: Punch) -> bool:
 
 def is_after_timeout(timeline: Timeline, punch: Punch) -> bool:
     """Return True if `punch` would join an open work session that has timed out."""
+    # A clock-out sorts before a clock-in of the same instant while an earlier session is open.
+    precedes = operator.lt if punch.type is PunchType.OUT else operator.le
     started_sessions = [
-        session for session in timeline.sessions if session.clock_in_at <= punch.effective_at
+        session
+        for session in timeline.sessions
+        if precedes(session.clock_in_at, punch.effective_at)
     ]
     if not started_sessions or started_sessions[-1].clock_out_at:
         return False

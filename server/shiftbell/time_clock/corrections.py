@@ -11,7 +11,11 @@ from shiftbell.approvals.service import close_request, submit_request
 from shiftbell.core.errors import DuplicateRecordError, InvalidFieldError, NotFoundError
 from shiftbell.roster.models import Shift
 from shiftbell.time_clock.errors import InvalidSequenceError, PunchChangedError, WeekApprovedError
-from shiftbell.time_clock.formatting import describe_punches, describe_sequence_error
+from shiftbell.time_clock.formatting import (
+    describe_punches,
+    describe_sequence_error,
+    describe_session_conflict,
+)
 from shiftbell.time_clock.models import Punch, PunchSource, PunchType
 from shiftbell.time_clock.review_requests import add_pending_punches
 from shiftbell.time_clock.schemas import PunchCorrection
@@ -25,6 +29,7 @@ from shiftbell.time_clock.timeline import (
     save_changes,
 )
 from shiftbell.time_clock.week_locks import is_any_date_locked
+from shiftbell.time_clock.work_sessions import DerivedSession
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import Member
 
@@ -154,9 +159,27 @@ def validate_changes(
     if not replaced_ids <= {punch.id for punch in timeline.counted_punches}:
         raise PunchChangedError
     try:
-        return compute_changes(timeline, new_punches)
+        changes = compute_changes(timeline, new_punches)
     except SequenceError as error:
         raise InvalidSequenceError(describe_sequence_error(error, context.venue.zone)) from error
+    originals = [punch for punch in timeline.counted_punches if punch.id in replaced_ids]
+    last_instant = max(punch.effective_at for punch in [*new_punches, *originals])
+    if session := find_changed_session(changes, after=last_instant):
+        raise InvalidSequenceError(describe_session_conflict(session, context.venue.zone))
+    return changes
+
+
+def find_changed_session(changes: SessionChanges, *, after: datetime) -> DerivedSession | None:
+    """Return a work session that starts later than `after` and gains or loses its clock-out.
+
+    A clock-out at the instant of a clock-in can end either of two work sessions, so an earlier
+    punch can reassign it and still give a legal sequence.
+    """
+    clock_outs = {session.id: session.clock_out_at for session in changes.new_sessions}
+    for session in changes.old_sessions:
+        if session.clock_in_at > after and clock_outs.get(session.id) != session.clock_out_at:
+            return session
+    return None
 
 
 async def apply_punches(

@@ -9,6 +9,7 @@ from shiftbell.core.formatting import format_day, format_time
 from shiftbell.core.local_time import get_local_date
 from shiftbell.time_clock.models import Punch, PunchType
 from shiftbell.time_clock.sequence import ClockState, SequenceError, sort_punches
+from shiftbell.time_clock.work_sessions import DerivedSession
 
 PUNCH_LABELS = {
     PunchType.IN: "clock-in",
@@ -63,4 +64,12 @@ def describe_sequence_error(error: SequenceError, zone: ZoneInfo) -> str:
     return (
         f"The {PUNCH_LABELS[error.punch.type]} at {format_time(instant, zone)} "
         f"on {day} {problem}. Check the times on the timesheet."
+    )
+
+
+def describe_session_conflict(session: DerivedSession, zone: ZoneInfo) -> str:
+    day = format_day(get_local_date(session.clock_in_at, zone))
+    return (
+        f"That would change the shift that starts at {format_time(session.clock_in_at, zone)} "
+        f"on {day}. Check the times on the timesheet."
     )

@@ -53,9 +53,13 @@ def follows_missing_clock_out(
 ) -> bool:
     """Return True if `tied_punches` start a work session and leave a timed-out one unclosed."""
     punch_types = {punch.type for punch in tied_punches}
-    if PunchType.IN not in punch_types or PunchType.OUT in punch_types:
+    if PunchType.IN not in punch_types:
         return False
-    return get_clock_state(sorted_punches, tied_punches[0].effective_at) is ClockState.OFF
+    instant = tied_punches[0].effective_at
+    if PunchType.OUT in punch_types:
+        clock_in = find_last_clock_in(sorted_punches)
+        return clock_in is not None and instant - clock_in.effective_at > MAX_SESSION_DURATION
+    return get_clock_state(sorted_punches, instant) is ClockState.OFF
 
 
 def sort_punches(punches: Iterable[Punch]) -> list[Punch]:
