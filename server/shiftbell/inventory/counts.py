@@ -1,6 +1,6 @@
 """Recording a stock count."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 from decimal import Decimal
 from urllib.parse import quote
 from uuid import UUID
@@ -50,10 +50,13 @@ async def create_count(context: VenueContext, body: CountCreate) -> None:
     await context.session.flush()
 
     later_movements = await ledger.list_movements_after(context, list(items), count.started_at)
+    later_lines = await ledger.list_count_lines_after(context, items.values(), count.started_at)
     async with watch_stock_levels(context, items.values()):
         for line in body.lines:
-            item_id = line.item_id
-            await record_line(context, body, line, items[item_id], later_movements[item_id])
+            item = items[line.item_id]
+            await record_line(
+                context, body, line, item, later_movements[item.id], later_lines[item.id]
+            )
     context.publish_event(Topic.INVENTORY)
 
 
@@ -84,24 +87,36 @@ def correct_device_time(context: VenueContext, body: CountCreate, device_at: dat
     return compute_effective_at(device_at=device_at, sent_at=body.sent_at, at=context.now)
 
 
+def resolve_counted_at(
+    context: VenueContext,
+    body: CountCreate,
+    line: CountLineCreate,
+    later_entries: list[StockMovement | StockCountLine],
+) -> datetime:
+    corrected_at = correct_device_time(context, body, line.device_at)
+    ordered_at = ledger.keep_device_order(
+        corrected_at, later_entries, device_id=body.device_id, device_at=line.device_at
+    )
+    if ordered_at == corrected_at:
+        return corrected_at
+    # A reversal takes its original's `effective_at`, and precedes only a strictly later count.
+    return ordered_at + timedelta(microseconds=1)
+
+
 async def record_line(
     context: VenueContext,
     body: CountCreate,
     line: CountLineCreate,
     item: Item,
     later_movements: list[StockMovement],
+    later_lines: list[StockCountLine],
 ) -> None:
     if line.counted is None:
         return
     if line.unit and ledger.has_unit_changed(item, line.unit):
         await notify_skipped_line(context, item, line.counted, line.unit)
         return
-    counted_at = ledger.keep_device_order(
-        correct_device_time(context, body, line.device_at),
-        later_movements,
-        device_id=body.device_id,
-        device_at=line.device_at,
-    )
+    counted_at = resolve_counted_at(context, body, line, [*later_movements, *later_lines])
     expected = item.on_hand - sum(
         movement.qty for movement in later_movements if movement.effective_at > counted_at
     )
@@ -114,6 +129,8 @@ async def record_line(
             counted=line.counted,
             cost_at_time=cost_at_time,
             counted_at=counted_at,
+            device_id=body.device_id,
+            device_at=line.device_at,
         )
     )
     if line.counted != expected:

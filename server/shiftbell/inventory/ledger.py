@@ -174,17 +174,34 @@ async def list_movements_after(
     return movements_by_item_id
 
 
+async def list_count_lines_after(
+    context: VenueContext, items: Collection[Item], instant: datetime
+) -> dict[UUID, list[StockCountLine]]:
+    """Return each item's count lines dated after `instant`. Run no query if there are none."""
+    lines_by_item_id: dict[UUID, list[StockCountLine]] = {item.id: [] for item in items}
+    if counted_item_ids := [item.id for item in items if is_counted_after(item, instant)]:
+        lines = await context.session.scalars(
+            select(StockCountLine).where(
+                StockCountLine.item_id.in_(counted_item_ids), StockCountLine.counted_at > instant
+            )
+        )
+        for line in lines:
+            lines_by_item_id[line.item_id].append(line)
+    return lines_by_item_id
+
+
 def keep_device_order(
     effective_at: datetime,
-    later_movements: list[StockMovement],
+    later_entries: list[StockMovement | StockCountLine],
     *,
     device_id: UUID | None,
     device_at: datetime,
 ) -> datetime:
     """Return `effective_at`, moved forward to follow what the same device recorded earlier."""
     preceding_times = [
-        movement.effective_at
-        for movement in later_movements
-        if device_id and movement.device_id == device_id and movement.device_at <= device_at
+        entry.counted_at if isinstance(entry, StockCountLine) else entry.effective_at
+        for entry in later_entries
+        if device_id and entry.device_id == device_id
+        if entry.device_at and entry.device_at <= device_at
     ]
     return max([effective_at, *preceding_times])

@@ -103,6 +103,9 @@ class StockCountLine(Base):
     counted: Mapped[Decimal] = mapped_column(QUANTITY_TYPE)
     cost_at_time: Mapped[Decimal] = mapped_column(UNIT_COST_TYPE)
     counted_at: Mapped[datetime]
+    # These order the line among its device's entries. Both are null before revision 0006.
+    device_id: Mapped[UUID | None]
+    device_at: Mapped[datetime | None]
 
 
 class StockMovement(QueuedWriteColumns, VenueRecord):

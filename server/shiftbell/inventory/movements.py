@@ -60,7 +60,7 @@ async def create_movement(context: VenueContext, body: MovementCreate) -> Moveme
 
 
 async def price_movement(context: VenueContext, item: Item, body: MovementCreate) -> StockMovement:
-    effective_at = await resolve_effective_at(context, body)
+    effective_at = await resolve_effective_at(context, item, body)
     return ledger.build_movement(
         context,
         item,
@@ -85,14 +85,15 @@ async def resolve_answer_id(context: VenueContext, answer_id: UUID | None) -> UU
     return (await context.get_record(ChecklistAnswer, answer_id)).id
 
 
-async def resolve_effective_at(context: VenueContext, body: MovementCreate) -> datetime:
+async def resolve_effective_at(context: VenueContext, item: Item, body: MovementCreate) -> datetime:
     effective_at = body.get_effective_at(context.now)
     if body.device_id is None or effective_at == body.device_at:
         return effective_at
-    later_movements = await ledger.list_movements_after(context, [body.item_id], effective_at)
+    later_movements = await ledger.list_movements_after(context, [item.id], effective_at)
+    later_lines = await ledger.list_count_lines_after(context, [item], effective_at)
     return ledger.keep_device_order(
         effective_at,
-        later_movements[body.item_id],
+        [*later_movements[item.id], *later_lines[item.id]],
         device_id=body.device_id,
         device_at=body.device_at,
     )

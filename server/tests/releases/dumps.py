@@ -6,7 +6,7 @@ import psycopg
 
 from tests.database import migrate_database
 
-REVISIONS_BY_RELEASE = {"0.1.0": "0002", "0.2.0": "0004", "0.4.0": "0005"}
+REVISIONS_BY_RELEASE = {"0.1.0": "0002", "0.2.0": "0004", "0.4.0": "0005", "0.5.0": "0006"}
 
 
 def get_data_directory(release):
