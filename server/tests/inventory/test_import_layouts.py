@@ -179,6 +179,17 @@ async def test_price_of_a_multiple_pack_is_reported(venue):
     ]
 
 
+@pytest.mark.parametrize(
+    ("pack_size", "unit"), [("1L", "ml"), ("1 kg", "g"), ("330ml x 24", "each")]
+)
+async def test_price_of_a_pack_of_smaller_units_is_reported(venue, pack_size, unit):
+    text = f"Item,Pack Size,UOM,Price\nSyrup,{pack_size},{unit},18"
+
+    (message,) = await preview_messages(venue, text)
+
+    assert message.startswith(f"“Price” may be for the whole pack ({pack_size})")
+
+
 async def test_cost_per_unit_is_accepted_beside_a_pack_size(venue):
     assert await preview_messages(venue, "Item,Pack Size,UOM,Cost per unit\nFlour,16kg,kg,1") == []
 

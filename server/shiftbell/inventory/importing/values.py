@@ -40,6 +40,8 @@ CURRENCY_PATTERN = re.compile(
 CURRENCY_CODE_PATTERN = re.compile(r"^[A-Z]{3}(?![A-Za-z])\.?|(?<=[\d\s])(?!KGS)[A-Z]{3}$")
 UNIT_SUFFIX_PATTERN = re.compile(r"(?:/|\bper\b)?\s*([A-Za-z]+)\.?$")
 GROUPING_PATTERN = re.compile(r"(?<=\d)[\s'’](?=\d{3}(?!\d))")
+LEADING_COUNT_PATTERN = re.compile(r"(\d+)\s*(?:[x*/\u00d7]|$)")
+TRAILING_COUNT_PATTERN = re.compile(r"[x*\u00d7]\s*(\d+)$")
 NUMBER_PATTERNS = {
     ".": re.compile(r"(\d*|[1-9]\d{0,2}(,\d{2,3})*,\d{3})(\.\d*)?([eE][+-]?\d{1,2})?"),
     ",": re.compile(r"(\d*|[1-9]\d{0,2}(\.\d{3})+)(,\d*)?([eE][+-]?\d{1,2})?"),
@@ -91,11 +93,13 @@ def is_number(text: str) -> bool:
 
 def is_multiple_of_unit(pack_size: str, unit: Unit) -> bool:
     """Return whether a pack such as "16kg" or "24 x 330ml" can hold other than one `unit`."""
+    text = pack_size.casefold()
     if unit is Unit.EACH:
-        count_match = re.match(r"(\d+)\s*(?:[x*/\u00d7]|$)", pack_size.casefold())
+        count_match = LEADING_COUNT_PATTERN.match(text) or TRAILING_COUNT_PATTERN.search(text)
         return count_match is not None and count_match[1] != "1"
     if unit in MEASURED_UNITS:
-        return any(number != "1" for number in re.findall(r"[\d.,]*\d", pack_size))
+        has_other_measure = find_suffix_unit(text) in set(MEASURED_UNITS) - {unit}
+        return has_other_measure or any(number != "1" for number in re.findall(r"[\d.,]*\d", text))
     return False
 
 
