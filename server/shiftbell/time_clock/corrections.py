@@ -162,7 +162,7 @@ def validate_changes(
         changes = compute_changes(timeline, new_punches)
     except SequenceError as error:
         raise InvalidSequenceError(describe_sequence_error(error, context.venue.zone)) from error
-    originals = [punch for punch in timeline.counted_punches if punch.id in replaced_ids]
+    originals = timeline.list_replaced_punches(new_punches)
     last_instant = max(punch.effective_at for punch in [*new_punches, *originals])
     if session := find_changed_session(changes, after=last_instant):
         raise InvalidSequenceError(describe_session_conflict(session, context.venue.zone))

@@ -16,9 +16,9 @@ from shiftbell.time_clock.models import Punch
 from shiftbell.time_clock.shift_matching import match_shift
 from shiftbell.time_clock.timeline import (
     Timeline,
-    compute_changes,
     load_timeline,
     publish_punch_event,
+    recompute_session,
     save_changes,
 )
 from shiftbell.venues.context import VenueContext
@@ -57,7 +57,7 @@ async def decide_punch_request(
         if decision.is_approved:
             await apply_punches(context, timeline, punches)
     elif decision.is_approved:
-        await save_changes(context, compute_changes(timeline, []))
+        await save_changes(context, recompute_session(timeline, punches[0]))
     else:
         shift_start = await resolve_shift_start(context, request, punches[0])
         # At `shift_start`, the clock-in can conflict with work sessions beyond `timeline`.

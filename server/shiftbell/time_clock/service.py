@@ -17,7 +17,7 @@ from shiftbell.time_clock.timeline import (
     Timeline,
     build_timeline,
     compute_changes,
-    load_punches,
+    load_punch_rows,
     save_changes,
 )
 from shiftbell.time_clock.week_locks import is_any_date_locked
@@ -31,11 +31,11 @@ async def record_punch(context: VenueContext, body: PunchCreate) -> Punch:
     `context` must hold the member's lock, as a `PunchContext` does.
     """
     instants = [body.get_effective_at(context.now)]
-    punches = await load_punches(context, context.member.id, instants, punch_id=body.id)
-    if existing_punch := find_existing_punch(context, punches, body):
+    rows = await load_punch_rows(context, context.member.id, instants, punch_id=body.id)
+    if existing_punch := find_existing_punch(context, [punch for punch, _ in rows], body):
         return existing_punch
 
-    timeline = build_timeline(punches)
+    timeline = build_timeline(rows)
     source = PunchSource.KIOSK if context.kiosk_id else PunchSource.SELF
     punch = build_punch(context, body, timeline, source)
 

@@ -3,7 +3,7 @@
 import math
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
-from datetime import date, datetime
+from datetime import UTC, date, datetime
 from uuid import UUID
 
 from sqlalchemy import Uuid, bindparam, delete, func, select, union_all
@@ -12,8 +12,17 @@ from sqlalchemy.dialects.postgresql import insert
 from shiftbell.core.events import Topic
 from shiftbell.time_clock.models import IS_PENDING, Punch, PunchSource, WorkSession
 from shiftbell.time_clock.sequence import MAX_SESSION_DURATION, sort_punches
-from shiftbell.time_clock.work_sessions import DerivedSession, derive_work_sessions
+from shiftbell.time_clock.work_sessions import (
+    DerivedSession,
+    derive_work_session,
+    derive_work_sessions,
+)
 from shiftbell.venues.context import VenueContext
+
+# A punch, and the `punch_ids` of the work session that it starts, if any.
+PunchRow = tuple[Punch, list[UUID] | None]
+
+MAX_INSTANT = datetime.max.replace(tzinfo=UTC)
 
 # Every punch runs these statements, so they are built once.
 PREVIOUS_CLOCK_IN_AT = (
@@ -44,7 +53,8 @@ WRITTEN_PUNCH_ID = select(bindparam("punch_id", type_=Uuid))
 PUNCH_IDS = union_all(COUNTED_PUNCH_IDS, HELD_PUNCH_IDS, WRITTEN_PUNCH_ID)
 # With an array, the planner uses the primary key whatever it estimates for `unnest`.
 TIMELINE_STATEMENT = (
-    select(Punch)
+    select(Punch, WorkSession.punch_ids)
+    .outerjoin(WorkSession, WorkSession.id == Punch.id)
     .where(Punch.id == func.any(func.array(PUNCH_IDS.scalar_subquery())))
     .order_by(Punch.arrival_index)
 )
@@ -76,10 +86,25 @@ class Timeline:
         punches = sort_punches([*self.counted_punches, *self.held_punches])
         return [punch for punch in punches if until is None or punch.effective_at <= until]
 
+    def list_replaced_punches(self, new_punches: Sequence[Punch]) -> list[Punch]:
+        replaced_ids = {punch.replaced_punch_id for punch in new_punches}
+        return [punch for punch in self.counted_punches if punch.id in replaced_ids]
+
+    def drop_sessions_before(self, instant: datetime) -> "Timeline":
+        """Return the timeline that follows the last clock-out earlier than `instant`."""
+        start_index = 0
+        for index, session in enumerate(self.sessions):
+            if session.clock_out_at and session.clock_out_at < instant:
+                start_index = index + 1
+        sessions = self.sessions[start_index:]
+        punch_ids = {punch_id for session in sessions for punch_id in session.punch_ids}
+        counted_punches = [punch for punch in self.counted_punches if punch.id in punch_ids]
+        return Timeline(counted_punches, self.held_punches, sessions)
+
     def merge_punches(self, new_punches: Sequence[Punch]) -> list[Punch]:
         """Return the punches that would count once `new_punches` are applied.
 
-        They are in order of arrival, as in a later load. An unsaved punch has no `arrival_index`.
+        They are in order of arrival. An unsaved punch has no `arrival_index`.
         """
         punches = sorted(
             [*self.counted_punches, *new_punches], key=lambda punch: punch.arrival_index or math.inf
@@ -103,16 +128,16 @@ class SessionChanges:
 async def load_timeline(
     context: VenueContext, member_id: UUID, instants: Iterable[datetime]
 ) -> Timeline:
-    return build_timeline(await load_punches(context, member_id, instants))
+    return build_timeline(await load_punch_rows(context, member_id, instants))
 
 
-async def load_punches(
+async def load_punch_rows(
     context: VenueContext,
     member_id: UUID,
     instants: Iterable[datetime],
     *,
     punch_id: UUID | None = None,
-) -> Sequence[Punch]:
+) -> Sequence[PunchRow]:
     """Load every work session that a punch at any of `instants` could affect.
 
     The result also holds the punch `punch_id` if it exists, whoever it belongs to.
@@ -125,22 +150,42 @@ async def load_punches(
         "start": sorted_instants[0],
         "end": sorted_instants[-1] + MAX_SESSION_DURATION,
     }
-    return (await context.session.scalars(TIMELINE_STATEMENT, parameters)).all()
+    return (await context.session.execute(TIMELINE_STATEMENT, parameters)).all()
 
 
-def build_timeline(punches: Sequence[Punch]) -> Timeline:
-    counted_punches = [punch for punch in punches if not punch.is_held]
-    held_punches = [punch for punch in punches if punch.is_held]
-    return Timeline(counted_punches, held_punches, derive_work_sessions(counted_punches))
+def build_timeline(rows: Sequence[PunchRow]) -> Timeline:
+    """Group the punches as stored, without validation, so that an illegal sequence loads too."""
+    punches = {punch.id: punch for punch, _ in rows}
+    sessions = [
+        derive_work_session([punches[punch_id] for punch_id in punch_ids])
+        for _, punch_ids in rows
+        if punch_ids
+    ]
+    sessions.sort(key=lambda session: (session.clock_in_at, session.clock_out_at or MAX_INSTANT))
+    counted_punches = [punches[punch_id] for session in sessions for punch_id in session.punch_ids]
+    held_punches = [punch for punch in punches.values() if punch.is_held]
+    return Timeline(counted_punches, held_punches, sessions)
 
 
 def compute_changes(timeline: Timeline, new_punches: Sequence[Punch]) -> SessionChanges:
-    """Return what adding `new_punches` changes in `timeline`, or raise SequenceError."""
+    """Return what adding `new_punches` changes in `timeline`, or raise SequenceError.
+
+    Work sessions that ended before the change are not validated, so an illegal one blocks nothing.
+    """
+    changed_punches = [*new_punches, *timeline.list_replaced_punches(new_punches)]
+    timeline = timeline.drop_sessions_before(min(punch.effective_at for punch in changed_punches))
     sessions = derive_work_sessions(timeline.merge_punches(new_punches))
     return SessionChanges(
         old_sessions=[session for session in timeline.sessions if session not in sessions],
         new_sessions=[session for session in sessions if session not in timeline.sessions],
     )
+
+
+def recompute_session(timeline: Timeline, clock_in: Punch) -> SessionChanges:
+    """Return the change to the work session of `clock_in` after its `review_status` was set."""
+    session = next(session for session in timeline.sessions if session.id == clock_in.id)
+    punches = [punch for punch in timeline.counted_punches if punch.id in session.punch_ids]
+    return SessionChanges(old_sessions=[session], new_sessions=[derive_work_session(punches)])
 
 
 async def save_changes(

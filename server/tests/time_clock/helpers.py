@@ -68,6 +68,9 @@ class TimeClockDriver:
         )
         return response.json()
 
+    async def list_session_hours(self):
+        return [session["hours"] for session in (await self.get_timesheet())["workSessions"]]
+
     async def approve_week(self, hours, *, client=None, **totals):
         timesheets = [{"memberId": self.venue.staff.member_id, "hours": hours, **totals}]
         return await (client or self.venue.manager).post(

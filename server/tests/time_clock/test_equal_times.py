@@ -6,10 +6,6 @@ from tests.helpers import get_refusal
 from tests.time_clock.helpers import build_insertion
 
 
-async def list_session_hours(driver):
-    return [session["hours"] for session in (await driver.get_timesheet())["workSessions"]]
-
-
 class TestZeroLengthSession:
     @pytest.fixture(autouse=True)
     async def add_session(self, driver):
@@ -19,13 +15,13 @@ class TestZeroLengthSession:
         await driver.post_punch("in", "06:00", synced="2027-01-13T10:00")
 
         assert (await venue.staff.get("/clock")).status_code == 200
-        assert await list_session_hours(driver) == [None, 0.0]
+        assert await driver.list_session_hours() == [None, 0.0]
 
     async def test_keeps_its_clock_out_after_a_late_clock_in(self, driver):
         response = await driver.post_punch("in", "12:00", synced="2027-01-13T10:00")
 
         assert response.status_code == 202
-        assert await list_session_hours(driver) == [0.0]
+        assert await driver.list_session_hours() == [0.0]
 
     async def test_keeps_its_clock_out_after_an_inserted_clock_in(self, driver):
         response = await driver.correct_punches(build_insertion("in", "12:00"))
@@ -38,7 +34,7 @@ class TestZeroLengthSession:
             build_insertion("in", "12:00"), build_insertion("out", "20:00")
         )
 
-        assert await list_session_hours(driver) == [8.0, 0.0]
+        assert await driver.list_session_hours() == [8.0, 0.0]
 
 
 async def test_clock_out_at_a_clock_in_does_not_close_a_timed_out_session(driver):
@@ -48,7 +44,7 @@ async def test_clock_out_at_a_clock_in_does_not_close_a_timed_out_session(driver
     response = await driver.post_punch("out", "2027-01-13T08:00")
 
     assert response.status_code == 202
-    assert await list_session_hours(driver) == [None, None]
+    assert await driver.list_session_hours() == [None, None]
 
 
 async def test_late_clock_out_does_not_shorten_the_first_of_two_adjacent_sessions(driver):
@@ -58,4 +54,4 @@ async def test_late_clock_out_does_not_shorten_the_first_of_two_adjacent_session
     response = await driver.post_punch("out", "10:00", synced="18:00")
 
     assert response.status_code == 202
-    assert await list_session_hours(driver) == [8.0, None]
+    assert await driver.list_session_hours() == [8.0, None]
