@@ -114,7 +114,7 @@ async def test_run_list_takes_five_queries_however_many_runs(venue, record_queri
     assert len(queries) == 5
 
 
-async def test_summaries_take_two_queries(venue, open_member_context, record_queries):
+async def test_summaries_take_one_query(venue, open_member_context, record_queries):
     await complete_run(venue.staff, await add_run(venue, extraDueTimes=["12:00"]))
 
     async with open_member_context(venue.manager) as context:
@@ -122,7 +122,7 @@ async def test_summaries_take_two_queries(venue, open_member_context, record_que
             summaries = await list_supervised_runs(context)
 
     assert [summary.completed_by_name for summary in summaries] == ["Sam Staff", None]
-    assert len(queries) == 2
+    assert len(queries) == 1
 
 
 async def test_run_started_offline_survives_the_deactivation_of_its_template(venue, clock):
