@@ -190,6 +190,22 @@ async def test_price_of_a_pack_of_smaller_units_is_reported(venue, pack_size, un
     assert message.startswith(f"“Price” may be for the whole pack ({pack_size})")
 
 
+@pytest.mark.parametrize("pack_size", ["6pk", "Case of 24", "1 dozen", "330mlx24"])
+async def test_price_of_a_pack_with_a_count_in_words_is_reported(venue, pack_size):
+    text = f"Item,Pack Size,UOM,Price\nCola,{pack_size},each,18"
+
+    (message,) = await preview_messages(venue, text)
+
+    assert message.startswith(f"“Price” may be for the whole pack ({pack_size})")
+
+
+@pytest.mark.parametrize("pack_size", ["70cl", "1 x 2.5kg", "12 oz", "bottle"])
+async def test_price_is_accepted_beside_the_size_of_one_item(venue, pack_size):
+    text = f"Item,Pack Size,UOM,Price\nGin,{pack_size},each,18"
+
+    assert await preview_messages(venue, text) == []
+
+
 async def test_cost_per_unit_is_accepted_beside_a_pack_size(venue):
     assert await preview_messages(venue, "Item,Pack Size,UOM,Cost per unit\nFlour,16kg,kg,1") == []
 

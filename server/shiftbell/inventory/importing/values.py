@@ -28,6 +28,10 @@ UNITS_BY_HEADING_WORD = UNITS_BY_SPELLING | dict.fromkeys(
     ("pack", "packs", "box", "boxes"), Unit.CASE
 )
 MEASURED_UNITS = (Unit.KG, Unit.G, Unit.L, Unit.ML)
+# After a number, these give one item's size and not a count of items.
+SIZE_WORDS = {"cl", "oz", "fl", "lb", "lbs", "pt", "pint", "gal", "mm", "cm", "m", "inch"} | {
+    spelling for spelling, unit in UNITS_BY_SPELLING.items() if unit in MEASURED_UNITS
+}
 MINOR_CURRENCY_SUFFIXES = ("p", "c")
 BLANK_MARKERS = {"", "-", "–", "—", "n/a"}
 
@@ -40,8 +44,8 @@ CURRENCY_PATTERN = re.compile(
 CURRENCY_CODE_PATTERN = re.compile(r"^[A-Z]{3}(?![A-Za-z])\.?|(?<=[\d\s])(?!KGS)[A-Z]{3}$")
 UNIT_SUFFIX_PATTERN = re.compile(r"(?:/|\bper\b)?\s*([A-Za-z]+)\.?$")
 GROUPING_PATTERN = re.compile(r"(?<=\d)[\s'’](?=\d{3}(?!\d))")
-LEADING_COUNT_PATTERN = re.compile(r"(\d+)\s*(?:[x*/\u00d7]|$)")
-TRAILING_COUNT_PATTERN = re.compile(r"[x*\u00d7]\s*(\d+)$")
+# A number in a pack size, and the word that follows it up to a multiplication "x".
+PACK_AMOUNT_PATTERN = re.compile(r"([\d.,]*\d)\s*([a-wyz]*)")
 NUMBER_PATTERNS = {
     ".": re.compile(r"(\d*|[1-9]\d{0,2}(,\d{2,3})*,\d{3})(\.\d*)?([eE][+-]?\d{1,2})?"),
     ",": re.compile(r"(\d*|[1-9]\d{0,2}(\.\d{3})+)(,\d*)?([eE][+-]?\d{1,2})?"),
@@ -94,12 +98,13 @@ def is_number(text: str) -> bool:
 def is_multiple_of_unit(pack_size: str, unit: Unit) -> bool:
     """Return whether a pack such as "16kg" or "24 x 330ml" can hold other than one `unit`."""
     text = pack_size.casefold()
+    amounts = PACK_AMOUNT_PATTERN.findall(text)
     if unit is Unit.EACH:
-        count_match = LEADING_COUNT_PATTERN.match(text) or TRAILING_COUNT_PATTERN.search(text)
-        return count_match is not None and count_match[1] != "1"
+        counts = {number for number, word in amounts if word not in SIZE_WORDS}
+        return bool(counts - {"1"}) or "doz" in text
     if unit in MEASURED_UNITS:
         has_other_measure = find_suffix_unit(text) in set(MEASURED_UNITS) - {unit}
-        return has_other_measure or any(number != "1" for number in re.findall(r"[\d.,]*\d", text))
+        return has_other_measure or any(number != "1" for number, _ in amounts)
     return False
 
 
