@@ -26,11 +26,6 @@ KIND_LABELS = {
 
 async def submit_request(context: VenueContext, request: ApprovalRequest) -> None:
     """Store `request` as pending in the context's venue and notify those who can decide it."""
-    request.venue_id = context.venue.id
-    request.created_at = context.now
-    context.session.add(request)
-    await context.session.flush()
-
     decider_ids = await list_manager_ids(
         context, context.venue.id, department_id=request.department_id
     )
@@ -43,6 +38,11 @@ async def submit_request(context: VenueContext, request: ApprovalRequest) -> Non
         subject_member_id=request.member_id,
         path="/requests",
     )
+    # Added last, so that one flush stores the request and its notifications.
+    request.venue_id = context.venue.id
+    request.created_at = context.now
+    context.session.add(request)
+    await context.session.flush()
     context.publish_event(Topic.APPROVALS)
 
 

@@ -8,7 +8,8 @@ from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 EVENT_CHANNEL = "shiftbell_events"
-NOTIFY_STATEMENT = select(func.pg_notify(EVENT_CHANNEL, bindparam("payload")))
+# A frequent write attaches itself to this statement as a CTE, which saves a round trip.
+NOTIFY_STATEMENT = select(func.pg_notify(EVENT_CHANNEL, bindparam("event_payload")))
 
 
 class Topic(StrEnum):
@@ -40,8 +41,13 @@ def publish_event(session: AsyncSession, venue_id: UUID, *topics: Topic) -> None
     topics_by_venue_id.setdefault(venue_id, set()).update(topics)
 
 
+def pop_event_parameters(session: AsyncSession, venue_id: UUID) -> dict[str, str]:
+    """Remove the pending event of `venue_id`. The caller sends it with `NOTIFY_STATEMENT`."""
+    event = VenueEvent(venue_id=venue_id, topics=session.info[EVENT_CHANNEL].pop(venue_id))
+    return {"event_payload": event.model_dump_json()}
+
+
 async def send_pending_events(session: AsyncSession) -> None:
-    for venue_id, topics in session.info.pop(EVENT_CHANNEL, {}).items():
-        payload = VenueEvent(venue_id=venue_id, topics=topics).model_dump_json()
+    for venue_id in list(session.info.get(EVENT_CHANNEL, ())):
         connection = await session.connection()
-        await connection.execute(NOTIFY_STATEMENT, {"payload": payload})
+        await connection.execute(NOTIFY_STATEMENT, pop_event_parameters(session, venue_id))

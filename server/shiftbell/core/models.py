@@ -7,7 +7,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text
+from sqlalchemy import ColumnClause, DateTime, Enum, ForeignKey, MetaData, Text, literal_column
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column, registry
 
@@ -16,6 +16,15 @@ import shiftbell
 
 def list_enum_values(enum_class: type[enum.Enum]) -> list[str]:
     return [member.value for member in enum_class]
+
+
+def inline_value(member: enum.StrEnum) -> ColumnClause[str]:
+    """Return `member` as an SQL literal.
+
+    With a bound parameter in its place, PostgreSQL cannot use a partial index or the column's
+    statistics in a cached plan, so it plans the statement again on every execution.
+    """
+    return literal_column(f"'{member.value}'")
 
 
 class Base(DeclarativeBase):

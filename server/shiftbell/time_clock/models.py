@@ -12,14 +12,13 @@ from sqlalchemy import (
     Numeric,
     UniqueConstraint,
     Uuid,
-    literal_column,
     text,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from shiftbell.approvals.models import ReviewStatus
-from shiftbell.core.models import VenueRecord
+from shiftbell.core.models import VenueRecord, inline_value
 from shiftbell.core.queued_writes import QueuedWriteColumns
 
 
@@ -96,8 +95,7 @@ class Punch(QueuedWriteColumns, VenueRecord):
         return self.type is PunchType.IN and self.shift_id is None
 
 
-# A literal, because the planner cannot match a bound parameter to the partial index.
-IS_PENDING = Punch.review_status == literal_column("'pending'")
+IS_PENDING = Punch.review_status == inline_value(ReviewStatus.PENDING)
 
 
 class WorkSession(VenueRecord):

@@ -12,7 +12,7 @@ from shiftbell.time_clock.admission import (
 from shiftbell.time_clock.models import Punch, PunchSource, PunchType
 from shiftbell.time_clock.review_requests import hold_punch, request_override
 from shiftbell.time_clock.schemas import PunchCreate
-from shiftbell.time_clock.shift_matching import get_work_date, match_shift
+from shiftbell.time_clock.shift_matching import get_work_date, match_clock_in
 from shiftbell.time_clock.timeline import (
     Timeline,
     build_timeline,
@@ -20,7 +20,6 @@ from shiftbell.time_clock.timeline import (
     load_punch_rows,
     save_changes,
 )
-from shiftbell.time_clock.week_locks import is_any_date_locked
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.errors import MemberDeactivatedError
 
@@ -49,12 +48,11 @@ async def record_punch(context: VenueContext, body: PunchCreate) -> Punch:
 
     shift = None
     if punch.type is PunchType.IN:
-        shift = await match_shift(context, punch)
+        match = await match_clock_in(context, punch)
+        shift = match.shift
         punch.shift_id = shift.shift_id if shift else None
         # Any other punch joins an open work session, and an approved week has none.
-        if not hold_reason and await is_any_date_locked(
-            context, punch.member_id, [punch.work_date]
-        ):
+        if not hold_reason and match.is_week_locked:
             hold_reason = HoldReason.WEEK_APPROVED
 
     if hold_reason:

@@ -1,4 +1,4 @@
-"""Ties a punch to its rostered shift and its work date."""
+"""Ties a punch to its rostered shift, its work date and the lock on that date's week."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -6,7 +6,7 @@ from datetime import date, datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import bindparam, exists, func, select
+from sqlalchemy import bindparam, exists, func, select, true
 
 from shiftbell.core.local_time import get_local_date
 from shiftbell.roster.models import Shift, ShiftStatus
@@ -16,6 +16,7 @@ from shiftbell.time_clock.sequence import (
     MAX_SESSION_DURATION,
     find_last_clock_in,
 )
+from shiftbell.time_clock.week_locks import IS_LOCKED_STATEMENT, build_lock_parameters
 from shiftbell.venues.context import VenueContext
 
 EARLY_CLOCK_IN_ALLOWANCE = timedelta(minutes=60)
@@ -44,6 +45,10 @@ NEXT_SHIFT_STATEMENT = (
     .order_by(Shift.start)
     .limit(1)
 )
+NEXT_SHIFT = NEXT_SHIFT_STATEMENT.subquery()
+WEEK_LOCK = IS_LOCKED_STATEMENT.subquery()
+# Always one row, whose `id` and `start` are null if there is no next shift.
+CLOCK_IN_STATEMENT = select(WEEK_LOCK, NEXT_SHIFT).outerjoin_from(WEEK_LOCK, NEXT_SHIFT, true())
 
 
 @dataclass(frozen=True)
@@ -53,23 +58,34 @@ class ShiftMatch:
     is_early: bool
 
 
-async def match_shift(context: VenueContext, clock_in: Punch) -> ShiftMatch | None:
-    """Return the published shift that `clock_in` belongs to, or None if it is unscheduled."""
+@dataclass(frozen=True)
+class ClockInMatch:
+    # The published shift that the clock-in belongs to, or None if it is unscheduled.
+    shift: ShiftMatch | None
+    is_week_locked: bool
+
+
+async def match_clock_in(context: VenueContext, clock_in: Punch) -> ClockInMatch:
+    """Read the shift and the week lock of `clock_in` in one statement."""
     instant = clock_in.effective_at
-    parameters = {
-        "member_id": clock_in.member_id,
+    parameters = build_lock_parameters(context, clock_in.member_id, [clock_in.work_date]) | {
         "earliest_start": instant - SHIFT_LOOKBACK,
         "instant": instant,
     }
-    shift = (await context.session.execute(NEXT_SHIFT_STATEMENT, parameters)).first()
-    if shift is None:
-        return None
-    lead_time = shift.start - instant
-    zone = context.venue.zone
-    is_same_day = get_local_date(shift.start, zone) == get_local_date(instant, zone)
-    if lead_time > OVERRIDE_HORIZON and not is_same_day:
-        return None
-    return ShiftMatch(shift.id, shift.start, is_early=lead_time > EARLY_CLOCK_IN_ALLOWANCE)
+    row = (await context.session.execute(CLOCK_IN_STATEMENT, parameters)).one()
+    if row.id is None or not is_within_horizon(row.start, instant, context.venue.zone):
+        return ClockInMatch(shift=None, is_week_locked=row.is_locked)
+    shift = ShiftMatch(row.id, row.start, is_early=row.start - instant > EARLY_CLOCK_IN_ALLOWANCE)
+    return ClockInMatch(shift=shift, is_week_locked=row.is_locked)
+
+
+async def match_shift(context: VenueContext, clock_in: Punch) -> ShiftMatch | None:
+    return (await match_clock_in(context, clock_in)).shift
+
+
+def is_within_horizon(shift_start: datetime, instant: datetime, zone: ZoneInfo) -> bool:
+    is_same_day = get_local_date(shift_start, zone) == get_local_date(instant, zone)
+    return is_same_day or shift_start - instant <= OVERRIDE_HORIZON
 
 
 def get_work_date(punch: Punch, earlier_punches: Sequence[Punch], zone: ZoneInfo) -> date:

@@ -9,7 +9,7 @@ from uuid import UUID
 from sqlalchemy import Uuid, bindparam, delete, func, select, union_all
 from sqlalchemy.dialects.postgresql import insert
 
-from shiftbell.core.events import Topic
+from shiftbell.core.events import NOTIFY_STATEMENT, Topic, pop_event_parameters
 from shiftbell.time_clock.models import IS_PENDING, Punch, PunchSource, WorkSession
 from shiftbell.time_clock.sequence import MAX_SESSION_DURATION, sort_punches
 from shiftbell.time_clock.work_sessions import (
@@ -58,7 +58,9 @@ TIMELINE_STATEMENT = (
     .where(Punch.id == func.any(func.array(PUNCH_IDS.scalar_subquery())))
     .order_by(Punch.arrival_index)
 )
-SESSION_INSERT = insert(WorkSession)
+SESSION_INSERT = insert(WorkSession).values(
+    {column.name: bindparam(column.name) for column in WorkSession.__table__.columns}
+)
 UPSERT_STATEMENT = SESSION_INSERT.on_conflict_do_update(
     index_elements=[WorkSession.id],
     set_={name: SESSION_INSERT.excluded[name] for name in DerivedSession.__annotations__}
@@ -68,9 +70,10 @@ UPSERT_STATEMENT = SESSION_INSERT.on_conflict_do_update(
 PUNCH_COLUMNS = {
     f"punch_{column.name}": column for column in Punch.__table__.columns if not column.identity
 }
-UPSERT_WITH_PUNCH_STATEMENT = UPSERT_STATEMENT.add_cte(
-    insert(Punch).values({column: bindparam(key) for key, column in PUNCH_COLUMNS.items()}).cte()
+PUNCH_INSERT = insert(Punch).values(
+    {column: bindparam(key) for key, column in PUNCH_COLUMNS.items()}
 )
+NEW_PUNCH_STATEMENT = NOTIFY_STATEMENT.add_cte(PUNCH_INSERT.cte(), UPSERT_STATEMENT.cte())
 
 
 @dataclass(frozen=True)
@@ -195,7 +198,8 @@ async def save_changes(
     edit_reason: str | None = None,
     new_punch: Punch | None = None,
 ) -> None:
-    """`new_punch` is inserted in the statement of its work session, which saves a flush."""
+    """One statement stores `new_punch` and its work session, and sends the venue's event."""
+    publish_punch_event(context)
     removed_ids = {session.id for session in changes.old_sessions} - {
         session.id for session in changes.new_sessions
     }
@@ -203,14 +207,15 @@ async def save_changes(
         await context.session.execute(delete(WorkSession).where(WorkSession.id.in_(removed_ids)))
     connection = await context.session.connection()
     for session in changes.new_sessions:
-        statement, values = UPSERT_STATEMENT, vars(session) | {"edit_reason": edit_reason}
+        values = vars(session) | {"edit_reason": edit_reason}
         if new_punch and new_punch.id in session.punch_ids:
-            statement = UPSERT_WITH_PUNCH_STATEMENT
             values |= {
                 key: getattr(new_punch, column.name) for key, column in PUNCH_COLUMNS.items()
             }
-        await connection.execute(statement, values)
-    publish_punch_event(context)
+            values |= pop_event_parameters(context.session, context.venue.id)
+            await connection.execute(NEW_PUNCH_STATEMENT, values)
+        else:
+            await connection.execute(UPSERT_STATEMENT, values)
 
 
 def publish_punch_event(context: VenueContext) -> None:

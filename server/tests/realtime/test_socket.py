@@ -2,7 +2,7 @@ import asyncio
 import json
 import socket
 from contextlib import asynccontextmanager
-from uuid import UUID
+from uuid import UUID, uuid4
 
 import pytest
 import uvicorn
@@ -65,6 +65,15 @@ async def test_committed_event_reaches_the_socket(staff_socket, venue, publish_t
     await publish_topic(venue, Topic.ROSTER)
 
     assert await receive_message(staff_socket) == {"topic": "roster"}
+
+
+async def test_punch_publishes_the_clock_and_timesheet_topics(staff_socket, venue):
+    body = {"id": str(uuid4()), "type": "in", "deviceAt": "2027-01-12T09:00:00Z"}
+
+    await venue.supervisor.post("/punches", json=body)
+
+    messages = [await receive_message(staff_socket) for _ in range(2)]
+    assert {message["topic"] for message in messages} == {"time_clock", "timesheets"}
 
 
 async def test_pin_lockout_publishes_the_team_topic(staff_socket, venue, publish_topic):

@@ -155,4 +155,4 @@ async def test_punch_runs_a_fixed_number_of_queries(driver, record_queries):
     with record_queries() as queries:
         await driver.record_session("09:00", "17:00")
 
-    assert len(queries) <= 16
+    assert len(queries) <= 12
