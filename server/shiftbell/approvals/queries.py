@@ -13,6 +13,7 @@ from shiftbell.approvals.models import (
 )
 from shiftbell.approvals.schemas import ApprovalRequestRead
 from shiftbell.approvals.service import can_decide
+from shiftbell.core.models import inline_value
 from shiftbell.core.pagination import Page, fetch_page
 from shiftbell.notifications.inbox import NAME_PLACEHOLDER
 from shiftbell.venues.context import VenueContext
@@ -22,7 +23,7 @@ PENDING_REQUESTS_STATEMENT = (
     select(ApprovalRequest)
     .where(
         ApprovalRequest.venue_id == bindparam("venue_id"),
-        ApprovalRequest.status == ReviewStatus.PENDING,
+        ApprovalRequest.status == inline_value(ReviewStatus.PENDING),
     )
     .order_by(ApprovalRequest.created_at)
 )

@@ -8,7 +8,7 @@ from sqlalchemy import ScalarSelect, bindparam, exists, func, or_, select
 
 from shiftbell.checklists.generation import IS_GENERATION_DUE
 from shiftbell.checklists.models import ChecklistTemplate
-from shiftbell.core.local_time import ONE_DAY, get_instant, get_week_start
+from shiftbell.core.local_time import ONE_DAY, get_instant, get_range_bounds, get_week_start
 from shiftbell.dashboard.schemas import SetupProgress, StockSummary
 from shiftbell.inventory.models import Item, StockMovement
 from shiftbell.inventory.queries import IS_LOW_STOCK
@@ -31,6 +31,8 @@ def select_waste_cost(start_parameter: str) -> ScalarSelect[Decimal]:
             StockMovement.venue_id == VENUE_ID,
             IS_COUNTED_WASTE,
             StockMovement.effective_at >= bindparam(start_parameter),
+            # Without an upper bound, a cached plan expects a third of the history.
+            StockMovement.effective_at < bindparam("day_end"),
         )
         .scalar_subquery()
     )
@@ -70,10 +72,12 @@ class Metrics(NamedTuple):
 async def get_metrics(context: VenueContext) -> Metrics:
     venue = context.venue
     week_start = get_week_start(context.today, venue.week_start_day)
+    day_start, day_end = get_range_bounds(context.today, context.today, venue.zone)
     parameters = {
         "venue_id": venue.id,
         "tomorrow": context.today + ONE_DAY,
-        "day_start": get_instant(context.today, time.min, venue.zone),
+        "day_start": day_start,
+        "day_end": day_end,
         "week_start": get_instant(week_start, time.min, venue.zone),
     }
     row = (await context.session.execute(METRICS_STATEMENT, parameters)).one()

@@ -1,5 +1,6 @@
 """Who sees a post and what they may do with it."""
 
+from typing import Any, TypeVar
 from uuid import UUID
 
 from sqlalchemy import Select, or_, select
@@ -9,12 +10,14 @@ from shiftbell.posts.models import Post, PostComment, PostKind
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import Member, Role
 
+SelectT = TypeVar("SelectT", bound=Select[*tuple[Any, ...]])
+
 
 def select_visible_posts(context: VenueContext) -> Select[Post]:
     return filter_visible_posts(context, select(Post).where(Post.venue_id == context.venue.id))
 
 
-def filter_visible_posts(context: VenueContext, statement: Select[Post]) -> Select[Post]:
+def filter_visible_posts(context: VenueContext, statement: SelectT) -> SelectT:
     if context.is_manager:
         return statement
     return statement.where(

@@ -52,6 +52,40 @@ OPEN_SESSIONS_STATEMENT = (
     .where(WorkSession.venue_id == bindparam("venue_id"), WorkSession.clock_out_at.is_(None))
     .order_by(WorkSession.clock_in_at)
 )
+OTHER_SHIFT = aliased(Shift)
+COWORKER_NAMES = (
+    select(Member.display_name)
+    .join(OTHER_SHIFT, OTHER_SHIFT.member_id == Member.id)
+    .where(
+        OTHER_SHIFT.venue_id == Shift.venue_id,
+        OTHER_SHIFT.department_id == Shift.department_id,
+        OTHER_SHIFT.member_id != Shift.member_id,
+        OTHER_SHIFT.status == ShiftStatus.PUBLISHED,
+        OTHER_SHIFT.start > Shift.start - SHIFT_LOOKBACK,
+        OTHER_SHIFT.start < Shift.end,
+        OTHER_SHIFT.end > Shift.start,
+    )
+    .distinct()
+    .order_by(Member.display_name)
+)
+UPCOMING_SHIFTS_STATEMENT = (
+    select(
+        Shift.id,
+        Shift.start,
+        Shift.end,
+        Shift.role_label,
+        Department.name.label("department_name"),
+        func.array(COWORKER_NAMES.scalar_subquery()).label("coworker_names"),
+    )
+    .join(Department, Department.id == Shift.department_id)
+    .where(
+        Shift.member_id == bindparam("member_id"),
+        Shift.status == ShiftStatus.PUBLISHED,
+        Shift.start > bindparam("earliest_start"),
+    )
+    .order_by(Shift.start)
+    .limit(UPCOMING_SHIFT_COUNT)
+)
 
 
 async def list_open_sessions(context: Context, venue_id: UUID) -> list[OpenSession]:
@@ -83,41 +117,12 @@ async def get_clock_status(context: VenueContext) -> ClockStatus:
 
 
 async def list_upcoming_shifts(context: VenueContext) -> list[UpcomingShift]:
-    other_shift = aliased(Shift)
-    coworker_names = (
-        select(Member.display_name)
-        .join(other_shift, other_shift.member_id == Member.id)
-        .where(
-            other_shift.venue_id == Shift.venue_id,
-            other_shift.department_id == Shift.department_id,
-            other_shift.member_id != Shift.member_id,
-            other_shift.status == ShiftStatus.PUBLISHED,
-            other_shift.start > Shift.start - SHIFT_LOOKBACK,
-            other_shift.start < Shift.end,
-            other_shift.end > Shift.start,
-        )
-        .distinct()
-        .order_by(Member.display_name)
-    )
-    rows = await context.session.execute(
-        select(
-            Shift.id,
-            Shift.start,
-            Shift.end,
-            Shift.role_label,
-            Department.name.label("department_name"),
-            func.array(coworker_names.scalar_subquery()).label("coworker_names"),
-        )
-        .join(Department, Department.id == Shift.department_id)
-        .where(
-            Shift.member_id == context.member.id,
-            Shift.status == ShiftStatus.PUBLISHED,
-            # A member who stays on past the end of a shift still sees it.
-            Shift.start > context.now - SHIFT_LOOKBACK,
-        )
-        .order_by(Shift.start)
-        .limit(UPCOMING_SHIFT_COUNT)
-    )
+    parameters = {
+        "member_id": context.member.id,
+        # A member who stays on past the end of a shift still sees it.
+        "earliest_start": context.now - SHIFT_LOOKBACK,
+    }
+    rows = await context.session.execute(UPCOMING_SHIFTS_STATEMENT, parameters)
     return [UpcomingShift.model_validate(row) for row in rows]
 
 

@@ -2,7 +2,6 @@ from datetime import date
 from uuid import UUID
 
 from sqlalchemy import func, or_, select
-from sqlalchemy.orm import aliased
 
 from shiftbell.core.errors import ForbiddenError
 from shiftbell.core.local_time import (
@@ -15,7 +14,7 @@ from shiftbell.time_clock.corrections import can_correct_punches
 from shiftbell.time_clock.models import Punch, WorkSession
 from shiftbell.time_clock.shift_matching import HAS_CLOCKED_IN
 from shiftbell.timesheets.calculation import BLOCKING_FLAGS, WeekCalculator
-from shiftbell.timesheets.records import can_read_timesheet, load_records
+from shiftbell.timesheets.records import REPLACED_PUNCH, can_read_timesheet, load_records
 from shiftbell.timesheets.schemas import (
     MemberTimesheet,
     PunchHistoryEntry,
@@ -90,10 +89,9 @@ async def list_punch_history(
         select(Punch.id).where(is_in_week).correlate(None).scalar_subquery()
     )
     replaces_week_punch = Punch.replaced_punch_id == func.any(week_punch_ids)
-    replaced_punch = aliased(Punch)
     rows = await context.session.execute(
-        select(Punch, replaced_punch.effective_at)
-        .outerjoin(replaced_punch, replaced_punch.id == Punch.replaced_punch_id)
+        select(Punch, REPLACED_PUNCH.effective_at)
+        .outerjoin(REPLACED_PUNCH, REPLACED_PUNCH.id == Punch.replaced_punch_id)
         .where(or_(is_in_week, replaces_week_punch, Punch.id.in_(session_ids_by_punch_id)))
         .order_by(Punch.arrival_index)
     )

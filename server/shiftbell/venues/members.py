@@ -7,6 +7,9 @@ from sqlalchemy import Select, and_, bindparam, or_, select
 from shiftbell.core.context import Context
 from shiftbell.venues.models import Member, Role
 
+NAMES_STATEMENT = select(Member.id, Member.display_name).where(
+    Member.venue_id == bindparam("venue_id")
+)
 MANAGER_IDS_STATEMENT = select(Member.id).where(
     Member.venue_id == bindparam("venue_id"),
     Member.active,
@@ -21,9 +24,7 @@ MANAGER_IDS_STATEMENT = select(Member.id).where(
 
 
 async def get_member_names(context: Context, venue_id: UUID) -> dict[UUID, str]:
-    rows = await context.session.execute(
-        select(Member.id, Member.display_name).where(Member.venue_id == venue_id)
-    )
+    rows = await context.session.execute(NAMES_STATEMENT, {"venue_id": venue_id})
     return {row.id: row.display_name for row in rows}
 
 

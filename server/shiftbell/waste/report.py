@@ -6,6 +6,7 @@ from decimal import Decimal
 from sqlalchemy import ColumnElement, and_, func, select
 
 from shiftbell.core.local_time import get_range_bounds, list_dates
+from shiftbell.core.models import inline_value
 from shiftbell.core.schemas import DateRange
 from shiftbell.inventory.models import Item, MovementKind, StockMovement
 from shiftbell.inventory.queries import build_day_index
@@ -13,7 +14,9 @@ from shiftbell.venues.context import VenueContext
 from shiftbell.waste.schemas import DayTotal, ItemTotal, ReasonTotal, WasteReport
 
 TOTAL_COST = func.sum(StockMovement.cost).label("cost")
-IS_COUNTED_WASTE = and_(StockMovement.kind == MovementKind.WASTE, ~StockMovement.is_reversed)
+IS_COUNTED_WASTE = and_(
+    StockMovement.kind == inline_value(MovementKind.WASTE), ~StockMovement.is_reversed
+)
 
 
 def build_waste_filter(context: VenueContext) -> ColumnElement[bool]:
