@@ -239,6 +239,61 @@ def test_number_split_into_an_unheaded_column_is_reported(text, expected_number)
 @pytest.mark.parametrize(
     "text",
     [
+        "Item,Cost,Par\nSalt,4,50,",
+        "Item,Cost,Par\nOil,2.10,5\nSalt,4,50,",
+        "Item,Cost,Par\nOil,2.10\nSalt,4,50",
+        "Item,Cost,Par\nOil,2.10,5,\nSalt,4,50,,",
+        "Item,Par,Area\nOil,2,Bar\nSalt,4,50,",
+    ],
+    ids=["header", "header and sibling", "sibling", "trailing commas", "quantity"],
+)
+def test_number_split_in_a_row_with_an_extra_cell_is_reported(text):
+    ((_, message),) = parse_errors(text)
+
+    assert message == (
+        "“4,50” could be one number or two. If it's one, put quotation marks around it. "
+        "If it's two, give every row as many commas as the row of headings."
+    )
+
+
+@pytest.mark.parametrize("heading", ["Area", "Supplier", "Unit", "Notes"])
+def test_cost_split_into_a_text_column_is_reported(heading):
+    ((_, message),) = parse_errors(f"Item,Cost,{heading}\nSalt,4,50")
+
+    assert message == (
+        "“4,50” could be one number or two. If it's one, put quotation marks around it. "
+        "If it's two, write the cost with a decimal point, as in 4.00."
+    )
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Item,Cost,Par\nOil,2.10,5\nSalt,4,50",
+        "Item,Cost,Par\nOil,2.10,5,\nSalt,4,50,",
+        "Item,Cost,Par\nOil,2,5\nSalt,4,50\nTotal,6",
+        "Item,Cost,Par,Qty\nOil,2.10,5\nSalt,4.50,6,12",
+        "Item,Cost,Area\nSalt,4.00,12",
+        "Item,Cost,VAT\nSalt,4,20",
+        "Item,Cost,Par,Qty,Area\nSalt,4,50,10,12",
+    ],
+    ids=[
+        "equal rows",
+        "trailing commas",
+        "short total row",
+        "omitted quantity",
+        "decimal point",
+        "unknown column",
+        "export with a numbered area",
+    ],
+)
+def test_adjacent_numbers_without_evidence_of_a_split_are_accepted(text):
+    assert parse_errors(text) == []
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
         "Item,Cost,Par,\nSalt,4,50,keep dry",
         "Item,Cost,Par,\nSalt,4,50,2 left",
         "Item,Cost,Par,\nSalt,4,50,",

@@ -5,6 +5,7 @@ import unicodedata
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, replace
 from enum import StrEnum
+from functools import cached_property
 
 from shiftbell.core.errors import InvalidInputError
 from shiftbell.inventory.importing.values import (
@@ -59,6 +60,7 @@ UNIT_PRICE_HEADINGS = ("priceperunit", "unitprice", "priceunit")
 PACK_SIZE_HEADINGS = ("packsize", "pack", "packqty", "casesize", "caseqty", "unitspercase")
 NAME_OR_CODE_HEADINGS = ("item", "product", "stockitem")
 DESCRIPTION_HEADINGS = ("itemdescription", "productdescription", "description")
+TEXT_HEADINGS = ("notes", "note", "comments", "comment", "category", *DESCRIPTION_HEADINGS)
 
 # A qualifier that gives a known heading another meaning, as in "Cost %" or "Stock (value)".
 # A rate, as in "Cost (inc 20% VAT)", does not.
@@ -98,6 +100,17 @@ class Header:
     def ignored_headings(self) -> list[str]:
         used_indexes = self.indexes.values()
         return [cell for index, cell in enumerate(self.cells) if cell and index not in used_indexes]
+
+    @cached_property
+    def number_indexes(self) -> list[int]:
+        return [index for column, index in self.indexes.items() if column in NUMBER_COLUMNS]
+
+    @cached_property
+    def text_indexes(self) -> set[int]:
+        """Includes ignored columns whose heading implies text, such as "Notes"."""
+        return {index for column, index in self.indexes.items() if column not in NUMBER_COLUMNS} | {
+            index for index, cell in enumerate(self.cells) if parse_heading(cell) in TEXT_HEADINGS
+        }
 
     def get_heading(self, column: Column) -> str:
         return self.cells[self.indexes[column]]

@@ -9,7 +9,7 @@ from shiftbell.core.money import round_half_up
 from shiftbell.inventory.importing.columns import QUANTITY_COLUMNS, Column, Header
 from shiftbell.inventory.importing.schemas import RowError
 from shiftbell.inventory.importing.sheets import UNCALCULATED_FORMULA
-from shiftbell.inventory.importing.split_cells import describe_split_cell
+from shiftbell.inventory.importing.split_cells import describe_split_cells
 from shiftbell.inventory.importing.tables import Cell, Table
 from shiftbell.inventory.importing.values import (
     BLANK_MARKERS,
@@ -66,11 +66,12 @@ class ParsedTable:
 def parse_table(table: Table) -> ParsedTable:
     parsed = ParsedTable(table.header)
     decimal_separator = infer_decimal_separator(table)
+    split_messages = describe_split_cells(table)
     for row_number in table.rows:
         cells = get_filled_cells(table, row_number)
         if is_total_row(cells):
             continue
-        if split_message := describe_split_cell(table, row_number):
+        if split_message := split_messages.get(row_number):
             # Its cells may be in the wrong columns, so any other message would mislead.
             problems = [split_message]
         else:
