@@ -119,6 +119,14 @@ def test_currency_and_matching_unit_are_accepted(row):
     assert parse_values(f"Item,Unit,Cost,Qty\n{row}".encode(), "on_hand") == [5]
 
 
+@pytest.mark.parametrize(
+    ("spelling", "expected_unit"),
+    [("Bottle", "each"), ("btl.", "each"), ("BTLS", "each"), ("can", "each"), ("cse", "case")],
+)
+def test_trade_spelling_of_a_unit_is_accepted(spelling, expected_unit):
+    assert parse_values(f"Item,Unit\nCola,{spelling}".encode(), "unit") == [expected_unit]
+
+
 @pytest.mark.parametrize("row", ["Sub-total,,9", "Sub total:,,9", "ITEM,UNIT,COST"])
 def test_subtotal_or_repeated_header_is_skipped(row):
     assert parse_values(f"Item,Unit,Cost\nSalt,kg,9\n{row}".encode(), "name") == ["Salt"]
@@ -217,6 +225,14 @@ async def test_heading_unit_must_match_the_stored_unit(venue):
     messages = await preview_messages(venue, "Item,Price (per kg)\nSaffron,4000\nFlour,1")
 
     assert messages == ["“Price (per kg)” isn't in this item's unit, g."]
+
+
+async def test_cost_per_bottle_is_reported_unless_the_unit_is_each(venue):
+    text = "Item,Unit,Cost (per bottle)\nGin,btl,18\nRioja,case,7"
+
+    assert await preview_messages(venue, text) == [
+        "“Cost (per bottle)” isn't in this item's unit, case."
+    ]
 
 
 async def test_heading_may_state_several_units(venue):

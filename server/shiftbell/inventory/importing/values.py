@@ -9,13 +9,15 @@ from babel.numbers import is_currency
 
 from shiftbell.inventory.models import Unit
 
+# Each of these is one item, unlike a box or a pack.
+CONTAINER_SPELLINGS = "bottle btl can tin jar keg"
 UNIT_SPELLINGS = {
     Unit.KG: "kg kilo kilogram kilogramme",
     Unit.G: "g gr gm gram gramme",
     Unit.L: "l lt ltr litre liter",
     Unit.ML: "ml millilitre milliliter",
-    Unit.EACH: "each ea unit pc piece item",
-    Unit.CASE: "case cs",
+    Unit.EACH: f"each ea unit pc pce piece item {CONTAINER_SPELLINGS}",
+    Unit.CASE: "case cs cse",
 }
 UNITS_BY_SPELLING = {
     spelling + plural_suffix: unit
@@ -81,7 +83,8 @@ def find_heading_units(heading: str) -> set[Unit]:
         return {Unit.CASE}
     words = re.findall(r"[a-z]+", qualifier)
     units = {UNITS_BY_HEADING_WORD[word] for word in words if word in UNITS_BY_HEADING_WORD}
-    return set() if units == {Unit.EACH} else units
+    has_container = any(word.removesuffix("s") in CONTAINER_SPELLINGS.split() for word in words)
+    return set() if units == {Unit.EACH} and not has_container else units
 
 
 def find_suffix_unit(text: str) -> Unit | None:
