@@ -198,6 +198,17 @@ async def test_price_of_a_pack_of_smaller_units_is_reported(venue, pack_size, un
     assert message.startswith(f"“Price” may be for the whole pack ({pack_size})")
 
 
+@pytest.mark.parametrize(
+    ("pack_size", "unit"), [("1kg bag", "g"), ("1L bottle", "ml"), ("1 lb", "kg"), ("1 gal", "l")]
+)
+async def test_price_of_a_pack_in_another_measure_is_reported(venue, pack_size, unit):
+    text = f"Item,Pack Size,UOM,Price\nSyrup,{pack_size},{unit},18"
+
+    (message,) = await preview_messages(venue, text)
+
+    assert message.startswith(f"“Price” may be for the whole pack ({pack_size})")
+
+
 @pytest.mark.parametrize("pack_size", ["6pk", "Case of 24", "1 dozen", "330mlx24"])
 async def test_price_of_a_pack_with_a_count_in_words_is_reported(venue, pack_size):
     text = f"Item,Pack Size,UOM,Price\nCola,{pack_size},each,18"
@@ -207,7 +218,10 @@ async def test_price_of_a_pack_with_a_count_in_words_is_reported(venue, pack_siz
     assert message.startswith(f"“Price” may be for the whole pack ({pack_size})")
 
 
-@pytest.mark.parametrize("pack_size", ["70cl", "1 x 2.5kg", "12 oz", "bottle"])
+@pytest.mark.parametrize(
+    "pack_size",
+    ["70cl", "1 x 2.5kg", "12 oz", "bottle", "4 pints", "11 gallon", '12"', "70cl 40%", "1.00"],
+)
 async def test_price_is_accepted_beside_the_size_of_one_item(venue, pack_size):
     text = f"Item,Pack Size,UOM,Price\nGin,{pack_size},each,18"
 

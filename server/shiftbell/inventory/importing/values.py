@@ -31,9 +31,12 @@ UNITS_BY_HEADING_WORD = UNITS_BY_SPELLING | dict.fromkeys(
 )
 MEASURED_UNITS = (Unit.KG, Unit.G, Unit.L, Unit.ML)
 # After a number, these give one item's size and not a count of items.
-SIZE_WORDS = {"cl", "oz", "fl", "lb", "lbs", "pt", "pint", "gal", "mm", "cm", "m", "inch"} | {
-    spelling for spelling, unit in UNITS_BY_SPELLING.items() if unit in MEASURED_UNITS
-}
+OTHER_MEASURE_SPELLINGS = 'cl oz ounce fl lb pt pint gal gallon mm cm m inch " %'
+SIZE_WORDS = {
+    spelling + plural_suffix
+    for spelling in OTHER_MEASURE_SPELLINGS.split()
+    for plural_suffix in ("", "s")
+} | {spelling for spelling, unit in UNITS_BY_SPELLING.items() if unit in MEASURED_UNITS}
 MINOR_CURRENCY_SUFFIXES = ("p", "c")
 BLANK_MARKERS = {"", "-", "–", "—", "n/a"}
 
@@ -47,7 +50,8 @@ CURRENCY_CODE_PATTERN = re.compile(r"^[A-Z]{3}(?![A-Za-z])\.?|(?<=[\d\s])(?!KGS)
 UNIT_SUFFIX_PATTERN = re.compile(r"(?:/|\bper\b)?\s*([A-Za-z]+)\.?$")
 GROUPING_PATTERN = re.compile(r"(?<=\d)[\s'’](?=\d{3}(?!\d))")
 # A number in a pack size, and the word that follows it up to a multiplication "x".
-PACK_AMOUNT_PATTERN = re.compile(r"([\d.,]*\d)\s*([a-wyz]*)")
+PACK_AMOUNT_PATTERN = re.compile(r'([\d.,]*\d)\s*(["%]|[a-wyz]*)')
+ONE_PATTERN = re.compile(r"1([.,]0{1,2})?")
 NUMBER_PATTERNS = {
     ".": re.compile(r"(\d*|[1-9]\d{0,2}(,\d{2,3})*,\d{3})(\.\d*)?([eE][+-]?\d{1,2})?"),
     ",": re.compile(r"(\d*|[1-9]\d{0,2}(\.\d{3})+)(,\d*)?([eE][+-]?\d{1,2})?"),
@@ -102,12 +106,13 @@ def is_multiple_of_unit(pack_size: str, unit: Unit) -> bool:
     """Return whether a pack such as "16kg" or "24 x 330ml" can hold other than one `unit`."""
     text = pack_size.casefold()
     amounts = PACK_AMOUNT_PATTERN.findall(text)
+    multiple_words = [word for number, word in amounts if not ONE_PATTERN.fullmatch(number)]
     if unit is Unit.EACH:
-        counts = {number for number, word in amounts if word not in SIZE_WORDS}
-        return bool(counts - {"1"}) or "doz" in text
+        return any(word not in SIZE_WORDS for word in multiple_words) or "doz" in text
     if unit in MEASURED_UNITS:
-        has_other_measure = find_suffix_unit(text) in set(MEASURED_UNITS) - {unit}
-        return has_other_measure or any(number != "1" for number, _ in amounts)
+        measures = SIZE_WORDS.intersection(re.findall(r"[a-wyz]+", text))
+        has_other_measure = any(UNITS_BY_SPELLING.get(word) is not unit for word in measures)
+        return has_other_measure or bool(multiple_words)
     return False
 
 
