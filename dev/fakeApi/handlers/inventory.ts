@@ -24,6 +24,8 @@ function buildImportResult(dryRun = false): ImportResult {
     rows: [{ ...row, row: 2, action: 'create', supplier: '', openingStock: 4 }],
     rowErrors: [],
     ignoredColumns: [],
+    sheetName: null,
+    ignoredSheets: [],
   };
 }
 

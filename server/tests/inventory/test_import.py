@@ -1,7 +1,9 @@
 import asyncio
+import io
 import json
 
 import pytest
+from openpyxl import Workbook
 
 from shiftbell.inventory.importing.service import BATCH_SIZE
 from tests.inventory.helpers import add_item, get_item, post_count, post_waste
@@ -183,6 +185,21 @@ async def test_pasted_rows_report_the_ignored_columns(venue):
     response = await venue.manager.post("/items/import/pasted", json=body)
 
     assert response.json()["ignoredColumns"] == ["Shelf life"]
+
+
+async def test_preview_names_the_read_sheet_and_the_ignored_sheets(venue):
+    workbook, buffer = Workbook(), io.BytesIO()
+    for sheet_name, heading in [("Bar", "Area"), ("Kitchen", "Unit"), ("Cellar", "Unit")]:
+        sheet = workbook.create_sheet(sheet_name)
+        sheet.append(["Item", heading])
+        sheet.append(["Salt", "kg"])
+    workbook["Cellar"].sheet_state = "hidden"
+    workbook.save(buffer)
+
+    preview = (await post_import(venue.manager, buffer.getvalue(), dry_run=True)).json()
+
+    # The default sheet is empty, so it is not listed.
+    assert (preview["sheetName"], preview["ignoredSheets"]) == ("Kitchen", ["Bar", "Cellar"])
 
 
 async def test_supervisor_cannot_import(venue):

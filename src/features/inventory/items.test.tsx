@@ -1,10 +1,22 @@
 import { screen } from '@testing-library/react-native';
 
+import type { ImportResult } from '@/api/generated';
 import { buildItem, LEMONS_ID } from '@dev/fakeApi/items';
 import { VENUE_ID } from '@dev/fakeApi/state';
 import { Refusal } from '@dev/fakeApi/types';
 import { enterText, mockBackButton, pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
+
+const EMPTY_IMPORT_RESULT: ImportResult = {
+  isApplied: false,
+  createdCount: 0,
+  updatedCount: 0,
+  rows: [],
+  rowErrors: [],
+  ignoredColumns: [],
+  sheetName: null,
+  ignoredSheets: [],
+};
 
 async function previewPastedRows() {
   const app = await renderApp({ path: '/items/import' });
@@ -111,16 +123,29 @@ describe('the catalogue', () => {
     expect(api.getRequests('importItems').map(({ query }) => query.dryRun)).toEqual([true, false]);
   });
 
+  it('names the sheets that an import leaves out', async () => {
+    const { api, device } = await renderApp({ path: '/items/import' });
+    device.files.pickFile.mockResolvedValue({
+      uri: 'file:///items.xlsx',
+      name: 'items.xlsx',
+      mimeType: 'application/octet-stream',
+    });
+    api.setHandler('importItems', () => ({
+      ...EMPTY_IMPORT_RESULT,
+      sheetName: 'Kitchen',
+      ignoredSheets: ['Bar', 'Notes'],
+    }));
+
+    await pressControl('Choose a file');
+
+    expect(
+      await screen.findByText('Only the sheet “Kitchen” was read. Sheets left out: Bar, Notes'),
+    ).toBeOnTheScreen();
+  });
+
   it('confirms an import that an earlier attempt already applied', async () => {
     const { api } = await previewPastedRows();
-    api.setHandler('importPastedItems', () => ({
-      isApplied: true,
-      createdCount: 0,
-      updatedCount: 0,
-      rows: [],
-      rowErrors: [],
-      ignoredColumns: [],
-    }));
+    api.setHandler('importPastedItems', () => ({ ...EMPTY_IMPORT_RESULT, isApplied: true }));
 
     await pressControl('Import 1 item');
 

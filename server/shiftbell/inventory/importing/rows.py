@@ -54,6 +54,8 @@ class ParsedRow:
 @dataclass
 class ParsedTable:
     header: Header
+    sheet_name: str | None
+    ignored_sheets: list[str]
     # Includes rows with an invalid cell, so that planning can report their other problems.
     rows_by_name_key: dict[str, ParsedRow] = field(default_factory=dict)
     errors: list[RowError] = field(default_factory=list)
@@ -64,7 +66,7 @@ class ParsedTable:
 
 
 def parse_table(table: Table) -> ParsedTable:
-    parsed = ParsedTable(table.header)
+    parsed = ParsedTable(table.header, table.sheet_name, table.ignored_sheets)
     decimal_separator = infer_decimal_separator(table)
     split_messages = describe_split_cells(table)
     for row_number in table.rows:

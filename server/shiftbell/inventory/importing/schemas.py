@@ -58,3 +58,5 @@ class ImportResult(ApiModel):
     rows: list[ImportedRow]
     row_errors: list[RowError]
     ignored_columns: list[str]
+    sheet_name: str | None
+    ignored_sheets: list[str]

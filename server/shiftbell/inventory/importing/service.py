@@ -60,6 +60,8 @@ async def import_items(
         rows=[row.outcome for row in plan],
         row_errors=merge_row_errors(errors),
         ignored_columns=parsed.ignored_columns,
+        sheet_name=parsed.sheet_name,
+        ignored_sheets=parsed.ignored_sheets,
     )
 
 

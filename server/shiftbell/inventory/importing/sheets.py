@@ -27,15 +27,16 @@ class SheetLayout:
     uncalculated_indexes: dict[int, set[int]] = field(default_factory=lambda: defaultdict(set))
 
 
-def iterate_visible_sheets(
+def iterate_sheets(
     content: bytes, max_column_count: int
-) -> Iterator[tuple[str, Iterator[Row]]]:
-    """Yield each sheet's name and rows."""
+) -> Iterator[tuple[str, Iterator[Row] | None]]:
+    """Yield each sheet's name and rows. The rows of a hidden sheet are None."""
     reader = ExcelReader(io.BytesIO(content), read_only=True, data_only=True)
     reader.read()
     paths = {sheet.name: relation.target for sheet, relation in reader.parser.find_sheets()}
     for sheet in reader.wb.worksheets:
         if sheet.sheet_state != "visible":
+            yield sheet.title, None
             continue
         # Some programs record a sheet's size wrongly, which would truncate it.
         sheet.reset_dimensions()

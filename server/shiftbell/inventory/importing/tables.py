@@ -4,7 +4,7 @@ import csv
 import io
 import re
 from collections.abc import Iterable, Iterator, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field, replace
 from datetime import date
 from decimal import Decimal
 from itertools import chain, islice
@@ -27,7 +27,7 @@ from shiftbell.inventory.importing.errors import (
     UnreadableLineError,
 )
 from shiftbell.inventory.importing.sheet_selection import select_item_sheet
-from shiftbell.inventory.importing.sheets import iterate_visible_sheets
+from shiftbell.inventory.importing.sheets import iterate_sheets
 
 MAX_FILE_MEGABYTES = 5
 MAX_UNZIPPED_MEGABYTES = 20
@@ -57,6 +57,10 @@ class Table:
     rows: dict[int, list[Cell]]
     # None for a workbook.
     delimiter: str | None
+    # None for text.
+    sheet_name: str | None = None
+    # The workbook's other sheets that are hidden or have content.
+    ignored_sheets: list[str] = field(default_factory=list)
 
 
 def read_file(content: bytes) -> Table:
@@ -127,7 +131,7 @@ def strip_quote_padding(text: str, delimiter: str) -> str:
 def read_workbook(content: bytes) -> Table:
     try:
         require_workbook_size(content)
-        if table := find_table(read_item_sheet(content), None):
+        if table := read_item_sheet(content):
             return table
     except ApiError:
         raise
@@ -137,15 +141,20 @@ def read_workbook(content: bytes) -> Table:
     raise MissingHeaderError
 
 
-def read_item_sheet(content: bytes) -> Iterator[NumberedRow]:
-    rows_by_sheet, top_rows_by_sheet = {}, {}
-    for name, raw_rows in iterate_visible_sheets(content, MAX_COLUMN_COUNT):
-        rows = iterate_filled_rows(raw_rows)
+def read_item_sheet(content: bytes) -> Table | None:
+    rows_by_sheet, top_rows_by_sheet, sheet_names = {}, {}, []
+    for name, raw_rows in iterate_sheets(content, MAX_COLUMN_COUNT):
+        rows = iterate_filled_rows(raw_rows or ())
         # The rows above the header, the header and one item.
         top_rows = list(islice(rows, MAX_ROWS_ABOVE_HEADER + 2))
         top_rows_by_sheet[name] = [[str(cell) for cell in cells] for _, cells in top_rows]
         rows_by_sheet[name] = chain(top_rows, rows)
-    return rows_by_sheet[select_item_sheet(top_rows_by_sheet)]
+        if top_rows or raw_rows is None:
+            sheet_names.append(name)
+    sheet_name = select_item_sheet(top_rows_by_sheet)
+    table = find_table(rows_by_sheet[sheet_name], None)
+    ignored_sheets = [name for name in sheet_names if name != sheet_name]
+    return table and replace(table, sheet_name=sheet_name, ignored_sheets=ignored_sheets)
 
 
 def require_workbook_size(content: bytes) -> None:

@@ -54,33 +54,41 @@ function PreviewRow({ row }: { row: ImportedRow }) {
 
 export function ImportPreview({ preview }: { preview: ImportResult }) {
   const { t } = useTranslation('inventory');
-  const { rows, rowErrors, ignoredColumns } = preview;
+  const { rows, rowErrors, ignoredColumns, sheetName, ignoredSheets } = preview;
 
   return (
     <CardList<ImportedRow | RowError>
       header={
-        rowErrors.length > 0 ? (
-          <FormError message={t('import.problems', { count: rowErrors.length })} />
-        ) : (
-          <>
-            <View className="flex-row gap-3">
-              <StatTile
-                label={t('import.actions.create')}
-                value={formatNumber(preview.createdCount)}
-              />
-              <StatTile
-                label={t('import.actions.update')}
-                value={formatNumber(preview.updatedCount)}
-              />
-            </View>
-            {ignoredColumns.length > 0 && (
-              <Banner
-                isInline
-                message={t('import.ignoredColumns', { names: ignoredColumns.join(', ') })}
-              />
-            )}
-          </>
-        )
+        <>
+          {rowErrors.length > 0 ? (
+            <FormError message={t('import.problems', { count: rowErrors.length })} />
+          ) : (
+            <>
+              <View className="flex-row gap-3">
+                <StatTile
+                  label={t('import.actions.create')}
+                  value={formatNumber(preview.createdCount)}
+                />
+                <StatTile
+                  label={t('import.actions.update')}
+                  value={formatNumber(preview.updatedCount)}
+                />
+              </View>
+              {ignoredColumns.length > 0 && (
+                <Banner
+                  isInline
+                  message={t('import.ignoredColumns', { names: ignoredColumns.join(', ') })}
+                />
+              )}
+            </>
+          )}
+          {ignoredSheets.length > 0 && (
+            <Banner
+              isInline
+              message={t('import.ignoredSheets', { sheetName, names: ignoredSheets.join(', ') })}
+            />
+          )}
+        </>
       }
       sections={[
         { title: t('import.toFix'), items: rowErrors },
