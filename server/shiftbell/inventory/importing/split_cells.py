@@ -71,7 +71,7 @@ def join_number(header: Header, cells: list[str], index: int) -> str | None:
     """Return the cell at `index` and the next as one number, such as "4,50", if they can be one."""
     parts = cells[index : index + 2]
     number = ",".join(parts)
-    if len(parts) < 2 or not all(parts) or not is_number(number):
+    if len(parts) < 2 or not parts[1][:1].isdigit() or not parts[0] or not is_number(number):
         return None
     # If the number was split, each later number is one cell to the right of its column.
     end_index = min(find_unheaded_index(header, index), len(cells) - 1)
