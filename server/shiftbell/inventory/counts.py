@@ -1,6 +1,6 @@
 """Recording a stock count."""
 
-from datetime import datetime, timedelta
+from datetime import datetime
 from decimal import Decimal
 from urllib.parse import quote
 from uuid import UUID
@@ -9,6 +9,7 @@ from shiftbell.core.events import Topic
 from shiftbell.core.queued_writes import compute_effective_at
 from shiftbell.inventory import ledger
 from shiftbell.inventory.access import require_stock_access
+from shiftbell.inventory.device_order import MAX_CORRECTION_DIFFERENCE, keep_device_order
 from shiftbell.inventory.formatting import format_quantity, format_unit
 from shiftbell.inventory.low_stock import watch_stock_levels
 from shiftbell.inventory.models import (
@@ -49,14 +50,14 @@ async def create_count(context: VenueContext, body: CountCreate) -> None:
     context.session.add(count)
     await context.session.flush()
 
-    later_movements = await ledger.list_movements_after(context, list(items), count.started_at)
-    later_lines = await ledger.list_count_lines_after(context, items.values(), count.started_at)
+    # Waste logged during the count arrives first, and can be dated before `started_at`.
+    window_start = count.started_at - MAX_CORRECTION_DIFFERENCE
+    movements = await ledger.list_movements_after(context, list(items), window_start)
+    stored_lines = await ledger.list_count_lines_after(context, items.values(), window_start)
     async with watch_stock_levels(context, items.values()):
         for line in body.lines:
             item = items[line.item_id]
-            await record_line(
-                context, body, line, item, later_movements[item.id], later_lines[item.id]
-            )
+            await record_line(context, body, line, item, movements[item.id], stored_lines[item.id])
     context.publish_event(Topic.INVENTORY)
 
 
@@ -87,38 +88,27 @@ def correct_device_time(context: VenueContext, body: CountCreate, device_at: dat
     return compute_effective_at(device_at=device_at, sent_at=body.sent_at, at=context.now)
 
 
-def resolve_counted_at(
-    context: VenueContext,
-    body: CountCreate,
-    line: CountLineCreate,
-    later_entries: list[StockMovement | StockCountLine],
-) -> datetime:
-    corrected_at = correct_device_time(context, body, line.device_at)
-    ordered_at = ledger.keep_device_order(
-        corrected_at, later_entries, device_id=body.device_id, device_at=line.device_at
-    )
-    if ordered_at == corrected_at:
-        return corrected_at
-    # A reversal takes its original's `effective_at`, and precedes only a strictly later count.
-    return ordered_at + timedelta(microseconds=1)
-
-
 async def record_line(
     context: VenueContext,
     body: CountCreate,
     line: CountLineCreate,
     item: Item,
-    later_movements: list[StockMovement],
-    later_lines: list[StockCountLine],
+    movements: list[StockMovement],
+    stored_lines: list[StockCountLine],
 ) -> None:
     if line.counted is None:
         return
     if line.unit and ledger.has_unit_changed(item, line.unit):
         await notify_skipped_line(context, item, line.counted, line.unit)
         return
-    counted_at = resolve_counted_at(context, body, line, [*later_movements, *later_lines])
+    counted_at = keep_device_order(
+        correct_device_time(context, body, line.device_at),
+        [*movements, *stored_lines],
+        device_id=body.device_id,
+        device_at=line.device_at,
+    )
     expected = item.on_hand - sum(
-        movement.qty for movement in later_movements if movement.effective_at > counted_at
+        movement.qty for movement in movements if movement.effective_at > counted_at
     )
     cost_at_time = await ledger.get_unit_cost(context, item, counted_at)
     context.session.add(

@@ -188,20 +188,3 @@ async def list_count_lines_after(
         for line in lines:
             lines_by_item_id[line.item_id].append(line)
     return lines_by_item_id
-
-
-def keep_device_order(
-    effective_at: datetime,
-    later_entries: list[StockMovement | StockCountLine],
-    *,
-    device_id: UUID | None,
-    device_at: datetime,
-) -> datetime:
-    """Return `effective_at`, moved forward to follow what the same device recorded earlier."""
-    preceding_times = [
-        entry.counted_at if isinstance(entry, StockCountLine) else entry.effective_at
-        for entry in later_entries
-        if device_id and entry.device_id == device_id
-        if entry.device_at and entry.device_at <= device_at
-    ]
-    return max([effective_at, *preceding_times])

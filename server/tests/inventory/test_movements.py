@@ -119,7 +119,7 @@ async def test_clock_correction_keeps_the_order_of_one_device(venue, clock):
         venue.staff, item_id, 1, time="09:01", deviceId=device_id, sentAt=format_instant("11:02")
     )
 
-    assert response.json()["effectiveAt"] == "2027-01-12T10:00:00Z"
+    assert response.json()["effectiveAt"] == "2027-01-12T10:00:00.001000Z"
 
 
 async def test_waste_is_logged_for_the_member_at_a_kiosk(venue):
