@@ -196,6 +196,18 @@ describe('Clock screen', () => {
     expect(screen.getByText('Off')).toBeOnTheScreen();
   });
 
+  it('is on shift after a stored clock-in within the timeout of an open work session', async () => {
+    await renderClock(['in', '11T15:00'], ['in', '12T06:00']);
+
+    expect(await screen.findByText('On shift')).toBeOnTheScreen();
+  });
+
+  it('asks for the missing time of an open work session that another follows', async () => {
+    await renderClock(['in', '11T15:00'], ['in', '12T06:00'], ['out', '12T08:00']);
+
+    expect(await screen.findByText(/No clock-out .*yesterday, 15:00/)).toBeOnTheScreen();
+  });
+
   it('opens the editor of the unfinished work session from Add time', async () => {
     await renderClock(['in', '11T17:00']);
 

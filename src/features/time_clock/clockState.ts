@@ -28,7 +28,8 @@ const REFUSAL_CODES = {
   },
 } as const;
 
-type TimedPunch = Pick<PunchRead, 'type' | 'effectiveAt'>;
+type TimedPunch = Pick<PunchRead, 'type' | 'effectiveAt'> &
+  Partial<Pick<PunchRead, 'syncState' | 'reviewStatus' | 'isEarly'>>;
 
 /** One clock-in and the punches that follow it. */
 export interface ClockSession<Punch extends TimedPunch = TimedPunch> {
@@ -49,14 +50,27 @@ export function getClockState(session: ClockSession | undefined, nowMs: number):
   return STATE_AFTER[session.lastPunch.type];
 }
 
+/** Returns true for a punch in a stored work session, and false for a queued or held one. */
+function isCounted({ syncState, reviewStatus, isEarly = false }: TimedPunch): boolean {
+  return syncState === 'synced' && (reviewStatus !== 'pending' || isEarly);
+}
+
+function startsSession(clockIn: TimedPunch, previousSession: ClockSession | undefined): boolean {
+  if (!previousSession) return true;
+  // The server can hold an open work session that is followed by another within the timeout.
+  if (isCounted(clockIn) && isCounted(previousSession.clockIn)) return true;
+  return getClockState(previousSession, Date.parse(clockIn.effectiveAt)) === 'off';
+}
+
 /** Groups `punches`, given in sequence, and skips any that the server would refuse. */
 export function splitIntoSessions<Punch extends TimedPunch>(punches: readonly Punch[]) {
   const sessions: ClockSession<Punch>[] = [];
   for (const punch of punches) {
     const session = sessions.at(-1);
     if (punch.type === 'in') {
-      const isOff = getClockState(session, Date.parse(punch.effectiveAt)) === 'off';
-      if (isOff) sessions.push({ clockIn: punch, lastPunch: punch, punches: [punch] });
+      if (startsSession(punch, session)) {
+        sessions.push({ clockIn: punch, lastPunch: punch, punches: [punch] });
+      }
     } else if (session && !getRefusalCode(STATE_AFTER[session.lastPunch.type], punch.type)) {
       session.punches.push(punch);
       session.lastPunch = punch;
