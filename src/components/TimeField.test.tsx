@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import * as localeModule from '@/lib/locale';
+import { enterText } from '@dev/testing/interactions';
 import { renderApp } from '@dev/testing/renderApp';
+import { renderControlled } from '@dev/testing/renderControlled';
 
 import { TimeField } from './TimeField';
 
@@ -13,6 +15,16 @@ async function renderTimeField(value: string, is12HourClock: boolean, error?: st
     ),
   });
 }
+
+it('completes a time typed without its leading zero', async () => {
+  const onChange = await renderControlled('', (value, setValue) => (
+    <TimeField label="Due" value={value} onChangeText={setValue} />
+  ));
+
+  await enterText('Due', '930');
+
+  expect(onChange).toHaveBeenLastCalledWith('09:30');
+});
 
 it.each([
   ['05:00', '5:00 AM · 8 h'],
