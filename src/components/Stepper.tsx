@@ -1,8 +1,9 @@
 import { clsx } from 'clsx';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
-import { formatDecimalInput, parseDecimal } from '@/lib/numbers';
+import { describeInvalidDecimal, formatDecimalInput, parseDecimal } from '@/lib/numbers';
 import { fontFamilies } from '@/theme/tokens';
 
 import { Field, type FieldProps } from './Field';
@@ -45,22 +46,27 @@ export function Stepper({
   const { t } = useTranslation();
   const inputStyle = useInputAppearance();
   const { focusProps } = useInputFocus({ value, selectTextOnFocus: true });
-  const currentValue = parseDecimal(value) ?? 0;
-  const changeValue = (delta: number) =>
-    onChangeText(formatDecimalInput(Math.max(min, currentValue + delta)));
+  const [rejectedText, setRejectedText] = useState<string>();
+  const currentValue = value.trim() === '' ? 0 : parseDecimal(value);
+  const error = value === rejectedText ? describeInvalidDecimal(value) : fieldProps.error;
+
+  function changeValue(delta: number) {
+    if (currentValue === null) setRejectedText(value);
+    else onChangeText(formatDecimalInput(Math.max(min, currentValue + delta)));
+  }
 
   return (
-    <Field {...fieldProps}>
+    <Field {...fieldProps} error={error}>
       <View
         className={clsx(
           'flex-row items-center gap-2 rounded-card border bg-surface px-4 py-3',
-          fieldProps.error ? 'border-danger' : 'border-border',
+          error ? 'border-danger' : 'border-border',
         )}
       >
         <IconButton
           icon="remove"
           label={t('fields.decrease')}
-          isDisabled={currentValue <= min}
+          isDisabled={currentValue !== null && currentValue <= min}
           onPress={() => changeValue(-step)}
         />
         <View className="flex-1 flex-row items-baseline justify-center gap-1">
