@@ -1,9 +1,10 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Modal, Platform } from 'react-native';
 
 import { trackSystemSheet } from '@/device/systemSheet';
 import { pressControl } from '@dev/testing/interactions';
+import { advanceTime } from '@dev/testing/renderApp';
 import { renderControlled } from '@dev/testing/renderControlled';
 
 import { BottomSheet } from './BottomSheet';
@@ -51,6 +52,27 @@ it('returns when a system sheet closes', async () => {
   await act(() => trackSystemSheet(async () => undefined));
 
   expect(screen.getByText('New shift')).toBeOnTheScreen();
+});
+
+describe('under a system sheet whose promise never settles', () => {
+  async function touchAppAfter(delayMs: number) {
+    await renderSheet(false);
+    await act(async () => void trackSystemSheet(() => new Promise(jest.fn())));
+    await advanceTime(delayMs);
+    fireEvent(screen.UNSAFE_getByType(BottomSheet), 'touchStart');
+  }
+
+  it('returns at the next touch of the app', async () => {
+    await touchAppAfter(5000);
+
+    expect(screen.getByText('New shift')).toBeOnTheScreen();
+  });
+
+  it('stays hidden on iOS at the second touch of a double tap', async () => {
+    await touchAppAfter(300);
+
+    expect(screen.queryAllByText('New shift')).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
+  });
 });
 
 it('is hidden while another screen is on top', async () => {

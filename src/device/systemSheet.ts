@@ -1,14 +1,28 @@
 import { create } from 'zustand';
 
+/** A system sheet can take this long to appear, and touches still reach the app meanwhile. */
+const PRESENTATION_DELAY_MS = 2000;
+
 /** Identifies the share sheet or picker that the system is presenting, and is null without one. */
 export const useSystemSheetId = create<symbol | null>(() => null);
 
+let requestedAtMs = 0;
+
 /** Runs `present`, which resolves when its system sheet closes, and publishes that it is open. */
 export async function trackSystemSheet<Result>(present: () => Promise<Result>): Promise<Result> {
+  requestedAtMs = Date.now();
   useSystemSheetId.setState(Symbol('systemSheet'));
   try {
     return await present();
   } finally {
     useSystemSheetId.setState(null);
   }
+}
+
+/**
+ * Call this when a touch reaches the app, which means that no system sheet is in front of it.
+ * On iOS `Share.share` never settles if its sheet closes with a cancelled activity, such as Print.
+ */
+export function clearStaleSystemSheet(): void {
+  if (Date.now() - requestedAtMs >= PRESENTATION_DELAY_MS) useSystemSheetId.setState(null);
 }

@@ -7,6 +7,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { queryClient } from '@/api/queryClient';
 import { BackTapFilterContext, useRepeatedTapFilter } from '@/components/useRepeatedTapFilter';
+import { clearStaleSystemSheet } from '@/device/systemSheet';
 import { DeviceServicesContext } from '@/device/useDeviceServices';
 import { WriteQueueContext } from '@/offline/useWriteQueue';
 import { ThemeProvider } from '@/theme/ThemeProvider';
@@ -19,7 +20,7 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
   const queue = useAppRuntime(services);
   const backTapFilter = useRepeatedTapFilter();
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView onTouchStart={clearStaleSystemSheet}>
       <KeyboardProvider>
         <DeviceServicesContext value={services.device}>
           <QueryClientProvider client={queryClient}>
