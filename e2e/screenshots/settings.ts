@@ -20,6 +20,13 @@ defineScenes('settings', [
   { name: 'password', role: 'staff', path: '/settings', prepare: openRow('Password') },
   { name: 'delete-data', role: 'staff', path: '/settings', prepare: openRow('Delete my data') },
   {
+    name: 'delete-data-offline',
+    role: 'staff',
+    path: '/settings',
+    state: 'offline',
+    prepare: openRow('Delete my data'),
+  },
+  {
     name: 'delete-data-as-owner',
     role: 'owner',
     path: '/settings',

@@ -1,11 +1,7 @@
-import { useQueries } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  deleteAccountMutation,
-  getClockStatusOptions,
-} from '@/api/generated/@tanstack/react-query.gen';
+import { deleteAccountMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
 import { Banner } from '@/components/Banner';
 import { CheckRow } from '@/components/CheckRow';
@@ -19,6 +15,7 @@ import { useWriteQueue } from '@/offline/useWriteQueue';
 import { getMembership, signOut, useSessionStore } from '@/store/session';
 
 import { Consequences } from './Consequences';
+import { type ClockCheck, useClockCheck } from './useClockCheck';
 
 /** A work session without a clock-out has no hours, and a deleted account cannot add one. */
 function ClockedInBanner() {
@@ -26,23 +23,26 @@ function ClockedInBanner() {
   return useClock().state !== 'off' && <Banner isInline message={t('deleteAccount.clockedIn')} />;
 }
 
-function OtherVenuesClockedInBanner() {
+function ClockCheckBanners({ clockCheck }: { clockCheck: ClockCheck }) {
   const { t } = useTranslation('administration');
-  const { memberships, activeVenueId } = useSessionStore();
-  const venues = memberships.map(({ venue }) => venue).filter(({ id }) => id !== activeVenueId);
-  const statuses = useQueries({
-    queries: venues.map(({ id }) => ({
-      ...getClockStatusOptions({ headers: { 'X-Venue-Id': id } }),
-      // Live events cover only the active venue, so these replies are not reused.
-      gcTime: 0,
-    })),
-  });
-  const names = venues
-    .filter((_, index) => (statuses[index]?.data?.state ?? 'off') !== 'off')
-    .map(({ name }) => name);
-
-  if (names.length === 0) return null;
-  return <Banner isInline message={t('deleteAccount.clockedInAt', { names: names.join(', ') })} />;
+  const { isLoading, otherClockedInVenueNames, uncheckedVenueNames } = clockCheck;
+  return (
+    <>
+      {otherClockedInVenueNames.length > 0 && (
+        <Banner
+          isInline
+          message={t('deleteAccount.clockedInAt', { names: otherClockedInVenueNames.join(', ') })}
+        />
+      )}
+      {uncheckedVenueNames.length > 0 && (
+        <Banner
+          isInline
+          message={t('deleteAccount.clockCheckFailed', { names: uncheckedVenueNames.join(', ') })}
+        />
+      )}
+      {isLoading && <Banner isInline message={t('deleteAccount.checkingClock')} />}
+    </>
+  );
 }
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
@@ -53,6 +53,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
   const device = useDeviceServices();
   const queue = useWriteQueue();
   const unsyncedCount = useUnsyncedEntries().pendingEntries.length;
+  const clockCheck = useClockCheck();
   const [isConfirmed, setIsConfirmed] = useState(false);
   const deletion = useApiMutation({
     ...deleteAccountMutation(),
@@ -78,7 +79,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
       submit={{
         label: t('deleteAccount.submit'),
         variant: 'danger',
-        isDisabled: !isConfirmed,
+        isDisabled: !isConfirmed || clockCheck.isLoading,
         isLoading: deletion.isPending,
         onPress: () => deletion.mutate({}),
       }}
@@ -90,7 +91,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
         />
       )}
       {hasActiveVenue && !isOwner && <ClockedInBanner />}
-      {!isOwner && <OtherVenuesClockedInBanner />}
+      {!isOwner && <ClockCheckBanners clockCheck={clockCheck} />}
       {unsyncedCount > 0 && (
         <Banner isInline message={t('deleteAccount.unsynced', { count: unsyncedCount })} />
       )}

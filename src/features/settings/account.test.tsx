@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { Linking } from 'react-native';
 
 import { useSessionStore } from '@/store/session';
+import type { Fault } from '@dev/fakeApi/types';
 import { enterText, pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 import { renderSettings } from '@dev/testing/renderSettings';
@@ -111,8 +112,20 @@ describe('personal data', () => {
     expect(screen.getByText(/still clocked in/)).toBeOnTheScreen();
   });
 
-  it('names another venue where the member is on shift', async () => {
-    await renderApp({
+  it('tells an owner to transfer the venue first', async () => {
+    await renderSettings('owner');
+
+    await pressControl(/Delete my data/);
+
+    expect(screen.getByText(/You own The Harbour Hotel/)).toBeOnTheScreen();
+    expect(screen.getAllByRole('button', { name: 'Delete my data' }).at(-1)).toBeDisabled();
+  });
+});
+
+describe('the clock check before a deletion', () => {
+  /** Opens the sheet and confirms it, for a member who is on shift at their second venue. */
+  async function confirmDeletion(fault?: Fault) {
+    const { api } = await renderApp({
       role: 'staff',
       path: '/settings',
       arrange({ api }) {
@@ -130,19 +143,32 @@ describe('personal data', () => {
         }));
       },
     });
-
+    await advanceTime(1000);
+    if (fault) api.injectFault('getClockStatus', fault, Infinity);
     await pressControl(/Delete my data/);
+    await pressControl(/permanent/, 'checkbox');
+  }
+
+  const getSubmitButton = () => screen.getAllByRole('button', { name: 'Delete my data' }).at(-1);
+
+  it('names another venue where the member is on shift', async () => {
+    await confirmDeletion();
 
     expect(await screen.findByText(/still clocked in at Quay Cafe\./)).toBeOnTheScreen();
   });
 
-  it('tells an owner to transfer the venue first', async () => {
-    await renderSettings('owner');
+  it('disables the deletion while a status is loading', async () => {
+    await confirmDeletion({ kind: 'delay', durationMs: 10_000 });
 
-    await pressControl(/Delete my data/);
+    expect(screen.getByText(/^Checking whether you're clocked in/)).toBeOnTheScreen();
+    expect(getSubmitButton()).toBeDisabled();
+  });
 
-    expect(screen.getByText(/You own The Harbour Hotel/)).toBeOnTheScreen();
-    expect(screen.getAllByRole('button', { name: 'Delete my data' }).at(-1)).toBeDisabled();
+  it('names a venue whose status request failed, and allows the deletion', async () => {
+    await confirmDeletion({ kind: 'fail' });
+
+    expect(await screen.findByText(/couldn't check .* at Quay Cafe\./)).toBeOnTheScreen();
+    expect(getSubmitButton()).toBeEnabled();
   });
 });
 
