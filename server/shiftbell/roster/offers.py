@@ -88,14 +88,18 @@ async def offer_shift(context: VenueContext, shift_id: UUID, swap_shift_id: UUID
     shift = await get_upcoming_shift(context, shift_id)
     if shift.member_id != context.member.id:
         raise ForbiddenError("You can only offer your own shifts.")
+    swap_shift = await get_upcoming_shift(context, swap_shift_id) if swap_shift_id else None
+    offer = await find_offer(context, shift)
+    if offer and offer.swap_shift_id == swap_shift_id:
+        # A retry after a lost response.
+        return
     await validate_not_offered(context, [shift.id, swap_shift_id or shift.id])
-    if await find_offer(context, shift):
+    if offer:
         # That offer has expired, and `ShiftOffer.shift_id` is unique.
         await withdraw_cover(context, [shift.id])
 
     shift_time = format_shift_time(shift, context.venue.zone)
-    if swap_shift_id:
-        swap_shift = await get_upcoming_shift(context, swap_shift_id)
+    if swap_shift:
         if swap_shift.member_id is None or swap_shift.member_id == context.member.id:
             raise InvalidFieldError("swapShiftId", "Choose a colleague's shift.")
         await validate_transfer(context, swap_shift.member_id, shift, swap_shift)

@@ -178,6 +178,18 @@ async def test_removing_the_claimant_notifies_the_offering_member(venue, colleag
     assert "Shift request closed" in await list_notification_titles(venue.staff)
 
 
+async def test_repeated_offer_succeeds(venue, offered_shift):
+    assert (await offer_shift(venue.staff, offered_shift)).status_code == 204
+
+
+async def test_repeated_offer_keeps_its_claim(venue, colleague, offered_shift):
+    await claim_shift(colleague, offered_shift)
+
+    await offer_shift(venue.staff, offered_shift)
+
+    assert len((await venue.manager.get("/approval-requests")).json()) == 1
+
+
 async def test_only_its_member_can_offer_a_shift(venue, colleague):
     shift = await add_published_shift(venue)
 

@@ -199,6 +199,20 @@ async def test_only_the_named_colleague_can_accept_a_swap(venue, swap_shifts):
     assert (await claim_shift(venue.supervisor, swap_shifts[0])).status_code == 403
 
 
+async def test_repeated_swap_succeeds_without_a_second_notification(venue, colleague, swap_shifts):
+    shift, swap_shift = swap_shifts
+    expected_titles = await list_notification_titles(colleague)
+
+    response = await offer_shift(venue.staff, shift, swapShiftId=swap_shift["id"])
+
+    assert response.status_code == 204
+    assert await list_notification_titles(colleague) == expected_titles
+
+
+async def test_proposed_swap_cannot_be_replaced_by_an_open_offer(venue, swap_shifts):
+    assert (await offer_shift(venue.staff, swap_shifts[0])).json()["code"] == "ALREADY_OFFERED"
+
+
 async def test_shift_in_a_swap_cannot_be_offered_again(colleague, swap_shifts):
     assert (await offer_shift(colleague, swap_shifts[1])).json()["code"] == "ALREADY_OFFERED"
 
