@@ -22,6 +22,13 @@ describe('venue', () => {
     });
   });
 
+  it('shows the week start and says that an approval fixes it', async () => {
+    await renderApp({ role: 'owner', path: '/settings/venue' });
+
+    expect(await screen.findByText('Monday')).toBeOnTheScreen();
+    expect(screen.getByText('Fixed once you approve a timesheet')).toBeOnTheScreen();
+  });
+
   it('shows a wrong password and keeps the venue', async () => {
     await renderSettings('owner');
     await pressControl(/Delete venue/);
