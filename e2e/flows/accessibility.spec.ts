@@ -1,13 +1,8 @@
 import type { Page } from '@playwright/test';
-import { randomUUID } from 'node:crypto';
 
-import { createItem, createPunch } from '@/api/generated';
+import { createItem } from '@/api/generated';
 
-import { expect, expectAccessible, START_TIME, test, type TestMember } from '../support';
-
-async function clockIn({ client }: TestMember) {
-  await createPunch({ client, body: { id: randomUUID(), type: 'in', deviceAt: START_TIME } });
-}
+import { expect, expectAccessible, recordPunch, START_TIME, test } from '../support';
 
 /** Checks each path once its expected text shows that the data has loaded. */
 async function expectScreensAccessible(page: Page, expectedTextsByPath: Record<string, string>) {
@@ -22,7 +17,7 @@ async function expectScreensAccessible(page: Page, expectedTextsByPath: Record<s
 
 test("a manager's screens meet WCAG AA", async ({ venue, devices }) => {
   const staff = await venue.addMember('staff', { hourlyRate: 15 });
-  await clockIn(staff);
+  await recordPunch(staff, 'in', START_TIME);
   const { data: item } = await createItem({
     client: venue.owner.client,
     body: { name: 'Lemons', unit: 'each', costPerUnit: 0.25, par: 60, onHand: 18, area: 'Walk-in' },
@@ -39,7 +34,7 @@ test("a manager's screens meet WCAG AA", async ({ venue, devices }) => {
 
 test("a staff member's screens meet WCAG AA in the dark theme", async ({ venue, devices }) => {
   const staff = await venue.addMember('staff');
-  await clockIn(staff);
+  await recordPunch(staff, 'in', START_TIME);
   const page = await devices.createPage(staff);
   await page.emulateMedia({ colorScheme: 'dark' });
 

@@ -1,27 +1,19 @@
 import type { Page } from '@playwright/test';
-import { randomUUID } from 'node:crypto';
-
-import { createPunch } from '@/api/generated';
 
 import {
   expect,
   expectAccessible,
-  generateEmail,
   getButton,
   getInput,
-  PASSWORD,
+  recordPunch,
   START_TIME,
+  submitSignIn,
+  submitSignUp,
   test,
 } from '../support';
 import type { TestServer } from '../support/server';
 
 const getHomeTab = (page: Page) => page.getByRole('tab', { name: 'Home' });
-
-async function signIn(page: Page, email: string, password = PASSWORD) {
-  await getInput(page, 'Email').fill(email);
-  await getInput(page, 'Password').fill(password);
-  await getButton(page, 'Sign in').click();
-}
 
 async function receiveMail(server: TestServer, email: string) {
   await server.runTasks();
@@ -41,10 +33,7 @@ test(
     await getButton(managerPage, 'Back').click();
 
     const page = await openApp(null, '/sign-up');
-    await getInput(page, 'Your name').fill('Nadia Rahman');
-    await getInput(page, 'Email').fill(generateEmail());
-    await getInput(page, 'Password').fill(PASSWORD);
-    await getButton(page, 'Create account').click();
+    await submitSignUp(page, 'Nadia Rahman');
     await getButton(page, /Join with a code/).click();
     await getInput(page, 'Invite code').fill(code.toLowerCase());
     await getButton(page, 'Join').click();
@@ -78,18 +67,18 @@ test(
   'deleting my data ends the account and leaves "Former member"',
   { tag: '@acceptance' },
   async ({ venue, openApp, setTime }) => {
-    const { client, ...staff } = await venue.addMember('staff');
+    const staff = await venue.addMember('staff');
     const endTime = '2027-01-12T17:00:00Z';
-    await createPunch({ client, body: { id: randomUUID(), type: 'in', deviceAt: START_TIME } });
+    await recordPunch(staff, 'in', START_TIME);
     await setTime(endTime);
-    await createPunch({ client, body: { id: randomUUID(), type: 'out', deviceAt: endTime } });
-    const page = await openApp({ client, ...staff }, '/settings');
+    await recordPunch(staff, 'out', endTime);
+    const page = await openApp(staff, '/settings');
 
     await getButton(page, /Delete my data/).click();
     await page.getByRole('checkbox', { name: /permanent/ }).click();
     await getButton(page, 'Delete my data').click();
 
-    await signIn(page, staff.user.email);
+    await submitSignIn(page, staff.user.email);
     await expect(page.getByText(/email and password don't match/)).toBeVisible();
     const ownerPage = await openApp(venue.owner, `/timesheets/${staff.member.id}`);
     await expect(ownerPage.getByText('Former member').first()).toBeVisible();

@@ -17,7 +17,7 @@ import {
   test,
   type TestVenue,
 } from '../support';
-import { enterPin, startKiosk } from '../support/kiosk';
+import { startKiosk, unlockKiosk } from '../support/kiosk';
 
 const FRIDGE: ChecklistItemInput = {
   kind: 'number',
@@ -184,8 +184,7 @@ test('waste logged from a reading on a kiosk reaches the inspection record', asy
   await venue.addMember('staff', { pin: '1234' });
   const page = await openApp(await venue.addMember('manager'), '/settings/kiosks');
   await startKiosk(page);
-  await pressButtonContaining(page, 'Sam Stewart');
-  await enterPin(page, '1234');
+  await unlockKiosk(page, 'Sam Stewart');
   await pressButtonContaining(page, 'Checklists');
 
   await pressButtonContaining(page, 'Fridge check');

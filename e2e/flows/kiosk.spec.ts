@@ -18,22 +18,15 @@ import {
   expectAccessible,
   goOffline,
   goOnline,
-  PASSWORD,
   pressButton,
+  submitSignIn,
   test,
 } from '../support';
-import { enterPin, startKiosk } from '../support/kiosk';
+import { enterPin, startKiosk, unlockKiosk } from '../support/kiosk';
 
 async function clockIn(page: Page, name: string) {
-  await page.getByRole('button', { name }).click();
-  await enterPin(page, '1234');
+  await unlockKiosk(page, name);
   await pressButton(page, 'Clock In');
-}
-
-async function signIn(page: Page, email: string, buttonName: string) {
-  await page.getByLabel('Email', { exact: true }).fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
-  await pressButton(page, buttonName);
 }
 
 test('a member without an email address clocks in and logs waste', async ({ venue, openApp }) => {
@@ -49,8 +42,7 @@ test('a member without an email address clocks in and logs waste', async ({ venu
   await expectAccessible(page);
 
   await clockIn(page, 'Pat Porter');
-  await page.getByRole('button', { name: 'Pat Porter, On shift' }).click();
-  await enterPin(page, '1234');
+  await unlockKiosk(page, 'Pat Porter, On shift');
   await pressButton(page, 'Log waste');
   await pressButton(page, 'Item');
   await page.getByRole('button', { name: 'Tomatoes' }).click();
@@ -59,7 +51,7 @@ test('a member without an email address clocks in and logs waste', async ({ venu
   await pressButton(page, 'Save waste');
   await pressButton(page, 'Back to names');
   await pressButton(page, 'Leave kiosk mode');
-  await signIn(page, manager.user.email, 'Sign in and leave');
+  await submitSignIn(page, manager.user.email, 'Sign in and leave');
 
   await expect(page.getByRole('tab', { name: 'Roster' })).toBeVisible();
   expect((await listItems({ client })).data).toMatchObject([{ onHand: 8 }]);
@@ -79,8 +71,7 @@ test('a member without an email address asks to correct a missing clock-out', as
   await page.getByRole('button', { name: 'Pat Porter, On shift' }).waitFor();
   await setTime('2027-01-13T09:00:00Z');
 
-  await page.getByRole('button', { name: 'Pat Porter' }).click();
-  await enterPin(page, '1234');
+  await unlockKiosk(page, 'Pat Porter');
   await pressButton(page, 'Add time');
   await page.getByLabel('Clock out', { exact: true }).fill('17:00');
   await page.getByLabel('Reason').fill('Forgot to clock out');
@@ -103,8 +94,7 @@ test('a tablet in landscape shows a handover note and every shortcut without scr
   await page.setViewportSize({ width: 1180, height: 820 });
   await startKiosk(page);
 
-  await page.getByRole('button', { name: 'Sam Stewart' }).click();
-  await enterPin(page, '1234');
+  await unlockKiosk(page, 'Sam Stewart');
 
   await expect(page.getByText('Out of lemons')).toBeInViewport();
   await expect(page.getByRole('button', { name: 'Requests' })).toBeInViewport({ ratio: 1 });
@@ -146,7 +136,7 @@ test('a punch left on a revoked kiosk reaches a manager', async ({ venue, openAp
     await revokeKiosk({ client, path: { kiosk_id: id } });
   }
   await goOnline(page);
-  await signIn(page, manager.user.email, 'Sign in');
+  await submitSignIn(page, manager.user.email);
 
   await expect
     .poll(async () => (await listPendingRequests({ client })).data)

@@ -1,41 +1,22 @@
 import type { Page } from '@playwright/test';
 
-import {
-  claimShift,
-  createShift,
-  listShifts,
-  offerShift,
-  publishShifts,
-  updateVenue,
-} from '@/api/generated';
+import { claimShift, listShifts, offerShift, updateVenue } from '@/api/generated';
 
 import {
+  addPublishedShift,
   countTaps,
   expect,
   expectAccessible,
   getButton,
   goOffline,
+  openTab,
   test,
-  type TestMember,
-  type TestVenue,
 } from '../support';
 import { holdAndDrag } from '../support/holdAndDrag';
 
 const THIS_WEEK = { startDate: '2027-01-11', endDate: '2027-01-17' };
 const NEXT_WEEK = { startDate: '2027-01-18', endDate: '2027-01-24' };
 const SAM_WEDNESDAY = 'Sam Stewart, Wed 13 Jan, 09:00 – 17:00';
-
-async function addPublishedShift(
-  { owner, department }: TestVenue,
-  { member }: TestMember,
-  date: string,
-) {
-  const times = { start: `${date}T09:00:00Z`, end: `${date}T17:00:00Z` };
-  const body = { memberId: member.id, departmentId: department.id, ...times };
-  const { data: shift } = await createShift({ client: owner.client, body, throwOnError: true });
-  await publishShifts({ client: owner.client, body: THIS_WEEK });
-  return shift;
-}
 
 async function dragShift(page: Page, sourceName: string, targetName: string) {
   await holdAndDrag(page, getButton(page, sourceName), getButton(page, targetName));
@@ -73,7 +54,7 @@ test(
 test('dragging moves a shift to another day and member', async ({ venue, openApp }) => {
   const staff = await venue.addMember('staff');
   const supervisor = await venue.addMember('supervisor');
-  await addPublishedShift(venue, staff, '2027-01-13');
+  await addPublishedShift(venue.owner, staff, '2027-01-13');
   const page = await openApp(supervisor, '/roster');
 
   await dragShift(page, SAM_WEDNESDAY, 'Add shift: Sofia Silva, Fri 15 Jan');
@@ -86,8 +67,8 @@ test('dragging moves a shift to another day and member', async ({ venue, openApp
 
 test('a refused drag returns the shift and says why', async ({ venue, openApp }) => {
   const staff = await venue.addMember('staff');
-  await addPublishedShift(venue, staff, '2027-01-13');
-  await addPublishedShift(venue, staff, '2027-01-14');
+  await addPublishedShift(venue.owner, staff, '2027-01-13');
+  await addPublishedShift(venue.owner, staff, '2027-01-14');
   const page = await openApp(venue.owner, '/roster');
   await expect(getButton(page, SAM_WEDNESDAY)).toBeVisible();
   await expectAccessible(page);
@@ -104,11 +85,11 @@ test('a refused drag returns the shift and says why', async ({ venue, openApp })
 
 test('filling next week from this one and publishing takes 5 taps', async ({ venue, openApp }) => {
   const staff = await venue.addMember('staff');
-  await addPublishedShift(venue, staff, '2027-01-13');
+  await addPublishedShift(venue.owner, staff, '2027-01-13');
   const page = await openApp(venue.owner);
 
   const tapCount = await countTaps(page, async () => {
-    await page.getByRole('tab', { name: 'Roster' }).click();
+    await openTab(page, 'Roster');
     await getButton(page, 'Next week').click();
     await getButton(page, 'Copy last week').click();
     await getButton(page, 'Publish').click();
@@ -130,9 +111,8 @@ test('a swap that is reviewed during its shift warns of overtime', async ({
   const colleague = await venue.addMember('staff', { displayName: 'Casey Cook' });
   const { client } = venue.owner;
   await updateVenue({ client, body: { overtimeThresholdHours: 6 } });
-  const shift = await addPublishedShift(venue, staff, '2027-01-13');
-  const swapShift = await addPublishedShift(venue, colleague, '2027-01-20');
-  await publishShifts({ client, body: NEXT_WEEK });
+  const shift = await addPublishedShift(venue.owner, staff, '2027-01-13');
+  const swapShift = await addPublishedShift(venue.owner, colleague, '2027-01-20');
   const path = { shift_id: shift.id };
   await offerShift({ client: staff.client, path, body: { swapShiftId: swapShift.id } });
   await claimShift({ client: colleague.client, path });
@@ -150,8 +130,8 @@ test('a swap takes effect once the colleague accepts and a manager approves', as
 }) => {
   const staff = await venue.addMember('staff');
   const colleague = await venue.addMember('staff', { displayName: 'Casey Cook' });
-  const shift = await addPublishedShift(venue, staff, '2027-01-13');
-  await addPublishedShift(venue, colleague, '2027-01-15');
+  const shift = await addPublishedShift(venue.owner, staff, '2027-01-13');
+  await addPublishedShift(venue.owner, colleague, '2027-01-15');
 
   const staffPage = await openApp(staff, `/shifts/${shift.id}`);
   await getButton(staffPage, 'Swap').click();

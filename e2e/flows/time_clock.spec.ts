@@ -1,6 +1,4 @@
-import { randomUUID } from 'node:crypto';
-
-import { createPunch, getClockStatus, type PunchType } from '@/api/generated';
+import { getClockStatus } from '@/api/generated';
 
 import {
   countTaps,
@@ -8,14 +6,10 @@ import {
   expectAccessible,
   goOffline,
   goOnline,
-  test,
-  type TestMember,
   pressButton,
+  recordPunch,
+  test,
 } from '../support';
-
-async function recordPunch({ client }: TestMember, type: PunchType, deviceAt: string) {
-  await createPunch({ client, body: { id: randomUUID(), type, deviceAt } });
-}
 
 test(
   '8.5 hours with a 30-minute break give 8.00 h',

@@ -3,25 +3,21 @@ import type { Page } from '@playwright/test';
 import {
   expect,
   expectAccessible,
-  generateEmail,
   getButton,
   getInput,
-  PASSWORD,
+  openTab,
   pressButton,
+  submitSignUp,
   test,
 } from '../support';
 
 const SETUP_TITLES = ['Add departments', 'Invite team', 'Add items', 'Create first checklist'];
 
-const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 const enterText = (page: Page, name: string, text: string) => getInput(page, name).fill(text);
 
 async function signUp(page: Page, name: string) {
   await pressButton(page, 'Create an account');
-  await enterText(page, 'Your name', name);
-  await enterText(page, 'Email', generateEmail());
-  await enterText(page, 'Password', PASSWORD);
-  await pressButton(page, 'Create account');
+  await submitSignUp(page, name);
 }
 
 async function createVenue(page: Page) {

@@ -1,12 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { defineScenes, generateEmail, PASSWORD } from '../support';
+import { defineScenes, submitSignUp } from '../support';
 
 async function signUp(page: Page) {
-  await page.getByLabel('Your name').fill('Nadia Rahman');
-  await page.getByRole('textbox', { name: 'Email' }).fill(generateEmail());
-  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
-  await page.getByRole('button', { name: 'Create account' }).click();
+  await submitSignUp(page, 'Nadia Rahman');
   await page.getByText('Hello, Nadia Rahman').waitFor();
 }
 

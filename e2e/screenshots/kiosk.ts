@@ -1,19 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { defineScenes, goOffline, pressButton } from '../support';
-import { enterPin, startKiosk } from '../support/kiosk';
+import { startKiosk, unlockKiosk } from '../support/kiosk';
 
 const SETTINGS = { role: 'manager', path: '/settings/kiosks' } as const;
 
-async function enterAmarasPin(page: Page, pin: string) {
-  await page.getByRole('button', { name: 'Amara Okafor' }).click();
-  await enterPin(page, pin);
-}
-
-async function unlockAs(page: Page, name: string) {
+async function searchAndUnlock(page: Page, name: string) {
   await page.getByLabel('Find your name').fill(name);
-  await page.getByRole('button', { name }).click();
-  await enterPin(page, '1234');
+  await unlockKiosk(page, name);
 }
 
 /** Returns a `prepare` function that enrols the device and then runs `prepare`. */
@@ -26,7 +20,7 @@ function prepareKiosk(prepare: (page: Page) => Promise<unknown>) {
 
 function pressUnderPin(buttonName: string) {
   return prepareKiosk(async (page) => {
-    await enterAmarasPin(page, '1234');
+    await unlockKiosk(page, 'Amara Okafor');
     await pressButton(page, buttonName);
   });
 }
@@ -40,14 +34,26 @@ defineScenes('kiosk', [
     prepare: (page) => pressButton(page, 'Use this device as a kiosk'),
   },
   { name: 'names', ...SETTINGS, prepare: startKiosk },
-  { name: 'pin', ...SETTINGS, prepare: prepareKiosk((page) => enterAmarasPin(page, '12')) },
-  { name: 'wrong-pin', ...SETTINGS, prepare: prepareKiosk((page) => enterAmarasPin(page, '0000')) },
-  { name: 'actions', ...SETTINGS, prepare: prepareKiosk((page) => enterAmarasPin(page, '1234')) },
+  {
+    name: 'pin',
+    ...SETTINGS,
+    prepare: prepareKiosk((page) => unlockKiosk(page, 'Amara Okafor', '12')),
+  },
+  {
+    name: 'wrong-pin',
+    ...SETTINGS,
+    prepare: prepareKiosk((page) => unlockKiosk(page, 'Amara Okafor', '0000')),
+  },
+  {
+    name: 'actions',
+    ...SETTINGS,
+    prepare: prepareKiosk((page) => unlockKiosk(page, 'Amara Okafor')),
+  },
   {
     name: 'shortcuts',
     ...SETTINGS,
     prepare: prepareKiosk(async (page) => {
-      await enterAmarasPin(page, '1234');
+      await unlockKiosk(page, 'Amara Okafor');
       await page.getByRole('button', { name: 'Got it' }).waitFor();
       await page.getByRole('button', { name: 'Requests' }).scrollIntoViewIfNeeded();
     }),
@@ -61,7 +67,7 @@ defineScenes('kiosk', [
     name: 'time-off-request',
     ...SETTINGS,
     prepare: prepareKiosk(async (page) => {
-      await unlockAs(page, 'Agnieszka');
+      await searchAndUnlock(page, 'Agnieszka');
       await pressButton(page, 'Time off');
       await pressButton(page, 'Request time off');
     }),
@@ -70,7 +76,7 @@ defineScenes('kiosk', [
     name: 'toast',
     ...SETTINGS,
     prepare: prepareKiosk(async (page) => {
-      await unlockAs(page, 'Agnieszka');
+      await searchAndUnlock(page, 'Agnieszka');
       await pressButton(page, 'Time off');
       await pressButton(page, 'Request time off');
       await pressButton(page, 'Send request');
@@ -80,7 +86,7 @@ defineScenes('kiosk', [
     name: 'requests',
     ...SETTINGS,
     prepare: prepareKiosk(async (page) => {
-      await unlockAs(page, 'Joe Sullivan');
+      await searchAndUnlock(page, 'Joe Sullivan');
       await pressButton(page, 'Requests');
     }),
   },
@@ -90,7 +96,7 @@ defineScenes('kiosk', [
     async prepare(page, { setTime }) {
       await setTime('2027-01-13T06:56:00Z');
       await startKiosk(page);
-      await unlockAs(page, 'Amara Okafor');
+      await searchAndUnlock(page, 'Amara Okafor');
       await page.getByRole('button', { name: 'Add time' }).scrollIntoViewIfNeeded();
     },
   },
@@ -99,7 +105,7 @@ defineScenes('kiosk', [
     ...SETTINGS,
     prepare: prepareKiosk(async (page) => {
       await goOffline(page);
-      await enterAmarasPin(page, '1234');
+      await unlockKiosk(page, 'Amara Okafor');
       await pressButton(page, 'Start break');
     }),
   },

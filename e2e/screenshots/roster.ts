@@ -10,7 +10,13 @@ import {
   updateVenue,
 } from '@/api/generated';
 
-import { defineScenes, getButton, pressButtons, type TestMember } from '../support';
+import {
+  addPublishedShift,
+  defineScenes,
+  getButton,
+  pressButtons,
+  type TestMember,
+} from '../support';
 import { holdAndDrag } from '../support/holdAndDrag';
 import type { TestServer } from '../support/server';
 import { signInToDemo } from '../support/venue';
@@ -43,13 +49,8 @@ async function addOvertimeClaim({ client }: TestMember): Promise<string> {
   return `/shifts/${shift.id}`;
 }
 
-async function addPublishedShift(server: TestServer, { member }: TestMember, date: string) {
-  const { client } = await signInToDemo(server, 'manager');
-  const times = { start: `${date}T09:00:00Z`, end: `${date}T17:00:00Z` };
-  const body = { memberId: member.id, departmentId: member.departmentIds[0] ?? '', ...times };
-  const { data: shift } = await createShift({ client, body });
-  await publishShifts({ client, body: { startDate: date, endDate: date } });
-  return shift;
+async function addDemoShift(server: TestServer, assignee: TestMember, date: string) {
+  return addPublishedShift(await signInToDemo(server, 'manager'), assignee, date);
 }
 
 /** `sender` offers a new shift on `date`, in exchange for `swapShiftId` if it is given. */
@@ -59,17 +60,13 @@ async function offerNewShift(
   date: string,
   swapShiftId?: string,
 ) {
-  const shift = await addPublishedShift(server, sender, date);
+  const shift = await addDemoShift(server, sender, date);
   await offerShift({ client: sender.client, path: { shift_id: shift.id }, body: { swapShiftId } });
   return shift;
 }
 
 async function addReceivedSwap(server: TestServer): Promise<void> {
-  const swapShift = await addPublishedShift(
-    server,
-    await signInToDemo(server, 'staff'),
-    '2027-02-01',
-  );
+  const swapShift = await addDemoShift(server, await signInToDemo(server, 'staff'), '2027-02-01');
   await offerNewShift(server, await signInToDemo(server, 'hartley'), '2027-02-02', swapShift.id);
 }
 
@@ -78,7 +75,7 @@ async function addApprovedCover(server: TestServer): Promise<void> {
   const sender = await signInToDemo(server, 'staff');
   const colleague = await signInToDemo(server, 'hartley');
   const { client } = await signInToDemo(server, 'manager');
-  const swapShift = await addPublishedShift(server, colleague, '2027-02-03');
+  const swapShift = await addDemoShift(server, colleague, '2027-02-03');
   const shifts = [
     await offerNewShift(server, sender, '2027-02-04', swapShift.id),
     await offerNewShift(server, sender, '2027-02-05'),

@@ -1,5 +1,6 @@
 export { expect } from '@playwright/test';
 
+export { submitSignIn, submitSignUp } from './auth';
 export { START_TIME, test } from './fixtures';
 export {
   countTaps,
@@ -8,8 +9,10 @@ export {
   getInput,
   goOffline,
   goOnline,
+  openTab,
   pressButton,
 } from './page';
+export { addPublishedShift, recordPunch } from './records';
 export { defineScenes, pressButtons } from './scenes';
 export {
   createEmptyVenue,

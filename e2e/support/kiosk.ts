@@ -12,3 +12,9 @@ export async function startKiosk(page: Page): Promise<void> {
 export async function enterPin(page: Page, pin: string): Promise<void> {
   for (const digit of pin) await pressButton(page, digit);
 }
+
+/** Taps the name in the kiosk's list that contains `name`, and enters `pin`. */
+export async function unlockKiosk(page: Page, name: string, pin = '1234'): Promise<void> {
+  await page.getByRole('button', { name }).click();
+  await enterPin(page, pin);
+}

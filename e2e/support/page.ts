@@ -20,6 +20,10 @@ export async function pressButton(page: Page, name: string | RegExp): Promise<vo
   await getButton(page, name).click();
 }
 
+export async function openTab(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole('tab', { name }).click();
+}
+
 export function getInput(page: Page, name: string): Locator {
   return page.getByRole('textbox', { name, exact: true });
 }
