@@ -12,6 +12,7 @@ import {
   type ParsedRequest,
   parseRequest,
 } from './http';
+import { applyPinRole, isForbiddenUnderPin } from './pinAccess';
 import { createFakeState, getCaller } from './state';
 import { type FakeRequest, type Fault, type Handler, Refusal } from './types';
 
@@ -48,6 +49,11 @@ export class FakeApi {
   getRequests<TName extends OperationName>(operation: TName) {
     const requests: unknown = this.requests.filter((request) => request.operation === operation);
     return requests as Omit<FakeRequest<TName>, 'member'>[];
+  }
+
+  /** Returns the operation of each request that was sent under a kiosk PIN and is closed to one. */
+  listOperationsForbiddenUnderPin(): OperationName[] {
+    return this.requests.filter(isForbiddenUnderPin).map(({ operation }) => operation);
   }
 
   setOnline(isOnline: boolean): void {
@@ -132,12 +138,15 @@ export class FakeApi {
   }
 
   private runHandler(request: ParsedRequest): unknown {
+    if (isForbiddenUnderPin(request)) {
+      throw new Refusal('FORBIDDEN', "You don't have permission to do that. Ask a manager.", 403);
+    }
     const { state } = this;
     const handlers = this.handlers as Partial<Record<OperationName, (request: object) => unknown>>;
     const handler = handlers[request.operation];
     if (!handler) throw new Refusal('NOT_FOUND', `No fake handler for ${request.operation}.`, 404);
     // Babel's object spread would evaluate a getter in the same literal, and refuse public routes.
-    const getMember = () => getCaller(state, request.headers);
+    const getMember = () => applyPinRole(request, getCaller(state, request.headers));
     return handler(Object.defineProperty({ ...request }, 'member', { get: getMember }));
   }
 }
