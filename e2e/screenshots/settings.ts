@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { defineScenes } from '../support';
+import { defineScenes, goOffline } from '../support';
 
 const openRow = (title: string) => (page: Page) => page.getByText(title, { exact: true }).click();
 
@@ -23,8 +23,14 @@ defineScenes('settings', [
     name: 'delete-data-offline',
     role: 'staff',
     path: '/settings',
-    state: 'offline',
-    prepare: openRow('Delete my data'),
+    state: 'empty',
+    async prepare(page, { setTime }) {
+      await goOffline(page);
+      // Makes the cached clock status stale.
+      await setTime('2027-01-12T10:30:00Z');
+      await openRow('Delete my data')(page);
+      await page.getByText(/couldn't check/).waitFor();
+    },
   },
   {
     name: 'delete-data-as-owner',
