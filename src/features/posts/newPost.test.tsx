@@ -26,6 +26,14 @@ describe('the new post form', () => {
     expect(screen.queryByRole('radio', { name: 'Announcement' })).toBeNull();
   });
 
+  it.each(['staff', 'manager'] as const)('lists Fault before Handover for %s', async (role) => {
+    await renderApp({ role, path: '/noticeboard/new' });
+
+    const chips = await screen.findAllByRole('radio', { name: /^(Fault|Handover)$/ });
+
+    expect(chips[0]).toHaveTextContent('Fault');
+  });
+
   it('requires a title', async () => {
     await renderApp({ path: '/noticeboard/new' });
 

@@ -3,7 +3,7 @@ import type { IconName } from '@/components/Icon';
 import { i18n } from '@/i18n';
 import type { StatusTone } from '@/theme/tones';
 
-export const POST_KINDS = ['announcement', 'handover', 'fault'] as const satisfies PostKind[];
+export const POST_KINDS = ['announcement', 'fault', 'handover'] as const satisfies PostKind[];
 
 export const KIND_APPEARANCES: Record<PostKind, { icon: IconName; tone: StatusTone }> = {
   announcement: { icon: 'megaphone-outline', tone: 'warning' },
