@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { Field, type FieldProps, getInputBoxClassName } from './Field';
 import { Icon, type IconName } from './Icon';
@@ -39,14 +39,16 @@ export function PickerField({
         className={getInputBoxClassName(Boolean(fieldProps.error))}
         contentClassName="flex-row items-center gap-2 px-3.5 py-2"
       >
-        <Text color={valueText ? 'text' : 'textMuted'} numberOfLines={1} className="flex-1">
-          {valueText ?? placeholder ?? t('fields.choose')}
-        </Text>
-        {detail ? (
-          <Text variant="caption" numberOfLines={1} className="max-w-[45%]">
-            {detail}
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text color={valueText ? 'text' : 'textMuted'} numberOfLines={2} className="shrink">
+            {valueText ?? placeholder ?? t('fields.choose')}
           </Text>
-        ) : null}
+          {detail ? (
+            <Text variant="caption" numberOfLines={1} className="shrink">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
         <Icon name={icon} size={18} color="textMuted" />
       </Touchable>
     </Field>

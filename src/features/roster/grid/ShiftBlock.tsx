@@ -50,9 +50,10 @@ export function ShiftBlock({ shift, color, marker, timezone }: GridShift & { tim
       {isWide && shift.roleLabel ? (
         <Text
           {...GRID_TEXT_PROPS}
+          numberOfLines={2}
           variant="caption"
-          className="px-1"
-          style={{ color: strong, fontSize: 11, lineHeight: 14 }}
+          className="px-1 text-center"
+          style={{ color: strong, fontSize: 11, lineHeight: 12 }}
         >
           {shift.roleLabel}
         </Text>

@@ -58,7 +58,7 @@ export function DayShiftRow({ shift, cover, daySpan }: DayShiftRowProps) {
           </Text>
         </View>
         <View className="flex-row items-center gap-2">
-          <Text variant="caption" numberOfLines={1} className="flex-1">
+          <Text variant="caption" numberOfLines={2} className="flex-1">
             {joinDetails(shift.roleLabel, formatPlannedHours(shift.hours))}
           </Text>
           <ShiftBadge shift={shift} cover={cover} />
