@@ -4,10 +4,11 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MAX_CONTENT_WIDTH } from '@/theme/tokens';
+
 const ENTRY_OFFSET = 160;
 const DISMISS_DISTANCE = 80;
 const SLIDE_TIMING = { duration: 180 };
-const MAX_SHEET_WIDTH = 560;
 
 interface SheetPanelProps {
   header: ReactNode;
@@ -33,7 +34,7 @@ export function SheetPanel({ header, onDragDown, children }: PropsWithChildren<S
 
   return (
     <Animated.View
-      style={[{ width: '100%', maxWidth: MAX_SHEET_WIDTH, flexShrink: 1 }, offsetStyle]}
+      style={[{ width: '100%', maxWidth: MAX_CONTENT_WIDTH, flexShrink: 1 }, offsetStyle]}
     >
       <View className="shrink rounded-t-sheet bg-surface" style={{ paddingBottom: insets.bottom }}>
         <GestureDetector gesture={dragGesture}>
