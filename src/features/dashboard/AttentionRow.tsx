@@ -5,6 +5,7 @@ import { ListRow } from '@/components/ListRow';
 import { RequestRow } from '@/features/approvals/RequestRow';
 import { KIND_APPEARANCES } from '@/features/posts/postKinds';
 import { openShiftDetail } from '@/features/roster/openShiftDetail';
+import { formatDateRange } from '@/lib/dateFormat';
 import { joinDetails } from '@/lib/joinDetails';
 import { formatMeasure } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
@@ -70,6 +71,17 @@ export function AttentionRow({ entry }: { entry: AttentionEntry }) {
           onPress={() =>
             router.navigate(`/timesheets/${memberId}?date=${workDate}&sessionId=${id}`)
           }
+        />
+      );
+    }
+    case 'timesheets': {
+      const { range, readyCount } = entry.week;
+      return (
+        <ListRow
+          icon="document-text-outline"
+          title={t('attention.timesheets', { count: readyCount })}
+          subtitle={t('attention.timesheetsDetail', { dates: formatDateRange(range) })}
+          onPress={() => router.navigate(`/timesheets?date=${range.startDate}`)}
         />
       );
     }

@@ -5,14 +5,16 @@ import { EmptyView } from '@/components/EmptyView';
 import { listAttentionEntries } from './attentionEntries';
 import { AttentionRow } from './AttentionRow';
 import { OverviewListScreen } from './OverviewListScreen';
+import { useUnapprovedWeek } from './useUnapprovedWeek';
 
 export function AttentionScreen() {
   const { t } = useTranslation('dashboard');
+  const unapprovedWeek = useUnapprovedWeek();
 
   return (
     <OverviewListScreen
       title={t('attention.title')}
-      listItems={({ attention }) => listAttentionEntries(attention)}
+      listItems={({ attention }) => listAttentionEntries(attention, unapprovedWeek)}
       renderItem={(entry) => <AttentionRow entry={entry} />}
       empty={
         <EmptyView

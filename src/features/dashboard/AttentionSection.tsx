@@ -8,12 +8,13 @@ import { SectionHeader } from '@/components/SectionHeader';
 
 import { listAttentionEntries, selectLeadingEntries } from './attentionEntries';
 import { AttentionRow } from './AttentionRow';
+import { useUnapprovedWeek } from './useUnapprovedWeek';
 
 const MIN_LEADING_ENTRY_COUNT = 3;
 
 export function AttentionSection({ attention }: { attention: Attention }) {
   const { t } = useTranslation('dashboard');
-  const entries = listAttentionEntries(attention);
+  const entries = listAttentionEntries(attention, useUnapprovedWeek());
   const leadingEntries = selectLeadingEntries(entries, MIN_LEADING_ENTRY_COUNT);
   const seeAll = {
     label: t('seeAll', { count: entries.length }),

@@ -16,8 +16,10 @@ import { useVenueFormat } from '@/store/useVenueFormat';
 export function DueTodaySection() {
   const { t } = useTranslation('dashboard');
   const { member } = useActiveVenue();
-  const query = useRuns(useVenueFormat().today);
-  const runs = query.data ?? [];
+  const { today } = useVenueFormat();
+  const query = useRuns(today);
+  const previousRuns = query.data?.filter(({ date }) => date < today) ?? [];
+  const runs = query.data?.filter(({ date }) => date === today) ?? [];
   const doneRuns = runs.filter((run) => run.completedAt);
   const unfinishedRuns = runs.filter((run) => !run.completedAt);
   const { data: templates = [] } = useTemplates();
@@ -30,6 +32,16 @@ export function DueTodaySection() {
 
   return (
     <>
+      {previousRuns.length > 0 && (
+        <>
+          <SectionHeader title={t('dueToday.previousTitle')} />
+          <RowGroup>
+            {previousRuns.map((run) => (
+              <RunRow key={run.id} run={run} />
+            ))}
+          </RowGroup>
+        </>
+      )}
       <SectionHeader title={t('dueToday.title')} action={runs.length > 0 ? progress : undefined} />
       <QueryView query={query} skeleton={<ListSkeleton rowCount={3} />}>
         {() => (

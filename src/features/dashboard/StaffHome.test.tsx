@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { millisecondsInMinute } from 'date-fns/constants';
 
 import type { FakeApi } from '@dev/fakeApi/FakeApi';
 import { pressControl } from '@dev/testing/interactions';
@@ -41,6 +42,34 @@ it('greets the member by first name', async () => {
   await renderApp({ role: 'staff', path: '/' });
 
   expect(await screen.findByText('Morning, Amara')).toBeOnTheScreen();
+});
+
+describe("with yesterday's checklists unfinished", () => {
+  beforeEach(async () => {
+    const { setOnline } = await renderApp({
+      role: 'staff',
+      path: '/',
+      now: '2027-01-12T23:59:00Z',
+    });
+    await screen.findByText('Morning fridge check');
+    await setOnline(false);
+    await advanceTime(2 * millisecondsInMinute);
+  });
+
+  it('lists them under their own heading', () => {
+    const labels = screen.getAllByText(/^(Left from yesterday|Due today|Kitchen closing)$/);
+
+    expect(labels.map(({ props }) => props.children)).toEqual([
+      'Left from yesterday',
+      'Kitchen closing',
+      'Due today',
+      'Kitchen closing',
+    ]);
+  });
+
+  it("excludes them from today's progress", () => {
+    expect(screen.getByText('0 of 2 done')).toBeOnTheScreen();
+  });
 });
 
 it('starts an on-demand checklist', async () => {

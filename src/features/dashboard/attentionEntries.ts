@@ -8,17 +8,23 @@ import type {
   PostRead,
 } from '@/api/generated';
 
+import type { UnapprovedWeek } from './useUnapprovedWeek';
+
 export type AttentionEntry = { id: string } & (
   | { kind: 'reading'; reading: ChecklistReading }
   | { kind: 'overdueRun'; run: ChecklistRunSummary }
   | { kind: 'lateShift'; shift: LateShift }
   | { kind: 'request'; request: ApprovalRequestRead }
   | { kind: 'missingClockOut'; session: OpenSession }
+  | { kind: 'timesheets'; week: UnapprovedWeek }
   | { kind: 'fault'; post: PostRead }
 );
 
 /** Returns one list, most urgent first: food safety, then attendance, then pay and repairs. */
-export function listAttentionEntries(attention: Attention): AttentionEntry[] {
+export function listAttentionEntries(
+  attention: Attention,
+  unapprovedWeek: UnapprovedWeek | null,
+): AttentionEntry[] {
   return [
     ...attention.outOfRangeReadings.map((reading): AttentionEntry => ({
       id: reading.id,
@@ -45,6 +51,9 @@ export function listAttentionEntries(attention: Attention): AttentionEntry[] {
       kind: 'missingClockOut',
       session,
     })),
+    ...(unapprovedWeek
+      ? [{ id: 'timesheets', kind: 'timesheets', week: unapprovedWeek } as const]
+      : []),
     ...attention.openFaults.map((post): AttentionEntry => ({ id: post.id, kind: 'fault', post })),
   ];
 }
