@@ -10,6 +10,8 @@ import { SessionBarContext, TabBarHeightContext } from './screenContexts';
 import { Text } from './Text';
 import { BackTapFilterContext } from './useRepeatedTapFilter';
 
+export const APP_BAR_MAX_FONT_SCALE = 1.4;
+
 export interface AppBarProps {
   title: string;
   /** Text, or nested Text elements. */
@@ -66,12 +68,16 @@ export function AppBar({
               numberOfLines={1}
               adjustsFontSizeToFit
               minimumFontScale={0.8}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={APP_BAR_MAX_FONT_SCALE}
             >
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+              <Text
+                variant="caption"
+                numberOfLines={2}
+                maxFontSizeMultiplier={APP_BAR_MAX_FONT_SCALE}
+              >
                 {subtitle}
               </Text>
             ) : null}

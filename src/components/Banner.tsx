@@ -9,6 +9,7 @@ import { ContentColumn } from './ContentColumn';
 import { Icon, type IconName } from './Icon';
 import { FullWidthBannerContext } from './screenContexts';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 interface BannerProps {
   message: string;
@@ -29,6 +30,7 @@ export function Banner({
   const { soft, strong } = toneColorNames[tone];
   const backgroundColor = useColorTokens()[soft];
   const isFullWidth = use(FullWidthBannerContext);
+  const isStacked = useIsLargeText();
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
@@ -41,21 +43,28 @@ export function Banner({
         className={clsx('flex-row items-center gap-2', isInline ? 'p-3' : 'px-4 py-2')}
       >
         <Icon name={icon} size={18} color={strong} />
-        <Text variant="captionStrong" color={strong} className="flex-1">
-          {message}
-        </Text>
-        {action && (
-          <Pressable
-            role="button"
-            hitSlop={14}
-            onPress={() => action.onPress()}
-            className="active:opacity-60"
-          >
-            <Text variant="captionStrong" color={strong} className="underline">
-              {action.label}
-            </Text>
-          </Pressable>
-        )}
+        <View
+          className={clsx(
+            'flex-1',
+            isStacked ? 'items-start gap-1' : 'flex-row items-center gap-2',
+          )}
+        >
+          <Text variant="captionStrong" color={strong} className={isStacked ? undefined : 'flex-1'}>
+            {message}
+          </Text>
+          {action && (
+            <Pressable
+              role="button"
+              hitSlop={14}
+              onPress={() => action.onPress()}
+              className="active:opacity-60"
+            >
+              <Text variant="captionStrong" color={strong} className="underline">
+                {action.label}
+              </Text>
+            </Pressable>
+          )}
+        </View>
       </ContentColumn>
     </View>
   );

@@ -8,6 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface ListRowProps {
   title: string;
@@ -36,6 +37,25 @@ export interface ListRowProps {
 export function ListRow(props: PropsWithChildren<ListRowProps>) {
   const { title, subtitle, icon, value, valueCaption, trailing, actions, onPress } = props;
   const hasChevron = props.hasChevron ?? Boolean(onPress && !trailing && !actions && !value);
+  const isStacked = useIsLargeText();
+  const alignmentClassName = isStacked ? undefined : 'text-right';
+  const endContent = (
+    <>
+      {value ? (
+        <View className={isStacked ? undefined : 'max-w-[45%] items-end'}>
+          <Text variant="label" isTabular className={alignmentClassName}>
+            {value}
+          </Text>
+          {valueCaption ? (
+            <Text variant="caption" isTabular className={alignmentClassName}>
+              {valueCaption}
+            </Text>
+          ) : null}
+        </View>
+      ) : null}
+      {trailing}
+    </>
+  );
   return (
     <View className="flex-row items-center">
       <Touchable
@@ -60,20 +80,9 @@ export function ListRow(props: PropsWithChildren<ListRowProps>) {
           {props.children ? (
             <View className="mt-1 flex-row flex-wrap items-center gap-1">{props.children}</View>
           ) : null}
+          {isStacked && <View className="items-start gap-1">{endContent}</View>}
         </View>
-        {value ? (
-          <View className="max-w-[45%] items-end">
-            <Text variant="label" isTabular className="text-right">
-              {value}
-            </Text>
-            {valueCaption ? (
-              <Text variant="caption" isTabular className="text-right">
-                {valueCaption}
-              </Text>
-            ) : null}
-          </View>
-        ) : null}
-        {trailing}
+        {!isStacked && endContent}
         {hasChevron && <Icon name="chevron-forward" size={18} color="inputBorder" />}
       </Touchable>
       {actions ? <View className="flex-row items-center gap-2 pr-3">{actions}</View> : null}

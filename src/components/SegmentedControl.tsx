@@ -2,6 +2,7 @@ import { clsx } from 'clsx';
 import { Pressable, View } from 'react-native';
 
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
@@ -15,6 +16,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const hasManyOptions = options.length > 3;
+  const isLargeText = useIsLargeText();
   return (
     <View role="tablist" className="flex-row rounded-control bg-surface-muted p-[3px]">
       {options.map((option) => {
@@ -36,7 +38,7 @@ export function SegmentedControl<Value extends string>({
               variant="captionStrong"
               color={isSelected ? 'onPrimary' : 'textMuted'}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={hasManyOptions && isLargeText ? 1.1 : 1.3}
             >
               {option.label}
             </Text>

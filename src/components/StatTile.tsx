@@ -5,6 +5,7 @@ import type { ColorName } from '@/theme/tokens';
 
 import { Card } from './Card';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 /** Points of window width per character that fits a half-width tile: 10 at 390 and 8 at 320. */
 const WINDOW_WIDTH_PER_CHARACTER = 39;
@@ -19,7 +20,10 @@ interface StatTileProps {
   onPress?: () => void;
 }
 
-/** Fills its share of a `flex-row gap-3` view. `children` follow the value, such as a ProgressBar. */
+/**
+ * Fills its share of a `flex-row flex-wrap gap-3` view, or a whole line of it with large text.
+ * `children` follow the value, such as a ProgressBar.
+ */
 export function StatTile({
   label,
   value,
@@ -30,10 +34,15 @@ export function StatTile({
   ...cardProps
 }: PropsWithChildren<StatTileProps>) {
   const { width, fontScale } = useWindowDimensions();
-  const maxFigureLength = width / fontScale / WINDOW_WIDTH_PER_CHARACTER;
+  const isFullWidth = useIsLargeText();
+  const maxFigureLength = (width / fontScale / WINDOW_WIDTH_PER_CHARACTER) * (isFullWidth ? 2 : 1);
   const figureLength = Math.max(value.length, siblingValue.length);
   return (
-    <Card {...cardProps} className="flex-1" contentClassName="gap-0.5 px-3.5 py-3">
+    <Card
+      {...cardProps}
+      className={isFullWidth ? 'w-full shrink' : 'flex-1'}
+      contentClassName="gap-0.5 px-3.5 py-3"
+    >
       <Text variant="overline" numberOfLines={1}>
         {label}
       </Text>

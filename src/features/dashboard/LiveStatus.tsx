@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsLive } from '@/api/realtime/startLiveUpdates';
 import { useIsOnline } from '@/api/useIsOnline';
+import { APP_BAR_MAX_FONT_SCALE } from '@/components/AppBar';
 import { Text } from '@/components/Text';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
@@ -14,13 +15,13 @@ export function LiveStatus({ updatedAtMs }: { updatedAtMs: number }) {
 
   if (isLive) {
     return (
-      <Text variant="captionStrong" color="success">
+      <Text maxFontSizeMultiplier={APP_BAR_MAX_FONT_SCALE} variant="captionStrong" color="success">
         {t('status.live')}
       </Text>
     );
   }
   return (
-    <Text variant="captionStrong" color="warning">
+    <Text maxFontSizeMultiplier={APP_BAR_MAX_FONT_SCALE} variant="captionStrong" color="warning">
       {isOnline
         ? t('status.polling')
         : t('status.updatedAt', { time: formatTimeOrDateTime(updatedAtMs) })}

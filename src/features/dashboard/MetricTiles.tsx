@@ -85,11 +85,11 @@ function WasteTile({ stock }: { stock: StockSummary }) {
 export function MetricTiles({ overview }: { overview: Overview }) {
   return (
     <>
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <OnShiftTile sessions={overview.onShift} />
         <ChecklistsTile progress={overview.checklists} />
       </View>
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <LowStockTile stock={overview.stock} />
         <WasteTile stock={overview.stock} />
       </View>

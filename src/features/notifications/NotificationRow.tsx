@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { NotificationRead } from '@/api/generated';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
+import { useIsLargeText } from '@/components/useIsLargeText';
 import { preventLineBreaks } from '@/lib/lineBreaks';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
@@ -13,6 +14,7 @@ import { openNotification } from './openNotification';
 export function NotificationRow({ notification }: { notification: NotificationRead }) {
   const { t } = useTranslation('notifications');
   const { formatTime } = useVenueFormat();
+  const isStacked = useIsLargeText();
   const { id, kind, title, body, privateDetail, path, createdAt, readAt } = notification;
   const { icon, tone } = KIND_APPEARANCES[kind];
   const time = formatTime(createdAt);
@@ -30,7 +32,11 @@ export function NotificationRow({ notification }: { notification: NotificationRe
         .join(', ')}
       onPress={() => openNotification(id, path)}
       trailing={
-        <View className="items-end gap-2 self-start pt-0.5">
+        <View
+          className={
+            isStacked ? 'flex-row items-center gap-2' : 'items-end gap-2 self-start pt-0.5'
+          }
+        >
           <Text variant="caption" isTabular>
             {time}
           </Text>

@@ -36,7 +36,7 @@ export function WeekTiles({ timesheets, caption }: WeekTilesProps) {
   const breaksText = formatMinutes(breakMinutes);
 
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-3">
       <StatTile
         label={t('tiles.hours')}
         value={hoursText}

@@ -13,7 +13,7 @@ export function HistoryTotals({ totals }: { totals: ChecklistHistoryTotals }) {
   if (runCount === 0) return null;
 
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-3">
       {dueCount > 0 && (
         <StatTile
           label={t('history.onTime')}

@@ -25,7 +25,7 @@ function ItemActions({ itemId }: { itemId: string }) {
   const { t } = useTranslation('inventory');
   const params = { itemId };
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       {useCanManageStock() && (
         <Button
           variant="secondary"

@@ -17,7 +17,7 @@ export function ItemSummary({ item }: { item: ItemRead }) {
   });
 
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-3">
       <StatTile
         label={t('detail.onHand')}
         value={formatStock(item.onHand, unit)}

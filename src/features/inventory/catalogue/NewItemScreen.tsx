@@ -40,7 +40,7 @@ function NewItemForm() {
   }
 
   const footer = (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <Button
         variant="secondary"
         label={t('form.saveAndAdd')}

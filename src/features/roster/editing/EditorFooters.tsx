@@ -9,6 +9,9 @@ import type { DateRange } from '@/lib/dates';
 import { addWeeks, useWeekShifts } from '../useRosterWeek';
 import { useDraftAudience } from './useDraftAudience';
 
+/** With larger text the footer would cover the roster on a small screen. */
+const MAX_FONT_SCALE = 1.3;
+
 interface FooterBarProps {
   title: string;
   caption: string;
@@ -26,8 +29,12 @@ function FooterBar({ title, caption, action }: FooterBarProps) {
   return (
     <View className="flex-row items-center gap-3">
       <View className="flex-1">
-        <Text variant="label">{title}</Text>
-        <Text variant="caption">{caption}</Text>
+        <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {title}
+        </Text>
+        <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {caption}
+        </Text>
       </View>
       <Button {...action} />
     </View>
