@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ListRow';
 import { RequestRow } from '@/features/approvals/RequestRow';
+import { getRunTitle } from '@/features/checklists/descriptions';
 import { KIND_APPEARANCES } from '@/features/posts/postKinds';
 import { openShiftDetail } from '@/features/roster/openShiftDetail';
 import { formatDateRange } from '@/lib/dateFormat';
@@ -30,13 +31,13 @@ export function AttentionRow({ entry }: { entry: AttentionEntry }) {
       );
     }
     case 'overdueRun': {
-      const { id, name, dueAt, completedItemCount, itemCount } = entry.run;
+      const { id, dueAt, completedItemCount, itemCount } = entry.run;
       const progress = t('doneOfTotal', { doneCount: completedItemCount, totalCount: itemCount });
       return (
         <ListRow
           icon="alarm-outline"
           iconTone="danger"
-          title={t('attention.overdue', { name })}
+          title={t('attention.overdue', { name: getRunTitle(entry.run) })}
           subtitle={t('attention.overdueDetail', { time: formatTimeOrDateTime(dueAt), progress })}
           onPress={() => router.navigate(`/runs/${id}`)}
         />
