@@ -4,6 +4,7 @@ import type { RosterRange } from '@/api/generated';
 import { deleteDraftShiftsMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { formatDateRange } from '@/lib/dateFormat';
 
 interface DeleteDraftsDialogProps {
   scope: RosterRange;
@@ -24,7 +25,7 @@ export function DeleteDraftsDialog({ scope, draftCount, onClose }: DeleteDraftsD
       isVisible
       isDestructive
       title={t('deleteDrafts.title', { count: draftCount })}
-      message={t('deleteDrafts.message')}
+      message={t('deleteDrafts.message', { dates: formatDateRange(scope) })}
       confirmLabel={t('deleteDrafts.action')}
       isLoading={deleteDrafts.isPending}
       onConfirm={() => deleteDrafts.mutate({ query: scope })}

@@ -255,5 +255,17 @@ it("closes the confirmation to delete a week's drafts when the next week begins"
 
   await advanceTime(60_000);
 
-  expect(screen.queryByText('Published shifts stay as they are.')).not.toBeOnTheScreen();
+  expect(screen.queryByText(/Published shifts stay as they are/)).not.toBeOnTheScreen();
+});
+
+it('names the week whose drafts are deleted from the Day view', async () => {
+  await renderApp({
+    path: '/roster?view=day&date=2027-01-15',
+    arrange: ({ api }) => ['2027-01-15', '2027-01-16'].map((date) => addDayShift(api, date)),
+  });
+  await pressControl('More actions');
+
+  await pressControl(/^Delete drafts/);
+
+  expect(screen.getByText(/the whole week, 11\s–\s17 Jan/)).toBeOnTheScreen();
 });
