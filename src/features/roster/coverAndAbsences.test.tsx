@@ -4,6 +4,7 @@ import { listPendingRequests, type ShiftRead } from '@/api/generated';
 import type { FakeApi } from '@dev/fakeApi/FakeApi';
 import { addRequest } from '@dev/fakeApi/handlers/approvals';
 import { getMemberByRole } from '@dev/fakeApi/state';
+import { Refusal } from '@dev/fakeApi/types';
 import { addDayShift } from '@dev/testing/addDayShift';
 import { enterText, pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
@@ -38,6 +39,25 @@ describe('cover', () => {
     await pressControl('Take back offer');
 
     expect(screen.getByRole('button', { name: 'Offer shift' })).toBeOnTheScreen();
+  });
+
+  it('shows the failure to load the next week instead of "No shifts to swap with"', async () => {
+    await renderApp({
+      role: 'staff',
+      path: '/shifts/own',
+      arrange({ api }) {
+        addDayShift(api, '2027-01-20', { id: 'own', status: 'published' });
+        api.setHandler('listShifts', ({ query }) => {
+          if (query.startDate === '2027-01-25') throw new Refusal('UNAVAILABLE', 'Try later', 400);
+          return [];
+        });
+      },
+    });
+
+    await pressControl('Swap');
+
+    expect(await screen.findByText('Try later')).toBeOnTheScreen();
+    expect(screen.queryByText('No shifts to swap with')).not.toBeOnTheScreen();
   });
 });
 

@@ -28,12 +28,12 @@ export function SwapSheet({ shift, onClose }: { shift: ShiftRead; onClose: () =>
   const { timezone, weekStartDay } = useActiveVenue().venue;
   const range = getWeekRange(shift.date, weekStartDay);
   const weekQuery = useWeekShifts(range);
-  const { data: nextWeekShifts = [] } = useWeekShifts(addWeeks(range, 1));
+  const nextWeekQuery = useWeekShifts(addWeeks(range, 1));
   const { data: members = [] } = useMembers();
   const [chosenColleagueId, setChosenColleagueId] = useState<string>();
   const [swapShiftId, setSwapShiftId] = useState<string>();
 
-  const shifts = [...(weekQuery.data ?? []), ...nextWeekShifts];
+  const shifts = [...(weekQuery.data ?? []), ...(nextWeekQuery.data ?? [])];
   const candidates = listSwapCandidates(shift, shifts, members, useNow());
   const colleagues = members.filter(({ id }) => candidates.some(({ memberId }) => memberId === id));
   const colleagueId = chosenColleagueId ?? colleagues[0]?.id;
@@ -84,11 +84,15 @@ export function SwapSheet({ shift, onClose }: { shift: ShiftRead; onClose: () =>
     </>
   );
   const emptyView = (
-    <EmptyView
-      icon="swap-horizontal"
-      title={t('swap.emptyTitle')}
-      message={t('swap.emptyMessage')}
-    />
+    <QueryView query={nextWeekQuery}>
+      {() => (
+        <EmptyView
+          icon="swap-horizontal"
+          title={t('swap.emptyTitle')}
+          message={t('swap.emptyMessage')}
+        />
+      )}
+    </QueryView>
   );
 
   return (
