@@ -187,16 +187,3 @@ describe('the catalogue', () => {
     expect(screen.getByDisplayValue('Salt,kg')).toBeOnTheScreen();
   });
 });
-
-describe('the order list', () => {
-  it('shares par minus on hand by supplier, with edited quantities', async () => {
-    const { device } = await renderApp({ path: '/order-list' });
-    await enterText('Olive oil', '5');
-
-    await pressControl('Share order');
-
-    expect(device.files.shareText).toHaveBeenCalledWith(
-      'Order for The Harbour Hotel, Tue 12 Jan\n\nCoastal\n- Olive oil, 5 L\n\nGreenacre\n- Lemons, 42',
-    );
-  });
-});

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { ItemRead, Unit } from '@/api/generated';
 import { i18n } from '@/i18n';
-import { decimalSchema } from '@/lib/fieldSchemas';
+import { decimalSchema, optionalDecimalSchema } from '@/lib/fieldSchemas';
 import { formatNumber, formatMeasure, NUMBER_LIMIT, roundDecimal } from '@/lib/numbers';
 
 export const UNITS = ['kg', 'g', 'l', 'ml', 'each', 'case'] as const satisfies Unit[];
@@ -51,6 +51,11 @@ function createAmountSchema(fractionDigits: number) {
 
 export const stockLevelSchema = createAmountSchema(QUANTITY_DIGITS);
 export const unitCostSchema = createAmountSchema(UNIT_COST_DIGITS);
+
+/** A typed quantity that is 0 when blank. */
+export const optionalStockLevelSchema = optionalDecimalSchema
+  .transform((qty) => qty ?? 0)
+  .pipe(stockLevelSchema);
 
 /** The typed quantity of a delivery line or a waste entry. */
 export const movementQtySchema = decimalSchema

@@ -6,16 +6,11 @@ import {
   createRequiredTextSchema,
   createTextSchema,
   decimalSchema,
-  optionalDecimalSchema,
   TEXT_LIMITS,
 } from '@/lib/fieldSchemas';
 import { formatDecimalInput, formatMoneyInput } from '@/lib/numbers';
 
-import { stockLevelSchema, unitCostSchema, UNITS } from '../units';
-
-const optionalStockLevelSchema = optionalDecimalSchema
-  .transform((qty) => qty ?? 0)
-  .pipe(stockLevelSchema);
+import { optionalStockLevelSchema, unitCostSchema, UNITS } from '../units';
 
 export const itemSchema = z.object({
   name: createRequiredTextSchema(TEXT_LIMITS.name, i18n.t('inventory:form.nameRequired')),

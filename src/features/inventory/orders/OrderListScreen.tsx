@@ -8,32 +8,30 @@ import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
 import { EmptyView } from '@/components/EmptyView';
 import { Screen } from '@/components/Screen';
+import { useDiscardGuard } from '@/components/useDiscardGuard';
 import { useDeviceServices } from '@/device/useDeviceServices';
 import { formatPlainDate } from '@/lib/dateFormat';
-import { describeInvalidDecimal, formatDecimalInput, parseDecimal } from '@/lib/numbers';
 import { useActiveVenue } from '@/store/activeVenue';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 import { ItemsGate } from '../ItemsGate';
 import { QuantityRow } from '../QuantityRow';
-import { getOrderQty, groupItems } from '../stockRules';
+import { groupItems } from '../stockRules';
 import { TotalFooter } from '../TotalFooter';
 import { formatUnbrokenStock } from '../units';
 import { useCanManageStock } from '../useCanManageStock';
 import { formatOrder } from './orderText';
+import { useOrderQuantities } from './useOrderQuantities';
 
 function OrderList({ lowItems }: { lowItems: ItemRead[] }) {
   const { t } = useTranslation(['inventory', 'common']);
   const { venue } = useActiveVenue();
   const { today, formatCurrency } = useVenueFormat();
   const { files } = useDeviceServices();
-  const [textsByItemId, setTextsByItemId] = useState<Record<string, string>>({});
+  const { getText, getQty, getError, setText, markShared, isDirty } = useOrderQuantities(lowItems);
+  const { discardDialog } = useDiscardGuard(isDirty);
   const [supplier, setSupplier] = useState<string>();
 
-  const getText = (item: ItemRead) =>
-    textsByItemId[item.id] ?? formatDecimalInput(getOrderQty(item));
-  const getQty = (item: ItemRead) => parseDecimal(getText(item)) ?? 0;
-  const isInvalid = (item: ItemRead) => parseDecimal(getText(item).trim() || '0') === null;
   const groups = groupItems(lowItems, 'supplier');
   const selectedGroup = groups.find(({ name }) => name === supplier);
   const visibleItems = selectedGroup?.items ?? lowItems;
@@ -45,6 +43,7 @@ function OrderList({ lowItems }: { lowItems: ItemRead[] }) {
   const heading = t('order.heading', { venue: venue.name, date: formatPlainDate(today) });
   const share = useApiMutation({
     mutationFn: () => files.shareText(formatOrder(heading, orderedItems, getQty)),
+    onSuccess: () => markShared(visibleItems),
   });
 
   const supplierChips = (
@@ -70,7 +69,7 @@ function OrderList({ lowItems }: { lowItems: ItemRead[] }) {
       total={formatCurrency(totalCost)}
       action={{
         label: t('order.share'),
-        isDisabled: orderedItems.length === 0 || visibleItems.some(isInvalid),
+        isDisabled: orderedItems.length === 0 || visibleItems.some(getError),
         onPress: () => share.mutate(),
       }}
     />
@@ -108,11 +107,12 @@ function OrderList({ lowItems }: { lowItems: ItemRead[] }) {
               par: formatUnbrokenStock(item.par, item.unit),
             })}
             value={getText(item)}
-            error={isInvalid(item) ? describeInvalidDecimal(getText(item)) : undefined}
-            onChangeText={(text) => setTextsByItemId({ ...textsByItemId, [item.id]: text })}
+            error={getError(item)}
+            onChangeText={(text) => setText(item, text)}
           />
         )}
       />
+      {discardDialog}
     </Screen>
   );
 }
