@@ -61,6 +61,8 @@ def describe_sequence_error(error: SequenceError, zone: ZoneInfo) -> str:
         problem = "makes the shift longer than 24 hours"
     elif error.punch.type is PunchType.BREAK_END:
         problem = "has no break start before it"
+    elif error.punch.type is PunchType.BREAK_START and error.state is ClockState.OFF:
+        problem = "must be after a clock-in and before its clock-out"
     return (
         f"The {PUNCH_LABELS[error.punch.type]} at {format_time(instant, zone)} "
         f"on {day} {problem}. Check the times on the timesheet."

@@ -121,6 +121,14 @@ class TestClockOutThatArrivedBeforeABreakOfTheSameInstant:
 
         assert await driver.list_session_hours() == [8.5]
 
+    async def test_refusal_says_that_the_break_must_precede_the_clock_out(self, driver, punches):
+        response = await driver.correct_punches(build_replacement(punches[0], "08:30"))
+
+        assert response.json()["message"] == (
+            "The break start at 17:00 on Tue 12 Jan must be after a clock-in and before its "
+            "clock-out. Check the times on the timesheet."
+        )
+
 
 class TestOpenSessionBeforeAZeroLengthSession:
     """A late clock-in arrived for 27 hours before the zero-length work session."""
