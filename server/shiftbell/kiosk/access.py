@@ -39,10 +39,10 @@ async def require_pin(context: StaffContext) -> VenueContext:
     return context
 
 
-LockedKioskContext = Annotated[KioskContext, Depends(resolve_kiosk_context)]
+KioskTokenContext = Annotated[KioskContext, Depends(resolve_kiosk_context)]
 PinContext = Annotated[VenueContext, Depends(require_pin)]
 
 
-async def lock_kiosk_venue(context: LockedKioskContext) -> None:
+async def lock_kiosk_venue(context: KioskTokenContext) -> None:
     """A route that locks a second member runs this before `PinContext` locks the first."""
     await lock_venue(context, context.venue.id)

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Depends, status
 from shiftbell.auth.access import SignedInContext
 from shiftbell.auth.schemas import LoginRequest
 from shiftbell.kiosk import queries, service
-from shiftbell.kiosk.access import LockedKioskContext, PinContext, lock_kiosk_venue
+from shiftbell.kiosk.access import KioskTokenContext, PinContext, lock_kiosk_venue
 from shiftbell.kiosk.schemas import (
     KioskCreate,
     KioskEnrolment,
@@ -38,7 +38,7 @@ async def revoke_kiosk(context: ManagerContext, kiosk_id: UUID) -> None:
 
 
 @router.get("/kiosk")
-async def get_kiosk_status(context: LockedKioskContext) -> KioskStatus:
+async def get_kiosk_status(context: KioskTokenContext) -> KioskStatus:
     return await queries.get_kiosk_status(context)
 
 
@@ -59,5 +59,5 @@ async def override_early_clock_in(context: PinContext, body: KioskOverride) -> N
 
 
 @router.post("/kiosk/exit")
-async def exit_kiosk(context: LockedKioskContext, body: LoginRequest) -> KioskExit:
+async def exit_kiosk(context: KioskTokenContext, body: LoginRequest) -> KioskExit:
     return await service.exit_kiosk(context, body)

@@ -30,7 +30,7 @@ class HoldReason(StrEnum):
     KIOSK_REMOVED = "Left on a kiosk that was turned off."
 
 
-REFUSALS_ON_THE_CLOCK: dict[PunchType, type[RuleError]] = {
+REFUSALS_WHILE_CLOCKED_IN: dict[PunchType, type[RuleError]] = {
     PunchType.BREAK_START: errors.AlreadyOnBreakError,
     PunchType.BREAK_END: errors.NotOnBreakError,
     PunchType.OUT: errors.StillOnBreakError,
@@ -119,4 +119,4 @@ def build_refusal(timeline: Timeline, punch: Punch) -> RuleError:
     # A punch that is legal in `state` is refused only because a later clock-out exists.
     if state in (ClockState.OFF, STATE_BEFORE[punch.type]):
         return errors.NotClockedInError()
-    return REFUSALS_ON_THE_CLOCK[punch.type]()
+    return REFUSALS_WHILE_CLOCKED_IN[punch.type]()
