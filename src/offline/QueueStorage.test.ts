@@ -3,6 +3,8 @@ import { onlineManager } from '@tanstack/react-query';
 
 import { createQueueDevice, getEntryIds } from '@dev/testing/createQueueDevice';
 
+import { useQueueStore } from './queueStore';
+
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 const REFUSAL = { kind: 'refuse', code: 'RULE', message: 'Refused' } as const;
 
@@ -38,6 +40,31 @@ it('resumes after a restart in the middle of a replay', async () => {
 
   expect(device.getSavedIds()).toEqual(['first', 'second', 'third']);
   expect(getEntryIds('pending')).toEqual([]);
+});
+
+it('restores the order of writes when storage lists their keys in another order', async () => {
+  const device = await createQueueDevice();
+  onlineManager.setOnline(false);
+  await device.submitPunches('first', 'second', 'third');
+  const keys = await AsyncStorage.getAllKeys();
+  jest.mocked(AsyncStorage.getAllKeys).mockResolvedValueOnce([...keys].reverse());
+
+  await device.restartQueue();
+
+  expect(getEntryIds('pending')).toEqual(['first', 'second', 'third']);
+});
+
+it('restores the order of writes after earlier entries have expired', async () => {
+  const device = await createQueueDevice();
+  await device.submitPunches('expired-1', 'expired-2');
+  jest.setSystemTime(Date.now() + WEEK_MS);
+  onlineManager.setOnline(false);
+  await device.submitPunches('first');
+  await device.submitPunches('second');
+
+  await device.restartQueue();
+
+  expect(useQueueStore.getState().entries.map(({ id }) => id)).toEqual(['first', 'second']);
 });
 
 it('holds 1,000 writes through a week offline', async () => {

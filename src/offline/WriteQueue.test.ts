@@ -41,6 +41,20 @@ it('holds a later write until a slow one is answered', async () => {
   expect(device.getSavedIds()).toEqual(['first', 'second']);
 });
 
+it('keeps the order of concurrent writes when the first is slow to store', async () => {
+  const device = await createQueueDevice();
+  await device.submitPunches('first');
+  jest
+    .mocked(AsyncStorage.setItem)
+    .mockImplementationOnce(() => new Promise((resolve) => setTimeout(resolve, 100)));
+
+  const submissions = [device.submitPunches('second'), device.submitPunches('third')];
+  await jest.advanceTimersByTimeAsync(100);
+  await Promise.all(submissions);
+
+  expect(device.getSavedIds()).toEqual(['first', 'second', 'third']);
+});
+
 it('doubles the delay between attempts, up to a minute', async () => {
   jest.spyOn(Math, 'random').mockReturnValue(1);
   const device = await createQueueDevice();
