@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { Screen } from '@/components/Screen';
 import { useDiscardGuard } from '@/components/useDiscardGuard';
@@ -76,4 +76,36 @@ it('guards the form again when the user returns to it from the link', async () =
   await pressControl('Back');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+describe('a restart with a sign-in link', () => {
+  const LAUNCH_PATH = '/magic?token=abc';
+
+  it('ignores the link that already signed the user in, on Android', async () => {
+    const { getPathname, restartApp } = await renderApp({ role: null, path: LAUNCH_PATH });
+
+    await restartApp(LAUNCH_PATH);
+
+    expect(getPathname()).toBe(Platform.OS === 'android' ? '/' : '/magic');
+  });
+
+  it('opens a different link', async () => {
+    const { getPathname, restartApp } = await renderApp({ role: null, path: LAUNCH_PATH });
+
+    await restartApp('/magic?token=def');
+
+    expect(getPathname()).toBe('/magic');
+  });
+
+  it('redeems the same link again after a server failure', async () => {
+    const { api, restartApp } = await renderApp({
+      role: null,
+      path: LAUNCH_PATH,
+      arrange: ({ api }) => api.injectFault('redeemMagicLink', { kind: 'fail' }),
+    });
+
+    await restartApp(LAUNCH_PATH);
+
+    expect(api.getRequests('redeemMagicLink')).toHaveLength(2);
+  });
 });
