@@ -5,7 +5,9 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from shiftbell.core.queued_writes import CLOCK_ERROR_TOLERANCE
-from shiftbell.inventory.models import StockCountLine, StockMovement
+from shiftbell.inventory import ledger
+from shiftbell.inventory.models import Item, StockCountLine, StockMovement
+from shiftbell.venues.context import VenueContext
 
 # Two corrections of one clock differ by up to the tolerance plus a request's latency.
 MAX_CORRECTION_DIFFERENCE = CLOCK_ERROR_TOLERANCE + timedelta(seconds=60)
@@ -35,3 +37,19 @@ def keep_device_order(
         elif device_at < entry.device_at <= device_at + MAX_CORRECTION_DIFFERENCE:
             upper_bounds.append(instant - timedelta.resolution)
     return min([max([effective_at, *lower_bounds]), *upper_bounds])
+
+
+async def resolve_ordered_time(
+    context: VenueContext,
+    item: Item,
+    effective_at: datetime,
+    *,
+    device_id: UUID | None,
+    device_at: datetime,
+) -> datetime:
+    """Apply `keep_device_order` to a movement of the locked `item`, with its stored entries."""
+    window_start = effective_at - MAX_CORRECTION_DIFFERENCE
+    movements = await ledger.list_movements_after(context, [item.id], window_start)
+    lines = await ledger.list_count_lines_after(context, [item], window_start)
+    entries: list[StockMovement | StockCountLine] = [*movements[item.id], *lines[item.id]]
+    return keep_device_order(effective_at, entries, device_id=device_id, device_at=device_at)

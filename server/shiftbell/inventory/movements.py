@@ -11,7 +11,7 @@ from shiftbell.checklists.models import ChecklistAnswer
 from shiftbell.core.errors import DuplicateRecordError
 from shiftbell.inventory import ledger
 from shiftbell.inventory.access import require_stock_access
-from shiftbell.inventory.device_order import keep_device_order
+from shiftbell.inventory.device_order import resolve_ordered_time
 from shiftbell.inventory.errors import WasteExceedsStockError
 from shiftbell.inventory.low_stock import watch_stock_levels
 from shiftbell.inventory.models import Item, MovementKind, StockMovement
@@ -91,13 +91,8 @@ async def resolve_effective_at(context: VenueContext, item: Item, body: Movement
     is_corrected = effective_at != body.device_at
     if body.device_id is None or not (is_corrected or ledger.is_counted_after(item, effective_at)):
         return effective_at
-    later_movements = await ledger.list_movements_after(context, [item.id], effective_at)
-    later_lines = await ledger.list_count_lines_after(context, [item], effective_at)
-    return keep_device_order(
-        effective_at,
-        [*later_movements[item.id], *later_lines[item.id]],
-        device_id=body.device_id,
-        device_at=body.device_at,
+    return await resolve_ordered_time(
+        context, item, effective_at, device_id=body.device_id, device_at=body.device_at
     )
 
 

@@ -5,7 +5,14 @@ from uuid import uuid4
 import pytest
 
 from tests.helpers import format_instant
-from tests.inventory.helpers import add_item, get_on_hand, post_count, post_reversal, post_waste
+from tests.inventory.helpers import (
+    add_item,
+    get_on_hand,
+    post_count,
+    post_decision,
+    post_reversal,
+    post_waste,
+)
 
 DEVICE_ID = str(uuid4())
 
@@ -103,3 +110,21 @@ async def test_uncorrected_waste_follows_a_corrected_count(venue, item_id):
     await post_waste(venue.manager, item_id, 2, **build_entry("09:59:30", sent_at="09:59:30"))
 
     assert await get_on_hand(venue, item_id) == 8
+
+
+async def test_approved_waste_precedes_a_count_made_after_it(venue, item_id):
+    waste = (await post_waste(venue.supervisor, item_id, 12, **FIRST_ENTRY)).json()
+    await post_count(venue.supervisor, {item_id: 3}, **SECOND_ENTRY)
+
+    (await post_decision(venue.manager, waste["id"])).raise_for_status()
+
+    assert await get_on_hand(venue, item_id) == 3
+
+
+async def test_approved_waste_follows_a_delayed_count_made_before_it(venue, item_id):
+    waste = (await post_waste(venue.supervisor, item_id, 12, **LATER_WASTE)).json()
+    await post_count(venue.supervisor, {item_id: 15}, **DELAYED_COUNT)
+
+    (await post_decision(venue.manager, waste["id"])).raise_for_status()
+
+    assert await get_on_hand(venue, item_id) == 3
