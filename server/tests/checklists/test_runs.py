@@ -41,6 +41,15 @@ async def test_overdue_run_can_be_completed_late(venue, clock):
     assert (run["status"], run["isCompletedLate"]) == ("done", True)
 
 
+async def test_run_completed_exactly_at_its_due_time_is_late(venue, clock):
+    run = await add_run(venue, dueTime="10:00")
+    clock.set_time("2027-01-12T10:00Z")
+
+    run = await complete_run(venue.staff, run, time="10:00")
+
+    assert run["isCompletedLate"] is True
+
+
 @pytest.mark.parametrize(("time", "expected"), [("2027-01-13T23:59Z", 1), ("2027-01-14T00:00Z", 0)])
 async def test_overdue_run_stays_listed_until_the_end_of_the_next_day(venue, clock, time, expected):
     await add_run(venue, schedule=ONCE)

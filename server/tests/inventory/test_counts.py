@@ -37,6 +37,14 @@ async def test_count_records_the_difference_as_an_adjustment(venue, item_id):
     assert (adjustment["kind"], adjustment["qty"]) == ("count_adjust", -1)
 
 
+async def test_offline_count_is_priced_at_the_cost_when_it_was_counted(venue, item_id):
+    (await venue.manager.patch(f"/items/{item_id}", json={"costPerUnit": 5})).raise_for_status()
+
+    count = (await post_count(venue.supervisor, {item_id: 9}, time="14:00")).json()
+
+    assert get_variance(count) == [(10, -1, -4)]
+
+
 async def test_count_below_par_shows_low_stock(venue, item_id):
     await post_count(venue.supervisor, {item_id: 7}, time="15:00")
 

@@ -69,6 +69,14 @@ async def test_list_filters_by_kind(venue):
     assert await list_titles(venue.staff, kind="fault") == ["Leak"]
 
 
+async def test_list_is_newest_first_although_an_older_post_is_pinned(venue, clock):
+    await add_post(venue.manager, title="Pinned", isPinned=True)
+    clock.advance_time(minutes=1)
+    await add_post(venue.manager, title="Newer")
+
+    assert await list_titles(venue.staff) == ["Newer", "Pinned"]
+
+
 async def test_announcement_notifies_only_its_department(venue):
     outsider = await venue.add_member(department_ids=[])
 
@@ -96,6 +104,18 @@ async def test_featured_posts_are_pinned_announcements_then_open_faults(venue, c
     posts = (await venue.staff.get("/posts/featured")).json()
 
     assert [post["title"] for post in posts] == ["Pinned", "Leak"]
+
+
+async def test_featured_posts_exclude_other_departments(venue):
+    await add_post(venue.manager, isPinned=True, departmentId=await venue.add_department("Bar"))
+
+    assert (await venue.staff.get("/posts/featured")).json() == []
+
+
+async def test_featured_posts_exclude_other_venues(venue, other_venue):
+    await add_post(other_venue.manager, isPinned=True)
+
+    assert (await venue.manager.get("/posts/featured")).json() == []
 
 
 async def test_supervisor_cannot_unpin_a_managers_venue_announcement(venue):

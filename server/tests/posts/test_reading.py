@@ -39,6 +39,14 @@ async def test_own_post_is_not_unread(venue, list_unread_titles):
     assert await list_unread_titles(venue.manager) == []
 
 
+async def test_fixed_fault_is_not_unread(venue, list_unread_titles):
+    post = await add_post(venue.supervisor, kind="fault", title="Leak")
+
+    await venue.supervisor.patch(f"/posts/{post['id']}", json={"isFixed": True})
+
+    assert await list_unread_titles(venue.staff) == []
+
+
 async def test_only_pinned_posts_stay_unread_after_14_days(venue, clock, list_unread_titles):
     await add_post(venue.manager, title="Pinned", isPinned=True)
     await add_post(venue.manager, title="Not pinned")
