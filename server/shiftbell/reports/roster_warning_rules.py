@@ -33,7 +33,7 @@ def build_warning(
     )
 
 
-def find_time_off_clashes(
+def find_time_off_conflicts(
     member_shifts: Sequence[Shift], periods: Sequence[TimeOff], zone: ZoneInfo
 ) -> Iterator[RosterWarning]:
     for period in periods:
@@ -44,7 +44,7 @@ def find_time_off_clashes(
                 yield build_warning(kind, shift)
 
 
-def find_unavailability_clashes(
+def find_unavailability_conflicts(
     member_shifts: Sequence[Shift], periods: Sequence[Unavailability], zone: ZoneInfo
 ) -> Iterator[RosterWarning]:
     for shift in member_shifts:

@@ -50,10 +50,10 @@ async def list_member_warnings(
     zone = context.venue.zone
     warnings: list[RosterWarning] = []
     for member_id, member_shifts in shifts_by_member_id.items():
-        days_off = [period for period in time_off if period.member_id == member_id]
+        time_off_periods = [period for period in time_off if period.member_id == member_id]
         weekly_periods = [period for period in unavailability if period.member_id == member_id]
-        warnings += rules.find_time_off_clashes(member_shifts, days_off, zone)
-        warnings += rules.find_unavailability_clashes(member_shifts, weekly_periods, zone)
+        warnings += rules.find_time_off_conflicts(member_shifts, time_off_periods, zone)
+        warnings += rules.find_unavailability_conflicts(member_shifts, weekly_periods, zone)
         warnings += rules.find_short_rests(member_shifts, zone)
         warnings += rules.find_overtime(member_shifts, context.venue)
     return warnings

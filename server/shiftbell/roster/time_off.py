@@ -104,9 +104,11 @@ async def validate_time_off(context: VenueContext, member_id: UUID, body: TimeOf
     if body.start_date < context.today and not context.is_manager:
         raise InvalidFieldError("startDate", "Choose today or a later day.")
     statement = select_time_off(context, body.start_date, body.end_date, ACTIVE_STATUSES)
-    existing = await context.session.scalar(statement.where(TimeOff.member_id == member_id))
-    if existing:
-        days = format_day_range(existing.start_date, existing.end_date)
+    overlapping_period = await context.session.scalar(
+        statement.where(TimeOff.member_id == member_id)
+    )
+    if overlapping_period:
+        days = format_day_range(overlapping_period.start_date, overlapping_period.end_date)
         raise TimeOffOverlapError(f"That overlaps time off already booked for {days}.")
 
 

@@ -28,7 +28,7 @@ async def replace_unavailability(
     context: VenueContext, periods: Sequence[UnavailablePeriod]
 ) -> None:
     await lock_roster(context)
-    owner = {"venue_id": context.venue.id, "member_id": context.member.id}
-    await context.session.execute(delete(Unavailability).filter_by(**owner))
-    context.session.add_all(Unavailability(**owner, **dict(period)) for period in periods)
+    member_columns = {"venue_id": context.venue.id, "member_id": context.member.id}
+    await context.session.execute(delete(Unavailability).filter_by(**member_columns))
+    context.session.add_all(Unavailability(**member_columns, **dict(period)) for period in periods)
     context.publish_event(Topic.ROSTER)

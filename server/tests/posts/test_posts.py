@@ -78,12 +78,12 @@ async def test_list_is_newest_first_although_an_older_post_is_pinned(venue, cloc
 
 
 async def test_announcement_notifies_only_its_department(venue):
-    outsider = await venue.add_member(department_ids=[])
+    other_department_member = await venue.add_member(department_ids=[])
 
     await add_post(venue.manager, departmentId=venue.department_id)
 
     assert await list_notification_titles(venue.staff) == ["New announcement"]
-    assert await list_notification_titles(outsider) == []
+    assert await list_notification_titles(other_department_member) == []
     assert await list_notification_titles(venue.manager) == []
 
 

@@ -28,7 +28,7 @@ async def add_unavailability(venue, weekday, start_time, end_time):
     await venue.staff.put("/unavailability", json={"periods": [period]})
 
 
-async def test_overnight_shift_clashes_with_time_off_on_the_next_day(venue):
+async def test_overnight_shift_conflicts_with_time_off_on_the_next_day(venue):
     await add_draft(venue, "13T22:00", "14T06:00")
     await add_time_off(venue, "2027-01-14", "2027-01-14")
 
@@ -42,7 +42,7 @@ async def test_undecided_time_off_has_its_own_warning(venue):
     assert await list_kinds(venue) == ["time_off_requested"]
 
 
-async def test_shift_clashes_with_unavailability_from_the_night_before(venue):
+async def test_shift_conflicts_with_unavailability_from_the_night_before(venue):
     await add_draft(venue, "13T09:00", "13T17:00")
     await add_unavailability(venue, 1, "22:00", "10:00")
 
@@ -150,10 +150,10 @@ async def test_shift_that_ends_at_the_due_time_covers_a_checklist(venue):
 
 
 async def test_supervisor_gets_no_warnings_of_other_departments(venue):
-    outsider = await venue.add_member("supervisor", department_ids=[])
+    other_department_member = await venue.add_member("supervisor", department_ids=[])
     await add_checklist(venue, "18:00")
 
-    assert await list_warnings(outsider) == []
+    assert await list_warnings(other_department_member) == []
 
 
 async def test_warning_does_not_block_publishing(venue):

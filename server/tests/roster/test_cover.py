@@ -80,15 +80,15 @@ async def test_withdrawn_claim_reopens_the_shift(venue, colleague, open_shift):
 
 @pytest.mark.usefixtures("open_shift")
 async def test_open_shift_is_not_listed_for_another_department(venue):
-    outsider = await venue.add_member(department_ids=[])
+    other_department_member = await venue.add_member(department_ids=[])
 
-    assert await list_cover(outsider) == []
+    assert await list_cover(other_department_member) == []
 
 
 async def test_member_of_another_department_cannot_claim(venue, open_shift):
-    outsider = await venue.add_member(department_ids=[])
+    other_department_member = await venue.add_member(department_ids=[])
 
-    assert (await claim_shift(outsider, open_shift)).status_code == 403
+    assert (await claim_shift(other_department_member, open_shift)).status_code == 403
 
 
 @pytest.mark.usefixtures("open_shift")

@@ -197,8 +197,8 @@ async def test_pay_never_reaches_a_role_below_manager(driver, venue, role):
 
 
 async def test_supervisor_lists_their_departments_only(driver, venue):
-    outsider = await venue.add_member(department_ids=[])
-    await driver.record_session("09:00", "17:00", client=outsider)
+    other_department_member = await venue.add_member(department_ids=[])
+    await driver.record_session("09:00", "17:00", client=other_department_member)
     await driver.record_session("09:00", "17:00")
 
     timesheets = await list_timesheets(venue.supervisor)

@@ -61,12 +61,12 @@ def build_run_cells(run: ChecklistRunRead, zone: ZoneInfo) -> list[CsvValue]:
 
 def build_item_cells(line: InspectionLine) -> list[CsvValue]:
     item, answer = line.item, line.answer
-    lowest, highest = (
+    minimum, maximum = (
         None if bound is None else bound.normalize() for bound in (item.min, item.max)
     )
     if answer and isinstance(answer.value, Decimal):
-        return [item.label, lowest, highest, item.unit, answer.value.normalize()]
-    return [item.label, lowest, highest, item.unit, describe_value(item, answer)]
+        return [item.label, minimum, maximum, item.unit, answer.value.normalize()]
+    return [item.label, minimum, maximum, item.unit, describe_value(item, answer)]
 
 
 def build_answer_cells(line: InspectionLine, zone: ZoneInfo) -> list[CsvValue]:

@@ -128,7 +128,7 @@ class Document(FPDF):
         character_count = max(len(paragraph), 1)
         while True:
             lines = textwrap.wrap(paragraph, character_count)
-            widest = max(map(self.get_string_width, lines), default=0)
-            if widest <= width or character_count == 1:
+            max_line_width = max(map(self.get_string_width, lines), default=0)
+            if max_line_width <= width or character_count == 1:
                 return lines
-            character_count = max(1, int(character_count * width / widest))
+            character_count = max(1, int(character_count * width / max_line_width))
