@@ -55,22 +55,18 @@ function isCounted({ syncState, reviewStatus, isEarly = false }: TimedPunch): bo
   return syncState === 'synced' && (reviewStatus !== 'pending' || isEarly);
 }
 
-function startsSession(clockIn: TimedPunch, previousSession: ClockSession | undefined): boolean {
-  if (!previousSession) return true;
-  // The server can hold an open work session that is followed by another within the timeout.
-  if (isCounted(clockIn) && isCounted(previousSession.clockIn)) return true;
-  return getClockState(previousSession, Date.parse(clockIn.effectiveAt)) === 'off';
-}
-
 /** Groups `punches`, given in sequence, and skips any that the server would refuse. */
 export function splitIntoSessions<Punch extends TimedPunch>(punches: readonly Punch[]) {
   const sessions: ClockSession<Punch>[] = [];
   for (const punch of punches) {
     const session = sessions.at(-1);
     if (punch.type === 'in') {
-      if (startsSession(punch, session)) {
-        sessions.push({ clockIn: punch, lastPunch: punch, punches: [punch] });
+      if (session && getClockState(session, Date.parse(punch.effectiveAt)) !== 'off') {
+        // Only a counted clock-in can follow an open work session, and it replaces a held one.
+        if (!isCounted(punch)) continue;
+        if (!isCounted(session.clockIn)) sessions.pop();
       }
+      sessions.push({ clockIn: punch, lastPunch: punch, punches: [punch] });
     } else if (session && !getRefusalCode(STATE_AFTER[session.lastPunch.type], punch.type)) {
       session.punches.push(punch);
       session.lastPunch = punch;
