@@ -167,6 +167,20 @@ describe('first venue', () => {
     });
   });
 
+  it('keeps a chosen currency when the time zone changes', async () => {
+    const { api } = await signUp();
+    await pressControl(/Create a venue/);
+    await enterText('Venue name', 'La Plaza');
+    await pressControl('Currency');
+    await pressControl('US Dollar (USD)');
+    await pressControl('Time zone');
+    await pressControl('Madrid, Spain');
+
+    await pressControl('Create venue');
+
+    expect(api.getRequests('createVenue')[0]?.body.currency).toBe('USD');
+  });
+
   it('shows why an invite code was refused', async () => {
     await signUp();
     await pressControl(/Join with a code/);

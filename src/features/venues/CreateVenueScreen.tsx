@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useQuery } from '@tanstack/react-query';
 import { getCalendars } from 'expo-localization';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -40,8 +40,12 @@ export function CreateVenueScreen() {
   const timezone = useWatch({ control: form.control, name: 'timezone' });
   const { data: zones } = useQuery(listTimeZonesOptions());
   const localCurrency = zones?.find(({ name }) => name === timezone)?.currency;
+  const suggestedCurrencyRef = useRef('');
   useEffect(() => {
-    if (localCurrency) form.setValue('currency', localCurrency, { shouldValidate: true });
+    const isChosenByUser = form.getValues('currency') !== suggestedCurrencyRef.current;
+    if (!localCurrency || isChosenByUser) return;
+    suggestedCurrencyRef.current = localCurrency;
+    form.setValue('currency', localCurrency, { shouldValidate: true });
   }, [form, localCurrency]);
 
   return (
