@@ -68,8 +68,8 @@ export function TeamScreen() {
     >
       <QueryView query={query}>
         {(members) => {
-          const matches = members.filter(matchesFilters);
           const isOnlyMember = members.length === 1;
+          const matches = isOnlyMember ? members : members.filter(matchesFilters);
           return (
             <CardList
               header={!isOnlyMember && filters}

@@ -16,6 +16,24 @@ describe('team list', () => {
     expect(screen.queryByText('Amara Okafor')).not.toBeOnTheScreen();
   });
 
+  it('ignores the hidden search once only one member is left', async () => {
+    await renderApp({
+      role: 'owner',
+      path: '/team',
+      arrange({ api: { state } }) {
+        state.members = [getMemberByRole(state, 'owner'), getMemberByRole(state, 'staff')];
+      },
+    });
+    await enterText('Search by name or role', 'amara');
+    await pressControl(/Amara Okafor/);
+    await pressControl(/Remove from venue/);
+
+    await pressControl('Remove');
+
+    expect(await screen.findByText("It's just you so far")).toBeOnTheScreen();
+    expect(screen.getByText('You')).toBeOnTheScreen();
+  });
+
   it("colours an avatar by the member's first department, as a kiosk does", async () => {
     await renderApp({
       path: '/team',
