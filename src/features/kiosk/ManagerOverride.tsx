@@ -23,7 +23,8 @@ export function ManagerOverride({ member, managers, punchId, onApproved }: Manag
   const { t } = useTranslation('kiosk');
   const [manager, setManager] = useState(managers.length === 1 ? managers[0] : undefined);
   const step = useKioskStep();
-  const link = { label: t('override.skip'), onPress: showMemberList };
+  const skipLink = { label: t('override.skip'), onPress: showMemberList };
+  const changeManagerLink = { label: t('pin.notYou'), onPress: () => setManager(undefined) };
 
   async function submitPin(_pin: string, headers: Record<string, string>) {
     await overrideEarlyClockIn({ headers, body: { punchId } });
@@ -37,14 +38,14 @@ export function ManagerOverride({ member, managers, punchId, onApproved }: Manag
         figure={<PanelAvatar member={manager} />}
         title={manager.displayName}
         message={t('override.prompt', { name: member.displayName })}
-        link={link}
+        link={managers.length > 1 ? changeManagerLink : skipLink}
       >
         <PinForm memberId={manager.id} onSubmit={submitPin} />
       </KioskPanel>
     );
   }
   return (
-    <KioskPanel title={t('override.chooseManager')} link={link}>
+    <KioskPanel title={t('override.chooseManager')} link={skipLink}>
       <RowGroup>
         {managers.map((candidate) => (
           <ListRow

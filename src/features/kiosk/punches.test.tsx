@@ -87,10 +87,21 @@ describe('the clock on a kiosk', () => {
     await pressControl(/Marcus Reid/);
     await enterPin('1234');
 
+    await pressControl('Not you?');
     await pressControl('Approve it later');
     await advanceTime(5100);
 
     expect(screen.getByText('Tap your name')).toBeOnTheScreen();
+  });
+
+  it('returns to the managers after the wrong one was picked', async () => {
+    await clockInEarly();
+    await pressControl("Approve with a manager's PIN");
+    await pressControl(/Marcus Reid/);
+
+    await pressControl('Not you?');
+
+    expect(screen.getByText('Which manager is approving?')).toBeOnTheScreen();
   });
 
   it("approves an early clock-in with a manager's PIN", async () => {
