@@ -11,7 +11,7 @@ async function loadMemberships(token: string) {
     const { data } = await listMemberships({ headers: createAuthHeaders({ token }) });
     return data;
   } catch {
-    // A link or code is already spent, so the sign-in goes ahead and the venue picker retries.
+    // A magic link or code is already consumed, so sign-in proceeds and the venue picker retries.
     return [];
   }
 }

@@ -9,7 +9,7 @@ import { setKioskStep, showMemberList, useKioskStep } from './kioskStep';
 import { PanelAvatar } from './PanelAvatar';
 import { PinForm } from './PinForm';
 
-// People queue at a kiosk, so a slow server is treated as an absent one.
+// Short, because other members are waiting. After it, the server counts as unreachable.
 const VERIFICATION_TIMEOUT_MS = 4000;
 
 /** Resolves to null when the server gives no answer; it then verifies the PIN at sync. */
@@ -28,7 +28,7 @@ export function PinEntry({ member }: { member: KioskMember }) {
 
   async function submitPin(pin: string, headers: Record<string, string>) {
     const verifiedMember = await requestPinVerification(headers);
-    // The member may have walked away while the request was in flight.
+    // A cancellation or the idle timeout can change `step` while the request is pending.
     if (useKioskStep.getState() !== step) return;
     if (verifiedMember) unlockKiosk(verifiedMember, pin);
     setKioskStep({ name: 'actions', memberId: member.id, pin });

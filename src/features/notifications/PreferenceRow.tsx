@@ -12,7 +12,7 @@ export function PreferenceRow({ kind, isPushEnabled }: NotificationPreferenceRea
   const { t } = useTranslation('notifications');
   const update = useApiMutation({
     ...updateNotificationPreferenceMutation(),
-    // Awaiting the refetch keeps the mutation pending, so the switch does not flick back.
+    // Awaiting the refetch keeps the mutation pending, so the switch never shows a stale value.
     onSuccess: () => invalidateTopics(['notifications']),
     scope: { id: `notification-preference-${kind}` },
   });

@@ -14,7 +14,7 @@ interface MemberRowProps {
   departments: DepartmentRead[];
 }
 
-/** Shows no rate, since staff can see a manager's screen over their shoulder. */
+/** Omits `hourlyRate`, since a manager's screen can be visible to nearby staff. */
 export function MemberRow({ member, departments }: MemberRowProps) {
   const { t } = useTranslation('team');
   const isSelf = useActiveVenue().member.id === member.id;
