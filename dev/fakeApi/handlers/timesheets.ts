@@ -91,6 +91,7 @@ export function createTimesheetsHandlers(state: FakeState): Handlers<'timesheets
         !approvedIds.has(id) &&
         [...flags].every((flag) => flag === 'edited'),
       workSessionCount: workSessions.length,
+      missedShiftCount: 0,
       workSessions,
       punches: punches.map((punch) => ({
         ...punch,

@@ -72,6 +72,7 @@ class WeekCalculator:
             flags=sorted(flags, key=FLAGS_BY_URGENCY.index),
             is_ready_to_approve=is_complete and not is_approved,
             work_session_count=len(sessions),
+            missed_shift_count=member.missed_shift_count,
         )
 
     def get_pay_terms(self, member_id: UUID) -> PayTerms:

@@ -12,9 +12,13 @@ from shiftbell.core.local_time import (
 from shiftbell.roster.models import Shift, ShiftStatus
 from shiftbell.time_clock.corrections import can_correct_punches
 from shiftbell.time_clock.models import Punch, WorkSession
-from shiftbell.time_clock.shift_matching import HAS_CLOCKED_IN
 from shiftbell.timesheets.calculation import BLOCKING_FLAGS, WeekCalculator
-from shiftbell.timesheets.records import REPLACED_PUNCH, can_read_timesheet, load_records
+from shiftbell.timesheets.records import (
+    IS_MISSED_SHIFT,
+    REPLACED_PUNCH,
+    can_read_timesheet,
+    load_records,
+)
 from shiftbell.timesheets.schemas import (
     MemberTimesheet,
     PunchHistoryEntry,
@@ -118,9 +122,9 @@ async def list_missed_shifts(
             Shift.status == ShiftStatus.PUBLISHED,
             Shift.start >= start,
             Shift.start < end,
-            Shift.end <= context.now,
-            ~HAS_CLOCKED_IN,
+            IS_MISSED_SHIFT,
         )
-        .order_by(Shift.start)
+        .order_by(Shift.start),
+        {"now": context.now},
     )
     return [RosteredShift.model_validate(shift) for shift in shifts]

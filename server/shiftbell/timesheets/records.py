@@ -15,6 +15,7 @@ from shiftbell.core.local_time import get_range_bounds, get_week_end, get_week_s
 from shiftbell.roster.models import Shift, ShiftStatus
 from shiftbell.team.rates import RateHistory, load_rate_history
 from shiftbell.time_clock.models import IS_PENDING, ApprovedWeek, Punch
+from shiftbell.time_clock.shift_matching import HAS_CLOCKED_IN
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import Member
 
@@ -27,6 +28,7 @@ class MemberRow(NamedTuple):
     payroll_id: str | None
     department_ids: list[UUID]
     rostered_duration: timedelta | None
+    missed_shift_count: int
     pending_dates: list[date]
 
 
@@ -45,8 +47,13 @@ class TimesheetRecords:
     rate_history: RateHistory | None
 
 
-ROSTERED_DURATIONS = (
-    select(Shift.member_id, func.sum(Shift.end - Shift.start).label("duration"))
+IS_MISSED_SHIFT = (Shift.end <= bindparam("now")) & ~HAS_CLOCKED_IN
+ROSTER_TOTALS = (
+    select(
+        Shift.member_id,
+        func.sum(Shift.end - Shift.start).label("duration"),
+        func.count().filter(IS_MISSED_SHIFT).label("missed_shift_count"),
+    )
     .where(
         Shift.venue_id == bindparam("venue_id"),
         Shift.status == ShiftStatus.PUBLISHED,
@@ -72,10 +79,11 @@ MEMBERS_STATEMENT = (
         Member.display_name,
         Member.payroll_id,
         Member.department_ids,
-        ROSTERED_DURATIONS.c.duration,
+        ROSTER_TOTALS.c.duration,
+        func.coalesce(ROSTER_TOTALS.c.missed_shift_count, 0),
         func.array(PENDING_DATES.scalar_subquery()),
     )
-    .outerjoin(ROSTERED_DURATIONS, ROSTERED_DURATIONS.c.member_id == Member.id)
+    .outerjoin(ROSTER_TOTALS, ROSTER_TOTALS.c.member_id == Member.id)
     .where(Member.venue_id == bindparam("venue_id"))
     .order_by(Member.display_name, Member.id)
 )
@@ -119,7 +127,7 @@ async def load_records(
     """Load the whole weeks from `start_date` to `end_date`, for the members the caller may see."""
     statement = MEMBERS_STATEMENT.where(Member.id == member_id) if member_id else MEMBERS_STATEMENT
     parameters = build_week_parameters(context, start_date, end_date)
-    member_rows = await context.session.execute(statement, parameters)
+    member_rows = await context.session.execute(statement, {**parameters, "now": context.now})
     approved_weeks = await context.session.execute(APPROVED_WEEKS_STATEMENT, parameters)
     first_date = get_week_start(start_date, context.venue.week_start_day)
     return TimesheetRecords(

@@ -68,6 +68,7 @@ class TimesheetWeek:
     flags: list[TimesheetFlag]
     is_ready_to_approve: bool
     work_session_count: int
+    missed_shift_count: int
 
 
 class PunchHistoryEntry(PunchRead):

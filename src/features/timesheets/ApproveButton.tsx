@@ -34,7 +34,7 @@ export function ApproveButton({ label, week, timesheets }: ApproveButtonProps) {
     onError: () => void invalidateTopics(['timesheets']),
     onSettled: () => setReviewed([]),
   });
-  const { hours, cost, missingRateCount } = sumTimesheets(reviewed);
+  const { hours, cost, missingRateCount, missedShiftCount } = sumTimesheets(reviewed);
   const totals = joinDetails(formatHours(hours), cost !== null && formatCurrency(cost));
   const isWeekOver = week.endDate < today;
 
@@ -60,6 +60,9 @@ export function ApproveButton({ label, week, timesheets }: ApproveButtonProps) {
         onCancel={() => setReviewed([])}
       >
         {!isWeekOver && <Banner isInline message={t('approve.weekNotOver')} />}
+        {missedShiftCount > 0 && (
+          <Banner isInline message={t('approve.missedShifts', { count: missedShiftCount })} />
+        )}
         {missingRateCount > 0 && (
           <Banner isInline message={t('approve.rateMissing', { count: missingRateCount })} />
         )}

@@ -18,7 +18,8 @@ const FLAGS_AFTER_APPROVAL: TimesheetFlag[] = ['pending_request', 'rate_missing'
 export function TimesheetRow({ timesheet }: { timesheet: TimesheetWeek }) {
   const { t } = useTranslation('timesheets');
   const { formatCurrency } = useVenueFormat();
-  const { displayName, workSessionCount, breakMinutes, overtimeHours, cost } = timesheet;
+  const { displayName, workSessionCount, missedShiftCount, breakMinutes, overtimeHours, cost } =
+    timesheet;
   const isApproved = timesheet.status === 'approved';
   const flags = timesheet.flags.filter((flag) =>
     isApproved ? FLAGS_AFTER_APPROVAL.includes(flag) : flag !== 'on_shift',
@@ -28,6 +29,10 @@ export function TimesheetRow({ timesheet }: { timesheet: TimesheetWeek }) {
     breakMinutes > 0 && t('break', { duration: formatMinutes(breakMinutes) }),
   ];
   const badges = flags.map((flag) => <FlagBadge key={flag} flag={flag} />);
+  if (missedShiftCount > 0 && !isApproved) {
+    const label = t('missedShiftCount', { count: missedShiftCount });
+    badges.unshift(<Badge key="missed" label={label} tone="warning" />);
+  }
   if (overtimeHours > 0) {
     const label = t('overtime', { hours: formatHours(overtimeHours) });
     badges.push(<Badge key="overtime" label={label} tone="primary" />);

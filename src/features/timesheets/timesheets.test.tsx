@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
+import type { TimesheetStatus } from '@/api/generated';
 import { typography } from '@/theme/tokens';
 import { addPunch } from '@dev/fakeApi/handlers/time_clock';
 import { createTimesheetsHandlers } from '@dev/fakeApi/handlers/timesheets';
@@ -38,6 +39,44 @@ it('sends the totals that were confirmed, not those of a later live update', asy
   await pressControl('Approve');
 
   expect(api.getRequests('approveTimesheets')[0]?.body.timesheets[0]?.hours).toBe(8);
+});
+
+describe('with a rostered shift that was not clocked', () => {
+  function renderWeekWithMissedShift(status: TimesheetStatus) {
+    return renderApp({
+      path: `/timesheets${LAST_WEEK}`,
+      arrange({ api }) {
+        arrangeLastWeek({ api });
+        const { listTimesheets } = createTimesheetsHandlers(api.state);
+        api.setHandler('listTimesheets', (request) =>
+          listTimesheets(request)
+            .filter(({ memberId }) => memberId === 'member-staff')
+            .map((timesheet) => ({ ...timesheet, status, missedShiftCount: 1 })),
+        );
+      },
+    });
+  }
+
+  it("flags the member's row", async () => {
+    await renderWeekWithMissedShift('open');
+
+    expect(await screen.findByText('1 shift not clocked')).toBeOnTheScreen();
+  });
+
+  it('warns before approval', async () => {
+    await renderWeekWithMissedShift('open');
+
+    await pressControl('Approve 1 timesheet');
+
+    expect(screen.getByText(/^1 rostered shift wasn't clocked/)).toBeOnTheScreen();
+  });
+
+  it('does not flag an approved week', async () => {
+    await renderWeekWithMissedShift('approved');
+
+    expect(await screen.findByText('Locked')).toBeOnTheScreen();
+    expect(screen.queryByText('1 shift not clocked')).toBeNull();
+  });
 });
 
 it("shows the team's cost with the precision of its rows", async () => {

@@ -1,7 +1,8 @@
 import type { TimesheetWeek } from '@/api/generated';
 import { roundDecimal } from '@/lib/numbers';
 
-type NumericField = 'hours' | 'rosteredHours' | 'breakMinutes' | 'workSessionCount' | 'cost';
+type NumericField =
+  'hours' | 'rosteredHours' | 'breakMinutes' | 'workSessionCount' | 'missedShiftCount' | 'cost';
 
 export function sumTimesheets(timesheets: readonly TimesheetWeek[]) {
   const sumField = (field: NumericField) =>
@@ -14,6 +15,7 @@ export function sumTimesheets(timesheets: readonly TimesheetWeek[]) {
     rosteredHours: sumField('rosteredHours'),
     breakMinutes: sumField('breakMinutes'),
     workSessionCount: sumField('workSessionCount'),
+    missedShiftCount: sumField('missedShiftCount'),
     /** Null when nobody's cost is known. */
     cost: timesheets.some(({ cost }) => cost !== null) ? sumField('cost') : null,
     missingRateCount: timesheets.filter(({ flags }) => flags.includes('rate_missing')).length,
