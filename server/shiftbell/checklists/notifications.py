@@ -1,4 +1,4 @@
-"""Notifications about runs. They name the checklist and the item, never a reading or a note."""
+"""Notifications about runs. Their pushes hold no reading, note or `run.subject`."""
 
 from uuid import UUID
 
@@ -22,6 +22,7 @@ async def notify_out_of_range(
         kind=NotificationKind.READING_OUT_OF_RANGE,
         title=f"{item.label} is out of range",
         body=f"{run.name}\nTap to see the reading and what was done.",
+        private_detail=run.subject or None,
         path=f"/runs/{run.id}",
     )
 
@@ -34,6 +35,7 @@ async def notify_overdue(context: Context, run: ChecklistRun) -> None:
         kind=NotificationKind.CHECKLIST_OVERDUE,
         title=f"Overdue · {run.name}",
         body=f"{run.completed_item_count} of {run.item_count} done. It can still be finished.",
+        private_detail=run.subject or None,
         path=f"/runs/{run.id}",
     )
 

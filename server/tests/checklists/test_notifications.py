@@ -2,7 +2,7 @@ from sqlalchemy import select
 
 from shiftbell.checklists.tasks import notify_overdue_runs
 from shiftbell.notifications.models import Notification
-from tests.checklists.helpers import add_run, complete_run, post_answer
+from tests.checklists.helpers import FRIDGE, TEXT, add_run, complete_run, post_answer
 from tests.helpers import build_queued_write
 
 
@@ -72,3 +72,26 @@ async def test_out_of_range_item_notifies_managers_once_without_the_reading(venu
         "Walk-in fridge is out of range",
         "Fridge check\nTap to see the reading and what was done.",
     )
+
+
+async def test_overdue_notification_has_the_subject_in_the_inbox_only(venue, clock, open_context):
+    run = await add_run(venue, items=[TEXT, FRIDGE])
+    await post_answer(venue.staff, run, "Harbour Fish")
+    clock.set_time("2027-01-12T10:00Z")
+
+    await run_overdue_task(open_context)
+
+    notification, *_ = await list_stored_notifications(open_context, "checklist_overdue")
+    assert notification.private_detail == "Harbour Fish"
+    assert "Harbour Fish" not in notification.title + notification.body
+
+
+async def test_out_of_range_notification_has_the_subject_in_the_inbox_only(venue, open_context):
+    run = await add_run(venue, items=[TEXT, FRIDGE])
+    await post_answer(venue.staff, run, "Harbour Fish")
+
+    await post_answer(venue.staff, run, 8, item_index=1, note="Sent it back")
+
+    notification, *_ = await list_stored_notifications(open_context, "reading_out_of_range")
+    assert notification.private_detail == "Harbour Fish"
+    assert "Harbour Fish" not in notification.title + notification.body
