@@ -17,7 +17,7 @@ export function AnswerDetails({ run, item }: { run: Run; item: ChecklistItem }) 
   const { t } = useTranslation('checklists');
   const describeAuthor = useAnswerAuthor(run);
   const answer = findAnswer(run, item.id);
-  // While the run is under way, an undone tick would only push the next rows from under the thumb.
+  // Earlier ticks are hidden until submission, because listing one shifts the rows below it.
   const earlierAnswers = run.earlierAnswers.filter(
     ({ itemId }) => itemId === item.id && (item.kind !== 'tick' || run.completedAt),
   );

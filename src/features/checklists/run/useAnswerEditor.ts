@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { playHaptic } from '@/lib/haptics';
 
-import { type ChecklistItem, isTypedItem, listIncompleteItems } from '../itemRules';
+import { type ChecklistItem, isItemComplete, isTypedItem, listIncompleteItems } from '../itemRules';
 import { isRunClosed, type Run } from '../runRules';
 import { type AnswerDraft, appendSentence, createDraft, parseDraft } from './answerDraft';
 import type { SaveAnswer } from './useRunWrites';
@@ -35,7 +35,9 @@ export function useAnswerEditor(run: Run, saveAnswer: SaveAnswer) {
   const draft = isReadOnly ? null : (chosenDraft ?? createTypedDraft(incompleteItems[0]));
   const parsedDraft = draft && parseDraft(draft);
   const isValid = Object.keys(parsedDraft?.errors ?? {}).length === 0;
-  const isDirty = isEdited && draft !== null;
+  // A blank draft of an incomplete item has no answer to clear.
+  const isDirty =
+    isEdited && draft !== null && (draft.text.trim() !== '' || isItemComplete(run, draft.item));
 
   function selectDraft(nextDraft: AnswerDraft | null) {
     setChosenDraft(nextDraft);
