@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import { toApiError } from '@/api/ApiError';
 import {
-  getPostOptions,
   listPostCommentsOptions,
   markPostReadMutation,
 } from '@/api/generated/@tanstack/react-query.gen';
@@ -26,6 +25,7 @@ import { CommentRow } from './CommentRow';
 import { PostActions } from './PostActions';
 import { PostCard } from './PostCard';
 import { PostReaders } from './PostReaders';
+import { usePost } from './usePost';
 
 function PostComments({ postId }: { postId: string }) {
   const { t } = useTranslation('posts');
@@ -66,7 +66,7 @@ function useReadReceipt(postId: string | undefined): void {
 export function PostScreen() {
   const { t } = useTranslation('posts');
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useQuery(getPostOptions({ path: { post_id: id } }));
+  const query = usePost(id);
   const post = query.data;
   useReadReceipt(post?.id);
 

@@ -38,6 +38,27 @@ describe('a post', () => {
     expect(api.getRequests('markPostRead')).toHaveLength(1);
   });
 
+  it.each([
+    { list: 'feed', title: 'Allergen sheet', isPinned: false },
+    { list: 'featured list', title: 'Parking', isPinned: true },
+  ])('opens offline from the cached $list', async ({ title, isPinned }) => {
+    const post = buildPost({ id: 'post-cached', title, isPinned });
+    const { setOnline } = await renderApp({
+      role: 'staff',
+      path: '/noticeboard',
+      arrange({ api }) {
+        api.setHandler('listPosts', () => ({ items: isPinned ? [] : [post], nextCursor: null }));
+        api.setHandler('listFeaturedPosts', () => (isPinned ? [post] : []));
+      },
+    });
+    await screen.findByText(title);
+    await setOnline(false);
+
+    await pressControl(new RegExp(title));
+
+    expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
+  });
+
   it('shows a new comment', async () => {
     await renderApp({ role: 'staff', path: POST_PATH });
 
