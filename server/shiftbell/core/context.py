@@ -1,13 +1,17 @@
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, TypeVarTuple
 
 from fastapi import Depends, Request
+from sqlalchemy import Row, Select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Session
 
 from shiftbell.core.database import open_transaction
 from shiftbell.core.settings import Settings
+
+ColumnTs = TypeVarTuple("ColumnTs")
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -17,6 +21,17 @@ class Context:
     session: AsyncSession
     now: datetime
     settings: Settings
+
+    async def fetch_rows(
+        self, statement: Select[*ColumnTs], parameters: Mapping[str, object]
+    ) -> Sequence[Row[*ColumnTs]]:
+        """Run a statement that selects columns only, without the ORM's cost for each row."""
+
+        def execute_statement(session: Session) -> Sequence[Row[*ColumnTs]]:
+            session.flush()
+            return session.connection().execute(statement, parameters).all()
+
+        return await self.session.run_sync(execute_statement)
 
 
 async def open_request_context(request: Request) -> AsyncIterator[Context]:

@@ -78,7 +78,7 @@ async def list_closed_hours(context: VenueContext, scope: Scope) -> list[MemberH
     }
     return [
         MemberHours(row.member_id, row.hours, row.approved_rates)
-        for row in await context.session.execute(CLOSED_SESSIONS_STATEMENT, parameters)
+        for row in await context.fetch_rows(CLOSED_SESSIONS_STATEMENT, parameters)
         if scope.includes_work(row.member_id, row.department_id)
     ]
 

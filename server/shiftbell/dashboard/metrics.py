@@ -80,7 +80,7 @@ async def get_metrics(context: VenueContext) -> Metrics:
         "day_end": day_end,
         "week_start": get_instant(week_start, time.min, venue.zone),
     }
-    row = (await context.session.execute(METRICS_STATEMENT, parameters)).one()
+    (row,) = await context.fetch_rows(METRICS_STATEMENT, parameters)
     return Metrics(
         SetupProgress.model_validate(row),
         StockSummary.model_validate(row),

@@ -56,7 +56,7 @@ async def list_current_shifts(context: VenueContext) -> list[AssignedShift]:
         "range_start": min(day_start, context.now - MAX_SHIFT_DURATION),
         "range_end": day_end,
     }
-    rows = await context.session.execute(SHIFTS_STATEMENT, parameters)
+    rows = await context.fetch_rows(SHIFTS_STATEMENT, parameters)
     return [AssignedShift(*row) for row in rows if context.can_supervise(row.department_id)]
 
 

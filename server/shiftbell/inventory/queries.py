@@ -58,11 +58,10 @@ ITEM_LIST_STATEMENT = (
 
 
 async def list_items(context: VenueContext, *, archived: bool = False) -> list[ItemRead]:
-    connection = await context.session.connection()
-    rows = await connection.execute(
+    rows = await context.fetch_rows(
         ITEM_LIST_STATEMENT, {"venue_id": context.venue.id, "archived": archived}
     )
-    return [ItemRead(*row) for row in rows.all()]
+    return [ItemRead(*row) for row in rows]
 
 
 def build_item_read(item: Item) -> ItemRead:

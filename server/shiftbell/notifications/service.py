@@ -47,7 +47,7 @@ async def notify_members(
     `private_detail` is shown in the inbox only.
     """
     parameters = {"member_ids": list(member_ids), "kind": kind}
-    recipients = await context.session.execute(RECIPIENTS_STATEMENT, parameters)
+    recipients = await context.fetch_rows(RECIPIENTS_STATEMENT, parameters)
     for recipient in recipients:
         notification = Notification(
             id=uuid4(),

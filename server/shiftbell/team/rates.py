@@ -63,8 +63,8 @@ async def load_rate_history(
 ) -> RateHistory:
     """Load the rates for dates from `since` on: those of `member_id`, or of the whole venue."""
     statement = RATES_STATEMENT.filter_by(member_id=member_id) if member_id else RATES_STATEMENT
-    rows = await context.session.execute(statement, {"venue_id": context.venue.id, "since": since})
+    rows = await context.fetch_rows(statement, {"venue_id": context.venue.id, "since": since})
     rates_by_member_id = defaultdict(list)
-    for rate_member_id, effective_date, hourly_rate in rows.all():
+    for rate_member_id, effective_date, hourly_rate in rows:
         rates_by_member_id[rate_member_id].append((effective_date, hourly_rate))
     return RateHistory(rates_by_member_id)

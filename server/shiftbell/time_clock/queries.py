@@ -91,7 +91,7 @@ UPCOMING_SHIFTS_STATEMENT = (
 async def list_open_sessions(context: Context, venue_id: UUID) -> list[OpenSession]:
     """Return who is on shift or on a break now, and each missing clock-out, whose state is OFF."""
     open_sessions = []
-    for row in await context.session.execute(OPEN_SESSIONS_STATEMENT, {"venue_id": venue_id}):
+    for row in await context.fetch_rows(OPEN_SESSIONS_STATEMENT, {"venue_id": venue_id}):
         is_missing_clock_out = has_timed_out(row.clock_in_at, context.now)
         if is_missing_clock_out:
             state = ClockState.OFF
@@ -122,7 +122,7 @@ async def list_upcoming_shifts(context: VenueContext) -> list[UpcomingShift]:
         # A member who stays on past the end of a shift still sees it.
         "earliest_start": context.now - SHIFT_LOOKBACK,
     }
-    rows = await context.session.execute(UPCOMING_SHIFTS_STATEMENT, parameters)
+    rows = await context.fetch_rows(UPCOMING_SHIFTS_STATEMENT, parameters)
     return [UpcomingShift.model_validate(row) for row in rows]
 
 

@@ -72,7 +72,7 @@ async def match_clock_in(context: VenueContext, clock_in: Punch) -> ClockInMatch
         "earliest_start": instant - SHIFT_LOOKBACK,
         "instant": instant,
     }
-    row = (await context.session.execute(CLOCK_IN_STATEMENT, parameters)).one()
+    (row,) = await context.fetch_rows(CLOCK_IN_STATEMENT, parameters)
     if row.id is None or not is_within_horizon(row.start, instant, context.venue.zone):
         return ClockInMatch(shift=None, is_week_locked=row.is_locked)
     shift = ShiftMatch(row.id, row.start, is_early=row.start - instant > EARLY_CLOCK_IN_ALLOWANCE)

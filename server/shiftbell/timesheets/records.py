@@ -127,20 +127,20 @@ async def load_records(
     """Load the whole weeks from `start_date` to `end_date`, for the members the caller may see."""
     statement = MEMBERS_STATEMENT.where(Member.id == member_id) if member_id else MEMBERS_STATEMENT
     parameters = build_week_parameters(context, start_date, end_date)
-    member_rows = await context.session.execute(statement, {**parameters, "now": context.now})
-    approved_weeks = await context.session.execute(APPROVED_WEEKS_STATEMENT, parameters)
+    member_rows = await context.fetch_rows(statement, {**parameters, "now": context.now})
+    approved_weeks = await context.fetch_rows(APPROVED_WEEKS_STATEMENT, parameters)
     first_date = get_week_start(start_date, context.venue.week_start_day)
     return TimesheetRecords(
         members=[
             member
-            for member in map(MemberRow._make, member_rows.all())
+            for member in map(MemberRow._make, member_rows)
             if can_read_timesheet(context, member.id, member.department_ids)
         ],
         approved_terms_by_week={
             (week.member_id, week.week_start): PayTerms(
                 week.hourly_rates, week.overtime_threshold_hours
             )
-            for week in approved_weeks.all()
+            for week in approved_weeks
         },
         rate_history=(
             await load_rate_history(context, since=first_date, member_id=member_id)

@@ -84,9 +84,9 @@ async def load_week_sessions(
 ) -> defaultdict[UUID, list[SessionRow]]:
     """Return the work sessions of one week by member id, in no particular order."""
     parameters = build_week_parameters(context, week_start, week_start)
-    rows = await context.session.execute(SESSIONS_STATEMENT, parameters)
+    rows = await context.fetch_rows(SESSIONS_STATEMENT, parameters)
     sessions_by_member_id = defaultdict(list)
-    for row in rows.all():
+    for row in rows:
         session = SessionRow(*row)
         sessions_by_member_id[session.member_id].append(session)
     return sessions_by_member_id
@@ -101,7 +101,7 @@ async def load_detailed_sessions(
         statement = statement.where(WorkSession.member_id == member_id)
     parameters = build_week_parameters(context, start_date, end_date)
     sessions_by_week: SessionsByWeek = defaultdict(list)
-    for row in await context.session.execute(statement, parameters):
+    for row in await context.fetch_rows(statement, parameters):
         session = DetailedSessionRow(*row)
         week_start = get_week_start(session.work_date, context.venue.week_start_day)
         sessions_by_week[session.member_id, week_start].append(session)

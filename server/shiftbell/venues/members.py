@@ -24,7 +24,7 @@ MANAGER_IDS_STATEMENT = select(Member.id).where(
 
 
 async def get_member_names(context: Context, venue_id: UUID) -> dict[UUID, str]:
-    rows = await context.session.execute(NAMES_STATEMENT, {"venue_id": venue_id})
+    rows = await context.fetch_rows(NAMES_STATEMENT, {"venue_id": venue_id})
     return {row.id: row.display_name for row in rows}
 
 
@@ -33,8 +33,7 @@ async def list_manager_ids(
 ) -> list[UUID]:
     """Return the active owner and managers, plus the supervisors of `department_id` if given."""
     parameters = {"venue_id": venue_id, "department_ids": [department_id] if department_id else []}
-    member_ids = await context.session.scalars(MANAGER_IDS_STATEMENT, parameters)
-    return list(member_ids)
+    return [row.id for row in await context.fetch_rows(MANAGER_IDS_STATEMENT, parameters)]
 
 
 def select_department_member_ids(venue_id: UUID, *department_ids: UUID) -> Select[UUID]:
