@@ -10,12 +10,16 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useIsLargeText } from './useIsLargeText';
 
+const MAX_LINE_COUNT = 3;
+
 export interface ListRowProps {
   title: string;
   titleColor?: ColorName;
   /** Drawn after the title, such as a Badge. */
   titleAccessory?: ReactNode;
   subtitle?: string | null;
+  /** Removes the line limit of `title` and `subtitle`, for text that no other screen shows. */
+  hasFullText?: boolean;
   icon?: IconName;
   iconTone?: StatusTone;
   /** Replaces `icon`, such as an Avatar. */
@@ -39,6 +43,7 @@ export function ListRow(props: PropsWithChildren<ListRowProps>) {
   const hasChevron = props.hasChevron ?? Boolean(onPress && !trailing && !actions && !value);
   const isStacked = useIsLargeText();
   const alignmentClassName = isStacked ? undefined : 'text-right';
+  const lineLimit = props.hasFullText ? undefined : MAX_LINE_COUNT;
   const endContent = (
     <>
       {value ? (
@@ -67,13 +72,18 @@ export function ListRow(props: PropsWithChildren<ListRowProps>) {
         {props.leading ?? (icon && <IconTile icon={icon} tone={props.iconTone} />)}
         <View className="flex-1 gap-px">
           <View className="flex-row items-center gap-2">
-            <Text variant="label" color={props.titleColor} numberOfLines={3} className="shrink">
+            <Text
+              variant="label"
+              color={props.titleColor}
+              numberOfLines={lineLimit}
+              className="shrink"
+            >
               {title}
             </Text>
             {props.titleAccessory}
           </View>
           {subtitle ? (
-            <Text variant="caption" numberOfLines={3}>
+            <Text variant="caption" numberOfLines={lineLimit}>
               {subtitle}
             </Text>
           ) : null}

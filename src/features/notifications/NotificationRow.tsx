@@ -27,6 +27,7 @@ export function NotificationRow({ notification }: { notification: NotificationRe
       iconTone={isUnread ? tone : 'neutral'}
       title={title}
       subtitle={preventLineBreaks(subtitle)}
+      hasFullText
       accessibilityLabel={[isUnread && t('inbox.unread'), title, subtitle, time]
         .filter(Boolean)
         .join(', ')}

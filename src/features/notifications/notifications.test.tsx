@@ -31,6 +31,15 @@ describe('inbox', () => {
     expect(getPathname()).toBe('/noticeboard/post-wedding');
   });
 
+  it.each(['New announcement', /Posted by Marcus Reid/])(
+    'sets no line limit on the text %s',
+    async (text) => {
+      await renderApp({ path: '/inbox' });
+
+      expect(await screen.findByText(text)).not.toHaveProp('numberOfLines');
+    },
+  );
+
   it('marks every entry as read', async () => {
     await renderApp({ path: '/inbox' });
 
