@@ -3,10 +3,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { updatePasswordMutation } from '@/api/generated/@tanstack/react-query.gen';
+import { toApiError } from '@/api/ApiError';
+import { updatePassword } from '@/api/generated';
 import { useApiMutation } from '@/api/useApiMutation';
 import { Button } from '@/components/Button';
-import { FormTextField } from '@/components/FormFields';
+import { FormError, FormTextField } from '@/components/FormFields';
 import { updateUser, useSessionStore } from '@/store/session';
 
 import { BrandScreen } from './BrandScreen';
@@ -16,18 +17,31 @@ import { useSignOut } from './useSignOut';
 
 const formSchema = z.object({ newPassword: newPasswordSchema });
 
+/** Rejects with WRONG_PASSWORD if the reset has expired and `newPassword` is not yet stored. */
+async function savePassword({ newPassword }: z.infer<typeof formSchema>) {
+  try {
+    return (await updatePassword({ body: { newPassword } })).data;
+  } catch (error) {
+    if (!toApiError(error).fieldErrors.currentPassword) throw error;
+    // A request whose reply was lost has ended the reset and made `newPassword` the current one.
+    return (await updatePassword({ body: { currentPassword: newPassword, newPassword } })).data;
+  }
+}
+
 export function NewPasswordScreen() {
   const { t } = useTranslation('auth');
   const email = useSessionStore((state) => state.user?.email);
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { newPassword: '' } });
   const signOut = useSignOut();
   const update = useApiMutation({
-    ...updatePasswordMutation(),
+    mutationFn: savePassword,
     form,
     successMessage: t('newPassword.saved'),
+    handledErrorCodes: ['WRONG_PASSWORD'],
     onSuccess: updateUser,
   });
-  const submitForm = form.handleSubmit((body) => update.mutate({ body }));
+  const submitForm = form.handleSubmit((body) => update.mutate(body));
+  const isResetExpired = update.error?.code === 'WRONG_PASSWORD';
 
   return (
     <BrandScreen
@@ -44,6 +58,7 @@ export function NewPasswordScreen() {
         returnKeyType="go"
         onSubmitEditing={() => submitForm()}
       />
+      <FormError message={isResetExpired ? t('newPassword.expired') : undefined} />
       <Button label={t('newPassword.submit')} isLoading={update.isPending} onPress={submitForm} />
     </BrandScreen>
   );
