@@ -26,6 +26,7 @@ import { Shortcuts } from './Shortcuts';
 import { SwapRequestsSection } from './SwapRequestsSection';
 import { UpdateSections } from './UpdateSections';
 import { useDashboard } from './useDashboard';
+import { useUnapprovedWeek } from './useUnapprovedWeek';
 
 const TILE_HEIGHT = 104;
 const SETUP_PERIOD_DAYS = 7;
@@ -49,10 +50,11 @@ function useOverviewLayout(overview: Overview) {
   const isManager = useHasRole('manager');
   const { venue } = useActiveVenue();
   const { today, toLocalDate } = useVenueFormat();
+  const unapprovedWeek = useUnapprovedWeek();
 
   return {
     isManager,
-    isSetupOnly: isManager && !hasActivity(overview),
+    isSetupOnly: isManager && !hasActivity(overview) && !unapprovedWeek,
     // A venue that leaves a step undone on purpose should not see it first for ever.
     isSetupFirst: getDaysBetween(toLocalDate(venue.createdAt), today) < SETUP_PERIOD_DAYS,
   };

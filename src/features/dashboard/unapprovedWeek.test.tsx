@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { Role } from '@/api/generated';
+import { buildDashboard } from '@dev/fakeApi/handlers/dashboard';
 import { addPunch } from '@dev/fakeApi/handlers/time_clock';
 import { pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
@@ -36,6 +37,23 @@ it('removes the reminder after the approval', async () => {
 
   expect(getPathname()).toBe('/');
   expect(screen.queryByText('1 timesheet to approve')).toBeNull();
+});
+
+it('keeps the reminder at a venue that uses only the clock', async () => {
+  const { api } = await renderWithLastWeekSession('manager');
+  const setup = {
+    hasDepartments: true,
+    hasTeam: true,
+    hasItems: false,
+    hasChecklists: false,
+    hasShifts: false,
+  };
+  api.setHandler('getDashboard', () => buildDashboard({ setup }));
+
+  await act(async () => api.publishEvent('time_clock'));
+  await screen.findByText('No shifts yet');
+
+  expect(await screen.findByText('1 timesheet to approve')).toBeOnTheScreen();
 });
 
 it('requests no timesheets for a supervisor', async () => {
