@@ -1,8 +1,12 @@
+import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { TeamMemberRead } from '@/api/generated';
-import { createMemberInviteMutation } from '@/api/generated/@tanstack/react-query.gen';
+import {
+  createMemberInviteMutation,
+  listInvitesOptions,
+} from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
@@ -12,6 +16,9 @@ import { PinRow } from './PinRow';
 
 function MemberInviteRow({ memberId }: { memberId: string }) {
   const { t } = useTranslation('team');
+  const openCode = useQuery(listInvitesOptions()).data?.find(
+    (invite) => invite.memberId === memberId,
+  )?.code;
   const creation = useApiMutation({ ...createMemberInviteMutation(), topics: ['team'] });
 
   function createInvite() {
@@ -23,7 +30,9 @@ function MemberInviteRow({ memberId }: { memberId: string }) {
       <ListRow
         icon="paper-plane-outline"
         title={t('member.invite')}
-        subtitle={t('member.inviteDescription')}
+        subtitle={
+          openCode ? t('member.inviteReplaces', { code: openCode }) : t('member.inviteDescription')
+        }
         onPress={createInvite}
       />
       {creation.data && <InviteCodesSheet invites={[creation.data]} onClose={creation.reset} />}

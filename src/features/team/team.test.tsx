@@ -93,15 +93,27 @@ describe('member profile', () => {
     expect(api.getRequests('updateMember')[0]?.body).toEqual({ departmentIds: [] });
   });
 
-  it('removes a member from an archived department', async () => {
-    const { api } = await renderApp({
+  async function editWithArchivedDepartments() {
+    const app = await renderApp({
       path: STAFF_PROFILE_PATH,
       arrange({ api: { state } }) {
         for (const department of state.departments) department.archived = true;
       },
     });
     await pressControl('Edit details');
+    return app;
+  }
+
+  it('omits an archived department that the member is not in', async () => {
+    await editWithArchivedDepartments();
+
+    await screen.findByRole('checkbox', { name: 'Kitchen (archived)' });
+
     expect(screen.queryByRole('checkbox', { name: /Front of house/ })).toBeNull();
+  });
+
+  it('removes a member from an archived department', async () => {
+    const { api } = await editWithArchivedDepartments();
     await pressControl('Kitchen (archived)', 'checkbox');
 
     await pressControl('Save');
@@ -109,17 +121,26 @@ describe('member profile', () => {
     expect(api.getRequests('updateMember')[0]?.body).toEqual({ departmentIds: [] });
   });
 
-  it('dates a new rate today and keeps the earlier one', async () => {
-    const { api } = await renderApp({ path: STAFF_PROFILE_PATH });
+  async function saveRate(rateText: string) {
+    const app = await renderApp({ path: STAFF_PROFILE_PATH });
     await pressControl('Change hourly rate');
-    await enterText('Hourly rate', '15,5');
-
+    await enterText('Hourly rate', rateText);
     await pressControl('Save');
+    return app;
+  }
+
+  it('dates a new rate today', async () => {
+    const { api } = await saveRate('15,5');
 
     expect(api.getRequests('updateMember')[0]?.body).toEqual({
       hourlyRate: 15.5,
       rateEffectiveDate: '2027-01-12',
     });
+  });
+
+  it('lists a new rate with the earlier one', async () => {
+    await saveRate('15.5');
+
     expect(await screen.findByText('£15.50 an hour')).toBeOnTheScreen();
     expect(screen.getByText('£14.00 an hour')).toBeOnTheScreen();
   });
@@ -177,6 +198,20 @@ describe('invites', () => {
     await pressControl('Revoke code');
 
     expect(await screen.findByText('No codes waiting')).toBeOnTheScreen();
+  });
+
+  it("warns that a member's new code replaces their open one", async () => {
+    await renderApp({
+      path: STAFF_PROFILE_PATH,
+      arrange({ api }) {
+        getMemberByRole(api.state, 'staff').userId = null;
+      },
+    });
+    await pressControl(/Invite to the app/);
+
+    await pressControl('Close');
+
+    expect(await screen.findByText(/HARB2222 will stop working/)).toBeOnTheScreen();
   });
 
   it('adds a member who has no email address', async () => {
