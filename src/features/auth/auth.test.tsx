@@ -181,6 +181,61 @@ describe('first venue', () => {
     expect(api.getRequests('createVenue')[0]?.body.currency).toBe('USD');
   });
 
+  it('lists a created venue whose reply was lost', async () => {
+    const { api } = await signUp();
+    await pressControl(/Create a venue/);
+    await enterText('Venue name', 'La Plaza');
+    await pressControl('Time zone');
+    await pressControl('Madrid, Spain');
+    api.injectFault('createVenue', { kind: 'loseReply' });
+    api.setHandler('listMemberships', ({ member }) => [{ venue: api.state.venue, member }]);
+
+    await pressControl('Create venue');
+    await pressControl('Back');
+    await pressControl('Discard');
+
+    expect(screen.getByText(api.state.venue.name)).toBeOnTheScreen();
+  });
+
+  describe('with a pasted invitation that has several codes', () => {
+    const USED_INVITE = {
+      kind: 'refuse',
+      code: 'INVITE_USED',
+      message: 'That code has already been used.',
+    } as const;
+
+    async function submitInvitation(fault: Fault, faultCount: number) {
+      const app = await signUp();
+      const { api } = app;
+      api.setHandler('redeemInvite', ({ member }) => ({ venue: api.state.venue, member }));
+      api.injectFault('redeemInvite', fault, faultCount);
+      await pressControl(/Join with a code/);
+      await enterText('Invite code', 'Enter one of these. HARB2222 HARB2223 HARB2224 They expire.');
+      await pressControl('Join');
+      return app;
+    }
+
+    it('skips a used code and stops at the first unused one', async () => {
+      const { api } = await submitInvitation(USED_INVITE, 1);
+
+      const codes = api.getRequests('redeemInvite').map(({ body }) => body.code);
+
+      expect(codes).toEqual(['HARB2224', 'HARB2223']);
+    });
+
+    it('shows the refusal when every code is used', async () => {
+      await submitInvitation(USED_INVITE, 3);
+
+      expect(screen.getByText('That code has already been used.')).toBeOnTheScreen();
+    });
+
+    it('sends no further code after any other error', async () => {
+      const { api } = await submitInvitation({ kind: 'fail' }, 1);
+
+      expect(api.getRequests('redeemInvite')).toHaveLength(1);
+    });
+  });
+
   it('shows why an invite code was refused', async () => {
     await signUp();
     await pressControl(/Join with a code/);

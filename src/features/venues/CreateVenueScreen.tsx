@@ -9,6 +9,7 @@ import {
   createVenueMutation,
   listTimeZonesOptions,
 } from '@/api/generated/@tanstack/react-query.gen';
+import { invalidateTopics } from '@/api/topics';
 import { useApiMutation } from '@/api/useApiMutation';
 import { useRecordIds } from '@/api/useRecordIds';
 import { Button } from '@/components/Button';
@@ -31,7 +32,13 @@ export function CreateVenueScreen() {
     },
   });
   const { addRecordId } = useRecordIds();
-  const creation = useApiMutation({ ...createVenueMutation(), form, onSuccess: selectVenue });
+  const creation = useApiMutation({
+    ...createVenueMutation(),
+    form,
+    onSuccess: selectVenue,
+    // After a lost reply the venue exists, and the venue picker below has to list it.
+    onError: () => void invalidateTopics(['venues']),
+  });
   // A success dismisses this whole navigator, which the guard's `leaveScreen` cannot replay.
   const isSubmitted = creation.isPending || creation.isSuccess;
   const hasName = Boolean(form.formState.dirtyFields.name);

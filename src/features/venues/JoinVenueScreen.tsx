@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { redeemInviteMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { invalidateTopics } from '@/api/topics';
 import { useApiMutation } from '@/api/useApiMutation';
 import { Button } from '@/components/Button';
@@ -10,14 +9,15 @@ import { TextField } from '@/components/TextField';
 import { CODE_TEXT_STYLE } from '@/features/auth/inputProps';
 import { selectVenue } from '@/store/session';
 
-import { extractInviteCode, INVITE_CODE_LENGTH } from './inviteCode';
+import { extractInviteCodes, INVITE_CODE_LENGTH, redeemFirstUnusedCode } from './inviteCode';
 
 export function JoinVenueScreen() {
   const { t } = useTranslation('venues');
-  const [code, setCode] = useState('');
+  const [codes, setCodes] = useState<string[]>([]);
+  const [code = ''] = codes;
   const [error, setError] = useState<string>();
   const redemption = useApiMutation({
-    ...redeemInviteMutation(),
+    mutationFn: redeemFirstUnusedCode,
     successMessage: ({ venue }) => t('join.joined', { name: venue.name }),
     handledErrorCodes: 'all',
     onSuccess: selectVenue,
@@ -29,12 +29,12 @@ export function JoinVenueScreen() {
   });
 
   function changeCode(text: string) {
-    setCode(extractInviteCode(text));
+    setCodes(extractInviteCodes(text));
     setError(undefined);
   }
 
   function submitCode() {
-    if (code.length === INVITE_CODE_LENGTH) redemption.mutate({ body: { code } });
+    if (code.length === INVITE_CODE_LENGTH) redemption.mutate(codes);
     else setError(t('join.codeInvalid'));
   }
 
