@@ -1,6 +1,6 @@
 import type { ShiftRead, TeamMemberRead } from '@/api/generated';
 
-import { findUnavailabilityClash } from './absences/unavailability';
+import { findUnavailabilityConflict } from './absences/unavailability';
 import { getCoverState } from './detail/coverState';
 import { listSwapCandidates } from './detail/swapCandidates';
 import { buildFormValues, createShiftSchema } from './editing/shiftForm';
@@ -112,14 +112,14 @@ it.each([
   [1, '22:00', '10:00', true],
   [3, '00:00', '00:00', false],
 ])(
-  'decides that weekday %i from %s to %s clashes with Wednesday 09:00–17:00: %s',
-  (weekday, startTime, endTime, isClash) => {
+  'decides that weekday %i from %s to %s conflicts with Wednesday 09:00–17:00: %s',
+  (weekday, startTime, endTime, isConflict) => {
     const shift = buildShift('2027-01-13', '09:00', '17:00');
     const periods = [{ weekday, startTime, endTime }];
 
-    const clash = findUnavailabilityClash(periods, shift.date, shift, LONDON);
+    const conflict = findUnavailabilityConflict(periods, shift.date, shift, LONDON);
 
-    expect(clash !== undefined).toBe(isClash);
+    expect(conflict !== undefined).toBe(isConflict);
   },
 );
 
@@ -226,6 +226,6 @@ describe('the week grid', () => {
 
     const [row] = buildMemberRows({ unavailability });
 
-    expect(row?.cells[0]?.shifts[0]?.marker).toBe('clash');
+    expect(row?.cells[0]?.shifts[0]?.marker).toBe('conflict');
   });
 });

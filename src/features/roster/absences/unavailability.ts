@@ -18,7 +18,7 @@ export function describeUnavailability(period: UnavailablePeriod): string {
 }
 
 /** Returns the weekly period that overlaps `interval`, which starts on `date`. */
-export function findUnavailabilityClash(
+export function findUnavailabilityConflict(
   periods: readonly UnavailablePeriod[],
   date: LocalDate,
   interval: Interval,

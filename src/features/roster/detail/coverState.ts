@@ -10,7 +10,7 @@ export type CoverState =
   | 'offerAccepted'
   | 'swapReceived'
   | 'canClaim'
-  | 'clashes'
+  | 'hasConflict'
   | 'claimed'
   | 'claimedByOther'
   | 'offeredByOther'
@@ -37,6 +37,6 @@ export function getCoverState(
   }
   if (claimantId) return 'claimedByOther';
   if (cover.canClaim) return 'canClaim';
-  if (member.departmentIds.includes(shift.departmentId)) return 'clashes';
+  if (member.departmentIds.includes(shift.departmentId)) return 'hasConflict';
   return shift.memberId ? 'offeredByOther' : null;
 }

@@ -22,12 +22,12 @@ type RequestOptions = { path: { shift_id: string }; throwOnError: true };
 
 const REQUESTS = {
   offer: (options: RequestOptions) => offerShift({ ...options, body: {} }),
-  takeBack: endShiftOffer,
+  withdrawOffer: endShiftOffer,
   cancelSwap: endShiftOffer,
   decline: endShiftOffer,
   accept: claimShift,
   claim: claimShift,
-  withdraw: withdrawShiftClaim,
+  withdrawClaim: withdrawShiftClaim,
 };
 
 type CoverAction = keyof typeof REQUESTS;
@@ -66,7 +66,10 @@ export function useCoverActions(
 
   if (state === null) return { message: null, buttons: [] };
 
-  const endOfferButton = buildButton(cover?.swapShift ? 'cancelSwap' : 'takeBack', 'secondary');
+  const endOfferButton = buildButton(
+    cover?.swapShift ? 'cancelSwap' : 'withdrawOffer',
+    'secondary',
+  );
   const buttonsByState: Partial<Record<CoverState, ButtonProps[]>> = {
     canOffer: [
       buildButton('offer', 'secondary'),
@@ -77,11 +80,11 @@ export function useCoverActions(
     offerAccepted: [endOfferButton],
     swapReceived: [buildButton('decline', 'secondary'), buildButton('accept', 'primary')],
     canClaim: [buildButton('claim', 'primary')],
-    claimed: [buildButton('withdraw', 'secondary')],
+    claimed: [buildButton('withdrawClaim', 'secondary')],
   };
   const names = {
-    giver: getMemberName(cover?.shift.memberId ?? null),
-    taker: getMemberName(cover?.claimantId ?? cover?.swapShift?.memberId ?? null),
+    offeringMember: getMemberName(cover?.shift.memberId ?? null),
+    receivingMember: getMemberName(cover?.claimantId ?? cover?.swapShift?.memberId ?? null),
   };
   return {
     message: state === 'canOffer' ? null : t(`cover.messages.${state}`, names),

@@ -7,7 +7,7 @@ import { formatDate, formatWeekday } from '@/lib/dateFormat';
 import { addDays, getWeekday, getWeekRange, type LocalDate, toInstant } from '@/lib/dates';
 import { useActiveVenue } from '@/store/activeVenue';
 
-import { describeUnavailability, findUnavailabilityClash } from '../absences/unavailability';
+import { describeUnavailability, findUnavailabilityConflict } from '../absences/unavailability';
 import { type Interval, isOnTimeOff } from '../shiftRules';
 import { useRosterWeek } from '../useRosterWeek';
 
@@ -38,21 +38,21 @@ export function AbsenceNotice({ memberId, date, interval }: AbsenceNoticeProps) 
       period.memberId === memberId && (isOnTimeOff(period, date) || isOnTimeOff(period, lastDate)),
   );
   if (timeOff) {
-    const text = t(timeOff.reviewStatus === 'pending' ? 'form.askedOff' : 'form.onTimeOff');
+    const text = t(timeOff.reviewStatus === 'pending' ? 'form.timeOffRequested' : 'form.onTimeOff');
     const dateText = formatDate(isOnTimeOff(timeOff, date) ? date : lastDate);
     return <Banner isInline icon="warning-outline" message={`${dateText}: ${text}`} />;
   }
 
   const periods = week.unavailability.filter((period) => period.memberId === memberId);
-  const clash = interval && findUnavailabilityClash(periods, date, interval, timezone);
-  const period = clash ?? periods.find(({ weekday }) => weekday === getWeekday(date));
+  const conflict = interval && findUnavailabilityConflict(periods, date, interval, timezone);
+  const period = conflict ?? periods.find(({ weekday }) => weekday === getWeekday(date));
   if (!period) return null;
   const day = t('availability.sheetTitle', { weekday: formatWeekday(period.weekday, 'weekday') });
   return (
     <Banner
       isInline
-      tone={clash ? 'warning' : 'neutral'}
-      icon={clash ? 'warning-outline' : 'time-outline'}
+      tone={conflict ? 'warning' : 'neutral'}
+      icon={conflict ? 'warning-outline' : 'time-outline'}
       message={`${day}: ${describeUnavailability(period)}`}
     />
   );

@@ -24,7 +24,7 @@ export function GridLegend() {
         <LegendItem label={t('status.draft')}>
           <View className="h-3.5 w-3.5 rounded border border-dashed border-input-border" />
         </LegendItem>
-        {(['cover', 'clash'] as const).map((marker) => (
+        {(['cover', 'conflict'] as const).map((marker) => (
           <LegendItem key={marker} label={t(`grid.markers.${marker}`)}>
             <MarkerIcon marker={marker} />
           </LegendItem>

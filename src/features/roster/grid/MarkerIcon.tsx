@@ -6,15 +6,15 @@ import { Icon } from '@/components/Icon';
 import type { ShiftMarker } from './gridCells';
 
 export function MarkerIcon({ marker }: { marker: ShiftMarker }) {
-  const isClash = marker === 'clash';
+  const isConflict = marker === 'conflict';
   return (
     <View
       className={clsx(
         'h-3.5 w-3.5 items-center justify-center rounded-full',
-        isClash ? 'bg-danger' : 'bg-primary',
+        isConflict ? 'bg-danger' : 'bg-primary',
       )}
     >
-      <Icon name={isClash ? 'alert' : 'swap-horizontal'} size={10} color="surface" />
+      <Icon name={isConflict ? 'alert' : 'swap-horizontal'} size={10} color="surface" />
     </View>
   );
 }

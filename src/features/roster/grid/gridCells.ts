@@ -1,7 +1,7 @@
 import type { ShiftCover, ShiftRead, UnavailablePeriod } from '@/api/generated';
 import { getWeekday, listDates, type LocalDate } from '@/lib/dates';
 
-import { findUnavailabilityClash, isAllDay } from '../absences/unavailability';
+import { findUnavailabilityConflict, isAllDay } from '../absences/unavailability';
 import { isOnTimeOff } from '../shiftRules';
 import type { RosterWeek } from '../useRosterWeek';
 import { findCover, getCoverStatus } from '../useShiftCover';
@@ -11,8 +11,8 @@ export interface GridWeek extends RosterWeek {
   timezone: string;
 }
 
-/** What is unsettled about a shift: its cover, or a clash with its member's unavailability. */
-export type ShiftMarker = 'cover' | 'clash';
+/** What is unsettled about a shift: its cover, or a conflict with its member's unavailability. */
+export type ShiftMarker = 'cover' | 'conflict';
 
 export type UnavailabilityExtent = 'allDay' | 'partDay';
 
@@ -31,7 +31,7 @@ export interface GridCell {
 
 function getMarker(week: GridWeek, shift: ShiftRead, periods: UnavailablePeriod[]) {
   if (getCoverStatus(findCover(week.coverEntries, shift.id))) return 'cover';
-  return findUnavailabilityClash(periods, shift.date, shift, week.timezone) ? 'clash' : null;
+  return findUnavailabilityConflict(periods, shift.date, shift, week.timezone) ? 'conflict' : null;
 }
 
 /** Returns one cell per day for `memberId`, whose shifts in `week` are `shifts`. */
