@@ -167,6 +167,9 @@ async def cancel_time_off(context: VenueContext, time_off_id: UUID) -> None:
     time_off = await context.get_record(TimeOff, time_off_id)
     if not can_manage_absence(context, time_off.member_id):
         raise NotFoundError
+    if time_off.request.status is ReviewStatus.WITHDRAWN:
+        # A retry after a lost response.
+        return
     is_locked = time_off.end_date < context.today and not context.is_manager
     if is_locked or time_off.request.status not in ACTIVE_STATUSES:
         raise TimeOffClosedError

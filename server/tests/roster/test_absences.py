@@ -112,6 +112,13 @@ async def test_cancelling_time_off_withdraws_its_request(venue):
     assert await list_time_off(venue.staff) == []
 
 
+async def test_repeated_cancellation_succeeds(venue):
+    path = f"/time-off/{(await post_time_off(venue))['subjectId']}"
+    await venue.staff.delete(path)
+
+    assert (await venue.staff.delete(path)).status_code == 204
+
+
 async def test_cancellation_notification_names_only_the_days(venue):
     await add_published_shift(venue, "14T09:00", "14T17:00")
     request = await post_time_off(venue)
