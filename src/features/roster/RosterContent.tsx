@@ -17,12 +17,14 @@ interface RosterContentProps {
   query: ReturnType<typeof useRosterWeek>;
   /** The week's shifts that pass the department filter. */
   shifts: ShiftRead[];
+  /** Whether the user may edit a department that passes the filter. */
+  isEditor: boolean;
   onAddShift: (newShift: NewShift) => void;
   onOpenFilter: () => void;
 }
 
 export function RosterContent(props: RosterContentProps) {
-  const { selection, query, shifts, onAddShift } = props;
+  const { selection, query, shifts, isEditor, onAddShift } = props;
   const { view, date, departmentId } = selection;
   const isSupervisorOrAbove = useHasRole('supervisor');
 
@@ -37,7 +39,7 @@ export function RosterContent(props: RosterContentProps) {
             {...viewProps}
             date={date}
             shifts={shifts.filter((shift) => shift.date === date)}
-            onAddShift={() => onAddShift({ date, departmentId })}
+            onAddShift={isEditor ? () => onAddShift({ date, departmentId }) : undefined}
           />
         );
       case 'mine':

@@ -6,13 +6,20 @@ import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
 interface RosterMenuProps {
   isEditor: boolean;
   hasDrafts: boolean;
+  hasDragHint: boolean;
   onAddShift: () => void;
   onCopyWeek: () => void;
   onDeleteDrafts: () => void;
   onClose: () => void;
 }
 
-export function RosterMenu({ isEditor, hasDrafts, onClose, ...handlers }: RosterMenuProps) {
+export function RosterMenu({
+  isEditor,
+  hasDrafts,
+  hasDragHint,
+  onClose,
+  ...handlers
+}: RosterMenuProps) {
   const { t } = useTranslation('roster');
   const editorActions: SheetAction[] = [
     { label: t('menu.addShift'), icon: 'add', onPress: handlers.onAddShift },
@@ -40,7 +47,7 @@ export function RosterMenu({ isEditor, hasDrafts, onClose, ...handlers }: Roster
     <ActionSheet
       isVisible
       title={t('menu.title')}
-      subtitle={isEditor ? t('menu.dragHint') : undefined}
+      subtitle={hasDragHint ? t('menu.dragHint') : undefined}
       actions={[
         ...(isEditor ? editorActions : []),
         timeOffAction,

@@ -1,4 +1,5 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -119,19 +120,55 @@ describe('reading the roster', () => {
   });
 });
 
-it('shows a drag at once and takes it back when the server refuses it', async () => {
+it('shows a drag before the server replies', async () => {
+  const { api } = await renderApp({ role: 'supervisor', path: '/roster' });
+  api.injectFault('updateShift', { kind: 'delay', durationMs: 500 });
+
+  await dragShift(getCellCenter(1, 2), getCellCenter(1, 5));
+
+  expect(screen.getByLabelText('Amara Okafor, Sat 16 Jan, 09:00 – 17:00')).toBeOnTheScreen();
+});
+
+it('reverts a drag that the server refuses', async () => {
   const { api } = await renderApp({ role: 'supervisor', path: '/roster' });
   api.setHandler('updateShift', () => {
     throw new Refusal('INACTIVE_MEMBER', 'Amara Okafor is no longer on the team.');
   });
-  api.injectFault('updateShift', { kind: 'delay', durationMs: 500 });
 
   await dragShift(getCellCenter(1, 2), getCellCenter(1, 5));
-  expect(screen.getByLabelText('Amara Okafor, Sat 16 Jan, 09:00 – 17:00')).toBeOnTheScreen();
-  await advanceTime(500);
 
   expect(screen.getByLabelText(WEDNESDAY_SHIFT)).toBeOnTheScreen();
   expect(screen.getByText('Amara Okafor is no longer on the team.')).toBeOnTheScreen();
+});
+
+it('restores a dragged shift on Undo', async () => {
+  await renderApp({ role: 'supervisor', path: '/roster' });
+  await dragShift(getCellCenter(1, 2), getCellCenter(1, 5));
+
+  await pressControl('Undo');
+
+  expect(screen.getByLabelText(WEDNESDAY_SHIFT)).toBeOnTheScreen();
+});
+
+it('does not claim a notification for an open shift that moves to another day', async () => {
+  await renderApp({
+    role: 'supervisor',
+    path: '/roster',
+    arrange: ({ api }) => addDayShift(api, '2027-01-15', { memberId: null, status: 'published' }),
+  });
+
+  await dragShift(getCellCenter(0, 4), getCellCenter(0, 5));
+
+  expect(screen.getByText('Shift moved')).toBeOnTheScreen();
+});
+
+it('returns from a deleted shift to the screen that opened it', async () => {
+  const { getPathname } = await renderApp({ path: '/more' });
+  act(() => router.push('/shifts/deleted'));
+
+  await pressControl('Go back');
+
+  expect(getPathname()).toBe('/more');
 });
 
 it('shows a drag that the server saved although its reply was lost', async () => {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { WeekCopyReport } from '@/api/generated';
+import type { ShiftRead } from '@/api/generated';
 import { Screen } from '@/components/Screen';
 import { formatDate } from '@/lib/dateFormat';
 
@@ -12,7 +12,7 @@ import { DeleteDraftsDialog } from './editing/DeleteDraftsDialog';
 import { DraftsFooter, EmptyWeekFooter } from './editing/EditorFooters';
 import { PublishSheet } from './editing/PublishSheet';
 import type { NewShift } from './editing/shiftForm';
-import { useCopyWeek } from './editing/useCopyWeek';
+import { type CopyResult, useCopyWeek } from './editing/useCopyWeek';
 import { RosterContent } from './RosterContent';
 import { RosterActions, RosterViewSwitch } from './RosterControls';
 import { formatWeekTitle } from './rosterFormat';
@@ -32,8 +32,8 @@ export function RosterScreen() {
   const { editableDepartments, canEditDepartment } = useRosterLookups();
   const [sheet, setSheet] = useState<Sheet | null>(null);
   const [newShift, setNewShift] = useState<NewShift | null>(null);
-  const [copyReport, setCopyReport] = useState<WeekCopyReport | null>(null);
-  const { copyPreviousWeek, isCopying } = useCopyWeek(scope, setCopyReport);
+  const [copyResult, setCopyResult] = useState<CopyResult | null>(null);
+  const { copyPreviousWeek, isCopying } = useCopyWeek(scope, setCopyResult);
 
   // A sheet acts on the week on screen, which can change beneath it at midnight.
   const [weekStart, setWeekStart] = useState(range.startDate);
@@ -42,9 +42,10 @@ export function RosterScreen() {
     setSheet(null);
   }
 
-  const shifts = (query.data?.shifts ?? []).filter(
-    (shift) => !departmentId || shift.departmentId === departmentId,
-  );
+  const matchesFilter = (shift: ShiftRead) => !departmentId || shift.departmentId === departmentId;
+  const canEditShift = (shift: ShiftRead) =>
+    matchesFilter(shift) && canEditDepartment(shift.departmentId);
+  const shifts = (query.data?.shifts ?? []).filter(matchesFilter);
   const drafts = shifts.filter(({ status }) => status === 'draft');
   const isEditor = editableDepartments.some(({ id }) => !departmentId || id === departmentId);
   const summary = useRosterSummary(selection, shifts);
@@ -52,18 +53,18 @@ export function RosterScreen() {
   const addShift = () => setNewShift({ date, departmentId });
 
   function openPublishSheet() {
-    setCopyReport(null);
+    setCopyResult(null);
     setSheet('publish');
   }
 
   function renderFooter() {
     if (!query.data || !isEditor || view === 'mine') return null;
     if (drafts.length > 0) return <DraftsFooter drafts={drafts} onPublish={openPublishSheet} />;
-    if (view === 'day' || shifts.some((shift) => canEditDepartment(shift.departmentId)))
-      return null;
+    if (view === 'day' || shifts.some(canEditShift)) return null;
     return (
       <EmptyWeekFooter
         range={range}
+        canCopyShift={canEditShift}
         isCopying={isCopying}
         onCopy={copyPreviousWeek}
         onAdd={addShift}
@@ -85,6 +86,7 @@ export function RosterScreen() {
         selection={selection}
         query={query}
         shifts={shifts}
+        isEditor={isEditor}
         onAddShift={setNewShift}
         onOpenFilter={() => setSheet('filter')}
       />
@@ -92,6 +94,7 @@ export function RosterScreen() {
         <RosterMenu
           isEditor={isEditor}
           hasDrafts={drafts.length > 0}
+          hasDragHint={isEditor && view === 'week'}
           onAddShift={addShift}
           onCopyWeek={copyPreviousWeek}
           onDeleteDrafts={() => setSheet('deleteDrafts')}
@@ -110,11 +113,11 @@ export function RosterScreen() {
         <DeleteDraftsDialog scope={scope} draftCount={drafts.length} onClose={closeSheet} />
       )}
       {newShift && <AddShiftSheet newShift={newShift} onClose={() => setNewShift(null)} />}
-      {copyReport && (
+      {copyResult && (
         <CopyReportSheet
-          report={copyReport}
-          onPublish={openPublishSheet}
-          onClose={() => setCopyReport(null)}
+          report={copyResult.report}
+          onPublish={copyResult.targetWeekStart === range.startDate ? openPublishSheet : undefined}
+          onClose={() => setCopyResult(null)}
         />
       )}
     </Screen>

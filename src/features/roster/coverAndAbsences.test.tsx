@@ -31,14 +31,41 @@ describe('cover', () => {
     expect(screen.getByRole('button', { name: 'Withdraw request' })).toBeOnTheScreen();
   });
 
-  it('offers a shift and takes the offer back', async () => {
+  it('offers a shift', async () => {
     await renderApp({ role: 'staff', path: '/roster?view=week' });
     await pressControl('Amara Okafor, Wed 13 Jan, 09:00 – 17:00');
 
     await pressControl('Offer shift');
+
+    expect(screen.getByText(/^You've offered this shift/)).toBeOnTheScreen();
+  });
+
+  it('withdraws an offer', async () => {
+    await renderApp({ role: 'staff', path: '/roster?view=week' });
+    await pressControl('Amara Okafor, Wed 13 Jan, 09:00 – 17:00');
+    await pressControl('Offer shift');
+
     await pressControl('Take back offer');
 
     expect(screen.getByRole('button', { name: 'Offer shift' })).toBeOnTheScreen();
+  });
+
+  it("does not list a colleague's offered shift for a swap", async () => {
+    await renderApp({
+      role: 'staff',
+      path: '/shifts/own',
+      arrange({ api }) {
+        const fields = { status: 'published', memberId: 'member-supervisor' } as const;
+        addDayShift(api, '2027-01-20', { id: 'own', status: 'published' });
+        const shift = addDayShift(api, '2027-01-21', fields);
+        const cover = { shift, swapShift: null, claimantId: null, canClaim: true };
+        api.setHandler('listShiftCover', () => [cover]);
+      },
+    });
+
+    await pressControl('Swap');
+
+    expect(await screen.findByText('No shifts to swap with')).toBeOnTheScreen();
   });
 
   it('shows the failure to load the next week instead of "No shifts to swap with"', async () => {

@@ -11,8 +11,12 @@ export interface ProposedSwap {
   swapShift: ShiftRead;
 }
 
+export function useShiftCoverQuery() {
+  return useQuery(listShiftCoverOptions());
+}
+
 export function useShiftCover(): ShiftCover[] {
-  return useQuery(listShiftCoverOptions()).data ?? [];
+  return useShiftCoverQuery().data ?? [];
 }
 
 /** Returns the unanswered swaps that the member has sent and received. */

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ShiftRead } from '@/api/generated';
 import { cancelShiftMutation } from '@/api/generated/@tanstack/react-query.gen';
+import { invalidateTopics } from '@/api/topics';
 import { useApiMutation } from '@/api/useApiMutation';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { useNavigateBackIfFocused } from '@/components/useNavigateBackIfFocused';
@@ -15,6 +16,8 @@ export function CancelShiftDialog({ shift, onClose }: { shift: ShiftRead; onClos
     topics: ['roster', 'approvals'],
     successMessage: t(`cancel.${kind}.done`),
     onSuccess: navigateBackIfFocused,
+    // The server may have saved a cancellation whose reply was lost.
+    onError: () => void invalidateTopics(['roster', 'approvals']),
     onSettled: onClose,
   });
   return (

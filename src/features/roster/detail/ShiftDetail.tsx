@@ -12,8 +12,9 @@ import { useDecidableRequests } from '@/features/approvals/useDecidableRequests'
 
 import { AbsenceNotice } from '../editing/AbsenceNotice';
 import { EditShiftSheet } from '../editing/EditShiftSheet';
+import { LoadFailureBanner } from '../LoadFailureBanner';
 import { useRosterLookups } from '../useRosterLookups';
-import { findCover, useShiftCover } from '../useShiftCover';
+import { findCover, useShiftCoverQuery } from '../useShiftCover';
 import { CancelShiftDialog } from './CancelShiftDialog';
 import { ColleagueList } from './ColleagueList';
 import { ShiftSummaryCard } from './ShiftSummaryCard';
@@ -37,7 +38,8 @@ export function ShiftDetail({ shift }: { shift: ShiftRead }) {
   const { canEditDepartment } = useRosterLookups();
   const [sheet, setSheet] = useState<'edit' | 'cancel' | 'swap' | 'review' | null>(null);
   const closeSheet = () => setSheet(null);
-  const cover = findCover(useShiftCover(), shift.id);
+  const coverQuery = useShiftCoverQuery();
+  const cover = findCover(coverQuery.data ?? [], shift.id);
   const { message, buttons: coverButtons } = useCoverActions(shift, cover, () => setSheet('swap'));
   const claimedShiftId = (cover?.shift ?? shift).id;
   const request = useDecidableRequests().find(({ subjectId }) => subjectId === claimedShiftId);
@@ -73,6 +75,9 @@ export function ShiftDetail({ shift }: { shift: ShiftRead }) {
         canEdit ? editorFooter : coverButtons.length > 0 && <ButtonRow buttons={coverButtons} />
       }
     >
+      {shift.status === 'published' && (
+        <LoadFailureBanner query={coverQuery} message={t('cover.notLoaded')} />
+      )}
       {message ? <Banner isInline tone="primary" message={message} /> : null}
       {canEdit && shift.memberId ? (
         <AbsenceNotice memberId={shift.memberId} date={shift.date} interval={shift} />

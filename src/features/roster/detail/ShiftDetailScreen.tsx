@@ -10,7 +10,7 @@ import { ShiftDetail } from './ShiftDetail';
 import { useShift } from './useShift';
 
 export function ShiftDetailScreen() {
-  const { t } = useTranslation(['roster', 'common']);
+  const { t } = useTranslation('roster');
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useShift(id);
 
@@ -22,7 +22,7 @@ export function ShiftDetailScreen() {
           icon="calendar-outline"
           title={t('detail.missingTitle')}
           message={t('detail.missingMessage')}
-          action={{ label: t('copy.backToRoster'), variant: 'secondary', onPress: navigateBack }}
+          action={{ label: t('detail.goBack'), variant: 'secondary', onPress: navigateBack }}
         />
       ) : (
         <QueryView query={query}>{() => null}</QueryView>

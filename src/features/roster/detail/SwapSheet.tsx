@@ -21,6 +21,7 @@ import { useActiveVenue } from '@/store/activeVenue';
 
 import { formatShiftTime } from '../rosterFormat';
 import { addWeeks, useWeekShifts } from '../useRosterWeek';
+import { findCover, useShiftCover } from '../useShiftCover';
 import { listSwapCandidates } from './swapCandidates';
 
 export function SwapSheet({ shift, onClose }: { shift: ShiftRead; onClose: () => void }) {
@@ -30,11 +31,15 @@ export function SwapSheet({ shift, onClose }: { shift: ShiftRead; onClose: () =>
   const weekQuery = useWeekShifts(range);
   const nextWeekQuery = useWeekShifts(addWeeks(range, 1));
   const { data: members = [] } = useMembers();
+  const coverEntries = useShiftCover();
   const [chosenColleagueId, setChosenColleagueId] = useState<string>();
   const [swapShiftId, setSwapShiftId] = useState<string>();
 
   const shifts = [...(weekQuery.data ?? []), ...(nextWeekQuery.data ?? [])];
-  const candidates = listSwapCandidates(shift, shifts, members, useNow());
+  // The server refuses a shift that is already part of an offer or a swap.
+  const candidates = listSwapCandidates(shift, shifts, members, useNow()).filter(
+    ({ id }) => !findCover(coverEntries, id),
+  );
   const colleagues = members.filter(({ id }) => candidates.some(({ memberId }) => memberId === id));
   const colleagueId = chosenColleagueId ?? colleagues[0]?.id;
   const colleagueShifts = candidates.filter(({ memberId }) => memberId === colleagueId);

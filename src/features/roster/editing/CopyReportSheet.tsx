@@ -12,7 +12,8 @@ import { useRosterLookups } from '../useRosterLookups';
 
 interface CopyReportSheetProps {
   report: WeekCopyReport;
-  onPublish: () => void;
+  /** Absent when the user has left the copied week. */
+  onPublish: (() => void) | undefined;
   onClose: () => void;
 }
 
@@ -30,7 +31,9 @@ export function CopyReportSheet({ report, onPublish, onClose }: CopyReportSheetP
       onClose={onClose}
       footer={
         <>
-          {report.createdCount > 0 && <Button label={t('publish.action')} onPress={onPublish} />}
+          {onPublish && report.createdCount > 0 && (
+            <Button label={t('publish.action')} onPress={onPublish} />
+          )}
           <Button variant="secondary" label={t('copy.backToRoster')} onPress={onClose} />
         </>
       }

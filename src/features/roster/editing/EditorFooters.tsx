@@ -20,6 +20,8 @@ interface FooterBarProps {
 
 interface EmptyWeekFooterProps {
   range: DateRange;
+  /** Whether a copy would include `shift`. */
+  canCopyShift: (shift: ShiftRead) => boolean;
   isCopying: boolean;
   onCopy: () => void;
   onAdd: () => void;
@@ -58,9 +60,16 @@ export function DraftsFooter({
   );
 }
 
-export function EmptyWeekFooter({ range, isCopying, onCopy, onAdd }: EmptyWeekFooterProps) {
+export function EmptyWeekFooter({
+  range,
+  canCopyShift,
+  isCopying,
+  onCopy,
+  onAdd,
+}: EmptyWeekFooterProps) {
   const { t } = useTranslation('roster');
-  const isPreviousWeekEmpty = useWeekShifts(addWeeks(range, -1)).data?.length === 0;
+  const { data: previousWeekShifts } = useWeekShifts(addWeeks(range, -1));
+  const isPreviousWeekEmpty = previousWeekShifts?.filter(canCopyShift).length === 0;
   return (
     <FooterBar
       title={t('empty.editorTitle')}

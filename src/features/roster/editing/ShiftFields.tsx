@@ -28,7 +28,11 @@ export function ShiftFields({ form, dateField }: { form: ShiftForm; dateField: R
     name: 'memberId',
   });
   const memberId = memberField.value;
-  const { data: members = [] } = useMembers();
+  const { data: allMembers = [] } = useMembers({ includeInactive: true });
+  // An existing shift can belong to a member who has since been deactivated.
+  const members = allMembers.filter(
+    ({ id, active }) => active || id === form.formState.defaultValues?.memberId,
+  );
   const { editableDepartments, getDepartment } = useRosterLookups();
   // An existing shift can stay in a department that has since been archived.
   const initialDepartment = getDepartment(form.formState.defaultValues?.departmentId ?? '');

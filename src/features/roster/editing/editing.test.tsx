@@ -2,6 +2,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import type { TimeOffRead } from '@/api/generated';
+import type { FakeApi } from '@dev/fakeApi/FakeApi';
 import { FRONT_OF_HOUSE_ID, getMemberByRole, KITCHEN_ID } from '@dev/fakeApi/state';
 import { addDayShift } from '@dev/testing/addDayShift';
 import { enterText, pressControl } from '@dev/testing/interactions';
@@ -71,30 +72,38 @@ it('keeps the form and shows the reason when the server refuses a shift', async 
   expect(screen.getByDisplayValue('Delivery at ten')).toBeOnTheScreen();
 });
 
-it('publishes despite a warning', async () => {
-  const { api } = await renderApp({
-    path: '/roster',
-    arrange({ api }) {
-      const { id, start, memberId, departmentId } = addDayShift(api, '2027-01-15');
-      api.setHandler('listRosterWarnings', () => [
-        {
-          kind: 'short_rest' as const,
-          at: start,
-          shiftId: id,
-          memberId,
-          departmentId,
-          hours: 8,
-          checklistName: null,
-        },
-      ]);
-    },
+describe('a draft with a short rest', () => {
+  function addShortRest({ api }: { api: FakeApi }) {
+    const { id, start, memberId, departmentId } = addDayShift(api, '2027-01-15');
+    api.setHandler('listRosterWarnings', () => [
+      {
+        kind: 'short_rest' as const,
+        at: start,
+        shiftId: id,
+        memberId,
+        departmentId,
+        hours: 8,
+        checklistName: null,
+      },
+    ]);
+  }
+
+  it('shows the warning before publishing', async () => {
+    await renderApp({ path: '/roster', arrange: addShortRest });
+
+    await pressControl('Publish');
+
+    expect(screen.getByText('Gets only 8 h of rest before 09:00 on Fri 15 Jan')).toBeOnTheScreen();
   });
 
-  await pressControl('Publish');
-  expect(screen.getByText('Gets only 8 h of rest before 09:00 on Fri 15 Jan')).toBeOnTheScreen();
-  await pressControl('Publish 1 shift');
+  it('is published despite the warning', async () => {
+    const { api } = await renderApp({ path: '/roster', arrange: addShortRest });
+    await pressControl('Publish');
 
-  expect(api.state.shifts.at(-1)?.status).toBe('published');
+    await pressControl('Publish 1 shift');
+
+    expect(api.state.shifts.at(-1)?.status).toBe('published');
+  });
 });
 
 it('shows one warning for a checklist that is unstaffed several times', async () => {
@@ -268,4 +277,46 @@ it('names the week whose drafts are deleted from the Day view', async () => {
   await pressControl(/^Delete drafts/);
 
   expect(screen.getByText(/the whole week, 11\s–\s17 Jan/)).toBeOnTheScreen();
+});
+
+it('names the deactivated member of the shift being edited', async () => {
+  await renderApp({
+    path: '/roster',
+    arrange({ api: { state } }) {
+      getMemberByRole(state, 'staff').active = false;
+    },
+  });
+  await pressControl('Amara Okafor, Wed 13 Jan, 09:00 – 17:00');
+
+  await pressControl('Edit or move');
+
+  expect(screen.getByLabelText('Who')).toHaveAccessibilityValue({ text: /^Amara Okafor/ });
+});
+
+it("does not offer a supervisor Add shift on another department's day", async () => {
+  await renderApp({ role: 'supervisor', path: '/roster?view=day' });
+
+  await pressControl('Filter by department');
+  await pressControl('Front of house', 'radio');
+
+  expect(screen.queryByRole('button', { name: 'Add shift' })).not.toBeOnTheScreen();
+});
+
+it("offers Add shift when last week has none of the supervisor's shifts to copy", async () => {
+  await renderApp({
+    role: 'supervisor',
+    path: '/roster?date=2027-02-08',
+    arrange: ({ api }) =>
+      addDayShift(api, '2027-02-01', { departmentId: FRONT_OF_HOUSE_ID, status: 'published' }),
+  });
+
+  expect(await screen.findByRole('button', { name: 'Add shift' })).toBeOnTheScreen();
+});
+
+it('does not suggest dragging in a view without the grid', async () => {
+  await renderApp({ path: '/roster?view=day' });
+
+  await pressControl('More actions');
+
+  expect(screen.queryByText(/drag it/)).not.toBeOnTheScreen();
 });

@@ -47,7 +47,10 @@ export function useMoveShift({ range, shifts }: RosterWeek) {
   });
 
   function offerUndo({ from, to }: Move) {
-    const message = t(to.status === 'draft' ? 'move.draftMoved' : 'move.publishedMoved');
+    const isOpenShift = from.memberId === null && to.memberId === null;
+    const message = t(
+      to.status === 'draft' || isOpenShift ? 'move.moved' : 'move.movedAndNotified',
+    );
     showSuccessToast(message, { onUndo: () => move.mutate({ from: to, to: from }) });
   }
 

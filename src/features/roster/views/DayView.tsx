@@ -20,7 +20,8 @@ interface DayViewProps {
   date: LocalDate;
   /** The shifts of `date` that pass the department filter. */
   shifts: ShiftRead[];
-  onAddShift: () => void;
+  /** Absent when the user may not add a shift to the departments shown. */
+  onAddShift: (() => void) | undefined;
   onRefresh: () => unknown;
 }
 
@@ -33,12 +34,13 @@ function getSpan(shifts: readonly ShiftRead[]): Interval {
 
 export function DayView({ week, date, shifts, onAddShift, onRefresh }: DayViewProps) {
   const { t } = useTranslation('roster');
-  const { editableDepartments, getMemberName } = useRosterLookups();
+  const { getMemberName } = useRosterLookups();
   const coverEntries = useShiftCover();
-  const addAction: ButtonProps | undefined =
-    editableDepartments.length > 0
-      ? { label: t('menu.addShift'), icon: 'add', onPress: onAddShift }
-      : undefined;
+  const addAction: ButtonProps | undefined = onAddShift && {
+    label: t('menu.addShift'),
+    icon: 'add',
+    onPress: onAddShift,
+  };
 
   const sections = week.departments.map(({ id, name }) => {
     const items = shifts.filter((shift) => shift.departmentId === id);

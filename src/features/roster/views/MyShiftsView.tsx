@@ -5,6 +5,7 @@ import type { ShiftRead } from '@/api/generated';
 import { CardList } from '@/components/CardList';
 import { EmptyView } from '@/components/EmptyView';
 import { ListRow } from '@/components/ListRow';
+import { QueryView } from '@/components/QueryView';
 import { RowGroup } from '@/components/RowGroup';
 import { formatDateRange } from '@/lib/dateFormat';
 import type { DateRange } from '@/lib/dates';
@@ -12,6 +13,7 @@ import { joinDetails } from '@/lib/joinDetails';
 import { formatPlannedHours } from '@/lib/numbers';
 import { useActiveVenue } from '@/store/activeVenue';
 
+import { LoadFailureBanner } from '../LoadFailureBanner';
 import { sumHours } from '../shiftRules';
 import { addWeeks, type RosterWeek, useWeekShifts } from '../useRosterWeek';
 import { findCover, useShiftCover } from '../useShiftCover';
@@ -22,7 +24,7 @@ export function MyShiftsView({ week, onRefresh }: { week: RosterWeek; onRefresh:
   const { t } = useTranslation('roster');
   const { member } = useActiveVenue();
   const nextRange = addWeeks(week.range, 1);
-  const { data: nextWeekShifts = [] } = useWeekShifts(nextRange);
+  const nextWeekQuery = useWeekShifts(nextRange);
   const coverEntries = useShiftCover();
 
   function buildWeekSection(range: DateRange, shifts: ShiftRead[]) {
@@ -41,8 +43,9 @@ export function MyShiftsView({ week, onRefresh }: { week: RosterWeek; onRefresh:
     { title: t('mine.swapRequests'), items: swapRequests.map(({ shift }) => shift) },
     buildWeekSection(week.range, week.shifts),
     { title: t('mine.available'), items: availableEntries.map(({ shift }) => shift) },
-    buildWeekSection(nextRange, nextWeekShifts),
+    buildWeekSection(nextRange, nextWeekQuery.data ?? []),
   ];
+  const hasShifts = sections.some(({ items }) => items.length > 0);
 
   return (
     <CardList
@@ -53,21 +56,33 @@ export function MyShiftsView({ week, onRefresh }: { week: RosterWeek; onRefresh:
         <DatedShiftRow shift={shift} cover={findCover(coverEntries, shift.id)} />
       )}
       empty={
-        <EmptyView
-          icon="calendar-outline"
-          title={t('empty.mineTitle')}
-          message={t('empty.staffMessage')}
-        />
+        <QueryView query={nextWeekQuery}>
+          {() => (
+            <EmptyView
+              icon="calendar-outline"
+              title={t('empty.mineTitle')}
+              message={t('empty.staffMessage')}
+            />
+          )}
+        </QueryView>
       }
       footer={
-        <RowGroup>
-          <ListRow
-            icon="sunny-outline"
-            title={t('menu.timeOff')}
-            subtitle={t('menu.timeOffDescription')}
-            onPress={() => router.navigate('/time-off')}
-          />
-        </RowGroup>
+        <>
+          {hasShifts && (
+            <LoadFailureBanner
+              query={nextWeekQuery}
+              message={t('mine.notLoaded', { dates: formatDateRange(nextRange) })}
+            />
+          )}
+          <RowGroup>
+            <ListRow
+              icon="sunny-outline"
+              title={t('menu.timeOff')}
+              subtitle={t('menu.timeOffDescription')}
+              onPress={() => router.navigate('/time-off')}
+            />
+          </RowGroup>
+        </>
       }
       onRefresh={onRefresh}
     />

@@ -1,0 +1,113 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import type { FakeApi } from '@dev/fakeApi/FakeApi';
+import { Refusal } from '@dev/fakeApi/types';
+import { addDayShift } from '@dev/testing/addDayShift';
+import { pressControl } from '@dev/testing/interactions';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
+
+function refuseRequest(): never {
+  throw new Refusal('UNAVAILABLE', 'Try later', 400);
+}
+
+describe('My shifts when the next week fails to load', () => {
+  function refuseNextWeek(api: FakeApi) {
+    api.setHandler('listShifts', ({ query }) =>
+      query.startDate === '2027-01-18' ? refuseRequest() : api.state.shifts,
+    );
+  }
+
+  it('shows the failure instead of "No shifts for you yet"', async () => {
+    await renderApp({
+      role: 'staff',
+      path: '/roster',
+      arrange({ api }) {
+        api.state.shifts.length = 0;
+        refuseNextWeek(api);
+      },
+    });
+
+    expect(await screen.findByText('Try later')).toBeOnTheScreen();
+    expect(screen.queryByText('No shifts for you yet')).not.toBeOnTheScreen();
+  });
+
+  it("names the missing week under this week's shifts", async () => {
+    await renderApp({ role: 'staff', path: '/roster', arrange: ({ api }) => refuseNextWeek(api) });
+
+    expect(await screen.findByText(/^Your shifts for 18\s–\s24 Jan/)).toBeOnTheScreen();
+  });
+});
+
+it('opens a shift offline with its latest cached times', async () => {
+  const { api, setOnline } = await renderApp({ role: 'staff', path: '/roster?view=week' });
+  const shift = addDayShift(api, '2027-01-15', { status: 'published' });
+  act(() => router.push(`/shifts/${shift.id}`));
+  await pressControl('Back');
+  shift.start = '2027-01-15T07:00:00Z';
+  act(() => api.publishEvent('roster'));
+  await advanceTime(1000);
+  await setOnline(false);
+
+  await pressControl('Amara Okafor, Fri 15 Jan, 07:00 – 17:00');
+
+  expect(screen.getByText('07:00 – 17:00')).toBeOnTheScreen();
+});
+
+it('offers the claim of an open shift after a failed load of its cover is retried', async () => {
+  await renderApp({
+    role: 'staff',
+    path: '/shifts/open',
+    arrange({ api }) {
+      addDayShift(api, '2027-01-16', { id: 'open', memberId: null, status: 'published' });
+      api.injectFault('listShiftCover', { kind: 'fail' }, 2);
+    },
+  });
+  await advanceTime(5000);
+
+  await pressControl('Retry');
+
+  expect(screen.getByRole('button', { name: 'Claim this shift' })).toBeOnTheScreen();
+});
+
+it('shows a cancellation that the server saved although its reply was lost', async () => {
+  const { api } = await renderApp({ path: '/roster' });
+  api.injectFault('cancelShift', { kind: 'loseReply' });
+  await pressControl('Amara Okafor, Wed 13 Jan, 09:00 – 17:00');
+  await pressControl('Cancel shift');
+  const dialog = within(screen.getByLabelText('Cancel this shift?'));
+
+  fireEvent.press(dialog.getByRole('button', { name: 'Cancel shift' }));
+
+  expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+});
+
+it('does not report "0 shifts published" when a publication is retried', async () => {
+  const { api } = await renderApp({
+    path: '/roster',
+    arrange: ({ api }) => addDayShift(api, '2027-01-15'),
+  });
+  api.injectFault('publishShifts', { kind: 'loseReply' });
+  await pressControl('Publish');
+  await pressControl('Publish 1 shift');
+
+  await pressControl('Publish 1 shift');
+
+  expect(screen.getByText('No drafts are left to publish')).toBeOnTheScreen();
+});
+
+it('does not offer to publish from a copy report that arrives on another week', async () => {
+  const { api } = await renderApp({
+    path: '/roster?date=2027-01-18',
+    arrange: ({ api }) => addDayShift(api, '2027-01-18'),
+  });
+  api.injectFault('copyWeek', { kind: 'delay', durationMs: 5000 });
+  await pressControl('More actions');
+  await pressControl(/^Copy last week/);
+  await pressControl('Next week');
+
+  await advanceTime(5000);
+
+  expect(screen.getByText('11 shifts copied')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Publish' })).not.toBeOnTheScreen();
+});
