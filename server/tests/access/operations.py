@@ -1,7 +1,9 @@
 """Reads the operations of openapi.json and sends their sample requests."""
 
+import io
 import json
 from uuid import uuid4
+from zipfile import ZipFile
 
 from shiftbell.export_openapi import OPENAPI_PATH
 from tests.access.sample_requests import ALL_REQUESTS
@@ -99,3 +101,17 @@ async def send_sample(client, operation_id, ids, *, ids_by_location=None):
 
 async def send_samples(client, operation_ids, ids):
     return {name: await send_sample(client, name, ids) for name in operation_ids}
+
+
+def read_text(response):
+    if response.headers.get("Content-Type") != "application/zip":
+        return response.text
+    archive = ZipFile(io.BytesIO(response.content))
+    return "".join(
+        archive.read(name).decode() for name in archive.namelist() if name.endswith(".csv")
+    )
+
+
+async def read_replies(client, operation_ids, ids):
+    responses = await send_samples(client, operation_ids, ids)
+    return {name: read_text(response) for name, response in responses.items()}

@@ -109,7 +109,7 @@ async def create_checklist_records(venue):
 async def create_stock_records(venue):
     item_id = await add_item(venue)
     count = await post_count(venue.supervisor, {item_id: 9})
-    await post_waste(venue.staff, item_id, 50)
+    await post_waste(venue.staff, item_id, 50, note="Freezer failed")
     return {
         "item_id": item_id,
         "count_id": count.json()["id"],
@@ -126,3 +126,35 @@ async def create_post_records(venue):
         "comment_id": (await add_comment(venue.staff, post))["id"],
         "photo_id": await upload_photo(venue.staff),
     }
+
+
+async def create_all_records(venue, clock):
+    """Create the sample records, and those that replies hold but no sample request refers to."""
+    ids = await create_sample_records(venue, clock)
+    staff, manager = venue.staff, venue.manager
+    driver = TimeClockDriver(venue, clock)
+    await driver.add_shift("2027-01-11T08:00", "2027-01-11T12:00", client=manager)
+    await driver.add_shift("08:00", "12:00", client=manager)
+    await driver.record_session("02:00", "04:00", client=venue.supervisor)
+    await driver.record_session("05:00", "06:00", client=venue.owner)
+    await driver.post_punch("out", "08:00", client=manager, clockedInElsewhere=True)
+    await venue.add_rate(venue.owner, HOURLY_RATE)
+    driver.set_time("09:00")
+    approval = {"memberId": venue.owner.member_id, "hours": 1}
+    time_off = {"memberId": staff.member_id, "startDate": "2027-01-16", "endDate": "2027-01-16"}
+    period = {"weekday": 2, "startTime": "09:00", "endTime": "12:00"}
+    responses = [
+        await manager.post(
+            "/timesheets/approve", json={"weekStart": "2027-01-11", "timesheets": [approval]}
+        ),
+        await manager.post("/time-off", json=time_off),
+        await manager.patch(f"/items/{ids['item_id']}", json={"costPerUnit": 5, "par": 20}),
+        await staff.put("/unavailability", json={"periods": [period]}),
+        await staff.put(f"/sops/{ids['sop_id']}/versions/1/acknowledgement"),
+        await staff.post(f"/posts/{ids['announcement_id']}/read"),
+        await staff.put("/me/notification-preferences/post", json={"isPushEnabled": False}),
+    ]
+    for response in responses:
+        response.raise_for_status()
+    await add_post(manager, departmentId=venue.department_id, photoId=ids["photo_id"])
+    return ids

@@ -1,27 +1,16 @@
 """Searches the reply of every operation for a known rate, labour cost and PIN hash."""
 
-import io
 import re
-from zipfile import ZipFile
 
 import pytest
 
 from shiftbell.venues.models import Member
 from shiftbell.venues.pins import hash_pin
-from tests.access.operations import send_samples
+from tests.access.operations import read_text, send_samples
 from tests.access.sample_records import EIGHT_HOUR_COST, HOURLY_RATE, PIN
 from tests.access.sample_requests import ALL_REQUESTS
 
 PAY_PATTERN = "|".join([re.escape(HOURLY_RATE), re.escape(EIGHT_HOUR_COST), r'"hourlyRate":\d'])
-
-
-def read_text(response):
-    if response.headers.get("Content-Type") != "application/zip":
-        return response.text
-    archive = ZipFile(io.BytesIO(response.content))
-    return "".join(
-        archive.read(name).decode() for name in archive.namelist() if name.endswith(".csv")
-    )
 
 
 async def list_matching_operations(client, ids, pattern):

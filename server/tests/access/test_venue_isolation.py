@@ -2,9 +2,17 @@
 
 import pytest
 
-from tests.access.operations import OPERATIONS, list_id_locations, list_placeholders, send_sample
+from tests.access.operations import (
+    OPERATIONS,
+    build_sample,
+    list_id_locations,
+    list_placeholders,
+    send_request,
+    send_sample,
+)
 from tests.access.sample_records import PIN
 from tests.access.sample_requests import PIN_REQUESTS, REQUESTS_BY_ROLE
+from tests.helpers import get_refusal
 
 # The client generates these, so they refer to no stored record.
 GENERATED_ID_SUFFIXES = ("/id", "/deviceId")
@@ -62,3 +70,34 @@ async def test_repeating_a_write_id_of_another_venue_is_refused(venue, ids, othe
     }
 
     assert [name for name, reply in responses.items() if reply.status_code not in (404, 409)] == []
+
+
+async def test_creation_with_an_id_of_another_venue_is_refused(venue, ids, other_ids):
+    id_names = {
+        "create_department": "department_id",
+        "create_member": "member_id",
+        "create_invite": "invite_id",
+        "create_shift": "shift_id",
+        "create_time_off": "time_off_id",
+        "create_sop": "sop_id",
+        "create_checklist_template": "template_id",
+        "create_item": "item_id",
+        "create_post": "post_id",
+        "create_post_comment": "comment_id",
+    }
+    statuses = {}
+
+    for operation_id, id_name in id_names.items():
+        arguments = build_sample(operation_id, ids)
+        arguments["json"]["id"] = other_ids[id_name]
+        response = await send_request(venue.manager, operation_id, arguments)
+        statuses[operation_id] = response.status_code
+
+    assert statuses == dict.fromkeys(id_names, 409)
+
+
+async def test_kiosk_refuses_the_pin_of_a_member_of_another_venue(venue, other_venue):
+    cook = await other_venue.add_member(pin=PIN)
+    kiosk = await venue.add_kiosk(member_id=cook.member_id, pin=PIN)
+
+    assert get_refusal(await kiosk.post("/kiosk/pin-check")) == (403, "NOT_A_MEMBER")

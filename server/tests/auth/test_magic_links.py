@@ -212,3 +212,12 @@ async def test_identity_is_refused_without_proof(account, open_context, proof, e
     async with open_context() as context:
         with pytest.raises(expected_error):
             await confirm_identity(context, UUID(account.user_id), proof)
+
+
+async def test_link_survives_the_request_of_another_user(app, account, anonymous, mailbox):
+    token, _ = await mailbox.request_secrets(anonymous)
+    await sign_up(app, "ben@example.com")
+
+    await anonymous.post("/auth/magic", json={"email": "ben@example.com"})
+
+    assert (await redeem_link(anonymous, token=token)).status_code == 200

@@ -248,3 +248,22 @@ async def test_manager_dashboard_runs_a_fixed_number_of_queries(venue, driver, r
         await get_dashboard(venue.manager)
 
     assert len(queries) <= 11
+
+
+async def test_approved_rate_does_not_price_the_work_of_a_colleague(venue, driver):
+    await venue.add_rate(venue.staff, "10")
+    await venue.add_rate(venue.supervisor, "20")
+    await driver.record_session("09:00", "10:00")
+    await driver.record_session("10:00", "11:00", client=venue.supervisor)
+    await driver.approve_week(1)
+
+    assert (await get_overview(venue.manager))["labour"]["cost"]["worked"] == 30
+
+
+async def test_held_clock_out_does_not_hide_a_colleague_on_shift(venue, driver):
+    await driver.post_punch("in", "09:00")
+    await driver.post_punch("out", "10:00", client=venue.supervisor, clockedInElsewhere=True)
+
+    on_shift = (await get_overview(venue.manager))["onShift"]
+
+    assert [session["displayName"] for session in on_shift] == ["Sam Staff"]

@@ -154,3 +154,10 @@ async def test_database_outage_closes_a_new_socket(socket_url, venue, disconnect
 
     async with open_socket(socket_url, venue.staff.token, venue.id) as connection:
         assert await receive_close_code(connection) == 4503
+
+
+async def test_kiosk_cannot_subscribe_to_another_venue(socket_url, venue, other_venue):
+    kiosk = await venue.add_kiosk()
+
+    async with open_socket(socket_url, kiosk.token, other_venue.id) as connection:
+        assert await receive_close_code(connection) == 4403

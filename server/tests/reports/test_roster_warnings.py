@@ -171,3 +171,18 @@ async def test_warnings_use_five_queries(venue, record_queries):
         await list_warnings(venue.manager)
 
     assert len(queries) == 5
+
+
+async def test_absences_of_a_colleague_cause_no_warning(venue):
+    await add_draft(venue, memberId=venue.supervisor.member_id)
+    await add_time_off(venue, "2027-01-13", "2027-01-13")
+    await add_unavailability(venue, 2, "09:00", "17:00")
+
+    assert await list_kinds(venue) == []
+
+
+async def test_draft_of_another_department_causes_no_warning_for_a_supervisor(venue):
+    await add_draft(venue, "12T15:00", "12T23:00", departmentId=await venue.add_department("Bar"))
+    await add_draft(venue, "13T06:00", "13T14:00")
+
+    assert await list_warnings(venue.supervisor) == []

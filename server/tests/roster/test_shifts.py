@@ -214,3 +214,10 @@ async def test_list_shifts_uses_two_queries(venue, record_queries):
         await list_shifts(venue.manager)
 
     assert len(queries) == 2
+
+
+async def test_department_filter_excludes_the_shifts_of_another_department(venue):
+    await add_draft(venue)
+    bar_week = WEEK | {"departmentId": await venue.add_department("Bar")}
+
+    assert await list_shifts(venue.manager, bar_week) == []

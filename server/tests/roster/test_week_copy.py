@@ -109,3 +109,10 @@ async def test_copy_query_count_does_not_grow_with_the_shifts(venue, record_quer
         await copy_week(venue.manager)
 
     assert len(queries) <= 10
+
+
+async def test_copy_ignores_the_time_off_of_a_colleague(venue):
+    await add_draft(venue, memberId=venue.supervisor.member_id)
+    await add_time_off(venue, "2027-01-20", "2027-01-20")
+
+    assert await copy_week(venue.manager) == {"createdCount": 1, "skipped": []}

@@ -166,3 +166,22 @@ async def test_member_with_an_account_cannot_be_invited(venue):
     response = await venue.manager.post(f"/members/{venue.staff.member_id}/invite")
 
     assert response.json()["code"] == "MEMBER_NOT_INVITABLE"
+
+
+async def test_member_of_another_venue_can_redeem_an_invite(venue, other_venue):
+    invite = await add_invite(venue.manager)
+
+    assert (await redeem_code(other_venue.staff, invite["code"])).status_code == 200
+
+
+async def test_manager_cannot_revoke_an_invite_for_a_manager(venue):
+    invite = await add_invite(venue.owner, "manager")
+
+    assert (await venue.manager.delete(f"/invites/{invite['id']}")).status_code == 403
+
+
+async def test_manager_cannot_invite_an_account_to_the_member_record_of_a_manager(venue):
+    body = {"displayName": "Ana", "role": "manager"}
+    member = (await venue.owner.post("/members", json=body)).json()
+
+    assert (await venue.manager.post(f"/members/{member['id']}/invite")).status_code == 403

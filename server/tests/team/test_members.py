@@ -169,3 +169,9 @@ async def test_logout_makes_the_venue_recheck_its_sockets(venue, record_queries)
         await venue.staff.post("/auth/logout")
 
     assert "pg_notify" in queries[-1]
+
+
+async def test_manager_cannot_create_a_manager(venue):
+    response = await venue.manager.post("/members", json={"displayName": "Ana", "role": "manager"})
+
+    assert response.status_code == 403

@@ -83,3 +83,11 @@ async def test_invalid_rate_is_rejected(set_rate, hourly_rate):
 
 async def test_staff_cannot_read_their_own_rate_history(venue, member_path):
     assert (await venue.staff.get(f"{member_path}/rates")).status_code == 403
+
+
+async def test_manager_cannot_delete_their_own_rate(venue):
+    await venue.add_rate(venue.manager, "20")
+    rates_path = f"/members/{venue.manager.member_id}/rates"
+    (rate,) = (await venue.owner.get(rates_path)).json()
+
+    assert (await venue.manager.delete(f"{rates_path}/{rate['id']}")).status_code == 403

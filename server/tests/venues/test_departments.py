@@ -52,3 +52,9 @@ async def test_archived_department_stays_listed(venue):
     [department] = (await venue.staff.get("/departments")).json()
 
     assert (department["name"], department["archived"]) == ("Kitchen", True)
+
+
+async def test_name_of_a_department_in_another_venue_is_available(venue, other_venue):
+    await other_venue.add_department("Bar")
+
+    assert (await venue.manager.post("/departments", json=BAR)).status_code == 201
