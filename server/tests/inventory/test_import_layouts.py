@@ -209,6 +209,17 @@ async def test_price_of_a_pack_in_another_measure_is_reported(venue, pack_size, 
     assert message.startswith(f"“Price” may be for the whole pack ({pack_size})")
 
 
+@pytest.mark.parametrize(
+    ("pack_size", "unit"), [("Case", "each"), ("1 cs", "kg"), ("bottle", "ml")]
+)
+async def test_price_of_a_pack_with_no_size_is_reported(venue, pack_size, unit):
+    text = f"Item,Pack,UOM,Price\nSyrup,{pack_size},{unit},18"
+
+    (message,) = await preview_messages(venue, text)
+
+    assert message.startswith(f"“Price” may be for the whole pack ({pack_size})")
+
+
 @pytest.mark.parametrize("pack_size", ["6pk", "Case of 24", "1 dozen", "330mlx24"])
 async def test_price_of_a_pack_with_a_count_in_words_is_reported(venue, pack_size):
     text = f"Item,Pack Size,UOM,Price\nCola,{pack_size},each,18"
@@ -249,6 +260,24 @@ async def test_cost_per_bottle_is_reported_unless_the_unit_is_each(venue):
     ]
 
 
+@pytest.mark.parametrize("qualifier", ["per 750ml bottle", "330 ml can"])
+async def test_cost_per_sized_container_is_reported_unless_the_unit_is_each(venue, qualifier):
+    text = f"Item,Unit,Cost ({qualifier})\nCider,each,3\nLager,case,2"
+
+    assert await preview_messages(venue, text) == [
+        f"“Cost ({qualifier})” isn't in this item's unit, case."
+    ]
+
+
+@pytest.mark.parametrize(
+    ("heading", "unit"), [("Cost (per lb)", "kg"), ("Par (oz)", "g"), ("Cost (per dozen)", "each")]
+)
+async def test_heading_in_an_unsupported_unit_is_reported(venue, heading, unit):
+    messages = await preview_messages(venue, f"Item,Unit,{heading}\nEgg,{unit},5")
+
+    assert messages == [f"“{heading}” isn't in this item's unit, {unit}."]
+
+
 async def test_heading_may_state_several_units(venue):
     text = "Item,Unit,Par (kg/L/each)\nFlour,kg,5\nMilk,l,5\nEgg,each,5\nSaffron,g,5"
 
@@ -257,7 +286,15 @@ async def test_heading_may_state_several_units(venue):
     ]
 
 
-@pytest.mark.parametrize(("qualifier", "unit"), [("case of 12 units", "each"), ("per 100g", "g")])
+@pytest.mark.parametrize(
+    ("qualifier", "unit"),
+    [
+        ("case of 12 units", "each"),
+        ("per 100g", "g"),
+        ("24 x 330ml cans", "each"),
+        ("case of 750ml bottles", "each"),
+    ],
+)
 async def test_heading_with_a_pack_size_is_reported(venue, qualifier, unit):
     (message,) = await preview_messages(venue, f"Item,Unit,Cost ({qualifier})\nTea,{unit},5")
 

@@ -157,7 +157,8 @@ def parse_header(cells: Sequence[str]) -> Header | None:
     units = {
         column: heading_units
         for column, index in indexes.items()
-        if column in NUMBER_COLUMNS and (heading_units := find_heading_units(cells[index]))
+        if column in NUMBER_COLUMNS
+        and (heading_units := find_heading_units(cells[index])) is not None
     }
     cost_index = indexes.get(Column.COST_PER_UNIT)
     is_cost_per_unit = (

@@ -9,6 +9,11 @@ from babel.numbers import is_currency
 
 from shiftbell.inventory.models import Unit
 
+
+def expand_plurals(spellings: str) -> set[str]:
+    return {word + plural_suffix for word in spellings.split() for plural_suffix in ("", "s")}
+
+
 # Each of these is one item, unlike a box or a pack.
 CONTAINER_SPELLINGS = "bottle btl can tin jar keg"
 UNIT_SPELLINGS = {
@@ -20,23 +25,24 @@ UNIT_SPELLINGS = {
     Unit.CASE: "case cs cse",
 }
 UNITS_BY_SPELLING = {
-    spelling + plural_suffix: unit
+    spelling: unit
     for unit, spellings in UNIT_SPELLINGS.items()
-    for spelling in spellings.split()
-    for plural_suffix in ("", "s")
+    for spelling in expand_plurals(spellings)
 }
 
 UNITS_BY_HEADING_WORD = UNITS_BY_SPELLING | dict.fromkeys(
     ("pack", "packs", "box", "boxes"), Unit.CASE
 )
 MEASURED_UNITS = (Unit.KG, Unit.G, Unit.L, Unit.ML)
+OTHER_MEASURE_WORDS = expand_plurals("cl oz ounce fl lb pt pint gal gallon")
+UNSUPPORTED_UNIT_WORDS = OTHER_MEASURE_WORDS | expand_plurals("doz dozen")
+CONTAINER_WORDS = expand_plurals(CONTAINER_SPELLINGS)
 # After a number, these give one item's size and not a count of items.
-OTHER_MEASURE_SPELLINGS = 'cl oz ounce fl lb pt pint gal gallon mm cm m inch " %'
-SIZE_WORDS = {
-    spelling + plural_suffix
-    for spelling in OTHER_MEASURE_SPELLINGS.split()
-    for plural_suffix in ("", "s")
-} | {spelling for spelling, unit in UNITS_BY_SPELLING.items() if unit in MEASURED_UNITS}
+SIZE_WORDS = (
+    OTHER_MEASURE_WORDS
+    | expand_plurals('mm cm m inch " %')
+    | {spelling for spelling, unit in UNITS_BY_SPELLING.items() if unit in MEASURED_UNITS}
+)
 MINOR_CURRENCY_SUFFIXES = ("p", "c")
 BLANK_MARKERS = {"", "-", "–", "—", "n/a"}
 
@@ -77,18 +83,23 @@ def parse_unit(text: str) -> Unit:
     return unit
 
 
-def find_heading_units(heading: str) -> set[Unit]:
-    """Return an empty set if `heading` suits any unit, as "Cost (each)" and "Stock (units)" do."""
+def find_heading_units(heading: str) -> set[Unit] | None:
+    """Return None if `heading` suits any unit, as "Cost (each)" and "Stock (units)" do.
+
+    Return an empty set if it suits none, as "Cost (per lb)" does.
+    """
     # The "unit" of "Cost per unit (kg)" does not mean each.
     qualifier = " ".join(BRACKETED_TEXT_PATTERN.findall(heading)).casefold()
-    # "Cost (case of 12 units)" and "Cost (per 100g)" are for a pack.
+    words = set(re.findall(r"[a-z]+", qualifier))
+    units = {UNITS_BY_HEADING_WORD[word] for word in words if word in UNITS_BY_HEADING_WORD}
+    has_container = bool(words & CONTAINER_WORDS)
+    # "Cost (case of 12 units)" and "Cost (per 100g)" are for a pack, unlike "Cost (750ml bottle)".
     amounts = re.findall(r"(\d+)\s*([a-z]+)", qualifier)
     if any(count != "1" and word in UNITS_BY_SPELLING for count, word in amounts):
-        return {Unit.CASE}
-    words = re.findall(r"[a-z]+", qualifier)
-    units = {UNITS_BY_HEADING_WORD[word] for word in words if word in UNITS_BY_HEADING_WORD}
-    has_container = any(word.removesuffix("s") in CONTAINER_SPELLINGS.split() for word in words)
-    return set() if units == {Unit.EACH} and not has_container else units
+        is_pack = Unit.CASE in units or is_multiple_of_unit(qualifier, Unit.EACH)
+        return {Unit.EACH if has_container and not is_pack else Unit.CASE}
+    is_restricted = has_container or units - {Unit.EACH} or words & UNSUPPORTED_UNIT_WORDS
+    return units if is_restricted else None
 
 
 def find_suffix_unit(text: str) -> Unit | None:
@@ -107,10 +118,14 @@ def is_multiple_of_unit(pack_size: str, unit: Unit) -> bool:
     text = pack_size.casefold()
     amounts = PACK_AMOUNT_PATTERN.findall(text)
     multiple_words = [word for number, word in amounts if not ONE_PATTERN.fullmatch(number)]
+    words = set(re.findall(r"[a-wyz]+", text))
+    has_case = any(UNITS_BY_SPELLING.get(word) is Unit.CASE for word in words)
     if unit is Unit.EACH:
-        return any(word not in SIZE_WORDS for word in multiple_words) or "doz" in text
+        return any(word not in SIZE_WORDS for word in multiple_words) or "doz" in text or has_case
     if unit in MEASURED_UNITS:
-        measures = SIZE_WORDS.intersection(re.findall(r"[a-wyz]+", text))
+        measures = words & SIZE_WORDS
+        if not measures and (has_case or words & CONTAINER_WORDS):
+            return True
         has_other_measure = any(UNITS_BY_SPELLING.get(word) is not unit for word in measures)
         return has_other_measure or bool(multiple_words)
     return False
