@@ -8,7 +8,9 @@ class WasteExceedsStockError(RuleError):
 
     def __init__(self, item: Item) -> None:
         on_hand = format_quantity(item.on_hand, item.unit)
-        super().__init__(f"That's more than the {on_hand} in stock. Confirm to log it anyway.")
+        super().__init__(
+            f"That's more than the {on_hand} in stock. If it's right, log it again and confirm."
+        )
 
 
 class AlreadyReversedError(RuleError):

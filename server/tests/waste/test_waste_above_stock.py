@@ -89,6 +89,13 @@ async def test_manager_is_asked_to_confirm(venue, item_id):
     assert get_refusal(await post_waste(venue.manager, item_id, 3)) == (409, "WASTE_EXCEEDS_STOCK")
 
 
+async def test_refusal_says_to_log_the_waste_again(venue, item_id):
+    """The app shows the message only under "Not saved", which has no control to confirm it."""
+    response = await post_waste(venue.manager, item_id, 3)
+
+    assert "log it again and confirm" in response.text
+
+
 async def test_manager_confirmation_records_the_waste(venue, item_id):
     await post_waste(venue.manager, item_id, 3, isConfirmed=True)
 
