@@ -123,6 +123,15 @@ describe('the catalogue', () => {
     expect(api.getRequests('importItems').map(({ query }) => query.dryRun)).toEqual([true, false]);
   });
 
+  it("lets the preview's tiles wrap, which stacks them with large text", async () => {
+    await previewPastedRows();
+
+    let tileRow = screen.UNSAFE_getByProps({ label: 'New items' }).parent;
+    while (tileRow && !tileRow.props.className) tileRow = tileRow.parent;
+
+    expect(tileRow?.props.className).toContain('flex-wrap');
+  });
+
   it('names the sheets that an import leaves out', async () => {
     const { api, device } = await renderApp({ path: '/items/import' });
     device.files.pickFile.mockResolvedValue({

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { Keyboard } from 'react-native';
+import { Dimensions, Keyboard } from 'react-native';
 
 import type { Role } from '@/api/generated';
 import { listDates } from '@/lib/dates';
@@ -188,6 +188,20 @@ describe('logging waste', () => {
     expect(api.getRequests('createMovement')).toMatchObject([
       { body: { itemId: LEMONS_ID, reason: 'expired', answerId: 'answer-1' } },
     ]);
+  });
+});
+
+describe('the wastage report with large text', () => {
+  afterEach(() => jest.spyOn(Dimensions, 'get').mockRestore());
+
+  it("does not truncate an item's quantity", async () => {
+    jest
+      .spyOn(Dimensions, 'get')
+      .mockReturnValue({ width: 390, height: 844, scale: 3, fontScale: 2 });
+
+    await renderReport();
+
+    expect(await screen.findByText('1.45 kg')).not.toHaveProp('numberOfLines', 1);
   });
 });
 

@@ -64,7 +64,7 @@ export function ImportPreview({ preview }: { preview: ImportResult }) {
             <FormError message={t('import.problems', { count: rowErrors.length })} />
           ) : (
             <>
-              <View className="flex-row gap-3">
+              <View className="flex-row flex-wrap gap-3">
                 <StatTile
                   label={t('import.actions.create')}
                   value={formatNumber(preview.createdCount)}
