@@ -39,7 +39,10 @@ export const files: FileService = {
     Object.assign(document.createElement('a'), { href, download: name }).click();
   },
 
-  shareText: (text) => navigator.clipboard.writeText(text),
+  async shareText(text) {
+    await navigator.clipboard.writeText(text);
+    return true;
+  },
 };
 
 async function resizeToDataUri(sourceUri: string): Promise<string> {

@@ -39,7 +39,7 @@ export function createTestDevice(network: NetworkService): jest.MockedObjectDeep
       pickFile: jest.fn(async () => null),
       createFormData: jest.fn(async () => new FormData()),
       shareFile: jest.fn(async () => undefined),
-      shareText: jest.fn(async () => undefined),
+      shareText: jest.fn(async () => true),
     },
     camera: {
       getPermission: mockPermission(),

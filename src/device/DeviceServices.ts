@@ -22,7 +22,8 @@ export interface FileService {
   /** Returns a multipart body with `file` in the field `file`. */
   createFormData(file: LocalFile): Promise<FormData>;
   shareFile(file: { name: string; mimeType: string; content: Uint8Array }): Promise<void>;
-  shareText(text: string): Promise<void>;
+  /** Resolves to false when the user cancels. Android does not report that, so it is always true. */
+  shareText(text: string): Promise<boolean>;
 }
 
 export interface CameraHandle {

@@ -19,6 +19,16 @@ export async function trackSystemSheet<Result>(present: () => Promise<Result>): 
   }
 }
 
+/** Resolves when the system sheet that is published now is cleared or replaced. */
+export function waitForSystemSheetClose(): Promise<undefined> {
+  return new Promise((resolve) => {
+    const unsubscribe = useSystemSheetId.subscribe(() => {
+      unsubscribe();
+      resolve(undefined);
+    });
+  });
+}
+
 /**
  * Call this when a touch reaches the app, which means that no system sheet is in front of it.
  * On iOS `Share.share` never settles if its sheet closes with a cancelled activity, such as Print.

@@ -7,9 +7,9 @@ import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
-import { AppState, Platform } from 'react-native';
+import { AppState, Platform, Share } from 'react-native';
 
-import { useSystemSheetId } from '../systemSheet';
+import { clearStaleSystemSheet, useSystemSheetId } from '../systemSheet';
 import { createExpoDeviceServices } from './createExpoDeviceServices';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -103,6 +103,32 @@ it('publishes that the share sheet is open', async () => {
   await device.files.shareFile({ name: 'a.csv', mimeType: 'text/csv', content: new Uint8Array() });
 
   expect(sheetId).not.toBeNull();
+});
+
+describe('sharing text', () => {
+  afterEach(() => jest.useRealTimers());
+
+  it.each([
+    ['sharedAction', true],
+    ['dismissedAction', false],
+  ] as const)('reports %s as %s', async (action, expected) => {
+    jest.spyOn(Share, 'share').mockResolvedValueOnce({ action });
+
+    expect(await device.files.shareText('Order')).toBe(expected);
+  });
+
+  it('resolves to false at the next touch if Share.share never settles', async () => {
+    jest.useFakeTimers();
+    jest.spyOn(Share, 'share').mockReturnValueOnce(new Promise(() => undefined));
+    const onResolved = jest.fn();
+    void device.files.shareText('Order').then(onResolved);
+    await jest.advanceTimersByTimeAsync(5000);
+
+    clearStaleSystemSheet();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(onResolved).toHaveBeenCalledWith(false);
+  });
 });
 
 it('limits the longer edge of a photo and moves it out of the cache', async () => {

@@ -3,7 +3,7 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 import type { FileService } from '../DeviceServices';
-import { trackSystemSheet } from '../systemSheet';
+import { trackSystemSheet, waitForSystemSheetClose } from '../systemSheet';
 
 export const files: FileService = {
   async pickFile(mimeTypes) {
@@ -26,6 +26,10 @@ export const files: FileService = {
   },
 
   async shareText(message) {
-    await trackSystemSheet(() => Share.share({ message }));
+    // `Share.share` may never settle: see `clearStaleSystemSheet`.
+    const result = await trackSystemSheet(() =>
+      Promise.race([Share.share({ message }), waitForSystemSheetClose()]),
+    );
+    return result?.action === Share.sharedAction;
   },
 };

@@ -43,7 +43,7 @@ function OrderList({ lowItems }: { lowItems: ItemRead[] }) {
   const heading = t('order.heading', { venue: venue.name, date: formatPlainDate(today) });
   const share = useApiMutation({
     mutationFn: () => files.shareText(formatOrder(heading, orderedItems, getQty)),
-    onSuccess: () => markShared(visibleItems),
+    onSuccess: (isShared) => isShared && markShared(visibleItems),
   });
 
   const supplierChips = (

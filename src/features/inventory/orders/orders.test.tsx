@@ -59,6 +59,17 @@ describe('the order list', () => {
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
+  it('asks before discarding an edit after the share sheet was cancelled', async () => {
+    const { device } = await openOrderList();
+    device.files.shareText.mockResolvedValue(false);
+    await enterText('Olive oil', '5');
+    await pressControl('Share order');
+
+    await pressControl('Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('closes without asking once the edits are shared', async () => {
     const { getPathname } = await openOrderList();
     await enterText('Olive oil', '5');
