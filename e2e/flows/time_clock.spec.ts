@@ -148,3 +148,15 @@ test("last week's clean timesheets are approved in 5 taps from Home", async ({
   expect(tapCount).toBe(5);
   await expect(page.getByText('2 of 2 approved')).toBeVisible();
 });
+
+test("the payroll export's custom range is shown without scrolling on a small phone", async ({
+  venue,
+  openApp,
+}) => {
+  const page = await openApp(venue.owner, '/timesheets');
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await pressButton(page, 'Export for payroll');
+
+  await expect(page.getByText('Custom', { exact: true })).toBeInViewport();
+});

@@ -19,6 +19,7 @@ interface DateRangeChipsProps {
   weekStartDay: number;
   value: RangeSelection;
   onChange: (selection: RangeSelection) => void;
+  isWrapped?: boolean;
 }
 
 export function DateRangeChips({
@@ -27,6 +28,7 @@ export function DateRangeChips({
   weekStartDay,
   value,
   onChange,
+  isWrapped,
 }: DateRangeChipsProps) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -45,7 +47,7 @@ export function DateRangeChips({
 
   return (
     <>
-      <ChipRow>
+      <ChipRow isWrapped={isWrapped}>
         {presets.map((preset) => (
           <Chip
             key={preset}

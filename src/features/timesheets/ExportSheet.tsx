@@ -58,6 +58,7 @@ export function ExportSheet({ initialRange, onClose }: ExportSheetProps) {
           weekStartDay={weekStartDay}
           value={rangeSelection}
           onChange={setRangeSelection}
+          isWrapped
         />
       </Field>
       <Field label={t('export.rows')}>
