@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { claimShift, listShifts, offerShift, updateVenue } from '@/api/generated';
+import { claimShift, listShifts, offerShift, updateDepartment, updateVenue } from '@/api/generated';
 
 import {
   addPublishedShift,
@@ -17,6 +17,7 @@ import { holdAndDrag } from '../support/holdAndDrag';
 const THIS_WEEK = { startDate: '2027-01-11', endDate: '2027-01-17' };
 const NEXT_WEEK = { startDate: '2027-01-18', endDate: '2027-01-24' };
 const SAM_WEDNESDAY = 'Sam Stewart, Wed 13 Jan, 09:00 – 17:00';
+const BODY_LINE_HEIGHT = 21;
 
 async function dragShift(page: Page, sourceName: string, targetName: string) {
   await holdAndDrag(page, getButton(page, sourceName), getButton(page, targetName));
@@ -146,4 +147,20 @@ test('a swap takes effect once the colleague accepts and a manager approves', as
 
   await expect(staffPage.getByText("You'd work instead")).toBeHidden();
   await expect(staffPage.getByText('Casey Cook', { exact: true })).toBeVisible();
+});
+
+test("a shift's department stays on one line on a small phone", async ({ venue, openApp }) => {
+  await updateDepartment({
+    client: venue.owner.client,
+    path: { department_id: venue.department.id },
+    body: { name: 'Housekeeping' },
+  });
+  await venue.addMember('staff');
+  const page = await openApp(venue.owner, '/roster');
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await getButton(page, 'Add shift: Sam Stewart, Wed 13 Jan').click();
+
+  const departmentName = getButton(page, 'Department').getByText('Housekeeping');
+  await expect(departmentName).toHaveCSS('height', `${BODY_LINE_HEIGHT}px`);
 });

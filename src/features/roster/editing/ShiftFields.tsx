@@ -73,20 +73,20 @@ export function ShiftFields({ form, dateField }: { form: ShiftForm; dateField: R
         <AbsenceNotice key={date} memberId={memberId} date={date} interval={intervals[index]} />
       ))}
       <ShiftTimeFields form={form} />
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <FormDropdownField
           control={control}
           name="departmentId"
           label={t('form.department')}
           options={departments.map(({ id, name }) => ({ value: id, label: name }))}
-          className="flex-1"
+          className="grow basis-[160px]"
         />
         <FormTextField
           control={control}
           name="roleLabel"
           label={t('form.role')}
           placeholder={t('form.rolePlaceholder')}
-          className="flex-1"
+          className="grow basis-[160px]"
         />
       </View>
       <FormTextField control={control} name="note" label={t('form.optionalNote')} multiline />
