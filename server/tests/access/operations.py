@@ -108,7 +108,8 @@ def read_text(response):
         return response.text
     archive = ZipFile(io.BytesIO(response.content))
     return "".join(
-        archive.read(name).decode() for name in archive.namelist() if name.endswith(".csv")
+        archive.read(name).decode() if name.endswith(".csv") else name
+        for name in archive.namelist()
     )
 
 

@@ -9,9 +9,16 @@ from sqlalchemy import text
 from shiftbell.core.context import open_request_context
 from shiftbell.core.models import load_metadata
 from shiftbell.venues.models import Venue
-from tests.access.operations import OPERATIONS, list_placeholders, read_replies, send_samples
+from tests.access.operations import (
+    OPERATIONS,
+    list_placeholders,
+    read_replies,
+    send_request,
+    send_samples,
+)
 from tests.access.sample_records import create_all_records
-from tests.access.sample_requests import ACCOUNT_REQUESTS, VENUE_REQUESTS
+from tests.access.sample_requests import ACCOUNT_REQUESTS, VENUE_REQUESTS, WEEK
+from tests.checklists.helpers import add_run, complete_run
 from tests.factories import VenueFixture
 from tests.helpers import list_notifications, open_uncommitted_context
 from tests.inventory.helpers import add_item, get_item
@@ -120,6 +127,16 @@ async def test_currency_is_not_fixed_by_the_records_of_another_venue(venue, othe
     await create_all_records(other_venue, clock)
 
     assert (await venue.owner.patch("/venue", json={"currency": "EUR"})).status_code == 200
+
+
+async def test_checklist_history_holds_no_run_of_another_venue(venue, other_venue):
+    await complete_run(other_venue.staff, await add_run(other_venue))
+
+    response = await send_request(
+        venue.manager, "list_checklist_history", {"path": {}, "params": WEEK}
+    )
+
+    assert response.json()["items"] == []
 
 
 async def test_kiosk_lists_no_member_of_another_venue(venue, other_venue):

@@ -13,6 +13,7 @@ from tests.access.operations import (
 from tests.access.sample_records import PIN
 from tests.access.sample_requests import PIN_REQUESTS, REQUESTS_BY_ROLE
 from tests.helpers import get_refusal
+from tests.posts.helpers import add_post
 
 # The client generates these, so they refer to no stored record.
 GENERATED_ID_SUFFIXES = ("/id", "/deviceId")
@@ -101,3 +102,10 @@ async def test_kiosk_refuses_the_pin_of_a_member_of_another_venue(venue, other_v
     kiosk = await venue.add_kiosk(member_id=cook.member_id, pin=PIN)
 
     assert get_refusal(await kiosk.post("/kiosk/pin-check")) == (403, "NOT_A_MEMBER")
+
+
+async def test_post_of_another_venue_is_not_found_for_a_manager(venue, other_venue):
+    """For lower roles, the department condition hides the sample posts as well."""
+    post = await add_post(other_venue.manager)
+
+    assert (await venue.manager.delete(f"/posts/{post['id']}")).status_code == 404

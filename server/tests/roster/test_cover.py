@@ -230,3 +230,13 @@ async def test_reply_to_a_claim_is_hidden_from_the_offering_member(venue, collea
     (offering_request,) = await list_closed_requests(venue.staff)
     assert claimant_request["decisionNote"] == "Too many hours"
     assert offering_request["decisionNote"] == ""
+
+
+async def test_colleague_cannot_withdraw_a_claim(venue, colleague, open_shift):
+    await claim_shift(venue.staff, open_shift)
+
+    assert (await colleague.delete(f"/shifts/{open_shift['id']}/claim")).status_code == 409
+
+
+async def test_colleague_cannot_end_an_offer(colleague, offered_shift):
+    assert (await colleague.delete(f"/shifts/{offered_shift['id']}/offer")).status_code == 403
