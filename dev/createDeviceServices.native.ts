@@ -1,1 +1,0 @@
-export { createExpoDeviceServices as createDeviceServices } from '@/device/expo/createExpoDeviceServices';
