@@ -10,12 +10,13 @@ import { onlineManager } from '@tanstack/react-query';
 
 import { createTestDevice } from './createTestDevice';
 import { recordPunches } from './recordPunches';
+import { START_TIME } from './startTime';
 import { FAKE_API_URL, FakeApi } from '../fakeApi/FakeApi';
 import { createSession, getMemberByRole, VENUE_ID } from '../fakeApi/state';
 
 let stopQueue: (() => void) | undefined;
 
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-12T09:00:00Z') }));
+beforeEach(() => jest.useFakeTimers({ now: new Date(START_TIME) }));
 afterEach(() => stopQueue?.());
 
 /** A staff member's device with a running queue, and no screens. */

@@ -7,11 +7,9 @@ import { getMockContext, renderRouter } from 'expo-router/testing-library';
 import type { ComponentType } from 'react';
 
 import { createTestDevice } from './createTestDevice';
+import { START_TIME } from './startTime';
 import { FAKE_API_URL, FakeApi } from '../fakeApi/FakeApi';
 import { createSession, getMemberByRole } from '../fakeApi/state';
-
-/** A Tuesday, 09:00 in the venue's time zone. */
-const DEFAULT_NOW = '2027-01-12T09:00:00Z';
 
 type TestDevice = ReturnType<typeof createTestDevice>;
 
@@ -47,7 +45,7 @@ function createRoutes(component: ComponentType | undefined) {
 
 /** Starts the whole app on the fake API, under fake timers. */
 export async function renderApp(options: RenderAppOptions = {}) {
-  const { role = 'manager', component, now = DEFAULT_NOW, arrange } = options;
+  const { role = 'manager', component, now = START_TIME, arrange } = options;
   const { path = component ? '/test-screen' : '/' } = options;
   jest.useFakeTimers({ now: new Date(now) });
 

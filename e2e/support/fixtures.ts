@@ -1,11 +1,10 @@
 import { test as baseTest, expect, type BrowserContext, type Page } from '@playwright/test';
 
+import { START_TIME } from '@dev/testing/startTime';
+
 import { startServer, type TestServer } from './server';
 import { buildStorageState } from './storedSession';
 import { createTestVenue, type TestMember, type TestUser, type TestVenue } from './venue';
-
-/** A Tuesday. London is on UTC in January. */
-export const START_TIME = '2027-01-12T09:00:00Z';
 
 // Chromium logs every refused or dropped request, which the app is expected to handle.
 const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;

@@ -1,7 +1,9 @@
 export { expect } from '@playwright/test';
 
+export { START_TIME } from '@dev/testing/startTime';
+
 export { submitSignIn, submitSignUp } from './auth';
-export { START_TIME, test } from './fixtures';
+export { test } from './fixtures';
 export {
   countTaps,
   expectAccessible,
@@ -14,10 +16,4 @@ export {
 } from './page';
 export { addPublishedShift, recordPunch } from './records';
 export { defineScenes, pressButtons } from './scenes';
-export {
-  createEmptyVenue,
-  generateEmail,
-  PASSWORD,
-  type TestMember,
-  type TestVenue,
-} from './venue';
+export { createEmptyVenue, type TestMember, type TestVenue } from './venue';

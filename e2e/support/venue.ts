@@ -16,11 +16,11 @@ import {
   type VenueCreate,
 } from '@/api/generated';
 import { createClient, type Client } from '@/api/generated/client';
+import { getDemoLogin } from '@dev/testing/getDemoLogin';
 
 import type { TestServer } from './server';
 
 export const PASSWORD = 'correct-horse-battery';
-const DEMO_PASSWORD = 'harbour-demo';
 
 /** An account. Pass `client` to a generated call: `listShifts({ client, query })`. */
 export interface TestUser extends SessionRead {
@@ -123,9 +123,8 @@ async function loadMember(server: TestServer, user: TestUser): Promise<TestMembe
   return buildMember(server, user, membership);
 }
 
-/** Signs in to the demo hotel as `loginName`@example.com: a role, or a member's last name. */
 export async function signInToDemo(server: TestServer, loginName: string): Promise<TestMember> {
-  const body = { email: `${loginName}@example.com`, password: DEMO_PASSWORD };
+  const body = getDemoLogin(loginName);
   const { data: session } = await logIn({ client: createApiClient(server), body });
   return loadMember(server, buildUser(server, session));
 }
