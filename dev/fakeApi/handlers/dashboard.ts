@@ -17,7 +17,7 @@ export function buildAttention(fields: Partial<Attention> = {}): Attention {
   };
 }
 
-/** A manager's dashboard for a venue that is set up and has a quiet day. */
+/** A manager's dashboard with every setup step done and no attention entries. */
 export function buildDashboard(fields: Partial<Overview> = {}): Dashboard {
   return {
     date: toLocalDate(Date.now(), 'Europe/London'),

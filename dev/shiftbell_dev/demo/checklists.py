@@ -63,15 +63,19 @@ async def seed_checklists(hotel: DemoHotel) -> None:
     due_runs = [run for run in runs if run.due_at <= context.now]
     overdue_run = [run for run in due_runs if run.name != FRIDGE_CHECK][-1]
     fridge_runs = [run for run in todays_runs if run.name == FRIDGE_CHECK]
-    warm_run = next((run for run in reversed(fridge_runs) if run in due_runs), fridge_runs[0])
+    out_of_range_run = next(
+        (run for run in reversed(fridge_runs) if run in due_runs), fridge_runs[0]
+    )
 
     answer_rows = []
-    for run in dict.fromkeys([*due_runs, todays_runs[0], warm_run]):
+    for run in dict.fromkeys([*due_runs, todays_runs[0], out_of_range_run]):
         run.is_overdue_notified = True
-        is_old = (context.today - run.date).days > 1
-        if is_old and hotel.random.random() < MISSED_RATE:
+        is_before_yesterday = (context.today - run.date).days > 1
+        if is_before_yesterday and hotel.random.random() < MISSED_RATE:
             continue
-        is_out_of_range = run is warm_run or (is_old and hotel.random.random() < OUT_OF_RANGE_RATE)
+        is_out_of_range = run is out_of_range_run or (
+            is_before_yesterday and hotel.random.random() < OUT_OF_RANGE_RATE
+        )
         run.sop_version = sop_versions[run.sop_id] if run.sop_id else None
         answer_rows += answer_run(
             hotel, run, is_out_of_range=is_out_of_range, is_finished=run is not overdue_run
@@ -81,11 +85,15 @@ async def seed_checklists(hotel: DemoHotel) -> None:
     )
 
     await notify_overdue(context, overdue_run)
-    warm_item = next(
-        item for item in parse_items(warm_run.items) if item.label == OUT_OF_RANGE_ITEM_LABEL
+    out_of_range_item = next(
+        item
+        for item in parse_items(out_of_range_run.items)
+        if item.label == OUT_OF_RANGE_ITEM_LABEL
     )
     await notify_out_of_range(
-        hotel.create_context(choose_member(hotel, warm_run), context.now), warm_run, warm_item
+        hotel.create_context(choose_member(hotel, out_of_range_run), context.now),
+        out_of_range_run,
+        out_of_range_item,
     )
 
 
@@ -170,7 +178,7 @@ def choose_value(hotel: DemoHotel, item: ChecklistItem, *, is_out_of_range: bool
         return columns | {"is_ticked": True}
     if item.kind is ChecklistItemKind.TEXT:
         return columns | {"text": hotel.random.choice(TEXT_ANSWERS[item.label])}
-    lowest = float(item.min or 0)
-    highest = lowest + 12 if item.max is None else float(item.max)
-    position = hotel.random.triangular(0.35, 0.85)
-    return columns | {"number": Decimal(f"{lowest + position * (highest - lowest):.1f}")}
+    minimum = float(item.min or 0)
+    maximum = minimum + 12 if item.max is None else float(item.max)
+    fraction = hotel.random.triangular(0.35, 0.85)
+    return columns | {"number": Decimal(f"{minimum + fraction * (maximum - minimum):.1f}")}

@@ -1,8 +1,13 @@
 from dataclasses import dataclass, replace
 from datetime import date, datetime, time, timedelta
+from io import BytesIO
 from random import Random
+from uuid import UUID, uuid4
+
+from PIL import Image
 
 from shiftbell.core.local_time import get_instant, get_week_start
+from shiftbell.photos.service import store_photo
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import Department, Member
 from shiftbell_dev.demo.people import Person
@@ -35,3 +40,11 @@ class DemoHotel:
     def create_context(self, member: Member, now: datetime) -> VenueContext:
         """Return a context in which a service call acts as `member` at the time `now`."""
         return replace(self.context, member=member, now=now)
+
+    async def store_image(self, image: Image.Image) -> UUID:
+        """Store `image` as a photo of the venue, and return its id."""
+        content = BytesIO()
+        image.save(content, "JPEG")
+        photo_id = uuid4()
+        await store_photo(self.context, photo_id, content.getvalue())
+        return photo_id

@@ -23,18 +23,18 @@ from shiftbell.inventory.models import (
 )
 from shiftbell.venues.context import VenueContext
 from shiftbell_dev.demo.hotel import DemoHotel
-from shiftbell_dev.demo.people import PEOPLE, SUPERVISOR
+from shiftbell_dev.demo.people import KITCHEN, PEOPLE, SUPERVISOR
 
 CATALOGUE = (Path(__file__).parent / "items.csv").read_bytes()
 LOW_STOCK_NAMES = {"Lemons", "Whole milk", "Olive oil", "Salmon fillet", "Prosecco"}
 PERISHABLE_AREAS = {"Walk-in", "Dairy fridge"}
-COOKS = [person for person in PEOPLE if person.department_name == "Kitchen"]
+COOKS = [person for person in PEOPLE if person.department_name == KITCHEN]
 REASON_WEIGHTS = dict(zip(WasteReason, (8, 6, 2, 4, 2, 1), strict=True))
 WASTE_TIMES = (time(8, 10), time(9, 45), time(13, 20), time(14, 50), time(19, 5), time(21, 40))
 
 
 def choose_quantity(hotel: DemoHotel, item: Item, min_percent: int, max_percent: int) -> Decimal:
-    """Return a share of the item's par, as precisely as a person would measure it."""
+    """Return a random percentage of `item.par`, to 1 decimal for kg and L and 0 for the rest."""
     decimal_places = 1 if item.unit in (Unit.KG, Unit.L) else 0
     qty = round_half_up(
         item.par * hotel.random.randint(min_percent, max_percent) / 100, decimal_places
@@ -70,8 +70,8 @@ async def add_count(hotel: DemoHotel, context: VenueContext, items: list[Item]) 
     context.session.add(count)
     await context.session.flush()
     for item in items:
-        is_short = item.name in LOW_STOCK_NAMES
-        usual_qty = choose_quantity(hotel, item, *((45, 70) if is_short else (100, 175)))
+        is_low_stock = item.name in LOW_STOCK_NAMES
+        usual_qty = choose_quantity(hotel, item, *((45, 70) if is_low_stock else (100, 175)))
         counted = min(item.on_hand, usual_qty)
         context.session.add(
             StockCountLine(

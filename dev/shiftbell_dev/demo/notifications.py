@@ -9,7 +9,7 @@ UNREAD_DURATION = timedelta(hours=24)
 
 
 async def seed_notifications(hotel: DemoHotel) -> None:
-    """The other features' seeds filled the inboxes; all but the last day's entries get read."""
+    """Mark the other seeds' notifications as read, except those within UNREAD_DURATION."""
     context = hotel.context
     await context.session.execute(
         update(Notification)

@@ -1,13 +1,11 @@
 import tomllib
 from datetime import timedelta
-from io import BytesIO
 from pathlib import Path
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from PIL import Image, ImageDraw, ImageFont
 from pydantic import BaseModel
 
-from shiftbell.photos.service import store_photo
 from shiftbell.posts.comments import create_comment
 from shiftbell.posts.models import Post, PostKind, PostReadReceipt
 from shiftbell.posts.permissions import select_audience
@@ -19,7 +17,7 @@ from shiftbell_dev.demo.people import STAFF
 
 COMMENT_INTERVAL = timedelta(minutes=20)
 REPAIR_DURATION = timedelta(hours=20)
-# The staff login has read nothing newer, so that it has something to find.
+# Newer posts get no read receipt from the staff login.
 STAFF_UNREAD_HOURS = 24
 
 
@@ -47,11 +45,7 @@ async def store_seating_plan(hotel: DemoHotel) -> UUID:
         center = (195 + index % 4 * 270, 310 + index // 4 * 220)
         draw.circle(center, 78, "#fde68a" if index == 3 else "white", "#1e1b4b", width=4)
         draw.text(center, str(index + 1), "#1e1b4b", font, anchor="mm")
-    content = BytesIO()
-    image.save(content, "JPEG")
-    photo_id = uuid4()
-    await store_photo(hotel.context, photo_id, content.getvalue())
-    return photo_id
+    return await hotel.store_image(image)
 
 
 async def add_read_receipts(hotel: DemoHotel, entry: DemoPost, post: Post) -> None:

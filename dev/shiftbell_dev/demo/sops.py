@@ -1,13 +1,11 @@
 import tomllib
 from datetime import timedelta
-from io import BytesIO
 from pathlib import Path
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from PIL import Image, ImageDraw, ImageFont
 from pydantic import BaseModel
 
-from shiftbell.photos.service import store_photo
 from shiftbell.sops.models import Sop, SopAcknowledgement
 from shiftbell.sops.queries import get_version_record
 from shiftbell.sops.schemas import SopCreate, SopStepWrite
@@ -48,11 +46,7 @@ async def store_shelf_diagram(hotel: DemoHotel) -> UUID:
         top = 65 + index * 160
         canvas.rounded_rectangle((145, top, 855, top + 140), radius=22, fill=color)
         canvas.text((500, top + 70), label, "#0f172a", ImageFont.load_default(52), anchor="mm")
-    content = BytesIO()
-    image.save(content, "JPEG")
-    photo_id = uuid4()
-    await store_photo(hotel.context, photo_id, content.getvalue())
-    return photo_id
+    return await hotel.store_image(image)
 
 
 async def publish_procedure(hotel: DemoHotel, procedure: Procedure) -> Sop:

@@ -32,7 +32,7 @@ REQUEST_TIMEOUT_SECONDS = 15
 
 @dataclass
 class StandIns:
-    """They start broken: SMTP accepts connections and never answers, and push answers 503."""
+    """Until `restore_service`, SMTP accepts connections and never answers; push answers 503."""
 
     smtp_socket: socket.socket
     push_port: int = field(default_factory=find_free_port)
