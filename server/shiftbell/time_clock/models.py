@@ -96,6 +96,7 @@ class Punch(QueuedWriteColumns, VenueRecord):
 
 
 IS_PENDING = Punch.review_status == inline_value(ReviewStatus.PENDING)
+IS_HELD = IS_PENDING & ~Punch.is_early & (Punch.source != PunchSource.EDIT)
 
 
 class WorkSession(VenueRecord):

@@ -10,7 +10,7 @@ from sqlalchemy import Uuid, bindparam, delete, func, select, union_all
 from sqlalchemy.dialects.postgresql import insert
 
 from shiftbell.core.events import NOTIFY_STATEMENT, Topic, pop_event_parameters
-from shiftbell.time_clock.models import IS_PENDING, Punch, PunchSource, WorkSession
+from shiftbell.time_clock.models import IS_HELD, Punch, WorkSession
 from shiftbell.time_clock.sequence import MAX_SESSION_DURATION, sort_punches
 from shiftbell.time_clock.work_sessions import (
     DerivedSession,
@@ -43,9 +43,7 @@ HELD_PUNCH_IDS = (
     .where(
         Punch.venue_id == bindparam("venue_id"),
         Punch.member_id == bindparam("member_id"),
-        IS_PENDING,
-        ~Punch.is_early,
-        Punch.source != PunchSource.EDIT,
+        IS_HELD,
     )
     .correlate(None)
 )
@@ -86,7 +84,14 @@ class Timeline:
 
     def list_punches(self, *, until: datetime | None = None) -> list[Punch]:
         """Return the counted and held punches in sequence, up to and including `until`."""
-        punches = sort_punches([*self.counted_punches, *self.held_punches])
+        punches = sort_punches(self.counted_punches)
+        if self.held_punches:
+            # A held punch must not reorder counted punches with equal `effective_at`.
+            counted_punches = iter(punches)
+            punches = [
+                punch if punch in self.held_punches else next(counted_punches)
+                for punch in sort_punches([*punches, *self.held_punches])
+            ]
         return [punch for punch in punches if until is None or punch.effective_at <= until]
 
     def list_replaced_punches(self, new_punches: Sequence[Punch]) -> list[Punch]:

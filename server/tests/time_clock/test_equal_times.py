@@ -55,3 +55,12 @@ async def test_late_clock_out_does_not_shorten_the_first_of_two_adjacent_session
 
     assert response.status_code == 202
     assert await driver.list_session_hours() == [8.0, None]
+
+
+async def test_held_clock_out_does_not_reorder_a_counted_clock_out_and_clock_in(driver, venue):
+    await driver.record_session("09:00", "17:00")
+    await driver.post_punch("in", "17:00")
+
+    await driver.post_punch("out", "10:00", synced="18:00")
+
+    assert (await venue.staff.get("/clock")).json()["state"] == "on_shift"
