@@ -3,9 +3,12 @@ from sqlalchemy import func, select
 from shiftbell.auth.models import Kiosk
 from shiftbell.kiosk.access import KioskContext
 from shiftbell.kiosk.schemas import KioskMember, KioskStatus
-from shiftbell.time_clock.queries import list_open_sessions
-from shiftbell.time_clock.schemas import OpenSession
-from shiftbell.time_clock.sequence import ClockState
+from shiftbell.time_clock.queries import (
+    build_held_punch_check,
+    list_recent_punches,
+    summarize_open_sessions,
+)
+from shiftbell.time_clock.sequence import ClockSummary, get_clock_summary
 from shiftbell.venues.context import VenueContext
 from shiftbell.venues.models import Department, Member, Role
 from shiftbell.venues.schemas import VenueRead
@@ -22,28 +25,25 @@ async def list_kiosks(context: VenueContext) -> list[Kiosk]:
 
 async def get_kiosk_status(context: KioskContext) -> KioskStatus:
     rows = await context.session.execute(
-        select(Member, Department.color)
+        select(Member, Department.color, build_held_punch_check(context, context.venue.id))
         # PostgreSQL arrays start at index 1.
         .outerjoin(Department, Department.id == Member.department_ids[1])
         .where(Member.venue_id == context.venue.id, Member.active)
         .order_by(func.lower(Member.display_name), Member.id)
     )
-    sessions_by_member_id = {
-        session.member_id: session
-        for session in await list_open_sessions(context, context.venue.id)
-        if session.state is not ClockState.OFF
-    }
-    return KioskStatus(
-        venue=VenueRead.model_validate(context.venue),
-        members=[
-            describe_member(member, color, sessions_by_member_id.get(member.id))
-            for member, color in rows
-        ],
-    )
+    clocks = await summarize_open_sessions(context, context.venue.id)
+    members = []
+    for member, color, has_held_punch in rows:
+        clock = clocks.get(member.id, ClockSummary())
+        if has_held_punch:
+            punches = await list_recent_punches(VenueContext(**vars(context), member=member))
+            clock = get_clock_summary(punches, context.now)
+        members.append(describe_member(member, color, clock))
+    return KioskStatus(venue=VenueRead.model_validate(context.venue), members=members)
 
 
 def describe_member(
-    member: Member, department_color: str | None, open_session: OpenSession | None
+    member: Member, department_color: str | None, clock: ClockSummary
 ) -> KioskMember:
     return KioskMember(
         id=member.id,
@@ -51,6 +51,6 @@ def describe_member(
         department_color=department_color,
         has_pin=member.has_pin,
         is_manager=member.role.is_at_least(Role.MANAGER),
-        state=open_session.state if open_session else ClockState.OFF,
-        clock_in_at=open_session.clock_in_at if open_session else None,
+        state=clock.state,
+        clock_in_at=clock.clock_in_at,
     )

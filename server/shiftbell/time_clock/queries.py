@@ -3,18 +3,20 @@
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import bindparam, exists, func, select
+from sqlalchemy import ColumnElement, bindparam, exists, func, select
 from sqlalchemy.orm import aliased
 
 from shiftbell.core.context import Context
 from shiftbell.core.local_time import get_week_start
 from shiftbell.roster.models import Shift, ShiftStatus
-from shiftbell.time_clock.models import IS_PENDING, Punch, PunchSource, PunchType, WorkSession
+from shiftbell.time_clock.models import IS_HELD, Punch, PunchType, WorkSession
 from shiftbell.time_clock.schemas import ClockStatus, OpenSession, PunchRead, UpcomingShift
 from shiftbell.time_clock.sequence import (
+    CLOCK_OUT_TIMEOUT,
     MAX_SESSION_DURATION,
     ClockState,
-    get_clock_state,
+    ClockSummary,
+    get_clock_summary,
     has_timed_out,
 )
 from shiftbell.time_clock.shift_matching import SHIFT_LOOKBACK
@@ -28,9 +30,8 @@ UPCOMING_SHIFT_COUNT = 7
 HAS_HELD_CLOCK_OUT = exists().where(
     Punch.venue_id == WorkSession.venue_id,
     Punch.member_id == WorkSession.member_id,
-    IS_PENDING,
+    IS_HELD,
     Punch.type == PunchType.OUT,
-    Punch.source != PunchSource.EDIT,
     Punch.effective_at >= WorkSession.clock_in_at,
 )
 OPEN_SESSIONS_STATEMENT = (
@@ -105,11 +106,42 @@ async def list_open_sessions(context: Context, venue_id: UUID) -> list[OpenSessi
     return open_sessions
 
 
-async def get_clock_status(context: VenueContext) -> ClockStatus:
+async def summarize_open_sessions(context: Context, venue_id: UUID) -> dict[UUID, ClockSummary]:
+    """Return the clock of each member with a work session under way, ignoring held punches."""
+    rows = await context.session.execute(
+        select(WorkSession.member_id, WorkSession.clock_in_at, WorkSession.break_started_at)
+        .where(
+            WorkSession.venue_id == venue_id,
+            WorkSession.clock_out_at.is_(None),
+            WorkSession.clock_in_at > context.now - CLOCK_OUT_TIMEOUT,
+        )
+        .order_by(WorkSession.clock_in_at)
+    )
+    return {
+        member_id: ClockSummary(
+            ClockState.ON_BREAK if break_started_at else ClockState.ON_SHIFT, clock_in_at
+        )
+        for member_id, clock_in_at, break_started_at in rows
+    }
+
+
+def build_held_punch_check(context: Context, venue_id: UUID) -> ColumnElement[bool]:
+    """Return a condition on `Member`: has a held punch recent enough to change their state."""
+    member_ids = select(Punch.member_id).where(
+        Punch.venue_id == venue_id, IS_HELD, Punch.effective_at > context.now - CLOCK_OUT_TIMEOUT
+    )
+    return Member.id.in_(member_ids)
+
+
+async def list_recent_punches(context: VenueContext) -> list[Punch]:
     instants = [context.now - MAX_SESSION_DURATION, context.now]
-    punches = (await load_timeline(context, context.member.id, instants)).list_punches()
+    return (await load_timeline(context, context.member.id, instants)).list_punches()
+
+
+async def get_clock_status(context: VenueContext) -> ClockStatus:
+    punches = await list_recent_punches(context)
     return ClockStatus(
-        state=get_clock_state(punches, context.now),
+        state=get_clock_summary(punches, context.now).state,
         punches=[PunchRead.model_validate(punch) for punch in punches],
         shifts=await list_upcoming_shifts(context),
         week_hours=await sum_week_hours(context),

@@ -1,6 +1,7 @@
 """The clock's state machine. Every function is pure and takes the punches of one member."""
 
 from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
 from datetime import datetime, timedelta
 from enum import StrEnum
 from itertools import groupby
@@ -18,6 +19,14 @@ class ClockState(StrEnum):
     OFF = "off"
     ON_SHIFT = "on_shift"
     ON_BREAK = "on_break"
+
+
+@dataclass(frozen=True)
+class ClockSummary:
+    """What a member's clock shows. `clock_in_at` is None while `state` is OFF."""
+
+    state: ClockState = ClockState.OFF
+    clock_in_at: datetime | None = None
 
 
 STATE_BEFORE = {
@@ -113,3 +122,26 @@ def get_clock_state(sorted_punches: Sequence[Punch], instant: datetime) -> Clock
     if clock_in is None or has_timed_out(clock_in.effective_at, instant):
         return ClockState.OFF
     return STATE_AFTER[sorted_punches[-1].type]
+
+
+def get_clock_summary(sorted_punches: Sequence[Punch], instant: datetime) -> ClockSummary:
+    """Return what to show at `instant`. It must agree with the app's `splitIntoSessions`.
+
+    Unlike in `get_clock_state`, a held punch neither restarts a work session that is under way
+    nor resumes one that a counted clock-out has ended.
+    """
+    session: list[Punch] = []
+    for punch in sorted_punches:
+        is_off = get_session_state(session, punch.effective_at) is ClockState.OFF
+        if punch.type is PunchType.IN and (is_off or not punch.is_held):
+            session = [punch]
+        elif session and (session[-1].type is not PunchType.OUT or session[-1].is_held):
+            session.append(punch)
+    state = get_session_state(session, instant)
+    return ClockSummary(state, None if state is ClockState.OFF else session[0].effective_at)
+
+
+def get_session_state(session: Sequence[Punch], instant: datetime) -> ClockState:
+    if not session or has_timed_out(session[0].effective_at, instant):
+        return ClockState.OFF
+    return STATE_AFTER[session[-1].type]
