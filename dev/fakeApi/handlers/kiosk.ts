@@ -1,10 +1,10 @@
 import type { KioskMember, KioskRead, MemberRead } from '@/api/generated';
-import { getClockState } from '@/features/time_clock/clockState';
+import { getClockState, splitIntoSessions } from '@/features/time_clock/clockState';
 import { isRoleAtLeast } from '@/store/activeVenue';
 
 import { createSession, FAKE_PASSWORD, type FakeState, getEmail } from '../state';
 import { getRecord, type Handlers, Refusal } from '../types';
-import { listWorkSessions } from './time_clock';
+import { listClockPunches } from './time_clock';
 
 function requireManager({ role }: MemberRead): void {
   if (!isRoleAtLeast(role, 'manager')) {
@@ -24,7 +24,7 @@ export function createKioskHandlers(state: FakeState): Handlers<'kiosk'> {
     hasPin,
     role,
   }: MemberRead): KioskMember {
-    const session = listWorkSessions(state, id).at(-1);
+    const session = splitIntoSessions(listClockPunches(state, id)).at(-1);
     return {
       id,
       displayName,

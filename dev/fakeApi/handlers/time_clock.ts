@@ -4,6 +4,7 @@ import {
   getClockState,
   getDurationMs,
   getRefusalCode,
+  isHeld,
   splitIntoSessions,
 } from '@/features/time_clock/clockState';
 import { i18n } from '@/i18n';
@@ -43,14 +44,21 @@ export function addPunch(state: FakeState, fields: NewPunch): PunchRead {
   return punch;
 }
 
-export function listWorkSessions(state: FakeState, memberId: string): ClockSession<PunchRead>[] {
+/** Returns the counted and the held punches in sequence, as the server's `GET /clock` does. */
+export function listClockPunches(state: FakeState, memberId: string): PunchRead[] {
   const punches = state.punches.filter(
-    (punch) => punch.memberId === memberId && (punch.reviewStatus ?? 'approved') === 'approved',
+    ({ memberId: ownerId, reviewStatus, source }) =>
+      ownerId === memberId &&
+      ((reviewStatus ?? 'approved') === 'approved' ||
+        (reviewStatus === 'pending' && source !== 'edit')),
   );
-  const countedPunches = punches
+  return punches
     .filter(({ id, isVoid }) => !isVoid && !punches.some((edit) => edit.replacedPunchId === id))
     .sort((left, right) => Date.parse(left.effectiveAt) - Date.parse(right.effectiveAt));
-  return splitIntoSessions(countedPunches);
+}
+
+export function listWorkSessions(state: FakeState, memberId: string): ClockSession<PunchRead>[] {
+  return splitIntoSessions(listClockPunches(state, memberId).filter((punch) => !isHeld(punch)));
 }
 
 export function getSessionHours(session: ClockSession): number | null {
@@ -79,16 +87,15 @@ export function createTimeClockHandlers(state: FakeState): Handlers<'time_clock'
     const existingPunch = state.punches.find((punch) => punch.id === id);
     if (existingPunch) return existingPunch;
 
-    const clockState = getClockState(
-      listWorkSessions(state, member.id).at(-1),
-      Date.parse(deviceAt),
-    );
+    const session = splitIntoSessions(listClockPunches(state, member.id)).at(-1);
+    const clockState = getClockState(session, Date.parse(deviceAt));
     const code = getRefusalCode(clockState, type);
     const needsReview = code !== null && body.clockedInElsewhere;
     if (code && !needsReview) throw new Refusal(code, i18n.t(`time_clock:refusals.${code}`));
 
     const punch = addPunch(state, { id, type, memberId: member.id, effectiveAt: deviceAt });
-    if (needsReview) requestPunchReview(member, [punch]);
+    const followsHeldPunch = type !== 'in' && session && isHeld(session.lastPunch);
+    if (needsReview || followsHeldPunch) requestPunchReview(member, [punch]);
     return punch;
   }
 
@@ -127,9 +134,10 @@ export function createTimeClockHandlers(state: FakeState): Handlers<'time_clock'
       const { timezone, weekStartDay } = state.venue;
       const weekStart = getWeekStart(toLocalDate(Date.now(), timezone), weekStartDay);
       const sessions = listWorkSessions(state, member.id);
+      const punches = listClockPunches(state, member.id);
       return {
-        state: getClockState(sessions.at(-1), Date.now()),
-        punches: sessions.flatMap(({ punches }) => punches),
+        state: getClockState(splitIntoSessions(punches).at(-1), Date.now()),
+        punches,
         shifts: [],
         weekHours: sessions
           .filter(({ clockIn }) => clockIn.workDate >= weekStart)

@@ -50,29 +50,55 @@ export function getClockState(session: ClockSession | undefined, nowMs: number):
   return STATE_AFTER[session.lastPunch.type];
 }
 
-/** Returns true for a punch in a stored work session, and false for a queued or held one. */
-function isCounted({ syncState, reviewStatus, isEarly = false }: TimedPunch): boolean {
-  return syncState === 'synced' && (reviewStatus !== 'pending' || isEarly);
+/** Returns true for a punch that waits for review outside the server's work sessions. */
+export function isHeld({ reviewStatus, isEarly = false }: TimedPunch): boolean {
+  return reviewStatus === 'pending' && !isEarly;
 }
 
-/** Groups `punches`, given in sequence, and skips any that the server would refuse. */
+/** Returns true for a punch in a stored work session, and false for a queued or held one. */
+function isCounted(punch: TimedPunch): boolean {
+  return punch.syncState === 'synced' && !isHeld(punch);
+}
+
+function startsSession(punch: TimedPunch, session: ClockSession | undefined): boolean {
+  if (punch.type !== 'in') return false;
+  return isCounted(punch) || getClockState(session, Date.parse(punch.effectiveAt)) === 'off';
+}
+
+function joinsSession(punch: TimedPunch, { lastPunch }: ClockSession): boolean {
+  // The server admits the next punch by the last stored one, even if that is out of sequence.
+  if (punch.syncState === 'synced') return lastPunch.type !== 'out' || isHeld(lastPunch);
+  return !getRefusalCode(STATE_AFTER[lastPunch.type], punch.type);
+}
+
+/**
+ * Groups `punches`, given in sequence, and skips queued ones that the server would refuse.
+ * For stored punches, the last group must agree with the server's `get_clock_summary`.
+ */
 export function splitIntoSessions<Punch extends TimedPunch>(punches: readonly Punch[]) {
   const sessions: ClockSession<Punch>[] = [];
   for (const punch of punches) {
     const session = sessions.at(-1);
-    if (punch.type === 'in') {
-      if (session && getClockState(session, Date.parse(punch.effectiveAt)) !== 'off') {
-        // Only a counted clock-in can follow an open work session, and it replaces a held one.
-        if (!isCounted(punch)) continue;
-        if (!isCounted(session.clockIn)) sessions.pop();
-      }
+    if (startsSession(punch, session)) {
       sessions.push({ clockIn: punch, lastPunch: punch, punches: [punch] });
-    } else if (session && !getRefusalCode(STATE_AFTER[session.lastPunch.type], punch.type)) {
+    } else if (session && joinsSession(punch, session)) {
       session.punches.push(punch);
       session.lastPunch = punch;
     }
   }
   return sessions;
+}
+
+/** Skips a held clock-in, because the timesheet has no work session to correct for it. */
+export function findMissingClockOut<Session extends ClockSession>(
+  sessions: readonly Session[],
+  nowMs: number,
+): Session | undefined {
+  const isClockedIn = getClockState(sessions.at(-1), nowMs) !== 'off';
+  const endedSessions = isClockedIn ? sessions.slice(0, -1) : sessions;
+  return endedSessions.find(
+    ({ clockIn, lastPunch }) => lastPunch.type !== 'out' && !isHeld(clockIn),
+  );
 }
 
 /** Returns the milliseconds that `session` has spent in `state` by `nowMs`. */

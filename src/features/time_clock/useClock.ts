@@ -7,7 +7,7 @@ import { getMinutesBetween } from '@/lib/dates';
 import { useNow } from '@/lib/useNow';
 import { usePendingWrites } from '@/offline/usePendingWrites';
 
-import { getClockState, splitIntoSessions } from './clockState';
+import { findMissingClockOut, getClockState, splitIntoSessions } from './clockState';
 
 /** A punch from the server, or one from the queue with the few fields that the device knows. */
 export type ClockPunch = Pick<PunchRead, 'id' | 'type' | 'effectiveAt'> &
@@ -75,8 +75,6 @@ export function useClock() {
     nextShift: shifts.find(
       (shift) => Date.parse(shift.end) > nowMs && !workedShifts.includes(shift),
     ),
-    missingClockOutSession: sessions.find(
-      (candidate) => candidate !== session && candidate.lastPunch.type !== 'out',
-    ),
+    missingClockOutSession: findMissingClockOut(sessions, nowMs),
   };
 }
