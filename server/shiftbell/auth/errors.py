@@ -25,7 +25,9 @@ class InvalidLinkError(ForbiddenError):
 
 class WrongCodeError(ForbiddenError):
     code = "WRONG_CODE"
-    message = "That code isn't right, or it has expired. Check the newest email."
+    message = (
+        "That code is wrong, expired or already used. Check the newest email, or get a new code."
+    )
     commits_transaction = True
 
 

@@ -27,6 +27,11 @@ async def set_rate(
 ) -> None:
     """Apply `hourly_rate` to the locked row `member` from `effective_date`."""
     rates = await list_rates(context, member)
+    if any(
+        (rate.effective_date, rate.hourly_rate) == (effective_date, hourly_rate) for rate in rates
+    ):
+        # A retry of the first rate would otherwise move it back one day and add a copy.
+        return
     if rates and effective_date <= rates[-1].effective_date:
         # The first rate covers all earlier work, so it must stay the earliest.
         rates[-1].effective_date = effective_date - timedelta(days=1)

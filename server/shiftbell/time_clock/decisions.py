@@ -6,7 +6,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
-from shiftbell.approvals.models import ApprovalKind, ApprovalRequest
+from shiftbell.approvals.models import ApprovalKind, ApprovalRequest, ReviewStatus
 from shiftbell.approvals.schemas import ApprovalDecision
 from shiftbell.approvals.service import decide_request
 from shiftbell.core.errors import NotFoundError
@@ -72,6 +72,9 @@ async def approve_early_clock_in(context: VenueContext, *, punch_id: UUID, manag
     punch = await context.get_record(Punch, punch_id)
     if not punch.is_early or punch.request_id is None:
         raise NotFoundError
+    if punch.review_status is ReviewStatus.APPROVED:
+        # A retry after a lost response.
+        return
     manager_context = replace(context, member=manager, kiosk_id=None)
     await decide_punch_request(
         manager_context, punch.request_id, ApprovalDecision(is_approved=True)

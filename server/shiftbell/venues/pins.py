@@ -20,8 +20,11 @@ def hash_pin(settings: Settings, member: Member, pin: str) -> str:
 
 
 def set_pin(settings: Settings, member: Member, pin: str | None) -> None:
-    member.replaced_pin_hash = None if pin is None else member.pin_hash
-    member.pin_hash = None if pin is None else hash_pin(settings, member, pin)
+    pin_hash = None if pin is None else hash_pin(settings, member, pin)
+    # A repeated `pin`, as in a retry, must keep `replaced_pin_hash`.
+    if pin_hash != member.pin_hash:
+        member.replaced_pin_hash = None if pin is None else member.pin_hash
+        member.pin_hash = pin_hash
     member.pin_failure_count = 0
     member.pin_locked_until = None
 

@@ -153,3 +153,24 @@ async def test_staff_pin_cannot_approve_an_early_clock_in(kiosk, cook, driver):
     )
 
     assert get_refusal(response) == (403, "MANAGER_REQUIRED")
+
+
+async def test_retried_pin_change_does_not_let_the_replaced_pin_lock_it(venue, kiosk, cook):
+    for _ in range(2):
+        await venue.manager.patch(f"/members/{cook.member_id}", json={"pin": "4321"})
+
+    for _ in range(5):
+        await verify_pin(kiosk, cook, "1234")
+
+    assert (await verify_pin(kiosk, cook, "4321")).status_code == 200
+
+
+async def test_retried_early_clock_in_approval_succeeds(venue, kiosk, cook, driver):
+    headers = build_pin_headers(await venue.add_member("manager", "Morgan Manager", pin="1234"))
+    await driver.add_shift("11:00", "17:00", client=cook)
+    body = {"punchId": (await post_clock_in(kiosk, cook)).json()["id"]}
+    await kiosk.post("/kiosk/overrides", json=body, headers=headers)
+
+    response = await kiosk.post("/kiosk/overrides", json=body, headers=headers)
+
+    assert response.status_code == 204

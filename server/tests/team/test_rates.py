@@ -91,3 +91,11 @@ async def test_manager_cannot_delete_their_own_rate(venue):
     (rate,) = (await venue.owner.get(rates_path)).json()
 
     assert (await venue.manager.delete(f"{rates_path}/{rate['id']}")).status_code == 403
+
+
+async def test_retried_first_rate_is_stored_once(venue, member_path, set_rate):
+    await set_rate(12.35)
+
+    await set_rate(12.35)
+
+    assert await list_rates(venue.manager, member_path) == [("2027-01-12", 12.35)]
