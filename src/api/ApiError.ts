@@ -32,6 +32,12 @@ export class ApiError extends AxiosError<ErrorBody> {
     const { status = 0 } = this;
     return status >= 400 && status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(status);
   }
+
+  /** True when the server may have applied the request before it failed. */
+  get isOutcomeUnknown(): boolean {
+    const { code, status = 0 } = this;
+    return code === 'TIMEOUT' || code === 'UNREACHABLE' || status >= 500;
+  }
 }
 
 export function createClientError(code: ClientErrorCode): ApiError {

@@ -8,6 +8,7 @@ import { showErrorToast, showSuccessToast } from '@/components/toast';
 import { toApiError } from './ApiError';
 import type { ErrorBody } from './generated';
 import { invalidateTopics, type Topic } from './topics';
+import { type RetryRecoveries, useRetryRecovery } from './useRetryRecovery';
 
 type Form<TFields extends FieldValues> = Pick<UseFormReturn<TFields>, 'getValues' | 'setError'>;
 
@@ -16,8 +17,10 @@ interface ApiMutationOptions<
   TVariables,
   TFields extends FieldValues,
 > extends UseMutationOptions<TData, AxiosError<ErrorBody>, TVariables> {
-  /** The topics to refetch after a success. */
+  /** The topics to refetch after a success, and after a failure that may have been applied. */
   topics?: Topic[];
+  /** Turns the refusal of a retry after a lost reply into a success. */
+  retryRecoveries?: NoInfer<RetryRecoveries<TData, TVariables>>;
   /** Receives the server's field errors, matched by field name. */
   form?: Form<TFields>;
   successMessage?: string | ((data: TData) => string);
@@ -46,15 +49,23 @@ export function useApiMutation<
   TVariables = void,
   TFields extends FieldValues = FieldValues,
 >({
+  mutationFn,
   topics = [],
+  retryRecoveries = {},
   form,
   successMessage,
   handledErrorCodes = [],
   ...options
 }: ApiMutationOptions<TData, TVariables, TFields>) {
   const pendingVariablesHashRef = useRef<string | null>(null);
-  const mutation = useMutation({
+  const { sendWithRecovery, hasUnconfirmedCall } = useRetryRecovery<TData, TVariables>(
+    retryRecoveries,
+  );
+  const mutation = useMutation<TData, AxiosError<ErrorBody>, TVariables>({
     ...options,
+    mutationFn:
+      mutationFn &&
+      ((variables, context) => sendWithRecovery(variables, () => mutationFn(variables, context))),
     onSuccess(data, ...rest) {
       void invalidateTopics(topics);
       const message = typeof successMessage === 'function' ? successMessage(data) : successMessage;
@@ -62,6 +73,8 @@ export function useApiMutation<
       return options.onSuccess?.(data, ...rest);
     },
     onError(error, ...rest) {
+      // Also after a refused retry, because the refetch that followed the lost reply can fail too.
+      if (hasUnconfirmedCall()) void invalidateTopics(topics);
       const { code = '', message, fieldErrors } = toApiError(error);
       const isShownInForm = form && showFieldErrors(form, fieldErrors);
       const isHandled = handledErrorCodes === 'all' || handledErrorCodes.includes(code);

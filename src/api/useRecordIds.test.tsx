@@ -37,6 +37,8 @@ describe('a retry after a lost reply', () => {
     const { api } = await renderApp({ path, role: testCase.role });
     await testCase.fillForm?.();
     api.injectFault(operation, { kind: 'loseReply' });
+    // A successful refetch would remove the suggestion.
+    api.injectFault('listDepartments', { kind: 'timeout' });
     await pressControl(label);
 
     await pressControl(label);

@@ -19,6 +19,7 @@ export function DeleteVenueSheet({ onClose }: { onClose: () => void }) {
   const { proofFields, readProof, showProofError } = useIdentityProof();
   const deletion = useApiMutation({
     ...deleteVenueMutation(),
+    retryRecoveries: { NOT_A_MEMBER: () => undefined },
     successMessage: t('deleteVenue.deleted'),
     handledErrorCodes: 'all',
     onSuccess: () => forgetVenue(venue.id),

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { MemberRead } from '@/api/generated';
 import { removeMemberMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
+import { DELETION_RECOVERIES } from '@/api/useRetryRecovery';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { ListRow } from '@/components/ListRow';
 import { useNavigateBackIfFocused } from '@/components/useNavigateBackIfFocused';
@@ -14,6 +15,7 @@ export function RemoveMemberRow({ member }: { member: MemberRead }) {
   const navigateBackIfFocused = useNavigateBackIfFocused();
   const removal = useApiMutation({
     ...removeMemberMutation(),
+    retryRecoveries: DELETION_RECOVERIES,
     topics: ['team', 'roster', 'timesheets', 'posts'],
     successMessage: t('removeMember.removed'),
     onSuccess: navigateBackIfFocused,

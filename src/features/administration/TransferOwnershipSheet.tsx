@@ -18,6 +18,8 @@ export function TransferOwnershipSheet({ onClose }: { onClose: () => void }) {
   const { proofFields, readProof, showProofError } = useIdentityProof();
   const transfer = useApiMutation({
     ...transferOwnershipMutation(),
+    // Only a transfer ends the owner's role.
+    retryRecoveries: { FORBIDDEN: () => undefined },
     topics: ['team', 'venues'],
     successMessage: t('transfer.transferred'),
     handledErrorCodes: 'all',

@@ -9,6 +9,7 @@ import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormFields';
 import { FormSheet } from '@/components/FormSheet';
 
+import { confirmNewPassword } from './confirmNewPassword';
 import { NEW_PASSWORD_INPUT_PROPS, PASSWORD_INPUT_PROPS } from './inputProps';
 import { useMailRequest } from './magicLink';
 import { enteredPasswordSchema, newPasswordSchema } from './schemas';
@@ -27,6 +28,7 @@ export function ChangePasswordSheet({ email, onClose }: { email: string; onClose
   const mailRequest = useMailRequest();
   const update = useApiMutation({
     ...updatePasswordMutation(),
+    retryRecoveries: { WRONG_PASSWORD: ({ body }) => confirmNewPassword(body.newPassword) },
     form,
     successMessage: t('newPassword.saved'),
     handledErrorCodes: ['WRONG_PASSWORD'],

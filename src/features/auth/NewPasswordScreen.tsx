@@ -11,6 +11,7 @@ import { FormError, FormTextField } from '@/components/FormFields';
 import { updateUser, useSessionStore } from '@/store/session';
 
 import { BrandScreen } from './BrandScreen';
+import { confirmNewPassword } from './confirmNewPassword';
 import { NEW_PASSWORD_INPUT_PROPS } from './inputProps';
 import { newPasswordSchema } from './schemas';
 import { useSignOut } from './useSignOut';
@@ -24,7 +25,7 @@ async function savePassword({ newPassword }: z.infer<typeof formSchema>) {
   } catch (error) {
     if (!toApiError(error).fieldErrors.currentPassword) throw error;
     // A request whose reply was lost has ended the reset and made `newPassword` the current one.
-    return (await updatePassword({ body: { currentPassword: newPassword, newPassword } })).data;
+    return confirmNewPassword(newPassword);
   }
 }
 

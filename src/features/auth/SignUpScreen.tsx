@@ -4,7 +4,8 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { signUp, type SignupRequest } from '@/api/generated';
+import { logIn, signUp, type SignupRequest } from '@/api/generated';
+import { useRetryRecovery } from '@/api/useRetryRecovery';
 import { Button } from '@/components/Button';
 import { FormError, FormTextField } from '@/components/FormFields';
 
@@ -27,7 +28,12 @@ export function SignUpScreen() {
     resolver: zodResolver(signUpSchema),
     defaultValues: { displayName: '', email: '', password: '' },
   });
-  const signIn = useSignIn(async (body: SignupRequest) => (await signUp({ body })).data);
+  const { sendWithRecovery } = useRetryRecovery({
+    EMAIL_TAKEN: ({ email, password }: SignupRequest) => logIn({ body: { email, password } }),
+  });
+  const signIn = useSignIn(
+    async (body: SignupRequest) => (await sendWithRecovery(body, () => signUp({ body }))).data,
+  );
   const mailRequest = useMailRequest();
   const submitForm = form.handleSubmit((values) => signIn.mutate(values));
 

@@ -14,6 +14,7 @@ export function PreferenceRow({ kind, isPushEnabled }: NotificationPreferenceRea
     ...updateNotificationPreferenceMutation(),
     // Awaiting the refetch keeps the mutation pending, so the switch never shows a stale value.
     onSuccess: () => invalidateTopics(['notifications']),
+    onError: () => void invalidateTopics(['notifications']),
     scope: { id: `notification-preference-${kind}` },
   });
 

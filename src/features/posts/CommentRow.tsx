@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { PostCommentRead } from '@/api/generated';
 import { deletePostCommentMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
+import { DELETION_RECOVERIES } from '@/api/useRetryRecovery';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
@@ -17,6 +18,7 @@ export function CommentRow({ comment }: { comment: PostCommentRead }) {
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const deleteComment = useApiMutation({
     ...deletePostCommentMutation(),
+    retryRecoveries: DELETION_RECOVERIES,
     topics: ['posts'],
     successMessage: t('comments.deleted'),
     onSettled: () => setIsConfirmingDeletion(false),

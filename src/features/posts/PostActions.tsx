@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { PostRead } from '@/api/generated';
 import { deletePostMutation, updatePostMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
+import { DELETION_RECOVERIES } from '@/api/useRetryRecovery';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { IconButton } from '@/components/IconButton';
 import { useNavigateBackIfFocused } from '@/components/useNavigateBackIfFocused';
@@ -22,6 +23,7 @@ export function PostActions({ post }: { post: PostRead }) {
   const navigateBackIfFocused = useNavigateBackIfFocused();
   const deletePost = useApiMutation({
     ...deletePostMutation(),
+    retryRecoveries: DELETION_RECOVERIES,
     topics: ['posts'],
     successMessage: t('actions.deleted'),
     onSettled: () => setIsConfirmingDeletion(false),

@@ -89,11 +89,25 @@ it('does not report "0 shifts published" when a publication is retried', async (
   });
   api.injectFault('publishShifts', { kind: 'loseReply' });
   await pressControl('Publish');
+  api.injectFault('listShifts', { kind: 'timeout' });
   await pressControl('Publish 1 shift');
 
   await pressControl('Publish 1 shift');
 
   expect(screen.getByText('No drafts are left to publish')).toBeOnTheScreen();
+});
+
+it('does not offer "Publish 0 shifts" after a lost reply', async () => {
+  const { api } = await renderApp({
+    path: '/roster',
+    arrange: ({ api }) => addDayShift(api, '2027-01-15'),
+  });
+  api.injectFault('publishShifts', { kind: 'loseReply' });
+  await pressControl('Publish');
+
+  await pressControl('Publish 1 shift');
+
+  expect(await screen.findByText('No drafts are left to publish')).toBeOnTheScreen();
 });
 
 it('does not offer to publish from a copy report that arrives on another week', async () => {

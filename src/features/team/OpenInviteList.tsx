@@ -8,6 +8,7 @@ import {
   revokeInviteMutation,
 } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
+import { DELETION_RECOVERIES } from '@/api/useRetryRecovery';
 import { CardList } from '@/components/CardList';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { EmptyView } from '@/components/EmptyView';
@@ -32,6 +33,7 @@ export function OpenInviteList() {
   const [revokedInvite, setRevokedInvite] = useState<InviteRead | null>(null);
   const revocation = useApiMutation({
     ...revokeInviteMutation(),
+    retryRecoveries: DELETION_RECOVERIES,
     topics: ['team'],
     successMessage: t('invite.revoked'),
     onSettled: () => setRevokedInvite(null),

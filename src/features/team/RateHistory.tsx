@@ -8,6 +8,7 @@ import {
   listMemberRatesOptions,
 } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
+import { DELETION_RECOVERIES } from '@/api/useRetryRecovery';
 import { Badge } from '@/components/Badge';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { IconButton } from '@/components/IconButton';
@@ -29,6 +30,7 @@ export function RateHistory({ member, canEdit }: { member: TeamMemberRead; canEd
   const [deletedRateId, setDeletedRateId] = useState<string | null>(null);
   const deletion = useApiMutation({
     ...deleteMemberRateMutation(),
+    retryRecoveries: DELETION_RECOVERIES,
     topics: ['team', 'roster', 'timesheets'],
     successMessage: t('rate.deleted'),
     onSuccess: () => setDeletedRateId(null),

@@ -9,7 +9,6 @@ import {
   createVenueMutation,
   listTimeZonesOptions,
 } from '@/api/generated/@tanstack/react-query.gen';
-import { invalidateTopics } from '@/api/topics';
 import { useApiMutation } from '@/api/useApiMutation';
 import { useRecordIds } from '@/api/useRecordIds';
 import { Button } from '@/components/Button';
@@ -35,9 +34,8 @@ export function CreateVenueScreen() {
   const creation = useApiMutation({
     ...createVenueMutation(),
     form,
+    topics: ['venues'],
     onSuccess: selectVenue,
-    // After a lost reply the venue exists, and the venue picker below has to list it.
-    onError: () => void invalidateTopics(['venues']),
   });
   // A success dismisses this whole navigator, which the guard's `leaveScreen` cannot replay.
   const isSubmitted = creation.isPending || creation.isSuccess;

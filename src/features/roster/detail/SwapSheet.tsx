@@ -36,9 +36,10 @@ export function SwapSheet({ shift, onClose }: { shift: ShiftRead; onClose: () =>
   const [swapShiftId, setSwapShiftId] = useState<string>();
 
   const shifts = [...(weekQuery.data ?? []), ...(nextWeekQuery.data ?? [])];
-  // The server refuses a shift that is already part of an offer or a swap.
+  // The server refuses a shift that is part of another offer or swap, but accepts a retry.
+  const otherEntries = coverEntries.filter((entry) => entry.shift.id !== shift.id);
   const candidates = listSwapCandidates(shift, shifts, members, useNow()).filter(
-    ({ id }) => !findCover(coverEntries, id),
+    ({ id }) => !findCover(otherEntries, id),
   );
   const colleagues = members.filter(({ id }) => candidates.some(({ memberId }) => memberId === id));
   const colleagueId = chosenColleagueId ?? colleagues[0]?.id;

@@ -68,7 +68,7 @@ function WarningList({ warnings, onClose }: { warnings: RosterWarning[]; onClose
 }
 
 export function PublishSheet({ scope, drafts, onClose }: PublishSheetProps) {
-  const { t } = useTranslation('roster');
+  const { t } = useTranslation(['roster', 'common']);
   // Never cached: an earlier "nothing to check" must not appear for a changed roster.
   const warningsQuery = useQuery({ ...listRosterWarningsOptions({ query: scope }), gcTime: 0 });
   const publishShifts = useApiMutation({
@@ -78,11 +78,27 @@ export function PublishSheet({ scope, drafts, onClose }: PublishSheetProps) {
     successMessage: (shifts) => t('publish.done', { count: shifts.length }),
     onSuccess: onClose,
   });
+  const title = t('publish.title', { dates: formatDateRange(scope) });
+  const audience = useDraftAudience(drafts);
 
+  // A request whose reply was lost, or another manager, has published the drafts.
+  if (drafts.length === 0 && publishShifts.isError) {
+    const submit = { label: t('common:actions.close'), onPress: onClose };
+    return (
+      <FormSheet title={title} onClose={onClose} submit={submit}>
+        <Banner
+          isInline
+          tone="success"
+          icon="checkmark-circle"
+          message={t('publish.done', { count: 0 })}
+        />
+      </FormSheet>
+    );
+  }
   return (
     <FormSheet
-      title={t('publish.title', { dates: formatDateRange(scope) })}
-      subtitle={useDraftAudience(drafts)}
+      title={title}
+      subtitle={audience}
       onClose={onClose}
       error={publishShifts.error?.message}
       submit={{
