@@ -12,7 +12,7 @@ import { Text } from '@/components/Text';
 import { PhotoThumbnail } from '@/features/photos/PhotoThumbnail';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
-import { getMovementTitle, MOVEMENT_APPEARANCES } from './movementLabels';
+import { getMovementTime, getMovementTitle, MOVEMENT_APPEARANCES } from './movementLabels';
 import { UndoneBadge } from './UndoneBadge';
 import { formatStock, formatStockChange, formatUnitCost } from './units';
 import { useCanManageStock } from './useCanManageStock';
@@ -45,7 +45,11 @@ export function MovementSheet({ movement, onClose }: MovementSheetProps) {
   }
 
   return (
-    <BottomSheet title={itemName} subtitle={formatDateTime(movement.effectiveAt)} onClose={onClose}>
+    <BottomSheet
+      title={itemName}
+      subtitle={formatDateTime(getMovementTime(movement))}
+      onClose={onClose}
+    >
       <RowGroup>
         <ListRow
           {...MOVEMENT_APPEARANCES[movement.kind]}

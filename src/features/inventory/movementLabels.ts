@@ -31,3 +31,8 @@ export function getMovementTitle(movement: MovementEntry): string {
   const title = i18n.t(`inventory:movement.kinds.${kind}`);
   return joinDetails(title, reason && getReasonLabel(reason));
 }
+
+/** A reversal's `effectiveAt` is that of its original, so `at` says when it was made. */
+export function getMovementTime({ reversesId, at, effectiveAt }: MovementEntry): string {
+  return reversesId ? at : effectiveAt;
+}

@@ -84,3 +84,18 @@ describe('a queued reversal of a synced movement', () => {
     expect(getOnHandElement()).toHaveTextContent('10 kg');
   });
 });
+
+describe('a synced reversal', () => {
+  it('shows when it was made, not the time of its original', async () => {
+    const times = { effectiveAt: '2027-01-12T07:15:00Z', at: '2027-01-12T08:40:00Z' };
+    const reversal = { ...WASTE, ...times, qty: 2, reversesId: 'original' };
+
+    await renderApp({
+      path: ITEM_PATH,
+      arrange: ({ api: { state } }) =>
+        addMovement(state, getMemberByRole(state, 'staff'), reversal),
+    });
+
+    expect(await screen.findByText(/08:40/)).toBeOnTheScreen();
+  });
+});

@@ -13,7 +13,7 @@ import { QueryView } from '@/components/QueryView';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
-import { getMovementTitle, MOVEMENT_APPEARANCES } from '../movementLabels';
+import { getMovementTime, getMovementTitle, MOVEMENT_APPEARANCES } from '../movementLabels';
 import { MovementSheet } from '../MovementSheet';
 import { UndoneBadge } from '../UndoneBadge';
 import { formatStockChange } from '../units';
@@ -66,7 +66,7 @@ export function ItemHistory({ itemId, header }: ItemHistoryProps) {
             {...MOVEMENT_APPEARANCES[movement.kind]}
             title={getMovementTitle(movement)}
             titleAccessory={<UndoneBadge movement={movement} />}
-            subtitle={formatDateTime(movement.effectiveAt)}
+            subtitle={formatDateTime(getMovementTime(movement))}
             value={formatStockChange(movement.qty, movement.unit)}
             valueCaption={formatCurrency(movement.cost)}
             onPress={() => setOpenMovement(movement)}
