@@ -25,7 +25,7 @@ const config: ExpoConfig = {
   name: 'Shiftbell',
   slug: 'shiftbell',
   scheme: 'shiftbell',
-  version: '0.5.0',
+  version: '0.6.0',
   platforms: ['ios', 'android'],
   // Tablets rotate: see src/shell/stackOptions.ts.
   orientation: 'portrait',

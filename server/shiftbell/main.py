@@ -82,7 +82,7 @@ def create_api() -> FastAPI:
     """Return the routes and error handlers alone, which is all that the OpenAPI export needs."""
     app = JsonErrorApi(
         title="Shiftbell",
-        version="0.5.0",
+        version="0.6.0",
         lifespan=lifespan,
         generate_unique_id_function=lambda route: route.name,
         responses=ERROR_RESPONSES,
