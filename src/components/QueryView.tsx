@@ -1,9 +1,9 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { toApiError } from '@/api/ApiError';
+import type { QueryState } from '@/api/queryState';
 
 import { EmptyView } from './EmptyView';
 import { ErrorView } from './ErrorView';
@@ -13,11 +13,6 @@ import { ListSkeleton } from './Skeleton';
 
 const FORBIDDEN_STATUS = 403;
 const NOT_FOUND_STATUS = 404;
-
-interface QueryState<Data> extends Pick<UseQueryResult, 'error' | 'fetchStatus'> {
-  data: Data | undefined;
-  refetch: () => unknown;
-}
 
 interface QueryViewProps<Data> {
   query: QueryState<Data>;

@@ -12,7 +12,7 @@ import { useIdentityProof } from './useIdentityProof';
 
 export function TransferOwnershipSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation(['administration', 'common']);
-  const { data: members = [] } = useMembers();
+  const membersQuery = useMembers();
   const [memberId, setMemberId] = useState<string | null>(null);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const { proofFields, readProof, showProofError } = useIdentityProof();
@@ -26,7 +26,7 @@ export function TransferOwnershipSheet({ onClose }: { onClose: () => void }) {
     onSuccess: onClose,
     onError: ({ message }) => showProofError(message),
   });
-  const options = members
+  const options = (membersQuery.data ?? [])
     .filter(({ userId, role }) => userId !== null && role !== 'owner')
     .map(({ id, displayName, role }) => ({
       value: id,
@@ -56,6 +56,7 @@ export function TransferOwnershipSheet({ onClose }: { onClose: () => void }) {
         hint={t('transfer.newOwnerHint')}
         error={hasSubmitted && !memberId ? t('transfer.newOwnerRequired') : undefined}
         options={options}
+        optionsQuery={membersQuery}
         value={memberId}
         onChange={setMemberId}
       />

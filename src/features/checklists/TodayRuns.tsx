@@ -2,8 +2,10 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { ChecklistTemplateRead } from '@/api/generated';
+import { combineQueriesIfEmpty } from '@/api/queryState';
 import { CardList, type CardListSection } from '@/components/CardList';
 import { EmptyView } from '@/components/EmptyView';
+import { LoadFailureBanner } from '@/components/LoadFailureBanner';
 import { QueryView } from '@/components/QueryView';
 import { DepartmentChips } from '@/features/venues/DepartmentChips';
 import { useDepartmentFilter } from '@/features/venues/useDepartmentFilter';
@@ -41,10 +43,10 @@ export function TodayRuns() {
   const { t } = useTranslation('checklists');
   const now = useNow(STATUS_INTERVAL_MS);
   const query = useRuns(useVenueFormat().today);
-  const { data: templates = [] } = useTemplates();
+  const templatesQuery = useTemplates();
   const { data: allDepartments = [] } = useDepartments();
 
-  const activeTemplates = templates.filter(({ active }) => active);
+  const activeTemplates = (templatesQuery.data ?? []).filter(({ active }) => active);
   const departments = allDepartments.filter(({ id }) =>
     activeTemplates.some((template) => template.departmentId === id),
   );
@@ -76,7 +78,7 @@ export function TodayRuns() {
   );
 
   return (
-    <QueryView query={query}>
+    <QueryView query={combineQueriesIfEmpty(query, templatesQuery)}>
       {(runs) => (
         <CardList
           sections={buildSections(runs)}
@@ -86,6 +88,9 @@ export function TodayRuns() {
           }
           header={departmentFilter}
           empty={<NoRunsView />}
+          footer={
+            <LoadFailureBanner query={templatesQuery} message={t('today.onDemandNotLoaded')} />
+          }
           onRefresh={query.refetch}
         />
       )}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyView } from '@/components/EmptyView';
 
+import { AllClearGate } from './AllClearGate';
 import { listAttentionEntries } from './attentionEntries';
 import { AttentionRow } from './AttentionRow';
 import { OverviewListScreen } from './OverviewListScreen';
@@ -17,12 +18,14 @@ export function AttentionScreen() {
       listItems={({ attention }) => listAttentionEntries(attention, unapprovedWeek)}
       renderItem={(entry) => <AttentionRow entry={entry} />}
       empty={
-        <EmptyView
-          icon="checkmark"
-          tone="success"
-          title={t('attention.emptyTitle')}
-          message={t('attention.emptyMessage')}
-        />
+        <AllClearGate>
+          <EmptyView
+            icon="checkmark"
+            tone="success"
+            title={t('attention.emptyTitle')}
+            message={t('attention.emptyMessage')}
+          />
+        </AllClearGate>
       }
     />
   );

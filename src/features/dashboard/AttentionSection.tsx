@@ -6,6 +6,7 @@ import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
 
+import { AllClearGate } from './AllClearGate';
 import { listAttentionEntries, selectLeadingEntries } from './attentionEntries';
 import { AttentionRow } from './AttentionRow';
 import { useUnapprovedWeek } from './useUnapprovedWeek';
@@ -31,15 +32,19 @@ export function AttentionSection({ attention }: { attention: Attention }) {
         {leadingEntries.map((entry) => (
           <AttentionRow key={entry.id} entry={entry} />
         ))}
-        {entries.length === 0 && (
-          <ListRow
-            icon="checkmark"
-            iconTone="success"
-            title={t('attention.emptyTitle')}
-            subtitle={t('attention.emptyMessage')}
-          />
-        )}
       </RowGroup>
+      {entries.length === 0 && (
+        <AllClearGate>
+          <RowGroup>
+            <ListRow
+              icon="checkmark"
+              iconTone="success"
+              title={t('attention.emptyTitle')}
+              subtitle={t('attention.emptyMessage')}
+            />
+          </RowGroup>
+        </AllClearGate>
+      )}
     </>
   );
 }

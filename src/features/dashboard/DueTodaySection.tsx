@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { combineQueries } from '@/api/queryState';
 import { ListRow } from '@/components/ListRow';
+import { LoadFailureBanner } from '@/components/LoadFailureBanner';
 import { QueryView } from '@/components/QueryView';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
@@ -14,7 +16,7 @@ import { useActiveVenue } from '@/store/activeVenue';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
 export function DueTodaySection() {
-  const { t } = useTranslation('dashboard');
+  const { t } = useTranslation(['dashboard', 'checklists']);
   const { member } = useActiveVenue();
   const { today } = useVenueFormat();
   const query = useRuns(today);
@@ -22,8 +24,10 @@ export function DueTodaySection() {
   const runs = query.data?.filter(({ date }) => date === today) ?? [];
   const doneRuns = runs.filter((run) => run.completedAt);
   const unfinishedRuns = runs.filter((run) => !run.completedAt);
-  const { data: templates = [] } = useTemplates();
-  const onDemandTemplates = templates.filter(({ schedule }) => schedule.kind === 'on_demand');
+  const templatesQuery = useTemplates();
+  const onDemandTemplates = (templatesQuery.data ?? []).filter(
+    ({ schedule }) => schedule.kind === 'on_demand',
+  );
   const progress = {
     label: t('doneOfTotal', { doneCount: doneRuns.length, totalCount: runs.length }),
     onPress: () => router.navigate('/checklists'),
@@ -43,7 +47,10 @@ export function DueTodaySection() {
         </>
       )}
       <SectionHeader title={t('dueToday.title')} action={runs.length > 0 ? progress : undefined} />
-      <QueryView query={query} skeleton={<ListSkeleton rowCount={3} />}>
+      <QueryView
+        query={runs.length > 0 ? query : combineQueries(query, templatesQuery)}
+        skeleton={<ListSkeleton rowCount={3} />}
+      >
         {() => (
           <RowGroup>
             {unfinishedRuns.map((run) => (
@@ -68,6 +75,12 @@ export function DueTodaySection() {
           </RowGroup>
         )}
       </QueryView>
+      {runs.length > 0 && (
+        <LoadFailureBanner
+          query={templatesQuery}
+          message={t('checklists:today.onDemandNotLoaded')}
+        />
+      )}
     </>
   );
 }

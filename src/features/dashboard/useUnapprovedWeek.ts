@@ -10,15 +10,22 @@ export interface UnapprovedWeek {
   readyCount: number;
 }
 
-/** Returns last week if it has timesheets that the member can approve, otherwise null. */
-export function useUnapprovedWeek(): UnapprovedWeek | null {
-  const isManager = useHasRole('manager');
+/** Its `data` is last week if that has timesheets to approve, otherwise null. Managers only. */
+export function useUnapprovedWeekQuery() {
   const { today, weekStartDay } = useVenueFormat();
   const range = getWeekRange(addDays(today, -7), weekStartDay);
-  const { data: readyCount = 0 } = useQuery({
+  return useQuery({
     ...listTimesheetsOptions({ query: { weekStart: range.startDate } }),
-    enabled: isManager,
-    select: (timesheets) => timesheets.filter(({ isReadyToApprove }) => isReadyToApprove).length,
+    enabled: useHasRole('manager'),
+    select(timesheets): UnapprovedWeek | null {
+      const readyCount = timesheets.filter(({ isReadyToApprove }) => isReadyToApprove).length;
+      return readyCount > 0 ? { range, readyCount } : null;
+    },
   });
-  return isManager && readyCount > 0 ? { range, readyCount } : null;
+}
+
+/** Returns last week if it has timesheets that the member can approve, otherwise null. */
+export function useUnapprovedWeek(): UnapprovedWeek | null {
+  const { data = null } = useUnapprovedWeekQuery();
+  return useHasRole('manager') ? data : null;
 }

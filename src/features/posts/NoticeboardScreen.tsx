@@ -15,6 +15,7 @@ import { CardList } from '@/components/CardList';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
 import { EmptyView } from '@/components/EmptyView';
+import { LoadFailureBanner } from '@/components/LoadFailureBanner';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 
@@ -82,6 +83,12 @@ export function NoticeboardScreen() {
             renderItem={(post) => <PostRow post={post} />}
             onRefresh={() => invalidateTopics(['posts'])}
             pagedQuery={feedQuery}
+            header={
+              feedQuery.hasNextPage &&
+              featuredQuery.isLoadingError && (
+                <LoadFailureBanner query={featuredQuery} message={t('featuredNotLoaded')} />
+              )
+            }
             empty={
               <EmptyView
                 icon={KIND_APPEARANCES[kind ?? 'announcement'].icon}

@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '@/components/BottomSheet';
 import { CheckRow } from '@/components/CheckRow';
+import { QueryView } from '@/components/QueryView';
 import { RowGroup } from '@/components/RowGroup';
+import { ListSkeleton } from '@/components/Skeleton';
 import { useDepartments } from '@/features/venues/useDepartments';
 
 interface DepartmentFilterSheetProps {
@@ -13,23 +15,27 @@ interface DepartmentFilterSheetProps {
 
 export function DepartmentFilterSheet({ value, onChange, onClose }: DepartmentFilterSheetProps) {
   const { t } = useTranslation('roster');
-  const { data: departments = [] } = useDepartments();
+  const query = useDepartments();
   return (
     <BottomSheet title={t('filter.title')} onClose={onClose}>
-      <RowGroup>
-        {[{ id: undefined, name: t('filter.all') }, ...departments].map(({ id, name }) => (
-          <CheckRow
-            key={id ?? 'all'}
-            role="radio"
-            title={name}
-            isChecked={id === value}
-            onPress={() => {
-              onChange(id);
-              onClose();
-            }}
-          />
-        ))}
-      </RowGroup>
+      <QueryView query={query} skeleton={<ListSkeleton rowCount={3} />}>
+        {(departments) => (
+          <RowGroup>
+            {[{ id: undefined, name: t('filter.all') }, ...departments].map(({ id, name }) => (
+              <CheckRow
+                key={id ?? 'all'}
+                role="radio"
+                title={name}
+                isChecked={id === value}
+                onPress={() => {
+                  onChange(id);
+                  onClose();
+                }}
+              />
+            ))}
+          </RowGroup>
+        )}
+      </QueryView>
     </BottomSheet>
   );
 }

@@ -1,5 +1,8 @@
+import { useTranslation } from 'react-i18next';
+
 import type { ShiftRead } from '@/api/generated';
 import { invalidateTopics } from '@/api/topics';
+import { LoadFailureBanner } from '@/components/LoadFailureBanner';
 import { QueryView } from '@/components/QueryView';
 import { useHasRole } from '@/store/activeVenue';
 
@@ -24,6 +27,7 @@ interface RosterContentProps {
 }
 
 export function RosterContent(props: RosterContentProps) {
+  const { t } = useTranslation('roster');
   const { selection, query, shifts, isEditor, onAddShift } = props;
   const { view, date, departmentId } = selection;
   const isSupervisorOrAbove = useHasRole('supervisor');
@@ -57,6 +61,13 @@ export function RosterContent(props: RosterContentProps) {
           isFiltered={departmentId !== undefined}
           onPressFilter={props.onOpenFilter}
           onPressDate={selection.selectDay}
+        />
+      )}
+      {isEditor && view !== 'mine' && query.data && (
+        <LoadFailureBanner
+          query={query.absencesQuery}
+          message={t('absencesNotLoaded')}
+          isInline={false}
         />
       )}
       <QueryView query={query} skeleton={view === 'week' ? <GridSkeleton /> : undefined}>

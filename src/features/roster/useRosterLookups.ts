@@ -14,7 +14,7 @@ export function useRosterLookups() {
 
   function getMemberName(memberId: string | null): string {
     if (memberId === null) return t('openShift');
-    if (!members) return '';
+    if (!members) return t('unknownMember');
     return members.find(({ id }) => id === memberId)?.displayName ?? t('formerMember');
   }
 

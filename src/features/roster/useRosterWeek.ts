@@ -12,6 +12,7 @@ import {
   listTimeOffOptions,
   listUnavailabilityOptions,
 } from '@/api/generated/@tanstack/react-query.gen';
+import { combineQueries } from '@/api/queryState';
 import { useMembers } from '@/features/team/useMembers';
 import { useDepartments } from '@/features/venues/useDepartments';
 import { addDays, type DateRange } from '@/lib/dates';
@@ -58,10 +59,8 @@ export function useRosterWeek(range: DateRange) {
       timeOff: timeOff.data ?? [],
       unavailability: unavailability.data ?? [],
     };
-  const requiredQueries = [shifts, members, departments];
-  const { error, fetchStatus } = requiredQueries.find((query) => !query.data) ?? shifts;
-  const refetch = () =>
-    Promise.all([...requiredQueries, timeOff, unavailability].map((query) => query.refetch()));
-
-  return { data, error, fetchStatus, refetch };
+  const { error, fetchStatus, refetch } = combineQueries(shifts, members, departments);
+  // `data` omits the absences that `absencesQuery` has not loaded.
+  const absencesQuery = combineQueries(timeOff, unavailability);
+  return { data, error, fetchStatus, refetch, absencesQuery };
 }

@@ -22,7 +22,7 @@ import { SopStepsEditor } from './SopStepsEditor';
 /** Edits `sop`, or writes a new SOP when it is absent. */
 export function SopEditor({ sop }: { sop?: SopRead }) {
   const { t } = useTranslation('sops');
-  const departmentOptions = useDepartmentOptions(sop?.departmentId);
+  const { options, optionsQuery } = useDepartmentOptions(sop?.departmentId);
   const [initialSop] = useState(sop);
   const form = useForm({ resolver: zodResolver(sopFormSchema), defaultValues: getFormValues(sop) });
   const { control } = form;
@@ -89,7 +89,8 @@ export function SopEditor({ sop }: { sop?: SopRead }) {
         control={control}
         name="departmentId"
         label={t('editor.department')}
-        options={[{ value: WHOLE_VENUE, label: t('wholeVenue') }, ...departmentOptions]}
+        options={[{ value: WHOLE_VENUE, label: t('wholeVenue') }, ...options]}
+        optionsQuery={optionsQuery}
       />
       <SopStepsEditor form={form} />
       {(isNewVersion || form.formState.errors.changeNote) && (

@@ -47,7 +47,8 @@ function SopList({ sops, onRefresh }: { sops: SopRead[]; onRefresh: () => unknow
   const { t } = useTranslation('sops');
   const { member } = useActiveVenue();
   const isManager = useHasRole('manager');
-  const departments = useDepartments({ includeArchived: true }).data ?? [];
+  const departmentsQuery = useDepartments({ includeArchived: true });
+  const departments = departmentsQuery.data ?? [];
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<SopFilter>('all');
   const hasSops = sops.some((sop) => isManager || !sop.archived);
@@ -85,7 +86,8 @@ function SopList({ sops, onRefresh }: { sops: SopRead[]; onRefresh: () => unknow
   return (
     <CardList
       sections={groups.map(({ department, items }) => ({
-        title: department?.name ?? t('wholeVenue'),
+        // Without `departmentsQuery.data`, one group holds the SOPs of every department.
+        title: departmentsQuery.data && (department?.name ?? t('wholeVenue')),
         items,
       }))}
       getKey={(sop) => sop.id}

@@ -5,8 +5,10 @@ import { CheckRow } from '@/components/CheckRow';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
 import { Field } from '@/components/Field';
+import { LoadFailureBanner } from '@/components/LoadFailureBanner';
 import { RowGroup } from '@/components/RowGroup';
-import { useDepartments } from '@/features/venues/useDepartments';
+import { Skeleton } from '@/components/Skeleton';
+import { useSelectableDepartments } from '@/features/venues/useDepartments';
 import { toggleValue } from '@/lib/collections';
 import { useActiveVenue } from '@/store/activeVenue';
 
@@ -43,27 +45,27 @@ export function DepartmentsField() {
   const { t } = useTranslation('team');
   const { control, formState } = useFormContext<AssignmentValues>();
   const { field } = useController({ control, name: 'departmentIds' });
-  const { data: allDepartments = [] } = useDepartments({ includeArchived: true });
   // Archiving keeps a department's members, so it stays listed for them until it is deselected.
-  const departments = allDepartments.filter(
-    ({ id, archived }) => !archived || formState.defaultValues?.departmentIds?.includes(id),
-  );
-
-  if (departments.length === 0) return null;
+  const query = useSelectableDepartments(formState.defaultValues?.departmentIds ?? []);
+  if (query.data?.length === 0) return null;
   return (
     <Field label={t('fields.departments')} hint={t('fields.departmentsHint')}>
-      <ChipRow isWrapped>
-        {departments.map(({ id, name, color, archived }) => (
-          <Chip
-            key={id}
-            role="checkbox"
-            label={archived ? t('fields.archivedDepartment', { name }) : name}
-            dotColor={color}
-            isSelected={field.value.includes(id)}
-            onPress={() => field.onChange(toggleValue(field.value, id))}
-          />
-        ))}
-      </ChipRow>
+      <LoadFailureBanner query={query} message={t('fields.departmentsNotLoaded')} />
+      {query.isPending && <Skeleton height={36} />}
+      {query.data && (
+        <ChipRow isWrapped>
+          {query.data.map(({ id, name, color, archived }) => (
+            <Chip
+              key={id}
+              role="checkbox"
+              label={archived ? t('fields.archivedDepartment', { name }) : name}
+              dotColor={color}
+              isSelected={field.value.includes(id)}
+              onPress={() => field.onChange(toggleValue(field.value, id))}
+            />
+          ))}
+        </ChipRow>
+      )}
     </Field>
   );
 }

@@ -1,10 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { TeamMemberRead } from '@/api/generated';
+import { BottomSheet } from '@/components/BottomSheet';
+import { EmptyView } from '@/components/EmptyView';
 import { FormTextField } from '@/components/FormFields';
 import { FormSheet } from '@/components/FormSheet';
+import { useSelectableDepartments } from '@/features/venues/useDepartments';
 import { pickDirtyValues } from '@/lib/pickDirtyValues';
 import { useActiveVenue } from '@/store/activeVenue';
 
@@ -22,6 +26,7 @@ export function EditMemberSheet({ member, onClose }: EditMemberSheetProps) {
   const { t } = useTranslation(['team', 'common']);
   const canEdit = canEditMember(useActiveVenue().role, member.role);
   const { displayName, role, departmentIds, payrollId } = member;
+  const departmentsQuery = useSelectableDepartments(departmentIds);
   const form = useForm({
     resolver: zodResolver(memberDetailsSchema),
     defaultValues: { displayName, role, departmentIds, payrollId: payrollId ?? '' },
@@ -32,6 +37,27 @@ export function EditMemberSheet({ member, onClose }: EditMemberSheetProps) {
     successMessage: t('member.saved'),
     onSuccess: onClose,
   });
+
+  // Without `canEdit`, `departmentIds` is the only field.
+  if (!canEdit && departmentsQuery.data?.length === 0) {
+    const action = {
+      label: t('member.addDepartments'),
+      onPress() {
+        onClose();
+        router.navigate('/departments');
+      },
+    };
+    return (
+      <BottomSheet title={t('member.edit')} subtitle={displayName} onClose={onClose}>
+        <EmptyView
+          icon="albums-outline"
+          title={t('member.noDepartmentsTitle')}
+          message={t('member.noDepartmentsMessage')}
+          action={action}
+        />
+      </BottomSheet>
+    );
+  }
 
   return (
     <FormSheet

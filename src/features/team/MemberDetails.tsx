@@ -16,9 +16,8 @@ import { PinRow } from './PinRow';
 
 function MemberInviteRow({ memberId }: { memberId: string }) {
   const { t } = useTranslation('team');
-  const openCode = useQuery(listInvitesOptions()).data?.find(
-    (invite) => invite.memberId === memberId,
-  )?.code;
+  const { data: invites } = useQuery(listInvitesOptions());
+  const openCode = invites?.find((invite) => invite.memberId === memberId)?.code;
   const creation = useApiMutation({ ...createMemberInviteMutation(), topics: ['team'] });
 
   function createInvite() {
@@ -31,7 +30,9 @@ function MemberInviteRow({ memberId }: { memberId: string }) {
         icon="paper-plane-outline"
         title={t('member.invite')}
         subtitle={
-          openCode ? t('member.inviteReplaces', { code: openCode }) : t('member.inviteDescription')
+          openCode
+            ? t('member.inviteReplaces', { code: openCode })
+            : t(invites ? 'member.inviteDescription' : 'member.inviteMayReplace')
         }
         onPress={createInvite}
       />

@@ -7,6 +7,7 @@ import {
   listInvitesOptions,
   revokeInviteMutation,
 } from '@/api/generated/@tanstack/react-query.gen';
+import { combineQueries } from '@/api/queryState';
 import { useApiMutation } from '@/api/useApiMutation';
 import { DELETION_RECOVERIES } from '@/api/useRetryRecovery';
 import { CardList } from '@/components/CardList';
@@ -28,7 +29,7 @@ export function OpenInviteList() {
   const { toLocalDate } = useVenueFormat();
   const query = useQuery(listInvitesOptions());
   const { data: departments = [] } = useDepartments();
-  const { data: members = [] } = useMembers();
+  const membersQuery = useMembers();
   const shareInvites = useShareInvites();
   const [revokedInvite, setRevokedInvite] = useState<InviteRead | null>(null);
   const revocation = useApiMutation({
@@ -41,7 +42,7 @@ export function OpenInviteList() {
 
   function renderInvite(invite: InviteRead) {
     const { code } = invite;
-    const linkedMember = members.find(({ id }) => id === invite.memberId);
+    const linkedMember = membersQuery.data?.find(({ id }) => id === invite.memberId);
     const recipient = linkedMember
       ? t('invite.forMember', { name: linkedMember.displayName })
       : describeAssignment(invite, departments);
@@ -72,7 +73,7 @@ export function OpenInviteList() {
 
   return (
     <>
-      <QueryView query={query}>
+      <QueryView query={combineQueries(query, membersQuery)}>
         {(invites) => (
           <CardList
             sections={[{ items: invites }]}

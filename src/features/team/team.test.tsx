@@ -277,3 +277,15 @@ describe('departments', () => {
     expect(await screen.findByText('Archived')).toBeOnTheScreen();
   });
 });
+
+it("links a manager's own editor to the departments when the venue has none", async () => {
+  const { getPathname } = await renderApp({
+    path: '/team/member-manager',
+    arrange: ({ api }) => (api.state.departments = []),
+  });
+  await pressControl('Edit details');
+
+  await pressControl('Add departments');
+
+  expect(getPathname()).toBe('/departments');
+});

@@ -9,6 +9,7 @@ import { Banner } from '@/components/Banner';
 import { DateTile } from '@/components/DateTile';
 import { EmptyView } from '@/components/EmptyView';
 import { ListRow } from '@/components/ListRow';
+import { LoadFailureBanner } from '@/components/LoadFailureBanner';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
@@ -41,11 +42,9 @@ export function MemberWeek({ timesheet, onEdit, onAdd }: MemberWeekProps) {
   const { t } = useTranslation('timesheets');
   const { formatTimeRange, toLocalDate, timezone } = useVenueFormat();
   const { workSessions, missedShifts, punches, overtimeHours } = timesheet;
-  const { data: pendingRequests = [] } = useQuery({
-    ...listPendingRequestsOptions(),
-    enabled: timesheet.flags.includes('pending_request'),
-  });
-  const requests = pendingRequests.filter(({ id }) =>
+  const hasPendingRequest = timesheet.flags.includes('pending_request');
+  const requestsQuery = useQuery({ ...listPendingRequestsOptions(), enabled: hasPendingRequest });
+  const requests = (requestsQuery.data ?? []).filter(({ id }) =>
     punches.some(({ requestId, reviewStatus }) => requestId === id && reviewStatus === 'pending'),
   );
   const changes = punches
@@ -79,6 +78,9 @@ export function MemberWeek({ timesheet, onEdit, onAdd }: MemberWeekProps) {
           message={t('memberEmptyMessage')}
           action={{ label: t('addMissingHours'), variant: 'soft', onPress: onAdd }}
         />
+      )}
+      {hasPendingRequest && (
+        <LoadFailureBanner query={requestsQuery} message={t('requestsNotLoaded')} />
       )}
       <Section title={t('sections.requests')}>
         {requests.map((request) => (

@@ -14,10 +14,18 @@ export function useDepartments({ includeArchived = false } = {}) {
   });
 }
 
-/** The options of a department field. An archived department is offered only as `currentId`. */
+/** The departments that a form offers. An archived one is included only if in `currentIds`. */
+export function useSelectableDepartments(currentIds: readonly (string | null | undefined)[]) {
+  return useQuery({
+    ...listDepartmentsOptions(),
+    select: (departments) =>
+      departments.filter(({ id, archived }) => !archived || currentIds.includes(id)),
+  });
+}
+
+/** Returns the `options` and `optionsQuery` of a department dropdown whose value is `currentId`. */
 export function useDepartmentOptions(currentId: string | null | undefined) {
-  const { data: departments = [] } = useDepartments({ includeArchived: true });
-  return departments
-    .filter(({ id, archived }) => !archived || id === currentId)
-    .map(({ id, name }) => ({ value: id, label: name }));
+  const optionsQuery = useSelectableDepartments([currentId]);
+  const options = (optionsQuery.data ?? []).map(({ id, name }) => ({ value: id, label: name }));
+  return { options, optionsQuery };
 }

@@ -46,7 +46,8 @@ export function TrendsButton() {
 export function RunHistory() {
   const { t } = useTranslation('checklists');
   const { today, weekStartDay } = useVenueFormat();
-  const { data: templates = [] } = useTemplates();
+  const templatesQuery = useTemplates();
+  const templates = templatesQuery.data ?? [];
   const [rangeSelection, setRangeSelection] = useState<RangeSelection>('last7Days');
   const range = resolveRange(rangeSelection, today, weekStartDay);
   const { templateId } = useLocalSearchParams<{ templateId?: string }>();
@@ -83,6 +84,7 @@ export function RunHistory() {
             { value: ALL_TEMPLATES, label: t('history.allTemplates') },
             ...templates.map(({ id, name }) => ({ value: id, label: name })),
           ]}
+          optionsQuery={templatesQuery}
           value={template?.id ?? ALL_TEMPLATES}
           onChange={(value) => router.setParams({ templateId: value })}
         />

@@ -47,7 +47,7 @@ export function TemplateEditor({ source, onStepBack }: TemplateEditorProps) {
   const { id: templateId } = source;
   const { today } = useVenueFormat();
   const departmentOptions = useDepartmentOptions(source.departmentId);
-  const { data: sops = [] } = useSops();
+  const sopsQuery = useSops();
   const latestFields = toTemplateFields(source, today);
   const [initialFields] = useState(latestFields);
   const form = useForm({
@@ -83,7 +83,7 @@ export function TemplateEditor({ source, onStepBack }: TemplateEditorProps) {
     () => showErrorToast(t('editor.invalid')),
   );
 
-  const sopOptions = sops
+  const sopOptions = (sopsQuery.data ?? [])
     .filter(({ id, archived }) => !archived || id === source.sopId)
     .map(({ id, title }) => ({ value: id, label: title }));
 
@@ -114,13 +114,14 @@ export function TemplateEditor({ source, onStepBack }: TemplateEditorProps) {
         control={control}
         name="departmentId"
         label={t('editor.department')}
-        options={departmentOptions}
+        {...departmentOptions}
       />
       <FormDropdownField
         control={control}
         name="sopId"
         label={t('editor.sop')}
         options={[{ value: NO_SOP, label: t('editor.noSop') }, ...sopOptions]}
+        optionsQuery={sopsQuery}
       />
       <SectionHeader title={t('editor.when')} />
       <ScheduleFields control={control} isNew={!templateId} />

@@ -8,6 +8,7 @@ import { getItemOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
+import { LoadFailureBanner } from '@/components/LoadFailureBanner';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { joinDetails } from '@/lib/joinDetails';
@@ -92,6 +93,12 @@ export function ItemScreen() {
             header={
               <>
                 <ItemSummary item={loadedItem} />
+                {isManager && (
+                  <LoadFailureBanner
+                    query={{ ...detailQuery, data: detail }}
+                    message={t('detail.notLoaded')}
+                  />
+                )}
                 {detail?.hasMovements && <StockChart item={detail} />}
               </>
             }

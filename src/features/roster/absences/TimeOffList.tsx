@@ -7,6 +7,7 @@ import {
   cancelTimeOffMutation,
   listUpcomingTimeOffOptions,
 } from '@/api/generated/@tanstack/react-query.gen';
+import { combineQueries } from '@/api/queryState';
 import { invalidateTopics } from '@/api/topics';
 import { useApiMutation } from '@/api/useApiMutation';
 import { CardList } from '@/components/CardList';
@@ -15,6 +16,7 @@ import { EmptyView } from '@/components/EmptyView';
 import { QueryView } from '@/components/QueryView';
 import { RequestSheet } from '@/features/approvals/RequestSheet';
 import { useDecidableRequests } from '@/features/approvals/useDecidableRequests';
+import { useMembers } from '@/features/team/useMembers';
 import { formatDateRange } from '@/lib/dateFormat';
 import { useActiveVenue } from '@/store/activeVenue';
 
@@ -24,6 +26,7 @@ export function TimeOffList() {
   const { t } = useTranslation('roster');
   const { member } = useActiveVenue();
   const query = useQuery(listUpcomingTimeOffOptions());
+  const membersQuery = useMembers();
   const [periodToCancel, setPeriodToCancel] = useState<TimeOffRead | null>(null);
   const [reviewedPeriodId, setReviewedPeriodId] = useState<string | null>(null);
   const requests = useDecidableRequests();
@@ -39,7 +42,7 @@ export function TimeOffList() {
 
   return (
     <>
-      <QueryView query={query}>
+      <QueryView query={combineQueries(query, membersQuery)}>
         {(periods) => (
           <CardList
             sections={[

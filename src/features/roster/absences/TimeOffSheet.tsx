@@ -34,7 +34,8 @@ export function TimeOffSheet({ onClose }: { onClose: () => void }) {
   const isManager = useHasRole('manager');
   const kind = isManager ? 'add' : 'request';
   const { today } = useVenueFormat();
-  const { data: members = [] } = useMembers();
+  const membersQuery = useMembers();
+  const members = membersQuery.data ?? [];
   const tomorrow = addDays(today, 1);
   const form = useForm({
     defaultValues: { memberId: member.id, startDate: tomorrow, endDate: tomorrow, note: '' },
@@ -76,6 +77,7 @@ export function TimeOffSheet({ onClose }: { onClose: () => void }) {
           name="memberId"
           label={t('form.member')}
           options={members.map(({ id, displayName }) => ({ value: id, label: displayName }))}
+          optionsQuery={membersQuery}
         />
       )}
       <DateTimeField

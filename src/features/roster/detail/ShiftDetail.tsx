@@ -6,14 +6,18 @@ import type { ShiftRead } from '@/api/generated';
 import { invalidateTopics } from '@/api/topics';
 import { Banner } from '@/components/Banner';
 import { Button, type ButtonProps } from '@/components/Button';
+import { LoadFailureBanner } from '@/components/LoadFailureBanner';
 import { Screen } from '@/components/Screen';
 import { RequestSheet } from '@/features/approvals/RequestSheet';
 import { useDecidableRequests } from '@/features/approvals/useDecidableRequests';
+import { useMembers } from '@/features/team/useMembers';
+import { getWeekRange, type LocalDate } from '@/lib/dates';
+import { useActiveVenue } from '@/store/activeVenue';
 
 import { AbsenceNotice } from '../editing/AbsenceNotice';
 import { EditShiftSheet } from '../editing/EditShiftSheet';
-import { LoadFailureBanner } from '../LoadFailureBanner';
 import { useRosterLookups } from '../useRosterLookups';
+import { useRosterWeek } from '../useRosterWeek';
 import { findCover, useShiftCoverQuery } from '../useShiftCover';
 import { CancelShiftDialog } from './CancelShiftDialog';
 import { ColleagueList } from './ColleagueList';
@@ -33,11 +37,19 @@ function ButtonRow({ buttons }: { buttons: ButtonProps[] }) {
   );
 }
 
+function AbsencesFailureBanner({ date }: { date: LocalDate }) {
+  const { t } = useTranslation('roster');
+  const { weekStartDay } = useActiveVenue().venue;
+  const { absencesQuery } = useRosterWeek(getWeekRange(date, weekStartDay));
+  return <LoadFailureBanner query={absencesQuery} message={t('absencesNotLoaded')} />;
+}
+
 export function ShiftDetail({ shift }: { shift: ShiftRead }) {
   const { t } = useTranslation('roster');
   const { canEditDepartment } = useRosterLookups();
   const [sheet, setSheet] = useState<'edit' | 'cancel' | 'swap' | 'review' | null>(null);
   const closeSheet = () => setSheet(null);
+  const membersQuery = useMembers();
   const coverQuery = useShiftCoverQuery();
   const cover = findCover(coverQuery.data ?? [], shift.id);
   const { message, buttons: coverButtons } = useCoverActions(shift, cover, () => setSheet('swap'));
@@ -78,9 +90,15 @@ export function ShiftDetail({ shift }: { shift: ShiftRead }) {
       {shift.status === 'published' && (
         <LoadFailureBanner query={coverQuery} message={t('cover.notLoaded')} />
       )}
+      {shift.memberId ? (
+        <LoadFailureBanner query={membersQuery} message={t('namesNotLoaded')} />
+      ) : null}
       {message ? <Banner isInline tone="primary" message={message} /> : null}
       {canEdit && shift.memberId ? (
-        <AbsenceNotice memberId={shift.memberId} date={shift.date} interval={shift} />
+        <>
+          <AbsencesFailureBanner date={shift.date} />
+          <AbsenceNotice memberId={shift.memberId} date={shift.date} interval={shift} />
+        </>
       ) : null}
       <ShiftSummaryCard shift={shift} />
       {cover?.swapShift && (

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { DropdownField } from '@/components/DropdownField';
 import { FormDropdownField, FormTextField } from '@/components/FormFields';
 import { useMembers } from '@/features/team/useMembers';
+import { useDepartments } from '@/features/venues/useDepartments';
 import { useActiveVenue } from '@/store/activeVenue';
 
 import { useRosterLookups } from '../useRosterLookups';
@@ -28,9 +29,10 @@ export function ShiftFields({ form, dateField }: { form: ShiftForm; dateField: R
     name: 'memberId',
   });
   const memberId = memberField.value;
-  const { data: allMembers = [] } = useMembers({ includeInactive: true });
+  const membersQuery = useMembers({ includeInactive: true });
+  const departmentsQuery = useDepartments();
   // An existing shift can belong to a member who has since been deactivated.
-  const members = allMembers.filter(
+  const members = (membersQuery.data ?? []).filter(
     ({ id, active }) => active || id === form.formState.defaultValues?.memberId,
   );
   const { editableDepartments, getDepartment } = useRosterLookups();
@@ -64,6 +66,7 @@ export function ShiftFields({ form, dateField }: { form: ShiftForm; dateField: R
       <DropdownField
         label={t('form.member')}
         options={memberOptions}
+        optionsQuery={membersQuery}
         value={memberId}
         error={memberState.error?.message}
         onChange={changeMember}
@@ -79,6 +82,7 @@ export function ShiftFields({ form, dateField }: { form: ShiftForm; dateField: R
           name="departmentId"
           label={t('form.department')}
           options={departments.map(({ id, name }) => ({ value: id, label: name }))}
+          optionsQuery={departmentsQuery}
           className="grow basis-[160px]"
         />
         <FormTextField

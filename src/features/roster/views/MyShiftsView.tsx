@@ -5,6 +5,7 @@ import type { ShiftRead } from '@/api/generated';
 import { CardList } from '@/components/CardList';
 import { EmptyView } from '@/components/EmptyView';
 import { ListRow } from '@/components/ListRow';
+import { LoadFailureBanner } from '@/components/LoadFailureBanner';
 import { QueryView } from '@/components/QueryView';
 import { RowGroup } from '@/components/RowGroup';
 import { formatDateRange } from '@/lib/dateFormat';
@@ -13,10 +14,9 @@ import { joinDetails } from '@/lib/joinDetails';
 import { formatPlannedHours } from '@/lib/numbers';
 import { useActiveVenue } from '@/store/activeVenue';
 
-import { LoadFailureBanner } from '../LoadFailureBanner';
 import { sumHours } from '../shiftRules';
 import { addWeeks, type RosterWeek, useWeekShifts } from '../useRosterWeek';
-import { findCover, useShiftCover } from '../useShiftCover';
+import { findCover, useShiftCoverQuery } from '../useShiftCover';
 import { DatedShiftRow } from './DatedShiftRow';
 
 /** The user's shifts of `week` and the week after, with the shifts that they could take. */
@@ -25,7 +25,8 @@ export function MyShiftsView({ week, onRefresh }: { week: RosterWeek; onRefresh:
   const { member } = useActiveVenue();
   const nextRange = addWeeks(week.range, 1);
   const nextWeekQuery = useWeekShifts(nextRange);
-  const coverEntries = useShiftCover();
+  const coverQuery = useShiftCoverQuery();
+  const coverEntries = coverQuery.data ?? [];
 
   function buildWeekSection(range: DateRange, shifts: ShiftRead[]) {
     const items = shifts.filter(({ memberId }) => memberId === member.id);
@@ -74,6 +75,7 @@ export function MyShiftsView({ week, onRefresh }: { week: RosterWeek; onRefresh:
               message={t('mine.notLoaded', { dates: formatDateRange(nextRange) })}
             />
           )}
+          <LoadFailureBanner query={coverQuery} message={t('coverNotLoaded')} />
           <RowGroup>
             <ListRow
               icon="sunny-outline"
