@@ -121,10 +121,10 @@ describe('a retry after a lost reply', () => {
   it('leaves the screen of a deleted post', async () => {
     const { api, getPathname } = await renderApp({ path: '/noticeboard' });
     await pressControl(/Wedding on Saturday/);
-    api.injectFault('deletePost', { kind: 'loseReply' });
-    api.injectFault('getPost', { kind: 'timeout' });
+    api.injectFault('deletePost', { kind: 'timeout' });
     await pressControl('Delete post');
     await pressControl('Delete');
+    api.injectFault('deletePost', { kind: 'refuse', code: 'NOT_FOUND', message: 'Refused' });
 
     await pressControl('Delete post');
     await pressControl('Delete');
