@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { claimShift, listShifts, offerShift, updateDepartment, updateVenue } from '@/api/generated';
+import {
+  claimShift,
+  createDepartment,
+  createShift,
+  listShifts,
+  offerShift,
+  updateDepartment,
+  updateVenue,
+} from '@/api/generated';
 
 import {
   addPublishedShift,
@@ -163,4 +171,30 @@ test("a shift's department stays on one line on a small phone", async ({ venue, 
 
   const departmentName = getButton(page, 'Department').getByText('Housekeeping');
   await expect(departmentName).toHaveCSS('height', `${BODY_LINE_HEIGHT}px`);
+});
+
+test('the selected times stay in view after a change of department', async ({ venue, openApp }) => {
+  const { client } = venue.owner;
+  const { data: bar } = await createDepartment({ client, body: { name: 'Bar', color: '#0ea5e9' } });
+  // Presets are ordered by latest start, so 09:00 is last for the kitchen and first for the bar.
+  const startHoursByDepartment = { [venue.department.id]: [11, 10, 9], [bar.id]: [9, 8, 7] };
+  for (const [departmentId, startHours] of Object.entries(startHoursByDepartment)) {
+    for (const hour of startHours) {
+      const start = new Date(Date.UTC(2027, 0, 14, hour)).toISOString();
+      const body = { memberId: null, departmentId, start, end: '2027-01-14T17:00:00Z' };
+      await createShift({ client, body });
+    }
+  }
+  await venue.addMember('staff');
+  const page = await openApp(venue.owner, '/roster');
+  await page.setViewportSize({ width: 320, height: 844 });
+  await getButton(page, 'Add shift: Sam Stewart, Wed 13 Jan').click();
+  const selectedChip = page.getByRole('radio', { name: '09:00 – 17:00' });
+  await expect(selectedChip).toBeInViewport({ ratio: 1 });
+
+  await getButton(page, 'Department').click();
+  await page.getByRole('dialog').getByText('Bar', { exact: true }).click();
+
+  await expect(page.getByRole('radio', { name: '08:00 – 17:00' })).toBeVisible();
+  await expect(selectedChip).toBeInViewport({ ratio: 1 });
 });

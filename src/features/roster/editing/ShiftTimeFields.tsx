@@ -69,7 +69,8 @@ export function ShiftTimeFields({ form }: { form: ShiftForm }) {
         />
       </View>
       {presets.length > 0 && (
-        <ChipRow>
+        // The key resets the scroll offset and the chips' measured positions for each department.
+        <ChipRow key={departmentId}>
           {presets.map((preset) => (
             <Chip
               key={preset.startTime + preset.endTime}
