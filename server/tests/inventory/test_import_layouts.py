@@ -278,6 +278,52 @@ async def test_heading_in_an_unsupported_unit_is_reported(venue, heading, unit):
     assert messages == [f"“{heading}” isn't in this item's unit, {unit}."]
 
 
+async def test_unknown_qualifier_is_reported_with_its_remedy(venue):
+    assert await preview_messages(venue, "Item,Unit,Par (bags)\nFlour,kg,5") == [
+        "“bags” in “Par (bags)” isn't a unit we know. "
+        "Give the number in this item's unit, kg, under the heading “Par level”."
+    ]
+
+
+@pytest.mark.parametrize(
+    ("heading", "token"),
+    [
+        ("Cost (per 100)", "100"),
+        ("Cost (£ per 1,000 ex VAT)", "1,000"),
+        ("Price (per portion)", "portion"),
+        ("Cost (per half kg)", "half"),
+        ("Cost (kg x 25)", "25"),
+        ("Stock [trays]", "trays"),
+        ("Stock (GBP)", "gbp"),
+    ],
+)
+async def test_unknown_qualifier_token_is_reported(venue, heading, token):
+    (message,) = await preview_messages(venue, f"Item;Unit;{heading}\nFlour;kg;5")
+
+    assert message.startswith(f"“{token}” in “{heading}” isn't a unit we know.")
+
+
+@pytest.mark.parametrize(
+    "heading",
+    [
+        "Cost (GBP)",
+        "Cost (US$ per unit)",
+        "Price (£, excl. VAT)",
+        "Cost (inc 12.5% VAT)",
+        "Cost (case of 12)",
+        "Cost (per 1 case)",
+        "Par (optional)",
+        "Qty (no.)",
+    ],
+)
+async def test_known_qualifier_is_accepted(venue, heading):
+    assert await preview_messages(venue, f"Item;Unit;{heading}\nCola;case;5") == []
+
+
+async def test_unknown_qualifier_is_accepted_for_a_blank_cell(venue):
+    assert await preview_messages(venue, "Item,Unit,Par (bags)\nFlour,kg,") == []
+
+
 async def test_heading_may_state_several_units(venue):
     text = "Item,Unit,Par (kg/L/each)\nFlour,kg,5\nMilk,l,5\nEgg,each,5\nSaffron,g,5"
 
@@ -291,6 +337,8 @@ async def test_heading_may_state_several_units(venue):
     [
         ("case of 12 units", "each"),
         ("per 100g", "g"),
+        ("per 0.1 kg", "kg"),
+        ("6 x 70cl bottles", "each"),
         ("24 x 330ml cans", "each"),
         ("case of 750ml bottles", "each"),
     ],

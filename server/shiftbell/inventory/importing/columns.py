@@ -8,11 +8,8 @@ from enum import StrEnum
 from functools import cached_property
 
 from shiftbell.core.errors import InvalidInputError
-from shiftbell.inventory.importing.values import (
-    BRACKETED_TEXT_PATTERN,
-    CURRENCY_SIGN_PATTERN,
-    find_heading_units,
-)
+from shiftbell.inventory.importing.qualifiers import find_heading_units, find_unknown_token
+from shiftbell.inventory.importing.values import BRACKETED_TEXT_PATTERN, CURRENCY_SIGN_PATTERN
 from shiftbell.inventory.models import Unit
 
 MAX_HEADING_LENGTH = 120
@@ -110,6 +107,20 @@ class Header:
         """Includes ignored columns whose heading implies text, such as "Notes"."""
         return {index for column, index in self.indexes.items() if column not in NUMBER_COLUMNS} | {
             index for index, cell in enumerate(self.cells) if parse_heading(cell) in TEXT_HEADINGS
+        }
+
+    @cached_property
+    def unknown_tokens(self) -> dict[Column, str]:
+        """The unrecognized part of each number column's qualifier, such as "bags"."""
+        return {
+            column: token
+            for column, index in self.indexes.items()
+            if column in NUMBER_COLUMNS
+            and (
+                token := find_unknown_token(
+                    self.cells[index], is_cost=column is Column.COST_PER_UNIT
+                )
+            )
         }
 
     def get_heading(self, column: Column) -> str:

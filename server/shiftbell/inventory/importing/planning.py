@@ -98,9 +98,15 @@ def list_unit_problems(
         Column.ON_HAND: opening_stock,
     }
     problems = [
+        f"“{token}” in “{header.get_heading(column)}” isn't a unit we know. Give the number in "
+        f"this item's unit, {format_unit(unit)}, under the heading “{column}”."
+        for column, token in header.unknown_tokens.items()
+        if numbers[column]
+    ]
+    problems += [
         f"“{header.get_heading(column)}” isn't in this item's unit, {format_unit(unit)}."
         for column, heading_units in header.units.items()
-        if numbers[column] and unit not in heading_units
+        if numbers[column] and unit not in heading_units and column not in header.unknown_tokens
     ]
     problems += [
         f"{column} is in {format_unit(suffix_unit)}, not this item's unit, {format_unit(unit)}."

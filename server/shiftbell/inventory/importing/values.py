@@ -30,12 +30,8 @@ UNITS_BY_SPELLING = {
     for spelling in expand_plurals(spellings)
 }
 
-UNITS_BY_HEADING_WORD = UNITS_BY_SPELLING | dict.fromkeys(
-    ("pack", "packs", "box", "boxes"), Unit.CASE
-)
 MEASURED_UNITS = (Unit.KG, Unit.G, Unit.L, Unit.ML)
 OTHER_MEASURE_WORDS = expand_plurals("cl oz ounce fl lb pt pint gal gallon")
-UNSUPPORTED_UNIT_WORDS = OTHER_MEASURE_WORDS | expand_plurals("doz dozen")
 CONTAINER_WORDS = expand_plurals(CONTAINER_SPELLINGS)
 # After a number, these give one item's size and not a count of items.
 SIZE_WORDS = (
@@ -81,25 +77,6 @@ def parse_unit(text: str) -> Unit:
     if unit in MEASURED_UNITS and re.search(r"\d", folded_text):
         raise CellError("includes a pack size. Use each or case for a whole pack.")
     return unit
-
-
-def find_heading_units(heading: str) -> set[Unit] | None:
-    """Return None if `heading` suits any unit, as "Cost (each)" and "Stock (units)" do.
-
-    Return an empty set if it suits none, as "Cost (per lb)" does.
-    """
-    # The "unit" of "Cost per unit (kg)" does not mean each.
-    qualifier = " ".join(BRACKETED_TEXT_PATTERN.findall(heading)).casefold()
-    words = set(re.findall(r"[a-z]+", qualifier))
-    units = {UNITS_BY_HEADING_WORD[word] for word in words if word in UNITS_BY_HEADING_WORD}
-    has_container = bool(words & CONTAINER_WORDS)
-    # "Cost (case of 12 units)" and "Cost (per 100g)" are for a pack, unlike "Cost (750ml bottle)".
-    amounts = re.findall(r"(\d+)\s*([a-z]+)", qualifier)
-    if any(count != "1" and word in UNITS_BY_SPELLING for count, word in amounts):
-        is_pack = Unit.CASE in units or is_multiple_of_unit(qualifier, Unit.EACH)
-        return {Unit.EACH if has_container and not is_pack else Unit.CASE}
-    is_restricted = has_container or units - {Unit.EACH} or words & UNSUPPORTED_UNIT_WORDS
-    return units if is_restricted else None
 
 
 def find_suffix_unit(text: str) -> Unit | None:
