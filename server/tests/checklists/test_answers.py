@@ -15,6 +15,8 @@ from tests.checklists.helpers import (
     post_submission,
 )
 
+DEVICE_ID, OTHER_DEVICE_ID = str(uuid4()), str(uuid4())
+
 
 def list_values(answers):
     return [answer["value"] for answer in answers]
@@ -112,6 +114,28 @@ async def test_clock_correction_never_reorders_the_answers_of_one_device(venue, 
     )
 
     assert list_values(response.json()["answers"]) == [2]
+
+
+@pytest.mark.parametrize(
+    ("role", "first_device_id", "second_device_id"),
+    [
+        pytest.param("supervisor", DEVICE_ID, DEVICE_ID, id="other-member"),
+        pytest.param("staff", DEVICE_ID, OTHER_DEVICE_ID, id="other-device"),
+        pytest.param("staff", None, None, id="no-device-id"),
+    ],
+)
+async def test_older_answer_from_another_source_does_not_replace_a_newer_one(
+    venue, clock, role, first_device_id, second_device_id
+):
+    run, sent_at = await add_run(venue), "2027-01-12T09:30:00Z"
+    clock.set_time(sent_at)
+    await post_answer(venue.staff, run, 1, time="09:20", deviceId=first_device_id, sentAt=sent_at)
+
+    response = await post_answer(
+        getattr(venue, role), run, 2, time="09:19", deviceId=second_device_id, sentAt=sent_at
+    )
+
+    assert list_values(response.json()["answers"]) == [1]
 
 
 async def test_concurrent_retries_store_one_answer(venue):

@@ -171,3 +171,13 @@ def test_daily_template_is_due_on_every_day_of_a_year_in_order(zone_name, due_ti
     instants = [occurrence.due_at for occurrence in occurrences]
     assert len(set(instants)) == 365
     assert instants == sorted(instants)
+
+
+async def test_generation_leaves_another_venues_runs_in_its_time_zone(app, venue, clock):
+    other_venue = await VenueFixture.create(app, timezone="Asia/Kolkata")
+    await add_template(other_venue)
+    clock.advance_time(days=2)
+
+    await list_runs(venue.staff, "2027-01-14")
+
+    assert await list_due_times(other_venue.staff, "2027-01-14") == ["2027-01-14T04:30:00Z"]

@@ -35,6 +35,16 @@ async def test_setup_reports_what_the_venue_has(venue):
     }
 
 
+@pytest.mark.parametrize("field_name", ["hasDepartments", "hasTeam"])
+async def test_setup_ignores_the_records_of_another_venue(venue, field_name):
+    (await venue.owner.post("/invites", json={"role": "staff"})).raise_for_status()
+    body = {"name": "Blue Door", "type": "cafe", "timezone": "Europe/London", "currency": "GBP"}
+    membership = (await venue.owner.post("/venues", json=body)).json()
+    venue.owner.headers["X-Venue-Id"] = membership["venue"]["id"]
+
+    assert (await get_overview(venue.owner))["setup"][field_name] is False
+
+
 async def test_clocked_in_member_is_on_shift(venue, driver):
     await driver.add_shift("09:00", "17:00")
     await driver.post_punch("in", "09:00")

@@ -101,6 +101,24 @@ async def test_another_users_mute_changes_nothing(venue, send_push, expo):
     assert len(expo.messages) == 1
 
 
+async def test_another_users_unmute_keeps_the_mute(venue, send_push, expo):
+    await venue.staff.put(PREFERENCE_PATH, json={"isPushEnabled": False})
+    await venue.manager.put(PREFERENCE_PATH, json={"isPushEnabled": True})
+
+    await send_push()
+
+    assert expo.messages == []
+
+
+async def test_unmuting_another_kind_keeps_the_mute(venue, send_push, expo):
+    await venue.staff.put(PREFERENCE_PATH, json={"isPushEnabled": False})
+    await venue.staff.put("/me/notification-preferences/post", json={"isPushEnabled": True})
+
+    await send_push()
+
+    assert expo.messages == []
+
+
 async def test_sign_out_stops_a_queued_push(venue, notify, run_task, expo):
     await notify(venue.staff)
     await venue.staff.post("/auth/logout")

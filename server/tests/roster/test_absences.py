@@ -1,5 +1,7 @@
 import asyncio
 
+import pytest
+
 from tests.helpers import list_notification_titles, list_notifications
 from tests.roster.helpers import WEEK, add_draft, add_published_shift, add_time_off, post_decision
 
@@ -42,6 +44,12 @@ async def test_time_off_request_counts_the_published_shifts_to_cover(venue):
     request = await post_time_off(venue)
 
     assert request["summary"] == "Thu 14 Jan – Fri 15 Jan, with 1 shift to cover"
+
+
+async def test_time_off_request_does_not_count_a_colleagues_shift(venue, colleague):
+    await add_published_shift(venue, "14T09:00", "14T17:00", memberId=colleague.member_id)
+
+    assert (await post_time_off(venue))["summary"] == "Thu 14 Jan – Fri 15 Jan"
 
 
 async def test_declined_time_off_leaves_the_roster(venue):
@@ -173,3 +181,12 @@ async def test_cancellation_does_not_attribute_the_approval_note_to_the_member(v
 
     (request,) = (await venue.staff.get("/approval-requests/history")).json()["items"]
     assert (request["decidedByName"], request["decisionNote"]) == ("Sam Staff", "")
+
+
+@pytest.mark.parametrize(("role", "expected_status"), [("staff", 409), ("manager", 204)])
+async def test_only_a_manager_can_cancel_past_time_off(venue, role, expected_status):
+    time_off = await add_time_off(venue, "2027-01-10", "2027-01-11")
+
+    response = await getattr(venue, role).delete(f"/time-off/{time_off['id']}")
+
+    assert response.status_code == expected_status

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.helpers import list_notification_titles, list_notifications
+from tests.helpers import get_refusal, list_notification_titles, list_notifications
 from tests.roster.helpers import (
     add_published_shift,
     claim_shift,
@@ -275,3 +275,14 @@ async def test_shift_of_an_expired_swap_can_be_offered_again(venue, colleague, e
     (cover,) = await list_cover(colleague)
 
     assert (cover["swapShift"], cover["canClaim"]) == (None, True)
+
+
+async def test_swap_for_a_shift_of_another_department_is_refused(venue):
+    bar_id = await venue.add_department("Bar")
+    bartender = await venue.add_member(department_ids=[venue.department_id, bar_id])
+    shift = await add_published_shift(venue)
+    swap_shift = await add_published_shift(venue, memberId=bartender.member_id, departmentId=bar_id)
+
+    response = await offer_shift(venue.staff, shift, swapShiftId=swap_shift["id"])
+
+    assert get_refusal(response) == (409, "OUTSIDE_DEPARTMENT")

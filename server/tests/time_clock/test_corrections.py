@@ -1,7 +1,8 @@
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 
+from shiftbell.roster.models import Shift
 from tests.helpers import get_refusal
 from tests.time_clock.helpers import build_insertion, build_replacement, build_void
 
@@ -69,6 +70,15 @@ async def test_id_of_another_authors_correction_is_refused(venue, driver, earlie
     response = await driver.correct_punches(earlier_clock_out, client=venue.staff, id=correction_id)
 
     assert response.json()["code"] == "DUPLICATE_RECORD"
+
+
+async def test_id_of_another_members_correction_is_refused(venue, driver):
+    change, correction_id = build_insertion("in", "08:00"), str(uuid4())
+    await driver.correct_punches(change, id=correction_id)
+
+    response = await driver.correct_punches(change, member=venue.supervisor, id=correction_id)
+
+    assert get_refusal(response) == (409, "DUPLICATE_RECORD")
 
 
 async def test_clock_out_before_the_clock_in_is_refused(driver, recorded_punches):
@@ -242,3 +252,26 @@ async def test_correction_request_goes_to_the_department_of_the_shift(driver, ve
     response = await driver.post_decision(client=venue.supervisor)
 
     assert response.status_code == 200
+
+
+async def test_correction_request_skips_a_department_that_the_member_is_not_in(driver, venue):
+    shift_id = await driver.add_shift("09:00", "17:00")
+    await venue.update_record(
+        Shift, shift_id, department_id=UUID(await venue.add_department("Bar"))
+    )
+    _, clock_out = await driver.record_session("09:00", "17:00")
+    await driver.correct_punches(build_replacement(clock_out, "16:00"), client=venue.staff)
+
+    assert (await driver.post_decision(client=venue.supervisor)).status_code == 200
+
+
+async def test_correction_request_ignores_the_department_of_another_shift(driver, venue):
+    bar_id = await venue.add_department("Bar")
+    cook = await venue.add_member(department_ids=[venue.department_id, bar_id])
+    other_shift_id = await driver.add_shift("06:00", "08:00", client=venue.manager)
+    await venue.update_record(Shift, other_shift_id, department_id=UUID(bar_id))
+    await driver.add_shift("09:00", "17:00", client=cook)
+    _, clock_out = await driver.record_session("09:00", "17:00", client=cook)
+    await driver.correct_punches(build_replacement(clock_out, "16:00"), client=cook, member=cook)
+
+    assert (await driver.post_decision(client=venue.supervisor)).status_code == 200

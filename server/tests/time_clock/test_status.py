@@ -2,6 +2,7 @@ from uuid import UUID
 
 import pytest
 
+from shiftbell.roster.models import Shift
 from shiftbell.time_clock.queries import list_open_sessions
 
 
@@ -77,6 +78,18 @@ async def test_status_names_the_coworkers_of_a_shift(driver, venue):
     (shift,) = (await venue.staff.get("/clock")).json()["shifts"]
 
     assert (shift["departmentName"], shift["coworkerNames"]) == ("Kitchen", ["Sofia Supervisor"])
+
+
+async def test_coworker_names_omit_another_department(driver, venue):
+    await driver.add_shift("09:00", "17:00")
+    shift_id = await driver.add_shift("09:00", "17:00", client=venue.supervisor)
+    await venue.update_record(
+        Shift, shift_id, department_id=UUID(await venue.add_department("Bar"))
+    )
+
+    (shift,) = (await venue.staff.get("/clock")).json()["shifts"]
+
+    assert shift["coworkerNames"] == []
 
 
 async def test_status_runs_a_fixed_number_of_queries(driver, venue, record_queries):

@@ -1,6 +1,7 @@
 import pytest
 
 from shiftbell.venues.models import Member
+from tests.helpers import get_refusal
 
 VENUE = {"name": "Blue Door", "type": "cafe", "timezone": "Asia/Kolkata", "currency": "INR"}
 
@@ -10,6 +11,18 @@ async def test_creator_becomes_the_owner(venue):
 
     membership = response.json()
     assert (membership["venue"]["name"], membership["member"]["role"]) == ("Blue Door", "owner")
+
+
+async def test_owner_can_create_a_second_venue(venue):
+    response = await venue.owner.post("/venues", json=VENUE)
+
+    assert response.json()["venue"]["name"] == "Blue Door"
+
+
+async def test_id_of_a_venue_that_the_member_does_not_own_is_refused(venue):
+    response = await venue.staff.post("/venues", json=VENUE | {"id": venue.id})
+
+    assert get_refusal(response) == (409, "DUPLICATE_RECORD")
 
 
 async def test_memberships_list_each_venue_with_its_role(venue):
