@@ -68,6 +68,8 @@ describe('a screen whose secondary query failed', () => {
     ['/shifts/own', 'listUnavailability', /^Time off and availability couldn't/],
     ['/shifts/own', 'listMembers', /^Names couldn't/],
     [`/items/${LEMONS_ID}`, 'getItem', /^The chart and editing/],
+    ['/settings/kiosks', 'listMembers', /^The list of people without a PIN/],
+    ['/requests', 'listShiftCover', /^Try later/],
     ['/time-off', 'listMembers', /^Try later/],
   ])('on %s offers Retry for %s', async (path, operation, expectedText) => {
     await renderWithFailure(operation, { path, arrange: addOwnShift });
@@ -127,6 +129,44 @@ describe('a screen whose secondary query failed', () => {
     });
 
     expect(await screen.findByText(/Any earlier one will stop working/)).toBeOnTheScreen();
+  });
+
+  it('does not claim that there are no punches without the clock status', async () => {
+    await renderWithFailure('getClockStatus', { role: 'staff', path: '/clock' });
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+    expect(screen.queryByText("You haven't clocked in today")).not.toBeOnTheScreen();
+  });
+
+  it("offers Retry for the review of a shift's claim", async () => {
+    await renderWithFailure('listPendingRequests', {
+      path: '/shifts/open',
+      arrange({ api }) {
+        const shift = addDayShift(api, '2027-01-20', {
+          id: 'open',
+          memberId: null,
+          status: 'published',
+        });
+        api.setHandler('listShiftCover', () => [
+          { shift, swapShift: null, claimantId: 'member-staff', canClaim: false },
+        ]);
+      },
+    });
+
+    expect(await screen.findByText(/can't review them here yet/)).toBeOnTheScreen();
+  });
+
+  it('does not show "No shifts to swap with" without the members', async () => {
+    await renderWithFailure('listMembers', {
+      role: 'staff',
+      path: '/shifts/own',
+      arrange: addOwnShift,
+    });
+
+    await pressControl('Swap');
+
+    expect(await screen.findByText(FAILURE_MESSAGE)).toBeOnTheScreen();
+    expect(screen.queryByText('No shifts to swap with')).not.toBeOnTheScreen();
   });
 
   it('lists no open invites without the members', async () => {

@@ -10,13 +10,19 @@ import {
   listPendingRequestsOptions,
 } from '@/api/generated/@tanstack/react-query.gen';
 import { CURSOR_PAGINATION, listPageItems } from '@/api/pagination';
+import { combineQueriesIfEmpty } from '@/api/queryState';
 import { invalidateTopics } from '@/api/topics';
 import { CardList } from '@/components/CardList';
 import { EmptyView } from '@/components/EmptyView';
+import { LoadFailureBanner } from '@/components/LoadFailureBanner';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { type ProposedSwap, useProposedSwaps } from '@/features/roster/useShiftCover';
+import {
+  type ProposedSwap,
+  useProposedSwaps,
+  useShiftCoverQuery,
+} from '@/features/roster/useShiftCover';
 
 import { ProposedSwapRow } from './ProposedSwapRow';
 import { RequestRow } from './RequestRow';
@@ -32,9 +38,10 @@ const renderRequest = (item: RequestItem) =>
 function PendingRequests() {
   const { t } = useTranslation('approvals');
   const query = useQuery(listPendingRequestsOptions());
+  const coverQuery = useShiftCoverQuery();
   const { sentSwaps, receivedSwaps } = useProposedSwaps();
   return (
-    <QueryView query={query}>
+    <QueryView query={combineQueriesIfEmpty(query, coverQuery)}>
       {(requests) => (
         <CardList<RequestItem>
           sections={[
@@ -48,6 +55,7 @@ function PendingRequests() {
           getKey={getKey}
           renderItem={renderRequest}
           onRefresh={() => invalidateTopics(['approvals', 'roster'])}
+          footer={<LoadFailureBanner query={coverQuery} message={t('swapsNotLoaded')} />}
           empty={
             <EmptyView
               icon="checkmark-done-outline"

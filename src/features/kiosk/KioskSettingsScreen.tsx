@@ -8,6 +8,7 @@ import { invalidateTopics } from '@/api/topics';
 import { Button } from '@/components/Button';
 import { CardList } from '@/components/CardList';
 import { ListRow } from '@/components/ListRow';
+import { LoadFailureBanner } from '@/components/LoadFailureBanner';
 import { PermissionGate } from '@/components/PermissionGate';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
@@ -39,7 +40,8 @@ function MissingPinRow({ member, onSetPin }: { member: TeamMemberRead; onSetPin:
 function KioskSettings() {
   const { t } = useTranslation('kiosk');
   const query = useQuery(listKiosksOptions());
-  const membersWithoutPin = useMembers().data?.filter(({ hasPin }) => !hasPin) ?? [];
+  const membersQuery = useMembers();
+  const membersWithoutPin = membersQuery.data?.filter(({ hasPin }) => !hasPin) ?? [];
   const [isEnrolling, setIsEnrolling] = useState(false);
   const [selectedMember, setSelectedMember] = useState<TeamMemberRead | null>(null);
 
@@ -63,6 +65,12 @@ function KioskSettings() {
             renderItem={(member) => (
               <MissingPinRow member={member} onSetPin={() => setSelectedMember(member)} />
             )}
+            empty={
+              <LoadFailureBanner
+                query={membersQuery}
+                message={t('settings.missingPinsNotLoaded')}
+              />
+            }
             onRefresh={() => invalidateTopics(['kiosk', 'team'])}
           />
         )}

@@ -66,12 +66,14 @@ function ClockContent({ clock }: { clock: Clock }) {
       )}
       <ClockDial clock={clock} />
       <ClockNotices clock={clock} />
-      <SectionHeader title={t(punches.every(isToday) ? 'today' : 'latestPunches')} />
+      {(query.data || punches.length > 0) && (
+        <SectionHeader title={t(punches.every(isToday) ? 'today' : 'latestPunches')} />
+      )}
       <RowGroup>
         {punches.map((punch) => (
           <PunchRow key={punch.id} punch={punch} />
         ))}
-        {punches.length === 0 && (
+        {query.data && punches.length === 0 && (
           <ListRow
             icon="time-outline"
             iconTone="neutral"

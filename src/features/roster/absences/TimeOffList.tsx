@@ -15,6 +15,7 @@ import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { EmptyView } from '@/components/EmptyView';
 import { QueryView } from '@/components/QueryView';
 import { RequestSheet } from '@/features/approvals/RequestSheet';
+import { ReviewFailureBanner } from '@/features/approvals/ReviewFailureBanner';
 import { useDecidableRequests } from '@/features/approvals/useDecidableRequests';
 import { useMembers } from '@/features/team/useMembers';
 import { formatDateRange } from '@/lib/dateFormat';
@@ -69,6 +70,11 @@ export function TimeOffList() {
                 title={t('timeOff.emptyTitle')}
                 message={t('timeOff.emptyMessage')}
               />
+            }
+            footer={
+              periods.some(({ reviewStatus }) => reviewStatus === 'pending') && (
+                <ReviewFailureBanner />
+              )
             }
             onRefresh={() => invalidateTopics(['roster', 'approvals'])}
           />

@@ -9,6 +9,7 @@ import { Button, type ButtonProps } from '@/components/Button';
 import { LoadFailureBanner } from '@/components/LoadFailureBanner';
 import { Screen } from '@/components/Screen';
 import { RequestSheet } from '@/features/approvals/RequestSheet';
+import { ReviewFailureBanner } from '@/features/approvals/ReviewFailureBanner';
 import { useDecidableRequests } from '@/features/approvals/useDecidableRequests';
 import { useMembers } from '@/features/team/useMembers';
 import { getWeekRange, type LocalDate } from '@/lib/dates';
@@ -93,6 +94,7 @@ export function ShiftDetail({ shift }: { shift: ShiftRead }) {
       {shift.memberId ? (
         <LoadFailureBanner query={membersQuery} message={t('namesNotLoaded')} />
       ) : null}
+      {canEdit && cover?.claimantId ? <ReviewFailureBanner /> : null}
       {message ? <Banner isInline tone="primary" message={message} /> : null}
       {canEdit && shift.memberId ? (
         <>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ShiftRead } from '@/api/generated';
 import { offerShiftMutation } from '@/api/generated/@tanstack/react-query.gen';
+import { combineQueries } from '@/api/queryState';
 import { useApiMutation } from '@/api/useApiMutation';
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
@@ -30,7 +31,8 @@ export function SwapSheet({ shift, onClose }: { shift: ShiftRead; onClose: () =>
   const range = getWeekRange(shift.date, weekStartDay);
   const weekQuery = useWeekShifts(range);
   const nextWeekQuery = useWeekShifts(addWeeks(range, 1));
-  const { data: members = [] } = useMembers();
+  const membersQuery = useMembers();
+  const members = membersQuery.data ?? [];
   const coverEntries = useShiftCover();
   const [chosenColleagueId, setChosenColleagueId] = useState<string>();
   const [swapShiftId, setSwapShiftId] = useState<string>();
@@ -109,7 +111,9 @@ export function SwapSheet({ shift, onClose }: { shift: ShiftRead; onClose: () =>
       footer={candidates.length > 0 && footer}
       onClose={onClose}
     >
-      <QueryView query={weekQuery}>{() => (candidates.length > 0 ? choices : emptyView)}</QueryView>
+      <QueryView query={combineQueries(weekQuery, membersQuery)}>
+        {() => (candidates.length > 0 ? choices : emptyView)}
+      </QueryView>
     </BottomSheet>
   );
 }
