@@ -75,6 +75,18 @@ describe('changing the password', () => {
     expect(screen.getByText("That password isn't right.")).toBeOnTheScreen();
   });
 
+  it('does not repeat a refused recovery', async () => {
+    const api = await fillPasswordForm('wrong', 'a new password');
+    api.injectFault('updatePassword', { kind: 'timeout' });
+    await pressControl('Save password');
+    await pressControl('Save password');
+    const requestCount = api.getRequests('updatePassword').length;
+
+    await pressControl('Save password');
+
+    expect(api.getRequests('updatePassword')).toHaveLength(requestCount + 1);
+  });
+
   it('sends a refused first attempt once', async () => {
     const api = await fillPasswordForm('wrong', FAKE_PASSWORD);
 
@@ -94,6 +106,17 @@ describe('a retry after a lost reply', () => {
     await retryAfterTimeout(api, 'signUp', 'Create account', 'EMAIL_TAKEN');
 
     expect(getPathname()).toBe('/');
+  });
+
+  it('reports a taken email if the account has another password', async () => {
+    const { api } = await renderApp({ role: null, path: '/sign-up' });
+    await enterText('Your name', 'Olivia Grant');
+    await enterText('Email', 'owner@shiftbell.test');
+    await enterText('Password', 'another password');
+
+    await retryAfterTimeout(api, 'signUp', 'Create account', 'EMAIL_TAKEN');
+
+    expect(screen.getByText('Refused')).toBeOnTheScreen();
   });
 
   it('reports the ownership transfer', async () => {
