@@ -14,6 +14,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import { RequestRow } from '@/features/approvals/RequestRow';
+import { useMembers } from '@/features/team/useMembers';
 import { formatHours } from '@/lib/numbers';
 import { useVenueFormat } from '@/store/useVenueFormat';
 
@@ -35,6 +36,17 @@ function Section({ title, children }: { title: string; children: ReactElement[] 
       <SectionHeader title={title} />
       <RowGroup>{children}</RowGroup>
     </>
+  );
+}
+
+/** A removed member is absent from the member list, and has no profile to link to. */
+function RateMissingNotice({ memberId }: { memberId: string }) {
+  const { t } = useTranslation('timesheets');
+  const { data: members } = useMembers({ includeInactive: true });
+  const isRemoved = members?.every(({ id }) => id !== memberId);
+  const action = { label: t('setRate'), onPress: () => router.navigate(`/team/${memberId}`) };
+  return (
+    <Banner isInline message={t('rateMissingNotice')} action={isRemoved ? undefined : action} />
   );
 }
 
@@ -60,14 +72,7 @@ export function MemberWeek({ timesheet, onEdit, onAdd }: MemberWeekProps) {
         <Banner isInline tone="success" icon="lock-closed" message={t('approvedNotice')} />
       )}
       {timesheet.status === 'open' && timesheet.flags.includes('rate_missing') && (
-        <Banner
-          isInline
-          message={t('rateMissingNotice')}
-          action={{
-            label: t('setRate'),
-            onPress: () => router.navigate(`/team/${timesheet.memberId}`),
-          }}
-        />
+        <RateMissingNotice memberId={timesheet.memberId} />
       )}
       {workSessions.length > 0 ? (
         <WeekTiles timesheets={[timesheet]} caption={caption} />

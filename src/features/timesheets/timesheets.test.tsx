@@ -165,6 +165,14 @@ it("links a missing rate to the member's profile", async () => {
   expect(getPathname()).toBe('/team/member-staff');
 });
 
+it('omits the profile link from the missing rate of a removed member', async () => {
+  await renderMemberWeek('manager', { memberId: 'member-removed', flags: ['rate_missing'] });
+  await advanceTime(1000);
+
+  expect(screen.getByText(/^No hourly rate/)).toBeOnTheScreen();
+  expect(screen.queryByText('Set rate')).toBeNull();
+});
+
 it('flags a waiting request in an approved week', async () => {
   const { api } = await renderLastWeek('manager');
   await pressControl('Approve 1 timesheet');
