@@ -10,12 +10,14 @@ let requestedAtMs = 0;
 
 /** Runs `present`, which resolves when its system sheet closes, and publishes that it is open. */
 export async function trackSystemSheet<Result>(present: () => Promise<Result>): Promise<Result> {
+  const sheetId = Symbol('systemSheet');
   requestedAtMs = Date.now();
-  useSystemSheetId.setState(Symbol('systemSheet'));
+  useSystemSheetId.setState(sheetId);
   try {
     return await present();
   } finally {
-    useSystemSheetId.setState(null);
+    // A later call may have replaced `sheetId`.
+    if (useSystemSheetId.getState() === sheetId) useSystemSheetId.setState(null);
   }
 }
 

@@ -9,7 +9,7 @@ import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
 import { AppState, Platform, Share } from 'react-native';
 
-import { clearStaleSystemSheet, useSystemSheetId } from '../systemSheet';
+import { clearStaleSystemSheet, trackSystemSheet, useSystemSheetId } from '../systemSheet';
 import { createExpoDeviceServices } from './createExpoDeviceServices';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -128,6 +128,18 @@ describe('sharing text', () => {
     await jest.advanceTimersByTimeAsync(0);
 
     expect(onResolved).toHaveBeenCalledWith(false);
+  });
+
+  it('keeps the id of a system sheet that replaces a pending share', async () => {
+    jest.spyOn(Share, 'share').mockReturnValueOnce(new Promise(() => undefined));
+    const pendingShare = device.files.shareText('Order');
+
+    const sheetId = await trackSystemSheet(async () => {
+      await pendingShare;
+      return useSystemSheetId.getState();
+    });
+
+    expect(sheetId).not.toBeNull();
   });
 });
 
