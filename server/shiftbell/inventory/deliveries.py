@@ -1,11 +1,20 @@
 from sqlalchemy import select
 
 from shiftbell.core.errors import DuplicateRecordError, ForbiddenError
+from shiftbell.core.events import Topic
 from shiftbell.inventory import ledger
 from shiftbell.inventory.formatting import format_quantity
 from shiftbell.inventory.models import MovementKind, StockMovement
 from shiftbell.inventory.schemas import DeliveryCreate
 from shiftbell.venues.context import VenueContext
+
+
+def update_note(context: VenueContext, movement: StockMovement, note: str) -> None:
+    """Store a `note` edited after a lost reply, if `movement` is the member's own delivery line."""
+    is_own_line = movement.kind is MovementKind.RECEIVE and movement.member_id == context.member.id
+    if is_own_line and movement.note != note:
+        movement.note = note
+        context.publish_event(Topic.INVENTORY)
 
 
 async def receive_delivery(context: VenueContext, body: DeliveryCreate) -> list[StockMovement]:
@@ -27,6 +36,7 @@ async def receive_delivery(context: VenueContext, body: DeliveryCreate) -> list[
                     f"{item.name} was saved as {format_quantity(movement.qty, item.unit)} before "
                     "your change. Remove it here, and undo it in its history if that was wrong."
                 )
+            update_note(context, movement, body.note)
             continue
         ledger.require_current_unit(item, line.unit)
         if line.cost_per_unit is not None and line.cost_per_unit != item.cost_per_unit:

@@ -7,6 +7,7 @@ from tests.inventory.helpers import (
     add_item,
     get_item,
     get_on_hand,
+    list_movements,
     post_delivery,
 )
 
@@ -44,6 +45,18 @@ async def test_refusal_of_an_edited_delivery_names_the_stored_quantity(venue):
     response = await post_delivery(venue.manager, line | {"qty": 6})
 
     assert "was saved as 5 kg" in response.json()["message"]
+
+
+@pytest.mark.parametrize(("role", "expected_note"), [("manager", "Invoice 42"), ("owner", "")])
+async def test_repeated_delivery_updates_the_note_only_for_its_author(venue, role, expected_note):
+    line = {"id": str(uuid4()), "itemId": await add_item(venue), "qty": 5}
+    await post_delivery(venue.manager, line)
+
+    await getattr(venue, role).post("/deliveries", json={"note": "Invoice 42", "lines": [line]})
+
+    movements = await list_movements(venue, line["itemId"])
+    notes_by_id = {movement["id"]: movement["note"] for movement in movements}
+    assert notes_by_id[line["id"]] == expected_note
 
 
 async def test_manager_receives_at_a_new_cost(venue):
