@@ -2,7 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { createChecklistAnswer, openChecklistRun, submitChecklistRun } from '@/api/generated';
 import { DOUBLE_TAP_INTERVAL_MS } from '@/components/useDoubleTapGuard';
+import type { FakeApi } from '@dev/fakeApi/FakeApi';
 import { doublePressButton, enterText, pressControl } from '@dev/testing/interactions';
 import { advanceTime, renderApp } from '@dev/testing/renderApp';
 
@@ -160,6 +162,39 @@ describe('a run', () => {
 
     expect(getPathname()).toMatch(/^\/runs\//);
     expect(getPathname()).not.toBe(firstPathname);
+  });
+});
+
+describe('a run that is submitted on another device', () => {
+  async function submitRemotely(api: FakeApi) {
+    const path = { run_id: 'fridges-2027-01-12' };
+    const deviceAt = new Date().toISOString();
+    const { data: run } = await openChecklistRun({ path });
+    for (const { id, kind } of run.items.filter(({ required }) => required)) {
+      const value = kind === 'tick' ? true : 3;
+      await createChecklistAnswer({ path, body: { id, itemId: id, value, deviceAt } });
+    }
+    await submitChecklistRun({ path, body: { id: 'submission', deviceAt } });
+    act(() => api.publishEvent('checklists'));
+    await screen.findByText(/^Submitted on time/);
+  }
+
+  it('shows the unsaved draft', async () => {
+    const { api } = await enterReading('8');
+    await pressControl('Moved food');
+
+    await submitRemotely(api);
+
+    expect(screen.getByText(/closed before .*Walk-in fridge.*8.*Moved food/)).toBeOnTheScreen();
+  });
+
+  it('shows no warning for a saved draft', async () => {
+    const { api } = await enterReading('3');
+    await pressControl('Save reading');
+
+    await submitRemotely(api);
+
+    expect(screen.queryByText(/closed before/)).toBeNull();
   });
 });
 

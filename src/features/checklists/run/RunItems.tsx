@@ -1,13 +1,17 @@
 import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/Banner';
 import { RowGroup } from '@/components/RowGroup';
 import { useRepeatedTapFilter } from '@/components/useRepeatedTapFilter';
+import { joinDetails } from '@/lib/joinDetails';
 import { useHasRole } from '@/store/activeVenue';
 
 import { type ChecklistItem, isItemComplete } from '../itemRules';
 import type { Run } from '../runRules';
 import { useTemplates } from '../useTemplates';
 import { AnswerCard } from './AnswerCard';
+import type { AnswerDraft } from './answerDraft';
 import { ItemRow } from './ItemRow';
 import { PhotoItemRow } from './PhotoItemRow';
 import type { AnswerEditor } from './useAnswerEditor';
@@ -17,12 +21,20 @@ interface RunItemsProps {
   editor: AnswerEditor;
 }
 
+function UnsavedDraftBanner({ draft: { item, text, note } }: { draft: AnswerDraft }) {
+  const { t } = useTranslation('checklists');
+  const entry = joinDetails(item.label, text.trim(), note.trim());
+  return <Banner isInline message={t('run.unsavedDraft', { entry })} />;
+}
+
 /** The items in order: rows, around the card of the one that is open for typing. */
 export function RunItems({ run, editor }: RunItemsProps) {
   const isManager = useHasRole('manager');
   const template = useTemplates().data?.find(({ id }) => id === run.templateId);
-  const { draft, isReadOnly, saveUntypedAnswer } = editor;
-  const openIndex = run.items.findIndex(({ id }) => id === draft?.item.id);
+  const { draft, unsavedDraft, isReadOnly, saveUntypedAnswer } = editor;
+  const openIndex = run.items.findIndex(({ id }) => id === (draft ?? unsavedDraft)?.item.id);
+  // The row of an unsaved draft shows the stored answer, above the banner.
+  const leadingRowCount = unsavedDraft ? openIndex + 1 : Math.max(openIndex, 0);
   const isRepeatedTap = useRepeatedTapFilter();
 
   function toggleTick(item: ChecklistItem) {
@@ -56,7 +68,8 @@ export function RunItems({ run, editor }: RunItemsProps) {
 
   return (
     <>
-      <RowGroup>{run.items.slice(0, Math.max(openIndex, 0)).map(renderRow)}</RowGroup>
+      <RowGroup>{run.items.slice(0, leadingRowCount).map(renderRow)}</RowGroup>
+      {unsavedDraft && <UnsavedDraftBanner draft={unsavedDraft} />}
       {draft && (
         <AnswerCard
           key={draft.item.id}

@@ -36,8 +36,11 @@ export function useAnswerEditor(run: Run, saveAnswer: SaveAnswer) {
   const parsedDraft = draft && parseDraft(draft);
   const isValid = Object.keys(parsedDraft?.errors ?? {}).length === 0;
   // A blank draft of an incomplete item has no answer to clear.
-  const isDirty =
-    isEdited && draft !== null && (draft.text.trim() !== '' || isItemComplete(run, draft.item));
+  const hasUnsavedEdit =
+    isEdited &&
+    chosenDraft !== null &&
+    (chosenDraft.text.trim() !== '' || isItemComplete(run, chosenDraft.item));
+  const isDirty = hasUnsavedEdit && !isReadOnly;
 
   function selectDraft(nextDraft: AnswerDraft | null) {
     setChosenDraft(nextDraft);
@@ -63,7 +66,7 @@ export function useAnswerEditor(run: Run, saveAnswer: SaveAnswer) {
       setAreErrorsShown(true);
       return false;
     }
-    if (isDirty && draft !== savedDraftRef.current) {
+    if (isDirty && draft && draft !== savedDraftRef.current) {
       savedDraftRef.current = draft;
       void saveDraft(draft);
     }
@@ -94,6 +97,8 @@ export function useAnswerEditor(run: Run, saveAnswer: SaveAnswer) {
 
   return {
     draft,
+    /** The edit that was still open when `run` closed, and can no longer be saved. */
+    unsavedDraft: hasUnsavedEdit && isReadOnly ? chosenDraft : null,
     isReadOnly,
     isDirty,
     isValid,
