@@ -1,12 +1,14 @@
-import { useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { toApiError } from '@/api/ApiError';
 import { deleteAccountMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { useApiMutation } from '@/api/useApiMutation';
 import { Banner } from '@/components/Banner';
 import { CheckRow } from '@/components/CheckRow';
 import { FormSheet } from '@/components/FormSheet';
 import { RowGroup } from '@/components/RowGroup';
+import { showErrorToast } from '@/components/toast';
 import { useDeviceServices } from '@/device/useDeviceServices';
 import { deleteUploads } from '@/features/photos/uploadStore';
 import { useClock } from '@/features/time_clock/useClock';
@@ -55,11 +57,29 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
   const unsyncedCount = useUnsyncedEntries().pendingEntries.length;
   const clockCheck = useClockCheck();
   const [isConfirmed, setIsConfirmed] = useState(false);
+  const isOutcomeUnknownRef = useRef(false);
+
+  // A deleted account and a revoked session both get status 401, so the queued entries are kept.
+  const reportUnconfirmedDeletion = useCallback(() => {
+    const isSignedOut = useSessionStore.getState().token === null;
+    if (isOutcomeUnknownRef.current && isSignedOut) showErrorToast(t('deleteAccount.unconfirmed'));
+  }, [t]);
+  // Any request can receive that 401, before or after the deletion request fails.
+  useEffect(
+    () => useSessionStore.subscribe(reportUnconfirmedDeletion),
+    [reportUnconfirmedDeletion],
+  );
+
   const deletion = useApiMutation({
     ...deleteAccountMutation(),
     successMessage: t('deleteAccount.deleted'),
     handledErrorCodes: 'all',
+    onError(error) {
+      if (toApiError(error).isOutcomeUnknown) isOutcomeUnknownRef.current = true;
+      reportUnconfirmedDeletion();
+    },
     onSuccess() {
+      isOutcomeUnknownRef.current = false;
       void queue.deleteEntries(({ author }) => author.ownerId === userId);
       void deleteUploads(device, ({ author }) => author.ownerId === userId);
       signOut();

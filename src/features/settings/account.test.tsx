@@ -122,6 +122,41 @@ describe('personal data', () => {
   });
 });
 
+describe('a deletion without a reply', () => {
+  async function failDeletion(fault: Fault) {
+    const { api } = await renderSettings('staff');
+    await pressControl(/Delete my data/);
+    await pressControl(/permanent/, 'checkbox');
+    api.injectFault('deleteAccount', fault);
+    await pressControl('Delete my data');
+    return api;
+  }
+
+  it('is reported as unconfirmed when the retry gets a 401', async () => {
+    await failDeletion({ kind: 'loseReply' });
+
+    await pressControl('Delete my data');
+
+    expect(await screen.findByText(/may be deleted already/)).toBeOnTheScreen();
+  });
+
+  it('is reported as unconfirmed when a refetch gets a 401', async () => {
+    const api = await failDeletion({ kind: 'loseReply' });
+
+    act(() => api.closeSockets(4401));
+
+    expect(await screen.findByText(/may be deleted already/)).toBeOnTheScreen();
+  });
+
+  it('is confirmed by a successful retry', async () => {
+    await failDeletion({ kind: 'timeout' });
+
+    await pressControl('Delete my data');
+
+    expect(await screen.findByText('Your account has been deleted')).toBeOnTheScreen();
+  });
+});
+
 describe('the clock check before a deletion', () => {
   /** Opens the sheet and confirms it, for a member who is on shift at their second venue. */
   async function confirmDeletion(fault?: Fault) {
