@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ShiftRead } from '@/api/generated';
-import { invalidateTopics } from '@/api/topics';
 import { LoadFailureBanner } from '@/components/LoadFailureBanner';
 import { QueryView } from '@/components/QueryView';
 import { useHasRole } from '@/store/activeVenue';
@@ -33,7 +32,7 @@ export function RosterContent(props: RosterContentProps) {
   const isSupervisorOrAbove = useHasRole('supervisor');
 
   function renderView(week: RosterWeek) {
-    const viewProps = { week, onRefresh: () => invalidateTopics(['roster', 'team', 'venues']) };
+    const viewProps = { week, onRefresh: query.refetch };
     switch (view) {
       case 'week':
         return <WeekView {...viewProps} departmentId={departmentId} onAddShift={onAddShift} />;

@@ -54,6 +54,25 @@ describe('reading the roster', () => {
     expect(screen.queryByText('Amara Okafor')).toBeNull();
   });
 
+  it.each([
+    ['manager', /Add people to it under Team/],
+    ['supervisor', /^Shifts appear here once/],
+  ] as const)('explains an empty department to a %s', async (role, expectedMessage) => {
+    await renderApp({
+      role,
+      path: '/roster',
+      arrange({ api: { state } }) {
+        const department = { id: 'department-spa', name: 'Spa', color: '#0369a1', archived: false };
+        state.departments.push({ ...department, venueId: state.venue.id });
+      },
+    });
+
+    await pressControl('Filter by department');
+    await pressControl('Spa', 'radio');
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
   it("keeps the half hour in a day's total", async () => {
     await renderApp({
       path: '/roster?date=2027-02-01',

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import type { FakeApi } from '@dev/fakeApi/FakeApi';
+import { getMemberByRole } from '@dev/fakeApi/state';
 import { Refusal } from '@dev/fakeApi/types';
 import { addDayShift } from '@dev/testing/addDayShift';
 import { pressControl } from '@dev/testing/interactions';
@@ -36,6 +37,77 @@ describe('My shifts when the next week fails to load', () => {
     await renderApp({ role: 'staff', path: '/roster', arrange: ({ api }) => refuseNextWeek(api) });
 
     expect(await screen.findByText(/^Your shifts for 18\s–\s24 Jan/)).toBeOnTheScreen();
+  });
+});
+
+describe('the swap sheet when the next week fails to load', () => {
+  /** Ben Hartley has the only candidate in the shift's week, and Ada Byrne one in the next. */
+  async function openSwapSheet() {
+    const { api } = await renderApp({
+      role: 'staff',
+      path: '/shifts/own',
+      arrange({ api }) {
+        const colleague = { id: 'member-cook', userId: 'user-cook', displayName: 'Ada Byrne' };
+        api.state.members.splice(2, 0, { ...getMemberByRole(api.state, 'staff'), ...colleague });
+        addDayShift(api, '2027-01-20', { id: 'own', status: 'published' });
+        addDayShift(api, '2027-01-21', { memberId: 'member-supervisor', status: 'published' });
+        addDayShift(api, '2027-01-26', { memberId: colleague.id, status: 'published' });
+      },
+    });
+    await advanceTime(5000);
+    api.injectFault('listShifts', { kind: 'fail' }, 2);
+    await pressControl('Swap');
+    await advanceTime(5000);
+  }
+
+  it("names the missing week under this week's candidates", async () => {
+    await openSwapSheet();
+
+    expect(screen.getByText(/^Shifts for 25\s–\s31 Jan/)).toBeOnTheScreen();
+  });
+
+  it("lists the next week's candidates after Retry", async () => {
+    await openSwapSheet();
+
+    await pressControl('Retry');
+
+    expect(screen.getByRole('radio', { name: /Tue 26 Jan/ })).toBeOnTheScreen();
+  });
+
+  it('keeps the selected shift after Retry', async () => {
+    await openSwapSheet();
+    await pressControl(/Thu 21 Jan/, 'radio');
+
+    await pressControl('Retry');
+
+    expect(screen.getByRole('radio', { name: /Thu 21 Jan/ })).toBeChecked();
+  });
+});
+
+describe("the roster's Retry after an outage", () => {
+  async function retryAfterOutage() {
+    const { api } = await renderApp({ path: '/roster' });
+    await advanceTime(5000);
+    addDayShift(api, '2027-02-01');
+    for (const operation of ['listShifts', 'listTimeOff', 'getPlannedCost'] as const) {
+      api.injectFault(operation, { kind: 'fail' }, 2);
+    }
+    act(() => router.setParams({ date: '2027-02-01' }));
+    await advanceTime(5000);
+    await pressControl('Retry');
+    await screen.findByText('1 draft shift');
+  }
+
+  it('refetches the absences', async () => {
+    await retryAfterOutage();
+
+    expect(screen.queryByText(/^Time off and availability couldn't/)).not.toBeOnTheScreen();
+  });
+
+  it('refetches the planned cost', async () => {
+    await retryAfterOutage();
+
+    expect(screen.getByText(/£1,316/)).toBeOnTheScreen();
   });
 });
 

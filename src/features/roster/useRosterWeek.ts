@@ -13,6 +13,7 @@ import {
   listUnavailabilityOptions,
 } from '@/api/generated/@tanstack/react-query.gen';
 import { combineQueries } from '@/api/queryState';
+import { invalidateTopics } from '@/api/topics';
 import { useMembers } from '@/features/team/useMembers';
 import { useDepartments } from '@/features/venues/useDepartments';
 import { addDays, type DateRange } from '@/lib/dates';
@@ -59,7 +60,9 @@ export function useRosterWeek(range: DateRange) {
       timeOff: timeOff.data ?? [],
       unavailability: unavailability.data ?? [],
     };
-  const { error, fetchStatus, refetch } = combineQueries(shifts, members, departments);
+  const { error, fetchStatus } = combineQueries(shifts, members, departments);
+  // The topics include the absences and the planned cost, which fail in the same outage.
+  const refetch = () => invalidateTopics(['roster', 'team', 'venues']);
   // `data` omits the absences that `absencesQuery` has not loaded.
   const absencesQuery = combineQueries(timeOff, unavailability);
   return { data, error, fetchStatus, refetch, absencesQuery };

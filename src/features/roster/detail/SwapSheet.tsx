@@ -11,10 +11,11 @@ import { CheckRow } from '@/components/CheckRow';
 import { DropdownField } from '@/components/DropdownField';
 import { EmptyView } from '@/components/EmptyView';
 import { FormError } from '@/components/FormFields';
+import { LoadFailureBanner } from '@/components/LoadFailureBanner';
 import { QueryView } from '@/components/QueryView';
 import { RowGroup } from '@/components/RowGroup';
 import { useMembers } from '@/features/team/useMembers';
-import { formatDate, formatTimeRange } from '@/lib/dateFormat';
+import { formatDate, formatDateRange, formatTimeRange } from '@/lib/dateFormat';
 import { getWeekRange } from '@/lib/dates';
 import { joinDetails } from '@/lib/joinDetails';
 import { useNow } from '@/lib/useNow';
@@ -30,7 +31,8 @@ export function SwapSheet({ shift, onClose }: { shift: ShiftRead; onClose: () =>
   const { timezone, weekStartDay } = useActiveVenue().venue;
   const range = getWeekRange(shift.date, weekStartDay);
   const weekQuery = useWeekShifts(range);
-  const nextWeekQuery = useWeekShifts(addWeeks(range, 1));
+  const nextRange = addWeeks(range, 1);
+  const nextWeekQuery = useWeekShifts(nextRange);
   const membersQuery = useMembers();
   const members = membersQuery.data ?? [];
   const coverEntries = useShiftCover();
@@ -54,6 +56,12 @@ export function SwapSheet({ shift, onClose }: { shift: ShiftRead; onClose: () =>
     successMessage: t('swap.sent'),
     onSuccess: onClose,
   });
+
+  function selectShift(shiftId: string) {
+    // The default `colleagueId` can change when `nextWeekQuery` loads.
+    setChosenColleagueId(colleagueId);
+    setSwapShiftId(shiftId);
+  }
 
   const footer = (
     <>
@@ -85,10 +93,14 @@ export function SwapSheet({ shift, onClose }: { shift: ShiftRead; onClose: () =>
               candidate.roleLabel,
             )}
             isChecked={candidate.id === swapShiftId}
-            onPress={() => setSwapShiftId(candidate.id)}
+            onPress={() => selectShift(candidate.id)}
           />
         ))}
       </RowGroup>
+      <LoadFailureBanner
+        query={nextWeekQuery}
+        message={t('swap.notLoaded', { dates: formatDateRange(nextRange) })}
+      />
     </>
   );
   const emptyView = (

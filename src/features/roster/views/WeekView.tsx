@@ -48,7 +48,7 @@ export function WeekView({ week, departmentId, ...gridProps }: WeekViewProps) {
         <EmptyView
           icon="calendar-outline"
           title={t('empty.weekTitle')}
-          message={t(isEditor ? 'empty.noMembersMessage' : 'empty.staffMessage')}
+          message={t(isManager ? 'empty.noMembersMessage' : 'empty.staffMessage')}
         />
       )}
     </View>
